@@ -1,0 +1,2 @@
+title: Firme, clima y conducción nocturna
+order: 6

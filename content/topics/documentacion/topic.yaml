@@ -1,0 +1,2 @@
+title: Documentación, ITV y seguro
+order: 2

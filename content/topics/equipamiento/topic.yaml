@@ -1,0 +1,2 @@
+title: Casco y equipamiento
+order: 3

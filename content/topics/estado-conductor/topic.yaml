@@ -1,0 +1,2 @@
+title: Alcohol, drogas, fatiga y distracciones
+order: 15

@@ -1,0 +1,2 @@
+title: Frenada y curvas
+order: 5

@@ -1,0 +1,2 @@
+title: Luces, espejos y advertencias
+order: 9

@@ -1,0 +1,2 @@
+title: Mandos, postura y conducción eficiente
+order: 4

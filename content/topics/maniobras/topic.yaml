@@ -1,0 +1,2 @@
+title: Adelantamiento, maniobras y estacionamiento
+order: 12

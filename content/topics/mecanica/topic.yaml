@@ -1,0 +1,2 @@
+title: Mecánica y mantenimiento
+order: 8

@@ -1,0 +1,2 @@
+title: Pasajero, carga y circulación en grupo
+order: 7

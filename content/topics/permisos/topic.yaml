@@ -1,0 +1,2 @@
+title: Permisos y conductor novel
+order: 1

@@ -1,0 +1,2 @@
+title: Prioridad y usuarios vulnerables
+order: 13

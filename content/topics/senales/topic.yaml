@@ -1,0 +1,2 @@
+title: Señales
+order: 14

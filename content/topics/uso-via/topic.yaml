@@ -1,0 +1,2 @@
+title: Carriles y arcén
+order: 11

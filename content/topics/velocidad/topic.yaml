@@ -1,0 +1,2 @@
+title: Velocidad y distancia de seguridad
+order: 10

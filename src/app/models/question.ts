@@ -1,0 +1,26 @@
+export type OptionIndex = 0 | 1 | 2;
+
+export interface Question {
+  readonly id: string;
+  readonly topicId: string;
+  readonly text: string;
+  readonly options: readonly [string, string, string];
+  readonly correctIndex: OptionIndex;
+  readonly explanation: string;
+  /** The provisions that decide the answer. Empty where no law states it. */
+  readonly sources: readonly string[];
+  /** Relative to the content folder. */
+  readonly imageAsset: string | null;
+  readonly imageAlt: string | null;
+  /** The heading under which the topic's lesson teaches this. */
+  readonly lessonSection: string;
+}
+
+/** A fingerprint of the right option's wording, by which a later release notices a corrected key. */
+export function keyOf(question: Question): number {
+  let hash = 0;
+  for (const character of question.options[question.correctIndex]) {
+    hash = (Math.imul(hash, 31) + character.charCodeAt(0)) & 0x3fffffff;
+  }
+  return hash;
+}

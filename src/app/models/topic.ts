@@ -1,0 +1,6 @@
+export interface Topic {
+  readonly id: string;
+  readonly title: string;
+  readonly order: number;
+  readonly lessonMarkdown: string;
+}
