@@ -1,0 +1,54 @@
+import * as v from 'valibot';
+import { Day, Instant } from './day';
+import { keyOf, type OptionIndex, type Question } from './question';
+import { studyDay, utcOffsetAt } from './study-day';
+
+/** Ids are used as keys of plain objects, so they may not be the name of something that every object has. */
+export const Id = v.pipe(
+  v.string(),
+  v.check((id) => !(id in Object.prototype)),
+);
+
+export const Choice = v.nullable(v.picklist([0, 1, 2]));
+
+export const Answer = v.object({
+  id: v.string(),
+  questionId: Id,
+  /** Null for a question left blank in an exam. */
+  chosenIndex: Choice,
+  correct: v.boolean(),
+  mode: v.picklist(['smart', 'mistakes', 'endless', 'topic', 'exam']),
+  examId: v.nullable(v.string()),
+  answeredAt: Instant,
+  studyDay: Day,
+  /** The question's `keyOf` at the time. */
+  key: v.optional(v.number()),
+  /** Where the learner was, in minutes ahead of UTC, so that travelling does not break a streak. */
+  utcOffset: v.optional(v.pipe(v.number(), v.minValue(-1440), v.maxValue(1440))),
+});
+export type Answer = Readonly<v.InferOutput<typeof Answer>>;
+export type PracticeMode = Exclude<Answer['mode'], 'exam'>;
+
+export interface AnswerContext {
+  readonly id: string;
+  readonly mode: Answer['mode'];
+  readonly at: Date;
+  readonly examId?: string;
+}
+
+export function createAnswer(question: Question, chosenIndex: OptionIndex | null, context: AnswerContext): Answer {
+  return {
+    id: context.id,
+    questionId: question.id,
+    chosenIndex,
+    correct: chosenIndex === question.correctIndex,
+    mode: context.mode,
+    examId: context.examId ?? null,
+    answeredAt: context.at.toISOString(),
+    studyDay: studyDay(context.at),
+    key: keyOf(question),
+    utcOffset: utcOffsetAt(context.at),
+  };
+}
+
+export const isBlank = (answer: Answer): boolean => answer.chosenIndex === null;

@@ -1,0 +1,56 @@
+import * as v from 'valibot';
+import { Count, Instant, localDay } from './day';
+import { NEW_PROFILE, type Profile } from './profile';
+import { FORMAT_VERSION, Records, upgrade } from './records';
+import { totalsOf } from './totals';
+
+const APP = 'teorica-moto';
+/** About 450,000 answers as exported, and over 250,000 once an editor has indented the file. */
+export const MAX_BACKUP_MB = 100;
+
+const Envelope = v.looseObject({ app: v.literal(APP), format: Count });
+const Backup = v.object({ exportedAt: Instant, ...Records.entries });
+export type Backup = v.InferOutput<typeof Backup>;
+
+export type BackupFault = 'empty' | 'too-large' | 'cut' | 'foreign' | 'newer' | 'damaged';
+export type BackupReading = { readonly backup: Backup } | { readonly fault: BackupFault };
+
+export const backupFileName = (now: Date): string => `${APP}-${localDay(now)}.json`;
+
+export function writeBackup(records: Records, now: Date): string {
+  return JSON.stringify({ app: APP, format: FORMAT_VERSION, exportedAt: now.toISOString(), ...records });
+}
+
+function parseBackup(text: string): BackupReading {
+  if (!text.trim()) return { fault: 'empty' };
+  let json: unknown;
+  try {
+    json = JSON.parse(text);
+  } catch {
+    return { fault: text.slice(0, 200).includes(`"${APP}"`) ? 'cut' : 'foreign' };
+  }
+  if (!v.is(Envelope, json)) return { fault: 'foreign' };
+  if (json.format > FORMAT_VERSION) return { fault: 'newer' };
+  try {
+    return { backup: v.parse(Backup, upgrade(json, json.format), { abortEarly: true }) };
+  } catch {
+    return { fault: 'damaged' };
+  }
+}
+
+/** `Blob.text()` decodes UTF-8 and drops a byte order mark. */
+export async function readBackup(file: Blob): Promise<BackupReading> {
+  return file.size > MAX_BACKUP_MB * 1_000_000 ? { fault: 'too-large' } : parseBackup(await file.text());
+}
+
+/** The profile that takes the place of the present one when these records are restored. */
+export function restoredProfile({ settings, cardStates, answers, examAttempts }: Records): Profile {
+  return {
+    settings: { ...settings, onboardingDone: true },
+    cardStates,
+    answers,
+    examAttempts,
+    archive: NEW_PROFILE.archive,
+    totals: totalsOf(answers),
+  };
+}

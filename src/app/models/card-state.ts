@@ -1,0 +1,94 @@
+import * as v from 'valibot';
+import { type Answer, Id, isBlank } from './answer';
+import type { Bank } from './bank';
+import { Count, dayAfter, Instant } from './day';
+import { keyOf } from './question';
+import { startOfStudyDay, studyDay } from './study-day';
+
+const EASE = { min: 1.3, max: 2.5, gain: 0.05, loss: 0.2 } as const;
+/** Uncapped, daily practice of one question would overflow the date. */
+const LONGEST_INTERVAL = 365;
+export const MASTERY_DAYS = 21;
+
+export const CardState = v.object({
+  questionId: Id,
+  ease: v.pipe(v.number(), v.minValue(1), v.maxValue(3)),
+  intervalDays: Count,
+  dueAt: Instant,
+  reps: Count,
+  lapses: Count,
+  lastResult: v.picklist(['correct', 'wrong']),
+  lastAnsweredAt: Instant,
+  /** The question's `keyOf` when it was last answered. */
+  key: v.optional(v.number()),
+});
+export type CardState = Readonly<v.InferOutput<typeof CardState>>;
+
+export const CardStates = v.record(Id, CardState);
+export type CardStates = Readonly<Record<string, CardState>>;
+
+/** What was learnt of a question whose right answer has changed no longer counts: it is due, from the start. */
+function forKey(card: CardState, key: number | undefined): CardState {
+  if (card.key === undefined || key === undefined || card.key === key) return card;
+  return { ...card, key, reps: 0, intervalDays: 0, dueAt: new Date(0).toISOString() };
+}
+
+function nextInterval(reps: number, previous: number, ease: number): number {
+  if (reps <= 2) return reps === 1 ? 1 : 3;
+  return Math.min(LONGEST_INTERVAL, Math.round(previous * ease));
+}
+
+/** Simplified SM-2. */
+export function schedule(stored: CardState | undefined, answer: Answer): CardState {
+  const card = stored && forKey(stored, answer.key);
+  const { questionId, correct, answeredAt } = answer;
+  // Answering again what was just answered right proves nothing; five taps in a sitting would master a question.
+  if (correct && card?.lastResult === 'correct' && card.reps > 0) {
+    if (studyDay(new Date(card.lastAnsweredAt)) === answer.studyDay) return { ...card, lastAnsweredAt: answeredAt };
+  }
+
+  const { ease = EASE.max, reps = 0, lapses = 0, intervalDays: previous = 0 } = card ?? {};
+  const intervalDays = correct ? nextInterval(reps + 1, previous, ease) : 0;
+  const nextEase = correct ? Math.min(EASE.max, ease + EASE.gain) : Math.max(EASE.min, ease - EASE.loss);
+  return {
+    questionId,
+    ease: Math.round(nextEase * 100) / 100,
+    intervalDays,
+    dueAt: startOfStudyDay(dayAfter(answer.studyDay, intervalDays)).toISOString(),
+    reps: correct ? reps + 1 : 0,
+    lapses: correct ? lapses : lapses + 1,
+    lastResult: correct ? 'correct' : 'wrong',
+    lastAnsweredAt: answeredAt,
+    ...(answer.key !== undefined && { key: answer.key }),
+  };
+}
+
+/** A blank leaves its card alone: a phone call during an exam must not undo a month's work. */
+export function scheduleAll(cards: CardStates, answers: readonly Answer[]): CardStates {
+  const next = { ...cards };
+  for (const answer of answers) {
+    if (!isBlank(answer)) next[answer.questionId] = schedule(next[answer.questionId], answer);
+  }
+  return next;
+}
+
+/** The cards of today's bank, by question id. Every figure counts these, never the stored ones. */
+export type Deck = ReadonlyMap<string, CardState>;
+
+export function deckOf(cards: CardStates, bank: Bank): Deck {
+  const deck = new Map<string, CardState>();
+  for (const question of bank.questions) {
+    const card = cards[question.id];
+    if (card) deck.set(question.id, forKey(card, keyOf(question)));
+  }
+  return deck;
+}
+
+export const isDue = (card: CardState, now: Date): boolean => Date.parse(card.dueAt) <= now.getTime();
+
+export const dueCards = (deck: Deck, now: Date): CardState[] => [...deck.values()].filter((card) => isDue(card, now));
+
+export const isMistake = (card: CardState | undefined): boolean => card?.lastResult === 'wrong';
+
+export const isMastered = (card: CardState | undefined): boolean =>
+  card?.lastResult === 'correct' && card.intervalDays >= MASTERY_DAYS;

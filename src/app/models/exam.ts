@@ -1,0 +1,113 @@
+import * as v from 'valibot';
+import { type Answer, Choice, createAnswer, Id } from './answer';
+import type { Bank } from './bank';
+import { Count, Instant } from './day';
+import type { OptionIndex } from './question';
+
+export const EXAM = { questions: 20, minutes: 20, passMark: 18 } as const;
+const DURATION_MS = EXAM.minutes * 60_000;
+
+export const ExamAttempt = v.object({
+  id: v.string(),
+  questionIds: v.array(Id),
+  startedAt: Instant,
+  deadlineAt: Instant,
+  submittedAt: v.nullable(Instant),
+  state: v.picklist(['running', 'submitted', 'expired']),
+  score: Count,
+  passed: v.boolean(),
+  /** By position, like `marks` and `chosenAt`. */
+  choices: v.array(Choice),
+  /** The positions flagged as doubtful. */
+  doubts: v.array(Count),
+  /** Once graded: whether each question scored, by the key of that day. */
+  marks: v.optional(v.array(v.boolean())),
+  /** While running: when each choice was made. */
+  chosenAt: v.optional(v.array(v.nullable(Instant))),
+  /** While running: the last time that the app saw on the clock. */
+  seenAt: v.optional(Instant),
+});
+export type ExamAttempt = Readonly<v.InferOutput<typeof ExamAttempt>>;
+
+export const isRunning = (attempt: ExamAttempt): boolean => attempt.state === 'running';
+
+export function createAttempt(id: string, questionIds: string[], now: Date): ExamAttempt {
+  return {
+    id,
+    questionIds,
+    startedAt: now.toISOString(),
+    deadlineAt: new Date(now.getTime() + DURATION_MS).toISOString(),
+    submittedAt: null,
+    state: 'running',
+    score: 0,
+    passed: false,
+    choices: questionIds.map(() => null),
+    doubts: [],
+    seenAt: now.toISOString(),
+  };
+}
+
+export function remainingMs(attempt: ExamAttempt, now: Date): number {
+  return Math.min(DURATION_MS, Math.max(0, Date.parse(attempt.deadlineAt) - now.getTime()));
+}
+
+export function timeUsedMs(attempt: ExamAttempt): number {
+  return DURATION_MS - remainingMs(attempt, new Date(attempt.submittedAt ?? attempt.deadlineAt));
+}
+
+/** A choice made after the deadline does not count. */
+export function choose(attempt: ExamAttempt, position: number, option: OptionIndex, now: Date): ExamAttempt {
+  if (remainingMs(attempt, now) === 0) return attempt;
+  const seenAt = now.toISOString();
+  return {
+    ...attempt,
+    choices: attempt.questionIds.map((_, index) => (index === position ? option : (attempt.choices[index] ?? null))),
+    chosenAt: attempt.questionIds.map((_, index) =>
+      index === position ? seenAt : (attempt.chosenAt?.[index] ?? null),
+    ),
+    seenAt,
+  };
+}
+
+export function setDoubt(attempt: ExamAttempt, position: number, doubtful: boolean): ExamAttempt {
+  const others = attempt.doubts.filter((flagged) => flagged !== position);
+  return { ...attempt, doubts: doubtful ? [...others, position] : others };
+}
+
+/** Notes the time, and brings the deadline forward by as much as the clock was set back. */
+export function observeClock(attempt: ExamAttempt, now: Date, setBackMs: number): ExamAttempt {
+  const deadlineAt = new Date(Date.parse(attempt.deadlineAt) - setBackMs).toISOString();
+  return { ...attempt, deadlineAt, seenAt: now.toISOString() };
+}
+
+/**
+ * Answers are dated when they were chosen, and blanks at the start, so grading days later earns no study day.
+ * A question that left the bank during the exam is annulled: it scores, and is not logged.
+ */
+export function grade(running: ExamAttempt, bank: Bank, now: Date): { attempt: ExamAttempt; answers: Answer[] } {
+  const { chosenAt, seenAt: _seenAt, ...attempt } = running;
+  const answers = attempt.questionIds.map((questionId, position) => {
+    const question = bank.byId.get(questionId);
+    const at = new Date(chosenAt?.[position] ?? attempt.startedAt);
+    const context = { id: `${attempt.id}-${position}`, mode: 'exam', examId: attempt.id, at } as const;
+    return question && createAnswer(question, attempt.choices[position] ?? null, context);
+  });
+  const marks = answers.map((answer) => answer?.correct ?? true);
+  const score = marks.filter(Boolean).length;
+  const expired = remainingMs(attempt, now) === 0;
+  return {
+    attempt: {
+      ...attempt,
+      state: expired ? 'expired' : 'submitted',
+      submittedAt: expired ? attempt.deadlineAt : now.toISOString(),
+      score,
+      passed: score >= EXAM.passMark,
+      marks,
+    },
+    answers: answers.filter((answer) => answer !== undefined),
+  };
+}
+
+/** The questions that did not score, blanks included. */
+export const missedIds = (attempt: ExamAttempt): string[] =>
+  attempt.questionIds.filter((_, position) => !attempt.marks?.[position]);

@@ -1,0 +1,71 @@
+import type { Bank } from './bank';
+import { type CardState, type Deck, dueCards, isDue, isMistake } from './card-state';
+import type { Question } from './question';
+import { pickOne, type Random, shuffled } from './random';
+
+/** A missed question returns after this many others. */
+const RETRY_GAP = 10;
+/** Endless practice repeats none of this many latest questions. */
+const ENDLESS_GAP = 100;
+
+/** What a session knows when it picks its next question. */
+export interface Desk {
+  readonly bank: Bank;
+  readonly deck: Deck;
+  readonly now: Date;
+  /** New questions that Smart practice may still ask today. */
+  readonly allowance: number;
+  /** Ids of the questions answered in this session, in order. */
+  readonly asked: readonly string[];
+}
+
+/** An unseen question from the topic of which the learner has seen least, which spreads them over the topics. */
+function nextUnseen({ bank, deck }: Desk, random: Random): Question | undefined {
+  const [leastSeen] = shuffled([...bank.byTopic.values()], random)
+    .map((questions) => ({ size: questions.length, unseen: questions.filter(({ id }) => !deck.has(id)) }))
+    .sort((a, b) => b.unseen.length / b.size - a.unseen.length / a.size);
+  return pickOne(leastSeen?.unseen ?? [], random);
+}
+
+/** Due cards, longest overdue first, and then new ones. A miss waits its turn, unless nothing else is left. */
+export function nextSmart(desk: Desk, random: Random): Question | undefined {
+  const { asked } = desk;
+  const turn = ({ questionId }: CardState): number => asked.lastIndexOf(questionId);
+  const due = shuffled(dueCards(desk.deck, desk.now), random).sort((a, b) => Date.parse(a.dueAt) - Date.parse(b.dueAt));
+  const [missed] = due.filter((card) => turn(card) >= 0).sort((a, b) => turn(a) - turn(b));
+  const question = (card: CardState | undefined): Question | undefined => card && desk.bank.byId.get(card.questionId);
+
+  if (missed && asked.length - turn(missed) > RETRY_GAP) return question(missed);
+  return (
+    question(due.find((card) => turn(card) < 0)) ??
+    (desk.allowance > 0 ? nextUnseen(desk, random) : undefined) ??
+    question(missed)
+  );
+}
+
+export function nextEndless({ bank, asked }: Desk, random: Random): Question | undefined {
+  const gap = Math.min(ENDLESS_GAP, bank.questions.length - 1);
+  const recent = new Set(asked.slice(Math.max(0, asked.length - gap)));
+  return pickOne(
+    bank.questions.filter(({ id }) => !recent.has(id)),
+    random,
+  );
+}
+
+/** Those of `questions` whose last answer was wrong. */
+export function mistakesAmong(questions: readonly Question[], deck: Deck, random: Random): Question[] {
+  return shuffled(
+    questions.filter(({ id }) => isMistake(deck.get(id))),
+    random,
+  );
+}
+
+/** All of a topic's questions: the due ones, then the unseen, then the rest from the least well known. */
+export function topicQueue(questions: readonly Question[], deck: Deck, now: Date, random: Random): Question[] {
+  const rank = ({ id }: Question): number => {
+    const card = deck.get(id);
+    if (!card) return -1;
+    return isDue(card, now) ? -2 : card.intervalDays;
+  };
+  return shuffled(questions, random).sort((a, b) => rank(a) - rank(b));
+}

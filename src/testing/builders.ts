@@ -1,0 +1,40 @@
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
+import { mersenne } from 'pure-rand/generator/mersenne';
+import { createAnswer } from '../app/models/answer';
+import { indexBank } from '../app/models/bank';
+import { NEW_PROFILE, recordAnswers } from '../app/models/profile';
+
+export function seeded(seed) {
+  const generator = mersenne(seed);
+  return () => uniformFloat64(generator);
+}
+
+export const aQuestion = (id, overrides = {}) => ({
+  id,
+  topicId: 'topic-0',
+  text: `¿${id}?`,
+  options: ['Sí.', 'No.', 'A veces.'],
+  correctIndex: 0,
+  explanation: 'Porque sí.',
+  sources: [],
+  imageAsset: null,
+  imageAlt: null,
+  lessonSection: 'Uno',
+  ...overrides,
+});
+
+/** A bank with topics of these sizes. Its questions are q0, q1… and the first option is always right. */
+export function aBank(...sizes) {
+  const topicIds = sizes.flatMap((size, topic) => Array(size).fill(`topic-${topic}`));
+  return indexBank(topicIds.map((topicId, index) => aQuestion(`q${index}`, { topicId })));
+}
+
+let serial = 0;
+
+/** `at` without an offset is local time. `correct` is true, false, or null for a blank. */
+export function anAnswer(questionId, correct, at, mode = 'smart') {
+  const chosenIndex = correct === null ? null : Number(!correct);
+  return createAnswer(aQuestion(questionId), chosenIndex, { id: `a${serial++}`, mode, at: new Date(at) });
+}
+
+export const profileWith = (answers) => recordAnswers(NEW_PROFILE, answers);
