@@ -42,12 +42,24 @@ function readParts(root: string): Map<string, string> {
   return parts;
 }
 
+/** A traced sign has black hairlines around its frame. They start far from the centre, unlike the symbol's outlines. */
+function withoutSlivers(path: string): string {
+  const outlines = path.split(/(?=M)/).filter((outline) => {
+    const [x = 0, y = 0] = (outline.match(/-?\d*\.?\d+/g) ?? []).map(Number);
+    return Math.hypot(x - 12, y - 12) < 10;
+  });
+  return outlines.join('');
+}
+
 /** A library's black shapes, which take the `fill` of their `<use>`. Its frames and backgrounds are coloured. */
 function pictogram(id: string): string | undefined {
   const [prefix, folder] = Object.entries(LIBRARIES).find(([start]) => id.startsWith(start)) ?? ['', ''];
   const file = join(folder, `${id.slice(prefix.length)}.svg`);
   if (!prefix || !existsSync(file)) return undefined;
   const shapes = [...readSvg(file).children].filter((shape) => !shape.hasAttribute('fill'));
+  if (prefix === 'mapillary-') {
+    for (const shape of shapes) shape.setAttribute('d', withoutSlivers(shape.getAttribute('d') ?? ''));
+  }
   return `<g id="${id}">${shapes.map(serialize).join('')}</g>`;
 }
 
