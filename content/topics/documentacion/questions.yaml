@@ -26,7 +26,7 @@
 
 - id: documentacion-003
   section: Los tres documentos
-  text: Un amigo le presta su motocicleta y un agente le para y pide el permiso de circulación. Está obligado a mostrarlo...
+  text: Conduce la motocicleta de un amigo y un agente le pide el permiso de circulación. Está obligado a mostrarlo...
   options:
     - wrong: su amigo, por ser el titular.
     - wrong: quien figure como tomador del seguro.
@@ -79,11 +79,11 @@
 
 - id: documentacion-007
   section: Qué dice cada papel
-  text: ¿Qué documento debe consultar para saber si su motocicleta está autorizada a llevar un pasajero?
+  text: Para poder llevar un pasajero en la motocicleta, ¿dónde exige la norma que conste esa posibilidad?
   options:
-    - wrong: El permiso de conducción.
-    - right: El permiso de circulación.
-    - wrong: La póliza del seguro obligatorio.
+    - wrong: En el permiso de conducción.
+    - right: En el permiso de circulación.
+    - wrong: En la póliza del seguro obligatorio.
   explanation: >-
     Solo se puede llevar pasajero si así consta en el permiso de circulación, que indica las plazas de
     la moto. El permiso de conducción dice qué vehículos puede conducir una persona, pero no cuántos
@@ -259,7 +259,8 @@
   explanation: >-
     Cuando un daño importante puede afectar a la dirección, la suspensión, la transmisión o los frenos,
     la moto debe presentarse a inspección antes de volver a circular, aunque la ITV anterior no haya
-    caducado. El permiso de circulación sigue siendo el mismo.
+    caducado. La propone el agente que hace el atestado y la ordena Tráfico. El permiso de circulación
+    no cambia.
   sources: [ITV art. 6.7.a, ITV art. 5.6]
 
 - id: documentacion-021
@@ -312,7 +313,7 @@
     El resultado desfavorable indica algún defecto grave: la moto puede ir por sus propios medios al
     taller y regresar a la ITV, pero no usarse con normalidad. Los dos meses son el plazo para volver, y
     la grúa se exige cuando el resultado es negativo.
-  sources: [ITV art. 9.4, ITV art. 11.2]
+  sources: [ITV art. 9.4, ITV art. 11.2, ITV art. 11.3]
 
 - id: documentacion-025
   section: El resultado de la ITV
@@ -481,7 +482,7 @@
     El sidecar forma parte de la motocicleta y no cambia la regla: una única placa, detrás, igual que en
     los ciclomotores y los vehículos de tres ruedas. Llevar una delante y otra detrás es lo que se exige
     a los turismos.
-  sources: [RGVeh anexo XVIII.III.2]
+  sources: [RGVeh anexo XVIII.III.2, RGVeh anexo XVIII.III.1]
 
 - id: documentacion-038
   section: La matrícula

@@ -122,7 +122,6 @@
     cifra de 0,11, que aún se ve en algunos test, corresponde a permisos antiguos, y la de 0,2 es la del
     A2.
   sources: [RGCond art. 4.2]
-  reform: true
 
 - id: permisos-011
   section: El permiso A1
@@ -214,7 +213,7 @@
   section: El permiso A2
   text: Una motocicleta de 200 kg deriva de un modelo de 80 kW y se ha limitado a 35 kW. ¿Puede conducirla con el permiso A2?
   options:
-    - right: No, porque el modelo original tiene más del doble de potencia.
+    - right: No, porque el modelo original tiene más del doble de su potencia.
     - wrong: Sí, si la limitación figura en su ficha técnica.
     - wrong: No, porque el A2 no admite motocicletas limitadas.
   explanation: >-
@@ -361,16 +360,16 @@
 
 - id: permisos-030
   section: Vigencia y renovación
-  text: Si el titular de un permiso de conducción cambia de domicilio, debe comunicarlo a Tráfico...
+  text: Como norma general, ¿con qué antelación máxima se puede solicitar la prórroga del permiso de conducción?
   options:
-    - right: en el plazo de quince días.
-    - wrong: en el plazo de treinta días.
-    - wrong: al renovar el permiso.
+    - right: Tres meses antes de que caduque.
+    - wrong: Un mes antes de que caduque.
+    - wrong: Seis meses antes de que caduque.
   explanation: >-
-    El cambio de domicilio, como cualquier variación de los datos del permiso, se comunica a la Jefatura
-    Provincial de Tráfico dentro de los quince días siguientes. No se puede dejar para la próxima
-    renovación.
-  sources: [RGCond art. 10]
+    La prórroga se puede pedir desde tres meses antes de la fecha de caducidad; para adelantarla más hace
+    falta un motivo excepcional y justificado. Renovar dentro de ese plazo no hace perder días, porque
+    la nueva vigencia se cuenta desde la fecha de caducidad.
+  sources: [RGCond art. 13.1]
 
 - id: permisos-031
   section: Restricciones y adaptaciones
@@ -456,15 +455,15 @@
 
 - id: permisos-037
   section: El conductor novel
-  text: Obtiene el A2 seis meses después del B, que fue su primer permiso. ¿Cuánto tiempo debe llevar la L en la motocicleta?
+  text: Un conductor novel lleva ocho meses con la L cuando un juez le priva del derecho a conducir durante seis. Al volver a conducir, ¿debe llevarla?
   options:
-    - right: Seis meses más.
-    - wrong: Un año entero.
-    - wrong: Ninguno, porque ya tenía otro permiso.
+    - right: Sí, los cuatro meses que le faltaban.
+    - wrong: Sí, durante un año entero otra vez.
+    - wrong: No, porque su permiso ya tiene más de un año.
   explanation: >-
-    El año de conductor novel se cuenta desde el primer permiso y no vuelve a empezar con cada clase
-    nueva. Han pasado seis meses, así que faltan otros seis. Para librarse de la L habría que tener el B
-    desde hace un año.
+    El año de la L deja de contar mientras el conductor está privado del derecho a conducir, y después
+    continúa donde se quedó. Había cumplido ocho meses, así que le faltan cuatro: el plazo ni se consume
+    sin poder conducir ni empieza de cero.
   sources: [RGVeh anexo XI.V-13]
 
 - id: permisos-038
@@ -569,17 +568,16 @@
 
 - id: permisos-046
   section: Los puntos
-  text: Un motorista habla por teléfono mientras conduce, con el móvil encajado entre el casco y la cabeza. ¿Se le restan puntos?
+  text: La infracción de conducir un vehículo con un permiso que no habilita para ello, ¿resta puntos?
   options:
-    - wrong: No, porque lleva las dos manos en el manillar.
-    - right: Sí, pierde tres puntos.
-    - wrong: Sí, pierde seis puntos.
+    - wrong: No, se sanciona solo con una multa.
+    - right: Sí, resta cuatro puntos.
+    - wrong: Sí, resta seis puntos.
   explanation: >-
-    La ley menciona expresamente esta conducta desde 2022 y le asigna tres puntos, igual que al uso de
-    auriculares. Tener las manos libres no la hace legal. Los seis puntos son por usar el móvil
-    sujetándolo con la mano.
-  sources: [LSV anexo II.20, LSV anexo II.8]
-  reform: true
+    Cada clase de permiso habilita para unos vehículos concretos, y conducir uno que queda fuera de sus
+    límites resta cuatro puntos, además de la multa. Los seis se reservan para conductas como la
+    conducción temeraria o usar el móvil sujetándolo con la mano.
+  sources: [LSV anexo II.16, LSV anexo II.4, LSV anexo II.8]
 
 - id: permisos-047
   section: Los puntos
