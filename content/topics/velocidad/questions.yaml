@@ -1,1 +1,636 @@
-[]
+- id: velocidad-001
+  section: La velocidad adecuada
+  text: Circula con su motocicleta sin superar el límite de la vía. ¿Puede ser inadecuada su velocidad?
+  options:
+    - wrong: No; solo es inadecuada la que rebasa el límite.
+    - right: Sí, si no se adapta a las circunstancias.
+    - wrong: No, salvo que circule por debajo de la velocidad mínima.
+  explanation: >-
+    El límite es un techo, no una garantía. Con lluvia, gravilla, tráfico denso o cansancio, una
+    velocidad inferior a la máxima puede ser demasiado alta para controlar la moto. Rebasar el límite es
+    velocidad excesiva; no adaptarse a las circunstancias, inadecuada.
+  sources: [RGC art. 45]
+
+- id: velocidad-002
+  section: La velocidad adecuada
+  text: En una carretera con curvas y cambios de rasante, su velocidad debe permitirle...
+  options:
+    - right: detenerse siempre dentro del tramo que ve.
+    - wrong: detenerse en un máximo de 50 metros.
+    - wrong: seguir el ritmo de los vehículos que le preceden.
+  explanation: >-
+    Tras una curva o un cambio de rasante puede haber un obstáculo, así que hay que poder parar dentro
+    del campo de visión. No sirve una cifra fija de metros, porque a veces se ve mucho menos, ni tampoco
+    copiar el ritmo de los demás.
+  sources: [RGC art. 45]
+
+- id: velocidad-003
+  section: La velocidad adecuada
+  text: ¿Qué le ocurre al campo visual útil del motorista a medida que aumenta la velocidad?
+  options:
+    - wrong: Se ensancha, porque la mirada se dirige más lejos.
+    - wrong: Se mantiene igual, salvo que sea de noche.
+    - right: Se estrecha hacia el centro de la vía.
+  explanation: >-
+    Es el efecto túnel: cuanto más deprisa se circula, más se limita la visión nítida al centro de la
+    vía. Mirar lejos no lo compensa, y también ocurre de día. Por eso es fácil no ver a un peatón o a un
+    vehículo que se acerca por un lado.
+
+- id: velocidad-004
+  section: La velocidad adecuada
+  text: Se aproxima a una intersección debidamente señalizada en la que la visibilidad es prácticamente nula. ¿Qué velocidad no debe superar?
+  options:
+    - wrong: 30 km/h.
+    - right: 50 km/h.
+    - wrong: 40 km/h.
+  explanation: >-
+    En una intersección señalizada donde apenas hay visibilidad, el tope es de 50 km/h aunque la
+    carretera permita más. Es un máximo: si las circunstancias lo exigen, hay que ir más despacio o
+    detenerse. Los 30 km/h son el límite de las vías sin pavimentar.
+  sources: [RGC art. 46.1.h, RGC art. 48.1.f]
+
+- id: velocidad-005
+  section: La velocidad adecuada
+  text: Va a reducir considerablemente la velocidad sin que exista un peligro inminente. ¿Qué debe hacer?
+  options:
+    - right: Comprobar que no hay riesgo, avisar y frenar con suavidad.
+    - wrong: Frenar sin avisar, pues el de atrás guarda la distancia.
+    - wrong: Apartarse al arcén y frenar allí de forma progresiva.
+  explanation: >-
+    Antes de perder mucha velocidad hay que cerciorarse de que no hay riesgo, advertirlo con la luz de
+    freno o con el brazo y evitar la brusquedad. Que el de atrás deba guardar la distancia no libra de
+    avisar, y el arcén no es una zona de frenado.
+  sources: [RGC art. 53.1, RGC art. 109.2.c]
+
+- id: velocidad-006
+  section: La velocidad adecuada
+  text: Se acerca a un estrechamiento de la calzada y no hay señal de limitación. ¿Está obligado a moderar la velocidad?
+  options:
+    - wrong: No, aunque es aconsejable hacerlo.
+    - wrong: Solo si se acerca otro vehículo de frente.
+    - right: Sí, y a detenerse si fuera preciso.
+  explanation: >-
+    Los estrechamientos están entre los lugares donde es obligatorio circular a velocidad moderada,
+    igual que las glorietas, los pasos a nivel y los puntos con poca visibilidad. No es un simple
+    consejo ni depende de que haya una señal o venga alguien de frente.
+  sources: [RGC art. 46.1.h]
+
+- id: velocidad-007
+  section: Límites fuera de poblado
+  text: Fuera de poblado, entra con su motocicleta en la vía que indica esta señal. ¿Cuál es su velocidad máxima genérica?
+  picture:
+    name: sign-s-1
+    alt: Señal rectangular azul con dos calzadas blancas que pasan bajo un puente.
+  options:
+    - wrong: 90 km/h.
+    - wrong: 100 km/h.
+    - right: 120 km/h.
+  explanation: >-
+    La señal indica el principio de una autopista, donde las motocicletas tienen el mismo límite que los
+    turismos: 120 km/h. En esa vía, los 100 km/h corresponden a los autobuses, y los 90 km/h, a los
+    camiones y las furgonetas.
+  sources: [RGC art. 48.1.a, Señal S-1]
+
+- id: velocidad-008
+  section: Límites fuera de poblado
+  text: Con el permiso A1 recién obtenido y una motocicleta de 125 cm³, ¿tiene en autovía interurbana un límite inferior al de otros motoristas?
+  options:
+    - right: No, su límite genérico es de 120 km/h.
+    - wrong: Sí, durante el primer año su límite es de 80 km/h.
+    - wrong: Sí, con esa cilindrada su límite es de 100 km/h.
+  explanation: >-
+    El límite genérico depende de la clase de vehículo y de la vía. Para cualquier motocicleta es de 120
+    km/h en una autovía fuera de poblado: no baja por tener poca cilindrada, y hoy tampoco hay un límite
+    especial para los conductores noveles.
+  sources: [RGC art. 48.1.a]
+
+- id: velocidad-009
+  section: Límites fuera de poblado
+  text: En una autopista fuera de poblado, una motocicleta con sidecar tiene un límite genérico de...
+  options:
+    - wrong: 70 km/h, como los cuadriciclos.
+    - right: 120 km/h, como si no lo llevara.
+    - wrong: 108 km/h, como si llevara un remolque.
+  explanation: >-
+    Una motocicleta con sidecar sigue siendo una motocicleta y conserva sus límites: 120 km/h en
+    autopista. El sidecar no es un remolque, así que no se le aplica la rebaja del 10 %, ni tampoco el
+    límite de los cuadriciclos.
+  sources: [RGC art. 48.1.a, RGC art. 12.3.b]
+
+- id: velocidad-010
+  section: Límites fuera de poblado
+  text: Circula en motocicleta por esta carretera convencional, con arcén pavimentado de 1,50 metros. ¿Cuál es su límite genérico?
+  picture:
+    name: road-wide-shoulder
+    alt: Una motocicleta en una carretera con un carril para cada sentido, línea discontinua y arcenes anchos.
+  options:
+    - wrong: 100 km/h.
+    - right: 90 km/h.
+    - wrong: 80 km/h.
+  explanation: >-
+    En una carretera convencional el límite genérico de las motocicletas es de 90 km/h, sea cual sea la
+    anchura del arcén. Hasta enero de 2019 un arcén ancho permitía ir a 100 km/h, pero esa regla
+    desapareció. Los 80 km/h son para camiones y furgonetas.
+  sources: [RGC art. 48.1.a]
+  reform: true
+
+- id: velocidad-011
+  section: Límites fuera de poblado
+  text: ¿En qué carreteras convencionales puede llegar a estar permitido que una motocicleta circule a 100 km/h?
+  options:
+    - wrong: En las que tienen más de un carril para alguno de los sentidos.
+    - wrong: En ninguna, salvo durante un adelantamiento.
+    - right: En las de sentidos separados físicamente, si está señalizado.
+  explanation: >-
+    El titular de la vía puede fijar 100 km/h cuando los dos sentidos están separados físicamente, y
+    debe señalizarlo. Sin señal siguen rigiendo los 90 km/h. Tener más carriles ya no eleva el límite, y
+    adelantar tampoco.
+  sources: [RGC art. 48.1.a, RGC art. 47]
+  reform: true
+
+- id: velocidad-012
+  section: Límites fuera de poblado
+  text: Fuera de poblado, en un camino de tierra sin señales de velocidad, una motocicleta no debe superar los...
+  options:
+    - right: 30 km/h.
+    - wrong: 45 km/h.
+    - wrong: 50 km/h.
+  explanation: >-
+    Desde 2019 las vías sin pavimentar tienen su propio límite, 30 km/h, que es el mismo aunque la moto
+    esté preparada para el campo. Los 45 km/h son el máximo de los ciclomotores en carretera, y los 50
+    km/h, el de las travesías.
+  sources: [RGC art. 48.1.f, RGC art. 48.1.e, RGC art. 50.5]
+  reform: true
+
+- id: velocidad-013
+  section: Límites fuera de poblado
+  text: Su motocicleta arrastra un remolque por una carretera convencional sin señales de velocidad. ¿A qué velocidad máxima puede circular?
+  options:
+    - wrong: A 90 km/h.
+    - wrong: A 70 km/h.
+    - right: A 81 km/h.
+  explanation: >-
+    Con remolque, la motocicleta debe rebajar un 10 % su velocidad genérica. En carretera convencional
+    se restan 9 km/h a los 90 habituales y quedan 81 km/h. Los 70 km/h son el límite de los cuadriciclos
+    que no son ligeros.
+  sources: [RGC art. 12.3.b, RGC art. 48.1.a, RGC art. 48.1.h]
+
+- id: velocidad-014
+  section: Límites fuera de poblado
+  text: Un vehículo de tres ruedas asimilado a las motocicletas, ¿puede circular a 90 km/h por una carretera convencional?
+  options:
+    - wrong: No, su velocidad máxima es de 70 km/h.
+    - right: Sí, tiene los límites de las motos de dos ruedas.
+    - wrong: No, su velocidad máxima es de 80 km/h.
+  explanation: >-
+    Desde 2019, los vehículos de tres ruedas asimilados a las motocicletas comparten sus límites: 90
+    km/h en carretera convencional y 120 km/h en autopista y autovía. El tope de 70 km/h queda para los
+    demás triciclos y los cuadriciclos no ligeros.
+  sources: [RGC art. 48.1.a, RGC art. 48.1.h]
+  reform: true
+
+- id: velocidad-015
+  section: Límites fuera de poblado
+  text: Tras pasar esta señal en una carretera convencional, y si no hay otra, ¿qué velocidad máxima rige para su motocicleta?
+  picture:
+    name: sign-r-501
+    alt: Señal circular blanca con el número 60 en gris, cruzado por varias líneas negras en diagonal.
+  options:
+    - right: La genérica de la vía, 90 km/h.
+    - wrong: La que figura en la señal, 60 km/h.
+    - wrong: La genérica de la vía, 100 km/h.
+  explanation: >-
+    La señal pone fin a una limitación anterior a 60 km/h, de modo que esa cifra deja de obligar. A
+    falta de otra señal vuelve a aplicarse el límite genérico, que para una motocicleta en carretera
+    convencional es de 90 km/h y no de 100.
+  sources: [Señal R-501, RGC art. 47, RGC art. 48.1.a]
+
+- id: velocidad-016
+  section: Límites en poblado
+  text: En esta calle la calzada y la acera están al mismo nivel, en una plataforma única. ¿Cuál es el límite genérico de velocidad?
+  picture:
+    name: road-street-single-platform
+    alt: Una motocicleta y tres peatones en una calle enlosada de fachada a fachada, sin bordillos.
+  options:
+    - wrong: 10 km/h.
+    - wrong: 30 km/h.
+    - right: 20 km/h.
+  explanation: >-
+    Donde la calzada y la acera forman una plataforma única, los peatones quedan muy cerca y sin
+    bordillo que los proteja, y el límite genérico es de 20 km/h. Los 30 km/h corresponden a las calles
+    con la acera a distinto nivel y un carril por sentido.
+  sources: [RGC art. 50.1.a, RGC art. 50.1.b]
+  reform: true
+
+- id: velocidad-017
+  section: Límites en poblado
+  text: Circula por esta vía urbana, con aceras elevadas y sin señales de velocidad. ¿A qué velocidad máxima puede ir?
+  picture:
+    name: road-street-one-lane
+    alt: Una motocicleta en una calle con aceras y dos carriles, cuyas flechas apuntan en sentidos opuestos.
+  options:
+    - right: A 30 km/h.
+    - wrong: A 50 km/h.
+    - wrong: A 20 km/h.
+  explanation: >-
+    La calle tiene dos carriles en total, pero solo uno para cada sentido, así que el límite es de 30
+    km/h. Desde mayo de 2021, los 50 km/h genéricos exigen al menos dos carriles por sentido. Los 20
+    km/h son para las calles de plataforma única.
+  sources: [RGC art. 50.1]
+  reform: true
+
+- id: velocidad-018
+  section: Límites en poblado
+  text: En una vía urbana como la de la imagen, sin señales de velocidad, su motocicleta puede circular como máximo a...
+  picture:
+    name: road-street-two-lanes
+    alt: Una motocicleta en una calle de cuatro carriles, dos en cada sentido, con una doble línea continua en el centro.
+  options:
+    - wrong: 30 km/h por cualquiera de los carriles.
+    - right: 50 km/h por cualquiera de los carriles.
+    - wrong: 30 km/h por el carril derecho y 50 km/h por el izquierdo.
+  explanation: >-
+    Con dos o más carriles de uso general por sentido, el límite genérico urbano es de 50 km/h en todos
+    ellos. La bajada a 30 km/h afecta a las calles de un carril por sentido; aquí haría falta
+    señalizarla para imponerla en un carril o en toda la vía.
+  sources: [RGC art. 50.1.c, RGC art. 50.2]
+  reform: true
+
+- id: velocidad-019
+  section: Límites en poblado
+  text: Esta calle tiene un carril de uso general y otro reservado para autobuses. Si no hay señales de velocidad, ¿puede circular a 50 km/h?
+  picture:
+    name: road-bus-lane
+    alt: Calle de sentido único con dos carriles. La motocicleta va por el izquierdo; el derecho lleva pintada la palabra «BUS».
+  options:
+    - wrong: Sí, porque hay dos carriles en el mismo sentido.
+    - right: No, el límite es de 30 km/h.
+    - wrong: No, el límite es de 40 km/h.
+  explanation: >-
+    Los carriles reservados al transporte público o a determinados usuarios no se cuentan al fijar el
+    límite. Aunque se vean dos carriles, a estos efectos la calle tiene uno solo por sentido y no se
+    pueden superar los 30 km/h.
+  sources: [RGC art. 50.1]
+  reform: true
+
+- id: velocidad-020
+  section: Límites en poblado
+  text: ¿Puede estar permitido circular a 50 km/h por una calle de un único carril por sentido?
+  options:
+    - wrong: No, el ayuntamiento solo puede rebajar los límites.
+    - wrong: Sí, siempre que la calle sea de sentido único.
+    - right: Sí, si el ayuntamiento lo ha señalizado así.
+  explanation: >-
+    Lo normal en esas calles son 30 km/h, pero la autoridad municipal puede subir el límite de forma
+    excepcional hasta 50 km/h mediante una señal. Que la calle sea de sentido único no cambia nada: con
+    un solo carril y sin señal, rigen los 30 km/h.
+  sources: [RGC art. 50.3, RGC art. 50.1.b]
+  reform: true
+
+- id: velocidad-021
+  section: Límites en poblado
+  text: En una travesía con un carril para cada sentido y sin señales de velocidad, el límite es de...
+  options:
+    - right: 50 km/h, igual que si tuviera dos carriles para cada sentido.
+    - wrong: 30 km/h, como en las calles de un carril por sentido.
+    - wrong: 90 km/h, como en el resto de la carretera.
+  explanation: >-
+    Una travesía es el tramo de carretera que atraviesa un poblado y tiene un límite genérico propio de
+    50 km/h, que puede rebajarse con señales. La regla de los 30 km/h por tener un solo carril por
+    sentido es de las vías urbanas, no de las travesías.
+  sources: [RGC art. 50.5, LSV anexo I.71]
+
+- id: velocidad-022
+  section: Límites en poblado
+  text: Una autovía discurre por dentro de un poblado. Si ninguna señal indica otra cosa, ¿cuál es la velocidad máxima de su motocicleta?
+  options:
+    - wrong: 50 km/h.
+    - right: 80 km/h.
+    - wrong: 120 km/h.
+  explanation: >-
+    Las autopistas y autovías tienen un límite genérico de 80 km/h mientras transcurren dentro de
+    poblado. Puede ampliarse con señales, sin pasar de los 120 km/h que rigen fuera. Los 50 km/h son
+    para travesías y calles de varios carriles por sentido.
+  sources: [RGC art. 50.6]
+
+- id: velocidad-023
+  section: Límites en poblado
+  text: Llega a un pueblo por una carretera convencional. Las normas de velocidad en poblado le obligan a partir...
+  options:
+    - wrong: de las primeras casas junto a la calzada.
+    - wrong: del primer paso para peatones.
+    - right: de la señal de entrada a poblado.
+  explanation: >-
+    La señal con el nombre de la población marca el punto desde el que rigen las normas de poblado,
+    aunque todavía no haya casas ni pasos para peatones. Por eso hay que reducir antes y llegar a ella a
+    la velocidad permitida.
+  sources: [Señal S-500]
+
+- id: velocidad-024
+  section: Otros vehículos y adelantamientos
+  text: En una carretera convencional, ¿puede una motocicleta rebasar en 20 km/h el límite genérico para adelantar?
+  options:
+    - wrong: Sí, si el otro vehículo circula por debajo del límite.
+    - wrong: Sí, pero solo durante el tiempo que dure la maniobra.
+    - right: No, el límite tampoco puede superarse mientras se adelanta.
+  explanation: >-
+    El margen de 20 km/h que tenían turismos y motocicletas en las carreteras convencionales se suprimió
+    en marzo de 2022. Hoy el límite rige también durante el adelantamiento; si no basta para completarlo
+    con seguridad, no se adelanta.
+  sources: [LSV art. 21.1, RGC art. 48.1.a]
+  reform: true
+
+- id: velocidad-025
+  section: Otros vehículos y adelantamientos
+  text: En una autopista, el turismo que le precede circula a 120 km/h. ¿Le está permitido adelantarlo con su motocicleta?
+  options:
+    - right: No, porque tendría que superar la velocidad máxima.
+    - wrong: Sí, si no pasa de 140 km/h durante la maniobra.
+    - wrong: Sí, si el carril izquierdo está libre y lo señaliza con antelación.
+  explanation: >-
+    Para adelantar hay que ir más deprisa que el otro vehículo, y ese turismo ya circula al máximo
+    permitido a una motocicleta. Ni señalizar ni tener el carril libre autoriza a pasar de 120 km/h: no
+    existe ningún margen para adelantar.
+  sources: [RGC art. 48.1.a, LSV art. 21.1]
+
+- id: velocidad-026
+  section: Otros vehículos y adelantamientos
+  text: En una autovía interurbana, un camión circula a 90 km/h, su velocidad máxima. ¿Puede adelantarlo con su motocicleta?
+  options:
+    - wrong: No, porque ya circula a la velocidad máxima.
+    - right: Sí, sin pasar de 120 km/h.
+    - wrong: Sí, sin pasar de 110 km/h.
+  explanation: >-
+    Cada vehículo responde de su propio límite. El camión no puede pasar de 90 km/h en autovía, pero la
+    motocicleta puede llegar a 120 km/h, así que tiene margen para adelantarlo. Su tope no se calcula
+    sumando 20 km/h a la velocidad del camión.
+  sources: [RGC art. 48.1.a]
+
+- id: velocidad-027
+  section: Otros vehículos y adelantamientos
+  text: Quiere adelantar en autopista a un autobús. Como norma general, ese vehículo tiene un límite genérico de...
+  options:
+    - right: 100 km/h, inferior al de su motocicleta.
+    - wrong: 90 km/h, el mismo que tienen los camiones.
+    - wrong: 120 km/h, igual que su motocicleta.
+  explanation: >-
+    Los autobuses, como los vehículos mixtos adaptables, tienen un límite genérico de 100 km/h en
+    autopista y autovía, por lo que una motocicleta puede adelantarlos sin rebasar sus 120 km/h. Los 90
+    km/h son para camiones, furgonetas y automóviles con remolque.
+  sources: [RGC art. 48.1.a]
+
+- id: velocidad-028
+  section: Otros vehículos y adelantamientos
+  text: Adelanta a un camión en una carretera convencional y ve que, a 90 km/h, no le dará tiempo a terminar antes de una curva. ¿Qué debe hacer?
+  options:
+    - wrong: Acelerar hasta 110 km/h para acortar la maniobra.
+    - right: Desistir y volver a su carril, detrás del camión.
+    - wrong: Mantener los 90 km/h y arrimarse al camión hasta rebasarlo.
+  explanation: >-
+    Si el adelantamiento no puede terminarse con seguridad dentro del límite, hay que reducir la marcha
+    y regresar al carril, avisando a quienes vienen detrás. Subir a 110 km/h dejó de estar permitido en
+    2022, y arrimarse al camión solo añade peligro.
+  sources: [RGC art. 85.2, RGC art. 48.1.a]
+  reform: true
+
+- id: velocidad-029
+  section: Otros vehículos y adelantamientos
+  text: Tiene el permiso A2 y conduce un ciclomotor por una carretera convencional. ¿Puede circular a 60 km/h?
+  options:
+    - wrong: Sí, porque su permiso le autoriza a conducir motocicletas.
+    - wrong: Sí, salvo que circule por el arcén.
+    - right: No, un ciclomotor nunca debe superar los 45 km/h.
+  explanation: >-
+    El límite de 45 km/h va unido al vehículo y no al permiso de quien lo conduce. Un ciclomotor no
+    puede superarlo ni en la calzada ni en el arcén, aunque su conductor tenga el A2 y la carretera
+    admita 90 km/h para las motocicletas.
+  sources: [RGC art. 48.1.e]
+
+- id: velocidad-030
+  section: Otros vehículos y adelantamientos
+  text: Un cuadriciclo que no es ligero circula por una carretera convencional. Su velocidad máxima es de...
+  options:
+    - right: 70 km/h.
+    - wrong: 45 km/h.
+    - wrong: 90 km/h.
+  explanation: >-
+    Los cuadriciclos, igual que los vehículos de tres ruedas no asimilados a motocicletas, no pueden
+    pasar de 70 km/h en ninguna vía por la que tengan permitido circular. Los 45 km/h son para los
+    cuadriciclos ligeros, y los 90 km/h, para las motocicletas.
+  sources: [RGC art. 48.1.h, RGC art. 48.1.e]
+
+- id: velocidad-031
+  section: Velocidad mínima
+  text: En la vía que anuncia esta señal, ¿cuál es, como norma general, la velocidad mínima de una motocicleta?
+  picture:
+    name: sign-s-1a
+    alt: Señal rectangular azul con la palabra «Autovía» sobre dos calzadas de dos carriles.
+  options:
+    - wrong: 45 km/h.
+    - wrong: 80 km/h.
+    - right: 60 km/h.
+  explanation: >-
+    La señal anuncia una autovía. En ella, igual que en una autopista, los vehículos a motor no deben
+    circular a menos de 60 km/h sin causa justificada, sea cual sea su cilindrada. Los 45 km/h son la
+    mínima de una motocicleta en carretera convencional.
+  sources: [RGC art. 49.1, Señal S-1a]
+
+- id: velocidad-032
+  section: Velocidad mínima
+  text: En una carretera convencional, una motocicleta va a velocidad anormalmente reducida si, sin motivo, circula a menos de...
+  options:
+    - wrong: 50 km/h.
+    - right: 45 km/h.
+    - wrong: 60 km/h.
+  explanation: >-
+    Fuera de autopistas y autovías, la velocidad mínima es la mitad de la genérica de cada vehículo.
+    Como la motocicleta tiene 90 km/h en carretera convencional, su mínima es de 45 km/h. Los 60 km/h
+    son la mínima de autopistas y autovías.
+  sources: [RGC art. 49.1, RGC art. 48.1.a]
+
+- id: velocidad-033
+  section: Velocidad mínima
+  text: No hay más vehículos en la autovía y quiere disfrutar del paisaje. ¿Puede circular a 50 km/h con su motocicleta?
+  options:
+    - right: No, aunque no entorpezca a otros vehículos.
+    - wrong: Sí, si se mantiene en el carril derecho.
+    - wrong: Sí, si enciende la señal de emergencia.
+  explanation: >-
+    Circular por una autovía a menos de 60 km/h sin causa justificada está prohibido aunque no haya
+    otros vehículos. La señal de emergencia sirve para avisar cuando no se puede alcanzar la mínima; no
+    da permiso para ir despacio por gusto.
+  sources: [RGC art. 49.1, RGC art. 49.3]
+
+- id: velocidad-034
+  section: Velocidad mínima
+  text: En una autopista encuentra una retención y el tráfico avanza muy despacio. ¿Está permitido circular por debajo de la velocidad mínima?
+  options:
+    - wrong: No, debe abandonarla por la primera salida.
+    - right: Sí, porque ir más deprisa supondría un riesgo.
+    - wrong: Solo si lo autoriza un panel de mensaje variable.
+  explanation: >-
+    Se puede bajar de la mínima cuando el tráfico, la vía o el vehículo impiden mantenerla sin riesgo, y
+    no hace falta que lo autorice ningún panel. Dejar la autopista por la primera salida se exige a
+    quien va muy despacio por una emergencia, como una avería.
+  sources: [RGC art. 49.2, RGC art. 38.2]
+
+- id: velocidad-035
+  section: Distancia de seguridad
+  text: Circula con su motocicleta detrás de un turismo, como en la imagen. ¿Qué separación debe dejar con él?
+  picture:
+    name: road-following-gap
+    alt: Una motocicleta sigue a un turismo por una carretera. El espacio entre ambos está marcado con un interrogante.
+  options:
+    - wrong: Al menos 50 metros, cualquiera que sea la velocidad.
+    - wrong: La necesaria para esquivarlo por un lado si frena.
+    - right: La que le permita detenerse sin chocar si frena de golpe.
+  explanation: >-
+    La distancia de seguridad es la que permite parar sin colisionar ante un frenazo, y cambia con la
+    velocidad, la adherencia y los frenos. No basta con confiar en esquivar. Los 50 metros se exigen en
+    ciertos casos a los vehículos pesados o muy largos.
+  sources: [RGC art. 54.1, RGC art. 54.2]
+
+- id: velocidad-036
+  section: Distancia de seguridad
+  text: En poblado, ¿es obligatorio dejar con el vehículo de delante espacio suficiente para detenerse si frena bruscamente?
+  options:
+    - right: Sí, siempre, igual que cuando circula fuera de poblado.
+    - wrong: No, en poblado es solo una recomendación.
+    - wrong: Sí, salvo que la calle esté limitada a 30 km/h.
+  explanation: >-
+    El espacio para detenerse sin chocar es obligatorio en todas las vías y a cualquier velocidad. Lo
+    que no se exige en poblado es otra cosa: el hueco adicional para que quien viene detrás pueda
+    adelantar.
+  sources: [RGC art. 54.1, RGC art. 54.3.a]
+
+- id: velocidad-037
+  section: Distancia de seguridad
+  text: Circula detrás de un camión que le protege del viento. ¿Es correcto acercarse a él más que a un turismo?
+  options:
+    - wrong: Sí, porque un camión tarda más en detenerse.
+    - wrong: Sí, si se coloca donde su conductor pueda verle.
+    - right: No, porque le tapa la vía y puede frenar de repente.
+  explanation: >-
+    Un camión no protege: oculta lo que ocurre delante, de modo que sus frenazos y los baches llegan por
+    sorpresa. Hay que poder detenerse sin alcanzarlo, y conviene quedarse aún más atrás para ver mejor,
+    sin contar con que tardará en parar.
+  sources: [RGC art. 54.1]
+
+- id: velocidad-038
+  section: Distancia de seguridad
+  text: En una carretera de un carril por sentido donde se puede adelantar, sigue a un turismo sin intención de adelantarlo. Además de poder detenerse, debe dejar...
+  options:
+    - right: hueco para que el vehículo que le sigue pueda adelantarle.
+    - wrong: al menos 100 metros de separación con el turismo.
+    - wrong: libre el carril, pasando al arcén, si alguien le sigue.
+  explanation: >-
+    Quien no va a adelantar debe dejar delante un espacio en el que pueda meterse con seguridad el
+    vehículo que le adelante. Para una motocicleta no se mide en metros fijos ni obliga a salir al
+    arcén. Los 100 metros son la distancia de los túneles.
+  sources: [RGC art. 54.2, RGC art. 95.6]
+
+- id: velocidad-039
+  section: Distancia de seguridad
+  text: ¿Dónde deja de ser obligatorio el hueco adicional con el vehículo de delante para que otros puedan adelantarle?
+  options:
+    - wrong: En las carreteras que tienen arcén pavimentado.
+    - right: Donde hay más de un carril para su sentido.
+    - wrong: En los tramos rectos con buena visibilidad.
+  explanation: >-
+    Con varios carriles en el mismo sentido, quien adelanta no necesita intercalarse. Tampoco se exige
+    ese hueco en poblado, donde está prohibido adelantar o con tráfico saturado. El arcén no influye, y
+    en las rectas despejadas es donde más se usa.
+  sources: [RGC art. 54.3]
+
+- id: velocidad-040
+  section: Distancia de seguridad
+  text: Fuera de los túneles y con el firme seco, se aconseja mantener con el vehículo de delante un intervalo de al menos...
+  options:
+    - wrong: 0,75 segundos, el tiempo de reacción.
+    - right: 2 segundos, a cualquier velocidad.
+    - wrong: 1 segundo, porque la moto pesa poco.
+  explanation: >-
+    Se elige un punto fijo y se cuenta desde que pasa el otro vehículo: deben transcurrir al menos dos
+    segundos. La regla vale a cualquier velocidad, porque los metros crecen con ella. Un segundo o menos
+    se consume casi entero en reaccionar.
+
+- id: velocidad-041
+  section: Distancia de seguridad
+  text: Sigue a otro vehículo y llega a un tramo con el firme mojado. Si mantiene la misma velocidad, la distancia de seguridad debe ser...
+  options:
+    - wrong: la misma, si su motocicleta tiene ABS.
+    - wrong: mayor, porque aumenta el tiempo de reacción.
+    - right: mayor, porque aumenta la distancia de frenado.
+  explanation: >-
+    Sobre mojado los neumáticos agarran menos y la moto necesita más metros para parar, así que hay que
+    separarse más. El ABS evita que las ruedas se bloqueen, pero no devuelve la adherencia. El tiempo de
+    reacción depende del conductor, no del firme.
+  sources: [RGC art. 54.1]
+
+- id: velocidad-042
+  section: Distancia en túneles
+  text: Circula con su motocicleta por este túnel y no pretende adelantar. ¿Qué separación mínima debe guardar con el vehículo de delante?
+  picture:
+    name: road-tunnel
+    alt: Una motocicleta sigue a un turismo dentro de un túnel. El espacio entre ambos está marcado con un interrogante.
+  options:
+    - right: 100 metros o 4 segundos.
+    - wrong: 150 metros o 6 segundos.
+    - wrong: 50 metros o 2 segundos.
+  explanation: >-
+    En túneles y pasos inferiores, quien no va a adelantar debe mantener al menos 100 metros o un
+    intervalo de cuatro segundos. Los 150 metros o seis segundos se exigen a los vehículos de más de
+    3.500 kg de masa máxima autorizada.
+  sources: [RGC art. 95.6]
+
+- id: velocidad-043
+  section: Distancia en túneles
+  text: En un túnel, sigue con su motocicleta a un camión a 120 metros y no va a adelantarlo. ¿Cumple la separación mínima fijada para los túneles?
+  options:
+    - wrong: No, detrás de un camión hay que dejar 150 metros.
+    - right: Sí, porque a una motocicleta se le exigen 100 metros.
+    - wrong: No, en un túnel hay que dejar al menos 200 metros.
+  explanation: >-
+    La separación mínima depende del vehículo que se conduce, no del que va delante. A una motocicleta
+    le corresponden 100 metros o cuatro segundos. Los 150 metros obligan al conductor del vehículo de
+    más de 3.500 kg respecto al que le precede.
+  sources: [RGC art. 95.6]
+
+- id: velocidad-044
+  section: Sanciones
+  text: No mantener la distancia de seguridad con el vehículo que le precede, ¿supone la pérdida de puntos?
+  options:
+    - wrong: No, se sanciona solo con una multa.
+    - wrong: Sí, de 2 puntos.
+    - right: Sí, de 4 puntos.
+  explanation: >-
+    Circular demasiado cerca del vehículo de delante es una infracción grave que, además de la multa de
+    200 euros, resta 4 puntos. No hace falta que llegue a producirse un alcance: basta con no guardar la
+    distancia.
+  sources: [LSV anexo II.14, RGC art. 54.4, LSV art. 80.1]
+
+- id: velocidad-045
+  section: Sanciones
+  text: En una vía urbana, el exceso de velocidad es por sí solo un delito cuando se supera el límite en más de...
+  options:
+    - right: 60 km/h.
+    - wrong: 80 km/h.
+    - wrong: 40 km/h.
+  explanation: >-
+    Es delito superar la velocidad permitida en más de 60 km/h en vía urbana, aunque no haya accidente:
+    por ejemplo, ir a 95 km/h por una calle limitada a 30. El umbral de más de 80 km/h de exceso es el
+    de las vías interurbanas.
+  sources: [CP art. 379.1]
+
+- id: velocidad-046
+  section: Sanciones
+  text: Un motorista circula a 180 km/h por una carretera convencional limitada a 90 km/h, sin causar ningún accidente. ¿Comete un delito?
+  options:
+    - wrong: No, es una infracción muy grave, pues no ha habido daños.
+    - right: Sí, porque rebasa el límite en más de 80 km/h.
+    - wrong: No, para ello tendría que superar los 200 km/h.
+  explanation: >-
+    En vía interurbana es delito exceder el límite en más de 80 km/h, y aquí el exceso es de 90. No se
+    necesita que haya daños. Los 200 km/h son el umbral donde el límite es de 120. La condena incluye
+    siempre la privación del derecho a conducir.
+  sources: [CP art. 379.1]
