@@ -3,21 +3,23 @@ import type { Answer } from './answer';
 import type { CardStates } from './card-state';
 import { Count } from './day';
 import { addToDays, DayTotals } from './day-totals';
+import { addToRecall, NO_RECALL, Recall } from './recall';
 
 /**
  * What the screens need from the answer log, kept up as answers arrive so that no screen reads the log.
  * Stored totals that do not fit this shape, or do not count every answer, are rebuilt from the log.
  */
-export const Totals = v.object({ answerCount: Count, days: DayTotals });
+export const Totals = v.object({ answerCount: Count, days: DayTotals, recall: Recall });
 export type Totals = Readonly<v.InferOutput<typeof Totals>>;
 
-export const NO_TOTALS: Totals = { answerCount: 0, days: {} };
+export const NO_TOTALS: Totals = { answerCount: 0, days: {}, recall: NO_RECALL };
 
 /** `cards` are the card states from before these answers. */
 export function addToTotals(totals: Totals, answers: readonly Answer[], cards: CardStates): Totals {
   return {
     answerCount: totals.answerCount + answers.length,
     days: addToDays(totals.days, answers, (id) => id in cards),
+    recall: addToRecall(totals.recall, answers),
   };
 }
 

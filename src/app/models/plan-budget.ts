@@ -1,0 +1,51 @@
+import { isExamOver } from './countdown';
+import { type Day, daysBetween } from './day';
+import type { DayStart } from './plan-day';
+import type { PlanInput } from './plan-input';
+import { historiesOf, isUnseen, type Past, type QuestionHistory } from './question-history';
+import { missesOf, runOf } from './results';
+import { studyDay } from './study-day';
+
+/** The plan never suggests more than a person will keep up, nor less than makes a habit. */
+export const SUGGESTED_MINUTES = { min: 10, max: 90, onExamDay: 30, step: 5 } as const;
+
+/** The time that there is and the work that is left, as the study day began. Today's answers change none of it. */
+export interface PlanBudget {
+  readonly today: Day;
+  readonly start: DayStart;
+  readonly histories: readonly QuestionHistory[];
+  readonly secondsPerAnswer: number;
+  readonly answersNeeded: number;
+  readonly suggestedMinutes: number;
+  readonly minutesPerDay: number;
+}
+
+function answersToLearn(past: Past): number {
+  if (isUnseen(past)) return 3.5;
+  return Math.max(0, (missesOf(past.results) ? 4 : 2) - runOf(past.results));
+}
+
+function suggestMinutes(minutesNeeded: number, daysLeft: number): number {
+  const { min, max, onExamDay, step } = SUGGESTED_MINUTES;
+  const daily = Math.ceil(minutesNeeded / Math.max(1, daysLeft) / step) * step;
+  return Math.max(min, Math.min(daysLeft === 0 ? onExamDay : max, daily));
+}
+
+/** Null when there is no exam ahead. */
+export function planBudget({ bank, profile, now }: PlanInput): PlanBudget | null {
+  const { examDate } = profile.settings;
+  if (!examDate || isExamOver(examDate, now)) return null;
+
+  const today = studyDay(now);
+  const daysLeft = daysBetween(today, examDate);
+  const { recall } = profile.totals;
+  const histories = historiesOf(bank, recall, today);
+  const unseen = histories.filter(({ atDawn }) => isUnseen(atDawn)).length;
+  const secondsPerAnswer = recall.pace.day === today ? recall.pace.secondsBefore : recall.pace.seconds;
+  const answersNeeded = histories.reduce((sum, { atDawn }) => sum + answersToLearn(atDawn), 0);
+  const suggestedMinutes = suggestMinutes((answersNeeded * secondsPerAnswer) / 60, daysLeft);
+  const minutesPerDay = profile.settings.minutesPerDay ?? suggestedMinutes;
+  const budget = Math.round((minutesPerDay * 60) / secondsPerAnswer);
+  const start = { daysLeft, budget, seen: histories.length - unseen, unseen };
+  return { today, start, histories, secondsPerAnswer, answersNeeded, suggestedMinutes, minutesPerDay };
+}
