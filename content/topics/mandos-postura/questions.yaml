@@ -1,1 +1,595 @@
-[]
+- id: mandos-postura-001
+  section: Los mandos
+  text: En el manillar de la imagen, ¿con qué mando se acciona el freno delantero?
+  picture:
+    name: moto-handlebar-numbered
+    alt: Manillar visto desde el asiento. El 1 señala la maneta izquierda; el 2, la maneta derecha; el 3, el puño derecho, y el 4, los botones de la izquierda.
+  options:
+    - wrong: Con el número 1.
+    - right: Con el número 2.
+    - wrong: Con el número 3.
+  explanation: >-
+    El freno delantero se acciona con la maneta derecha, situada delante del puño del acelerador. La
+    maneta izquierda es el embrague en las motos con marchas y el freno trasero en las automáticas.
+
+- id: mandos-postura-002
+  section: Los mandos
+  text: En una motocicleta con cambio manual, la maneta señalada con el número 1 acciona...
+  picture:
+    name: moto-handlebar-numbered
+    alt: Manillar visto desde el asiento. El 1 señala la maneta izquierda; el 2, la maneta derecha; el 3, el puño derecho, y el 4, los botones de la izquierda.
+  options:
+    - wrong: el freno trasero.
+    - wrong: el freno delantero.
+    - right: el embrague.
+  explanation: >-
+    Con cambio manual, la mano izquierda maneja el embrague, que separa el motor de la caja de cambios
+    para salir, cambiar de marcha y detenerse. Esa maneta solo hace de freno trasero en las motos
+    automáticas.
+
+- id: mandos-postura-003
+  section: Los mandos
+  text: En una motocicleta con cambio manual, ¿qué se acciona al pisar el pedal señalado?
+  picture:
+    name: moto-brake-pedal
+    alt: Bota derecha sobre la estribera. Una interrogación señala el pedal que queda bajo la puntera, con una flecha hacia abajo.
+  options:
+    - right: El freno trasero.
+    - wrong: El freno delantero.
+    - wrong: El cambio de marchas.
+  explanation: >-
+    El pedal del pie derecho frena la rueda trasera. La delantera se frena con la mano derecha, y las
+    marchas se cambian con el otro pie. Conviene llevar la bota cerca del pedal, pero sin apoyarla en
+    él.
+
+- id: mandos-postura-004
+  section: Los mandos
+  text: En un escúter con cambio automático, ¿sirve para frenar la maneta izquierda del manillar?
+  options:
+    - wrong: No, acciona el embrague.
+    - wrong: Sí, es el mando del freno delantero.
+    - right: Sí, es el mando del freno trasero.
+  explanation: >-
+    En un escúter el embrague funciona solo, así que la maneta izquierda queda libre para el freno
+    trasero. El delantero sigue en la mano derecha. Apretarla como si fuera un embrague provoca una
+    frenada inesperada.
+
+- id: mandos-postura-005
+  section: Los mandos
+  text: ¿Qué mandos maneja el conductor de una motocicleta con la mano derecha?
+  options:
+    - right: El acelerador y el freno delantero.
+    - wrong: El acelerador y el embrague.
+    - wrong: El embrague y el freno trasero.
+  explanation: >-
+    La mano derecha gira el puño del acelerador y aprieta la maneta del freno delantero, de modo que al
+    ir a frenar es natural cortar gas. El embrague queda al otro lado del manillar.
+
+- id: mandos-postura-006
+  section: Los mandos
+  text: Como norma general, ¿se accionan con la mano izquierda el claxon y el cambio de luces de una motocicleta?
+  options:
+    - wrong: No, los dos se accionan con la derecha.
+    - right: Sí, sin soltar el puño.
+    - wrong: El claxon sí, pero las luces van a la derecha.
+  explanation: >-
+    El claxon, el cambio entre cruce y carretera y los intermitentes suelen agruparse junto al puño
+    izquierdo, al alcance del pulgar. Así la mano derecha puede dedicarse a acelerar y frenar.
+
+- id: mandos-postura-007
+  section: Los mandos
+  text: ¿Para qué sirve el interruptor rojo señalado junto al puño derecho?
+  picture:
+    name: moto-handlebar-red-switch
+    alt: Mitad derecha de un manillar. Una interrogación señala un interruptor rojo, sin ningún triángulo, pegado al puño.
+  options:
+    - wrong: Para encender la señal de emergencia.
+    - right: Para detener el motor al instante.
+    - wrong: Para bloquear la dirección al estacionar.
+  explanation: >-
+    Es el cortacorriente: apaga el motor sin soltar el manillar ni buscar la llave, algo útil tras una
+    caída o si se atasca el acelerador. El mando de la señal de emergencia se reconoce porque lleva
+    dibujado un triángulo.
+
+- id: mandos-postura-008
+  section: Arrancar y cambiar de marcha
+  text: ¿Qué función tiene la palanca señalada, que se maneja con el pie izquierdo?
+  picture:
+    name: moto-gear-lever
+    alt: Bota izquierda sobre la estribera. Una interrogación señala una palanca situada ante la puntera, con flechas hacia arriba y hacia abajo.
+  options:
+    - wrong: Accionar el embrague.
+    - right: Cambiar de marcha.
+    - wrong: Frenar la rueda de atrás.
+  explanation: >-
+    Es la palanca de cambio: se pisa para reducir y se empuja hacia arriba para pasar a marchas más
+    largas. A diferencia de un turismo, la moto lleva el embrague en la mano, y su pedal de freno está a
+    la derecha.
+
+- id: mandos-postura-009
+  section: Arrancar y cambiar de marcha
+  text: Con el cambio habitual de una motocicleta, para pasar de punto muerto a primera se aprieta el embrague y...
+  options:
+    - right: se pisa la palanca con el pie izquierdo.
+    - wrong: se levanta la palanca con el pie izquierdo.
+    - wrong: se pisa la palanca con el pie derecho.
+  explanation: >-
+    La primera está abajo del todo, el punto muerto justo encima y las demás marchas hacia arriba. Si
+    desde punto muerto se levanta la palanca entra la segunda, y es fácil que el motor se cale al salir.
+
+- id: mandos-postura-010
+  section: Arrancar y cambiar de marcha
+  text: Si a velocidad elevada reduce de marcha y suelta el embrague de golpe, ¿puede averiarse la motocicleta?
+  options:
+    - wrong: No, el embrague absorbe todo el tirón.
+    - wrong: Solo si la transmisión es por cadena.
+    - right: Sí, sobre todo la transmisión.
+  explanation: >-
+    La rueda obliga al motor a subir de vueltas bruscamente y el tirón castiga la transmisión, sea de
+    cadena o de cardán. Además, la rueda trasera puede patinar. Primero se pierde velocidad y luego se
+    reduce, soltando el embrague poco a poco.
+
+- id: mandos-postura-011
+  section: Arrancar y cambiar de marcha
+  text: Con el motor frío, ¿conviene calentarlo varios minutos en parado antes de iniciar la marcha?
+  options:
+    - wrong: Sí, dando acelerones cortos.
+    - wrong: Sí, siempre al ralentí y sin acelerar.
+    - right: No, es mejor salir enseguida con suavidad.
+  explanation: >-
+    Lo eficiente es arrancar sin tocar el acelerador y echar a andar sin exigir al motor, que se
+    calienta antes en marcha. Tenerlo minutos al ralentí gasta y contamina para nada, y los acelerones
+    en frío lo desgastan.
+
+- id: mandos-postura-012
+  section: Arrancar y cambiar de marcha
+  text: Va a iniciar la marcha cuesta arriba con una motocicleta de cambio manual. ¿Cómo evita que retroceda?
+  options:
+    - right: Con el freno trasero, hasta notar que el motor empuja.
+    - wrong: Con el embrague apretado a fondo y el motor acelerado.
+    - wrong: Con los dos pies en el suelo, sin frenar.
+  explanation: >-
+    El pie derecho sujeta la moto con el freno trasero y deja la mano libre para dosificar el gas
+    mientras se suelta el embrague. Con el embrague apretado a fondo el motor no llega a la rueda y la
+    moto se va hacia atrás.
+
+- id: mandos-postura-013
+  section: Arrancar y cambiar de marcha
+  text: En las motocicletas de carburador que lo llevan, el estárter sirve para...
+  options:
+    - wrong: dar paso a la reserva de combustible.
+    - right: facilitar el arranque en frío.
+    - wrong: ganar potencia al subir pendientes.
+  explanation: >-
+    El estárter enriquece la mezcla, es decir, aumenta la proporción de gasolina para que el motor frío
+    arranque. Hay que quitarlo cuando se calienta: puesto no da más potencia, sino más consumo y un
+    funcionamiento irregular.
+
+- id: mandos-postura-014
+  section: Instrumentos y testigos
+  text: ¿Qué indica el instrumento señalado con el número 2?
+  picture:
+    name: moto-instruments-numbered
+    alt: Dos esferas con aguja. La 1 va de 0 a 180 y lleva el rótulo «km/h». La 2 va de 0 a 12, lleva el rótulo «×1000» y tiene una zona roja al final.
+  options:
+    - wrong: Los miles de kilómetros recorridos.
+    - wrong: Las vueltas por minuto de la rueda trasera.
+    - right: Las vueltas por minuto del cigüeñal.
+  explanation: >-
+    Es el tacómetro o cuentarrevoluciones, que mide lo deprisa que gira el motor: un 5 en la esfera son
+    5.000 revoluciones por minuto. No cuenta las vueltas de la rueda, y por eso marca aunque la moto
+    esté detenida.
+
+- id: mandos-postura-015
+  section: Instrumentos y testigos
+  text: Mientras acelera en tercera, la aguja del tacómetro se acerca a la zona roja. ¿Qué conviene hacer?
+  options:
+    - right: Pasar a una marcha más larga o cortar gas.
+    - wrong: Reducir a una marcha más corta.
+    - wrong: Seguir así, porque ahí se gasta menos.
+  explanation: >-
+    La zona roja marca un régimen que puede dañar el motor. Con una marcha más larga, o con menos gas,
+    bajan las revoluciones. Reducir haría justo lo contrario: a la misma velocidad, el motor giraría
+    todavía más deprisa.
+
+- id: mandos-postura-016
+  section: Instrumentos y testigos
+  text: Una motocicleta que alcanza 90 km/h en llano, ¿está obligada a llevar velocímetro?
+  options:
+    - right: Sí, y debe marcar en km/h.
+    - wrong: No, si ya dispone de cuentarrevoluciones.
+    - wrong: No, solo las que superan los 100 km/h.
+  explanation: >-
+    Todo vehículo de motor capaz de superar los 40 km/h en llano debe llevar un indicador de velocidad
+    en kilómetros por hora. El cuentarrevoluciones no lo sustituye, porque informa del giro del motor y
+    no de la velocidad.
+  sources: [RGVeh art. 11.11]
+
+- id: mandos-postura-017
+  section: Instrumentos y testigos
+  text: Para saber qué distancia ha recorrido la motocicleta desde la última revisión hay que consultar...
+  options:
+    - wrong: el tacómetro.
+    - right: el odómetro.
+    - wrong: el velocímetro.
+  explanation: >-
+    El odómetro o cuentakilómetros suma la distancia recorrida y permite seguir el plan de
+    mantenimiento. El tacómetro, pese a su nombre parecido, indica las revoluciones del motor, y el
+    velocímetro, la velocidad de cada momento.
+
+- id: mandos-postura-018
+  section: Instrumentos y testigos
+  text: Al dar el contacto se enciende este testigo en el cuadro de su motocicleta. ¿Qué indica?
+  picture:
+    name: moto-lamp-neutral
+    alt: Testigo encendido con una letra N de color verde.
+  options:
+    - right: Que el cambio está en punto muerto.
+    - wrong: Que el nivel de aceite es normal.
+    - wrong: Que está encendida la luz de niebla.
+  explanation: >-
+    La N verde, de «neutral», confirma que no hay ninguna marcha engranada, así que se puede soltar el
+    embrague sin que la moto avance. No dice nada del aceite, que tiene su propio testigo, rojo y con
+    forma de aceitera.
+
+- id: mandos-postura-019
+  section: Instrumentos y testigos
+  text: Este testigo se enciende en marcha y no se apaga. ¿Puede continuar el viaje?
+  picture:
+    name: moto-lamp-oil
+    alt: Testigo rojo con forma de aceitera de la que cae una gota.
+  options:
+    - right: No, debe detenerse cuanto antes y parar el motor.
+    - wrong: Sí, solo recuerda que toca cambiar el aceite.
+    - wrong: Sí, a velocidad moderada hasta el próximo taller.
+  explanation: >-
+    La aceitera roja avisa de que falta presión de aceite: el motor no se está engrasando y puede
+    griparse en muy poco tiempo, incluso yendo despacio. Hay que detenerse en un lugar seguro y
+    apagarlo; no es un aviso de revisión.
+
+- id: mandos-postura-020
+  section: Instrumentos y testigos
+  text: Si este testigo permanece encendido mientras circula, significa que...
+  picture:
+    name: moto-lamp-battery
+    alt: Testigo rojo con forma de caja con dos bornes, un signo menos y un signo más.
+  options:
+    - wrong: la batería ya está cargada del todo.
+    - right: falla el sistema de carga.
+    - wrong: hay una lámpara fundida.
+  explanation: >-
+    Con el motor en marcha, la batería roja indica que esta no recibe carga. Cuando se agote fallarán
+    las luces y el motor puede pararse, así que conviene detenerse en un lugar seguro. Un testigo rojo
+    nunca anuncia que todo va bien.
+
+- id: mandos-postura-021
+  section: Instrumentos y testigos
+  text: Ve encendido este testigo en el cuadro. ¿Lleva puesta la luz de carretera?
+  picture:
+    name: moto-lamp-main-beam
+    alt: Testigo azul con forma de faro del que salen cinco rayos horizontales.
+  options:
+    - right: Sí, es el de la luz de largo alcance.
+    - wrong: No, es el de la luz de cruce.
+    - wrong: No, es el de la luz antiniebla delantera.
+  explanation: >-
+    El faro azul con rayos horizontales corresponde a la luz de carretera o de largo alcance, y recuerda
+    que se puede deslumbrar a otros. Los testigos de cruce y de antiniebla delantera son verdes y tienen
+    los rayos inclinados.
+
+- id: mandos-postura-022
+  section: La postura
+  text: ¿Cuál de estos motoristas lleva la postura más adecuada para circular por carretera?
+  picture:
+    name: rider-postures-numbered
+    alt: Tres motoristas de perfil. El 1 va echado hacia atrás con los brazos estirados; el 2, algo inclinado hacia delante con los codos doblados; el 3, tumbado sobre el depósito.
+  options:
+    - wrong: El número 1.
+    - right: El número 2.
+    - wrong: El número 3.
+  explanation: >-
+    El tronco algo adelantado y los codos flexionados permiten manejar el manillar con soltura y ver
+    lejos. Ir rígido y echado hacia atrás cansa y resta control; tumbarse sobre el depósito limita la
+    visión y los movimientos.
+
+- id: mandos-postura-023
+  section: La postura
+  text: ¿Se controla mejor la motocicleta llevando los brazos completamente estirados?
+  options:
+    - wrong: Sí, porque la dirección queda más firme.
+    - wrong: Sí, salvo en las maniobras a poca velocidad.
+    - right: No, deben ir algo flexionados.
+  explanation: >-
+    Con los codos un poco doblados y las muñecas rectas, los brazos amortiguan los baches y mueven el
+    manillar con precisión. Estirados y tensos parecen dar firmeza, pero pasan cada sacudida a la
+    dirección y cansan antes.
+
+- id: mandos-postura-024
+  section: La postura
+  text: En una motocicleta con el depósito delante del asiento, las rodillas del conductor deben ir...
+  options:
+    - right: ceñidas a los lados del depósito.
+    - wrong: abiertas, para equilibrarse mejor.
+    - wrong: separadas, salvo al frenar.
+  explanation: >-
+    Al sujetar el depósito con las rodillas, el conductor forma un conjunto con la moto y no necesita
+    colgarse del manillar. Llevarlas abiertas no mejora el equilibrio: carga los brazos y ofrece más
+    resistencia al aire.
+
+- id: mandos-postura-025
+  section: La postura
+  text: Al circular despacio por ciudad, ¿es aconsejable llevar los pies colgando cerca del suelo?
+  options:
+    - wrong: Sí, así puede evitarse una caída.
+    - right: No, deben ir en las estriberas.
+    - wrong: Sí, pero solo el pie derecho.
+  explanation: >-
+    En marcha, los pies van apoyados por el arco en las estriberas y solo se bajan al detenerse.
+    Colgando desequilibran la moto, pueden golpear el suelo y quedan lejos del freno trasero y de la
+    palanca de cambio.
+
+- id: mandos-postura-026
+  section: La postura
+  text: Para mantener bien la trayectoria y el equilibrio, ¿hacia dónde debe dirigir la mirada el motorista?
+  options:
+    - wrong: Al suelo, justo delante de la rueda.
+    - right: A lo lejos, al lugar por el que quiere pasar.
+    - wrong: Al obstáculo que desea evitar.
+  explanation: >-
+    La moto tiende a ir hacia donde se mira. Con la cabeza levantada y la vista lejos se guarda mejor el
+    equilibrio y hay tiempo para reaccionar. Clavar los ojos en un obstáculo es la forma más fácil de
+    acabar contra él.
+
+- id: mandos-postura-027
+  section: La postura
+  text: ¿Debe tener en cuenta su estatura al elegir una motocicleta?
+  options:
+    - wrong: No, basta con ajustar el manillar.
+    - wrong: No, el asiento siempre puede regularse en altura.
+    - right: Sí, porque la altura del asiento suele ser fija.
+  explanation: >-
+    En la mayoría de las motos el asiento no sube ni baja como el de un turismo, así que hay que escoger
+    un modelo a la medida. Sentado, el conductor debe llegar al suelo con los dos pies y alcanzar los
+    mandos sin estirarse.
+
+- id: mandos-postura-028
+  section: La postura
+  text: ¿Es posible adaptar al conductor la posición de algunos mandos de la motocicleta?
+  options:
+    - wrong: No, todos vienen fijos de fábrica.
+    - wrong: Solo en los modelos de competición.
+    - right: Sí, por ejemplo, la de las manetas y los pedales.
+  explanation: >-
+    Muchas motos de calle permiten regular la inclinación o la distancia de las manetas y la altura de
+    los pedales. Bien ajustados, se accionan sin forzar muñecas ni tobillos, lo que reduce el cansancio.
+
+- id: mandos-postura-029
+  section: La postura
+  text: Cuanto más alto y erguido va sentado el motorista, el centro de gravedad del conjunto...
+  options:
+    - right: queda más arriba y se pierde estabilidad.
+    - wrong: queda más arriba y se gana estabilidad.
+    - wrong: no varía, porque el peso es el mismo.
+  explanation: >-
+    El conductor es una parte importante del peso total: si su cuerpo sube, sube el centro de gravedad y
+    el conjunto es menos estable. No cuenta solo cuánto se pesa, sino dónde va colocado ese peso.
+
+- id: mandos-postura-030
+  section: La postura
+  text: Un manillar muy alto y ancho, en un viaje largo por carretera, produce...
+  options:
+    - wrong: menos fatiga, al llevar los brazos en alto.
+    - right: más fatiga y más consumo.
+    - wrong: más fatiga, pero menos consumo.
+  explanation: >-
+    Ese manillar obliga a ir erguido y con los brazos abiertos, de modo que el cuerpo hace de vela. El
+    motor gasta más para vencer el aire y el conductor se cansa de resistirlo. Una postura algo
+    inclinada mejora las dos cosas.
+
+- id: mandos-postura-031
+  section: La postura
+  text: ¿Está obligado el conductor de una motocicleta a mantener una posición adecuada mientras circula?
+  options:
+    - wrong: No, es una recomendación para evitar la fatiga.
+    - right: Sí, siempre, en todo tipo de vías.
+    - wrong: Solo cuando lleva un pasajero.
+  explanation: >-
+    No es un simple consejo. Todo conductor debe conservar su libertad de movimientos, el campo de
+    visión y la atención, y para ello ha de cuidar su posición. Si lleva pasajero, debe cuidar además de
+    que este mantenga la suya.
+  sources: [RGC art. 18.1]
+
+- id: mandos-postura-032
+  section: Equilibrio y dirección
+  text: El efecto giroscópico que producen las ruedas al girar...
+  options:
+    - wrong: disminuye al aumentar la velocidad.
+    - wrong: empuja la moto hacia fuera en las curvas.
+    - right: estabiliza más la moto al ganar velocidad.
+  explanation: >-
+    Una rueda que gira tiende a conservar su posición, tanto más cuanto más deprisa lo hace. Por eso,
+    desde unos 30 km/h, la moto se mantiene derecha con poco esfuerzo. Lo que la empuja hacia fuera en
+    las curvas es la fuerza centrífuga.
+
+- id: mandos-postura-033
+  section: Equilibrio y dirección
+  text: Circulando a unos 10 km/h, ¿cómo se mantiene el equilibrio de la motocicleta?
+  options:
+    - right: Con movimientos cortos y rápidos del manillar y del cuerpo.
+    - wrong: Con el manillar inmóvil, pues basta el efecto giroscópico.
+    - wrong: Con giros amplios del manillar y toques del freno delantero.
+  explanation: >-
+    A tan poca velocidad las ruedas giran despacio y el efecto giroscópico apenas ayuda. Es el conductor
+    quien sostiene la moto con pequeñas correcciones continuas; los giros amplios y los toques de freno
+    la desequilibran.
+
+- id: mandos-postura-034
+  section: Equilibrio y dirección
+  text: ¿Hace falta mover mucho el manillar para que gire la rueda delantera de una motocicleta?
+  options:
+    - wrong: Sí, igual que el volante de un turismo.
+    - wrong: Sí, salvo que lleve dirección asistida.
+    - right: No, porque la dirección es directa.
+  explanation: >-
+    El manillar va unido a la horquilla sin engranajes intermedios, así que la rueda gira lo mismo que
+    él y en el acto. A diferencia de lo que ocurre con un volante, un gesto pequeño basta, y por eso se
+    maneja con suavidad.
+
+- id: mandos-postura-035
+  section: Equilibrio y dirección
+  text: Una motocicleta pesada y potente empieza a serpentear a gran velocidad. Este fenómeno se llama...
+  options:
+    - wrong: efecto giroscópico.
+    - wrong: fuerza centrífuga.
+    - right: fluctuación.
+  explanation: >-
+    La fluctuación es un vaivén lateral que puede aparecer a velocidad alta, con pasajero o sin él, y se
+    corrige perdiendo velocidad con suavidad. El efecto giroscópico hace lo contrario: ayuda a que la
+    moto vaya estable.
+
+- id: mandos-postura-036
+  section: El carenado
+  text: ¿Qué aporta a la motocicleta el elemento señalado?
+  picture:
+    name: moto-fairing
+    alt: Motocicleta de perfil. Una interrogación señala la gran cubierta naranja que envuelve el frontal y los costados del motor.
+  options:
+    - right: Mejor aerodinámica y protección frente al viento.
+    - wrong: Más potencia, a costa de un consumo mayor.
+    - wrong: Mejor estética, sin influir en la conducción.
+  explanation: >-
+    Es el carenado. Guía el aire alrededor de la moto, lo que mejora la estabilidad, y resguarda al
+    conductor del viento, el frío y la lluvia. No es un simple adorno ni cambia la potencia del motor.
+
+- id: mandos-postura-037
+  section: El carenado
+  text: Si se modifica o se desmonta el carenado de una motocicleta, ¿puede variar su consumo?
+  options:
+    - wrong: No, el consumo depende únicamente del motor.
+    - wrong: Sí, sin él siempre gasta menos, porque pesa menos.
+    - right: Sí, porque cambia la resistencia al aire.
+  explanation: >-
+    El carenado está diseñado para que la moto atraviese el aire con poco esfuerzo. Al alterarlo cambia
+    esa resistencia y, con ella, el consumo. En carretera, los pocos kilos que se ahorran al quitarlo no
+    compensan la peor aerodinámica.
+
+- id: mandos-postura-038
+  section: Mover y apoyar la moto
+  text: Para desplazar la motocicleta a pie, con el motor parado, conviene llevarla...
+  options:
+    - right: vertical o algo inclinada hacia usted.
+    - wrong: algo inclinada hacia el lado contrario al suyo.
+    - wrong: muy tumbada sobre su cadera.
+  explanation: >-
+    Se empuja desde la izquierda, con las dos manos en el manillar. Casi vertical, la moto apenas pesa
+    en los brazos, y una leve inclinación hacia uno mismo permite apoyarla en la cadera. Si se vence al
+    otro lado, es muy difícil sujetarla.
+
+- id: mandos-postura-039
+  section: Mover y apoyar la moto
+  text: Empuja su motocicleta con el manillar girado. ¿Hay riesgo si aprieta de golpe el freno delantero?
+  options:
+    - wrong: No, salvo que el suelo esté mojado.
+    - wrong: No, a paso de persona no hay riesgo.
+    - right: Sí, puede desequilibrarse y caer de lado.
+  explanation: >-
+    Con la rueda girada, una frenada seca lanza el peso de la moto hacia un costado y puede tumbarla,
+    aunque vaya muy despacio y el suelo esté seco. Conviene enderezar el manillar y frenar con tacto.
+
+- id: mandos-postura-040
+  section: Mover y apoyar la moto
+  text: Sobre un suelo firme y llano, ¿con qué soporte queda más estable una motocicleta?
+  picture:
+    name: moto-stands-numbered
+    alt: Dos motos aparcadas, vistas por detrás. La 1 está vertical sobre un soporte de dos patas; la 2, inclinada a la izquierda sobre una sola.
+  options:
+    - right: Con el 1, el caballete central.
+    - wrong: Con el 2, la pata de cabra.
+    - wrong: Con los dos queda igual de estable.
+  explanation: >-
+    El caballete central mantiene la moto vertical y reparte el peso en dos apoyos. La pata de cabra es
+    más cómoda, pero la deja inclinada sobre uno solo. Ambos necesitan suelo firme: en tierra o asfalto
+    blando pueden hundirse.
+
+- id: mandos-postura-041
+  section: Mover y apoyar la moto
+  text: ¿Es necesario comprobar que la pata de cabra está plegada antes de iniciar la marcha?
+  options:
+    - wrong: No, se recoge sola en todas las motocicletas.
+    - right: "Sí, siempre: podría golpear el suelo al inclinarse."
+    - wrong: No, salvo que vaya a circular con pasajero.
+  explanation: >-
+    Una pata de cabra desplegada puede clavarse en el asfalto en la primera curva a la izquierda y
+    causar una caída. Muchas motos paran el motor si se mete una marcha con ella bajada, pero no todas,
+    y tampoco hay que confiar en que se recoja sola.
+
+- id: mandos-postura-042
+  section: Conducción eficiente
+  text: Para consumir menos combustible en una carretera llana, lo mejor es circular...
+  options:
+    - wrong: en marchas cortas, con el motor alto de vueltas.
+    - wrong: en marchas largas, siempre a la velocidad máxima.
+    - right: en marchas largas, a ritmo moderado y constante.
+  explanation: >-
+    Con una marcha larga el motor da menos vueltas para recorrer la misma distancia, y a ritmo uniforme
+    no hay que recuperar velocidad una y otra vez. Las marchas cortas y la velocidad alta se pagan con
+    más gasolina.
+
+- id: mandos-postura-043
+  section: Conducción eficiente
+  text: Con una motocicleta de inyección, ¿se ahorra combustible bajando una pendiente en punto muerto?
+  options:
+    - wrong: Sí, porque el motor gira al ralentí.
+    - right: No, y además se pierde el freno motor.
+    - wrong: Sí, aunque se desgastan más los frenos.
+  explanation: >-
+    Con una marcha puesta y el acelerador cerrado, la inyección se corta y el motor retiene sin
+    consumir. En punto muerto necesita gasolina para mantener el ralentí, y todo el trabajo de contener
+    la moto recae en los frenos.
+
+- id: mandos-postura-044
+  section: Conducción eficiente
+  text: Ve a lo lejos un semáforo en rojo. ¿Qué forma de llegar hasta él es más eficiente?
+  options:
+    - wrong: Mantener la velocidad y frenar al final.
+    - right: Cortar gas pronto y rodar con la marcha puesta.
+    - wrong: Poner punto muerto y dejarse llevar.
+  explanation: >-
+    Anticiparse permite aprovechar el impulso que ya lleva la moto, sin gastar gasolina ni frenos, y a
+    veces evita la detención. En punto muerto el motor sigue consumiendo y deja de retener.
+
+- id: mandos-postura-045
+  section: Conducción eficiente
+  text: ¿Cuál de estos cambios aumenta el consumo de combustible de una motocicleta?
+  options:
+    - wrong: Retirar el baúl cuando va vacío.
+    - wrong: Inclinar un poco el tronco hacia delante.
+    - right: Montar neumáticos más anchos de lo previsto.
+  explanation: >-
+    Un neumático mayor que el previsto por el fabricante pesa más y ofrece más resistencia al rodar.
+    Quitar peso y bultos innecesarios, o inclinar un poco el cuerpo para cortar mejor el aire, tiene el
+    efecto contrario.
+
+- id: mandos-postura-046
+  section: Conducción eficiente
+  text: En la marcha más larga, ¿gasta una motocicleta lo mismo por kilómetro a 120 km/h que a 90 km/h?
+  options:
+    - right: No, a 120 km/h gasta bastante más.
+    - wrong: Sí, porque la marcha es la misma.
+    - wrong: No, a 120 km/h gasta menos, porque llega antes.
+  explanation: >-
+    La resistencia del aire crece mucho más deprisa que la velocidad, y el motor tiene que vencerla con
+    más gasolina. Llegar antes no lo compensa: a velocidad alta cada kilómetro sale más caro, aunque la
+    marcha sea la misma.
+
+- id: mandos-postura-047
+  section: Conducción eficiente
+  text: La conducción eficiente y la conducción preventiva...
+  options:
+    - wrong: "se oponen: ahorrar obliga a arriesgar más."
+    - right: "se complementan: ambas se basan en anticiparse."
+    - wrong: no guardan relación entre sí.
+  explanation: >-
+    Mirar lejos, guardar distancia y evitar brusquedades da tiempo para reaccionar y, a la vez, ahorra
+    frenazos y acelerones. Por eso quien conduce de forma eficiente no arriesga más, sino que suele ir
+    más seguro.
