@@ -1,1 +1,636 @@
-[]
+- id: maniobras-001
+  section: Antes de cualquier maniobra
+  text: Va a cambiar de carril con su motocicleta. ¿En qué orden debe actuar?
+  options:
+    - wrong: Señalizar, desplazarse y observar el tráfico.
+    - right: Observar el tráfico, señalizar y desplazarse.
+    - wrong: Observar el tráfico, desplazarse y señalizar.
+  explanation: >-
+    Primero se comprueba que la maniobra es posible, con los retrovisores y un vistazo al ángulo
+    muerto; después se avisa con antelación y, por último, se ejecuta. Una señal hecha cuando la
+    moto ya se ha movido no previene a nadie.
+  sources: [RGC art. 74.2, RGC art. 109.1]
+
+- id: maniobras-002
+  section: Antes de cualquier maniobra
+  text: Al adelantar a una fila de camiones en una autovía, el intermitente izquierdo debe apagarse...
+  options:
+    - wrong: al rebasar al último de los camiones.
+    - wrong: en el momento de iniciar el regreso al carril derecho.
+    - right: al situarse en el carril izquierdo.
+  explanation: >-
+    El intermitente avisa del desplazamiento lateral, no de todo el adelantamiento. Se apaga al
+    tomar la nueva trayectoria y, para regresar, se enciende el derecho. Dejarlo puesto anunciaría
+    otro desplazamiento a la izquierda.
+  sources: [RGC art. 109.2.a, RGC art. 85.3]
+
+- id: maniobras-003
+  section: Antes de cualquier maniobra
+  text: Va a desplazarse de un lado a otro de su carril, sin salir de él, para evitar una zona bacheada que ve a lo lejos. ¿Debe señalizarlo?
+  options:
+    - right: Sí, como todo desplazamiento lateral.
+    - wrong: No, porque no llega a cambiar de carril.
+    - wrong: Solo si circula fuera de poblado.
+  explanation: >-
+    Hay que advertir con antelación toda maniobra que implique un desplazamiento lateral, en
+    cualquier vía. Una moto puede moverse mucho sin salir de su carril, y quien la sigue o se
+    dispone a adelantarla necesita saberlo.
+  sources: [RGC art. 109.1]
+
+- id: maniobras-004
+  section: Antes de cualquier maniobra
+  text: Conduce la motocicleta 1 y quiere incorporarse a la autovía cuando se acerca el turismo 2. ¿Qué debe hacer?
+  picture:
+    name: road-acceleration-lane
+    alt: La motocicleta 1 va por un carril de aceleración con el intermitente izquierdo encendido. El turismo 2 se acerca por el carril derecho de la autovía.
+  options:
+    - wrong: Entrar primero, porque ya ha señalizado la maniobra.
+    - wrong: Continuar por el arcén hasta que encuentre un hueco.
+    - right: Cederle el paso, deteniéndose si es necesario.
+  explanation: >-
+    Quien se incorpora cede el paso. Se observa al principio del carril de aceleración, deteniéndose
+    si hace falta, y luego se gana velocidad. El turismo debe facilitar la entrada si puede, pero el
+    intermitente no le quita la prioridad.
+  sources: [RGC art. 72.1, RGC art. 72.4, RGC art. 73.1]
+
+- id: maniobras-005
+  section: Giros y cambio de sentido
+  text: En esta calle de doble sentido va a girar a la izquierda con su motocicleta. ¿Dónde debe colocarse?
+  picture:
+    name: road-left-turn-two-way
+    alt: Calle de doble sentido con una bocacalle a la izquierda. La posición 1 está en el borde izquierdo; la 2, justo a la derecha de la línea central; la 3, en el borde derecho.
+  options:
+    - wrong: En la posición 1, junto al borde izquierdo.
+    - right: En la posición 2, junto a la línea central.
+    - wrong: En la posición 3, junto al borde derecho.
+  explanation: >-
+    En una calzada de doble sentido hay que ceñirse a la línea que separa los sentidos, sin invadir
+    el contrario. El borde izquierdo es para las calles de sentido único, y girar desde la derecha
+    corta el paso a quien viene detrás.
+  sources: [RGC art. 75.1.b]
+
+- id: maniobras-006
+  section: Giros y cambio de sentido
+  text: Observe las flechas de la calzada. Para tomar la calle de la izquierda, la motocicleta debe situarse...
+  picture:
+    name: road-left-turn-one-way
+    alt: Calle con dos flechas pintadas en el mismo sentido, una en cada mitad, y una bocacalle a la izquierda. La posición 1 está en el borde izquierdo; la 2, en el centro; la 3, en el borde derecho.
+  options:
+    - right: en la posición 1, ceñida al borde izquierdo.
+    - wrong: en la posición 2, ceñida al eje de la calzada.
+    - wrong: en la posición 3, ceñida al borde derecho.
+  explanation: >-
+    Las dos flechas apuntan hacia el mismo lado, así que la calle es de sentido único y el giro a la
+    izquierda se prepara junto al borde izquierdo. Quedarse en el eje, como en una de doble sentido,
+    deja un hueco por el que otro puede colarse.
+  sources: [RGC art. 75.1.b]
+
+- id: maniobras-007
+  section: Giros y cambio de sentido
+  text: Conduce la motocicleta 1 y quiere salir de la glorieta, pero el turismo 2 circula a su lado. ¿Cómo debe actuar?
+  picture:
+    name: road-roundabout-exits
+    alt: Glorieta de dos carriles. La motocicleta 1 va por el interior y el turismo 2, a su altura, por el exterior. Las flechas de ambos se dirigen a la misma salida.
+  options:
+    - right: Dejarlo pasar y, si hace falta, dar otra vuelta.
+    - wrong: Señalizar y salir, pues el carril interior tiene prioridad.
+    - wrong: Detenerse y hacerle señas para que le ceda el paso.
+  explanation: >-
+    Para salir hay que pasar antes al carril exterior, y en todo cambio de carril tiene prioridad
+    quien ya circula por él. Si no hay hueco se da otra vuelta: cruzarse desde el interior o
+    quedarse quieto en el anillo provoca choques.
+  sources: [RGC art. 74.2, RGC art. 75.1.b]
+
+- id: maniobras-008
+  section: Giros y cambio de sentido
+  text: Ante esta señal, ¿le está permitido cambiar el sentido de la marcha con su motocicleta?
+  picture:
+    name: sign-r-303
+    alt: Señal redonda, blanca y de borde rojo, con una flecha negra que dobla a la izquierda, tachada por una barra roja.
+  options:
+    - wrong: Sí, porque solo prohíbe girar a la izquierda.
+    - wrong: Sí, si puede hacerlo en un único movimiento.
+    - right: No, también prohíbe esa maniobra.
+  explanation: >-
+    La señal de giro a la izquierda prohibido incluye la prohibición de cambiar de sentido, para
+    todos los vehículos. Que la moto pueda dar la vuelta en poco espacio no cambia nada: hay que
+    seguir hasta un lugar donde esté permitido.
+  sources: [Señal R-303]
+
+- id: maniobras-009
+  section: Giros y cambio de sentido
+  text: Como norma general, ¿puede cambiar de sentido con su motocicleta en un paso para peatones señalizado?
+  options:
+    - wrong: Sí, cuando no haya peatones cruzando.
+    - right: No, ahí está prohibido.
+    - wrong: Sí, si lo hace a paso de persona y señalizando.
+  explanation: >-
+    El cambio de sentido está prohibido, salvo autorización expresa, allí donde lo está el
+    adelantamiento, y eso incluye los pasos para peatones y sus proximidades. No importa que el paso
+    esté vacío ni que se gire muy despacio.
+  sources: [RGC art. 79.1, RGC art. 87.1.b]
+
+- id: maniobras-010
+  section: Giros y cambio de sentido
+  text: Espera en la calzada para cambiar de sentido e impide avanzar a los vehículos que le siguen. En ese caso debe...
+  options:
+    - wrong: permanecer junto al eje con el intermitente puesto.
+    - wrong: cruzar al arcén izquierdo y esperar allí a tener hueco.
+    - right: salir por la derecha, si es posible, y esperar.
+  explanation: >-
+    Si la espera bloquea a los de detrás, hay que salir de la calzada por el lado derecho, cuando
+    sea posible, hasta que el tráfico permita la maniobra. El intermitente avisa, pero no justifica
+    tener el carril cortado.
+  sources: [RGC art. 78.1]
+
+- id: maniobras-011
+  section: Cómo se adelanta
+  text: El turismo indica claramente que va a girar a la izquierda y queda espacio suficiente a su lado. ¿Por dónde puede adelantarlo?
+  picture:
+    name: road-car-signalling-left
+    alt: "Un turismo, junto a la línea central y con el intermitente izquierdo encendido, llega a un cruce. Detrás va una motocicleta: la trayectoria 1 pasa por la izquierda del turismo y la 2, por su derecha, dentro del carril."
+  options:
+    - wrong: Por su izquierda, con la trayectoria 1.
+    - right: Por su derecha, con la trayectoria 2.
+    - wrong: Por ningún lado, al haber una intersección.
+  explanation: >-
+    A quien anuncia claramente un giro a la izquierda se le adelanta por la derecha, con la máxima
+    precaución y si hay sitio. Es una de las excepciones a la prohibición de adelantar en
+    intersecciones. Por la izquierda, la moto se cruzaría en su camino.
+  sources: [RGC art. 82.2, RGC art. 87.1.c]
+
+- id: maniobras-012
+  section: Cómo se adelanta
+  text: ¿Dónde puede adelantar por la derecha, si no hay peligro, a un turismo que sigue recto?
+  options:
+    - right: En poblado, con dos o más carriles marcados para su sentido.
+    - wrong: En una autopista interurbana, si ese turismo ocupa el carril izquierdo.
+    - wrong: En cualquier calle de sentido único, tenga o no carriles marcados.
+  explanation: >-
+    Dentro de poblado se permite si la calzada tiene al menos dos carriles para el mismo sentido
+    delimitados por marcas; no basta con que sea de sentido único. Fuera de poblado no vale, aunque
+    el otro ocupe indebidamente el carril izquierdo.
+  sources: [RGC art. 82.1, RGC art. 82.3]
+
+- id: maniobras-013
+  section: Cómo se adelanta
+  text: Un camión circula despacio por una carretera con un arcén ancho y despejado. ¿Puede adelantarlo por el arcén con su motocicleta?
+  options:
+    - wrong: Sí, si deja 1,5 metros de separación.
+    - wrong: Sí, sin superar los 30 km/h.
+    - right: No, está prohibido.
+  explanation: >-
+    El arcén no es un carril de adelantamiento: al camión se le pasa por la izquierda, cuando se
+    pueda. Los 30 km/h corresponden a otro caso, el de los tramos habilitados y señalizados para
+    motos mientras el tráfico está detenido por un atasco.
+  sources: [RGC art. 82.1, RGC art. 36.3]
+
+- id: maniobras-014
+  section: Cómo se adelanta
+  text: Acaba de adelantar en una autovía y enseguida va a adelantar a otro vehículo. ¿Puede permanecer en el carril izquierdo?
+  options:
+    - right: Sí, si no molesta a quienes le siguen más deprisa.
+    - wrong: No, debe volver al derecho tras cada vehículo.
+    - wrong: Sí, con el intermitente izquierdo encendido.
+  explanation: >-
+    Con dos o más carriles para el mismo sentido se pueden enlazar adelantamientos sin regresar a la
+    derecha, siempre que no se estorbe a vehículos más rápidos. El intermitente no se deja puesto,
+    porque solo anuncia desplazamientos.
+  sources: [RGC art. 83.1, RGC art. 109.2.a]
+
+- id: maniobras-015
+  section: Cómo se adelanta
+  text: Nada más iniciar un adelantamiento aparece un vehículo de frente y duda de poder terminarlo sin riesgo. Debe...
+  options:
+    - wrong: acelerar al máximo para acabar cuanto antes.
+    - right: reducir rápidamente la marcha y volver a su carril, avisando.
+    - wrong: seguir sobre la línea central, entre ambos vehículos.
+  explanation: >-
+    Cuando terminar se vuelve arriesgado hay que desistir: se reduce rápidamente, se regresa al
+    carril y se advierte a los de detrás. Confiar en la aceleración o en la estrechez de la moto
+    deja sin margen ante un choque frontal.
+  sources: [RGC art. 85.2]
+
+- id: maniobras-016
+  section: Cómo se adelanta
+  text: Está adelantando con su motocicleta y encuentra estas flechas pintadas en la calzada. ¿Qué le indican?
+  picture:
+    name: mark-return-arrows
+    alt: Una motocicleta adelanta a un turismo en una carretera de doble sentido. Sobre la línea central hay dos flechas blancas curvadas hacia la derecha.
+  options:
+    - wrong: Que se acerca a una curva peligrosa a la derecha.
+    - wrong: Que debe tomar la próxima salida.
+    - right: Que debe regresar lo antes posible al carril derecho.
+  explanation: >-
+    Son flechas de retorno y anuncian una línea continua, por cuya izquierda no se puede circular.
+    Quien ya está adelantando debe terminar lo antes posible, y quien no ha empezado debe renunciar.
+    No informan de curvas ni de salidas.
+  sources: [RGC anexo I.5]
+
+- id: maniobras-017
+  section: Cómo se adelanta
+  text: Circula en motocicleta por una carretera y advierte que un turismo se dispone a adelantarle. ¿A qué está obligado?
+  options:
+    - wrong: A salir al arcén, si es transitable, para dejarle sitio.
+    - right: A ceñirse al borde derecho de la calzada y no acelerar.
+    - wrong: A frenar siempre, aunque no haya peligro.
+  explanation: >-
+    Quien va a ser adelantado se ciñe al borde derecho de la calzada y no aumenta la velocidad ni
+    dificulta la maniobra. Reducir solo es obligatorio si surge un peligro, y el arcén no forma
+    parte de la calzada.
+  sources: [RGC art. 86.1, RGC art. 86.2]
+
+- id: maniobras-018
+  section: Separación y velocidad al adelantar
+  text: Fuera de poblado adelanta a este turismo con su motocicleta de dos ruedas. ¿Qué separación lateral mínima debe dejar?
+  picture:
+    name: road-pass-car
+    alt: Una motocicleta adelanta a un turismo en una carretera de doble sentido. La separación lateral entre ambos está marcada con una interrogación.
+  options:
+    - right: 1,5 metros.
+    - wrong: 1 metro.
+    - wrong: La que considere suficiente.
+  explanation: >-
+    Fuera de poblado, un vehículo de dos ruedas deja al menos 1,5 metros al adelantar a cualquier
+    otro, contando con las partes más salientes. El margen suficiente, sin cifra, es lo que se pide
+    entre turismos, o a la moto que adelanta a un coche en poblado.
+  sources: [RGC art. 85.5]
+
+- id: maniobras-019
+  section: Separación y velocidad al adelantar
+  text: En una autopista interurbana, ¿debe una motocicleta de dos ruedas dejar al menos 1,5 metros al adelantar a un camión?
+  options:
+    - wrong: No, basta con que cada uno vaya por su carril.
+    - wrong: No, esa distancia se reserva a los ciclistas.
+    - right: Sí, igual que a cualquier otro vehículo.
+  explanation: >-
+    La regla abarca todas las vías fuera de poblado, también autopistas y autovías, y a cualquier
+    vehículo adelantado. Ir por otro carril no garantiza esa distancia, que además protege a la moto
+    de las turbulencias del camión.
+  sources: [RGC art. 85.5]
+
+- id: maniobras-020
+  section: Separación y velocidad al adelantar
+  text: Dentro de poblado, al adelantar con su motocicleta a un turismo en marcha, la norma le exige una separación lateral...
+  options:
+    - wrong: de 1,5 metros como mínimo.
+    - right: suficiente para hacerlo con seguridad.
+    - wrong: de 1 metro como mínimo.
+  explanation: >-
+    En poblado no hay una cifra para adelantar a un turismo: el margen debe ser suficiente, y será
+    mayor cuanto más deprisa se circule. Los 1,5 metros se exigen a la moto fuera de poblado y, en
+    toda vía, con ciclistas, peatones o ciclomotores.
+  sources: [RGC art. 85.1, RGC art. 85.4, RGC art. 85.5]
+
+- id: maniobras-021
+  section: Separación y velocidad al adelantar
+  text: Circula a 80 km/h por esta carretera interurbana, limitada a 90 km/h. ¿A qué velocidad máxima puede adelantar al ciclista?
+  picture:
+    name: road-pass-cyclist
+    alt: Una motocicleta adelanta a un ciclista por el carril contrario de una carretera de doble sentido.
+  options:
+    - wrong: A 60 km/h.
+    - wrong: A 90 km/h.
+    - right: A 70 km/h.
+  explanation: >-
+    Fuera de poblado, a un ciclista se le adelanta al menos 20 km/h por debajo del límite de la vía.
+    La resta se hace sobre el límite, 90, y no sobre la velocidad que se llevaba, así que el máximo
+    es 70 km/h.
+  sources: [RGC art. 85.4]
+  reform: true
+
+- id: maniobras-022
+  section: Separación y velocidad al adelantar
+  text: En esta avenida, ¿puede adelantar al ciclista por la trayectoria 1, sin abandonar del todo su carril?
+  picture:
+    name: road-pass-cyclist-two-lanes
+    alt: Avenida con dos carriles por sentido y un ciclista en el derecho. La trayectoria 1 de la motocicleta lo pasa dentro de ese carril; la 2, por el carril izquierdo.
+  options:
+    - right: No, debe cambiar por completo de carril.
+    - wrong: Sí, si deja 1,5 metros de separación.
+    - wrong: Sí, por tratarse de una vía urbana.
+  explanation: >-
+    Cuando la calzada tiene más de un carril por sentido es obligatorio el cambio completo de
+    carril, también en ciudad y también para las motos. Dejar 1,5 metros ocupando parte del carril
+    contiguo solo basta si hay uno por sentido.
+  sources: [RGC art. 85.4, LSV art. 35.4]
+  reform: true
+
+- id: maniobras-023
+  section: Separación y velocidad al adelantar
+  text: En una calle de un carril por sentido va a adelantar a un coche de caballos. ¿Qué separación lateral debe dejar?
+  options:
+    - wrong: Una proporcional a su velocidad, sin mínimo fijo.
+    - right: Al menos 1,5 metros, igual que en carretera.
+    - wrong: Al menos 1 metro, por estar en poblado.
+  explanation: >-
+    Con vehículos de tracción animal, animales, peatones, ciclomotores, patinetes y ciclistas se
+    dejan 1,5 metros en todas las vías. Antes, a un carro se le podía adelantar en poblado con un
+    margen sin cifra fija, pero ya no.
+  sources: [RGC art. 85.4]
+  reform: true
+
+- id: maniobras-024
+  section: Separación y velocidad al adelantar
+  text: Va a adelantar a un ciclomotor en un tramo interurbano limitado a 70 km/h. No debe pasar de...
+  options:
+    - right: 50 km/h, antes de la maniobra y durante toda ella.
+    - wrong: 50 km/h al acercarse, y de 70 km/h una vez a su altura.
+    - wrong: 70 km/h, pues la reducción es para los ciclistas.
+  explanation: >-
+    La reducción de al menos 20 km/h respecto al límite protege también a ciclomotores, peatones y
+    animales, no solo a los ciclistas. Se aplica antes de empezar y se mantiene hasta el final, sin
+    acelerar por encima al llegar a su altura.
+  sources: [RGC art. 85.4]
+  reform: true
+
+- id: maniobras-025
+  section: Separación y velocidad al adelantar
+  text: Un turismo averiado ocupa su carril en esta carretera limitada a 90 km/h. ¿Cómo debe rebasarlo?
+  picture:
+    name: road-broken-down-car
+    alt: Un turismo con las luces de emergencia y una baliza en el techo está inmovilizado en el carril. Una motocicleta va a rodearlo por el carril contrario.
+  options:
+    - wrong: A 1,5 metros como mínimo y hasta a 90 km/h.
+    - wrong: A 1 metro como mínimo y a 70 km/h como máximo.
+    - right: A 1,5 metros como mínimo y a 70 km/h como máximo.
+  explanation: >-
+    Ante un vehículo averiado o accidentado que ocupa el carril se exigen dos cosas: 1,5 metros de
+    separación y circular al menos 20 km/h por debajo del límite. Ya no basta con apartarse, porque
+    puede haber personas a su alrededor.
+  sources: [RGC art. 88.1]
+  reform: true
+
+- id: maniobras-026
+  section: Separación y velocidad al adelantar
+  text: En una avenida limitada a 50 km/h, una grúa ocupa parte de su carril mientras auxilia a un vehículo. ¿A qué velocidad máxima puede rebasarla?
+  options:
+    - right: A 30 km/h.
+    - wrong: A 40 km/h.
+    - wrong: A 50 km/h.
+  explanation: >-
+    Al rebasar a un vehículo inmovilizado en el carril por un servicio de auxilio, urgencia o
+    mantenimiento se circula al menos 20 km/h por debajo del límite, también en ciudad. La reducción
+    que solo rige fuera de poblado es la de adelantar a ciclistas o peatones.
+  sources: [RGC art. 88.1]
+  reform: true
+
+- id: maniobras-027
+  section: Separación y velocidad al adelantar
+  text: Para adelantar a unos ciclistas debe invadir el sentido contrario, y entorpecería a un ciclomotor que viene de frente por su arcén. ¿Puede adelantar?
+  options:
+    - wrong: Sí, porque el ciclomotor va fuera de la calzada.
+    - wrong: Sí, si antes le avisa con ráfagas.
+    - right: No, debe esperar a que pase.
+  explanation: >-
+    Está prohibido adelantar poniendo en peligro o entorpeciendo a quien circula en sentido
+    contrario, incluso si va por el arcén. Antes esa frase solo nombraba a los ciclistas; ahora
+    protege a cualquiera. Avisar no da derecho a pasar.
+  sources: [RGC art. 85.4]
+  reform: true
+
+- id: maniobras-028
+  section: Separación y velocidad al adelantar
+  text: Adelantar con una motocicleta a un ciclista sin dejar la separación mínima obligatoria supone perder...
+  options:
+    - right: 6 puntos.
+    - wrong: 4 puntos.
+    - wrong: 3 puntos.
+  explanation: >-
+    Desde marzo de 2022, adelantar a ciclistas poniéndolos en peligro, entorpeciéndolos o sin dejar
+    1,5 metros resta 6 puntos. No hace falta que haya contacto ni caída, y da igual que se conduzca
+    una moto o un coche.
+  sources: [LSV anexo II.12]
+  reform: true
+
+- id: maniobras-029
+  section: Dónde no se puede adelantar
+  text: El turismo circula muy despacio y no se ve a ningún peatón. ¿Puede adelantarlo en este lugar?
+  picture:
+    name: road-overtake-zebra
+    alt: Una motocicleta se dispone a adelantar a un turismo que está llegando a unas bandas blancas anchas pintadas de acera a acera. La línea central es discontinua.
+  options:
+    - wrong: Sí, a una velocidad que le permita detenerse.
+    - right: No, está prohibido aunque nadie cruce.
+    - wrong: Sí, si antes le avisa con el claxon o con ráfagas.
+  explanation: >-
+    No se puede adelantar en un paso para peatones señalizado ni en sus proximidades: el otro
+    vehículo puede tapar a alguien que cruza. La antigua excepción de hacerlo tan despacio que diera
+    tiempo a detenerse ha desaparecido.
+  sources: [RGC art. 87.1.b]
+  reform: true
+
+- id: maniobras-030
+  section: Dónde no se puede adelantar
+  text: Ha dejado atrás esta señal y está llegando al lugar que anuncia. ¿A qué vehículos puede adelantar allí?
+  picture:
+    name: sign-p-8
+    alt: Señal triangular de borde rojo con una locomotora de vapor negra.
+  options:
+    - wrong: A los de dos ruedas, avisándoles antes.
+    - wrong: A cualquiera, si no se acerca ningún tren.
+    - right: A ninguno, ni siquiera a los de dos ruedas.
+  explanation: >-
+    La señal anuncia un paso a nivel sin barreras. En los pasos a nivel y sus proximidades está
+    prohibido adelantar, venga o no un tren. Antes se permitía pasar a vehículos de dos ruedas tras
+    avisarles, pero esa excepción se ha suprimido.
+  sources: [RGC art. 87.1.b, Señal P-8]
+  reform: true
+
+- id: maniobras-031
+  section: Dónde no se puede adelantar
+  text: En una recta con línea continua sigue a un tractor agrícola muy lento. Si comprueba que no hay riesgo, ¿puede invadir el sentido contrario para adelantarlo?
+  options:
+    - right: Sí, la norma lo permite con los vehículos agrícolas.
+    - wrong: No, esa excepción no incluye a los tractores.
+    - wrong: No, salvo que el tractor se detenga.
+  explanation: >-
+    Los vehículos especiales agrícolas se han sumado, con los patinetes, a los usuarios lentos que
+    se pueden adelantar en un tramo prohibido, como ciclistas o ciclomotores. No hace falta que se
+    detengan, pero sí asegurarse de que no hay peligro.
+  sources: [RGC art. 88.2]
+  reform: true
+
+- id: maniobras-032
+  section: Dónde no se puede adelantar
+  text: Como excepción, está permitido adelantar a un turismo en una intersección cuando...
+  options:
+    - wrong: hay buena visibilidad en todas las direcciones.
+    - wrong: quien adelanta es un vehículo de dos ruedas.
+    - right: se trata de una glorieta.
+  explanation: >-
+    En las intersecciones no se adelanta, salvo en glorietas, con prioridad señalizada, por la
+    derecha a quien gira a la izquierda o a vehículos de dos ruedas. Esta última excepción depende
+    del vehículo adelantado: ir en moto no da ese derecho.
+  sources: [RGC art. 87.1.c]
+
+- id: maniobras-033
+  section: Dónde no se puede adelantar
+  text: En una curva de visibilidad reducida, con dos carriles para su sentido y los sentidos bien delimitados, ¿puede adelantar?
+  options:
+    - right: Sí, sin invadir el sentido contrario.
+    - wrong: No, en esas curvas nunca se adelanta.
+    - wrong: Sí, pero únicamente a vehículos de dos ruedas.
+  explanation: >-
+    En curvas y cambios de rasante sin visibilidad, el peligro es encontrarse con alguien de frente.
+    Por eso se permite adelantar, a cualquier vehículo, si los sentidos están claramente delimitados
+    y la maniobra se hace sin entrar en el contrario.
+  sources: [RGC art. 87.1.a]
+
+- id: maniobras-034
+  section: Dónde no se puede adelantar
+  text: Con estas marcas viales, ¿puede utilizar el carril contrario para adelantar al turismo?
+  picture:
+    name: mark-continuous-own-side
+    alt: "Una motocicleta sigue a un turismo. En el centro de la calzada hay dos líneas juntas: la más cercana a la moto es continua y la otra, discontinua."
+  options:
+    - wrong: Sí, porque una de las líneas es discontinua.
+    - right: No, porque la línea de su lado es continua.
+    - wrong: Sí, si no viene nadie de frente.
+  explanation: >-
+    Cuando hay una línea continua junto a otra discontinua, cada conductor atiende solo a la de su
+    lado. Aquí la moto tiene la continua y no puede cruzarla para adelantar a un turismo; la
+    discontinua sirve a quienes vienen de frente.
+  sources: [RGC anexo I.5]
+
+- id: maniobras-035
+  section: Parada y estacionamiento
+  text: Deja su motocicleta junto al bordillo, entra en una tienda y vuelve al cabo de un minuto. Ha realizado...
+  options:
+    - wrong: una parada.
+    - wrong: una detención.
+    - right: un estacionamiento.
+  explanation: >-
+    La parada exige dos condiciones: durar menos de dos minutos y no abandonar el vehículo. Al
+    entrar en la tienda falla la segunda, así que es un estacionamiento. La detención la imponen el
+    tráfico, una emergencia o una norma.
+  sources: [LSV anexo I.80, LSV anexo I.81, LSV anexo I.82]
+
+- id: maniobras-036
+  section: Parada y estacionamiento
+  text: En una carretera convencional, fuera de poblado, quiere parar para consultar el navegador. ¿Dónde debe situar la motocicleta?
+  options:
+    - wrong: En la parte transitable del arcén derecho, con la señal de emergencia.
+    - right: A la derecha, fuera de la calzada y del arcén transitable.
+    - wrong: En la calzada, lo más cerca posible del borde derecho.
+  explanation: >-
+    En vías interurbanas se para y se estaciona fuera de la calzada, en el lado derecho y dejando
+    libre la parte transitable del arcén, que otros necesitan para circular. Arrimarse al borde de
+    la calzada es la regla de las vías urbanas.
+  sources: [RGC art. 90.1]
+
+- id: maniobras-037
+  section: Parada y estacionamiento
+  text: En una calle de sentido único, sin señales que lo prohíban, ¿puede estacionar su motocicleta en el lado izquierdo?
+  options:
+    - right: Sí, puede hacerlo en cualquiera de los dos lados.
+    - wrong: No, en ese lado solo se permite parar.
+    - wrong: No, salvo que el derecho esté completo.
+  explanation: >-
+    En las vías urbanas se para y se estaciona junto al borde derecho, pero en las de sentido único
+    vale también el izquierdo, haya o no sitio enfrente. En las de doble sentido hay que quedarse en
+    el lado derecho.
+  sources: [RGC art. 90.2]
+
+- id: maniobras-038
+  section: Parada y estacionamiento
+  text: Al estacionar y alejarse de su motocicleta, además de parar el motor, está obligado a...
+  options:
+    - wrong: atarla con una cadena a un elemento fijo.
+    - right: tomar precauciones para que nadie la use sin permiso.
+    - wrong: dejarla en punto muerto y sobre el caballete.
+  explanation: >-
+    Quien se aleja debe desconectar el arranque e impedir que el vehículo se use sin autorización,
+    por ejemplo llevándose la llave y bloqueando la dirección. La norma no impone un antirrobo
+    concreto ni un tipo de soporte.
+  sources: [RGC art. 92.3.a]
+
+- id: maniobras-039
+  section: Dónde no parar ni estacionar
+  text: Junto a esta señal, ¿puede inmovilizar su motocicleta unos segundos para que se baje el pasajero?
+  picture:
+    name: sign-r-308
+    alt: Señal redonda de fondo azul y borde rojo, cruzada por una sola barra roja en diagonal.
+  options:
+    - wrong: No, prohíbe parar y estacionar.
+    - wrong: No, salvo que encienda la señal de emergencia.
+    - right: Sí, porque solo prohíbe estacionar.
+  explanation: >-
+    Con una sola barra, la señal prohíbe estacionar en ese lado de la calzada, pero permite la
+    parada: menos de dos minutos y sin abandonar la moto. La que prohíbe las dos cosas lleva un aspa
+    roja.
+  sources: [Señal R-308, Señal R-307, LSV anexo I.81]
+
+- id: maniobras-040
+  section: Dónde no parar ni estacionar
+  text: La línea amarilla pintada junto a este bordillo prohíbe a las motocicletas...
+  picture:
+    name: mark-yellow-continuous
+    alt: Una motocicleta circula por una calle. Junto al bordillo derecho hay una línea amarilla continua.
+  options:
+    - right: tanto parar como estacionar.
+    - wrong: estacionar, pero no parar.
+    - wrong: estacionar, salvo para carga y descarga.
+  explanation: >-
+    La línea amarilla continua prohíbe la parada y el estacionamiento en toda su longitud, en ese
+    lado de la calzada. La que permite parar es la discontinua, y las zonas de carga y descarga
+    suelen marcarse con un zigzag.
+  sources: [RGC anexo I.5]
+
+- id: maniobras-041
+  section: Dónde no parar ni estacionar
+  text: ¿Cuándo se puede estacionar una motocicleta de dos ruedas sobre la acera?
+  options:
+    - right: Cuando lo permita la ordenanza municipal y no estorbe a los peatones.
+    - wrong: Cuando no haya plazas libres en la calzada.
+    - wrong: Cuando la acera mida más de tres metros, en cualquier municipio.
+  explanation: >-
+    La regla general prohíbe estacionar en las aceras. Cada ayuntamiento puede permitirlo a los
+    vehículos de dos ruedas mediante ordenanza, siempre que no se entorpezca a los peatones. Ni la
+    anchura ni la falta de plazas lo autorizan por sí solas.
+  sources: [RGC art. 94.2.e, RGC art. 156.2, LSV art. 40.2.e]
+
+- id: maniobras-042
+  section: Dónde no parar ni estacionar
+  text: Quiere esperar diez minutos a un amigo en esta posición, sin bajarse de la motocicleta. ¿Está permitido?
+  picture:
+    name: road-double-parking
+    alt: Una motocicleta con su conductor y los cuatro intermitentes encendidos está inmóvil en el carril, al lado de una fila de coches aparcados.
+  options:
+    - wrong: Sí, porque no abandona el vehículo.
+    - right: No, porque estaría estacionado en doble fila.
+    - wrong: Sí, con la señal de emergencia encendida.
+  explanation: >-
+    Una espera voluntaria de dos minutos o más es un estacionamiento, aunque el conductor siga
+    sentado, y estacionar en doble fila está prohibido. Ahí solo cabría una parada breve que no
+    obstaculizara. Las luces de emergencia no cambian nada.
+  sources: [RGC art. 94.2.g, RGC art. 91.1, LSV anexo I.81, LSV anexo I.82]
+
+- id: maniobras-043
+  section: Dónde no parar ni estacionar
+  text: ¿Qué uso puede hacer con su motocicleta de la zona de franjas blancas?
+  picture:
+    name: mark-hatching
+    alt: Los dos sentidos de una carretera están separados por una zona de franjas blancas oblicuas rodeada por una línea continua. Una motocicleta circula a su lado.
+  options:
+    - wrong: Parar en ella, pero no estacionar.
+    - wrong: Circular por ella para adelantar, sin detenerse.
+    - right: Ninguno, no debe entrar en ella.
+  explanation: >-
+    Es un cebreado enmarcado por una línea continua, y una motocicleta no debe entrar en él ni para
+    circular, ni para parar, ni para estacionar. Aunque parezca un espacio libre, sirve para separar
+    y encauzar el tráfico.
+  sources: [RGC anexo I.5, RGC art. 91.2.e]
+
+- id: maniobras-044
+  section: Dónde no parar ni estacionar
+  text: En un viaje largo por autopista, para descansar unos minutos puede parar con su motocicleta...
+  options:
+    - wrong: en el arcén, con el chaleco puesto.
+    - right: solo en las zonas habilitadas para ello.
+    - wrong: en el arcén de un carril de deceleración.
+  explanation: >-
+    En autopistas y autovías está prohibido parar y estacionar fuera de las zonas habilitadas, como
+    las áreas de descanso o de servicio. El arcén queda para las emergencias, y ponerse el chaleco
+    no convierte un descanso en una de ellas.
+  sources: [RGC art. 94.1.g, RGC art. 94.2.a]
