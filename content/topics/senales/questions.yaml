@@ -1,1 +1,768 @@
-[]
+- id: senales-001
+  section: Qué señal manda
+  text: En una intersección encuentra este semáforo en verde junto a esta señal. ¿Está obligado a detenerse?
+  picture:
+    name: light-green-with-stop-sign
+    alt: Un semáforo con la luz verde encendida y, a su lado, una señal de stop.
+  options:
+    - right: No, porque el semáforo prevalece sobre la señal.
+    - wrong: Sí, porque prevalece la señal más restrictiva.
+    - wrong: Sí, salvo que la intersección tenga buena visibilidad.
+  explanation: >-
+    Los semáforos están por encima de las señales verticales, así que con luz verde se pasa sin hacer el
+    stop. La regla de la más restrictiva solo resuelve contradicciones entre señales del mismo tipo.
+  sources: [RGC art. 133.1, RGC art. 133.2]
+
+- id: senales-002
+  section: Qué señal manda
+  text: Se acerca a un cruce con el semáforo en verde y un agente hace esta señal. ¿Qué debe hacer?
+  picture:
+    name: officer-arm-raised
+    alt: Un agente, de frente, con un brazo levantado verticalmente.
+  options:
+    - right: Detenerse antes de entrar en el cruce.
+    - wrong: Pasar con precaución, porque manda el semáforo.
+    - wrong: Reducir la velocidad y ceder el paso a los peatones.
+  explanation: >-
+    El brazo levantado obliga a detenerse a quienes se acercan, y las órdenes de los agentes prevalecen
+    sobre todas las demás señales, semáforos incluidos. Solo sigue quien ya está dentro del cruce o no
+    puede detenerse con seguridad.
+  sources: [RGC art. 133.1.a, RGC anexo I.1.1.a]
+
+- id: senales-003
+  section: Qué señal manda
+  text: Si dos señales verticales permanentes que le afectan se contradicen, debe obedecer...
+  options:
+    - wrong: la última que haya visto.
+    - right: siempre la más restrictiva.
+    - wrong: la que esté colocada a mayor altura.
+  explanation: >-
+    Entre señales del mismo tipo no sirve el orden de preferencia, porque tienen igual rango: prevalece
+    la más restrictiva. No decide la altura a la que estén ni cuál se vea antes.
+  sources: [RGC art. 133.2]
+
+- id: senales-004
+  section: Qué señal manda
+  text: La línea es discontinua y su motocicleta cabe entre los conos. ¿Puede cruzarla para adelantar al camión?
+  picture:
+    name: mark-cones-on-broken-line
+    alt: Dos carriles del mismo sentido con una fila de conos sobre la línea discontinua. La moto va detrás de un camión y el carril izquierdo está vacío.
+  options:
+    - wrong: Sí, porque prevalece la marca vial.
+    - right: No, los conos prohíben atravesar la línea que los une.
+    - wrong: Sí, salvo que haya operarios trabajando en el otro carril.
+  explanation: >-
+    Los conos forman una barrera, aunque haya hueco entre ellos y no se vea a nadie trabajando. El
+    balizamiento prevalece sobre las marcas viales, de modo que la línea discontinua deja de permitir el
+    cambio de carril.
+  sources: [RGC anexo I.3.1.1.4, RGC art. 133.1]
+
+- id: senales-005
+  section: Agentes
+  text: Se ha detenido frente a un agente que hace esta señal. Si baja los brazos sin cambiar de posición, ¿debe seguir detenido?
+  picture:
+    name: officer-arms-level
+    alt: Un agente, de frente, con los dos brazos extendidos horizontalmente.
+  options:
+    - wrong: No, al bajarlos autoriza el paso.
+    - wrong: No, salvo que estén cruzando peatones.
+    - right: Sí, la orden sigue en vigor.
+  explanation: >-
+    Los brazos horizontales detienen a quienes llegan de frente o por la espalda del agente. Bajarlos no
+    da paso: la orden se mantiene hasta que el agente cambie de posición o haga otra señal.
+  sources: [RGC anexo I.1.1.b]
+
+- id: senales-006
+  section: Agentes
+  text: Un agente mueve el brazo de esta forma hacia el lado por el que usted se acerca. Le ordena...
+  picture:
+    name: officer-arm-waving
+    alt: Un agente mueve alternativamente de arriba abajo un brazo extendido.
+  options:
+    - right: disminuir la velocidad.
+    - wrong: detenerse en el lado derecho.
+    - wrong: cambiar de carril.
+  explanation: >-
+    El brazo extendido que sube y baja obliga a reducir la velocidad, no a detenerse. Para ordenar la
+    detención en el lado derecho desde un vehículo, el agente mantiene el brazo inclinado hacia abajo y
+    fijo.
+  sources: [RGC anexo I.1.1.d, RGC anexo I.1.2.d]
+
+- id: senales-007
+  section: Agentes
+  text: Un agente que regula el tráfico da una serie de toques de silbato cortos y frecuentes. ¿Qué ordena?
+  options:
+    - wrong: Reanudar la marcha.
+    - right: Detener los vehículos.
+    - wrong: Circular más despacio.
+  explanation: >-
+    Los toques cortos y repetidos ordenan la detención de los vehículos. La marcha se reanuda con un
+    toque largo, y para pedir menos velocidad el agente mueve el brazo de arriba abajo.
+  sources: [RGC anexo I.1.1.e, RGC anexo I.1.1.d]
+
+- id: senales-008
+  section: Agentes
+  text: Durante una carrera ciclista pasa la motocicleta de un agente con una bandera verde. A partir de su paso, la calzada...
+  options:
+    - right: queda de nuevo abierta al tráfico.
+    - wrong: queda reservada a los participantes.
+    - wrong: puede usarse solo en el sentido de la carrera.
+  explanation: >-
+    La bandera verde pone fin al corte y devuelve la calzada al tráfico normal. La que la cierra
+    temporalmente es la roja, mientras que la amarilla pide extremar la atención o avisa de un peligro.
+  sources: [RGC anexo I.1.2]
+
+- id: senales-009
+  section: Agentes
+  text: Un vehículo policial se sitúa detrás de su motocicleta. ¿Con qué luz intermitente hacia delante le ordena detenerse?
+  options:
+    - wrong: Con una luz amarilla.
+    - right: Con una luz roja.
+    - wrong: Con una luz azul.
+  explanation: >-
+    Desde julio de 2025 la orden se da con una luz roja intermitente o destellante; antes era amarilla.
+    La azul solo anuncia un vehículo prioritario. Hay que detenerse en el lado derecho, delante del
+    vehículo policial.
+  sources: [RGC art. 69, RGC anexo I.1.2.e]
+  reform: true
+
+- id: senales-010
+  section: Semáforos
+  text: Se enciende esta luz fija cuando aún tiene espacio para frenar con seguridad. ¿Qué debe hacer?
+  picture:
+    name: light-amber
+    alt: Un semáforo con la luz amarilla encendida de forma fija.
+  options:
+    - wrong: Pasar extremando la precaución.
+    - wrong: Pasar, salvo que haya peatones esperando.
+    - right: Detenerse, igual que debe hacer ante una luz roja.
+  explanation: >-
+    La luz amarilla fija obliga a detenerse como la roja. Solo permite pasar a quien está tan cerca que
+    no puede parar con seguridad. La que exige extremar la precaución es la amarilla intermitente.
+  sources: [RGC anexo I.4.2.c]
+
+- id: senales-011
+  section: Semáforos
+  text: En un cruce hay una señal de stop y el semáforo muestra esta luz intermitente. ¿Tiene que detenerse?
+  picture:
+    name: light-amber-flashing
+    alt: Un semáforo con la luz amarilla parpadeando.
+  options:
+    - wrong: No, el semáforo anula la señal.
+    - wrong: Solo si llega un vehículo por la derecha.
+    - right: Sí, siempre, aunque no se acerque nadie.
+  explanation: >-
+    La luz amarilla intermitente obliga a extremar la precaución, pero no libra de cumplir otras señales
+    que manden detenerse. A diferencia de lo que ocurre con la luz verde, el stop conserva todo su
+    valor.
+  sources: [RGC anexo I.4.2.d, Señal R-2]
+
+- id: senales-012
+  section: Semáforos
+  text: Conduce una motocicleta y encuentra estos dos semáforos. ¿Puede continuar la marcha?
+  picture:
+    name: light-bicycle-green
+    alt: "Dos semáforos: uno con la luz circular roja encendida y otro con la silueta de una bicicleta en verde."
+  options:
+    - wrong: Sí, como todo vehículo de dos ruedas.
+    - right: No, debe esperar a la luz verde circular.
+    - wrong: Sí, si su motocicleta no supera los 125 cm³.
+  explanation: >-
+    El semáforo con una bicicleta no da paso a las motocicletas, sea cual sea su cilindrada. A ellas les
+    afecta el semáforo circular, que está en rojo y prohíbe pasar.
+  sources: [RGC anexo I.4.4.1, RGC anexo I.4.2.a]
+
+- id: senales-013
+  section: Semáforos
+  text: Las luces de un semáforo que muestran la silueta de una bicicleta se refieren...
+  options:
+    - right: solo a los ciclos.
+    - wrong: a los ciclos y a los ciclomotores.
+    - wrong: a los ciclos, ciclomotores y motocicletas.
+  explanation: >-
+    Desde julio de 2025 este semáforo se dirige exclusivamente a los ciclos. Antes incluía también a los
+    ciclomotores, que ahora obedecen el semáforo general, igual que las motocicletas.
+  sources: [RGC anexo I.4.4.1]
+  reform: true
+
+- id: senales-014
+  section: Semáforos
+  text: Con el semáforo como en la imagen, ¿puede girar a la derecha?
+  picture:
+    name: light-red-green-arrow
+    alt: Un semáforo en rojo y, a su lado, una flecha verde hacia la derecha iluminada sobre fondo negro.
+  options:
+    - right: Sí, dejando pasar a quienes van por el carril al que entra.
+    - wrong: Sí, con prioridad sobre quienes van por el carril al que entra.
+    - wrong: No, debe esperar a que se apague la luz roja.
+  explanation: >-
+    La flecha verde permite avanzar en su dirección aunque la luz roja esté encendida, pero no da
+    prioridad. Hay que dejar pasar a los vehículos del carril al que se entra y no poner en peligro a
+    quien cruza.
+  sources: [RGC anexo I.4.2.g]
+
+- id: senales-015
+  section: Semáforos
+  text: Circula por el carril 2 y ve estos semáforos sobre la calzada. ¿Qué debe hacer?
+  picture:
+    name: light-lane-signals
+    alt: Tres carriles numerados de izquierda a derecha. Sobre el 1, un aspa roja; sobre el 2, una flecha amarilla oblicua hacia abajo y a la derecha; sobre el 3, una flecha verde hacia abajo.
+  options:
+    - wrong: Seguir por el carril 2, extremando la precaución.
+    - right: Irse incorporando al carril 3, porque el suyo se va a cerrar.
+    - wrong: Abandonar la vía por la próxima salida a la derecha.
+  explanation: >-
+    La flecha oblicua, amarilla o blanca, avisa de que el carril quedará cerrado en poco espacio y
+    señala a cuál hay que pasar. No es un simple aviso de precaución ni anuncia una salida.
+  sources: [RGC anexo I.4.3.c]
+
+- id: senales-016
+  section: Señales de peligro
+  text: En la intersección que anuncia esta señal, ¿a quién debe ceder el paso como norma general?
+  picture:
+    name: sign-p-2
+    alt: Señal triangular con borde rojo y un aspa negra.
+  options:
+    - right: Solo a los vehículos que lleguen por la derecha.
+    - wrong: A los vehículos que lleguen por ambos lados.
+    - wrong: A nadie, porque su vía es prioritaria.
+  explanation: >-
+    El aspa anuncia una intersección en la que rige la regla general: pasa primero quien llega por la
+    derecha. La intersección con prioridad se anuncia con una flecha gruesa cruzada por una línea fina.
+  sources: [Señal P-2, Señal P-1]
+
+- id: senales-017
+  section: Señales de peligro
+  text: Esta señal advierte de la proximidad de...
+  picture:
+    name: sign-p-14a
+    alt: Señal triangular con borde rojo y un trazo negro que sube, se dobla a la derecha y vuelve a subir.
+  options:
+    - wrong: dos curvas peligrosas, ambas hacia la derecha.
+    - right: varias curvas peligrosas, la primera hacia la derecha.
+    - wrong: varias curvas, la primera hacia la izquierda.
+  explanation: >-
+    Anuncia una sucesión de curvas peligrosas próximas entre sí. El dibujo se lee de abajo arriba, en el
+    sentido de la marcha, y su primer giro es a la derecha. No dice cuántas curvas hay.
+  sources: [Señal P-14a]
+
+- id: senales-018
+  section: Señales de peligro
+  text: ¿Qué encontrará en la calzada después de esta señal?
+  picture:
+    name: sign-p-15b
+    alt: Señal triangular con borde rojo y una franja negra horizontal, hundida en el centro.
+  options:
+    - wrong: Un resalte.
+    - right: Un badén.
+    - wrong: Un escalón lateral.
+  explanation: >-
+    El perfil hundido representa un badén, una depresión de la calzada. El resalte se dibuja al revés,
+    como un bulto que sobresale. En ambos casos conviene llegar despacio y con la moto derecha.
+  sources: [Señal P-15b, Señal P-15a]
+
+- id: senales-019
+  section: Señales de peligro
+  text: ¿De qué peligro avisa esta señal?
+  picture:
+    name: sign-p-16a
+    alt: Señal triangular con borde rojo y una rampa negra, más alta a la izquierda, con una flecha blanca hacia su extremo derecho y el texto «10 %».
+  options:
+    - wrong: De una subida con un 10 % de pendiente.
+    - wrong: De una curva con un 10 % de peralte.
+    - right: De una bajada con un 10 % de pendiente.
+  explanation: >-
+    Es una bajada con fuerte pendiente, y la cifra expresa su inclinación. El dibujo actual añade una
+    flecha que apunta cuesta abajo; en la señal de subida apunta cuesta arriba.
+  sources: [Señal P-16a, Señal P-16b]
+
+- id: senales-020
+  section: Señales de peligro
+  text: Al ver esta señal desde su motocicleta, debe contar con un tramo...
+  picture:
+    name: sign-p-19
+    alt: Señal triangular con borde rojo y un coche inclinado sobre dos huellas onduladas.
+  options:
+    - wrong: con fuertes rachas de viento lateral.
+    - wrong: en el que las ruedas pueden proyectar gravilla suelta.
+    - right: en el que el pavimento puede resultar deslizante.
+  explanation: >-
+    El coche que derrapa avisa de pavimento deslizante, y afecta a todos los vehículos. En moto exige
+    frenar, acelerar e inclinar con suavidad. La gravilla se representa con piedras que saltan, y el
+    viento, con una manga.
+  sources: [Señal P-19, Señal P-28, Señal P-29]
+
+- id: senales-021
+  section: Señales de peligro
+  text: ¿Qué peligro indica esta señal?
+  picture:
+    name: sign-p-30
+    alt: Señal triangular con borde rojo y un coche inclinado, con las ruedas de la derecha más bajas que las de la izquierda.
+  options:
+    - right: Un desnivel a lo largo de la vía, en el lado dibujado.
+    - wrong: Un resalte que atraviesa la calzada de lado a lado.
+    - wrong: Un estrechamiento de la calzada por la derecha.
+  explanation: >-
+    Es la señal de escalón lateral: el desnivel corre paralelo a la marcha, en el lado que muestra el
+    símbolo. No cruza la calzada como un resalte, y puede desequilibrar a una moto que lo pise de
+    refilón.
+  sources: [Señal P-30]
+
+- id: senales-022
+  section: Señales de peligro
+  text: Esta señal anuncia un tramo en el que es frecuente...
+  picture:
+    name: sign-p-33
+    alt: Señal triangular con borde rojo y un coche cuya mitad izquierda desaparece tras muchas líneas horizontales.
+  options:
+    - wrong: sufrir el empuje de un fuerte viento transversal.
+    - wrong: encontrar la circulación detenida por congestión.
+    - right: perder visibilidad por niebla, lluvia, nieve o humo.
+  explanation: >-
+    El coche medio oculto es el nuevo dibujo de la señal de visibilidad reducida. Las líneas representan
+    lo que impide ver, como la niebla o el humo, y no el viento, que se anuncia con una manga.
+  sources: [Señal P-33, Señal P-29]
+  reform: true
+
+- id: senales-023
+  section: Señales de peligro
+  text: Con esta señal se anuncia la proximidad de...
+  picture:
+    name: sign-p-8
+    alt: Señal triangular con borde rojo y una locomotora de vapor.
+  options:
+    - right: un paso a nivel sin barreras.
+    - wrong: un paso a nivel con barreras.
+    - wrong: un cruce con una línea de tranvía.
+  explanation: >-
+    La locomotora avisa de un paso a nivel que no tiene barreras ni semibarreras, por lo que nada
+    cerrará físicamente el paso si llega un tren. El paso con barreras y el cruce de tranvía tienen sus
+    propias señales.
+  sources: [Señal P-8, Señal P-7, Señal P-6]
+
+- id: senales-024
+  section: Señales de prioridad
+  text: Se ha detenido en la línea ante esta señal, pero desde ahí no ve la otra vía. ¿Cómo debe actuar?
+  picture:
+    name: sign-r-2
+    alt: Señal octogonal roja con la palabra «STOP».
+  options:
+    - wrong: Avanzar despacio y ceder el paso, sin necesidad de detenerse más.
+    - right: Detenerse otra vez en el lugar desde el que pueda ver la vía.
+    - wrong: Avisar con el claxon y entrar con precaución.
+  explanation: >-
+    Cuando desde la línea no hay visibilidad suficiente, el stop exige una segunda detención donde sí la
+    haya, sin poner en peligro a nadie. Asomarse despacio no la sustituye.
+  sources: [Señal R-2]
+
+- id: senales-025
+  section: Señales de prioridad
+  text: Llega a un paso estrecho con esta señal y un turismo viene de frente. Si no caben los dos, ¿quién tiene prioridad?
+  picture:
+    name: sign-r-5
+    alt: "Señal circular blanca con borde rojo y dos flechas: una negra hacia abajo, a la izquierda, y una roja hacia arriba, a la derecha."
+  options:
+    - wrong: Usted, con su motocicleta.
+    - right: El turismo que viene de frente.
+    - wrong: El que esté más cerca del estrechamiento.
+  explanation: >-
+    La flecha roja representa el sentido propio: está prohibido entrar si con ello se obliga a detenerse
+    a quien viene de frente, aunque esté más lejos. La señal que da prioridad en el paso estrecho es
+    cuadrada y azul.
+  sources: [Señal R-5, Señal R-6]
+
+- id: senales-026
+  section: Entrada prohibida
+  text: Esta señal prohíbe circular...
+  picture:
+    name: sign-r-100
+    alt: Señal circular con borde rojo y el interior blanco, sin ningún dibujo.
+  options:
+    - wrong: a los vehículos de motor, en ambos sentidos.
+    - wrong: a todos los vehículos, en un único sentido.
+    - right: a cualquier vehículo, en ambos sentidos.
+  explanation: >-
+    El círculo vacío cierra la vía a toda clase de vehículos, tengan motor o no, y en los dos sentidos.
+    El disco rojo con una franja blanca, en cambio, prohíbe la entrada por el lado en que está colocado.
+  sources: [Señal R-100, Señal R-101]
+
+- id: senales-027
+  section: Entrada prohibida
+  text: ¿Cuál de estos vehículos puede entrar en una vía con esta señal?
+  picture:
+    name: sign-r-102
+    alt: Señal circular blanca con borde rojo y un coche arriba y una moto con su conductor abajo, separados por una franja roja.
+  options:
+    - right: Un ciclomotor de dos ruedas.
+    - wrong: Una motocicleta de 125 cm³.
+    - wrong: Una motocicleta eléctrica.
+  explanation: >-
+    La señal prohíbe el acceso a los vehículos de motor, y las motocicletas lo son, sean de gasolina o
+    eléctricas. El ciclomotor puede pasar porque la ley lo excluye de esa definición.
+  sources: [Señal R-102, LSV anexo I.12]
+
+- id: senales-028
+  section: Entrada prohibida
+  text: Conduce una motocicleta de dos ruedas. ¿Puede entrar en una calle con esta señal?
+  picture:
+    name: sign-r-103
+    alt: Señal circular blanca con borde rojo y un coche visto de frente.
+  options:
+    - wrong: No, porque es un vehículo de motor.
+    - wrong: Sí, excepto si lleva pasajero.
+    - right: Sí, con una motocicleta de cualquier cilindrada.
+  explanation: >-
+    Esta señal prohíbe el acceso a los vehículos de motor, pero exceptúa a las motocicletas de dos
+    ruedas, sin condiciones de cilindrada ni de ocupantes. La que también las deja fuera muestra un
+    coche y una moto.
+  sources: [Señal R-103, Señal R-102]
+
+- id: senales-029
+  section: Entrada prohibida
+  text: ¿Prohíbe esta señal el paso a un vehículo de tres ruedas asimilado a una motocicleta?
+  picture:
+    name: sign-r-104
+    alt: Señal circular blanca con borde rojo y una moto con su conductor, que lleva casco.
+  options:
+    - wrong: No, se limita a los vehículos de dos ruedas.
+    - wrong: Sí, pero solo si supera los 125 cm³.
+    - right: Sí, igual que a las motocicletas.
+  explanation: >-
+    El catálogo de 2025 lo dice expresamente: la señal prohíbe el acceso a las motocicletas y a los
+    vehículos de tres ruedas asimilados a ellas. Ni la tercera rueda ni la cilindrada libran de la
+    prohibición.
+  sources: [Señal R-104]
+  reform: true
+
+- id: senales-030
+  section: Entrada prohibida
+  text: Circula con un escúter de 125 cm³. ¿Le prohíbe la entrada esta señal?
+  picture:
+    name: sign-r-105
+    alt: Señal circular blanca con borde rojo y un vehículo de dos ruedas con motor y pedales, sin conductor.
+  options:
+    - right: No, porque su vehículo es una motocicleta.
+    - wrong: Sí, porque afecta a ciclomotores y motocicletas.
+    - wrong: Sí, salvo que tenga el permiso A2.
+  explanation: >-
+    La señal prohíbe la entrada a los ciclomotores. Un escúter de 125 cm³ es una motocicleta, aunque se
+    les parezca, y puede pasar. La prohibición para motocicletas muestra una moto con su conductor.
+  sources: [Señal R-105, LSV anexo I.14.a]
+
+- id: senales-031
+  section: Entrada prohibida
+  text: Esta señal prohíbe la entrada a...
+  picture:
+    name: sign-r-118
+    alt: Señal circular blanca con borde rojo y un patinete con un cable y un enchufe.
+  options:
+    - wrong: las motocicletas y los ciclomotores eléctricos.
+    - right: los vehículos de movilidad personal.
+    - wrong: los vehículos para personas de movilidad reducida.
+  explanation: >-
+    Es una de las señales nuevas de 2025 y se dirige a los vehículos de movilidad personal, como los
+    patinetes eléctricos. El enchufe no la extiende a otros vehículos eléctricos: una motocicleta puede
+    pasar.
+  sources: [Señal R-118]
+  reform: true
+
+- id: senales-032
+  section: Entrada prohibida
+  text: ¿Puede afectar esta señal a una motocicleta?
+  picture:
+    name: sign-r-120
+    alt: Señal circular blanca con borde rojo y un coche del que sale una nube de puntos.
+  options:
+    - wrong: No, solo afecta a los vehículos de cuatro o más ruedas.
+    - right: Sí, según su distintivo ambiental y lo que indique el panel.
+    - wrong: No, advierte de un tramo con gravilla suelta.
+  explanation: >-
+    Esta señal nueva prohíbe el acceso según el distintivo ambiental u otros criterios ambientales, que
+    se concretan en un panel o cartel. Aunque muestre un coche, se refiere a los vehículos en general.
+  sources: [Señal R-120]
+  reform: true
+
+- id: senales-033
+  section: Entrada prohibida
+  text: Al llegar a un control de policía encuentra esta señal. ¿Qué le indica?
+  picture:
+    name: sign-r-200
+    alt: Señal circular blanca con borde rojo y una barra negra horizontal en el centro.
+  options:
+    - wrong: Que la entrada está prohibida y debe dar la vuelta.
+    - wrong: Que puede pasar despacio si no hay barrera.
+    - right: Que nunca debe pasar sin detenerse.
+  explanation: >-
+    Marca el lugar donde es obligatorio detenerse por un puesto de policía, de aduana o de peaje, haya
+    barrera o no. Cumplido el trámite, se continúa. La entrada prohibida es un disco rojo con una franja
+    blanca.
+  sources: [Señal R-200, Señal R-101]
+
+- id: senales-034
+  section: Otras prohibiciones
+  text: Tras esta señal, si no va a adelantar, debe mantener su motocicleta...
+  picture:
+    name: sign-r-300
+    alt: Señal circular blanca con borde rojo y el texto «70 m» sobre dos coches separados, uno detrás del otro.
+  options:
+    - wrong: a 70 metros como máximo del vehículo de delante.
+    - right: a 70 metros o más del vehículo de delante.
+    - wrong: a la distancia que crea segura, pues no le afecta.
+  explanation: >-
+    La señal fija la separación mínima con el vehículo precedente. Aunque dibuje dos coches, obliga
+    también a las motocicletas, y solo permite acercarse más para adelantar.
+  sources: [Señal R-300]
+
+- id: senales-035
+  section: Otras prohibiciones
+  text: En un cruce con esta señal, ¿está permitido cambiar el sentido de la marcha?
+  picture:
+    name: sign-r-303
+    alt: Señal circular blanca con borde rojo y una flecha negra que dobla a la izquierda, tachada en rojo.
+  options:
+    - wrong: Sí, lo que prohíbe es girar a la izquierda.
+    - wrong: Sí, si la motocicleta puede hacerlo en una maniobra.
+    - right: No, ni tampoco girar a la izquierda.
+  explanation: >-
+    La prohibición de girar a la izquierda incluye la de cambiar de sentido, para todos los vehículos.
+    No ocurre al revés: la señal con la flecha en forma de U prohíbe únicamente el cambio de sentido.
+  sources: [Señal R-303, Señal R-304]
+
+- id: senales-036
+  section: Otras prohibiciones
+  text: En una calzada con dos carriles para su sentido, ¿le prohíbe esta señal adelantar a un turismo por el izquierdo de los dos?
+  picture:
+    name: sign-r-305
+    alt: "Señal circular blanca con borde rojo y dos coches en paralelo: rojo el de la izquierda y negro el de la derecha."
+  options:
+    - right: No, porque no invade el sentido contrario.
+    - wrong: Sí, prohíbe adelantar a todo vehículo de motor.
+    - wrong: No, porque la señal no obliga a las motocicletas.
+  explanation: >-
+    Desde 2025 la señal prohíbe adelantar a vehículos de motor cuando la maniobra exige invadir el
+    sentido contrario; antes lo prohibía aun sin invadirlo, salvo a motos. Obliga a todos los vehículos,
+    motocicletas incluidas.
+  sources: [Señal R-305]
+  reform: true
+
+- id: senales-037
+  section: Otras prohibiciones
+  text: Tras esta señal, ¿puede un camión de 12.000 kg de masa máxima autorizada adelantar a su motocicleta?
+  picture:
+    name: sign-r-306
+    alt: Señal circular blanca con borde rojo y un camión rojo a la izquierda de un coche negro.
+  options:
+    - right: No, aunque no invada el sentido contrario.
+    - wrong: Sí, si no invade el sentido contrario.
+    - wrong: Sí, si la motocicleta no lleva sidecar.
+  explanation: >-
+    Los camiones de más de 3.500 kg no pueden adelantar aquí a ningún vehículo de motor, ni siquiera
+    dentro de su propio sentido. La antigua excepción para adelantar a motocicletas de dos ruedas
+    desapareció en 2025.
+  sources: [Señal R-306]
+  reform: true
+
+- id: senales-038
+  section: Otras prohibiciones
+  text: En el lado de la calzada donde está esta señal, la prohibición de estacionar termina...
+  picture:
+    name: sign-r-308c
+    alt: Señal circular azul con borde rojo, una diagonal roja y las cifras «1-15» en blanco.
+  options:
+    - wrong: a las 24 horas del día 15.
+    - right: a las 9 horas del día 16.
+    - wrong: a las 9 horas del día 15.
+  explanation: >-
+    La señal prohíbe estacionar durante la primera quincena, que se cuenta desde las 9 horas del día 1
+    hasta las 9 horas del día 16. El cambio no se hace a medianoche. La parada sí está permitida.
+  sources: [Señal R-308c]
+
+- id: senales-039
+  section: Otras prohibiciones
+  text: ¿Qué deja de aplicarse a partir de esta señal?
+  picture:
+    name: sign-r-500
+    alt: Señal circular blanca, sin dibujo, cruzada por varias líneas negras en diagonal.
+  options:
+    - wrong: Las prohibiciones de parar y de estacionar.
+    - right: Las prohibiciones señalizadas para vehículos en movimiento.
+    - wrong: Los límites de velocidad, incluido el genérico de la vía.
+  explanation: >-
+    Es la señal de fin de prohibiciones: anula las que impusieron señales anteriores a los vehículos en
+    movimiento, como un límite de velocidad o la de adelantar. No afecta al estacionamiento ni al límite
+    genérico de la vía.
+  sources: [Señal R-500]
+
+- id: senales-040
+  section: Obligación e indicación
+  text: ¿Está obligada una motocicleta con sidecar a circular por la calzada que tiene esta señal a su entrada?
+  picture:
+    name: sign-r-404
+    alt: Señal circular azul con un coche blanco visto de frente.
+  options:
+    - wrong: No, ninguna motocicleta está obligada.
+    - wrong: No, tiene prohibido utilizarla.
+    - right: Sí, como los turismos.
+  explanation: >-
+    La señal obliga a los automóviles a usar esa calzada, y la motocicleta con sidecar es uno de ellos.
+    Solo quedan exceptuadas las motocicletas de dos ruedas y los vehículos de tres ruedas asimilados a
+    motocicletas.
+  sources: [Señal R-404, LSV anexo I.14.b]
+
+- id: senales-041
+  section: Obligación e indicación
+  text: Para quien conduce una motocicleta de dos ruedas, la calzada que tiene esta señal a su entrada es...
+  picture:
+    name: sign-r-405
+    alt: Señal circular azul con una moto blanca y su conductor, que lleva casco.
+  options:
+    - wrong: de uso aconsejado.
+    - wrong: de uso prohibido.
+    - right: de uso obligatorio.
+  explanation: >-
+    Un círculo azul impone una obligación, no un consejo: las motocicletas de dos ruedas deben ir por
+    esa calzada. Si la moto apareciera sobre fondo blanco y con borde rojo, tendrían prohibida la
+    entrada.
+  sources: [Señal R-405, Señal R-104]
+
+- id: senales-042
+  section: Obligación e indicación
+  text: Hay un atasco y a su derecha empieza una vía con esta señal. ¿Puede utilizarla con su motocicleta?
+  picture:
+    name: sign-r-407b
+    alt: Señal circular azul con un vehículo blanco de dos ruedas con motor y pedales, sin conductor.
+  options:
+    - right: No, es solo para ciclomotores.
+    - wrong: Sí, si no supera los 45 km/h.
+    - wrong: Sí, es obligatoria para las motocicletas.
+  explanation: >-
+    La señal indica una vía reservada y obligatoria para ciclomotores, y prohíbe utilizarla a los demás
+    usuarios. Una motocicleta no puede entrar aunque haya retención o circule tan despacio como un
+    ciclomotor.
+  sources: [Señal R-407b]
+
+- id: senales-043
+  section: Obligación e indicación
+  text: En una vía limitada a 50 km/h encuentra esta señal. ¿Qué le indica?
+  picture:
+    name: sign-r-411
+    alt: Señal circular azul con el número 30 en blanco.
+  options:
+    - right: Que debe circular a 30 km/h como mínimo.
+    - wrong: Que tiene prohibido superar los 30 km/h.
+    - wrong: Que se aconseja no pasar de 30 km/h.
+  explanation: >-
+    La cifra dentro de un círculo azul es una velocidad mínima obligatoria, así que se puede ir más
+    deprisa hasta el límite de la vía. La máxima lleva borde rojo y la aconsejada va en un cuadrado
+    azul.
+  sources: [Señal R-411, Señal R-301, Señal S-7]
+
+- id: senales-044
+  section: Obligación e indicación
+  text: ¿Qué indica esta señal?
+  picture:
+    name: sign-s-7
+    alt: Señal cuadrada azul con el número 70 en blanco.
+  options:
+    - wrong: Que se aconseja no superar los 70 km/h cuando hace mal tiempo.
+    - right: Que se aconseja no superar los 70 km/h, incluso con buen tiempo.
+    - wrong: Que es obligatorio circular a 70 km/h como mínimo.
+  explanation: >-
+    El cuadrado azul indica la velocidad máxima aconsejada, y la recomendación vale aunque el tiempo y
+    el tráfico sean favorables. La velocidad mínima obligatoria también es azul, pero redonda.
+  sources: [Señal S-7, Señal R-411]
+
+- id: senales-045
+  section: Obligación e indicación
+  text: Sale de un túnel en un día soleado y ve esta señal. ¿Puede apagar la luz de cruce de su motocicleta?
+  picture:
+    name: sign-s-24
+    alt: Señal rectangular azul con un faro cuyos rayos apuntan hacia abajo y un signo de interrogación.
+  options:
+    - wrong: Sí, ahí termina la obligación de usarla.
+    - wrong: Sí, si deja encendida la luz de posición.
+    - right: No, debe llevarla siempre encendida.
+  explanation: >-
+    La señal marca el final de un tramo con luz de cruce obligatoria para todos. Pero las motocicletas
+    tienen su propia norma: deben llevarla encendida durante el día en cualquier vía, y la de posición
+    no basta.
+  sources: [Señal S-24, RGC art. 104.a]
+
+- id: senales-046
+  section: Obligación e indicación
+  text: En la zona que comienza con esta señal, la velocidad máxima es de...
+  picture:
+    name: sign-s-28
+    alt: Señal rectangular azul con un adulto, un niño que juega con una pelota, un coche y una casa.
+  options:
+    - right: 10 km/h.
+    - wrong: 20 km/h.
+    - wrong: 30 km/h.
+  explanation: >-
+    Desde 2025 esta señal indica una zona de estancia y juego, con un máximo de 10 km/h y prioridad para
+    los peatones. Los 20 km/h eran de la antigua calle residencial y hoy corresponden a la zona de
+    coexistencia.
+  sources: [Señal S-28, Señal S-47]
+  reform: true
+
+- id: senales-047
+  section: Marcas viales
+  text: Con estas marcas viales, ¿puede la motocicleta 1 usar el carril contrario para adelantar cuando haya pasado el turismo?
+  picture:
+    name: mark-continuous-beside-broken
+    alt: "Carretera con dos líneas juntas en el centro: discontinua del lado de la moto 1, que sigue a un tractor, y continua del lado del turismo 2, que viene de frente."
+  options:
+    - wrong: No, prevalece la línea continua.
+    - right: Sí, solo cuenta la línea de su lado.
+    - wrong: No, porque no podría cruzar la continua para volver.
+  explanation: >-
+    Con una línea continua adosada a otra discontinua, cada conductor atiende a la que tiene más cerca.
+    Quien empieza a adelantar desde la discontinua puede cruzar después la continua para regresar a su
+    carril.
+  sources: [RGC anexo I.5.4.1]
+
+- id: senales-048
+  section: Marcas viales
+  text: ¿Qué prohíbe a su motocicleta la línea amarilla pintada junto al bordillo?
+  picture:
+    name: mark-yellow-continuous
+    alt: Una moto circula por una calle con una línea amarilla continua junto al bordillo derecho.
+  options:
+    - wrong: Estacionar, pero puede parar.
+    - wrong: Estacionar, salvo para cargar o descargar.
+    - right: Parar y estacionar a lo largo de toda la línea.
+  explanation: >-
+    La línea amarilla continua prohíbe parar y estacionar en ese lado y en toda su longitud, por breve
+    que sea la parada. La que prohíbe únicamente estacionar es la amarilla discontinua.
+  sources: [RGC anexo I.5.4.7]
+
+- id: senales-049
+  section: Marcas viales
+  text: El semáforo está en rojo. ¿Puede esperar con su motocicleta entre las dos líneas transversales?
+  picture:
+    name: mark-advanced-stop-box
+    alt: Antes de un semáforo en rojo y un paso de peatones, dos líneas transversales continuas encierran un espacio con motos pintadas. Los coches esperan detrás y una moto se acerca.
+  options:
+    - wrong: No, debe quedarse antes de la primera línea.
+    - wrong: No, es una zona para estacionar motocicletas.
+    - right: Sí, sin rebasar la segunda línea.
+  explanation: >-
+    Es un avanza-motos, recogido en el catálogo de 2025: un espacio que, con el semáforo en rojo, solo
+    pueden ocupar los vehículos dibujados. Los turismos esperan antes de la primera línea y las motos,
+    antes de la segunda.
+  sources: [RGC anexo I.5.4.7, Señal S-49]
+  reform: true
+
+- id: senales-050
+  section: Marcas viales
+  text: Las marcas de guiado para motoristas pintadas en la calzada avisan de una curva de especial riesgo y señalan...
+  options:
+    - right: la zona del carril que se recomienda no pisar.
+    - wrong: la franja sobre la que es obligatorio rodar.
+    - wrong: el punto en el que se debe empezar a acelerar.
+  explanation: >-
+    Estas marcas, recogidas en el catálogo de 2025, anuncian a motoristas y ciclistas una curva de
+    especial riesgo y muestran la parte del carril que conviene evitar. No son una guía sobre la que
+    haya que rodar.
+  sources: [RGC anexo I.5.4.7]
+  reform: true
