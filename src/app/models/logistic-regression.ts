@@ -1,10 +1,8 @@
 import { CholeskyDecomposition, Matrix } from 'ml-matrix';
 
-/** Cases that share their features. */
 export interface Observation {
   readonly features: readonly number[];
-  readonly cases: number;
-  readonly successes: number;
+  readonly success: boolean;
 }
 
 /** What is believed of one weight before any evidence: a Gaussian. */
@@ -45,12 +43,12 @@ function slopeAt(
 ): { gradient: number[]; curvature: CholeskyDecomposition } {
   const gradient = priors.map(({ mean, deviation }, index) => (mean - (weights[index] ?? 0)) / deviation ** 2);
   const rows = Matrix.diag(priors.map(({ deviation }) => deviation ** -2)).to2DArray();
-  for (const { features, cases, successes } of observations) {
+  for (const { features, success } of observations) {
     const chance = sigmoid(dot(features, weights));
-    addScaled(gradient, features, successes - cases * chance);
+    addScaled(gradient, features, Number(success) - chance);
     rows.forEach((row, index) => {
       const feature = features[index];
-      if (feature) addScaled(row, features, feature * cases * chance * (1 - chance));
+      if (feature) addScaled(row, features, feature * chance * (1 - chance));
     });
   }
   // Rounding leaves the two halves a hair apart, and the decomposition asks for exact symmetry.

@@ -2,12 +2,17 @@ import { isExamOver } from './countdown';
 import { type Day, daysBetween } from './day';
 import type { DayStart } from './plan-day';
 import type { PlanInput } from './plan-input';
-import { historiesOf, isUnseen, type Past, type QuestionHistory } from './question-history';
-import { missesOf, runOf } from './results';
+import { historiesOf, isUnseen, type QuestionHistory } from './question-history';
+import { answersToLearn } from './risk';
 import { studyDay } from './study-day';
 
 /** The plan never suggests more than a person will keep up, nor less than makes a habit. */
 export const SUGGESTED_MINUTES = { min: 10, max: 90, onExamDay: 30, step: 5 } as const;
+/**
+ * Some questions are always half learnt, and a pass does not need them all. Leaving this many days' work undone
+ * keeps the last misses from piling up on the eve.
+ */
+export const SPARE_DAYS = 2.5;
 
 /** The time that there is and the work that is left, as the study day began. Today's answers change none of it. */
 export interface PlanBudget {
@@ -20,14 +25,9 @@ export interface PlanBudget {
   readonly minutesPerDay: number;
 }
 
-function answersToLearn(past: Past): number {
-  if (isUnseen(past)) return 3.5;
-  return Math.max(0, (missesOf(past.results) ? 4 : 2) - runOf(past.results));
-}
-
 function suggestMinutes(minutesNeeded: number, daysLeft: number): number {
   const { min, max, onExamDay, step } = SUGGESTED_MINUTES;
-  const daily = Math.ceil(minutesNeeded / Math.max(1, daysLeft) / step) * step;
+  const daily = Math.ceil(minutesNeeded / (daysLeft + SPARE_DAYS) / step) * step;
   return Math.max(min, Math.min(daysLeft === 0 ? onExamDay : max, daily));
 }
 
@@ -42,7 +42,7 @@ export function planBudget({ bank, profile, now }: PlanInput): PlanBudget | null
   const histories = historiesOf(bank, recall, today);
   const unseen = histories.filter(({ atDawn }) => isUnseen(atDawn)).length;
   const secondsPerAnswer = recall.pace.day === today ? recall.pace.secondsBefore : recall.pace.seconds;
-  const answersNeeded = histories.reduce((sum, { atDawn }) => sum + answersToLearn(atDawn), 0);
+  const answersNeeded = answersToLearn(histories.map(({ atDawn }) => atDawn));
   const suggestedMinutes = suggestMinutes((answersNeeded * secondsPerAnswer) / 60, daysLeft);
   const minutesPerDay = profile.settings.minutesPerDay ?? suggestedMinutes;
   const budget = Math.round((minutesPerDay * 60) / secondsPerAnswer);

@@ -21,9 +21,9 @@ export interface DayStart {
 }
 
 /** The share of a day that goes to new questions while there are any. */
-const FRESH_SHARE = 0.7;
+const FRESH_SHARE = 0.85;
 /** Days before the exam. A mock exam teaches less than as many chosen questions, so there are few. */
-const MOCK_DAYS = [1, 3, 7, 14, 21];
+const MOCK_DAYS = [1, 4, 8, 14];
 const MOCK_EVERY = 28;
 /** The answers on the day of the exam, once the bank is covered. */
 const WARM_UP = 30;

@@ -1,15 +1,8 @@
 import type { DayLoad } from './plan-day';
-import { isUnseen, type Past, type QuestionHistory } from './question-history';
-import { missesOf, runOf } from './results';
+import { isUnseen, type QuestionHistory } from './question-history';
+import { risk } from './risk';
 
 const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
-
-/** How much a review today is worth: the doubt that the learner knows the answer, by the part of it that has faded. */
-export function risk({ results, daysSince }: Past): number {
-  const run = runOf(results);
-  const doubt = missesOf(results) ? 1 : 0.6 * 0.8 ** (run - 1);
-  return (doubt * daysSince) / (daysSince + 8 * 2.5 ** run);
-}
 
 const sortedBy = <T>(items: readonly T[], rank: (item: T, index: number) => number): T[] =>
   items

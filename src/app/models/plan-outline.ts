@@ -1,11 +1,13 @@
 import { type Day, daysFrom } from './day';
 import { EXAM } from './exam';
-import { planBudget } from './plan-budget';
+import { type PlanBudget, planBudget, SPARE_DAYS } from './plan-budget';
 import { answersIn, type DayLoad, dayLoad } from './plan-day';
 import type { PlanInput } from './plan-input';
 
 /** The shares of the answers needed that make the time enough, and tight. */
-const FIT = { enough: 0.9, tight: 0.6 } as const;
+const FIT = { enough: 0.95, tight: 0.7 } as const;
+/** However long the days, a pass can spare no more answers than this for each question of the bank. */
+const MOST_SPARED = 0.9;
 
 export interface PlanDay extends DayLoad {
   readonly day: Day;
@@ -22,9 +24,12 @@ export interface PlanOutline {
   readonly days: PlanDay[];
 }
 
-function fitOf(planned: number, needed: number, unseenAtExam: number): PlanOutline['fit'] {
-  if (unseenAtExam > 0 || planned < FIT.tight * needed) return 'short';
-  return planned < FIT.enough * needed ? 'tight' : 'enough';
+function fitOf({ start, answersNeeded, histories }: PlanBudget, days: readonly PlanDay[]): PlanOutline['fit'] {
+  // The day of the exam is short on purpose, so its length says nothing of what can be spared.
+  const spared = Math.min(start.daysLeft ? SPARE_DAYS * start.budget : Infinity, MOST_SPARED * histories.length);
+  const covered = days.reduce((sum, day) => sum + answersIn(day), spared);
+  if (covered < FIT.tight * answersNeeded) return 'short';
+  return covered < FIT.enough * answersNeeded ? 'tight' : 'enough';
 }
 
 /** The days up to the exam, for a learner who does each day's plan. Null with no exam ahead. */
@@ -42,7 +47,6 @@ export function planOutline(input: PlanInput): PlanOutline | null {
     if (load.mockExam) unseen -= Math.floor((EXAM.questions * unseen) / size);
     return { day, ...load, minutes: Math.round((answersIn(load) * budget.secondsPerAnswer) / 60) };
   });
-  const planned = days.reduce((sum, day) => sum + answersIn(day), 0);
-  const fit = fitOf(planned, budget.answersNeeded, unseen);
+  const fit = unseen > 0 ? 'short' : fitOf(budget, days);
   return { minutesPerDay, suggestedMinutes, fit, unseenAtExam: unseen, days };
 }

@@ -16,16 +16,16 @@ interface Feature extends Prior {
 
 /** What predicts a right answer, in log odds, and what is believed of it until the learner's own trials tell. */
 const FEATURES: readonly Feature[] = [
-  { mean: 0.7, deviation: 0.8, of: () => 1 },
-  { mean: 0.3, deviation: 0.4, of: ({ days, shareSeen }) => !days && shareSeen },
-  { mean: 1.5, deviation: 0.6, of: ({ days }) => days > 0 },
-  { mean: -0.8, deviation: 0.6, of: ({ misses }) => misses > 0 },
-  { mean: 0, deviation: 0.6, of: ({ days, run }) => days > 0 && !run },
-  { mean: 0.5, deviation: 0.5, of: ({ days }) => days && Math.log(days) },
-  { mean: 0.5, deviation: 0.5, of: ({ run }) => Math.log1p(run) },
-  { mean: -0.2, deviation: 0.5, of: ({ misses }) => misses && Math.log(misses) },
-  { mean: -0.3, deviation: 0.3, of: ({ logGap }) => logGap },
-  { mean: -0.2, deviation: 0.3, of: ({ misses, logGap }) => misses > 0 && logGap },
+  { mean: 0.8, deviation: 0.6, of: () => 1 },
+  { mean: 0.2, deviation: 0.2, of: ({ days, shareSeen }) => !days && shareSeen },
+  { mean: 1.3, deviation: 0.3, of: ({ days }) => days > 0 },
+  { mean: -0.2, deviation: 0.3, of: ({ misses }) => misses > 0 },
+  { mean: 0.05, deviation: 0.3, of: ({ days, run }) => days > 0 && !run },
+  { mean: 0.65, deviation: 0.25, of: ({ days }) => days && Math.log(days) },
+  { mean: 0.75, deviation: 0.25, of: ({ run }) => Math.log1p(run) },
+  { mean: -0.65, deviation: 0.25, of: ({ misses }) => misses && Math.log(misses) },
+  { mean: -0.45, deviation: 0.15, of: ({ logGap }) => logGap },
+  { mean: -0.1, deviation: 0.15, of: ({ misses, logGap }) => misses > 0 && logGap },
 ];
 
 export const FEATURE_PRIORS: readonly Prior[] = FEATURES;

@@ -58,13 +58,18 @@ export type Recall = Readonly<v.InferOutput<typeof Recall>>;
 
 export const NO_RECALL: Recall = { ids: [], traces: [], trials: [], pace: USUAL_PACE };
 
-/** Days since 1970. A bare date parses as UTC, where every day has 24 hours. */
-export const dayNumber = (day: Day): number => Date.parse(day) / 86_400_000;
+/**
+ * Days since 1970. A bare date parses as UTC, where every day has 24 hours. `| 0` makes it an integer to the engine
+ * as well, which then saves the rows in a third of the space.
+ */
+export const dayNumber = (day: Day): number => (Date.parse(day) / 86_400_000) | 0;
 
 const rowAt = <Row extends readonly number[]>(rows: readonly number[], length: Row['length'], index: number): Row =>
   rows.slice(index * length, (index + 1) * length) as readonly number[] as Row;
 
 export const traceAt = (traces: Recall['traces'], place: number): Trace => rowAt<Trace>(traces, TRACE_LENGTH, place);
+
+export const wasRightAtFirstSight = ([, , , , , right]: Trace): boolean => right === 1;
 
 export const trialsOf = ({ trials }: Recall): Trial[] =>
   Array.from({ length: trials.length / TRIAL_LENGTH }, (_, index) => rowAt<Trial>(trials, TRIAL_LENGTH, index));

@@ -1,0 +1,109 @@
+import * as fc from 'fast-check';
+import * as v from 'valibot';
+import { describe, expect, it } from 'vitest';
+import { aBank, anAnswer, aQuestion } from '../../testing/builders';
+import { indexBank } from './bank';
+import { historiesOf } from './question-history';
+import { addToRecall, NO_RECALL, Recall, TRIALS_KEPT, trialsOf } from './recall';
+
+const recallOf = (...answers) => addToRecall(NO_RECALL, answers);
+const historyOn = (day, recall, bank = aBank(1)) => historiesOf(bank, recall, day)[0];
+const START = Date.parse('2027-03-25T00:00');
+
+/** In any order of time, as a clock that is set back gives. */
+const logs = fc.array(
+  fc
+    .tuple(fc.nat(5), fc.constantFrom(true, false, null), fc.nat(6 * 24 * 60), fc.constantFrom('smart', 'exam'))
+    .map(([question, correct, minute, mode]) => anAnswer(`q${question}`, correct, START + minute * 60_000, mode)),
+  { maxLength: 60, size: 'max' },
+);
+
+describe('the fold', () => {
+  it('gives the same valid summary in one batch as answer by answer', () => {
+    fc.assert(
+      fc.property(logs, (log) => {
+        const whole = recallOf(...log);
+        expect(log.reduce((recall, answer) => addToRecall(recall, [answer]), NO_RECALL)).toEqual(whole);
+        expect(v.is(Recall, whole)).toBe(true);
+      }),
+    );
+  });
+
+  it('ignores blanks', () => {
+    expect(recallOf(anAnswer('q0', null, '2027-01-05T10:00', 'exam'))).toEqual(NO_RECALL);
+  });
+
+  it('stops growing, and keeps the latest trials', () => {
+    const log = Array.from({ length: TRIALS_KEPT + 500 }, (_, index) =>
+      anAnswer(`q${index % 50}`, index >= 500, START + Math.floor(index / 50) * 86_400_000),
+    );
+    const recall = recallOf(...log);
+    expect(recall.ids).toHaveLength(50);
+    expect(trialsOf(recall).map((trial) => trial.at(-1))).toEqual(Array(TRIALS_KEPT).fill(1));
+  });
+
+  it.each([
+    ['a cut trace', ({ traces }) => ({ traces: traces.slice(1) })],
+    ['a cut trial', ({ trials }) => ({ trials: trials.slice(1) })],
+    ['something other than a number', ({ traces }) => ({ traces: traces.with(0, null) })],
+  ])('rejects a stored summary with %s', (_, damage) => {
+    const recall = recallOf(anAnswer('q0', true, '2027-01-05T10:00'));
+    expect(v.is(Recall, { ...recall, ...damage(recall) })).toBe(false);
+  });
+});
+
+describe("a question's history", () => {
+  it('has one result for each study day, and remembers how the day began', () => {
+    const recall = recallOf(
+      anAnswer('q0', false, '2027-01-02T10:00'),
+      anAnswer('q0', true, '2027-01-02T22:00'),
+      anAnswer('q0', true, '2027-01-05T10:00', 'exam'),
+    );
+    expect(historyOn('2027-01-05', recall)).toMatchObject({
+      atDawn: { results: 0b10, daysSince: 3 },
+      now: { results: 0b101, daysSince: 0 },
+      today: 'exam',
+    });
+    expect(historyOn('2027-01-07', recall)).toMatchObject({ atDawn: { results: 0b101, daysSince: 2 }, today: null });
+  });
+
+  it('counts the day as missed when a right answer is followed by a wrong one', () => {
+    const recall = recallOf(anAnswer('q0', true, '2027-01-05T10:00'), anAnswer('q0', false, '2027-01-05T10:30'));
+    expect(historyOn('2027-01-06', recall).now.results).toBe(0b10);
+  });
+
+  it('takes a sitting that crosses 04:00 as one trial, though the repeat is work of the new day', () => {
+    const recall = recallOf(anAnswer('q0', true, '2027-01-05T03:50'), anAnswer('q0', true, '2027-01-05T04:10'));
+    expect(trialsOf(recall)).toHaveLength(1);
+    expect(historyOn('2027-01-05', recall)).toMatchObject({ now: { results: 0b11 }, today: 'practice' });
+  });
+
+  it('notices an answer given after the clock was set back, but takes no evidence from it', () => {
+    const recall = recallOf(anAnswer('q0', true, '2028-01-05T10:00'), anAnswer('q0', true, '2027-01-05T10:00'));
+    expect(trialsOf(recall)).toHaveLength(1);
+    expect(historyOn('2027-01-05', recall)).toMatchObject({ atDawn: { daysSince: 0 }, today: 'practice' });
+  });
+
+  it('starts again from a miss when the right answer has been corrected', () => {
+    const recall = recallOf(anAnswer('q0', true, '2027-01-02T10:00'), anAnswer('q0', true, '2027-01-03T10:00'));
+    const corrected = indexBank([aQuestion('q0', { correctIndex: 1 })]);
+    expect(historyOn('2027-01-05', recall, corrected).now).toEqual({ results: 0b10, daysSince: 2 });
+  });
+});
+
+describe('the pace', () => {
+  const every = (seconds, mode = 'smart') =>
+    recallOf(...Array.from({ length: 300 }, (_, step) => anAnswer('q0', true, START + step * seconds * 1000, mode)));
+
+  it("moves from the usual one to the learner's own", () => {
+    expect(every(30).pace.seconds).toBeCloseTo(30, 0);
+  });
+
+  it.each([
+    ['pauses', 600, 'smart'],
+    ['blind tapping', 1, 'smart'],
+    ['exams', 30, 'exam'],
+  ])('is not moved by %s', (_, seconds, mode) => {
+    expect(every(seconds, mode).pace.seconds).toBe(15);
+  });
+});

@@ -1,0 +1,138 @@
+import * as fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { aBank, seeded } from '../../testing/builders';
+import { afterSitting, aLearner, planInput } from '../../testing/plan-builders';
+import { dayAfter } from './day';
+import { choose, createAttempt } from './exam';
+import { drawExam } from './exam-draw';
+import { gradeExam, startExam } from './profile';
+import { shuffled } from './random';
+import { archived } from './stored-format';
+import { todaysPlan } from './study-plan';
+
+const bank = aBank(100, 60, 40);
+const TODAY = '2027-01-05';
+const NOW = `${TODAY}T10:00`;
+
+const examIn = (days, minutesPerDay: number | null = 10) =>
+  aLearner({ examDate: dayAfter(TODAY, days), minutesPerDay });
+const planOf = (profile, now = NOW) => todaysPlan(planInput(bank, profile, now));
+const ids = (questions) => questions.map(({ id }) => id);
+const havingSeenAll = (profile, options = {}) => afterSitting(profile, bank.questions, '2027-01-02T10:00', options);
+
+function afterExam(profile, answered = 20) {
+  const at = new Date(NOW);
+  let attempt = createAttempt(`exam-${profile.examAttempts.length}`, drawExam(bank, seeded(1)), at);
+  for (let position = 0; position < answered; position++) attempt = choose(attempt, position, 0, at);
+  return gradeExam(startExam(profile, attempt, bank), attempt.id, bank, at);
+}
+
+describe("today's plan", () => {
+  it('exists only while an exam lies ahead', () => {
+    expect(planOf(aLearner())).toBeNull();
+    expect(planOf(examIn(0), `${TODAY}T17:59`)).not.toBeNull();
+    expect(planOf(examIn(0), `${TODAY}T18:00`)).toBeNull();
+  });
+
+  it("fills the first day's minutes with new questions, spread over the topics", () => {
+    const plan = planOf(examIn(20));
+    expect(plan).toMatchObject({ total: 40, done: 0, minutesLeft: 10, mockExam: 'none', deferredReviews: 0 });
+    const inTopic = (topic) => plan.queue.filter(({ topicId }) => topicId === `topic-${topic}`).length;
+    [20, 12, 8].forEach((quota, topic) => expect(Math.abs(inTopic(topic) - quota)).toBeLessThanOrEqual(1));
+  });
+
+  it('has an end, and leaves a miss for the next day', () => {
+    const { queue } = planOf(examIn(20));
+    const profile = afterSitting(examIn(20), queue, NOW, { isRight: (_, index) => index !== 7 });
+    expect(planOf(profile, `${TODAY}T12:00`)).toMatchObject({
+      done: 40,
+      minutesLeft: 0,
+      queue: [],
+      deferredReviews: 1,
+    });
+    expect(planOf(profile, '2027-01-06T03:59').queue).toEqual([]);
+    expect(planOf(profile, '2027-01-06T04:00').queue[0]).toBe(queue[7]);
+  });
+
+  it('reviews misses first, and counts the due cards that can wait', () => {
+    const plan = planOf(havingSeenAll(examIn(20), { isRight: (_, index) => index >= 5 }));
+    expect(ids(plan.queue.slice(0, 5)).sort()).toEqual(['q0', 'q1', 'q2', 'q3', 'q4']);
+    expect(plan.deferredReviews).toBe(160);
+  });
+
+  it("sets the next day's total by the learner's pace, and the minutes left at once", () => {
+    const profile = afterSitting(examIn(20, 50), bank.questions.slice(0, 150), NOW, { seconds: 30 });
+    expect(planOf(profile)).toMatchObject({ total: 200, done: 150, minutesLeft: 24 });
+    expect(planOf(profile, '2027-01-06T10:00').total).toBe(103);
+  });
+
+  it('counts practice outside the plan, each question once', () => {
+    const some = bank.questions.slice(0, 10);
+    expect(planOf(afterSitting(examIn(20), [...some, ...some], NOW))).toMatchObject({ total: 40, done: 10 });
+  });
+
+  it('skips questions that have left the bank', () => {
+    expect(planOf(afterSitting(examIn(20), [{ id: 'gone' }], NOW))).toEqual(planOf(examIn(20)));
+  });
+
+  it('is only a warm-up on the day of the exam, unless there are questions still unseen', () => {
+    expect(planOf(havingSeenAll(examIn(0, 45)))).toMatchObject({ total: 30, mockExam: 'none' });
+    expect(planOf(examIn(0, 45)).total).toBe(180);
+  });
+
+  it('keeps its total and its order while the learner works through it', () => {
+    const learners = fc.record({
+      days: fc.constantFrom(0, 1, 2, 4, 20, 365),
+      minutes: fc.option(fc.integer({ min: 5, max: 180 })),
+      seen: fc.array(fc.nat(200), { maxLength: 3 }),
+      seconds: fc.integer({ min: 3, max: 60 }),
+      seed: fc.nat(),
+    });
+    fc.assert(
+      fc.property(learners, ({ days, minutes, seen, seconds, seed }) => {
+        const random = seeded(seed);
+        const isRight = () => random() < 0.7;
+        let profile = seen.reduce(
+          (before, count, day) =>
+            afterSitting(before, shuffled(bank.questions, random).slice(0, count), `2027-01-0${day + 1}T10:00`, {
+              isRight,
+            }),
+          examIn(days, minutes),
+        );
+        const { total, queue } = planOf(profile);
+        expect(new Set(queue).size).toBe(queue.length);
+        for (let done = 0; done < queue.length; done += 45) {
+          const round = queue.slice(done, done + 45);
+          profile = archived(afterSitting(profile, round, NOW, { isRight, seconds }), 'log').profile;
+          const plan = planOf(profile, `${TODAY}T16:00`);
+          expect([plan.total, plan.done]).toEqual([total, done + round.length]);
+          expect(ids(plan.queue)).toEqual(ids(queue.slice(done + 45)));
+        }
+      }),
+      { numRuns: 60 },
+    );
+  });
+});
+
+describe('mock exams', () => {
+  it('one is part of the eve, and sitting it leaves the rest of the day as long as it was', () => {
+    const eve = havingSeenAll(examIn(1, 30));
+    const started = afterSitting(eve, planOf(eve).queue.slice(0, 60), NOW);
+    expect(planOf(started)).toMatchObject({ total: 120, done: 60, mockExam: 'pending' });
+    expect(planOf(afterExam(started))).toMatchObject({ total: 120, done: 80, mockExam: 'done' });
+  });
+
+  it('one handed in blank was not sat', () => {
+    expect(planOf(afterExam(havingSeenAll(examIn(1)), 0))).toMatchObject({ done: 0, mockExam: 'pending' });
+  });
+
+  it('one that was not planned counts towards the day', () => {
+    expect(planOf(afterExam(examIn(20)))).toMatchObject({ total: 40, done: 20, mockExam: 'none' });
+  });
+
+  it('they wait until half the bank is seen, except on the eve', () => {
+    expect(planOf(examIn(4)).mockExam).toBe('none');
+    expect(planOf(havingSeenAll(examIn(4))).mockExam).toBe('pending');
+    expect(planOf(examIn(1)).mockExam).toBe('pending');
+  });
+});
