@@ -111,3 +111,5 @@ export function grade(running: ExamAttempt, bank: Bank, now: Date): { attempt: E
 /** The questions that did not score, blanks included. */
 export const missedIds = (attempt: ExamAttempt): string[] =>
   attempt.questionIds.filter((_, position) => !attempt.marks?.[position]);
+
+export const blankCount = ({ choices }: ExamAttempt): number => choices.filter((choice) => choice === null).length;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { Count, Day, localDay } from './day';
+import { Count, Day } from './day';
 
 export const NEW_PER_DAY = { min: 5, max: 50 } as const;
 export const MINUTES_PER_DAY = { min: 5, max: 180 } as const;
@@ -39,7 +39,7 @@ export const DEFAULT_SETTINGS: Settings = {
 
 export const isValidSetting = (name: keyof Settings, value: unknown): boolean => v.is(Settings.entries[name], value);
 
-export const isValidExamDate = (day: Day, now: Date): boolean => v.is(Day, day) && day >= localDay(now);
+export const isValidExamDate = (day: Day | null, today: Day): boolean => v.is(Day, day) && day >= today;
 
 /** An invalid change is not made. Another exam date opens the question of how it went again. */
 export function changeSettings(settings: Settings, change: Partial<Settings>): Settings {

@@ -19,6 +19,8 @@ const PAGE_SIZE = 200;
 
 export const pageKeys = (pages: number): string[] => Array.from({ length: pages }, (_, page) => `answers.${page}`);
 
+export const isPageKey = (key: string): boolean => key.startsWith('answers.');
+
 /** What was read is not a profile that this release may write over. */
 export class UnusableData extends Error {
   constructor(readonly reason: 'newer' | 'damaged') {

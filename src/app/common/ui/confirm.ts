@@ -1,0 +1,43 @@
+import { Injectable, inject, Injector } from '@angular/core';
+
+export interface Confirmation {
+  readonly header: string;
+  /** Plain text. */
+  readonly message: string;
+  readonly yes: string;
+  readonly no?: string;
+  readonly destructive?: boolean;
+}
+
+/** Asks before something that cannot be undone. The alert loads when first needed. */
+@Injectable({ providedIn: 'root' })
+export class Confirm {
+  private readonly injector = inject(Injector);
+  private open?: Promise<HTMLIonAlertElement>;
+
+  /** False at once if a question is already on show. */
+  async ask({ header, message, yes, no = 'Cancelar', destructive }: Confirmation): Promise<boolean> {
+    if (this.open) return false;
+    const role = destructive ? 'destructive' : 'confirm';
+    const buttons = [
+      { text: no, role: 'cancel' },
+      { text: yes, role },
+    ];
+    this.open = import('@ionic/angular/alert-controller').then(({ AlertController }) =>
+      this.injector.get(AlertController).create({ header, message, buttons, animated: false }),
+    );
+    try {
+      const alert = await this.open;
+      const answer = alert.onDidDismiss();
+      await alert.present();
+      return (await answer).role === role;
+    } finally {
+      this.open = undefined;
+    }
+  }
+
+  /** Withdraws a question that no longer applies. */
+  async dismiss(): Promise<void> {
+    await (await this.open)?.dismiss();
+  }
+}

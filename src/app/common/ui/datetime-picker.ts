@@ -1,0 +1,75 @@
+import { afterNextRender, Component, DestroyRef, ElementRef, inject, input, model } from '@angular/core';
+import { type DatetimeCustomEvent } from '@ionic/core/components';
+import { IonDatetime } from '@ionic/angular/ion-datetime';
+
+/** ion-datetime words these labels in English whatever its locale. */
+const SPANISH: readonly (readonly [string, string])[] = [
+  ['Show year picker', 'Elegir mes y año'],
+  ['Hide year picker', 'Volver al calendario'],
+  ['Previous month', 'Mes anterior'],
+  ['Next month', 'Mes siguiente'],
+  ['Select a month', 'Mes'],
+  ['Select a year', 'Año'],
+  ['Select an hour', 'Hora'],
+  ['Select a minute', 'Minuto'],
+  ['Today, ', 'Hoy, '],
+];
+
+function translate(root: ShadowRoot): void {
+  for (const element of root.querySelectorAll('[aria-label]')) {
+    const label = element.getAttribute('aria-label') ?? '';
+    const [english, spanish] = SPANISH.find(([start]) => label.startsWith(start)) ?? [];
+    if (english && spanish) element.setAttribute('aria-label', label.replace(english, spanish));
+  }
+}
+
+/** A Spanish calendar or time wheel. Its value is `YYYY-MM-DD` or `HH:MM`, with no zone to shift it. */
+@Component({
+  selector: 'app-datetime-picker',
+  imports: [IonDatetime],
+  template: `
+    <ion-datetime
+      data-repeatable
+      locale="es-ES"
+      hourCycle="h23"
+      size="cover"
+      [firstDayOfWeek]="1"
+      [presentation]="kind()"
+      [min]="min()"
+      [max]="max()"
+      [value]="value() ?? undefined"
+      (ionChange)="pick($event)"
+    />
+  `,
+  styles: `
+    ion-datetime {
+      --background: var(--panel);
+      --wheel-fade-background-rgb: var(--ion-background-color-rgb, 255, 255, 255);
+      --wheel-highlight-background: var(--pressed);
+    }
+  `,
+})
+export class DatetimePicker {
+  readonly kind = input.required<'date' | 'time'>();
+  readonly min = input<string>();
+  readonly max = input<string>();
+  readonly value = model.required<string | null>();
+
+  constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    const destroyRef = inject(DestroyRef);
+    afterNextRender(() => {
+      const root = host.querySelector('ion-datetime')?.shadowRoot;
+      if (!root) return;
+      const observer = new MutationObserver(() => translate(root));
+      observer.observe(root, { subtree: true, childList: true, attributeFilter: ['aria-label'] });
+      translate(root);
+      destroyRef.onDestroy(() => observer.disconnect());
+    });
+  }
+
+  protected pick({ detail }: DatetimeCustomEvent): void {
+    const part = this.kind() === 'date' ? /\d{4}-\d\d-\d\d/ : /\d\d:\d\d/;
+    this.value.set(part.exec(String(detail.value))?.[0] ?? null);
+  }
+}

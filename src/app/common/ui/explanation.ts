@@ -1,0 +1,42 @@
+import { Component, computed, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { mdiBookOpenVariant } from '@mdi/js';
+import type { Question } from '../../models/question';
+import { citations } from '../../models/source';
+import { Icon } from './icon';
+
+/** Why the answer is what it is, the provisions behind it, and the way to its lesson. */
+@Component({
+  selector: 'app-explanation',
+  imports: [Icon, RouterLink],
+  template: `
+    <p data-testid="explanation">{{ question().explanation }}</p>
+    @if (citations().length) {
+      <ul class="muted" aria-label="Base legal" data-testid="sources">
+        @for (citation of citations(); track citation.norm) {
+          <li>{{ citation.norm }}: {{ citation.provisions.join(', ') }}</li>
+        }
+      </ul>
+    }
+    <a class="link" [routerLink]="['/topic', question().topicId]" [queryParams]="{ section: question().lessonSection }">
+      <app-icon [path]="bookIcon" /> Ver en la teoría
+    </a>
+  `,
+  host: { class: 'panel' },
+  styles: `
+    :host {
+      gap: 6px;
+      padding: 14px 14px 4px;
+      border-left: 4px solid var(--ink);
+    }
+    ul {
+      font-size: 0.8125rem;
+    }
+  `,
+})
+export class Explanation {
+  readonly question = input.required<Question>();
+
+  protected readonly bookIcon = mdiBookOpenVariant;
+  protected readonly citations = computed(() => citations(this.question().sources));
+}

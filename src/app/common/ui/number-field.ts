@@ -1,0 +1,106 @@
+import { Component, effect, input, output } from '@angular/core';
+import { FormControl, ReactiveFormsModule, Validators } from '@angular/forms';
+import { mdiMinus, mdiPlus } from '@mdi/js';
+import { Icon } from './icon';
+
+const STEP = 5;
+
+/** A whole number within limits, typed or stepped. It saves as it goes, and never saves an invalid one. */
+@Component({
+  selector: 'app-number-field',
+  imports: [Icon, ReactiveFormsModule],
+  template: `
+    <div class="spread">
+      <label [for]="name()">{{ label() }}</label>
+      <div class="stepper" data-repeatable>
+        <button type="button" class="icon-button" [attr.aria-label]="'Menos: ' + label()" (click)="step(-1)">
+          <app-icon [path]="icons.less" />
+        </button>
+        <input
+          class="display"
+          inputmode="numeric"
+          autocomplete="off"
+          [id]="name()"
+          [formControl]="control"
+          [attr.aria-invalid]="control.invalid"
+          [attr.aria-describedby]="name() + '-error'"
+          (focus)="beforeTyping = value()"
+          (blur)="beforeTyping = undefined"
+          (input)="type()"
+        />
+        <button type="button" class="icon-button" [attr.aria-label]="'Más: ' + label()" (click)="step(1)">
+          <app-icon [path]="icons.more" />
+        </button>
+      </div>
+    </div>
+    <p class="wrong small" role="alert" [id]="name() + '-error'">
+      @if (control.invalid) {
+        Escribe un número entero entre {{ limits().min }} y {{ limits().max }}. Se mantiene en {{ value() }}.
+      }
+    </p>
+    <p class="muted small"><ng-content /></p>
+  `,
+  host: { class: 'panel' },
+  styles: `
+    :host {
+      gap: 4px;
+      padding-block: 10px;
+    }
+    label {
+      flex: 1 1 7rem;
+      font-weight: 600;
+      line-height: 1.25;
+    }
+    .stepper {
+      display: flex;
+    }
+    .icon-button {
+      background: var(--pressed);
+    }
+    input {
+      width: 3.25rem;
+      border-block: 2px solid var(--pressed);
+      font-size: 1.5rem;
+      text-align: center;
+    }
+  `,
+})
+export class NumberField {
+  /** The input's id. */
+  readonly name = input.required<string>();
+  readonly label = input.required<string>();
+  readonly limits = input.required<{ readonly min: number; readonly max: number }>();
+  readonly value = input.required<number>();
+  readonly valueChange = output<number>();
+
+  protected readonly icons = { less: mdiMinus, more: mdiPlus };
+  protected readonly control = new FormControl('', { nonNullable: true });
+  /** The value when the field took the focus. Typing "55" passes through "5", which must not be what stays. */
+  protected beforeTyping?: number;
+
+  constructor() {
+    effect(() => {
+      const { min, max } = this.limits();
+      const text = String(this.value());
+      this.control.setValidators([
+        Validators.required,
+        Validators.pattern(/^\s*\d+\s*$/),
+        Validators.min(min),
+        Validators.max(max),
+      ]);
+      if (this.beforeTyping === undefined) this.control.setValue(text);
+    });
+  }
+
+  protected type(): void {
+    const next = this.control.valid ? Number(this.control.value) : (this.beforeTyping ?? this.value());
+    if (next !== this.value()) this.valueChange.emit(next);
+  }
+
+  protected step(direction: 1 | -1): void {
+    const { min, max } = this.limits();
+    const next = Math.min(max, Math.max(min, this.value() + direction * STEP));
+    this.control.setValue(String(next));
+    this.valueChange.emit(next);
+  }
+}

@@ -1,0 +1,65 @@
+import { Component, ElementRef, inject, input, output, viewChild } from '@angular/core';
+import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { mdiArrowLeft, mdiClose } from '@mdi/js';
+import { BACK_PRIORITY, onBackButton } from './back-button';
+import { Icon } from './icon';
+import { Navigation } from './navigation';
+
+/** A screen's frame: a header, a scrolling column, and a `<footer>` within reach of the thumb. */
+@Component({
+  selector: 'app-page',
+  imports: [Icon],
+  template: `
+    <header>
+      @if (leave(); as kind) {
+        <button class="icon-button" [attr.aria-label]="leaveLabel()" (click)="pressLeave()">
+          <app-icon [path]="icons[kind]" />
+        </button>
+      }
+      <h1>{{ heading() }}</h1>
+      <ng-content select="[slot=end]" />
+    </header>
+    <ng-content select="[slot=below-header]" />
+    <!-- Focusable, so that a keyboard can scroll a page with no controls. -->
+    <main #scroller tabindex="0"><ng-content /></main>
+    <div class="bottom"><ng-content select="footer" /></div>
+  `,
+  styleUrl: './page.css',
+})
+export class Page {
+  private readonly navigation = inject(Navigation);
+  private readonly outlet = inject(IonRouterOutlet);
+  private readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
+  protected readonly icons = { back: mdiArrowLeft, close: mdiClose, step: mdiArrowLeft };
+
+  readonly heading = input.required<string>();
+  /** `back` returns to the screen before. `close` and `step` only emit `leaving`, for the screen to act on. */
+  readonly leave = input<'back' | 'close' | 'step' | null>(null);
+  readonly leaveLabel = input('Volver');
+  readonly leaving = output();
+
+  constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    const isOnShow = (): boolean => !host.closest('.ion-page-hidden');
+    onBackButton(
+      BACK_PRIORITY.page,
+      () => this.pressLeave(),
+      () => !!this.leave() && isOnShow(),
+    );
+  }
+
+  /** To the screen before, or to Home if the app was opened on this one. */
+  goBack(): void {
+    if (this.outlet.canGoBack()) this.navigation.back();
+    else this.navigation.home();
+  }
+
+  scrollToTop(): void {
+    this.scroller().nativeElement.scrollTop = 0;
+  }
+
+  protected pressLeave(): void {
+    if (this.leave() === 'back') this.goBack();
+    else this.leaving.emit();
+  }
+}

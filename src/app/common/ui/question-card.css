@@ -1,0 +1,97 @@
+:host {
+  /* On a short screen the picture gives way, so that the options stay in view. */
+  --picture-width: min(480px, 42vh);
+  display: flex;
+  flex-direction: column;
+  gap: 14px;
+}
+
+h2 {
+  font: 600 1.1875rem/1.3 var(--ion-font-family);
+  text-transform: none;
+}
+
+.options {
+  display: flex;
+  flex-direction: column;
+  gap: 8px;
+  margin-top: auto;
+}
+
+button {
+  display: flex;
+  min-height: 56px;
+  border: 2px solid var(--line);
+  background: var(--panel);
+}
+
+button[aria-disabled='true'] {
+  cursor: default;
+}
+
+button[aria-disabled='false']:active {
+  background: var(--pressed);
+}
+
+.letter {
+  display: grid;
+  width: 44px;
+  flex: none;
+  place-content: center;
+  padding-right: 4px;
+  background: var(--pressed);
+  clip-path: polygon(0 0, 100% 0, calc(100% - 8px) 100%, 0 100%);
+  font-size: 22px;
+}
+
+.wording {
+  min-width: 0;
+  align-self: center;
+  padding: 8px 10px;
+  color: var(--ink);
+  line-height: 1.3;
+}
+
+button[aria-pressed='true'] {
+  --mark: var(--ink);
+}
+
+button.right {
+  --mark: var(--right);
+  background: var(--right-ground);
+}
+
+button.wrong {
+  --mark: var(--wrong);
+  background: var(--wrong-ground);
+}
+
+button:is([aria-pressed='true'], .right) {
+  border-color: var(--mark);
+}
+
+button:is([aria-pressed='true'], .right) .letter {
+  background: var(--mark);
+  color: var(--panel);
+}
+
+small {
+  display: block;
+  color: var(--mark);
+  font-size: 0.8125rem;
+  font-weight: 700;
+}
+
+@media (max-height: 640px) {
+  :host {
+    gap: 10px;
+  }
+
+  h2 {
+    font-size: 1.0625rem;
+  }
+
+  button {
+    min-height: 48px;
+  }
+}

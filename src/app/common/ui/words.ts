@@ -1,0 +1,37 @@
+import { atTime, type Day } from '../../models/day';
+
+export const formatNumber = (value: number): string => value.toLocaleString('es-ES', { maximumFractionDigits: 1 });
+
+/** The noun that goes with `count`. The plural adds an "s" unless it is given. */
+export const noun = (count: number, one: string, many = `${one}s`): string => (count === 1 ? one : many);
+
+/** "1 pregunta", "20 preguntas". */
+export const counted = (count: number, one: string, many?: string): string => `${count} ${noun(count, one, many)}`;
+
+/** mm:ss, rounded up, so that 00:00 shows only when time is out. */
+export function clockTime(ms: number): string {
+  const seconds = Math.ceil(ms / 1000);
+  return [Math.floor(seconds / 60), seconds % 60].map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+/** Each is made when first used: the first `Intl` formatter takes a slow phone tens of milliseconds. */
+function dateWording(options: Intl.DateTimeFormatOptions): (date: Day | Date) => string {
+  let format: Intl.DateTimeFormat | undefined;
+  return (date) =>
+    (format ??= new Intl.DateTimeFormat('es-ES', options)).format(
+      typeof date === 'string' ? atTime(date, '12:00') : date,
+    );
+}
+
+export const longDate = dateWording({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' });
+export const weekdayDate = dateWording({ weekday: 'short', day: 'numeric', month: 'short' });
+export const shortDate = dateWording({ day: 'numeric', month: 'short' });
+export const dateAndTime = dateWording({
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+  hour: '2-digit',
+  minute: '2-digit',
+});
+
+export const optionLetter = (index: number): string => 'ABC'.charAt(index);

@@ -1,0 +1,93 @@
+import { afterRenderEffect, Component, computed, effect, inject, signal, untracked, viewChild } from '@angular/core';
+import { mdiArrowLeft, mdiArrowRight, mdiFlag, mdiFlagOutline, mdiViewGrid } from '@mdi/js';
+import { ExamRunner } from '../../common/state/exam-runner';
+import { QuestionBank } from '../../common/state/question-bank';
+import { Store } from '../../common/state/store';
+import { Confirm } from '../../common/ui/confirm';
+import { preloadPicture } from '../../common/ui/content-image';
+import { Icon } from '../../common/ui/icon';
+import { Navigation } from '../../common/ui/navigation';
+import { Page } from '../../common/ui/page';
+import { QuestionCard } from '../../common/ui/question-card';
+import { Sheet } from '../../common/ui/sheet';
+import { clockTime, counted } from '../../common/ui/words';
+import { blankCount, isRunning } from '../../models/exam';
+import { ExamGrid } from './exam-grid';
+
+const LAST_MINUTES_MS = 2 * 60_000;
+
+@Component({
+  selector: 'app-exam-page',
+  imports: [ExamGrid, Icon, Page, QuestionCard, Sheet],
+  templateUrl: './exam-page.html',
+  styleUrl: './exam-page.css',
+})
+export default class ExamPage {
+  private readonly store = inject(Store);
+  private readonly bank = inject(QuestionBank).bank();
+  private readonly confirm = inject(Confirm);
+  private readonly page = viewChild.required(Page);
+  private readonly card = viewChild(QuestionCard);
+  protected readonly exams = inject(ExamRunner);
+
+  private readonly id = this.exams.attempt()?.id;
+  /** It stays on show after grading, until the result has slid in. */
+  protected readonly attempt = computed(() => this.store.profile().examAttempts.findLast(({ id }) => id === this.id));
+  protected readonly questions = this.attempt()?.questionIds.map((id) => this.bank.byId.get(id)) ?? [];
+  /** Held so that they stay loaded. */
+  protected readonly pictures = this.questions.map((question) => preloadPicture(question?.imageAsset));
+
+  /** Coming back to an exam resumes at its first blank. */
+  protected readonly position = signal(Math.max(0, this.attempt()?.choices.indexOf(null) ?? 0));
+  protected readonly isLast = computed(() => this.position() === this.questions.length - 1);
+  protected readonly isDoubtful = computed(() => this.attempt()?.doubts.includes(this.position()) ?? false);
+  protected readonly timer = computed(() => clockTime(this.exams.remainingMs()));
+  protected readonly isNearlyOver = computed(
+    () => !!this.exams.attempt() && this.exams.remainingMs() <= LAST_MINUTES_MS,
+  );
+  protected readonly icons = {
+    previous: mdiArrowLeft,
+    next: mdiArrowRight,
+    grid: mdiViewGrid,
+    doubt: mdiFlag,
+    sure: mdiFlagOutline,
+  };
+
+  constructor() {
+    const navigation = inject(Navigation);
+    const isOver = computed(() => {
+      const attempt = this.attempt();
+      return !attempt || !isRunning(attempt);
+    });
+    effect(() => {
+      if (!isOver()) return;
+      void this.confirm.dismiss();
+      untracked(() => navigation.replace(`/result/${this.id}`));
+    });
+    afterRenderEffect(() => {
+      this.position();
+      this.page().scrollToTop();
+      this.card()?.announce();
+    });
+  }
+
+  protected async submit(): Promise<void> {
+    const attempt = this.attempt();
+    if (!attempt) return;
+    const { doubts } = attempt;
+    const blanks = blankCount(attempt);
+    const warnings = [
+      blanks &&
+        `Tienes ${counted(blanks, 'pregunta')} sin responder, que ${blanks === 1 ? 'contará como fallo' : 'contarán como fallos'}.`,
+      doubts.length && `Has marcado ${counted(doubts.length, 'pregunta dudosa', 'preguntas dudosas')}.`,
+    ].filter(Boolean);
+    const question = { header: '¿Corregir ya?', message: warnings.join(' '), yes: 'Corregir', no: 'Seguir' };
+    if (warnings.length === 0 || (await this.confirm.ask(question))) this.exams.submit();
+  }
+
+  protected async leave(): Promise<void> {
+    const message = 'El tiempo sigue corriendo. Tus respuestas se guardan y puedes volver desde Inicio.';
+    if (await this.confirm.ask({ header: '¿Salir del simulacro?', message, yes: 'Salir', no: 'Seguir' }))
+      this.page().goBack();
+  }
+}

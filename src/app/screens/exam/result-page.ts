@@ -1,0 +1,67 @@
+import { Component, computed, inject, input, signal } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { mdiCheckBold, mdiCloseThick, mdiFlag } from '@mdi/js';
+import { ExamRunner } from '../../common/state/exam-runner';
+import { QuestionBank } from '../../common/state/question-bank';
+import { Store } from '../../common/state/store';
+import { AnswerReview } from '../../common/ui/answer-review';
+import { Icon } from '../../common/ui/icon';
+import { Navigation } from '../../common/ui/navigation';
+import { Page } from '../../common/ui/page';
+import { clockTime, counted } from '../../common/ui/words';
+import { EXAM, missedIds, timeUsedMs } from '../../models/exam';
+
+@Component({
+  selector: 'app-result-page',
+  imports: [AnswerReview, Icon, Page, RouterLink],
+  templateUrl: './result-page.html',
+  styles: `
+    .verdict {
+      font-size: min(3.6rem, 17vw, 76px);
+    }
+    .mark {
+      display: flex;
+      align-items: center;
+      gap: 4px;
+      font-weight: 700;
+    }
+    .doubt {
+      color: var(--doubt);
+    }
+  `,
+})
+export default class ResultPage {
+  private readonly store = inject(Store);
+  private readonly exams = inject(ExamRunner);
+  private readonly bank = inject(QuestionBank).bank();
+  protected readonly navigation = inject(Navigation);
+
+  readonly id = input.required<string>();
+
+  protected readonly passMark = EXAM.passMark;
+  protected readonly words = { clockTime, counted, timeUsedMs };
+  protected readonly icons = { right: mdiCheckBold, wrong: mdiCloseThick, doubt: mdiFlag };
+  protected readonly onlyMistakes = signal(false);
+  protected readonly attempt = computed(() => this.store.profile().examAttempts.findLast(({ id }) => id === this.id()));
+  protected readonly mistakes = computed(() => {
+    const attempt = this.attempt();
+    return attempt ? missedIds(attempt).length : 0;
+  });
+  protected readonly items = computed(() => {
+    const { questionIds = [], choices = [], marks = [], doubts = [] } = this.attempt() ?? {};
+    return questionIds
+      .map((id, position) => {
+        const question = this.bank.byId.get(id);
+        const chosen = choices[position] ?? null;
+        const scored = marks[position] ?? false;
+        const keyChanged = !!question && chosen !== null && scored !== (chosen === question.correctIndex);
+        return { number: position + 1, question, chosen, scored, keyChanged, wasDoubtful: doubts.includes(position) };
+      })
+      .filter(({ scored }) => !scored || !this.onlyMistakes());
+  });
+
+  protected sitAnother(): void {
+    this.exams.start();
+    this.navigation.replace('/exam');
+  }
+}

@@ -1,0 +1,94 @@
+import { computed, inject, Injectable, signal } from '@angular/core';
+import { ActivatedRoute } from '@angular/router';
+import { Figures } from '../../common/state/figures';
+import { QuestionBank } from '../../common/state/question-bank';
+import { Store } from '../../common/state/store';
+import { preloadPicture } from '../../common/ui/content-image';
+import { isMastered } from '../../models/card-state';
+import type { Desk } from '../../models/practice-queue';
+import type { OptionIndex, Question } from '../../models/question';
+import { PRACTICE_KINDS, type PracticeKindName, type QuestionSource } from './practice-kinds';
+
+export interface Summary {
+  readonly kind: PracticeKindName;
+  readonly answered: number;
+  readonly correct: number;
+  readonly newlyMastered: readonly Question[];
+  /** The last wrong choice for each question that was missed. */
+  readonly missed: readonly { readonly question: Question; readonly chosen: OptionIndex }[];
+}
+
+/** One sitting of practice, of the kind that the URL names. Every answer is saved as it is given. */
+@Injectable()
+export class PracticeSession {
+  private readonly store = inject(Store);
+  private readonly figures = inject(Figures);
+  private readonly bank = inject(QuestionBank).bank();
+  private readonly route = inject(ActivatedRoute).snapshot;
+  private readonly kindName = this.route.data['kind'] as PracticeKindName;
+  private readonly deckAtStart = this.figures.deck();
+  private readonly given = signal<readonly { question: Question; chosen: OptionIndex }[]>([]);
+  private readonly desk = computed<Desk>(() => ({
+    bank: this.bank,
+    deck: this.figures.deck(),
+    now: this.figures.now(),
+    allowance: this.figures.allowance(),
+    asked: this.given().map(({ question }) => question.id),
+  }));
+
+  readonly kind = PRACTICE_KINDS[this.kindName];
+  private readonly source = this.openSource();
+  /** Picked as soon as the one before is answered, so that its picture loads while the explanation is read. */
+  private upcoming?: { question: Question | undefined; picture: HTMLImageElement | undefined };
+
+  readonly question = signal(this.source.next(this.desk()));
+  readonly chosen = signal<OptionIndex | null>(null);
+  readonly answered = computed(() => this.given().length);
+  readonly remaining = computed(() => this.source.remaining(this.desk()));
+
+  answer(chosen: OptionIndex): void {
+    const question = this.question();
+    if (!question || this.chosen() !== null) return;
+    this.chosen.set(chosen);
+    this.given.update((given) => [...given, { question, chosen }]);
+    this.store.answer(question, chosen, this.kind.mode);
+    const next = this.source.next(this.desk());
+    this.upcoming = { question: next, picture: preloadPicture(next?.imageAsset) };
+  }
+
+  /** Returns false when there is no question left. */
+  advance(): boolean {
+    if (!this.upcoming?.question) return false;
+    this.question.set(this.upcoming.question);
+    this.chosen.set(null);
+    return true;
+  }
+
+  summary(): Summary {
+    const given = this.given();
+    const wrong = given.filter(({ question, chosen }) => chosen !== question.correctIndex);
+    const deck = this.figures.deck();
+    return {
+      kind: this.kindName,
+      answered: given.length,
+      correct: given.length - wrong.length,
+      newlyMastered: [...new Set(given.map(({ question }) => question))].filter(
+        ({ id }) => isMastered(deck.get(id)) && !isMastered(this.deckAtStart.get(id)),
+      ),
+      missed: [...new Map(wrong.map((miss) => [miss.question, miss])).values()],
+    };
+  }
+
+  private openSource(): QuestionSource {
+    const topicId = this.route.queryParamMap.get('topic');
+    const examId = this.route.queryParamMap.get('exam');
+    return this.kind.open({
+      ...this.desk(),
+      scope: topicId ? (this.bank.byTopic.get(topicId) ?? []) : this.bank.questions,
+      // A running exam has no mistakes yet, and must not give its answers away.
+      attempt: this.store.profile().examAttempts.find(({ id, marks }) => id === examId && marks),
+      plan: this.figures.plan,
+      random: this.store.random,
+    });
+  }
+}

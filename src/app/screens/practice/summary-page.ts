@@ -1,0 +1,43 @@
+import { Component, computed, inject, Injectable, signal } from '@angular/core';
+import { ExamRunner } from '../../common/state/exam-runner';
+import { Figures } from '../../common/state/figures';
+import { AnswerReview } from '../../common/ui/answer-review';
+import { Meter } from '../../common/ui/meter';
+import { Navigation } from '../../common/ui/navigation';
+import { Page } from '../../common/ui/page';
+import { counted } from '../../common/ui/words';
+import { percent } from '../../models/readiness';
+import type { Summary } from './practice-session';
+
+const REVIEWS_AT_A_TIME = 10;
+
+/** Carries a session's summary to its page. It is not stored: after a reload the page leads Home. */
+@Injectable({ providedIn: 'root' })
+export class LastSummary {
+  summary?: Summary;
+}
+
+@Component({
+  selector: 'app-summary-page',
+  imports: [AnswerReview, Meter, Page],
+  templateUrl: './summary-page.html',
+})
+export class SummaryPage {
+  private readonly figures = inject(Figures);
+  private readonly exams = inject(ExamRunner);
+  protected readonly navigation = inject(Navigation);
+  protected readonly summary = inject(LastSummary).summary;
+
+  protected readonly words = { counted, percent };
+  protected readonly plan = computed(() => (this.summary?.kind === 'plan' ? this.figures.plan() : null));
+  protected readonly reviewsShown = signal(REVIEWS_AT_A_TIME);
+
+  protected showMore(): void {
+    this.reviewsShown.update((count) => count + REVIEWS_AT_A_TIME);
+  }
+
+  protected sitExam(): void {
+    this.exams.start();
+    this.navigation.replace('/exam');
+  }
+}

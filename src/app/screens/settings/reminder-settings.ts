@@ -1,0 +1,98 @@
+import { Component, inject } from '@angular/core';
+import { mdiBellOutline } from '@mdi/js';
+import { Reminders } from '../../common/state/reminders';
+import { Store } from '../../common/state/store';
+import { Icon } from '../../common/ui/icon';
+import { ReminderTimeField } from '../../common/ui/reminder-time-field';
+
+@Component({
+  selector: 'app-reminder-settings',
+  imports: [Icon, ReminderTimeField],
+  template: `
+    @let status = reminders.status();
+    <h2>Recordatorios</h2>
+    <div class="rows">
+      <button
+        class="row"
+        role="switch"
+        [attr.aria-checked]="reminders.areOn()"
+        [disabled]="status === 'unavailable'"
+        (click)="toggle()"
+      >
+        <app-icon [path]="bell" />
+        <span class="text">
+          Recordatorio diario
+          <small aria-live="polite">{{ reminders.areOn() ? 'Activado' : whyOff[status] }}</small>
+        </span>
+        <span class="switch"></span>
+      </button>
+      <app-reminder-time-field
+        [time]="store.settings().reminderTime"
+        (timeChange)="store.changeSettings({ reminderTime: $event })"
+      />
+    </div>
+    @if (reminders.isPhoneApp) {
+      @if (status === 'denied') {
+        <button class="link" (click)="reminders.openSystemSettings()">Abrir los ajustes del sistema</button>
+      }
+    } @else {
+      <p class="muted small">
+        Para recibir recordatorios necesitas la app del móvil.
+        @if (status !== 'unavailable') {
+          Un navegador solo avisa mientras esta página sigue abierta.
+        }
+        @if (status === 'denied') {
+          Para que lo haga, permite las notificaciones en los ajustes de este sitio, junto a la barra de direcciones.
+        }
+      </p>
+    }
+  `,
+  host: { class: 'stack' },
+  styles: `
+    .switch {
+      width: 50px;
+      height: 28px;
+      flex: none;
+      padding: 3px;
+      border: 2px solid var(--muted);
+      transform: skewX(-10deg);
+    }
+    .switch::before {
+      display: block;
+      width: 18px;
+      height: 100%;
+      background: var(--muted);
+      content: '';
+      transition: translate 120ms;
+    }
+    [aria-checked='true'] .switch {
+      border-color: var(--on-lime);
+      background: var(--lime);
+    }
+    [aria-checked='true'] .switch::before {
+      background: var(--on-lime);
+      translate: 22px;
+    }
+    :disabled .switch {
+      opacity: 0.4;
+    }
+  `,
+})
+export class ReminderSettings {
+  protected readonly store = inject(Store);
+  protected readonly reminders = inject(Reminders);
+
+  protected readonly bell = mdiBellOutline;
+  protected readonly whyOff = {
+    granted: 'Desactivado',
+    prompt: 'Desactivado',
+    denied: 'Permiso denegado',
+    failed: 'Desactivado: no se han podido programar los avisos. Toca para reintentarlo.',
+    unavailable: 'No disponible en este navegador',
+  };
+
+  protected toggle(): void {
+    if (this.reminders.areOn()) this.reminders.turnOff();
+    else void this.reminders.turnOn();
+  }
+}

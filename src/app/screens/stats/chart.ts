@@ -1,0 +1,92 @@
+import {
+  afterRenderEffect,
+  Component,
+  DestroyRef,
+  type ElementRef,
+  inject,
+  input,
+  signal,
+  viewChild,
+} from '@angular/core';
+import {
+  BarController,
+  BarElement,
+  CategoryScale,
+  Chart,
+  type ChartConfiguration,
+  LinearScale,
+  LineController,
+  LineElement,
+  PointElement,
+  Tooltip,
+} from 'chart.js';
+
+Chart.register(
+  BarController,
+  BarElement,
+  CategoryScale,
+  LinearScale,
+  LineController,
+  LineElement,
+  PointElement,
+  Tooltip,
+);
+
+export type Palette = Readonly<Record<'ink' | 'muted' | 'line' | 'accent', string>>;
+
+export interface ChartSpec {
+  readonly height: number;
+  /** The same values in words, for a screen reader. */
+  readonly readings: readonly string[];
+  configure(palette: Palette): ChartConfiguration<'bar' | 'line', (number | null)[], string>;
+}
+
+/** A chart in the theme's colours. */
+@Component({
+  selector: 'app-chart',
+  template: `
+    <div [style.height.px]="spec().height"><canvas #canvas aria-hidden="true"></canvas></div>
+    <ul class="unseen">
+      @for (reading of spec().readings; track $index) {
+        <li>{{ reading }}</li>
+      }
+    </ul>
+  `,
+  styles: `
+    :host,
+    div {
+      position: relative;
+      display: block;
+    }
+  `,
+})
+export class ChartView {
+  private readonly canvas = viewChild.required<ElementRef<HTMLCanvasElement>>('canvas');
+
+  readonly spec = input.required<ChartSpec>();
+
+  constructor() {
+    const scheme = matchMedia('(prefers-color-scheme: dark)');
+    const isDark = signal(scheme.matches);
+    scheme.onchange = (): void => isDark.set(scheme.matches);
+    inject(DestroyRef).onDestroy(() => (scheme.onchange = null));
+
+    afterRenderEffect((onCleanup) => {
+      isDark();
+      const canvas = this.canvas().nativeElement;
+      const style = getComputedStyle(canvas);
+      const colour = (name: keyof Palette): string => style.getPropertyValue(`--${name}`);
+      const palette = { ink: colour('ink'), muted: colour('muted'), line: colour('line'), accent: colour('accent') };
+      Object.assign(Chart.defaults, {
+        animation: false,
+        maintainAspectRatio: false,
+        locale: 'es-ES',
+        color: palette.muted,
+        borderColor: palette.line,
+      });
+      Chart.defaults.font.family = style.fontFamily;
+      const chart = new Chart(canvas, this.spec().configure(palette));
+      onCleanup(() => chart.destroy());
+    });
+  }
+}

@@ -1,0 +1,93 @@
+@let overall = figures.overall();
+<app-page heading="Progreso">
+  @if (!hasData()) {
+    <app-empty-state [icon]="icons.empty" heading="Aún no hay datos">
+      <p>Responde tus primeras preguntas y aquí verás cómo avanzas en cada tema.</p>
+      <a class="button main" routerLink="/practice/smart">Empezar a practicar</a>
+    </app-empty-state>
+  } @else {
+    <section class="board">
+      <div class="spread">
+        <h2>Preparación</h2>
+        <p class="display headline" data-testid="stats-readiness">{{ overall.readiness }}%</p>
+      </div>
+      <app-meter [value]="overall.readiness" [of]="100" />
+      <p class="muted small">
+        Vistas {{ overall.seen }} de {{ overall.total }}. Sube al acertar cada pregunta en días distintos; no es tu
+        probabilidad de aprobar.
+      </p>
+    </section>
+    <dl class="figures">
+      <div>
+        <dt>Racha</dt>
+        <dd class="display" data-testid="stats-streak">{{ figures.streak() }}</dd>
+      </div>
+      <div>
+        <dt>Mejor racha</dt>
+        <dd class="display" data-testid="best-streak">{{ figures.bestStreak() }}</dd>
+      </div>
+      <div>
+        <dt>Dominadas</dt>
+        <dd class="display">{{ overall.mastered }}</dd>
+      </div>
+    </dl>
+    <app-estimate-card [estimate]="estimate()" [topics]="figures.topics()" />
+
+    <section class="panel">
+      <h2>Aciertos en los últimos {{ spans.accuracy }} días</h2>
+      @defer (on idle) {
+        <app-chart [spec]="accuracyChart()" />
+      } @placeholder {
+        <div [style.height.px]="accuracyChart().height"></div>
+      }
+    </section>
+    <section class="panel">
+      <h2>Repasos de los próximos {{ spans.forecast }} días</h2>
+      @defer (on idle) {
+        <app-chart [spec]="forecastChart()" />
+      } @placeholder {
+        <div [style.height.px]="forecastChart().height"></div>
+      }
+    </section>
+
+    <section class="stack">
+      <div class="spread">
+        <h2>Simulacros</h2>
+        @if (exams().length) {
+          <span class="muted small">Aprobados: {{ examsPassed() }} de {{ exams().length }}</span>
+        }
+      </div>
+      <ul class="rows">
+        @for (exam of exams().slice(0, examsShown()); track exam.id) {
+          <li>
+            <a class="row" data-testid="attempt" [routerLink]="['/result', exam.id]">
+              <app-icon [class]="exam.passed ? 'right' : 'wrong'" [path]="exam.passed ? icons.passed : icons.failed" />
+              <span class="text"
+                >{{ exam.passed ? 'Apto' : 'No apto' }} <small>{{ when(exam.startedAt) }}</small></span
+              >
+              <span class="display score">{{ exam.score }}/{{ exam.questionIds.length }}</span>
+              <app-icon [path]="icons.more" />
+            </a>
+          </li>
+        } @empty {
+          <li class="row muted">Aún no has hecho ninguno. Puedes empezar uno desde Inicio.</li>
+        }
+      </ul>
+      @if (exams().length > examsShown()) {
+        <button class="button" (click)="showMoreExams()">Ver más simulacros</button>
+      }
+    </section>
+
+    <section class="panel">
+      <h2>Por temas</h2>
+      <p class="key muted small" aria-hidden="true">
+        <span><i></i> Preparación</span> <span><i></i> Dominado</span>
+      </p>
+      @defer (on idle) {
+        <app-chart [spec]="topicChart()" />
+      } @placeholder {
+        <div [style.height.px]="topicChart().height"></div>
+      }
+    </section>
+  }
+</app-page>

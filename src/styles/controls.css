@@ -1,0 +1,111 @@
+.button {
+  display: flex;
+  min-height: 52px;
+  align-items: center;
+  justify-content: center;
+  gap: 8px;
+  padding: 6px 16px;
+  background: var(--pressed);
+  color: var(--ink);
+  clip-path: var(--cut);
+  font: italic 700 min(1.25rem, 26px) / 1.05 var(--display);
+  text-align: center;
+  text-transform: uppercase;
+
+  &.main {
+    background: var(--lime);
+    color: var(--on-lime);
+    outline-color: var(--on-lime);
+    outline-offset: -6px;
+  }
+
+  &:active {
+    filter: brightness(0.85);
+  }
+
+  &:disabled {
+    background: var(--pressed);
+    color: var(--muted);
+    opacity: 0.6;
+  }
+}
+
+.icon-button,
+.link {
+  display: inline-flex;
+  min-width: 44px;
+  min-height: 44px;
+  align-items: center;
+  gap: 6px;
+
+  &:active {
+    opacity: 0.55;
+  }
+}
+
+.icon-button {
+  flex: none;
+  justify-content: center;
+}
+
+.link {
+  align-self: flex-start;
+  color: var(--accent);
+  font-weight: 600;
+}
+
+/* One choice among a few, as labels around radio buttons. */
+.segments {
+  display: flex;
+  gap: 2px;
+
+  label {
+    position: relative;
+    display: grid;
+    min-height: 44px;
+    flex: 1 1 auto;
+    place-content: center;
+    padding: 6px 4px;
+    background: var(--pressed);
+    font-size: min(1rem, 22px);
+    font-weight: 600;
+    text-align: center;
+  }
+
+  label:has(:checked) {
+    background: var(--ink);
+    color: var(--ground);
+  }
+
+  label:has(:focus-visible) {
+    outline: 3px solid var(--accent);
+  }
+
+  input {
+    position: absolute;
+    inset: 0;
+    width: 100%;
+    height: 100%;
+    margin: 0;
+    cursor: pointer;
+    opacity: 0;
+  }
+}
+
+ion-alert {
+  --max-width: min(360px, 100vw - 32px);
+
+  .alert-wrapper.alert-wrapper {
+    border-radius: 0;
+  }
+
+  .alert-button.alert-button {
+    min-height: 44px;
+    font-weight: 600;
+    text-transform: none;
+  }
+
+  .alert-button.alert-button-role-destructive {
+    color: var(--wrong);
+  }
+}

@@ -1,0 +1,119 @@
+.board,
+.panel,
+.notice {
+  display: flex;
+  flex-direction: column;
+  gap: 10px;
+  padding: 16px;
+}
+
+.board {
+  background: var(--board);
+  color: var(--ink);
+  clip-path: var(--cut);
+}
+
+/* The figure that a board holds out. */
+.headline {
+  color: var(--accent);
+  font-size: min(2.9rem, 15vw, 64px);
+  line-height: 0.95;
+}
+
+.panel {
+  background: var(--panel);
+}
+
+.notice {
+  gap: 4px;
+  padding: 12px 14px;
+  border-left: 4px solid var(--doubt);
+  background: var(--doubt-ground);
+}
+
+/* A row of numerals, each with its name below: <dl> with a <div> per figure. */
+.figures {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 2px;
+
+  > div {
+    display: flex;
+    flex: 1 1 5.5rem;
+    flex-direction: column;
+    padding: 10px 12px;
+    background: var(--panel);
+  }
+
+  dt {
+    font-size: 0.875rem;
+    font-weight: 600;
+  }
+
+  dd {
+    color: var(--muted);
+    font-size: 0.8125rem;
+    line-height: 1.25;
+  }
+
+  .display {
+    order: -1;
+    color: var(--ink);
+    font-size: 2.1rem;
+  }
+}
+
+.rows {
+  display: flex;
+  flex-direction: column;
+  gap: 2px;
+}
+
+.row {
+  display: flex;
+  width: 100%;
+  min-height: 56px;
+  align-items: center;
+  gap: 12px;
+  padding: 8px 12px 8px 16px;
+  background: var(--panel);
+
+  &:is(a, button):active {
+    background: var(--pressed);
+  }
+
+  > .text {
+    min-width: 0;
+    flex: 1;
+    font-weight: 600;
+    line-height: 1.25;
+  }
+
+  small {
+    display: block;
+    margin-top: 2px;
+    color: var(--muted);
+    font-size: 0.8125rem;
+    font-weight: 400;
+  }
+}
+
+.pair {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px;
+
+  > * {
+    flex: 1 1 auto;
+  }
+}
+
+/* A drawing, or the placeholder that stands in for it. All drawings are 320 by 200. */
+.picture {
+  display: grid;
+  width: 100%;
+  aspect-ratio: 8 / 5;
+  place-content: center;
+  background: var(--picture-plate);
+  color: #3c444c;
+}

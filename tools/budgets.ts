@@ -1,0 +1,29 @@
+// Fails the build when www/ outgrows its byte budgets.
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+
+const bytes = (files: Iterable<string>): number => [...files].reduce((sum, file) => sum + statSync(file).size, 0);
+
+const filesUnder = (folder: string): string[] =>
+  readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => join(entry.parentPath, entry.name));
+
+/** The page's scripts and styles, and what they import. Home is among them; a browser test checks that it needs no more. */
+function startUpFiles(): Set<string> {
+  const named = (file: string, pattern: RegExp): string[] =>
+    [...readFileSync(file, 'utf8').matchAll(pattern)].map(([, name = '']) => join('www', name));
+  const files = new Set(named('www/index.html', /(?:src|href)="([^"]+\.(?:js|css))"/g));
+  for (const file of files) named(file, /(?:from|import)\s*["'`]\.\/([^"'`]+\.js)/g).forEach((name) => files.add(name));
+  return files;
+}
+
+const budgets = [
+  { what: 'JS and CSS before Home', size: bytes(startUpFiles()), limit: 600_000 },
+  { what: 'Content', size: bytes(filesUnder('www/assets/content')), limit: 1_700_000 },
+  { what: 'All of www/', size: bytes(filesUnder('www')), limit: 3_000_000 },
+];
+for (const { what, size, limit } of budgets) {
+  console.log(`${what}: ${Math.round(size / 1000)} of ${limit / 1000} kB${size > limit ? ', OVER BUDGET' : ''}`);
+  if (size > limit) process.exitCode = 1;
+}
