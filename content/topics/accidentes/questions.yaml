@@ -6,7 +6,7 @@
     - wrong: El vehículo.
     - right: El factor humano.
   explanation: >-
-    Los errores y las imprudencias de las personas, como distraerse, correr o beber, intervienen en
+    Los errores y las imprudencias de las personas, como distraerse, correr o beber, están detrás de
     entre el 70 y el 90 % de los accidentes. La vía y el tiempo influyen bastante menos, y los fallos
     del vehículo son la causa menos frecuente.
 
@@ -27,12 +27,12 @@
   text: Los accidentes debidos al factor vehículo se reducen, sobre todo...
   options:
     - right: con un buen mantenimiento.
-    - wrong: eligiendo un modelo con más potencia.
+    - wrong: circulando por vías en buen estado.
     - wrong: llevando un equipamiento con protecciones.
   explanation: >-
     Los fallos del vehículo suelen venir de neumáticos, frenos o luces descuidados, y se previenen
-    revisándolos a tiempo. El equipamiento del motorista reduce las lesiones, pero no impide que la moto
-    falle.
+    revisándolos a tiempo. El equipamiento reduce las lesiones y una buena carretera quita otros
+    riesgos, pero no impiden que la moto falle.
 
 - id: accidentes-004
   section: Por qué hay accidentes
@@ -231,7 +231,7 @@
 
 - id: accidentes-020
   section: La obligación de ayudar
-  text: No socorrer a un herido desamparado y en peligro grave, pudiendo hacerlo sin riesgo propio ni ajeno, es...
+  text: No socorrer a un herido desamparado y en peligro manifiesto y grave, pudiendo hacerlo sin riesgo propio ni ajeno, es...
   options:
     - wrong: una infracción administrativa, pero no un delito.
     - right: un delito, aunque no se haya causado el accidente.
@@ -373,7 +373,7 @@
   section: Socorrer al herido
   text: ¿En qué caso está justificado quitar el casco a un motorista accidentado antes de que lleguen los sanitarios?
   options:
-    - wrong: Cuando está inconsciente, aunque respire.
+    - wrong: Siempre que esté inconsciente, aunque respire bien.
     - wrong: Cuando se queja de un fuerte dolor en el cuello.
     - right: Cuando no respira y hay que reanimarlo.
   explanation: >-
@@ -440,7 +440,7 @@
   options:
     - wrong: 15 compresiones y 2 ventilaciones.
     - right: 30 compresiones y 2 ventilaciones.
-    - wrong: 2 compresiones y 30 ventilaciones.
+    - wrong: 30 compresiones y 5 ventilaciones.
   explanation: >-
     En un adulto se dan 30 compresiones fuertes en el centro del pecho, a un ritmo de 100 a 120 por
     minuto, y después 2 ventilaciones. Las series de 15 se reservan para niños. Quien no sepa ventilar
@@ -556,8 +556,8 @@
     - wrong: Que es un vehículo prioritario.
   explanation: >-
     La V-16 avisa de que un vehículo ha quedado inmovilizado o de que su carga ha caído a la calzada.
-    Desde 2026 sustituye a los triángulos, de modo que ya no habrá otro aviso en el suelo metros antes.
-    No señala un vehículo lento ni da prioridad.
+    Desde 2026 sustituye a los triángulos, de modo que no hay que contar con otro aviso en el
+    suelo. No señala un vehículo lento ni da prioridad.
   sources: [RGVeh anexo XI.V-16, RGC art. 130.4]
   reform: true
 

@@ -4,7 +4,7 @@
   options:
     - wrong: En las interurbanas; en las urbanas es aconsejable.
     - right: En todas, sean urbanas o interurbanas.
-    - wrong: En las que tengan un límite superior a 30 km/h.
+    - wrong: Solo en las de límite superior a 30 km/h.
   explanation: >-
     El casco se exige en todo tipo de vías, sin que importen el límite de velocidad ni la duración del
     trayecto. En una calle tranquila también hay bordillos, cruces y coches contra los que golpearse la
@@ -129,7 +129,6 @@
     cualquier velocidad. Con la correa suelta, hasta un casco ajustado puede salir despedido en el
     primer impacto, y es como no llevarlo.
   sources: [RGC art. 118.1.a, LSV art. 76.h]
-  reform: true
 
 - id: equipamiento-011
   section: Homologación, talla y cierre
@@ -220,7 +219,7 @@
   options:
     - right: No; la cara y la barbilla quedan expuestas.
     - wrong: Sí, si lleva la correa bien abrochada.
-    - wrong: Sí; la mentonera refuerza la frente.
+    - wrong: Sí, mientras circule por ciudad.
   explanation: >-
     Un casco modular o abatible da toda su protección con la mentonera bajada y bloqueada. Levantada,
     deja la cara descubierta como un casco abierto. La correa evita que el casco se salga, pero no cubre
@@ -231,11 +230,11 @@
   text: La pantalla de su casco está muy rayada. ¿Qué debe hacer?
   options:
     - wrong: Pulirla con un producto abrasivo.
-    - wrong: Reservarla para circular de noche.
+    - wrong: Conservarla mientras no tenga grietas.
     - right: Sustituirla por otra nueva.
   explanation: >-
-    Las rayas restan nitidez de día y todavía más de noche, así que la pantalla debe cambiarse. Pulirla
-    con abrasivos estropea su superficie y sus tratamientos, y puede deformar la imagen.
+    Las rayas restan nitidez de día y todavía más de noche, así que la pantalla debe cambiarse aunque
+    no esté rota. Pulirla con abrasivos estropea su superficie y sus tratamientos, y puede deformar la imagen.
 
 - id: equipamiento-019
   section: Pantalla y gafas
@@ -366,7 +365,7 @@
 
 - id: equipamiento-029
   section: Guantes
-  text: Va a salir a una carretera convencional con un pasajero en su motocicleta. ¿Tiene que llevar guantes también él?
+  text: Va a circular fuera de poblado con un pasajero en su motocicleta. ¿Tiene que llevar guantes también él?
   options:
     - wrong: No, porque no maneja los mandos.
     - wrong: Sí, pero solo si es menor de edad.
@@ -478,7 +477,7 @@
   options:
     - wrong: únicamente en las vías interurbanas.
     - right: en cualquier vía por la que circule.
-    - wrong: si la moto carece de protector en el escape.
+    - wrong: solo si el escape carece de protector.
   explanation: >-
     La regla del calzado es la misma para el conductor y para el pasajero, y rige dentro y fuera de
     poblado. No depende de cómo sea la moto: los pies del pasajero van cerca de la rueda y del escape, y
@@ -516,7 +515,7 @@
 
 - id: equipamiento-040
   section: Calzado
-  text: Como norma general, ¿qué debe llevar obligatoriamente quien conduce una motocicleta por una autovía?
+  text: Como norma general, ¿qué debe llevar obligatoriamente quien conduce una motocicleta por una autovía, fuera de poblado?
   options:
     - right: Casco, guantes de protección y calzado cerrado.
     - wrong: Casco, guantes y chaqueta con protecciones.
@@ -630,7 +629,7 @@
 
 - id: equipamiento-049
   section: Hacerse ver y chaleco reflectante
-  text: Su motocicleta se avería en una carretera, de día, y usted se baja y se queda en el arcén. ¿Debe ponerse el chaleco reflectante?
+  text: Su motocicleta se avería de día, fuera de poblado, y usted se baja de ella en el arcén. ¿Debe ponerse el chaleco reflectante?
   options:
     - right: Sí, aunque haya buena visibilidad.
     - wrong: Sí, pero solo si llega a pisar la calzada.
@@ -663,9 +662,9 @@
   section: Hacerse ver y chaleco reflectante
   text: Un repartidor que trabaja en motocicleta debe circular con chaleco reflectante de alta visibilidad...
   options:
-    - wrong: entre la puesta y la salida del sol.
+    - wrong: de noche, pero no de día.
     - right: siempre, en todo tipo de vías.
-    - wrong: cuando salga de poblado.
+    - wrong: en carretera, pero no en ciudad.
   explanation: >-
     Quien desarrolla su actividad profesional circulando en moto debe llevar puesto el chaleco mientras
     circula, también en ciudad y a pleno día. Es una obligación nueva, distinta de la de ponérselo al
@@ -684,7 +683,7 @@
     La exención del casco por razones médicas desapareció el 1 de octubre de 2026, de modo que ningún
     certificado permite ir sin él, tampoco en ciudad. La que se mantiene es la del cinturón de
     seguridad.
-  sources: [RGC art. 118.1.a, RGC art. 119]
+  sources: [RGC art. 118.1.a, RGC art. 119.1.b, RGC art. 119.3]
   reform: true
 
 - id: equipamiento-053
@@ -729,7 +728,7 @@
 
 - id: equipamiento-056
   section: Otros vehículos y exenciones
-  text: Para circular por carretera en un quad sin estructura de autoprotección, se exige llevar...
+  text: Para circular fuera de poblado en un quad sin estructura de autoprotección, se exige llevar...
   options:
     - wrong: casco, pero no guantes ni calzado cerrado.
     - right: casco, guantes y calzado cerrado.

@@ -57,7 +57,7 @@
   options:
     - right: a cualquier vehículo, incluida la bicicleta.
     - wrong: a las motocicletas, pero no a los ciclomotores.
-    - wrong: durante su primer año de permiso.
+    - wrong: solo durante su primer año de permiso.
   explanation: >-
     La tasa cero depende de la edad, no del vehículo ni de la antigüedad del permiso. Hasta cumplir los
     18 años no se puede circular con alcohol en motocicleta, en ciclomotor, en patinete ni en bicicleta.
@@ -82,7 +82,7 @@
   section: Cómo actúa el alcohol
   text: ¿Puede el alcohol empeorar la conducción aunque no se supere la tasa permitida?
   options:
-    - right: Sí, solo es seguro no beber nada.
+    - right: Sí, la única tasa segura es cero.
     - wrong: No, los efectos empiezan al rebasar el límite.
     - wrong: Sí, pero no si procede de la cerveza o del vino.
   explanation: >-
@@ -106,7 +106,7 @@
   section: Cómo actúa el alcohol
   text: ¿Por qué el alcohol resulta todavía más peligroso en una motocicleta que en un turismo?
   options:
-    - wrong: Porque el aire de la marcha eleva la tasa.
+    - wrong: Porque en moto pasa antes a la sangre.
     - right: Porque altera el equilibrio y la coordinación.
     - wrong: Porque se elimina más despacio.
   explanation: >-
@@ -194,7 +194,7 @@
 
 - id: estado-conductor-016
   section: Cómo actúa el alcohol
-  text: Con la misma cantidad de alcohol, la tasa en sangre sube más y más rápido si se bebe...
+  text: Con la misma cantidad de alcohol, la tasa en sangre sube antes y llega más alto si se bebe...
   options:
     - wrong: durante una comida abundante.
     - wrong: despacio y con pausas.
@@ -338,7 +338,7 @@
   options:
     - right: todo conductor requerido, tenga o no síntomas.
     - wrong: quien muestre síntomas, y nadie más.
-    - wrong: quien haya dado antes positivo en alcohol.
+    - wrong: quien dé positivo en alcohol, y nadie más.
   explanation: >-
     Las pruebas de drogas obligan en los mismos casos que las de alcohol, incluidos los controles
     preventivos. Son independientes entre sí: el agente puede pedirlas aunque el conductor parezca estar
@@ -497,7 +497,7 @@
   text: ¿Cómo suele influir una depresión en la conducción?
   options:
     - wrong: La hace más segura, porque se va más despacio.
-    - right: Reduce la atención y se escapa información del tráfico.
+    - right: Reduce la atención y hace más lentas las decisiones.
     - wrong: No influye, al no ser una dolencia física.
   explanation: >-
     Quien sufre una depresión tiende a quedarse absorto en sus pensamientos, pasa por alto señales o
@@ -554,15 +554,15 @@
 
 - id: estado-conductor-045
   section: Fatiga
-  text: En un viaje largo, aunque no note cansancio, es aconsejable no conducir sin descansar más de...
+  text: En un viaje largo, aunque no note cansancio, conviene hacer un descanso al menos cada...
   options:
     - right: dos horas o unos 200 kilómetros.
     - wrong: cuatro horas o unos 400 kilómetros.
     - wrong: tres horas o unos 300 kilómetros.
   explanation: >-
-    La fatiga empieza antes de que se note, así que conviene parar de 20 a 30 minutos como mucho cada
-    dos horas o 200 kilómetros. Es un máximo: en moto, con viento, frío o calor, suele ser buena idea
-    hacerlo antes.
+    La fatiga empieza antes de que se note, así que conviene descansar de 20 a 30 minutos al menos cada
+    dos horas o 200 kilómetros. Tres o cuatro horas seguidas son demasiadas; en moto, con viento, frío o
+    calor, suele ser buena idea parar incluso antes.
 
 - id: estado-conductor-046
   section: Fatiga
@@ -665,7 +665,7 @@
 
 - id: estado-conductor-054
   section: Distracciones
-  text: ¿Para qué fines permite la norma usar, mientras se conduce, un dispositivo inalámbrico homologado integrado en el casco?
+  text: Según el Reglamento General de Circulación, ¿para qué puede usarse en marcha un dispositivo inalámbrico homologado integrado en el casco?
   options:
     - wrong: Para música y radio, a un volumen moderado.
     - wrong: Para llamar a emergencias, y nada más.
