@@ -40,7 +40,7 @@
   text: ¿Qué es el elemento señalado con el número 4 en esta motocicleta?
   picture:
     name: moto-rear-numbered
-    alt: Moto vista por detrás. El 1 señala el piloto rojo superior; el 2, una luz amarilla lateral; el 3, la matrícula; y el 4, una pequeña pieza roja sin bombilla, en el guardabarros.
+    alt: Moto vista por detrás. El 1 señala el piloto rojo superior; el 2, una luz amarilla lateral; el 3, la matrícula; y el 4, una pequeña pieza roja en el guardabarros.
   options:
     - right: Un catadióptrico, que es obligatorio.
     - wrong: Un catadióptrico, que es opcional.
@@ -239,16 +239,17 @@
   sources: [RGC art. 104.a]
 
 - id: luces-advertencias-020
-  section: Cruce y carretera
-  text: Circula de día por la ciudad con su motocicleta. ¿Basta con llevar encendidas las luces de posición?
+  section: Túneles e inmovilizaciones
+  text: Estaciona de noche su motocicleta en una calle que no es travesía. ¿Debe dejar encendidas las luces de posición?
   options:
-    - wrong: Sí, en ciudad, salvo con visibilidad reducida.
-    - wrong: No, debe llevar también la de largo alcance.
-    - right: No, debe llevar también la de corto alcance.
+    - wrong: Sí, siempre que quede sobre la calzada.
+    - wrong: No, en poblado nunca son obligatorias.
+    - right: No, si la iluminación permite verla a distancia suficiente.
   explanation: >-
-    Las luces de posición son demasiado débiles para destacar a pleno día, por lo que la moto debe llevar
-    además la de cruce o corto alcance, aunque la visibilidad sea perfecta. La de largo alcance deslumbraría.
-  sources: [RGC art. 104.a, RGVeh art. 15.3]
+    En las vías urbanas que no son travesías, un vehículo estacionado puede quedar sin luces cuando la
+    iluminación permite distinguirlo a una distancia suficiente. No basta con estar en poblado: en una
+    calzada a oscuras hacen falta las de posición.
+  sources: [RGC art. 105.3, RGC art. 105.1]
 
 - id: luces-advertencias-021
   section: Cruce y carretera
@@ -682,16 +683,16 @@
 
 - id: luces-advertencias-054
   section: Avisar de las maniobras
-  text: Al cambiar de carril con su motocicleta, debe mantener encendido el intermitente hasta...
+  text: Va a parar junto al bordillo derecho de una calle para que baje el pasajero. Además de avisar de que frena, debe encender...
   options:
-    - wrong: empezar a cruzar la línea entre los carriles.
-    - right: haber adoptado la nueva trayectoria.
-    - wrong: comprobar que los demás lo han visto.
+    - wrong: el intermitente izquierdo, que da al tráfico.
+    - right: el intermitente derecho.
+    - wrong: la señal de emergencia.
   explanation: >-
-    El intermitente se enciende con antelación suficiente y sigue funcionando durante toda la maniobra, no
-    solo al empezarla. Se apaga en cuanto la moto adopta su nueva trayectoria, para no anunciar un
-    desplazamiento que no va a hacerse.
-  sources: [RGC art. 109.1, RGC art. 109.2.a]
+    Para parar o estacionar se enciende el intermitente del lado hacia el que se va a hacer. La señal de
+    emergencia no indica ningún lado, y se exige al quedar inmovilizado en una autopista o autovía o donde hay
+    poca visibilidad.
+  sources: [RGC art. 109.2.c]
 
 - id: luces-advertencias-055
   section: Avisar de las maniobras
@@ -725,7 +726,7 @@
   options:
     - wrong: de varios tonos alternos, fácil de reconocer.
     - right: continuo, uniforme y de suficiente intensidad.
-    - wrong: intermitente y lo más estridente posible.
+    - wrong: intermitente, agudo y de gran intensidad.
   explanation: >-
     El claxon es obligatorio y debe sonar de forma continua y uniforme, con intensidad suficiente para oírse.
     Los aparatos de señales especiales, como las sirenas, son de los vehículos prioritarios, y los sonidos

@@ -90,7 +90,7 @@
   text: Conduce la motocicleta 1 y quiere salir de la glorieta, pero el turismo 2 circula a su lado. ¿Cómo debe actuar?
   picture:
     name: road-roundabout-exits
-    alt: Glorieta de dos carriles. La motocicleta 1 va por el interior y el turismo 2, a su altura, por el exterior. Las flechas de ambos se dirigen a la misma salida.
+    alt: Glorieta de dos carriles. La motocicleta 1 va por el interior y el turismo 2, a su altura, por el exterior. La flecha de la moto va hacia una salida y se cruza con la del turismo, que sigue girando.
   options:
     - right: Dejarlo pasar y, si hace falta, dar otra vuelta.
     - wrong: Señalizar y salir, pues el carril interior tiene prioridad.
@@ -145,7 +145,7 @@
 
 - id: maniobras-011
   section: Cómo se adelanta
-  text: El turismo indica claramente que va a girar a la izquierda y queda espacio suficiente a su lado. ¿Por dónde puede adelantarlo?
+  text: En esta calle, el turismo indica claramente que va a girar a la izquierda y queda espacio suficiente a su lado. ¿Por dónde puede adelantarlo?
   picture:
     name: road-car-signalling-left
     alt: "Un turismo, junto a la línea central y con el intermitente izquierdo encendido, llega a un cruce. Detrás va una motocicleta: la trayectoria 1 pasa por la izquierda del turismo y la 2, por su derecha, dentro del carril."
@@ -183,7 +183,7 @@
     El arcén no es un carril de adelantamiento: al camión se le pasa por la izquierda, cuando se
     pueda. Los 30 km/h corresponden a otro caso, el de los tramos habilitados y señalizados para
     motos mientras el tráfico está detenido por un atasco.
-  sources: [RGC art. 82.1, RGC art. 36.3]
+  sources: [RGC art. 82.1, RGC art. 30.1, RGC art. 36.3]
 
 - id: maniobras-014
   section: Cómo se adelanta
@@ -257,17 +257,17 @@
   sources: [RGC art. 85.5]
 
 - id: maniobras-019
-  section: Separación y velocidad al adelantar
-  text: En una autopista interurbana, ¿debe una motocicleta de dos ruedas dejar al menos 1,5 metros al adelantar a un camión?
+  section: Dónde no se puede adelantar
+  text: En un túnel recto y bien iluminado, con un solo carril para cada sentido, ¿puede adelantar con su motocicleta a un turismo?
   options:
-    - wrong: No, basta con que cada uno vaya por su carril.
-    - wrong: No, esa distancia se reserva a los ciclistas.
-    - right: Sí, igual que a cualquier otro vehículo.
+    - wrong: Sí, si no viene ningún vehículo de frente.
+    - wrong: Sí, si cabe sin invadir el sentido contrario.
+    - right: No, aunque tenga buena visibilidad.
   explanation: >-
-    La regla abarca todas las vías fuera de poblado, también autopistas y autovías, y a cualquier
-    vehículo adelantado. Ir por otro carril no garantiza esa distancia, que además protege a la moto
-    de las turbulencias del camión.
-  sources: [RGC art. 85.5]
+    En los túneles y pasos inferiores está prohibido adelantar cuando solo se dispone de un carril
+    para el propio sentido. Ni la iluminación ni la estrechez de la moto lo cambian: harían falta al
+    menos dos carriles en ese sentido.
+  sources: [RGC art. 87.1.d, RGC art. 95.6]
 
 - id: maniobras-020
   section: Separación y velocidad al adelantar

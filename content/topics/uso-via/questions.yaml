@@ -154,19 +154,17 @@
   sources: [RGC art. 31.1, RGC anexo I.5]
 
 - id: uso-via-012
-  section: Tu sitio dentro del carril
-  text: En esta carretera, con un carril para cada sentido, ¿por dónde debe circular normalmente una motocicleta?
-  picture:
-    name: road-lane-positions
-    alt: "Carretera de doble sentido con tres motocicletas: la 1 sobre la línea central, la 2 dentro del carril, algo a la derecha, y la 3 en el arcén. Un turismo viene de frente."
+  section: Qué carril usar
+  text: Una autovía de tres carriles por sentido atraviesa un poblado. En ese tramo, ¿qué carril debe utilizar normalmente con su motocicleta?
   options:
-    - wrong: Por la posición 1, para ver más lejos.
-    - right: Por la posición 2, hacia la derecha del carril.
-    - wrong: Por la posición 3, para dejarse adelantar.
+    - wrong: El que prefiera, por estar dentro de poblado.
+    - right: El derecho, igual que fuera de poblado.
+    - wrong: El central, para dejar libres las entradas.
   explanation: >-
-    Se circula por la derecha de la calzada, con separación suficiente para cruzarse con seguridad. Sobre la
-    línea central no queda margen con quien viene de frente, y el arcén no se usa para dejarse adelantar.
-  sources: [RGC art. 29.1, RGC art. 30.1]
+    La libre elección de carril en poblado no se aplica a las autopistas ni a las autovías. En ellas se sigue
+    circulando normalmente por la derecha, y los demás carriles se usan cuando el tráfico o la vía lo
+    aconsejan.
+  sources: [RGC art. 33, RGC art. 29.1]
 
 - id: uso-via-013
   section: Tu sitio dentro del carril
@@ -179,10 +177,10 @@
     - wrong: Sí, si no supera los 30 km/h y extrema la precaución.
     - right: No; debe mantenerse en su carril y esperar con la fila.
   explanation: >-
-    Elegir carril en poblado no autoriza a zigzaguear entre las filas: cualquier coche puede moverse o abrir
-    una puerta sin haber visto la moto. El intermitente no lo arregla, y los 30 km/h son el límite de los
-    arcenes habilitados.
-  sources: [RGC art. 33]
+    Cuando el tráfico ocupa toda la calzada, no se puede cambiar de carril para adelantar. Además, cualquier
+    coche puede moverse o abrir una puerta sin haber visto la moto. El intermitente no lo arregla, y los
+    30 km/h son el límite de los arcenes habilitados.
+  sources: [RGC art. 83.2, RGC art. 36.3]
 
 - id: uso-via-014
   section: Tu sitio dentro del carril
@@ -281,11 +279,11 @@
   options:
     - wrong: los ciclomotores ocupados por dos personas.
     - right: las motocicletas de cualquier cilindrada.
-    - wrong: las motocicletas que arrastren un remolque.
+    - wrong: los turismos que arrastren un remolque ligero.
   explanation: >-
     La motocicleta es uno de los tipos de vehículo admitidos en el carril VAO, sin cilindrada mínima. Los
-    ciclomotores lo tienen prohibido aunque lleven pasajero, igual que los conjuntos formados por un
-    vehículo y su remolque.
+    ciclomotores lo tienen prohibido aunque lleven pasajero, igual que los turismos con remolque,
+    por ligero que sea.
   sources: [RGC art. 35.2.a]
 
 - id: uso-via-021
@@ -310,7 +308,7 @@
   options:
     - wrong: Los turismos y los autobuses, pero no las motocicletas.
     - wrong: Todos los que puedan circular por esa vía.
-    - right: Solo las motocicletas y los turismos, sin remolque.
+    - right: Solo las motocicletas y los turismos sin remolque.
   explanation: >-
     Cuando el carril se abre por fluidez queda limitado a motocicletas y turismos, y se prohíbe al resto,
     incluidos los turismos con remolque. Se admite a todos los vehículos de la vía únicamente cuando se abre
@@ -355,8 +353,8 @@
     - wrong: No; por obras se reserva a los turismos.
   explanation: >-
     Si el motivo son las obras, pueden usar el carril todos los vehículos autorizados a circular por esa
-    vía, a menos que se prohíba expresamente. Los remolques quedan excluidos cuando el carril se abre para
-    dar fluidez al tráfico.
+    vía, a menos que se prohíba expresamente. La limitación a motocicletas y turismos sin remolque es para
+    el carril que se abre por fluidez del tráfico.
   sources: [RGC art. 41.1]
 
 - id: uso-via-026
@@ -374,10 +372,7 @@
 
 - id: uso-via-027
   section: El arcén y la acera
-  text: Conduce una motocicleta de 125 cm³ por esta carretera, con arcén transitable y suficiente. Como norma general, debe circular por...
-  picture:
-    name: road-wide-shoulder
-    alt: Carretera con un carril para cada sentido y arcenes anchos y pavimentados.
+  text: Conduce una motocicleta de 125 cm³ por una carretera con arcén transitable y suficiente. Como norma general, debe circular por...
   options:
     - wrong: el arcén, igual que un ciclomotor.
     - wrong: el arcén, cuando le siga otro vehículo.
@@ -468,7 +463,7 @@
   explanation: >-
     El límite es de 30 km/h, y además hay que extremar la precaución, porque se pasa muy cerca de vehículos
     detenidos. Los 45 km/h son el máximo de los ciclomotores y no tienen que ver con este uso del arcén.
-  sources: [RGC art. 36.3]
+  sources: [RGC art. 36.3, RGC art. 48.1.e]
   reform: true
 
 - id: uso-via-034
