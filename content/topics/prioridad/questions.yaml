@@ -60,7 +60,7 @@
     La flecha gruesa representa la vía propia, y el trazo fino, otra cuyos usuarios deben ceder el paso,
     vengan de un lado o del otro. No impone ninguna dirección. El cruce con prioridad de la derecha se
     anuncia con un aspa.
-  sources: [Señal P-1, RGC art. 56.4]
+  sources: [Señal P-1, RGC art. 56.4, Señal P-2]
 
 - id: prioridad-005
   section: Cruces con señales
@@ -92,7 +92,7 @@
     Ni la prioridad ni la luz verde permiten entrar en un cruce cuando se puede quedar detenido
     obstruyendo la circulación transversal. La cuadrícula amarilla recuerda esa prohibición, que vale
     también para las motocicletas.
-  sources: [RGC art. 59.1]
+  sources: [RGC art. 59.1, RGC anexo I.5.4.7]
 
 - id: prioridad-007
   section: Cruces sin señales
@@ -188,7 +188,7 @@
     La señal prohíbe entrar en el paso estrecho mientras no se pueda atravesar sin obligar a detenerse a
     quien viene de frente. La flecha roja representa el sentido propio. Haber entrado primero decide
     únicamente donde no hay señales.
-  sources: [Señal R-5]
+  sources: [Señal R-5, RGC art. 60.1]
 
 - id: prioridad-013
   section: Estrechamientos y pendientes
@@ -449,7 +449,7 @@
 
 - id: prioridad-031
   section: Emergencias y autobuses
-  text: Por una calle de doble sentido se le acerca por detrás una ambulancia con las luces de emergencia y la sirena. Como norma general, debe...
+  text: Por una calle de doble sentido se le acerca por detrás una ambulancia con las luces de prioritario y la sirena. Como norma general, debe...
   options:
     - wrong: detenerse de inmediato en el centro de su carril.
     - right: apartarse a su derecha y, si es preciso, detenerse.

@@ -139,7 +139,7 @@
   explanation: >-
     La luz amarilla fija obliga a detenerse como la roja. Solo permite pasar a quien está tan cerca que
     no puede parar con seguridad. La que exige extremar la precaución es la amarilla intermitente.
-  sources: [RGC anexo I.4.2.c]
+  sources: [RGC anexo I.4.2.c, RGC anexo I.4.2.d]
 
 - id: senales-011
   section: Semáforos
@@ -218,18 +218,19 @@
 
 - id: senales-016
   section: Señales de peligro
-  text: En la intersección que anuncia esta señal, ¿a quién debe ceder el paso como norma general?
+  text: Circula por una calzada de sentido único y encuentra esta señal. ¿De qué le advierte?
   picture:
-    name: sign-p-2
-    alt: Señal triangular con borde rojo y un aspa negra.
+    name: sign-p-25
+    alt: "Señal triangular con borde rojo y dos flechas negras: la izquierda hacia abajo y la derecha hacia arriba."
   options:
-    - right: Solo a los vehículos que lleguen por la derecha.
-    - wrong: A los vehículos que lleguen por ambos lados.
-    - wrong: A nadie, porque su vía es prioritaria.
+    - right: De un tramo próximo con circulación en los dos sentidos.
+    - wrong: De un paso estrecho en el que debe ceder el paso.
+    - wrong: De un lugar próximo donde puede cambiar de sentido.
   explanation: >-
-    El aspa anuncia una intersección en la que rige la regla general: pasa primero quien llega por la
-    derecha. La intersección con prioridad se anuncia con una flecha gruesa cruzada por una línea fina.
-  sources: [Señal P-2, Señal P-1]
+    El triángulo con dos flechas negras avisa de que se acerca un tramo de doble sentido, donde pueden
+    venir vehículos de frente. No regula la prioridad: la señal que obliga a ceder en un paso estrecho
+    es redonda y tiene una flecha roja.
+  sources: [Señal P-25, Señal R-5]
 
 - id: senales-017
   section: Señales de peligro
@@ -342,34 +343,35 @@
 
 - id: senales-024
   section: Señales de prioridad
-  text: Se ha detenido en la línea ante esta señal, pero desde ahí no ve la otra vía. ¿Cómo debe actuar?
+  text: ¿Qué le anuncia esta señal sobre la calzada por la que circula?
+  picture:
+    name: sign-r-4
+    alt: Señal en forma de rombo amarillo con un ancho borde blanco, cruzada por una franja negra.
+  options:
+    - wrong: Que pasa a tener prioridad en los cruces.
+    - right: Que va a perder su prioridad en los cruces.
+    - wrong: Que termina en ella un tramo en obras.
+  explanation: >-
+    El rombo amarillo indica calzada con prioridad y, tachado, avisa de que se acerca el lugar donde la
+    pierde. Desde ahí se atiende a las señales de cada cruce o, si no las hay, a las normas generales.
+    Su color no tiene relación con las obras.
+  sources: [Señal R-4, Señal R-3, RGC art. 57.1]
+
+- id: senales-025
+  section: Señales de prioridad
+  text: Esta señal está unos metros antes de un cruce en el que no hay línea de detención. ¿Dónde debe detenerse?
   picture:
     name: sign-r-2
     alt: Señal octogonal roja con la palabra «STOP».
   options:
-    - wrong: Avanzar despacio y ceder el paso, sin necesidad de detenerse más.
-    - right: Detenerse otra vez en el lugar desde el que pueda ver la vía.
-    - wrong: Avisar con el claxon y entrar con precaución.
+    - wrong: A la altura del poste de la señal.
+    - right: Justo antes de la intersección.
+    - wrong: Dentro del cruce, si se acerca alguien.
   explanation: >-
-    Cuando desde la línea no hay visibilidad suficiente, el stop exige una segunda detención donde sí la
-    haya, sin poner en peligro a nadie. Asomarse despacio no la sustituye.
+    El stop se hace ante la línea de detención y, si no existe, inmediatamente antes de la intersección.
+    El poste no marca el lugar, porque puede estar más atrás. La detención es obligatoria aunque no se
+    acerque nadie.
   sources: [Señal R-2]
-
-- id: senales-025
-  section: Señales de prioridad
-  text: Llega a un paso estrecho con esta señal y un turismo viene de frente. Si no caben los dos, ¿quién tiene prioridad?
-  picture:
-    name: sign-r-5
-    alt: "Señal circular blanca con borde rojo y dos flechas: una negra hacia abajo, a la izquierda, y una roja hacia arriba, a la derecha."
-  options:
-    - wrong: Usted, con su motocicleta.
-    - right: El turismo que viene de frente.
-    - wrong: El que esté más cerca del estrechamiento.
-  explanation: >-
-    La flecha roja representa el sentido propio: está prohibido entrar si con ello se obliga a detenerse
-    a quien viene de frente, aunque esté más lejos. La señal que da prioridad en el paso estrecho es
-    cuadrada y azul.
-  sources: [Señal R-5, Señal R-6]
 
 - id: senales-026
   section: Entrada prohibida
@@ -413,7 +415,7 @@
     - right: Sí, con una motocicleta de cualquier cilindrada.
   explanation: >-
     Esta señal prohíbe el acceso a los vehículos de motor, pero exceptúa a las motocicletas de dos
-    ruedas, sin condiciones de cilindrada ni de ocupantes. La que también las deja fuera muestra un
+    ruedas, sin condiciones de cilindrada ni de ocupantes. La que también les cierra el paso muestra un
     coche y una moto.
   sources: [Señal R-103, Señal R-102]
 
@@ -606,7 +608,7 @@
   explanation: >-
     La señal obliga a los automóviles a usar esa calzada, y la motocicleta con sidecar es uno de ellos.
     Solo quedan exceptuadas las motocicletas de dos ruedas y los vehículos de tres ruedas asimilados a
-    motocicletas.
+    motocicletas; la que lleva sidecar es una clase de vehículo distinta.
   sources: [Señal R-404, LSV anexo I.14.b]
 
 - id: senales-041
@@ -690,7 +692,7 @@
 
 - id: senales-046
   section: Obligación e indicación
-  text: En la zona que comienza con esta señal, la velocidad máxima es de...
+  text: En la zona de estancia y juego que comienza con esta señal, la velocidad máxima es de...
   picture:
     name: sign-s-28
     alt: Señal rectangular azul con un adulto, un niño que juega con una pelota, un coche y una casa.
@@ -710,7 +712,7 @@
   text: Con estas marcas viales, ¿puede la motocicleta 1 usar el carril contrario para adelantar cuando haya pasado el turismo?
   picture:
     name: mark-continuous-beside-broken
-    alt: "Carretera con dos líneas juntas en el centro: discontinua del lado de la moto 1, que sigue a un tractor, y continua del lado del turismo 2, que viene de frente."
+    alt: "Carretera con dos líneas juntas en el centro: discontinua del lado de la moto 1, que sigue a un camión, y continua del lado del turismo 2, que viene de frente."
   options:
     - wrong: No, prevalece la línea continua.
     - right: Sí, solo cuenta la línea de su lado.
@@ -738,7 +740,7 @@
 
 - id: senales-049
   section: Marcas viales
-  text: El semáforo está en rojo. ¿Puede esperar con su motocicleta entre las dos líneas transversales?
+  text: El semáforo está en rojo. ¿Puede esperar con su motocicleta entre las dos líneas transversales, donde hay motos pintadas?
   picture:
     name: mark-advanced-stop-box
     alt: Antes de un semáforo en rojo y un paso de peatones, dos líneas transversales continuas encierran un espacio con motos pintadas. Los coches esperan detrás y una moto se acerca.

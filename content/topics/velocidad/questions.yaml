@@ -38,7 +38,7 @@
 
 - id: velocidad-004
   section: La velocidad adecuada
-  text: Se aproxima a una intersección debidamente señalizada en la que la visibilidad es prácticamente nula. ¿Qué velocidad no debe superar?
+  text: En una carretera de 90 km/h se aproxima a una intersección debidamente señalizada, con visibilidad prácticamente nula. ¿Qué velocidad máxima fija la norma para ese caso?
   options:
     - wrong: 30 km/h.
     - right: 50 km/h.
@@ -115,7 +115,7 @@
     Una motocicleta con sidecar sigue siendo una motocicleta y conserva sus límites: 120 km/h en
     autopista. El sidecar no es un remolque, así que no se le aplica la rebaja del 10 %, ni tampoco el
     límite de los cuadriciclos.
-  sources: [RGC art. 48.1.a, RGC art. 12.3.b]
+  sources: [RGC art. 48.1.a, LSV anexo I.14.b, RGC art. 12.3.b]
 
 - id: velocidad-010
   section: Límites fuera de poblado
@@ -376,7 +376,7 @@
   explanation: >-
     Los autobuses, como los vehículos mixtos adaptables, tienen un límite genérico de 100 km/h en
     autopista y autovía, por lo que una motocicleta puede adelantarlos sin rebasar sus 120 km/h. Los 90
-    km/h son para camiones, furgonetas y automóviles con remolque.
+    km/h son para camiones, furgonetas y turismos con remolque.
   sources: [RGC art. 48.1.a]
 
 - id: velocidad-028
@@ -385,11 +385,11 @@
   options:
     - wrong: Acelerar hasta 110 km/h para acortar la maniobra.
     - right: Desistir y volver a su carril, detrás del camión.
-    - wrong: Mantener los 90 km/h y arrimarse al camión hasta rebasarlo.
+    - wrong: Mantener los 90 km/h y terminar la maniobra ya iniciada.
   explanation: >-
     Si el adelantamiento no puede terminarse con seguridad dentro del límite, hay que reducir la marcha
     y regresar al carril, avisando a quienes vienen detrás. Subir a 110 km/h dejó de estar permitido en
-    2022, y arrimarse al camión solo añade peligro.
+    2022, y seguir adelantando lleva a entrar en la curva por el carril contrario.
   sources: [RGC art. 85.2, RGC art. 48.1.a]
   reform: true
 
@@ -511,14 +511,14 @@
     - wrong: Sí, si se coloca donde su conductor pueda verle.
     - right: No, porque le tapa la vía y puede frenar de repente.
   explanation: >-
-    Un camión no protege: oculta lo que ocurre delante, de modo que sus frenazos y los baches llegan por
+    De cerca, un camión oculta lo que ocurre delante, de modo que sus frenazos y los baches llegan por
     sorpresa. Hay que poder detenerse sin alcanzarlo, y conviene quedarse aún más atrás para ver mejor,
     sin contar con que tardará en parar.
   sources: [RGC art. 54.1]
 
 - id: velocidad-038
   section: Distancia de seguridad
-  text: En una carretera de un carril por sentido donde se puede adelantar, sigue a un turismo sin intención de adelantarlo. Además de poder detenerse, debe dejar...
+  text: Fuera de poblado, con un carril por sentido y el adelantamiento permitido, sigue a un turismo sin querer adelantarlo. Además de poder detenerse, debe dejar...
   options:
     - right: hueco para que el vehículo que le sigue pueda adelantarle.
     - wrong: al menos 100 metros de separación con el turismo.
@@ -527,7 +527,7 @@
     Quien no va a adelantar debe dejar delante un espacio en el que pueda meterse con seguridad el
     vehículo que le adelante. Para una motocicleta no se mide en metros fijos ni obliga a salir al
     arcén. Los 100 metros son la distancia de los túneles.
-  sources: [RGC art. 54.2, RGC art. 95.6]
+  sources: [RGC art. 54.2, RGC art. 54.3, RGC art. 95.6]
 
 - id: velocidad-039
   section: Distancia de seguridad
@@ -611,7 +611,7 @@
 
 - id: velocidad-045
   section: Sanciones
-  text: En una vía urbana, el exceso de velocidad es por sí solo un delito cuando se supera el límite en más de...
+  text: En una vía urbana, el exceso de velocidad empieza a ser delito por sí solo al superar el límite en más de...
   options:
     - right: 60 km/h.
     - wrong: 80 km/h.
