@@ -13,7 +13,7 @@ const TESTS = ['**/*.spec.ts', 'src/testing/**', 'e2e/**', '*.js'];
 const layer = (folder, ...allowed) => ({
   target: `${APP}/${folder}`,
   from: './src',
-  except: [folder, 'models', ...allowed].map((name) => `./app/${name}`),
+  except: [...new Set([folder, 'models', ...allowed])].map((name) => `./app/${name}`),
   message: `${folder}/ may import only from: ${[...new Set(['models', ...allowed])].join(', ')}.`,
 });
 const screens = readdirSync(new URL(`${APP}/screens`, import.meta.url));

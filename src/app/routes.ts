@@ -19,6 +19,8 @@ const unless =
   (route) =>
     !isBarred(route.paramMap.get('id')) || inject(Router).parseUrl(instead);
 
+const onceLoaded: CanActivateFn = (_, { url }) => inject(StartUp).admit(url);
+
 const withTopics = { topics: (): Promise<void> => inject(QuestionBank).loadTopics() };
 
 const SCREENS: Routes = [
@@ -74,7 +76,7 @@ const SCREENS: Routes = [
 export const ROUTES: Routes = [
   {
     path: '',
-    canActivate: [(_, { url }) => inject(StartUp).admit(url)],
+    canActivate: [onceLoaded],
     children: [
       {
         path: 'welcome',

@@ -1,4 +1,4 @@
-import { marked } from 'marked';
+import { marked, type MarkedToken } from 'marked';
 import { pictureAsset } from '../../src/app/models/content-schema';
 import { ContentError } from './content-error';
 
@@ -14,7 +14,8 @@ export function readLesson(source: string, file: string): Lesson {
   const sections: string[] = [];
   const pictures: string[] = [];
   let markdown = source;
-  void marked.walkTokens(marked.lexer(source), (token) => {
+  void marked.walkTokens(marked.lexer(source), (lexed) => {
+    const token = lexed as MarkedToken;
     if (token.type === 'link' || token.type === 'html') {
       throw new ContentError(file, `links and HTML are not allowed: ${token.raw}`);
     }

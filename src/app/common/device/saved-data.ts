@@ -107,8 +107,8 @@ export class SavedData {
 
   private readonly readPages: PageReader = (keys) => Promise.all(keys.map((key) => this.value(key)));
 
-  private async value(key: string): Promise<unknown> {
-    return key in this.journal ? this.journal[key] : this.storage.get(key);
+  private value(key: string): Promise<unknown> {
+    return key in this.journal ? Promise.resolve(this.journal[key]) : this.storage.get(key);
   }
 
   /** Tries twice. */

@@ -1,5 +1,5 @@
 import { Component, effect, input, output } from '@angular/core';
-import { FormControl, ReactiveFormsModule, Validators } from '@angular/forms';
+import { FormControl, ReactiveFormsModule, type ValidationErrors, Validators } from '@angular/forms';
 import { mdiMinus, mdiPlus } from '@mdi/js';
 import { Icon } from './icon';
 
@@ -83,7 +83,7 @@ export class NumberField {
       const { min, max } = this.limits();
       const text = String(this.value());
       this.control.setValidators([
-        Validators.required,
+        (control): ValidationErrors | null => Validators.required(control),
         Validators.pattern(/^\s*\d+\s*$/),
         Validators.min(min),
         Validators.max(max),

@@ -50,7 +50,7 @@ export const PRACTICE_KINDS = {
     heading: 'Práctica inteligente',
     mode: 'smart',
     nothing: UP_TO_DATE,
-    open: ({ random }) => ({
+    open: ({ random }): QuestionSource => ({
       next: (desk) => nextSmart(desk, random),
       remaining: ({ deck, now, allowance }) => dueCards(deck, now).length + allowance,
     }),
@@ -77,7 +77,7 @@ export const PRACTICE_KINDS = {
     heading: 'Modo sin fin',
     mode: 'endless',
     nothing: NO_QUESTIONS,
-    open: ({ random }) => ({ next: (desk) => nextEndless(desk, random), remaining: () => null }),
+    open: ({ random }): QuestionSource => ({ next: (desk) => nextEndless(desk, random), remaining: () => null }),
   },
   topic: {
     heading: 'Práctica del tema',

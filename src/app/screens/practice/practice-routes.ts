@@ -1,14 +1,16 @@
 import { inject } from '@angular/core';
-import { Router, type Routes } from '@angular/router';
+import { type CanActivateFn, Router, type Routes } from '@angular/router';
 import { HOME } from '../../common/ui/navigation';
 import { PRACTICE_KINDS } from './practice-kinds';
 import { PracticePage } from './practice-page';
 import { LastSummary, SummaryPage } from './summary-page';
 
+const hasSummary: CanActivateFn = () => !!inject(LastSummary).summary || inject(Router).parseUrl(HOME);
+
 const routes: Routes = [
   {
     path: 'summary',
-    canActivate: [() => !!inject(LastSummary).summary || inject(Router).parseUrl(HOME)],
+    canActivate: [hasSummary],
     component: SummaryPage,
   },
   ...Object.keys(PRACTICE_KINDS).map((kind) => ({ path: kind, data: { kind }, component: PracticePage })),

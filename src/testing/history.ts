@@ -1,0 +1,45 @@
+import { createAnswer } from '../app/models/answer';
+import { choose, createAttempt } from '../app/models/exam';
+import { drawExam } from '../app/models/exam-draw';
+import { gradeExam, NEW_PROFILE, recordAnswers, startExam } from '../app/models/profile';
+import { pickOne } from '../app/models/random';
+import { archived, changedValues } from '../app/models/stored-format';
+import { seeded } from './builders';
+
+const DAY_MS = 86_400_000;
+
+/**
+ * An onboarded learner who gave about `answers` answers, four in five right, over the days before `now`.
+ * Each day that has room for one ends with a mock exam.
+ */
+export function aStudiedProfile(bank, { answers, now, perDay = 100, settings = {}, seed = 1 }) {
+  const random = seeded(seed);
+  const pick = ({ correctIndex }) => (random() < 0.8 ? correctIndex : (correctIndex + 1) % 3);
+  const days = Math.ceil(answers / perDay);
+  let profile = { ...NEW_PROFILE, settings: { ...NEW_PROFILE.settings, onboardingDone: true, ...settings } };
+
+  for (let day = 0; day < days; day++) {
+    let time = new Date(now).getTime() - (days - day) * DAY_MS;
+    const later = () => new Date((time += 15_000));
+    const count = Math.min(perDay, answers - day * perDay);
+    const sitsExam = count >= 40;
+    const practice = Array.from({ length: sitsExam ? count - 20 : count }, (_, index) => {
+      const question = pickOne(bank.questions, random);
+      return createAnswer(question, pick(question), { id: `a${day}-${index}`, mode: 'endless', at: later() });
+    });
+    profile = recordAnswers(profile, practice);
+    if (!sitsExam) continue;
+
+    const ids = drawExam(bank, random);
+    const blank = createAttempt(`e${day}`, ids, later());
+    const attempt = ids.reduce((sat, id, position) => choose(sat, position, pick(bank.byId.get(id)), later()), blank);
+    profile = gradeExam(startExam(profile, attempt, bank), attempt.id, bank, later());
+  }
+  return profile;
+}
+
+/** The keys that the app would have stored for this profile. */
+export function storedValuesOf(whole) {
+  const { profile, pages } = archived(whole, 'log');
+  return { ...pages, ...changedValues({}, profile), revisions: ['seed'] };
+}
