@@ -1,1 +1,539 @@
-[]
+- id: frenada-curvas-001
+  section: El peso y los dos frenos
+  text: Las flechas muestran cómo cambia la carga sobre las ruedas de esta motocicleta. ¿Cuándo ocurre esto?
+  picture:
+    name: moto-weight-transfer
+    alt: Motocicleta en marcha, de perfil. Una flecha curva apunta hacia delante; hay una flecha grande hacia el suelo junto a la rueda delantera y otra pequeña junto a la trasera.
+  options:
+    - wrong: Al acelerar con fuerza.
+    - wrong: Al subir una pendiente.
+    - right: Al frenar con intensidad.
+  explanation: >-
+    Al frenar, la inercia lleva el peso hacia delante: la horquilla se hunde, la rueda delantera se
+    carga y la trasera se aligera. Al acelerar o al subir una cuesta sucede lo contrario, y es la
+    trasera la que recibe más carga.
+
+- id: frenada-curvas-002
+  section: El peso y los dos frenos
+  text: Sobre asfalto seco y en línea recta, ¿cuál de los frenos de una motocicleta tiene mayor capacidad para detenerla?
+  options:
+    - right: El delantero, porque su rueda recibe más carga.
+    - wrong: El trasero, porque actúa sobre la rueda motriz.
+    - wrong: Los dos por igual, porque el peso se reparte entre ambos.
+  explanation: >-
+    La frenada traslada el peso a la rueda delantera, que se aprieta contra el suelo y admite mucha más
+    fuerza sin patinar. Que la trasera sea la rueda motriz no la ayuda a frenar: queda descargada y
+    agarra menos.
+
+- id: frenada-curvas-003
+  section: El peso y los dos frenos
+  text: En una frenada correcta, sin pasajero y con el firme seco, el esfuerzo se reparte aproximadamente en...
+  options:
+    - wrong: un 30 % delante y un 70 % detrás.
+    - wrong: un 50 % delante y un 50 % detrás.
+    - right: un 70 % delante y un 30 % detrás.
+  explanation: >-
+    El freno delantero aporta entre el 60 y el 70 % de la frenada, y el trasero, el resto. Un reparto a
+    partes iguales desaprovecharía el agarre de la rueda delantera y pediría a la trasera más del que
+    tiene.
+
+- id: frenada-curvas-004
+  section: El peso y los dos frenos
+  text: En una frenada fuerte sobre asfalto seco, sin ABS, ¿se bloquea la rueda trasera con más facilidad que la delantera?
+  options:
+    - wrong: No, porque soporta la mayor parte del peso.
+    - right: Sí, porque se queda con menos carga.
+    - wrong: No, salvo que se lleve pasajero.
+  explanation: >-
+    El peso se va hacia delante y el neumático trasero apenas se apoya, así que basta poca presión en el
+    pedal para bloquearlo. Un pasajero tiene el efecto opuesto: carga esa rueda y hace más difícil el
+    bloqueo.
+
+- id: frenada-curvas-005
+  section: El peso y los dos frenos
+  text: Al acelerar con una motocicleta, ¿qué ocurre con el peso del conjunto?
+  options:
+    - wrong: Se desplaza hacia la rueda delantera.
+    - right: Se desplaza hacia la rueda trasera.
+    - wrong: Sigue igual, salvo que se circule cuesta arriba.
+  explanation: >-
+    La aceleración carga la rueda trasera y aligera la delantera, también en llano; por eso la dirección
+    se nota más ligera. El peso solo se va hacia delante cuando se frena o se corta el gas.
+
+- id: frenada-curvas-006
+  section: El peso y los dos frenos
+  text: Para detenerse en pocos metros sobre asfalto seco, ¿es aconsejable utilizar únicamente el freno trasero?
+  options:
+    - right: No, la frenada sería mucho más larga.
+    - wrong: Sí, porque así se evita que la moto derrape.
+    - wrong: Sí, si no se lleva pasajero.
+  explanation: >-
+    El freno trasero aporta la parte menor de la frenada y, si se le exige todo el trabajo, bloquea la
+    rueda y la moto derrapa. Para parar en poco espacio hacen falta los dos frenos, con más peso del
+    delantero.
+
+- id: frenada-curvas-007
+  section: Cómo frenar
+  text: Como norma general, ¿cómo deben accionarse los frenos de una motocicleta?
+  options:
+    - wrong: Los dos a fondo desde el primer instante.
+    - wrong: El trasero, reservando el delantero para las emergencias.
+    - right: Los dos, aumentando la presión poco a poco.
+  explanation: >-
+    La presión progresiva da tiempo a que el peso cargue la rueda delantera y esta gane agarre. Un
+    apretón repentino puede bloquearla. El freno delantero se usa en las frenadas de cada día, no solo
+    en las de emergencia.
+
+- id: frenada-curvas-008
+  section: Cómo frenar
+  text: En una frenada fuerte en línea recta, para que su cuerpo no se deslice hacia delante debe...
+  options:
+    - right: apretar el depósito con las rodillas.
+    - wrong: estirar los brazos y bloquear los codos.
+    - wrong: levantarse un poco sobre las estriberas.
+  explanation: >-
+    Las rodillas sujetan el cuerpo a la moto y dejan los brazos libres para dirigir y dosificar el
+    freno. Con los codos rígidos todo el peso cae sobre el manillar y se pierde tacto; de pie, el cuerpo
+    queda aún menos sujeto.
+
+- id: frenada-curvas-009
+  section: Cómo frenar
+  text: Va a detenerse con normalidad ante un semáforo en rojo. ¿Debe apretar el embrague desde que empieza a frenar?
+  options:
+    - wrong: Sí, porque así la moto se detiene antes.
+    - right: No, solo al final, para que el motor no se cale.
+    - wrong: No, debe esperar a estar completamente parado.
+  explanation: >-
+    Mientras no se aprieta el embrague, el motor retiene y ayuda a los frenos. Se desembraga poco antes
+    de parar: hacerlo al principio deja la moto suelta, y esperar a estar detenido hace que el motor dé
+    tirones y se cale.
+
+- id: frenada-curvas-010
+  section: Cómo frenar
+  text: Tiene que frenar sobre un firme deslizante. En comparación con una frenada en seco, conviene usar...
+  options:
+    - wrong: más el freno delantero y menos el trasero.
+    - right: menos el freno delantero y algo más el trasero.
+    - wrong: los dos frenos con más fuerza y menos tiempo.
+  explanation: >-
+    Con poco agarre se traslada menos peso a la rueda delantera, que puede bloquearse y provocar una
+    caída. Por eso se suaviza ese freno y se da algo más de protagonismo al trasero, siempre sin
+    brusquedad y con la moto vertical.
+
+- id: frenada-curvas-011
+  section: Bloqueo y ABS
+  text: Al frenar con una motocicleta sin ABS nota que la rueda delantera se bloquea. ¿Qué debe hacer?
+  options:
+    - wrong: Mantener la presión y sujetar con firmeza el manillar.
+    - wrong: Apretar el embrague sin aflojar el freno.
+    - right: Aflojar la maneta hasta que la rueda gire.
+  explanation: >-
+    Una rueda delantera bloqueada no guía ni mantiene el equilibrio, y la caída llega enseguida. Solo
+    recupera el agarre si vuelve a girar, así que se afloja y se dosifica de nuevo. El embrague no
+    influye en esa rueda.
+
+- id: frenada-curvas-012
+  section: Bloqueo y ABS
+  text: ¿Cuál es la función del sistema ABS de una motocicleta?
+  options:
+    - right: Evitar que las ruedas se bloqueen al frenar.
+    - wrong: Igualar la presión de los frenos delantero y trasero.
+    - wrong: Impedir que la rueda patine al acelerar.
+  explanation: >-
+    El ABS detecta que una rueda va a dejar de girar y alivia un instante su freno, con lo que se
+    conservan la estabilidad y la dirección. No iguala los dos frenos, y evitar que la rueda patine al
+    acelerar es tarea del control de tracción.
+
+- id: frenada-curvas-013
+  section: Bloqueo y ABS
+  text: En una frenada de emergencia con ABS nota pulsaciones en la maneta. ¿Debe seguir apretándola?
+  options:
+    - right: Sí, indican que el sistema está actuando.
+    - wrong: No, hay que soltarla y frenar a intervalos cortos.
+    - wrong: No, avisan de una avería en el freno.
+  explanation: >-
+    Las pulsaciones son normales: el ABS quita y devuelve presión varias veces por segundo para que la
+    rueda siga girando. Soltar la maneta o bombearla interrumpe su trabajo y alarga la frenada.
+
+- id: frenada-curvas-014
+  section: Bloqueo y ABS
+  text: ¿Garantiza el ABS una distancia de frenado más corta sobre cualquier superficie?
+  options:
+    - wrong: Sí, porque aumenta el agarre de los neumáticos.
+    - right: No, sobre grava puede incluso alargarla.
+    - wrong: Sí, salvo que el asfalto esté seco.
+  explanation: >-
+    El ABS aprovecha el agarre que hay, pero no lo aumenta. Su ventaja es conservar el control de la
+    moto; sobre terreno suelto la frenada puede resultar más larga. No es motivo para ir más deprisa ni
+    más cerca de otro vehículo.
+
+- id: frenada-curvas-015
+  section: Reacción, frenado y detención
+  text: En la imagen, ¿cómo se llama la distancia señalada con el número 3?
+  picture:
+    name: road-stopping-distance
+    alt: "Una moto en tres momentos: ve una roca, empieza a frenar y se detiene. El tramo 1 va del primer momento al segundo; el 2, del segundo al tercero; el 3 abarca los dos."
+  options:
+    - wrong: Distancia de frenado.
+    - wrong: Distancia de reacción.
+    - right: Distancia de detención.
+  explanation: >-
+    La distancia de detención es todo lo recorrido desde que se percibe el peligro hasta que la moto
+    queda parada. Suma la de reacción, en la que aún no se frena, y la de frenado, que empieza al
+    accionar los frenos.
+
+- id: frenada-curvas-016
+  section: Reacción, frenado y detención
+  text: Si el motorista de la imagen llevara los neumáticos en mal estado, a la misma velocidad, ¿qué tramos se alargarían?
+  picture:
+    name: road-stopping-distance
+    alt: "Una moto en tres momentos: ve una roca, empieza a frenar y se detiene. El tramo 1 va del primer momento al segundo; el 2, del segundo al tercero; el 3 abarca los dos."
+  options:
+    - wrong: El 1 y el 3.
+    - wrong: El 1, el 2 y el 3.
+    - right: El 2 y el 3.
+  explanation: >-
+    Con menos agarre crece la distancia de frenado y, con ella, la de detención. La de reacción no
+    cambia, porque se recorre antes de tocar los frenos y depende solo de la velocidad y de lo que tarde
+    el conductor en actuar.
+
+- id: frenada-curvas-017
+  section: Reacción, frenado y detención
+  text: El tiempo de reacción de un conductor atento y en buenas condiciones es, aproximadamente, de...
+  options:
+    - right: tres cuartos de segundo.
+    - wrong: una décima de segundo.
+    - wrong: dos segundos y medio.
+  explanation: >-
+    Percibir el peligro, decidir y empezar a frenar lleva unos 0,75 segundos; nadie lo consigue en una
+    décima. Parece poco, pero a 90 km/h la moto recorre en ese tiempo casi 19 metros sin perder
+    velocidad.
+
+- id: frenada-curvas-018
+  section: Reacción, frenado y detención
+  text: Un motorista igual de atento pasa de circular a 50 km/h a hacerlo a 90 km/h. ¿Aumenta su distancia de reacción?
+  options:
+    - wrong: No, porque esa distancia depende solo del conductor.
+    - right: Sí, porque recorre más metros en el mismo tiempo.
+    - wrong: Sí, porque los frenos tardan más en parar la moto.
+  explanation: >-
+    Lo que depende únicamente del conductor es el tiempo de reacción. La distancia es lo que avanza la
+    moto durante ese tiempo, y crece con la velocidad. Los frenos no intervienen en ella, porque todavía
+    no se han accionado.
+
+- id: frenada-curvas-019
+  section: Reacción, frenado y detención
+  text: Si duplica la velocidad de su motocicleta, sobre el mismo firme, la distancia de frenado será aproximadamente...
+  options:
+    - wrong: el doble.
+    - wrong: el triple.
+    - right: el cuádruple.
+  explanation: >-
+    La energía que deben disipar los frenos crece con el cuadrado de la velocidad: al doble de velocidad
+    hacen falta cuatro veces más metros. La que se limita a duplicarse es la distancia de reacción.
+
+- id: frenada-curvas-020
+  section: Reacción, frenado y detención
+  text: A igual velocidad, ¿puede la distancia de frenado en mojado llegar a ser el doble que en seco?
+  options:
+    - right: Sí, porque hay menos adherencia.
+    - wrong: No, salvo que los neumáticos estén gastados.
+    - wrong: No, la que se duplica es la de reacción.
+  explanation: >-
+    El agua reduce el agarre incluso de unos neumáticos nuevos, y la frenada puede necesitar el doble de
+    metros; con hielo, hasta diez veces más. La distancia de reacción no depende del estado del firme.
+
+- id: frenada-curvas-021
+  section: Bajadas prolongadas
+  text: Tras esta señal comienza un tramo de varios kilómetros. ¿Cómo debe controlar la velocidad de su motocicleta?
+  picture:
+    name: sign-p-16a
+    alt: Señal triangular de borde rojo con una rampa negra, una flecha blanca que desciende por ella y la cifra 10 %.
+  options:
+    - wrong: Con una marcha larga y el freno trasero algo pisado.
+    - right: Con una marcha corta, frenando solo cuando haga falta.
+    - wrong: Con el embrague apretado, alternando con suavidad los dos frenos.
+  explanation: >-
+    La señal anuncia una bajada con fuerte pendiente. En una marcha corta el motor retiene la moto y los
+    frenos se mantienen fríos para cuando se necesiten. Llevar un freno pisado lo recalienta, y
+    desembragar anula la retención.
+  sources: [Señal P-16a]
+
+- id: frenada-curvas-022
+  section: Bajadas prolongadas
+  text: Se conoce como «fading» la pérdida de eficacia de los frenos causada por...
+  options:
+    - wrong: el agua, después de cruzar un charco.
+    - right: el calor, tras un uso continuado.
+    - wrong: el desgaste de las pastillas con los kilómetros.
+  explanation: >-
+    Al frenar mucho tiempo seguido, como en un puerto de montaña, los frenos se recalientan y responden
+    cada vez menos; los de tambor lo acusan más que los de disco. El agua y el desgaste también restan
+    eficacia, pero no son fading.
+
+- id: frenada-curvas-023
+  section: Bajadas prolongadas
+  text: Bajando un puerto, los frenos huelen a quemado y responden cada vez menos. ¿Qué debe hacer?
+  options:
+    - wrong: Parar cuanto antes y enfriarlos con abundante agua.
+    - wrong: Seguir despacio, con los frenos algo apretados.
+    - right: Reducir de marcha y parar hasta que se enfríen.
+  explanation: >-
+    Los frenos se han recalentado y necesitan descanso: se retiene la moto con el motor y se para en un
+    lugar seguro. Llevarlos apretados los calienta más, y el agua fría sobre un disco muy caliente puede
+    deformarlo.
+
+- id: frenada-curvas-024
+  section: Bajadas prolongadas
+  text: En un descenso, con el acelerador cerrado, ¿retiene más el motor en segunda que en quinta?
+  options:
+    - right: Sí, retiene más cuanto más corta es la marcha.
+    - wrong: No, retiene más cuanto más larga es la marcha.
+    - wrong: Sí, pero únicamente con el embrague apretado.
+  explanation: >-
+    En una marcha corta la rueda obliga al motor a girar más deprisa, y su resistencia frena más la
+    moto. En una larga apenas retiene, y con el embrague apretado no lo hace en absoluto, porque queda
+    desconectado de la rueda.
+
+- id: frenada-curvas-025
+  section: Antes de la curva
+  text: Circula con su motocicleta y ve esta señal. Si necesita reducir la velocidad, ¿cuándo debe frenar?
+  picture:
+    name: sign-p-13a
+    alt: Señal triangular de borde rojo con una flecha negra que se curva hacia la derecha.
+  options:
+    - wrong: Al empezar a inclinar la moto hacia la derecha.
+    - wrong: En el centro de la curva, cuando ya vea la salida.
+    - right: Antes de la curva, con la moto vertical.
+  explanation: >-
+    La señal avisa de una curva peligrosa hacia la derecha. Con la moto vertical, todo el agarre de los
+    neumáticos está disponible para frenar; una vez inclinada, buena parte se emplea en girar y es más
+    fácil que deslicen.
+  sources: [Señal P-13a]
+
+- id: frenada-curvas-026
+  section: Antes de la curva
+  text: Se aproxima deprisa a una curva cerrada con una motocicleta de cambio manual. Lo correcto es...
+  options:
+    - right: frenar primero y reducir de marcha después.
+    - wrong: reducir de marcha primero y frenar después.
+    - wrong: frenar y pasar a una marcha más larga.
+  explanation: >-
+    Primero se pierde velocidad con los frenos y luego se elige la marcha adecuada para ella, todo en la
+    recta. Reducir yendo aún deprisa sube el motor de vueltas y puede hacer derrapar la rueda trasera;
+    una marcha larga deja la moto sin empuje.
+
+- id: frenada-curvas-027
+  section: Antes de la curva
+  text: ¿Qué indica la señal azul cuando está colocada, como aquí, bajo la de peligro?
+  picture:
+    name: sign-bend-advised-speed
+    alt: Poste con una señal triangular de borde rojo con una flecha curvada hacia la izquierda y, debajo, una señal cuadrada azul con el número 50.
+  options:
+    - wrong: Que está prohibido pasar de 50 km/h en la curva.
+    - right: Que se aconseja no pasar de 50 km/h en la curva.
+    - wrong: Que se aconseja no pasar de 50 km/h hasta el próximo cruce.
+  explanation: >-
+    El cuadrado azul indica una velocidad máxima aconsejada. Bajo una señal de peligro, el consejo vale
+    para el tramo en el que ese peligro subsiste, en este caso la curva. Una prohibición se indicaría
+    con un círculo de borde rojo.
+  sources: [Señal S-7, Señal P-13b]
+
+- id: frenada-curvas-028
+  section: Antes de la curva
+  text: Los paneles direccionales permanentes, con franjas en forma de punta de flecha, sirven para...
+  options:
+    - wrong: señalar un desvío provisional por obras.
+    - wrong: indicar el punto en el que se separan dos corrientes de tráfico.
+    - right: marcar el trazado de una curva.
+  explanation: >-
+    Estos paneles muestran hacia dónde gira la vía y orientan sobre la reducción de velocidad que pide
+    la curva. Son fijos, no de obras. El punto en el que se separan dos corrientes de tráfico lo marca
+    el hito de vértice.
+  sources: [RGC anexo I.3.1.2]
+
+- id: frenada-curvas-029
+  section: Dentro de la curva y a la salida
+  text: Mientras recorre una curva con la motocicleta inclinada, conviene llevar...
+  options:
+    - wrong: el embrague apretado y el acelerador cerrado.
+    - wrong: el freno delantero algo apretado.
+    - right: el acelerador algo abierto y constante.
+  explanation: >-
+    Un gas suave y constante reparte bien el peso entre las ruedas y mantiene estable la trayectoria.
+    Con el embrague apretado la moto queda suelta, sin tracción, y el freno delantero carga una rueda
+    que ya está ocupada en girar.
+
+- id: frenada-curvas-030
+  section: Dentro de la curva y a la salida
+  text: Al trazar una curva, ¿debe dirigir la mirada lejos, hacia la salida?
+  options:
+    - right: Sí, la moto tiende a ir adonde se mira.
+    - wrong: No, debe fijarla justo delante de la rueda.
+    - wrong: No, debe fijarla en el borde exterior.
+  explanation: >-
+    La mirada guía la trayectoria, y llevarla lejos permite descubrir a tiempo cómo sigue la curva.
+    Mirar junto a la rueda deja sin margen para reaccionar, y fijarse en el borde o en el guardarraíl
+    acerca la moto a ellos.
+
+- id: frenada-curvas-031
+  section: Dentro de la curva y a la salida
+  text: Con la motocicleta muy inclinada en una curva, ¿es seguro frenar con fuerza con el freno delantero?
+  options:
+    - wrong: Sí, porque es el freno más eficaz.
+    - right: No, la rueda puede deslizar y causar una caída.
+    - wrong: Sí, si se aprieta el embrague a la vez.
+  explanation: >-
+    El neumático inclinado ya emplea gran parte de su agarre en girar. Una frenada fuerte puede hacerlo
+    deslizar, o levantar la moto y sacarla del carril. El freno delantero rinde al máximo con la moto
+    vertical, y el embrague no cambia eso.
+
+- id: frenada-curvas-032
+  section: Dentro de la curva y a la salida
+  text: Ya inclinado, descubre que la curva es más cerrada de lo que esperaba. ¿Qué debe hacer?
+  options:
+    - right: Cortar gas con suavidad y mantener la inclinación.
+    - wrong: Enderezar la moto y frenar a fondo con los dos frenos.
+    - wrong: Reducir dos marchas para que retenga el motor.
+  explanation: >-
+    Al dejar de acelerar, la moto pierde velocidad y cierra la trayectoria sin sobresaltos. Si se
+    endereza, sigue recta hacia el otro carril o fuera de la vía, y una reducción brusca puede hacer
+    derrapar la rueda trasera.
+
+- id: frenada-curvas-033
+  section: Dentro de la curva y a la salida
+  text: A la salida de una curva, con la motocicleta todavía inclinada, ¿hay riesgo si abre el acelerador de golpe?
+  options:
+    - wrong: No, el peso pasa atrás y asegura el agarre.
+    - right: Sí, puede derrapar la rueda trasera.
+    - wrong: Sí, puede bloquearse la rueda delantera.
+  explanation: >-
+    La rueda trasera transmite la fuerza del motor y, con la moto inclinada, le queda poco agarre de
+    reserva, aunque reciba más peso. Se acelera poco a poco, a medida que la moto se levanta. El bloqueo
+    es un riesgo de la frenada.
+
+- id: frenada-curvas-034
+  section: La inclinación
+  text: ¿Qué flecha indica hacia dónde empuja la fuerza centrífuga a la motocicleta de la imagen?
+  picture:
+    name: road-bend-forces
+    alt: Moto en mitad de una curva a la derecha, vista desde arriba. La flecha 1 apunta al exterior de la curva; la 2, hacia delante; la 3, al interior.
+  options:
+    - right: La flecha 1.
+    - wrong: La flecha 2.
+    - wrong: La flecha 3.
+  explanation: >-
+    La fuerza centrífuga empuja hacia el exterior de la curva, y es mayor cuanto mayores son la
+    velocidad y la masa. Hacia el interior es hacia donde se inclina el motorista, precisamente para
+    compensarla.
+
+- id: frenada-curvas-035
+  section: La inclinación
+  text: Para tomar una curva, la motocicleta tiene que inclinarse más cuanto...
+  options:
+    - wrong: mayores son la velocidad y el radio.
+    - wrong: menor es la velocidad y mayor es el radio.
+    - right: mayor es la velocidad y menor es el radio.
+  explanation: >-
+    La inclinación compensa la fuerza centrífuga, que crece al ir más deprisa y al cerrarse la curva. Un
+    radio grande corresponde a una curva abierta, que a la misma velocidad pide menos inclinación.
+
+- id: frenada-curvas-036
+  section: La inclinación
+  text: En una curva normal de carretera, con buen firme y a velocidad moderada, ¿qué postura se recomienda como norma general?
+  picture:
+    name: rider-leans-numbered
+    alt: Tres motoristas vistos por detrás en una curva. El 1 lleva el cuerpo en línea con la moto; el 2, más inclinado que la moto; el 3, erguido, con la moto inclinada.
+  options:
+    - right: La del motorista 1.
+    - wrong: La del motorista 2.
+    - wrong: La del motorista 3.
+  explanation: >-
+    Lo habitual es que cuerpo y moto se inclinen juntos, en línea. Echar el cuerpo al interior desplaza
+    el centro de gravedad, pero no hace falta a velocidad moderada; tumbar la moto con el cuerpo erguido
+    es propio de giros lentos.
+
+- id: frenada-curvas-037
+  section: La inclinación
+  text: En un giro muy cerrado y a poca velocidad, con el manillar girado, ¿conviene regular la marcha con el freno delantero?
+  options:
+    - wrong: Sí, porque a poca velocidad no desequilibra.
+    - right: No, es preferible hacerlo con el trasero.
+    - wrong: No, es preferible apoyar un pie en el suelo.
+  explanation: >-
+    Con el manillar girado, el freno delantero detiene la moto de golpe y la hace caer hacia el
+    interior. El trasero permite ajustar la velocidad sin afectar a la dirección. Arrastrar un pie resta
+    control y puede causar una lesión.
+
+- id: frenada-curvas-038
+  section: La inclinación
+  text: En una curva, el borde exterior de la calzada está más bajo que el interior. ¿Favorece eso el paso de la motocicleta?
+  options:
+    - wrong: Sí, porque compensa parte de la fuerza centrífuga.
+    - wrong: Sí, salvo que el asfalto esté mojado.
+    - right: No, hace más fácil que derrape.
+  explanation: >-
+    Es una curva con contraperalte: la caída del firme empuja la moto hacia fuera, igual que la fuerza
+    centrífuga, y hay que entrar más despacio. El peralte que ayuda es el contrario, con el borde
+    exterior más alto.
+
+- id: frenada-curvas-039
+  section: La trazada
+  text: ¿Qué trayectoria es la más segura para tomar esta curva a la izquierda en una vía de doble sentido?
+  picture:
+    name: road-bend-left-lines
+    alt: Curva a la izquierda con línea continua. La trayectoria 1 pasa por el carril izquierdo; la 2 va pegada a la línea central; la 3, por la parte derecha del carril derecho.
+  options:
+    - wrong: La 1, que suaviza la curva.
+    - wrong: La 2, que aleja la moto del arcén.
+    - right: La 3, que deja margen al inclinarse.
+  explanation: >-
+    Por la derecha del carril queda sitio para inclinarse y para cruzarse con otro vehículo. Junto a la
+    línea central, las ruedas van por el carril propio, pero el cuerpo asoma al contrario; recortar la
+    curva lo invade por completo.
+  sources: [RGC art. 29.1]
+
+- id: frenada-curvas-040
+  section: La trazada
+  text: Para tomar con su motocicleta esta curva a la derecha, debe seguir la trayectoria...
+  picture:
+    name: road-bend-right-lines
+    alt: Curva a la derecha con línea continua. La trayectoria 1 cruza la línea central; la 2 sigue por el carril derecho; la 3 pasa por el arcén.
+  options:
+    - wrong: 1, que da más visibilidad.
+    - right: 2, sin salir del carril.
+    - wrong: 3, que se aleja del tráfico contrario.
+  explanation: >-
+    La curva se traza dentro del carril propio, por su parte derecha. Abrirse sobre la línea continua
+    expone a un choque frontal, y el arcén no sirve para acortar: suele acumular gravilla y puede haber
+    en él ciclistas o peatones.
+  sources: [RGC art. 29.1, RGC art. 30.1]
+
+- id: frenada-curvas-041
+  section: La trazada
+  text: Este motorista toma una curva a la izquierda en una vía de doble sentido. ¿Es correcta su posición?
+  picture:
+    name: rider-lean-centre-line
+    alt: Motorista visto por detrás, inclinado hacia la izquierda. Las ruedas van justo a la derecha de la línea central, y el casco queda a la izquierda de ella.
+  options:
+    - right: No, parte de su cuerpo invade el sentido contrario.
+    - wrong: Sí, porque las ruedas no llegan a pisar la línea.
+    - wrong: Sí, porque así se aleja de la suciedad del borde.
+  explanation: >-
+    Una moto inclinada ocupa mucha más anchura que vertical. No basta con que las ruedas vayan por el
+    carril propio: la cabeza y los hombros quedan en el camino de quien venga de frente. Debe circular
+    más a la derecha.
+  sources: [RGC art. 29.1]
+
+- id: frenada-curvas-042
+  section: La trazada
+  text: En una curva de visibilidad reducida de una vía de doble sentido sin líneas pintadas, ¿puede ir por el centro de la calzada para suavizar la trazada?
+  options:
+    - wrong: Sí, si avisa antes con el claxon.
+    - right: No, debe dejar libre la mitad del sentido contrario.
+    - wrong: No, salvo que circule a velocidad moderada.
+  explanation: >-
+    Aunque no haya marcas que separen los sentidos, en las curvas de visibilidad reducida hay que dejar
+    completamente libre la mitad de la calzada de quienes puedan venir de frente. Ni el claxon ni ir
+    despacio autorizan a ocuparla.
+  sources: [RGC art. 29.1]
