@@ -47,8 +47,8 @@
         progreso.
       </p>
       <p>
-        Si vuelve a salir este aviso, lo más probable es que tengas que actualizar el componente del móvil que muestra
-        sus pantallas:
+        Si el aviso se repite en Android, lo más probable es que tengas que actualizar el componente del móvil que
+        muestra sus pantallas:
       </p>
       <ol>
         <li>Abre la tienda de aplicaciones.</li>
