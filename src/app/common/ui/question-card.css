@@ -3,11 +3,22 @@
   --picture-width: min(480px, 42vh);
   display: flex;
   flex-direction: column;
+  gap: 10px;
+}
+
+/* It takes the height that the screen has to spare, which puts the options under the thumb. */
+.stem {
+  display: flex;
+  flex: 1 0 auto;
+  flex-direction: column;
+  justify-content: center;
   gap: 14px;
+  padding: 16px;
+  background: var(--panel);
 }
 
 h2 {
-  font: 600 1.1875rem/1.3 var(--ion-font-family);
+  font: 600 1.25rem/1.3 var(--ion-font-family);
   text-transform: none;
 }
 
@@ -15,7 +26,6 @@ h2 {
   display: flex;
   flex-direction: column;
   gap: 8px;
-  margin-top: auto;
 }
 
 button {
@@ -83,8 +93,9 @@ small {
 }
 
 @media (max-height: 640px) {
-  :host {
+  .stem {
     gap: 10px;
+    padding: 12px;
   }
 
   h2 {

@@ -1,8 +1,10 @@
-<h2 #text tabindex="-1" data-testid="question-text">{{ question().text }}</h2>
-<!-- A new element for each picture: a reused one would show the old picture until the new one had loaded. -->
-@for (asset of question().imageAsset ? [question().imageAsset!] : []; track asset) {
-  <app-content-image [asset]="asset" [alt]="question().imageAlt ?? ''" />
-}
+<div class="stem">
+  <h2 #text tabindex="-1" data-testid="question-text">{{ question().text }}</h2>
+  <!-- A new element for each picture: a reused one would show the old picture until the new one had loaded. -->
+  @for (asset of question().imageAsset ? [question().imageAsset!] : []; track asset) {
+    <app-content-image [asset]="asset" [alt]="question().imageAlt ?? ''" />
+  }
+</div>
 <div class="options" role="group" aria-label="Respuestas">
   @for (option of options(); track option.index) {
     <button

@@ -35,12 +35,12 @@ footer {
   font-size: min(1.4rem, 7vw);
 }
 
-.button,
+footer .button,
 .hint {
   flex: 1;
 }
 
-.button {
+footer .button {
   max-width: 320px;
   margin-left: auto;
   padding-inline: 8px;
