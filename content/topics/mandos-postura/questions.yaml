@@ -103,8 +103,8 @@
     - wrong: Frenar la rueda de atrás.
   explanation: >-
     Es la palanca de cambio: se pisa para reducir y se empuja hacia arriba para pasar a marchas más
-    largas. A diferencia de un turismo, la moto lleva el embrague en la mano, y su pedal de freno está a
-    la derecha.
+    largas. A diferencia de un turismo, en la moto el embrague se maneja con la mano. El pedal de freno
+    está a la derecha.
 
 - id: mandos-postura-009
   section: Arrancar y cambiar de marcha
@@ -131,7 +131,7 @@
 
 - id: mandos-postura-011
   section: Arrancar y cambiar de marcha
-  text: Con el motor frío, ¿conviene calentarlo varios minutos en parado antes de iniciar la marcha?
+  text: En una motocicleta de inyección, ¿conviene calentar el motor varios minutos en parado antes de iniciar la marcha?
   options:
     - wrong: Sí, dando acelerones cortos.
     - wrong: Sí, siempre al ralentí y sin acelerar.
@@ -258,7 +258,7 @@
     - right: falla el sistema de carga.
     - wrong: hay una lámpara fundida.
   explanation: >-
-    Con el motor en marcha, la batería roja indica que esta no recibe carga. Cuando se agote fallarán
+    Con el motor en marcha, este testigo indica que la batería no recibe carga. Cuando se agote fallarán
     las luces y el motor puede pararse, así que conviene detenerse en un lugar seguro. Un testigo rojo
     nunca anuncia que todo va bien.
 
@@ -498,7 +498,7 @@
 
 - id: mandos-postura-040
   section: Mover y apoyar la moto
-  text: Sobre un suelo firme y llano, ¿con qué soporte queda más estable una motocicleta?
+  text: Como norma general, sobre un suelo firme y llano, ¿con qué soporte queda más estable una motocicleta?
   picture:
     name: moto-stands-numbered
     alt: Dos motos aparcadas, vistas por detrás. La 1 está vertical sobre un soporte de dos patas; la 2, inclinada a la izquierda sobre una sola.
@@ -560,15 +560,15 @@
 
 - id: mandos-postura-045
   section: Conducción eficiente
-  text: ¿Cuál de estos cambios aumenta el consumo de combustible de una motocicleta?
+  text: ¿Cuál de estos cambios aumenta el consumo de una motocicleta en carretera?
   options:
-    - wrong: Retirar el baúl cuando va vacío.
+    - wrong: Montar el carenado diseñado para ese modelo.
     - wrong: Inclinar un poco el tronco hacia delante.
     - right: Montar neumáticos más anchos de lo previsto.
   explanation: >-
     Un neumático mayor que el previsto por el fabricante pesa más y ofrece más resistencia al rodar.
-    Quitar peso y bultos innecesarios, o inclinar un poco el cuerpo para cortar mejor el aire, tiene el
-    efecto contrario.
+    El carenado, aunque añade peso, ayuda a cortar el aire y ahorra combustible en carretera, igual que
+    inclinar un poco el cuerpo.
 
 - id: mandos-postura-046
   section: Conducción eficiente

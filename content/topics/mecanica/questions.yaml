@@ -186,7 +186,7 @@
 
 - id: mecanica-016
   section: Batería y bujía
-  text: El nivel del electrolito de una batería como esta ha bajado de la marca de mínimo. ¿Qué debe añadir?
+  text: Si en una batería como esta el electrolito llega a bajar de la marca de mínimo, ¿qué debe añadir?
   picture:
     name: moto-battery
     alt: Batería de 12 V con dos bornes, seis tapones y marcas de nivel máximo y mínimo.
@@ -227,10 +227,10 @@
   options:
     - wrong: Sí, la corriente la aporta el alternador.
     - right: No, el motor de arranque se alimenta de ella.
-    - wrong: No, salvo que ponga la llave de paso en reserva.
+    - wrong: Sí, siempre que el motor esté todavía caliente.
   explanation: >-
     El arranque eléctrico toma su energía de la batería. El alternador no puede sustituirla, porque no
-    genera corriente hasta que el motor gira, y la llave de paso regula la gasolina. Las motos sin
+    genera corriente hasta que el motor gira, y da igual que esté frío o caliente. Las motos sin
     arranque eléctrico usan un pedal.
 
 - id: mecanica-020
@@ -272,7 +272,7 @@
     Quien se sirve el combustible debe cumplir los mismos requisitos que le exigiría un empleado,
     empezando por parar el motor. Los dos minutos son la referencia para apagarlo en un túnel o lugar
     cerrado, y no valen para repostar.
-  sources: [RGC art. 115.3, RGC art. 115.4]
+  sources: [RGC art. 115.2, RGC art. 115.3, RGC art. 115.4]
 
 - id: mecanica-023
   section: Repostaje y escape
@@ -314,7 +314,7 @@
     Superar los niveles permitidos de ruido, gases o humos permite a los agentes inmovilizar el
     vehículo, aunque haya pasado la ITV. Además, el conductor está obligado a colaborar en las pruebas
     de detección.
-  sources: [RGC art. 7.1, RGC art. 7.2]
+  sources: [RGC art. 7.1, RGC art. 7.2, LSV art. 104.1.h]
 
 - id: mecanica-026
   section: Repostaje y escape
@@ -545,7 +545,7 @@
 
 - id: mecanica-044
   section: Los frenos
-  text: El nivel del depósito de la imagen ha ido bajando poco a poco con los kilómetros y no hay fugas. ¿Cuál es la causa más probable?
+  text: El nivel de este depósito, situado junto a la maneta derecha, ha ido bajando poco a poco y no hay fugas. ¿Cuál es la causa más probable?
   picture:
     name: moto-brake-fluid
     alt: Pequeño depósito junto a la maneta derecha del manillar, con un líquido ámbar entre las marcas MIN y MAX.
@@ -652,13 +652,13 @@
   section: Suspensión y dirección
   text: Si nota holgura en la dirección de su motocicleta, debe hacer revisar...
   options:
-    - wrong: el juego de la maneta del embrague.
+    - wrong: el amortiguador trasero.
     - right: los rodamientos de la tija.
     - wrong: el eje del basculante trasero.
   explanation: >-
     La horquilla gira sobre unos rodamientos situados en el eje de la tija. Si se aflojan o se
-    desgastan, aparece holgura y la moto pierde precisión, sobre todo al frenar. El basculante pertenece
-    a la suspensión trasera.
+    desgastan, aparece holgura y la moto pierde precisión, sobre todo al frenar. El basculante y su
+    amortiguador pertenecen a la suspensión trasera.
 
 - id: mecanica-053
   section: Presión de los neumáticos
@@ -712,7 +712,7 @@
 
 - id: mecanica-057
   section: Presión de los neumáticos
-  text: Un desgaste como el del neumático de la imagen es característico de circular con...
+  text: Las zonas claras de este neumático están gastadas. Ese desgaste es característico de circular con...
   picture:
     name: moto-tyre-worn-edges
     alt: "Neumático visto por detrás: los dos bordes están lisos y la franja central conserva el dibujo."
@@ -857,8 +857,8 @@
   text: Si en marcha se pincha la rueda delantera de su motocicleta, debe sujetar con firmeza el manillar y...
   options:
     - wrong: frenar a fondo con los dos frenos.
-    - right: reducir poco a poco, evitando el freno delantero.
-    - wrong: reducir poco a poco, evitando el freno trasero.
+    - right: perder velocidad poco a poco, evitando el freno delantero.
+    - wrong: perder velocidad poco a poco, evitando el freno trasero.
   explanation: >-
     Frenar con la rueda pinchada la carga y la deforma todavía más, y puede hacer perder la dirección.
     Se deja de acelerar con suavidad y se usa, con tacto, el freno de la rueda sana, en este caso el
