@@ -54,14 +54,14 @@
 
 - id: condiciones-adversas-005
   section: Pintura, metal y raíles
-  text: Circula por una calle con raíles de tranvía en su mismo sentido. ¿Cuál es el mayor riesgo de rodar pegado a uno de ellos?
+  text: Circula en motocicleta por una calle con raíles de tranvía en su mismo sentido. ¿Es seguro rodar pegado a uno de ellos?
   options:
-    - right: Que la rueda se encaje en la ranura.
-    - wrong: Que el metal recaliente el neumático.
-    - wrong: Que la vibración dañe la suspensión.
+    - right: No; la rueda puede encajarse en la ranura.
+    - wrong: Sí, mientras el raíl esté seco.
+    - wrong: Sí, si lleva la moto vertical y no frena.
   explanation: >-
     La rueda de una moto es estrecha: puede resbalar sobre el raíl o quedar guiada por su ranura, y
-    entonces ya no obedece al manillar. El peligro es una caída, no una avería. Conviene circular
+    entonces ya no obedece al manillar. Ocurre también en seco y sin frenar. Conviene circular
     separado de los raíles y cruzarlos con un ángulo amplio.
 
 - id: condiciones-adversas-006
@@ -97,7 +97,7 @@
   options:
     - wrong: la rodada derecha de los turismos.
     - wrong: la rodada izquierda de los turismos.
-    - right: el centro, donde gotean los motores.
+    - right: el centro, entre las dos rodadas.
   explanation: >-
     Donde los vehículos se detienen, el aceite y otros líquidos caen entre sus ruedas y se acumulan
     en el centro del carril. Las rodadas suelen estar más limpias, así que son mejor sitio para
@@ -116,7 +116,7 @@
   explanation: >-
     La señal avisa de proyección de gravilla, no de desprendimientos. La gravilla resta agarre y
     sale despedida de las ruedas del vehículo de delante, así que conviene alejarse de él. Moderar
-    la velocidad es obligatorio si se puede lanzar a otros.
+    la velocidad es obligatorio cuando pueda proyectarse sobre otros usuarios.
   sources: [Señal P-28, RGC art. 46.1.g]
 
 - id: condiciones-adversas-010
@@ -182,6 +182,7 @@
     Sobre un firme roto las ruedas rebotan y pierden contacto con el suelo, de modo que la frenada
     se alarga aunque esté seco. Ir más despacio y más separado permite, además, ver a tiempo los
     baches que tapa el vehículo de delante.
+  sources: [RGC art. 54.1]
 
 - id: condiciones-adversas-015
   section: Baches y escalones
@@ -339,6 +340,7 @@
     Seguir de cerca unas luces da una falsa seguridad: si ese vehículo frena, no queda espacio para
     parar sobre un suelo húmedo. Adelantar sin visibilidad es aún peor. Lo correcto es separarse más
     y guiarse por las líneas de la calzada.
+  sources: [RGC art. 54.1]
 
 - id: condiciones-adversas-028
   section: Niebla
@@ -547,7 +549,7 @@
   options:
     - wrong: la identifique antes que a un turismo.
     - right: crea que la moto está más lejos.
-    - wrong: calcule su velocidad mejor que de día.
+    - wrong: crea que la moto está más cerca.
   explanation: >-
     Un único punto de luz da pocas pistas sobre la distancia y la velocidad, y se confunde con otras
     luces. El otro conductor puede creer que le da tiempo a salir, así que conviene moderar la

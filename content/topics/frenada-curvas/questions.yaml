@@ -58,7 +58,7 @@
     - wrong: Sigue igual, salvo que se circule cuesta arriba.
   explanation: >-
     La aceleración carga la rueda trasera y aligera la delantera, también en llano; por eso la dirección
-    se nota más ligera. El peso solo se va hacia delante cuando se frena o se corta el gas.
+    se nota más ligera. El peso se va hacia delante en el caso contrario: al frenar o al cortar gas.
 
 - id: frenada-curvas-006
   section: El peso y los dos frenos
@@ -69,7 +69,7 @@
     - wrong: Sí, si no se lleva pasajero.
   explanation: >-
     El freno trasero aporta la parte menor de la frenada y, si se le exige todo el trabajo, bloquea la
-    rueda y la moto derrapa. Para parar en poco espacio hacen falta los dos frenos, con más peso del
+    rueda y la moto derrapa. Para parar en poco espacio hacen falta los dos frenos, sobre todo el
     delantero.
 
 - id: frenada-curvas-007
@@ -211,7 +211,7 @@
 
 - id: frenada-curvas-018
   section: Reacción, frenado y detención
-  text: Un motorista igual de atento pasa de circular a 50 km/h a hacerlo a 90 km/h. ¿Aumenta su distancia de reacción?
+  text: Un motorista pasa de 50 a 90 km/h y sigue igual de atento. ¿Aumenta su distancia de reacción?
   options:
     - wrong: No, porque esa distancia depende solo del conductor.
     - right: Sí, porque recorre más metros en el mismo tiempo.
@@ -343,13 +343,13 @@
   section: Antes de la curva
   text: Los paneles direccionales permanentes, con franjas en forma de punta de flecha, sirven para...
   options:
-    - wrong: señalar un desvío provisional por obras.
+    - wrong: avisar de un estrechamiento de la carretera.
     - wrong: indicar el punto en el que se separan dos corrientes de tráfico.
     - right: marcar el trazado de una curva.
   explanation: >-
     Estos paneles muestran hacia dónde gira la vía y orientan sobre la reducción de velocidad que pide
-    la curva. Son fijos, no de obras. El punto en el que se separan dos corrientes de tráfico lo marca
-    el hito de vértice.
+    la curva. Los estrechamientos se indican con paneles verticales, y el punto en el que se separan dos
+    corrientes de tráfico, con el hito de vértice.
   sources: [RGC anexo I.3.1.2]
 
 - id: frenada-curvas-029
@@ -390,7 +390,7 @@
 
 - id: frenada-curvas-032
   section: Dentro de la curva y a la salida
-  text: Ya inclinado, descubre que la curva es más cerrada de lo que esperaba. ¿Qué debe hacer?
+  text: Ya inclinado, descubre que la curva es algo más cerrada de lo que esperaba, y no tiene espacio para frenar en línea recta. ¿Qué debe hacer?
   options:
     - right: Cortar gas con suavidad y mantener la inclinación.
     - wrong: Enderezar la moto y frenar a fondo con los dos frenos.

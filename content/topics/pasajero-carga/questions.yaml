@@ -26,16 +26,16 @@
 
 - id: pasajero-carga-003
   section: Cómo debe ir el pasajero
-  text: Para un trayecto corto por ciudad, su pasajera, que lleva casco, quiere sentarse con las dos piernas hacia el mismo lado. ¿Puede llevarla así?
+  text: Su pasajero, mayor de edad, va mal sentado en la motocicleta. ¿Está usted obligado a cuidar de que mantenga la posición adecuada?
   options:
-    - wrong: Sí, si apoya los pies en un reposapiés.
-    - wrong: Sí, en calles limitadas a 30 km/h.
-    - right: No, en ninguna vía.
+    - wrong: No, de eso debe ocuparse únicamente el pasajero.
+    - wrong: No, salvo que circulen fuera de poblado.
+    - right: Sí, es una obligación del conductor.
   explanation: >-
-    Ir a horcajadas es obligatorio en todas las vías, sin excepciones por la distancia, la velocidad o
-    la ropa. Quien se sienta de lado desequilibra la moto y puede resbalar del asiento en cualquier giro
-    o frenazo.
-  sources: [RGC art. 12.1.a]
+    El conductor debe cuidar de su propia posición, de la de sus pasajeros y de la colocación de lo que
+    transporta, para que nada interfiera en la conducción. La obligación es la misma en cualquier vía y
+    no desaparece porque el pasajero sea adulto.
+  sources: [RGC art. 18.1, LSV art. 13.2]
 
 - id: pasajero-carga-004
   section: Cómo debe ir el pasajero
@@ -116,7 +116,7 @@
     Quien no es padre, madre ni tutor del niño debe ser mayor de edad y contar con su autorización,
     aunque sea de la familia. No se pide antigüedad en el permiso, y los 135 cm son una medida de las
     sillas infantiles de los coches.
-  sources: [LSV art. 13.5, RGC art. 12.2]
+  sources: [LSV art. 13.5, RGC art. 12.2, RGC art. 117.1]
 
 - id: pasajero-carga-010
   section: Niños en la moto
@@ -253,7 +253,7 @@
     La masa máxima autorizada es el tope para la moto con todo lo que lleva encima: conductor, pasajero
     y carga. No puede superarse en ningún caso, aunque se respeten las plazas y el equipaje no
     sobresalga.
-  sources: [RGC art. 9.1, LSV anexo I.36]
+  sources: [RGC art. 9.1, LSV anexo I.36, LSV anexo I.37]
 
 - id: pasajero-carga-021
   section: Cuánto puede sobresalir la carga
@@ -490,15 +490,15 @@
 
 - id: pasajero-carga-038
   section: Circular en grupo
-  text: En un grupo de motocicletas de potencias muy distintas, conviene que la menos potente vaya...
+  text: En un grupo de motocicletas de potencias muy distintas, ¿cuál conviene que vaya delante?
   options:
-    - right: delante, marcando el ritmo.
-    - wrong: la última, para no frenar a las demás.
-    - wrong: en el centro, protegida.
+    - right: La menos potente, para que todas sigan su ritmo.
+    - wrong: La más potente, para que nadie la retenga.
+    - wrong: La que acelere mejor, para iniciar los adelantamientos.
   explanation: >-
-    Si abre la marcha la moto menos potente, todas pueden seguir su ritmo sin esfuerzo. Colocada detrás
-    se iría quedando descolgada, y su conductor acabaría arriesgando en curvas y adelantamientos para
-    alcanzar al resto.
+    Si abre la marcha la moto menos potente, todas pueden seguir su ritmo sin esfuerzo. Detrás de otras
+    más rápidas se iría quedando descolgada, y su conductor acabaría arriesgando en curvas y
+    adelantamientos para alcanzar al resto.
 
 - id: pasajero-carga-039
   section: Circular en grupo
@@ -535,18 +535,18 @@
   explanation: >-
     Quien sigue a otro vehículo sin intención de adelantarlo debe dejar sitio para que un tercero
     adelante con seguridad. Cerrar el grupo obliga al turismo a pasar mucho tiempo en el carril
-    contrario, y el arcén no sirve para ceder el paso.
-  sources: [RGC art. 54.2, RGC art. 54.3]
+    contrario, y las motos no pueden ir por el arcén para dejarle paso.
+  sources: [RGC art. 54.2, RGC art. 54.3, RGC art. 30.1]
 
 - id: pasajero-carga-042
   section: Circular en grupo
-  text: En una salida en grupo, competir por ver quién va más rápido es peligroso...
+  text: En una salida en grupo, dos motoristas echan una carrera por una carretera abierta al tráfico. ¿Es una infracción aunque no superen el límite de velocidad?
   options:
-    - wrong: cuando el grupo es numeroso, pero no entre dos motos.
-    - wrong: en carreteras de curvas, pero no en autopistas.
-    - right: siempre, en cualquier vía y grupo.
+    - wrong: No, mientras no invadan el sentido contrario.
+    - wrong: Sí, una infracción leve.
+    - right: Sí, una infracción muy grave.
   explanation: >-
-    La rivalidad lleva a correr más, acortar distancias y apurar adelantamientos, sean dos motos o
-    veinte y sea cual sea la vía. Además, las competiciones de velocidad no autorizadas están prohibidas
-    y son una infracción muy grave.
-  sources: [RGC art. 55.2, LSV art. 77.g]
+    Las competiciones de velocidad no autorizadas están prohibidas en las vías públicas. Participar ya
+    es una infracción muy grave, con 500 € de multa y pérdida de 6 puntos, aunque no se rebase el límite
+    ni se salga del carril.
+  sources: [RGC art. 55.2, LSV art. 77.g, LSV art. 80.1, LSV anexo II.4]
