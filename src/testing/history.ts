@@ -1,20 +1,31 @@
 import { createAnswer } from '../app/models/answer';
+import type { Bank } from '../app/models/bank';
 import { choose, createAttempt } from '../app/models/exam';
 import { drawExam } from '../app/models/exam-draw';
-import { gradeExam, NEW_PROFILE, recordAnswers, startExam } from '../app/models/profile';
+import { gradeExam, NEW_PROFILE, type Profile, recordAnswers, startExam } from '../app/models/profile';
+import type { OptionIndex, Question } from '../app/models/question';
 import { pickOne } from '../app/models/random';
-import { archived, changedValues } from '../app/models/stored-format';
-import { seeded } from './builders';
+import type { Settings } from '../app/models/settings';
+import { archived, changedValues, type StoredValues } from '../app/models/stored-format';
+import { seeded } from './seeded';
 
 const DAY_MS = 86_400_000;
+
+interface Past {
+  answers: number;
+  now: Date | string;
+  perDay?: number;
+  settings?: Partial<Settings>;
+  seed?: number;
+}
 
 /**
  * An onboarded learner who gave about `answers` answers, four in five right, over the days before `now`.
  * Each day that has room for one ends with a mock exam.
  */
-export function aStudiedProfile(bank, { answers, now, perDay = 100, settings = {}, seed = 1 }) {
+export function aStudiedProfile(bank: Bank, { answers, now, perDay = 100, settings = {}, seed = 1 }: Past): Profile {
   const random = seeded(seed);
-  const pick = ({ correctIndex }) => (random() < 0.8 ? correctIndex : (correctIndex + 1) % 3);
+  const pick = ({ correctIndex }: Question) => (random() < 0.8 ? correctIndex : (correctIndex + 1) % 3) as OptionIndex;
   const days = Math.ceil(answers / perDay);
   let profile = { ...NEW_PROFILE, settings: { ...NEW_PROFILE.settings, onboardingDone: true, ...settings } };
 
@@ -24,7 +35,7 @@ export function aStudiedProfile(bank, { answers, now, perDay = 100, settings = {
     const count = Math.min(perDay, answers - day * perDay);
     const sitsExam = count >= 40;
     const practice = Array.from({ length: sitsExam ? count - 20 : count }, (_, index) => {
-      const question = pickOne(bank.questions, random);
+      const question = pickOne(bank.questions, random) as Question;
       return createAnswer(question, pick(question), { id: `a${day}-${index}`, mode: 'endless', at: later() });
     });
     profile = recordAnswers(profile, practice);
@@ -32,14 +43,17 @@ export function aStudiedProfile(bank, { answers, now, perDay = 100, settings = {
 
     const ids = drawExam(bank, random);
     const blank = createAttempt(`e${day}`, ids, later());
-    const attempt = ids.reduce((sat, id, position) => choose(sat, position, pick(bank.byId.get(id)), later()), blank);
+    const attempt = ids.reduce(
+      (sat, id, position) => choose(sat, position, pick(bank.byId.get(id) as Question), later()),
+      blank,
+    );
     profile = gradeExam(startExam(profile, attempt, bank), attempt.id, bank, later());
   }
   return profile;
 }
 
 /** The keys that the app would have stored for this profile. */
-export function storedValuesOf(whole) {
+export function storedValuesOf(whole: Profile): StoredValues {
   const { profile, pages } = archived(whole, 'log');
   return { ...pages, ...changedValues({}, profile), revisions: ['seed'] };
 }
