@@ -479,17 +479,17 @@
   sources: [RGVeh anexo XI.V-13]
 
 - id: permisos-039
-  section: El conductor novel
-  text: Un conductor novel circula en motocicleta por una autovía sin señales de velocidad. ¿Cuál es su velocidad máxima?
+  section: Los puntos
+  text: Le han notificado que su permiso ha perdido la vigencia por agotar todos los puntos. Si sigue conduciendo su motocicleta, comete...
   options:
-    - wrong: 80 km/h, mientras lleve la L.
-    - right: 120 km/h, como los demás motoristas.
-    - wrong: 100 km/h, durante dos años.
+    - wrong: una infracción grave, sancionada con multa.
+    - right: un delito, aunque no cause un accidente.
+    - wrong: un delito, pero solo si causa un accidente.
   explanation: >-
-    Los conductores noveles no tienen hoy un límite de velocidad propio: se les aplica el de su vehículo
-    y la vía, que para una motocicleta en autovía es de 120 km/h. La L solo avisa a los demás de su poca
-    experiencia.
-  sources: [RGC art. 48.1.a, RGVeh anexo XI.V-13]
+    Conducir con un permiso que ha perdido su vigencia por la pérdida total de los puntos es un delito, que
+    puede castigarse con prisión. No se queda en una multa de tráfico, y no hace falta que haya un accidente
+    ni otra infracción.
+  sources: [CP art. 384]
 
 - id: permisos-040
   section: El conductor novel
