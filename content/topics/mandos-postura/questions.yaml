@@ -413,15 +413,15 @@
 
 - id: mandos-postura-033
   section: Equilibrio y dirección
-  text: Circulando a unos 10 km/h, ¿cómo se mantiene el equilibrio de la motocicleta?
+  text: Circulando a unos 10 km/h, ¿basta el efecto giroscópico de las ruedas para mantener la motocicleta en equilibrio?
   options:
-    - right: Con movimientos cortos y rápidos del manillar y del cuerpo.
-    - wrong: Con el manillar inmóvil, pues basta el efecto giroscópico.
-    - wrong: Con giros amplios del manillar y toques del freno delantero.
+    - right: No, hay que corregir con el manillar y el cuerpo.
+    - wrong: Sí, porque es mayor cuanto más despacio se va.
+    - wrong: Sí, siempre que el manillar se mantenga inmóvil.
   explanation: >-
     A tan poca velocidad las ruedas giran despacio y el efecto giroscópico apenas ayuda. Es el conductor
-    quien sostiene la moto con pequeñas correcciones continuas; los giros amplios y los toques de freno
-    la desequilibran.
+    quien sostiene la moto con pequeñas correcciones continuas; con el manillar inmóvil, se vencería hacia
+    un lado.
 
 - id: mandos-postura-034
   section: Equilibrio y dirección
@@ -498,18 +498,18 @@
 
 - id: mandos-postura-040
   section: Mover y apoyar la moto
-  text: Como norma general, sobre un suelo firme y llano, ¿con qué soporte queda más estable una motocicleta?
+  text: Va a dejar su motocicleta apoyada como la número 2. ¿Sobre qué suelo hay más riesgo de que acabe cayéndose?
   picture:
     name: moto-stands-numbered
     alt: Dos motos aparcadas, vistas por detrás. La 1 está vertical sobre un soporte de dos patas; la 2, inclinada a la izquierda sobre una sola.
   options:
-    - right: Con el 1, el caballete central.
-    - wrong: Con el 2, la pata de cabra.
-    - wrong: Con los dos queda igual de estable.
+    - right: Sobre asfalto reblandecido por el calor.
+    - wrong: Sobre hormigón llano, aunque esté mojado.
+    - wrong: Sobre un pavimento llano de losas de piedra.
   explanation: >-
-    El caballete central mantiene la moto vertical y reparte el peso en dos apoyos. La pata de cabra es
-    más cómoda, pero la deja inclinada sobre uno solo. Ambos necesitan suelo firme: en tierra o asfalto
-    blando pueden hundirse.
+    La pata de cabra concentra mucho peso en un apoyo muy pequeño. En asfalto reblandecido, tierra o hierba
+    se va hundiendo hasta que la moto vuelca. Necesita un suelo firme y llano, como el hormigón o la piedra,
+    esté seco o mojado.
 
 - id: mandos-postura-041
   section: Mover y apoyar la moto
