@@ -110,15 +110,15 @@
 
 - id: frenada-curvas-010
   section: Cómo frenar
-  text: Tiene que frenar sobre un firme deslizante. En comparación con una frenada en seco, conviene usar...
+  text: Tiene que detenerse sobre un firme deslizante. En comparación con una frenada en seco, conviene frenar...
   options:
-    - wrong: más el freno delantero y menos el trasero.
-    - right: menos el freno delantero y algo más el trasero.
-    - wrong: los dos frenos con más fuerza y menos tiempo.
+    - wrong: más tarde, y solo con el freno delantero.
+    - right: antes y con más suavidad, sobre todo delante.
+    - wrong: con más fuerza, para compensar la falta de agarre.
   explanation: >-
-    Con poco agarre se traslada menos peso a la rueda delantera, que puede bloquearse y provocar una
-    caída. Por eso se suaviza ese freno y se da algo más de protagonismo al trasero, siempre sin
-    brusquedad y con la moto vertical.
+    Con poco agarre las ruedas se bloquean con menos presión, y el bloqueo de la delantera suele acabar en
+    caída. Por eso se empieza antes y se usan los dos frenos con tacto. Apretar más no crea adherencia: solo
+    hace patinar la rueda.
 
 - id: frenada-curvas-011
   section: Bloqueo y ABS
@@ -365,16 +365,16 @@
     que ya está ocupada en girar.
 
 - id: frenada-curvas-030
-  section: Dentro de la curva y a la salida
-  text: Al trazar una curva, ¿debe dirigir la mirada lejos, hacia la salida?
+  section: Reacción, frenado y detención
+  text: Sobre una calzada helada, la distancia de frenado de una motocicleta puede llegar a ser...
   options:
-    - right: Sí, la moto tiende a ir adonde se mira.
-    - wrong: No, debe fijarla justo delante de la rueda.
-    - wrong: No, debe fijarla en el borde exterior.
+    - right: unas diez veces mayor que en seco.
+    - wrong: como mucho, el doble que en seco.
+    - wrong: igual que en seco, si lleva ABS.
   explanation: >-
-    La mirada guía la trayectoria, y llevarla lejos permite descubrir a tiempo cómo sigue la curva.
-    Mirar junto a la rueda deja sin margen para reaccionar, y fijarse en el borde o en el guardarraíl
-    acerca la moto a ellos.
+    El hielo casi no ofrece agarre, y la moto puede necesitar hasta diez veces más metros para parar. El
+    doble es la referencia para el asfalto mojado. El ABS evita que las ruedas se bloqueen, pero no añade
+    adherencia.
 
 - id: frenada-curvas-031
   section: Dentro de la curva y a la salida
@@ -390,15 +390,15 @@
 
 - id: frenada-curvas-032
   section: Dentro de la curva y a la salida
-  text: Ya inclinado, descubre que la curva es algo más cerrada de lo que esperaba, y no tiene espacio para frenar en línea recta. ¿Qué debe hacer?
+  text: Ya inclinado, descubre que la curva es algo más cerrada de lo que esperaba. ¿Qué debe hacer?
   options:
-    - right: Cortar gas con suavidad y mantener la inclinación.
-    - wrong: Enderezar la moto y frenar a fondo con los dos frenos.
-    - wrong: Reducir dos marchas para que retenga el motor.
+    - right: Seguir inclinado, mirar a la salida y evitar brusquedades.
+    - wrong: Apretar de golpe el freno delantero para perder velocidad.
+    - wrong: Bajar dos marchas de golpe para que retenga el motor.
   explanation: >-
-    Al dejar de acelerar, la moto pierde velocidad y cierra la trayectoria sin sobresaltos. Si se
-    endereza, sigue recta hacia el otro carril o fuera de la vía, y una reducción brusca puede hacer
-    derrapar la rueda trasera.
+    La moto sigue girando mientras va inclinada y tiende a ir adonde se mira. Si sobra velocidad, se deja de
+    acelerar con suavidad. Un frenazo puede hacer deslizar la rueda delantera, y una reducción brusca, la
+    trasera.
 
 - id: frenada-curvas-033
   section: Dentro de la curva y a la salida
