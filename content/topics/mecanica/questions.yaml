@@ -662,14 +662,14 @@
 
 - id: mecanica-053
   section: Presión de los neumáticos
-  text: ¿Cuándo conviene comprobar la presión de los neumáticos de la motocicleta?
+  text: Para compararla con la que recomienda el fabricante, la presión de los neumáticos debe medirse...
   options:
-    - wrong: Una o dos veces al mes, tras rodar un buen rato.
-    - right: Una o dos veces al mes, siempre en frío.
-    - wrong: Una o dos veces al año, con las ruedas frías.
+    - wrong: en caliente, tras rodar un buen rato.
+    - right: con los neumáticos fríos.
+    - wrong: en frío o en caliente, porque no varía.
   explanation: >-
-    Los neumáticos pierden aire poco a poco aunque no estén pinchados, por lo que una o dos revisiones
-    al año no bastan. Se miden en frío, porque al rodar se calientan y el manómetro marca de más.
+    Las presiones del manual son para neumáticos fríos. Al rodar, el aire se calienta y el manómetro marca
+    de más, lo que puede ocultar que falta presión. Conviene medirla con regularidad y antes de cada viaje.
 
 - id: mecanica-054
   section: Presión de los neumáticos
