@@ -77,15 +77,14 @@
 
 - id: luces-advertencias-007
   section: Luces obligatorias
-  text: Una motocicleta de dos ruedas de fabricación actual, ¿debe tener luces indicadoras de dirección?
+  text: ¿Cómo se reparten las luces indicadoras de dirección en una motocicleta de dos ruedas?
   options:
-    - wrong: Sí, pero basta con las dos traseras.
-    - wrong: No, si no supera los 125 cm³.
-    - right: Sí, dos delante y dos detrás.
+    - wrong: Dos detrás y ninguna delante.
+    - wrong: Una delante y dos detrás.
+    - right: Dos delante y dos detrás.
   explanation: >-
-    Los intermitentes pasaron a ser obligatorios en las motocicletas en noviembre de 1999, sea cual sea su
-    cilindrada. Son cuatro, dos delanteros y dos traseros, para que el aviso llegue tanto a quien viene de
-    frente como a quien va detrás.
+    Los intermitentes de una motocicleta son cuatro: uno delantero y otro trasero en cada lado. Con los de
+    atrás no bastaría, porque el aviso debe llegar también a quien viene de frente o espera en un cruce.
   sources: [RGVeh anexo X.2]
 
 - id: luces-advertencias-008
