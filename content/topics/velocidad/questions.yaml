@@ -65,6 +65,9 @@
 - id: velocidad-006
   section: La velocidad adecuada
   text: Se acerca a un estrechamiento de la calzada y no hay señal de limitación. ¿Está obligado a moderar la velocidad?
+  picture:
+    name: sign-p-17
+    alt: Señal triangular de borde rojo con dos franjas negras que se acercan entre sí.
   options:
     - wrong: No, aunque es aconsejable hacerlo.
     - wrong: Solo si se acerca otro vehículo de frente.
@@ -164,16 +167,15 @@
 
 - id: velocidad-013
   section: Límites fuera de poblado
-  text: Su motocicleta arrastra un remolque por una carretera convencional sin señales de velocidad. ¿A qué velocidad máxima puede circular?
+  text: Cuando una motocicleta arrastra un remolque fuera de poblado, su velocidad máxima genérica...
   options:
-    - wrong: A 90 km/h.
-    - wrong: A 70 km/h.
-    - right: A 81 km/h.
+    - wrong: se mantiene, si el remolque es ligero.
+    - wrong: se reduce en un 25 %.
+    - right: se reduce en un 10 %.
   explanation: >-
-    Con remolque, la motocicleta debe rebajar un 10 % su velocidad genérica. En carretera convencional
-    se restan 9 km/h a los 90 habituales y quedan 81 km/h. Los 70 km/h son el límite de los cuadriciclos
-    que no son ligeros.
-  sources: [RGC art. 12.3.b, RGC art. 48.1.a, RGC art. 48.1.h]
+    Con remolque, la motocicleta debe rebajar un 10 % la velocidad genérica que le corresponde en cada vía.
+    La rebaja se aplica por poco que pese el remolque, porque el conjunto frena peor y es menos estable.
+  sources: [RGC art. 12.3.b]
 
 - id: velocidad-014
   section: Límites fuera de poblado
@@ -506,6 +508,9 @@
 - id: velocidad-037
   section: Distancia de seguridad
   text: Circula detrás de un camión que le protege del viento. ¿Es correcto acercarse a él más que a un turismo?
+  picture:
+    name: road-following-lorry
+    alt: Una motocicleta circula detrás de un camión por una carretera de doble sentido. Un turismo viene de frente.
   options:
     - wrong: Sí, porque un camión tarda más en detenerse.
     - wrong: Sí, si se coloca donde su conductor pueda verle.
@@ -584,17 +589,18 @@
   sources: [RGC art. 95.6]
 
 - id: velocidad-043
-  section: Distancia en túneles
-  text: En un túnel, sigue con su motocicleta a un camión a 120 metros y no va a adelantarlo. ¿Cumple la separación mínima fijada para los túneles?
+  section: Sanciones
+  text: ¿Está permitido llevar en la motocicleta un detector de radares, si va apagado?
   options:
-    - wrong: No, detrás de un camión hay que dejar 150 metros.
-    - right: Sí, porque a una motocicleta se le exigen 100 metros.
-    - wrong: No, en un túnel hay que dejar al menos 200 metros.
+    - wrong: Sí, lo que se prohíbe es utilizarlo.
+    - right: No, está prohibido incluso llevarlo.
+    - wrong: Sí, mientras no interfiera en el radar.
   explanation: >-
-    La separación mínima depende del vehículo que se conduce, no del que va delante. A una motocicleta
-    le corresponden 100 metros o cuatro segundos. Los 150 metros obligan al conductor del vehículo de
-    más de 3.500 kg respecto al que le precede.
-  sources: [RGC art. 95.6]
+    Desde marzo de 2022 basta con llevar un detector en el vehículo para cometer la infracción, que resta 3
+    puntos, aunque no se use ni interfiera en el radar. Sí se permiten los avisadores, que solo informan de
+    dónde están los radares.
+  sources: [RGC art. 18.3, LSV art. 13.6, LSV anexo II.21]
+  reform: true
 
 - id: velocidad-044
   section: Sanciones
