@@ -139,19 +139,19 @@
 
 - id: uso-via-011
   section: Tu sitio dentro del carril
-  text: En esta autovía, con tráfico fluido, ¿qué motocicleta ocupa la posición adecuada?
+  text: En esta autovía, con carriles de anchura normal, ¿está permitido circular sobre la línea discontinua, como la motocicleta 1?
   picture:
     name: road-lane-positions-motorway
     alt: "Autovía de dos carriles con tres motocicletas: la 1 sobre la línea que los separa, la 2 en el centro del carril derecho y la 3 en el arcén."
   options:
-    - wrong: La 1, porque tiene salida hacia ambos carriles.
-    - right: La 2, porque se hace ver y ocupa su carril.
-    - wrong: La 3, porque se aleja de los camiones.
+    - wrong: Sí, porque la línea no es continua.
+    - right: No, debe circular dentro de un carril.
+    - wrong: Sí, salvo que el tráfico sea denso.
   explanation: >-
-    Con varios carriles en el mismo sentido conviene ir por el centro del propio: la moto se ve mejor y
-    nadie intenta compartirlo. La línea discontinua se cruza para cambiar de carril, pero no se circula
-    sobre ella, y el arcén no es un carril.
-  sources: [RGC art. 31.1, RGC anexo I.5]
+    La línea discontinua se puede cruzar para cambiar de carril, pero no se circula sobre ella, haya mucho o
+    poco tráfico. Quien va entre dos carriles deja a los demás sin saber cuál ocupa y los invita a pasar muy
+    cerca.
+  sources: [RGC anexo I.5.4.1]
 
 - id: uso-via-012
   section: Qué carril usar
@@ -183,17 +183,16 @@
   sources: [RGC art. 83.2, RGC art. 36.3]
 
 - id: uso-via-014
-  section: Tu sitio dentro del carril
-  text: Llega a un cambio de rasante sin visibilidad en una carretera de doble sentido sin línea central. ¿Por dónde debe circular?
+  section: El arcén y la acera
+  text: La carretera por la que circula se convierte en travesía al cruzar un pueblo. ¿Pueden circular por ella los patinetes eléctricos?
   options:
-    - right: Por la derecha, dejando libre toda la mitad izquierda.
-    - wrong: Por el centro de la carretera, para ganar visibilidad.
-    - wrong: Por cualquier parte, si avisa con el claxon.
+    - right: No, tienen prohibidas las travesías.
+    - wrong: Sí, porque está dentro de poblado.
+    - wrong: Sí, si su conductor lleva casco y chaleco.
   explanation: >-
-    En los cambios de rasante y curvas de visibilidad reducida hay que dejar completamente libre la mitad
-    del sentido contrario, esté pintada o no. Puede aparecer un vehículo ancho sin tiempo para reaccionar, y
-    el claxon no lo evita.
-  sources: [RGC art. 29.1]
+    Los vehículos de movilidad personal no pueden circular por travesías, autopistas ni autovías, lleve lo
+    que lleve su conductor. Estar en poblado no basta: la travesía sigue siendo un tramo de carretera.
+  sources: [RGC art. 38.4]
 
 - id: uso-via-015
   section: Isletas y medianas
@@ -397,17 +396,20 @@
   sources: [RGC art. 36.1, LSV art. 17.1]
 
 - id: uso-via-029
-  section: El arcén y la acera
-  text: En una autopista, su motocicleta pierde potencia por una avería y no pasa de 40 km/h. ¿Qué debe hacer?
+  section: Qué carril usar
+  text: Llega a este cruce por el carril 1, pero quería seguir de frente. ¿Qué debe hacer?
+  picture:
+    name: mark-lane-arrows
+    alt: Tres carriles separados por líneas continuas, con flechas pintadas hacia la izquierda en el 1, de frente en el 2 y hacia la derecha en el 3. La moto va por el 1.
   options:
-    - wrong: Seguir por el arcén de la autopista hasta su destino.
-    - right: Abandonar la autopista por la primera salida.
-    - wrong: Seguir hasta un taller que repare la avería.
+    - wrong: Pasar al carril 2, avisando con antelación.
+    - right: Girar a la izquierda, como indica su flecha.
+    - wrong: Seguir de frente desde el carril 1, con cuidado.
   explanation: >-
-    Quien por una emergencia no alcanza la velocidad mínima de una autopista o autovía debe dejarla por la
-    primera salida. El arcén y la señal de emergencia ayudan a llegar hasta ella, pero no autorizan a
-    continuar hasta el destino o un taller.
-  sources: [RGC art. 38.2, RGC art. 49.1, RGC art. 49.3]
+    La flecha pintada indica el movimiento que deben hacer los vehículos de ese carril, y la línea continua
+    ya no permite pasar a otro, ni siquiera con el intermitente. Hay que girar y recuperar la ruta más
+    adelante.
+  sources: [RGC anexo I.5.4.1, RGC anexo I.5.4.3]
 
 - id: uso-via-030
   section: El arcén y la acera
