@@ -25,17 +25,20 @@
   sources: [RGC art. 109.2.a, RGC art. 85.3]
 
 - id: maniobras-003
-  section: Antes de cualquier maniobra
-  text: Va a desplazarse de un lado a otro de su carril, sin salir de él, para evitar una zona bacheada que ve a lo lejos. ¿Debe señalizarlo?
+  section: Giros y cambio de sentido
+  text: Conduce la motocicleta 1 y va a girar a la izquierda en este cruce sin señalizar. ¿Debe dejar pasar al turismo 2?
+  picture:
+    name: road-left-turn-oncoming
+    alt: Cruce sin señales. La moto 1 indica un giro a la izquierda. El turismo 2, ya junto al cruce, viene en sentido contrario y sigue recto.
   options:
-    - right: Sí, como todo desplazamiento lateral.
-    - wrong: No, porque no llega a cambiar de carril.
-    - wrong: Solo si circula fuera de poblado.
+    - right: Sí, porque va a cortar su trayectoria.
+    - wrong: No, porque ya ha señalizado el giro.
+    - wrong: No, porque el turismo viene de frente.
   explanation: >-
-    Hay que advertir con antelación toda maniobra que implique un desplazamiento lateral, en
-    cualquier vía. Una moto puede moverse mucho sin salir de su carril, y quien la sigue o se
-    dispone a adelantarla necesita saberlo.
-  sources: [RGC art. 109.1]
+    Quien gira a la izquierda atraviesa el carril contrario, y debe esperar si la velocidad y la distancia
+    de los que vienen de frente no le permiten hacerlo sin peligro. El intermitente avisa del giro, pero no
+    da prioridad.
+  sources: [RGC art. 74.1]
 
 - id: maniobras-004
   section: Antes de cualquier maniobra
@@ -102,20 +105,17 @@
   sources: [RGC art. 74.2, RGC art. 75.1.b]
 
 - id: maniobras-008
-  section: Giros y cambio de sentido
-  text: Ante esta señal, ¿le está permitido cambiar el sentido de la marcha con su motocicleta?
-  picture:
-    name: sign-r-303
-    alt: Señal redonda, blanca y de borde rojo, con una flecha negra que dobla a la izquierda, tachada por una barra roja.
+  section: Antes de cualquier maniobra
+  text: Va a abandonar una autovía por una salida que tiene carril de deceleración. ¿Cuándo debe entrar en él?
   options:
-    - wrong: Sí, porque solo prohíbe girar a la izquierda.
-    - wrong: Sí, si puede hacerlo en un único movimiento.
-    - right: No, también prohíbe esa maniobra.
+    - wrong: Al final, justo antes de la curva de salida.
+    - wrong: Tras frenar bien en el carril derecho.
+    - right: Lo antes posible, desde su comienzo.
   explanation: >-
-    La señal de giro a la izquierda prohibido incluye la prohibición de cambiar de sentido, para
-    todos los vehículos. Que la moto pueda dar la vuelta en poco espacio no cambia nada: hay que
-    seguir hasta un lugar donde esté permitido.
-  sources: [Señal R-303]
+    Hay que situarse con antelación en el carril más próximo a la salida y entrar cuanto antes en el de
+    deceleración. Así se pierde velocidad dentro de él; frenar antes, en plena autovía, expone a la moto a
+    un alcance.
+  sources: [RGC art. 77]
 
 - id: maniobras-009
   section: Giros y cambio de sentido
@@ -199,17 +199,17 @@
   sources: [RGC art. 83.1, RGC art. 109.2.a]
 
 - id: maniobras-015
-  section: Cómo se adelanta
-  text: Nada más iniciar un adelantamiento aparece un vehículo de frente y duda de poder terminarlo sin riesgo. Debe...
+  section: Separación y velocidad al adelantar
+  text: A la hora de adelantarlos, varios ciclistas que circulan en grupo se consideran...
   options:
-    - wrong: acelerar al máximo para acabar cuanto antes.
-    - right: reducir rápidamente la marcha y volver a su carril, avisando.
-    - wrong: seguir sobre la línea central, entre ambos vehículos.
+    - wrong: vehículos independientes, que se pasan de uno en uno.
+    - right: una única unidad móvil, que se adelanta entera.
+    - wrong: una sola unidad, pero solo si compiten en una prueba.
   explanation: >-
-    Cuando terminar se vuelve arriesgado hay que desistir: se reduce rápidamente, se regresa al
-    carril y se advierte a los de detrás. Confiar en la aceleración o en la estrechez de la moto
-    deja sin margen ante un choque frontal.
-  sources: [RGC art. 85.2]
+    Los ciclistas en grupo cuentan como una única unidad móvil, vayan de paseo o compitiendo. Antes de salir
+    hay que comprobar que queda espacio para rebasarlos a todos con la separación obligatoria, sin contar
+    con meterse entre ellos.
+  sources: [RGC art. 85.4]
 
 - id: maniobras-016
   section: Cómo se adelanta
@@ -562,20 +562,17 @@
   sources: [Señal R-308, Señal R-307, LSV anexo I.81]
 
 - id: maniobras-040
-  section: Dónde no parar ni estacionar
-  text: La línea amarilla pintada junto a este bordillo prohíbe a las motocicletas...
-  picture:
-    name: mark-yellow-continuous
-    alt: Una motocicleta circula por una calle. Junto al bordillo derecho hay una línea amarilla continua.
+  section: Giros y cambio de sentido
+  text: En un túnel de doble sentido, recto y bien iluminado, advierte que se ha equivocado de ruta. ¿Puede cambiar de sentido?
   options:
-    - right: tanto parar como estacionar.
-    - wrong: estacionar, pero no parar.
-    - wrong: estacionar, salvo para carga y descarga.
+    - right: No, debe continuar hasta salir del túnel.
+    - wrong: Sí, si no se acerca ningún vehículo.
+    - wrong: Sí, si puede hacerlo en un solo movimiento.
   explanation: >-
-    La línea amarilla continua prohíbe la parada y el estacionamiento en toda su longitud, en ese
-    lado de la calzada. La que permite parar es la discontinua, y las zonas de carga y descarga
-    suelen marcarse con un zigzag.
-  sources: [RGC anexo I.5]
+    En los túneles y pasos inferiores está prohibido cambiar de sentido, igual que parar, estacionar o dar
+    marcha atrás. No importa que haya buena visibilidad ni que la moto gire en poco espacio: hay que salir y
+    buscar un lugar permitido.
+  sources: [RGC art. 79.1, RGC art. 95.6]
 
 - id: maniobras-041
   section: Dónde no parar ni estacionar
