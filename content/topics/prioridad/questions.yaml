@@ -111,20 +111,17 @@
   sources: [RGC art. 57.1]
 
 - id: prioridad-008
-  section: Cruces sin señales
-  text: Usted conduce la motocicleta 1 y va a seguir de frente en este cruce sin señalizar. ¿Cuándo le corresponde pasar?
-  picture:
-    name: road-crossroads-three-b
-    alt: Cruce visto desde arriba. La moto 1 llega por abajo. El turismo azul 2 llega por la derecha y gira a su izquierda. El turismo amarillo 3 llega por arriba y sigue de frente.
+  section: Peatones y animales
+  text: Unos viajeros han bajado de un autobús en una parada señalizada y cruzan el carril que los separa de la acera. ¿Debe dejarlos pasar?
   options:
-    - right: Después de los dos turismos.
-    - wrong: Antes que los dos turismos.
-    - wrong: Después del turismo 3 y antes que el 2.
+    - right: Sí, aunque no haya paso para peatones.
+    - wrong: No, salvo que el autobús sea de transporte escolar.
+    - wrong: No, basta con moderar la velocidad.
   explanation: >-
-    La motocicleta debe ceder el paso al turismo azul, que llega por su derecha, aunque este vaya a
-    girar. El azul espera a su vez al amarillo, que tiene la derecha libre. Seguir de frente no da
-    prioridad sobre quien viene por la derecha.
-  sources: [RGC art. 57.1]
+    En una parada señalizada, quienes suben o bajan de un transporte colectivo tienen prioridad entre el
+    vehículo y la acera o el refugio más próximo, sea o no escolar. Ir despacio no basta: hay que detenerse
+    si es necesario.
+  sources: [RGC art. 65.1.d, RGC art. 64.1]
 
 - id: prioridad-009
   section: Cruces sin señales
