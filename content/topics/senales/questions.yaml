@@ -113,17 +113,17 @@
   sources: [RGC anexo I.1.2]
 
 - id: senales-009
-  section: Agentes
-  text: Un vehículo policial se sitúa detrás de su motocicleta. ¿Con qué luz intermitente hacia delante le ordena detenerse?
+  section: Obligación e indicación
+  text: En una calle señalizada como zona de coexistencia, los peatones tienen prioridad y los vehículos no deben superar los...
   options:
-    - wrong: Con una luz amarilla.
-    - right: Con una luz roja.
-    - wrong: Con una luz azul.
+    - wrong: 10 km/h.
+    - right: 20 km/h.
+    - wrong: 30 km/h.
   explanation: >-
-    Desde julio de 2025 la orden se da con una luz roja intermitente o destellante; antes era amarilla.
-    La azul solo anuncia un vehículo prioritario. Hay que detenerse en el lado derecho, delante del
-    vehículo policial.
-  sources: [RGC art. 69, RGC anexo I.1.2.e]
+    La zona de coexistencia, nueva en el catálogo de 2025, es un espacio compartido en el que los peatones
+    pueden usar toda la calle y el máximo es de 20 km/h. Los 10 km/h corresponden a la zona de estancia y
+    juego.
+  sources: [Señal S-47, Señal S-28]
   reform: true
 
 - id: senales-010
@@ -327,19 +327,20 @@
 
 - id: senales-023
   section: Señales de peligro
-  text: Con esta señal se anuncia la proximidad de...
+  text: Se aproxima a un paso a nivel y ve esta baliza a su derecha. ¿A qué distancia se encuentra el paso?
   picture:
-    name: sign-p-8
-    alt: Señal triangular con borde rojo y una locomotora de vapor.
+    name: sign-p-9b
+    alt: Un panel blanco, alto y estrecho, con dos franjas rojas inclinadas.
   options:
-    - right: un paso a nivel sin barreras.
-    - wrong: un paso a nivel con barreras.
-    - wrong: un cruce con una línea de tranvía.
+    - right: A 150 metros.
+    - wrong: A 200 metros.
+    - wrong: A 100 metros.
   explanation: >-
-    La locomotora avisa de un paso a nivel que no tiene barreras ni semibarreras, por lo que nada
-    cerrará físicamente el paso si llega un tren. El paso con barreras y el cruce de tranvía tienen sus
-    propias señales.
-  sources: [Señal P-8, Señal P-7, Señal P-6]
+    Desde 2025, las balizas de aproximación indican distancias fijas: 200 metros la de tres franjas, 150 la
+    de dos y 100 la de una. Cada franja no equivale a 100 metros, ni marca ya un tercio del recorrido hasta
+    el paso.
+  sources: [Señal P-9a, Señal P-9b, Señal P-9c]
+  reform: true
 
 - id: senales-024
   section: Señales de prioridad
@@ -597,19 +598,19 @@
 
 - id: senales-040
   section: Obligación e indicación
-  text: ¿Está obligada una motocicleta con sidecar a circular por la calzada que tiene esta señal a su entrada?
+  text: Conduce una motocicleta de dos ruedas. ¿Está obligado a circular por la calzada que tiene esta señal a su entrada?
   picture:
     name: sign-r-404
     alt: Señal circular azul con un coche blanco visto de frente.
   options:
-    - wrong: No, ninguna motocicleta está obligada.
-    - wrong: No, tiene prohibido utilizarla.
-    - right: Sí, como los turismos.
+    - wrong: Sí, porque la motocicleta es un automóvil.
+    - wrong: Sí, si su motocicleta supera los 125 cm³.
+    - right: No, la señal exceptúa a estas motocicletas.
   explanation: >-
-    La señal obliga a los automóviles a usar esa calzada, y la motocicleta con sidecar es uno de ellos.
-    Solo quedan exceptuadas las motocicletas de dos ruedas y los vehículos de tres ruedas asimilados a
-    motocicletas; la que lleva sidecar es una clase de vehículo distinta.
-  sources: [Señal R-404, LSV anexo I.14.b]
+    La señal obliga a los automóviles a usar esa calzada, pero exceptúa expresamente a las motocicletas de
+    dos ruedas, sea cual sea su cilindrada. La que sí las obliga es el círculo azul con el dibujo de una
+    moto.
+  sources: [Señal R-404, Señal R-405]
 
 - id: senales-041
   section: Obligación e indicación
@@ -663,16 +664,17 @@
   section: Obligación e indicación
   text: ¿Qué indica esta señal?
   picture:
-    name: sign-s-7
-    alt: Señal cuadrada azul con el número 70 en blanco.
+    name: sign-s-19
+    alt: Señal rectangular azul con un autobús negro, de perfil, dentro de un recuadro blanco.
   options:
-    - wrong: Que se aconseja no superar los 70 km/h cuando hace mal tiempo.
-    - right: Que se aconseja no superar los 70 km/h, incluso con buen tiempo.
-    - wrong: Que es obligatorio circular a 70 km/h como mínimo.
+    - wrong: Un carril reservado para autobuses.
+    - right: El lugar de una parada de autobuses.
+    - wrong: Una calzada obligatoria para autobuses.
   explanation: >-
-    El cuadrado azul indica la velocidad máxima aconsejada, y la recomendación vale aunque el tiempo y
-    el tráfico sean favorables. La velocidad mínima obligatoria también es azul, pero redonda.
-  sources: [Señal S-7, Señal R-411]
+    El autobús dentro de un recuadro blanco señala una parada. Cerca de ella hay que contar con peatones y
+    con autobuses que se incorporan. La señal de carril reservado dibuja el carril, y las de obligación son
+    redondas.
+  sources: [Señal S-19, Señal S-51a]
 
 - id: senales-045
   section: Obligación e indicación
@@ -709,19 +711,19 @@
 
 - id: senales-047
   section: Marcas viales
-  text: Con estas marcas viales, ¿puede la motocicleta 1 usar el carril contrario para adelantar cuando haya pasado el turismo?
+  text: Se acerca a estas marcas viales, donde no hay semáforo, y un peatón empieza a cruzar. ¿Qué debe hacer?
   picture:
-    name: mark-continuous-beside-broken
-    alt: "Carretera con dos líneas juntas en el centro: discontinua del lado de la moto 1, que sigue a un camión, y continua del lado del turismo 2, que viene de frente."
+    name: mark-zebra-crossing
+    alt: Una moto se acerca a una línea blanca transversal, seguida de unas bandas blancas que cruzan la calle. Un peatón pisa la primera banda.
   options:
-    - wrong: No, prevalece la línea continua.
-    - right: Sí, solo cuenta la línea de su lado.
-    - wrong: No, porque no podría cruzar la continua para volver.
+    - wrong: Pasar antes que él, si aún queda hueco en el carril.
+    - right: Dejarle pasar, deteniéndose antes de la línea transversal.
+    - wrong: Dejarle pasar, deteniéndose sobre las primeras bandas.
   explanation: >-
-    Con una línea continua adosada a otra discontinua, cada conductor atiende a la que tiene más cerca.
-    Quien empieza a adelantar desde la discontinua puede cruzar después la continua para regresar a su
-    carril.
-  sources: [RGC anexo I.5.4.1]
+    Las bandas blancas marcan un paso para peatones, y en él tienen prioridad aunque la moto quepa por
+    delante. Si hay que detenerse, se hace sin rebasar la línea transversal continua, para dejar libre todo
+    el paso.
+  sources: [RGC art. 65.1.a, RGC anexo I.5.4.2]
 
 - id: senales-048
   section: Marcas viales
