@@ -460,15 +460,15 @@
 
 - id: accidentes-038
   section: Hemorragias, heridas y quemaduras
-  text: La presión directa no logra detener una hemorragia muy grave en una pierna. ¿Está indicado hacer un torniquete?
+  text: Ha tenido que poner un torniquete para detener una hemorragia muy grave en una pierna. Mientras llega la ambulancia, debe...
   options:
-    - right: Sí, como último recurso, anotando la hora.
-    - wrong: No, solo puede hacerlo el personal sanitario.
-    - wrong: Sí, aflojándolo cada cinco minutos.
+    - right: anotar la hora y dejarlo a la vista.
+    - wrong: quitarlo en cuanto deje de salir sangre.
+    - wrong: cambiarlo por una venda a los cinco minutos.
   explanation: >-
-    Cuando la presión falla y la vida corre peligro, el torniquete puede salvarla, aunque lo haga
-    alguien que no es sanitario. Se anota la hora y no se afloja, porque la hemorragia volvería: lo
-    retira el personal médico.
+    Los sanitarios necesitan ver el torniquete y saber cuánto tiempo lleva puesto, y son ellos quienes lo
+    retiran. Si la herida deja de sangrar es porque está funcionando: al quitarlo o cambiarlo por una venda,
+    la hemorragia volvería.
 
 - id: accidentes-039
   section: Hemorragias, heridas y quemaduras
