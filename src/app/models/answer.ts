@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { Day, Instant } from './day';
+import { Count, Day, Instant } from './day';
 import { keyOf, type OptionIndex, type Question } from './question';
 import { studyDay, utcOffsetAt } from './study-day';
 
@@ -22,7 +22,7 @@ export const Answer = v.object({
   answeredAt: Instant,
   studyDay: Day,
   /** The question's `keyOf` at the time. */
-  key: v.optional(v.number()),
+  key: v.optional(Count),
   /** Where the learner was, in minutes ahead of UTC, so that travelling does not break a streak. */
   utcOffset: v.optional(v.pipe(v.number(), v.minValue(-1440), v.maxValue(1440))),
 });

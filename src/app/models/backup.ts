@@ -5,7 +5,7 @@ import { FORMAT_VERSION, Records, upgrade } from './records';
 import { totalsOf } from './totals';
 
 const APP = 'teorica-moto';
-/** About 450,000 answers as exported, and over 250,000 once an editor has indented the file. */
+/** About 450,000 answers as exported, 310,000 once an editor has indented the file by two spaces, 245,000 by four. */
 export const MAX_BACKUP_MB = 100;
 
 const Envelope = v.looseObject({ app: v.literal(APP), format: Count });

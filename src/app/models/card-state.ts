@@ -20,11 +20,14 @@ export const CardState = v.object({
   lastResult: v.picklist(['correct', 'wrong']),
   lastAnsweredAt: Instant,
   /** The question's `keyOf` when it was last answered. */
-  key: v.optional(v.number()),
+  key: v.optional(Count),
 });
 export type CardState = Readonly<v.InferOutput<typeof CardState>>;
 
-export const CardStates = v.record(Id, CardState);
+export const CardStates = v.pipe(
+  v.record(Id, CardState),
+  v.check((cards) => Object.entries(cards).every(([id, card]) => card.questionId === id)),
+);
 export type CardStates = Readonly<Record<string, CardState>>;
 
 /** What was learnt of a question whose right answer has changed no longer counts: it is due, from the start. */
@@ -35,7 +38,8 @@ function forKey(card: CardState, key: number | undefined): CardState {
 
 function nextInterval(reps: number, previous: number, ease: number): number {
   if (reps <= 2) return reps === 1 ? 1 : 3;
-  return Math.min(LONGEST_INTERVAL, Math.round(previous * ease));
+  // An unversioned card may have kept its `reps` through a miss, and would stay at 0 for ever.
+  return Math.min(LONGEST_INTERVAL, Math.max(1, Math.round(previous * ease)));
 }
 
 /** Simplified SM-2. */

@@ -1,14 +1,22 @@
 import { addDays, differenceInCalendarDays, formatISO, parseISO } from 'date-fns';
 import * as v from 'valibot';
 
+/** Wide enough for a wrong clock, and far from where dates overflow. False for an invalid date, as 31 February is. */
+const isPlausible = (date: Date): boolean => date.getUTCFullYear() >= 1900 && date.getUTCFullYear() < 2200;
+
 /** A calendar day, `YYYY-MM-DD`. Days sort as text, and are stepped by the calendar, never by 24 hours. */
 export type Day = string;
-export const Day = v.pipe(v.string(), v.isoDate());
+export const Day = v.pipe(
+  v.string(),
+  v.isoDate(),
+  v.check((day) => isPlausible(parseISO(day))),
+);
 
 /** A moment, as an ISO date and time. */
 export const Instant = v.pipe(
   v.string(),
-  v.check((text) => !Number.isNaN(Date.parse(text))),
+  v.regex(/^\d{4}-\d\d-\d\d/),
+  v.check((text) => isPlausible(new Date(text))),
 );
 
 export const Count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));

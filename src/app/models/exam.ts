@@ -7,14 +7,14 @@ import type { OptionIndex } from './question';
 export const EXAM = { questions: 20, minutes: 20, passMark: 18 } as const;
 const DURATION_MS = EXAM.minutes * 60_000;
 
-export const ExamAttempt = v.object({
+const AttemptFields = v.object({
   id: v.string(),
-  questionIds: v.array(Id),
+  questionIds: v.pipe(v.array(Id), v.nonEmpty(), v.maxLength(EXAM.questions)),
   startedAt: Instant,
   deadlineAt: Instant,
   submittedAt: v.nullable(Instant),
   state: v.picklist(['running', 'submitted', 'expired']),
-  score: Count,
+  score: v.pipe(Count, v.maxValue(EXAM.questions)),
   passed: v.boolean(),
   /** By position, like `marks` and `chosenAt`. */
   choices: v.array(Choice),
@@ -27,6 +27,12 @@ export const ExamAttempt = v.object({
   /** While running: the last time that the app saw on the clock. */
   seenAt: v.optional(Instant),
 });
+export const ExamAttempt = v.pipe(
+  AttemptFields,
+  v.check(({ questionIds, choices, marks, chosenAt }) =>
+    [choices, marks, chosenAt].every((row) => !row || row.length === questionIds.length),
+  ),
+);
 export type ExamAttempt = Readonly<v.InferOutput<typeof ExamAttempt>>;
 
 export const isRunning = (attempt: ExamAttempt): boolean => attempt.state === 'running';

@@ -43,7 +43,8 @@ function fromUnversioned(values: Unchecked): Unchecked {
     examAttempts: examAttempts.map((attempt) => {
       const given = attempt.questionIds.map((questionId) => logged.get(`${attempt.id} ${questionId}`));
       const choices = given.map((answer) => answer?.chosenIndex ?? null);
-      return { choices, marks: given.map((answer) => answer?.correct ?? false), doubts: [], ...attempt };
+      const marks = given.map((answer) => answer?.correct ?? false);
+      return { choices, ...(attempt['state'] !== 'running' && { marks }), doubts: [], ...attempt };
     }),
   };
 }

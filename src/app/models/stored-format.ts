@@ -58,7 +58,9 @@ export async function wholeLog(
   readPages: PageReader,
 ): Promise<Answer[]> {
   const pages = await readPages(pageKeys(profile.archive.pages));
-  return [...pages.flatMap((page) => checked(Answers, page)), ...profile.answers];
+  const older = pages.flatMap((page) => checked(Answers, page));
+  if (older.length !== profile.archive.answers) throw new UnusableData('damaged');
+  return [...older, ...profile.answers];
 }
 
 /** Checks and upgrades the head keys. It reads the archive only to rebuild cards or totals that are missing or off. */

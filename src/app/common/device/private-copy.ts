@@ -1,5 +1,5 @@
 import type { Archive } from '../../models/profile';
-import { type PageReader, pageKeys, type StoredValues } from '../../models/stored-format';
+import { type PageReader, pageKeys, type StoredValues, UnusableData } from '../../models/stored-format';
 
 /** A folder of text files. A kill may leave the file being written cut short. */
 export interface Folder {
@@ -19,6 +19,15 @@ interface HeadFile {
 const headName = (serial: number): string => `head-${serial}.json`;
 const pageName = (archive: Archive, key: string): string => `${archive.id}-${key}.json`;
 
+/** Undefined for a file that was cut short. */
+function parsed(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
 /**
  * A second copy of the saved data in the app's own files, which the system does not evict as it may a WebView's
  * database. Pages are written once. The head goes to a new file each time, so the last whole one always survives.
@@ -33,8 +42,12 @@ export class PrivateCopy {
     const head = await this.latestHead();
     if (!head) return {};
     const values = { ...head.values };
+    const names = await this.folder.list();
     for (const key of pageKeys(head.archive.pages)) {
-      values[key] = JSON.parse(await this.folder.read(pageName(head.archive, key)));
+      const name = pageName(head.archive, key);
+      values[key] = names.includes(name) && parsed(await this.folder.read(name));
+      // Unlike a failed read, this will not pass, so the learner must be free to restore a backup or start again.
+      if (!values[key]) throw new UnusableData('damaged');
     }
     return values;
   }
@@ -48,6 +61,8 @@ export class PrivateCopy {
         await this.folder.write(pageName(archive, key), JSON.stringify(page));
       }
       const head: HeadFile = { serial: (before?.serial ?? 0) + 1, revision, archive, values };
+      // A write that fails may still have landed, and the pages that it names must not be written again.
+      this.latest = undefined;
       await this.folder.write(headName(head.serial), JSON.stringify(head));
       this.latest = head;
     }
@@ -59,13 +74,7 @@ export class PrivateCopy {
     if (this.latest) return this.latest;
     const names = (await this.folder.list()).filter((name) => name.startsWith('head-'));
     const texts = await Promise.all(names.map((name) => this.folder.read(name)));
-    const whole = texts.flatMap((text) => {
-      try {
-        return [JSON.parse(text) as HeadFile];
-      } catch {
-        return [];
-      }
-    });
+    const whole = texts.flatMap((text) => (parsed(text) as HeadFile | undefined) ?? []);
     return (this.latest = whole.sort((a, b) => b.serial - a.serial)[0]);
   }
 }

@@ -64,15 +64,18 @@ export class SavedData {
     return (this.profile = await openProfile(this.head, this.readPages));
   }
 
-  /** Returns the profile as stored, its older answers archived. `replacesLog` drops the pages that were there. */
-  async write(wanted: Profile, id: string, replacesLog: boolean): Promise<Profile> {
-    const { profile, pages } = archived(wanted, id);
+  /**
+   * Returns the profile as stored, its older answers archived. `ids` become the latest revisions, newest first.
+   * `replacesLog` drops the pages that were there.
+   */
+  async write(wanted: Profile, ids: readonly [string, ...string[]], replacesLog: boolean): Promise<Profile> {
+    const { profile, pages } = archived(wanted, ids[0]);
     const changed = changedValues(this.head, profile);
     if (!replacesLog && Object.keys({ ...this.journal, ...changed }).length === 0) return profile;
 
     const oldKeys = replacesLog ? [...(await this.storage.keys()), ...Object.keys(this.journal)] : [];
     const dropped = Object.fromEntries(oldKeys.filter(isPageKey).map((key) => [key, null]));
-    const revisions = [id, ...this.revisions].slice(0, REVISIONS_KEPT);
+    const revisions = [...ids, ...this.revisions].slice(0, REVISIONS_KEPT);
     const journal = { ...this.journal, ...dropped, ...pages, ...changed, revisions };
     await this.put('journal', journal);
     Object.assign(this, { journal, revisions, profile, head: { ...this.head, ...changed } });

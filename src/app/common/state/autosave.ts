@@ -84,9 +84,11 @@ export class Autosave {
   private async write(replacement?: { id: string; change: Change }): Promise<void> {
     const shown = this.profile.value;
     const count = this.waiting.length;
-    const id = (replacement ?? this.waiting.at(-1))?.id ?? newId();
+    // A replacement settles the waiting changes too: should it land unreported, they must not be laid over it.
+    const last = this.waiting.at(-1)?.id ?? newId();
+    const ids = replacement ? ([replacement.id, last] as const) : ([last] as const);
     const stored = await this.data
-      .write(replacement?.change(shown) ?? shown, id, !!replacement)
+      .write(replacement?.change(shown) ?? shown, ids, !!replacement)
       .catch((cause: unknown) => {
         throw new WriteFailure('Could not save', { cause });
       });
