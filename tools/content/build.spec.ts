@@ -1,0 +1,126 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join, resolve } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { stringify } from 'yaml';
+import { drawingBuilder } from './drawings';
+import { readBank } from './read-bank';
+
+const QUESTIONS = 'topics/casco/questions.yaml';
+const LESSON = 'topics/casco/lesson.md';
+const DRAWING = 'drawings/casco.svg';
+const svg = (body, viewBox = '0 0 320 200') => `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${body}</svg>`;
+const [yes, no, maybe] = ['Sí.', 'No.', 'A veces.'];
+const written = (changes = {}) => ({
+  id: 'casco-001',
+  section: 'El casco',
+  text: '¿Lleva bien puesto el casco?',
+  picture: { name: 'casco', alt: 'Un motorista con casco.' },
+  options: [{ wrong: yes }, { right: no }, { wrong: maybe }],
+  explanation: 'Sin abrochar, el casco sale despedido. '.repeat(3),
+  ...changes,
+});
+const withQuestions = (...questions) => ({ [QUESTIONS]: stringify(questions) });
+
+/** A sound content folder, but for `changes`. */
+function aContentFolder(changes = {}) {
+  const project = mkdtempSync(join(tmpdir(), 'content-'));
+  onTestFinished(() => rmSync(project, { recursive: true }));
+  const files = {
+    'topics/casco/topic.yaml': 'title: El casco\norder: 1',
+    [LESSON]: '## El casco\n\n![Un casco](casco)',
+    [DRAWING]: svg('<use href="#calota"/>'),
+    'drawings/parts/casco.svg': svg('<circle id="calota" r="47"/>'),
+    ...withQuestions(written()),
+    ...changes,
+  };
+  for (const [name, text] of Object.entries(files)) {
+    mkdirSync(dirname(join(project, 'content', name)), { recursive: true });
+    writeFileSync(join(project, 'content', name), text);
+  }
+  return join(project, 'content');
+}
+
+function build(root) {
+  const tsx = pathToFileURL(resolve('node_modules/tsx/dist/loader.mjs')).href;
+  const command = ['--import', tsx, resolve('tools/content/build.ts'), '--out', 'out'];
+  return { ...spawnSync(process.execPath, command, { cwd: dirname(root), encoding: 'utf8' }), out: join(root, '../out') };
+}
+
+describe('the content build', () => {
+  it('writes the questions, the lessons and their pictures', () => {
+    const { status, out } = build(aContentFolder());
+    const built = (name) => readFileSync(join(out, name), 'utf8');
+    expect(status).toBe(0);
+    expect(JSON.parse(built('questions.json'))).toMatchObject([
+      { id: 'casco-001', topicId: 'casco', options: [yes, no, maybe], correctIndex: 1, imageAsset: 'img/casco.svg' },
+    ]);
+    expect(JSON.parse(built('topics.json'))[0].lessonMarkdown).toContain('![Un casco](img/casco.svg)');
+    expect(built('img/casco.svg')).toContain('r="47"');
+  });
+
+  it('fails on a missing picture, naming the file and the question, and writes nothing', () => {
+    const picture = { name: 'guantes', alt: 'Un par de guantes.' };
+    const { status, stderr, out } = build(aContentFolder(withQuestions(written({ picture }))));
+    expect([status, existsSync(out)]).toEqual([1, false]);
+    expect(stderr).toContain(`${join('content', QUESTIONS)}, question casco-001: there is no drawing named "guantes"`);
+  });
+
+  it.each([0, 1, 2])('keeps the options in order, with the key on the one marked right at %i', (key) => {
+    const options = [yes, no, maybe].map((text, index) => ({ [index === key ? 'right' : 'wrong']: text }));
+    const [question] = readBank(aContentFolder(withQuestions(written({ options })))).questions;
+    expect(question).toMatchObject({ options: [yes, no, maybe], correctIndex: key });
+  });
+
+  it.each([
+    ['no right option', { options: [{ wrong: yes }, { wrong: no }, { wrong: maybe }] }, 'exactly one'],
+    ['two right options', { options: [{ right: yes }, { right: no }, { wrong: maybe }] }, 'exactly one'],
+    ['two options', { options: [{ right: yes }, { wrong: no }] }, 'options.2'],
+    ['four options', { options: [...written().options, { wrong: 'Nunca.' }] }, 'options.3'],
+    ['the same option twice', { options: [{ right: yes }, { wrong: yes }, { wrong: no }] }, 'must differ'],
+    ['no explanation', { explanation: undefined }, 'explanation'],
+    ['a picture with no description', { picture: { name: 'casco' } }, 'picture.alt'],
+    ['a misspelt field', { source: ['RGC art. 118'] }, 'source'],
+    ['a misspelt source', { sources: ['RGC 118'] }, 'a source is misspelt'],
+    ['a section that the lesson lacks', { section: 'Los guantes' }, 'no section "Los guantes"'],
+  ])('names the file and the question that has %s', (_, changes, problem) => {
+    const root = aContentFolder(withQuestions(written(), written({ id: 'casco-002', ...changes })));
+    expect(() => readBank(root)).toThrow(`${join(root, QUESTIONS)}, question casco-002: `);
+    expect(() => readBank(root)).toThrow(problem);
+  });
+
+  it('names a question with no id by its number', () => {
+    const root = aContentFolder(withQuestions(written(), written({ id: undefined })));
+    expect(() => readBank(root)).toThrow(`${join(root, QUESTIONS)}, question 2: `);
+  });
+
+  it('refuses an id that another topic has used', () => {
+    const root = aContentFolder({
+      'topics/otro/topic.yaml': 'title: Otro tema\norder: 2',
+      'topics/otro/lesson.md': '## El casco',
+      'topics/otro/questions.yaml': stringify([written()]),
+    });
+    const place = `${join(root, 'topics/otro/questions.yaml')}, question casco-001`;
+    expect(() => readBank(root)).toThrow(`${place}: this id is already in use`);
+  });
+
+  it.each([
+    ['broken YAML', QUESTIONS, '- id: [casco', 'line 1'],
+    ['a link', LESSON, '## El casco\n\nVea [esto](https://example.com).', 'links and HTML'],
+    ['a bare address in a table', LESSON, '## El casco\n\n| a |\n| - |\n| www.example.com |', 'links and HTML'],
+    ['HTML', LESSON, '## El casco\n\nUn <b>casco</b>.', 'links and HTML'],
+    ['a missing picture', LESSON, '## El casco\n\n![Guantes](guantes)', 'no drawing named "guantes"'],
+    ['a picture with no description', LESSON, '## El casco\n\n![](casco)', 'needs a description'],
+    ['broken XML', DRAWING, svg('<g>'), 'mismatch'],
+    ['another shape', DRAWING, svg('', '0 0 10 10'), 'viewBox'],
+    ['an unknown part', DRAWING, svg('<use href="#visera"/>'), 'no part named "visera"'],
+    ['a picture from elsewhere', DRAWING, svg('<image href="foto.png"/>'), 'stands alone'],
+  ])('names the file that has %s', (_, file, text, problem) => {
+    const root = aContentFolder({ [file]: text });
+    const readAndDraw = () => [...readBank(root).pictures].map(drawingBuilder(root));
+    expect(readAndDraw).toThrow(`${join(root, file)}: `);
+    expect(readAndDraw).toThrow(problem);
+  });
+});
