@@ -225,7 +225,7 @@
     Son flechas de retorno y anuncian una línea continua, por cuya izquierda no se puede circular.
     Quien ya está adelantando debe terminar lo antes posible, y quien no ha empezado debe renunciar.
     No informan de curvas ni de salidas.
-  sources: [RGC anexo I.5]
+  sources: [RGC anexo I.5.4.3]
 
 - id: maniobras-017
   section: Cómo se adelanta
@@ -372,7 +372,7 @@
     Al rebasar a un vehículo inmovilizado en el carril por un servicio de auxilio, urgencia o
     mantenimiento se circula al menos 20 km/h por debajo del límite, también en ciudad. La reducción
     que solo rige fuera de poblado es la de adelantar a ciclistas o peatones.
-  sources: [RGC art. 88.1]
+  sources: [RGC art. 88.1, RGC art. 85.4]
   reform: true
 
 - id: maniobras-027
@@ -491,7 +491,7 @@
     Cuando hay una línea continua junto a otra discontinua, cada conductor atiende solo a la de su
     lado. Aquí la moto tiene la continua y no puede cruzarla para adelantar a un turismo; la
     discontinua sirve a quienes vienen de frente.
-  sources: [RGC anexo I.5]
+  sources: [RGC anexo I.5.4.1]
 
 - id: maniobras-035
   section: Parada y estacionamiento
@@ -617,7 +617,7 @@
     Es un cebreado enmarcado por una línea continua, y una motocicleta no debe entrar en él ni para
     circular, ni para parar, ni para estacionar. Aunque parezca un espacio libre, sirve para separar
     y encauzar el tráfico.
-  sources: [RGC anexo I.5, RGC art. 91.2.e]
+  sources: [RGC anexo I.5.4.6, RGC art. 91.2.e]
 
 - id: maniobras-044
   section: Dónde no parar ni estacionar

@@ -240,7 +240,7 @@
     Un carril reservado es para los vehículos que indica su señalización, y la línea continua prohíbe entrar
     en él. Ni la retención ni el poco espacio que ocupa una moto crean una excepción, aunque no se moleste
     al autobús.
-  sources: [RGC art. 35.1, RGC anexo I.5, Señal S-51a]
+  sources: [RGC art. 35.1, RGC anexo I.5.4.1, Señal S-51a]
 
 - id: uso-via-018
   section: Carriles reservados
@@ -256,7 +256,7 @@
     Si la línea es discontinua, los demás vehículos pueden usar el carril reservado para una maniobra como
     el giro, respetando la preferencia de los autorizados. Quedan excluidos el adelantamiento, la parada, el
     estacionamiento y el cambio de sentido.
-  sources: [Señal S-51a, RGC anexo I.5]
+  sources: [Señal S-51a, RGC anexo I.5.4.1]
 
 - id: uso-via-019
   section: Carriles reservados
