@@ -33,8 +33,8 @@
     - right: una motocicleta con sidecar.
   explanation: >-
     El sidecar va a un lado de la moto, y por eso las tres ruedas quedan asimétricas. En un triciclo de
-    motor son simétricas. Con 250 cm³ tampoco puede ser un ciclomotor, que no pasa de 50 cm³.
-  sources: [LSV anexo I.14.b, RGVeh anexo II.A]
+    motor son simétricas. Tampoco puede ser un ciclomotor, porque los ciclomotores no son automóviles.
+  sources: [LSV anexo I.12, LSV anexo I.13, LSV anexo I.14.b, RGVeh anexo II.A]
 
 - id: permisos-004
   section: Permisos y edades
