@@ -76,7 +76,7 @@
     Los estrechamientos están entre los lugares donde es obligatorio circular a velocidad moderada,
     igual que las glorietas, los pasos a nivel y los puntos con poca visibilidad. No es un simple
     consejo ni depende de que haya una señal o venga alguien de frente.
-  sources: [RGC art. 46.1.h]
+  sources: [RGC art. 46.1.h, Señal P-17]
 
 - id: velocidad-007
   section: Límites fuera de poblado
