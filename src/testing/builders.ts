@@ -1,13 +1,6 @@
-import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
-import { mersenne } from 'pure-rand/generator/mersenne';
 import { createAnswer } from '../app/models/answer';
 import { indexBank } from '../app/models/bank';
 import { NEW_PROFILE, recordAnswers } from '../app/models/profile';
-
-export function seeded(seed) {
-  const generator = mersenne(seed);
-  return () => uniformFloat64(generator);
-}
 
 export const aQuestion = (id, overrides = {}) => ({
   id,

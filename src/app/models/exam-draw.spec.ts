@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aBank, seeded } from '../../testing/builders';
+import { aBank } from '../../testing/builders';
+import { seeded } from '../../testing/seeded';
 import { drawExam } from './exam-draw';
 
 const fromTopic = (ids, bank, topic) => ids.filter((id) => bank.byId.get(id).topicId === `topic-${topic}`).length;

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aBank, anAnswer, profileWith, seeded } from '../../testing/builders';
+import { aBank, anAnswer, profileWith } from '../../testing/builders';
+import { seeded } from '../../testing/seeded';
 import { AFTER_LOGS, logs } from '../../testing/logs';
 import { deckOf, dueCards } from './card-state';
 import { newAllowance } from './day-totals';

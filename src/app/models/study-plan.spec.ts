@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aBank, seeded } from '../../testing/builders';
+import { aBank } from '../../testing/builders';
+import { seeded } from '../../testing/seeded';
 import { afterSitting, aLearner, planInput } from '../../testing/plan-builders';
 import { dayAfter } from './day';
 import { choose, createAttempt } from './exam';

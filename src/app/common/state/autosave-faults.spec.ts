@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { describe, expect, it } from 'vitest';
-import { aBank, anAnswer, seeded } from '../../../testing/builders';
+import { aBank, anAnswer } from '../../../testing/builders';
+import { seeded } from '../../../testing/seeded';
 import { aStudiedProfile, storedValuesOf } from '../../../testing/history';
 import { Device } from '../../../testing/memory-storage';
 import { failingWrites, openTab, recordsOf } from '../../../testing/tab';
