@@ -35,7 +35,14 @@ export const topicChart = (topics: readonly (Standing & { title: string })[]): C
         y: {
           grid: { display: false },
           border: { display: false },
-          ticks: { mirror: true, autoSkip: false, labelOffset: -15, padding: 0, color: ink, font: { size: 13 } },
+          ticks: {
+            mirror: true,
+            autoSkip: false,
+            labelOffset: -15,
+            padding: 0,
+            color: ink,
+            font: ({ chart }): { size: number } => ({ size: Math.min(13, chart.width / 24) }),
+          },
         },
       },
     },
