@@ -4,7 +4,7 @@ import { misspellings } from './spelling';
 
 const BEST_GUESS = 0.41;
 const POSITION =
-  /\b(opción|respuesta) [ABC]\b|\b(primera|segunda|tercera|última) (opción|respuesta)\b|(todas|ninguna de) las anteriores/;
+  /\b(opción|respuesta) [ABC]\b|\b(primera|segunda|tercera|última) (opción|respuesta)\b|([Tt]odas|[Nn]inguna de) las anteriores/;
 
 /** What is wrong with a well-formed bank: repeats, giveaways, letters, addresses and spelling. */
 export function bankFaults(bank: WrittenBank): string[] {
