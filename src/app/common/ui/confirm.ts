@@ -1,4 +1,5 @@
 import { Injectable, inject, Injector } from '@angular/core';
+import { onLeavingScreen } from './navigation';
 
 export interface Confirmation {
   readonly header: string;
@@ -14,6 +15,10 @@ export interface Confirmation {
 export class Confirm {
   private readonly injector = inject(Injector);
   private open?: Promise<HTMLIonAlertElement>;
+
+  constructor() {
+    onLeavingScreen(() => void this.dismiss());
+  }
 
   /** False at once if a question is already on show. */
   async ask({ header, message, yes, no = 'Cancelar', destructive }: Confirmation): Promise<boolean> {
@@ -37,7 +42,7 @@ export class Confirm {
   }
 
   /** Withdraws a question that no longer applies. */
-  async dismiss(): Promise<void> {
+  private async dismiss(): Promise<void> {
     await (await this.open)?.dismiss();
   }
 }

@@ -1,7 +1,14 @@
-import { inject, Injectable } from '@angular/core';
+import { DestroyRef, inject, Injectable } from '@angular/core';
+import { NavigationStart, Router } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
 
 export const HOME = '/tabs/home';
+
+/** For what is modal: the browser's buttons, a reminder or an exam's end can change the screen underneath it. */
+export function onLeavingScreen(handle: () => void): void {
+  const subscription = inject(Router).events.subscribe((event) => event instanceof NavigationStart && handle());
+  inject(DestroyRef).onDestroy(() => subscription.unsubscribe());
+}
 
 /** The ways to move between screens, which know each other only by URL. */
 @Injectable({ providedIn: 'root' })

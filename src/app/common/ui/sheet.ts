@@ -2,6 +2,7 @@ import { Component, type ElementRef, input, signal, viewChild } from '@angular/c
 import { mdiClose } from '@mdi/js';
 import { BACK_PRIORITY, onBackButton } from './back-button';
 import { Icon } from './icon';
+import { onLeavingScreen } from './navigation';
 
 /** A modal panel at the bottom of the screen. Wrap heavy content in `@if (sheet.isOpen())`. */
 @Component({
@@ -54,6 +55,7 @@ export class Sheet {
 
   constructor() {
     onBackButton(BACK_PRIORITY.sheet, () => this.close(), this.isOpen);
+    onLeavingScreen(() => this.isOpen() && this.close());
   }
 
   open(): void {

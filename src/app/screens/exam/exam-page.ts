@@ -60,9 +60,7 @@ export default class ExamPage {
       return !attempt || !isRunning(attempt);
     });
     effect(() => {
-      if (!isOver()) return;
-      void this.confirm.dismiss();
-      untracked(() => navigation.replace(`/result/${this.id}`));
+      if (isOver()) untracked(() => navigation.replace(`/result/${this.id}`));
     });
     afterRenderEffect(() => {
       this.position();
