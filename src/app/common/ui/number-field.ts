@@ -24,7 +24,7 @@ const STEP = 5;
           [formControl]="control"
           [attr.aria-invalid]="control.invalid"
           [attr.aria-describedby]="name() + '-error'"
-          (focus)="beforeTyping = value()"
+          (focus)="beforeTyping = typed = value()"
           (blur)="beforeTyping = undefined"
           (input)="type()"
         />
@@ -77,6 +77,8 @@ export class NumberField {
   protected readonly control = new FormControl('', { nonNullable: true });
   /** The value when the field took the focus. Typing "55" passes through "5", which must not be what stays. */
   protected beforeTyping?: number;
+  /** What typing last saved. `value` catches up only at the next render, which a quick second key beats. */
+  protected typed?: number;
 
   constructor() {
     effect(() => {
@@ -94,13 +96,15 @@ export class NumberField {
 
   protected type(): void {
     const next = this.control.valid ? Number(this.control.value) : (this.beforeTyping ?? this.value());
-    if (next !== this.value()) this.valueChange.emit(next);
+    if (next !== this.typed) this.valueChange.emit(next);
+    this.typed = next;
   }
 
   protected step(direction: 1 | -1): void {
     const { min, max } = this.limits();
     const next = Math.min(max, Math.max(min, this.value() + direction * STEP));
     this.control.setValue(String(next));
+    this.typed = next;
     this.valueChange.emit(next);
   }
 }
