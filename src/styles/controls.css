@@ -57,6 +57,7 @@
 /* One choice among a few, as labels around radio buttons. */
 .segments {
   display: flex;
+  flex-wrap: wrap;
   gap: 2px;
 
   label {

@@ -15,11 +15,18 @@ const SPANISH: readonly (readonly [string, string])[] = [
   ['Today, ', 'Hoy, '],
 ];
 
-function translate(root: ShadowRoot): void {
-  for (const element of root.querySelectorAll('[aria-label]')) {
+/** Its buttons move their labels into shadow roots of their own, so those are translated and watched too. */
+function translate(root: ShadowRoot, observer: MutationObserver): void {
+  observer.observe(root, { subtree: true, childList: true, attributeFilter: ['aria-label'] });
+  for (const element of root.querySelectorAll('*')) {
+    if (element.shadowRoot) translate(element.shadowRoot, observer);
     const label = element.getAttribute('aria-label') ?? '';
     const [english, spanish] = SPANISH.find(([start]) => label.startsWith(start)) ?? [];
-    if (english && spanish) element.setAttribute('aria-label', label.replace(english, spanish));
+    if (!english || !spanish) continue;
+    // The month on show must stay its button's name, for those who say it aloud to press it.
+    const attribute = element.matches('.calendar-month-year-toggle') ? 'title' : 'aria-label';
+    element.removeAttribute('aria-label');
+    element.setAttribute(attribute, label.replace(english, spanish));
   }
 }
 
@@ -61,9 +68,8 @@ export class DatetimePicker {
     afterNextRender(() => {
       const root = host.querySelector('ion-datetime')?.shadowRoot;
       if (!root) return;
-      const observer = new MutationObserver(() => translate(root));
-      observer.observe(root, { subtree: true, childList: true, attributeFilter: ['aria-label'] });
-      translate(root);
+      const observer: MutationObserver = new MutationObserver(() => translate(root, observer));
+      translate(root, observer);
       destroyRef.onDestroy(() => observer.disconnect());
     });
   }

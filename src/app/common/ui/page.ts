@@ -16,7 +16,7 @@ import { Navigation } from './navigation';
           <app-icon [path]="icons[kind]" />
         </button>
       }
-      <h1>{{ heading() }}</h1>
+      <h1 #title tabindex="-1">{{ heading() }}</h1>
       <ng-content select="[slot=end]" />
     </header>
     <ng-content select="[slot=below-header]" />
@@ -30,6 +30,7 @@ export class Page {
   private readonly navigation = inject(Navigation);
   private readonly outlet = inject(IonRouterOutlet);
   private readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
+  private readonly title = viewChild.required<ElementRef<HTMLElement>>('title');
   protected readonly icons = { back: mdiArrowLeft, close: mdiClose, step: mdiArrowLeft };
 
   readonly heading = input.required<string>();
@@ -56,6 +57,12 @@ export class Page {
 
   scrollToTop(): void {
     this.scroller().nativeElement.scrollTop = 0;
+  }
+
+  /** For a screen that changes in place. Ionic does the same on arriving at another. */
+  announce(): void {
+    this.scrollToTop();
+    this.title().nativeElement.focus({ preventScroll: true });
   }
 
   protected pressLeave(): void {

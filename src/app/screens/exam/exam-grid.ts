@@ -15,11 +15,11 @@ import { blankCount, type ExamAttempt } from '../../models/exam';
           [class.answered]="cell.letter"
           [class.doubtful]="cell.isDoubtful"
           [attr.aria-current]="$index === position()"
-          [attr.aria-label]="cell.label"
           (click)="jump.emit($index)"
         >
-          <span class="display">{{ $index + 1 }}</span>
-          <small>{{ cell.letter ?? '–' }}</small>
+          <span class="unseen">{{ cell.label }}</span>
+          <span class="display" aria-hidden="true">{{ $index + 1 }}</span>
+          <small aria-hidden="true">{{ cell.letter ?? '–' }}</small>
           @if (cell.isDoubtful) {
             <app-icon [path]="flag" />
           }

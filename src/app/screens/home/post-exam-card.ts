@@ -8,7 +8,8 @@ import { EXAM_PASSED } from '../../models/settings';
   selector: 'app-post-exam-card',
   imports: [ExamDateField],
   template: `
-    <div class="board" aria-live="polite" data-testid="post-exam">
+    <!-- It takes the focus from its buttons, which go when pressed. -->
+    <div #board class="board" tabindex="-1" aria-live="polite" data-testid="post-exam">
       @if (store.settings().examPassed) {
         <h2 class="headline">¡Enhorabuena!</h2>
         <p>Teórico superado. Ya no recibirás recordatorios. Ahora, a por el práctico.</p>
@@ -18,8 +19,8 @@ import { EXAM_PASSED } from '../../models/settings';
       } @else {
         <h2 class="headline">¿Qué tal el examen?</h2>
         <div class="pair">
-          <button class="button" (click)="hasFailed.set(true)">He suspendido</button>
-          <button class="button main" (click)="store.changeSettings(passed)">He aprobado</button>
+          <button class="button" (click)="hasFailed.set(true); board.focus()">He suspendido</button>
+          <button class="button main" (click)="store.changeSettings(passed); board.focus()">He aprobado</button>
         </div>
       }
     </div>

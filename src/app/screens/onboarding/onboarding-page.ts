@@ -1,4 +1,4 @@
-import { Component, computed, inject, signal } from '@angular/core';
+import { afterRenderEffect, Component, computed, inject, signal, viewChild } from '@angular/core';
 import { FormControl, FormGroup } from '@angular/forms';
 import { Figures } from '../../common/state/figures';
 import { Reminders } from '../../common/state/reminders';
@@ -38,6 +38,7 @@ const HEADINGS = ['Teórica Moto', 'Tu examen', 'Un aviso al día'] as const;
 export default class OnboardingPage {
   private readonly store = inject(Store);
   private readonly navigation = inject(Navigation);
+  private readonly page = viewChild.required(Page);
   protected readonly reminders = inject(Reminders);
   protected readonly figures = inject(Figures);
 
@@ -50,6 +51,13 @@ export default class OnboardingPage {
     examDate: new FormControl<Day | null>(null),
     reminderTime: new FormControl(DEFAULT_SETTINGS.reminderTime, { nonNullable: true }),
   });
+
+  constructor() {
+    afterRenderEffect(() => {
+      this.step();
+      this.page().announce();
+    });
+  }
 
   /** It does not wait for the system's question, which a browser may leave unanswered for ever. */
   protected finish(wantsReminders: boolean): void {
