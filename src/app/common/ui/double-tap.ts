@@ -5,7 +5,7 @@ const WITHIN = { ms: 300, pixels: 24 } as const;
  * option, or a dialog's button. Controls that are meant to be tapped repeatedly sit inside `[data-repeatable]`.
  */
 export function ignoreDoubleTaps(): void {
-  let last: MouseEvent | undefined;
+  let last: Pick<MouseEvent, 'timeStamp' | 'clientX' | 'clientY'> | undefined;
   const filter = (tap: MouseEvent): void => {
     // A keyboard or a screen reader clicks with no count, and a label repeats its click on its input.
     if (tap.detail === 0 || (tap.target as Element).closest('[data-repeatable], label')) return;
@@ -17,7 +17,7 @@ export function ignoreDoubleTaps(): void {
       tap.stopPropagation();
       tap.preventDefault();
     } else {
-      last = tap;
+      last = { timeStamp: tap.timeStamp, clientX: tap.clientX, clientY: tap.clientY };
     }
   };
   document.addEventListener('click', filter, { capture: true });
