@@ -1,16 +1,32 @@
 import { expect } from '@playwright/test';
+import { createAnswer } from '../../src/app/models/answer';
+import { NEW_PROFILE, recordAnswers } from '../../src/app/models/profile';
 import { DEFAULT_SETTINGS } from '../../src/app/models/settings';
+import { aStudiedProfile, storedValuesOf } from '../../src/testing/history';
 import { bank } from './content';
 import { readKeys, writeKeys } from './database';
 
 /** A file on the app's origin that runs none of its code. */
 const QUIET_PAGE = 'icons/icon.svg';
 
+/** A past answer to one of the bank's questions. `at` without an offset is local time. */
+export const answerTo = (question, right, at) =>
+  createAnswer(question, (question.correctIndex + Number(!right)) % 3, {
+    id: `${question.id}-${at}`,
+    mode: 'endless',
+    at: new Date(at),
+  });
+
+/** Results for `answer`: so many right, then so many wrong. */
+export const marks = (right, wrong = 0) => [...Array(right).fill(true), ...Array(wrong).fill(false)];
+
 /** Uses the app as a learner would. Ionic keeps visited pages in the document, so only what is visible counts. */
 export class App {
   constructor(page, url) {
     this.page = page;
     this.url = url;
+    /** There are two while one page slides over another. */
+    this.titles = page.locator('h1').filter({ visible: true });
   }
 
   id(testId) {
@@ -30,6 +46,7 @@ export class App {
   /** Waits out the slide between pages, and the moment in which a tap on the same spot is a double tap. */
   async tap(target) {
     const locator = typeof target === 'string' || target instanceof RegExp ? this.control(target) : target;
+    await expect(this.titles.nth(1)).toBeHidden();
     await locator.click({ trial: true });
     const { x, y, width, height } = await locator.boundingBox();
     const spot = [x + width / 2, y + height / 2];
@@ -37,6 +54,22 @@ export class App {
       await this.page.waitForTimeout(320);
     this.lastSpot = spot;
     await locator.click();
+  }
+
+  /** From here on, time passes only by `page.clock.runFor`, however loaded the machine is. */
+  async pauseClock() {
+    await this.page.clock.pauseAt((await this.now()) + 20_000);
+    await this.page.clock.runFor(1000);
+  }
+
+  /** Two touches on one spot, each followed by 80 ms of the paused clock. */
+  async doubleTap(locator) {
+    await locator.tap({ trial: true });
+    const { x, y, width, height } = await locator.boundingBox();
+    for (let touch = 0; touch < 2; touch++) {
+      await this.page.touchscreen.tap(x + width / 2, y + height / 2);
+      await this.page.clock.runFor(80);
+    }
   }
 
   async tab(name) {
@@ -67,6 +100,39 @@ export class App {
     await this.open(route);
   }
 
+  /** Opens the app as someone who has given these answers. */
+  async openWith({ answers = [], examAttempts = [], settings = {} }, route = '') {
+    const onboarded = { ...DEFAULT_SETTINGS, onboardingDone: true, ...settings };
+    await this.seed(storedValuesOf(recordAnswers({ ...NEW_PROFILE, settings: onboarded, examAttempts }, answers)));
+    await this.open(route);
+  }
+
+  /** Opens the app on the history that `aStudiedProfile` makes of these options, and returns that profile. */
+  async openStudied(options, route = '') {
+    await this.kill();
+    const profile = aStudiedProfile(bank, { now: await this.now(), ...options });
+    await writeKeys(this.page, storedValuesOf(profile));
+    await this.open(route);
+    return profile;
+  }
+
+  /** Closes the app once it has saved, and opens it again at this time. */
+  async reopenAt(time, route = '') {
+    await this.saved();
+    await this.kill();
+    await this.page.clock.setSystemTime(new Date(time));
+    await this.open(route);
+  }
+
+  now() {
+    return this.page.evaluate(() => Date.now());
+  }
+
+  /** Waits until the screen with this title is the only one on show. */
+  async expectScreen(title) {
+    await expect(this.titles).toHaveText([title]);
+  }
+
   /** The stored keys, once the app has finished writing. */
   async saved() {
     const isIdle = async () => {
@@ -83,11 +149,13 @@ export class App {
     await this.tap(/^Fecha del examen/);
     const calendar = this.page.locator('ion-datetime.datetime-ready');
     const wanted = `.calendar-month:nth-child(2) [data-day="${date}"][data-month="${month}"][data-year="${year}"]`;
-    await expect(async () => {
-      if ((await calendar.locator(wanted).count()) === 0)
-        await calendar.getByRole('button', { name: 'Mes siguiente' }).click();
-      await calendar.locator(wanted).click({ timeout: 1000 });
-    }).toPass();
+    const title = calendar.locator('.calendar-month-year-toggle');
+    for (let shown = await title.textContent(); !(await calendar.locator(wanted).count());) {
+      await calendar.getByRole('button', { name: 'Mes siguiente' }).click();
+      await expect(title).not.toHaveText(shown);
+      shown = await title.textContent();
+    }
+    await calendar.locator(wanted).click();
     await this.tap('Guardar');
   }
 
@@ -103,9 +171,12 @@ export class App {
   async question() {
     const text = (await this.id('question-text').textContent()).trim();
     const shown = await this.id('option').allTextContents();
-    return bank.questions.find(
+    const alike = bank.questions.filter(
       (q) => q.text === text && q.options.every((option, index) => shown[index].includes(option)),
     );
+    if (alike.length < 2) return alike[0];
+    const card = await this.page.locator('app-question-card').filter({ visible: true }).innerHTML();
+    return alike.find((q) => card.includes(q.imageAsset)) ?? alike[0];
   }
 
   /** Picks the right option, or a wrong one, in practice or in an exam. Returns the question. */
@@ -136,5 +207,70 @@ export class App {
       if (await this.id('next').count()) await this.next();
     }
     return questions;
+  }
+
+  /** As `answer`, but from inside the page, for long runs. It stops early if the practice ends. */
+  async answerQuickly(results) {
+    await expect(this.id('option')).toHaveCount(3);
+    const run = async ([json, results]) => {
+      const questions = JSON.parse(json);
+      const shown = (id) =>
+        [...document.querySelectorAll(`[data-testid=${id}]`)].filter((element) => element.checkVisibility());
+      const place = () => location.hash + shown('position')[0]?.textContent;
+      const until = async (holds) => {
+        while (!holds()) await new Promise((resolve) => setTimeout(resolve));
+      };
+      const [route, ids] = [location.hash, []];
+      for (const right of results) {
+        if (location.hash !== route) break;
+        const [[stem], options] = [shown('question-text'), shown('option')];
+        const picture = stem.parentElement.querySelector('img')?.src ?? '';
+        const question = questions.find(
+          (q) =>
+            q.text === stem.textContent.trim() &&
+            picture.endsWith(q.imageAsset ?? '') &&
+            q.options.every((option, index) => options[index].textContent.includes(option)),
+        );
+        const option = options[(question.correctIndex + Number(!right)) % 3];
+        option.click();
+        await until(() => option.ariaPressed === 'true');
+        ids.push(question.id);
+        const [before, [next]] = [place(), shown('next')];
+        next?.click();
+        await until(() => !next || place() !== before);
+      }
+      return ids;
+    };
+    const ids = await this.page.evaluate(run, [JSON.stringify(bank.questions), results]);
+    return ids.map((id) => bank.byId.get(id));
+  }
+
+  /** From Home. */
+  async startExam() {
+    await this.tap(this.id('start-exam'));
+    await this.expectScreen('Simulacro');
+  }
+
+  /** From Home, or another screen with that control. */
+  async startPractice(testId) {
+    await this.tap(this.id(testId));
+    await expect(this.id('option')).toHaveCount(3);
+    await expect(this.titles).toHaveCount(1);
+  }
+
+  /** Leaves a practice in which something was answered, by way of its summary. */
+  async finishPractice() {
+    await this.tap('Terminar');
+    await this.expectScreen('Resumen');
+    await this.tap(/inicio$/i);
+    await this.expectScreen('Teórica Moto');
+  }
+
+  /** Hands in an exam that has blanks or doubts. */
+  async submitAnyway() {
+    await this.tap('Corregir');
+    await expect(this.page.getByRole('alertdialog')).toBeVisible();
+    await this.tap('Corregir');
+    await this.expectScreen('Resultado');
   }
 }

@@ -1,0 +1,121 @@
+import { answerTo } from './support/app';
+import { bank } from './support/content';
+import { expect, test } from './support/test';
+
+const [first, second, third] = bank.questions;
+
+async function answerOne(app) {
+  await app.startPractice('start-endless');
+  await app.choose();
+  await app.finishPractice();
+}
+
+const studyDays = async (app) => (await app.saved()).answers.map(({ studyDay }) => studyDay);
+
+test.describe('on a Monday evening', () => {
+  test.use({ now: '2027-01-04T20:00:00+01:00' });
+
+  test('acceptance check 6: answers at 01:30 count for the day before', async ({ app }) => {
+    await app.openOnboarded();
+    await answerOne(app);
+    await expect(app.id('streak')).toHaveText('1');
+
+    await app.reopenAt('2027-01-05T01:30');
+    await answerOne(app);
+    expect(await studyDays(app)).toEqual(['2027-01-04', '2027-01-04']);
+    await expect(app.id('streak')).toHaveText('1');
+    await expect(app.id('new')).not.toHaveText('20 nuevas');
+  });
+});
+
+test('acceptance check 7: two study days later the streak is 0 on Home and Stats', async ({ app }) => {
+  await app.openWith({ answers: [3, 4, 5].map((day) => answerTo(first, true, `2027-01-0${day}T09:00`)) });
+  await expect(app.id('streak')).toHaveText('3');
+  await app.reopenAt('2027-01-06T10:00');
+  await expect(app.id('streak')).toHaveText('3');
+
+  await app.reopenAt('2027-01-07T10:00');
+  await expect(app.id('streak')).toHaveText('0');
+  await app.tab('Progreso');
+  await expect(app.id('stats-streak')).toHaveText('0');
+  await expect(app.id('best-streak')).toHaveText('3');
+});
+
+test('the study day still turns at 04:00 on the nights when the clocks change', async ({ app }) => {
+  await app.openOnboarded();
+  for (const time of ['2027-03-28T04:30+02:00', '2027-10-31T03:30+01:00']) {
+    await app.reopenAt(time);
+    await answerOne(app);
+  }
+  expect(await studyDays(app)).toEqual(['2027-03-28', '2027-10-30']);
+});
+
+test.describe('ten minutes before midnight', () => {
+  test.use({ now: '2027-01-05T23:50:00+01:00' });
+
+  test('acceptance check 8: an exam tomorrow is "Mañana"', async ({ app }) => {
+    await app.openOnboarded({ examDate: '2027-01-06' });
+    await expect(app.id('countdown')).toHaveText('Mañana');
+  });
+
+  test('with Home open, the countdown turns at midnight and the rest at 04:00', async ({ app, page }) => {
+    const answers = [answerTo(first, true, '2027-01-04T09:00'), answerTo(second, true, '2027-01-05T09:00')];
+    await app.openWith({ answers, settings: { examDate: '2027-01-06' } });
+    const expectFigures = async (countdown, due, fresh) => {
+      await expect(app.id('countdown')).toHaveText(countdown);
+      await expect(app.id('due')).toHaveText(due);
+      await expect(app.id('new')).toHaveText(fresh);
+    };
+    await expectFigures('Mañana', '1 repaso', '19 nuevas');
+    await page.clock.fastForward('11:00');
+    await expectFigures('Hoy', '1 repaso', '19 nuevas');
+    await page.clock.fastForward('04:00:00');
+    await expectFigures('Hoy', '2 repasos', '20 nuevas');
+    await expect(app.id('streak')).toHaveText('2');
+    await page.clock.fastForward('24:00:00');
+    await expect(app.id('streak')).toHaveText('0');
+  });
+});
+
+test('Home counts as due only what is due, and lists new questions apart', async ({ app }) => {
+  const answers = [
+    answerTo(first, true, '2027-01-03T09:00'),
+    answerTo(second, true, '2027-01-03T09:01'),
+    answerTo(second, true, '2027-01-04T09:00'),
+    answerTo(third, false, '2027-01-05T09:00'),
+  ];
+  await app.openWith({ answers });
+  await expect(app.id('due')).toHaveText('2 repasos');
+  await expect(app.id('new')).toHaveText('19 nuevas');
+  await expect(app.id('for-today')).toHaveText('21');
+  await expect(app.id('start-mistakes')).toContainText('1 pendiente');
+});
+
+test.describe('after the exam date', () => {
+  test.beforeEach(({ app }) => app.openOnboarded({ examDate: '2027-01-04', remindersOn: true }));
+
+  test('a card replaces the countdown, and a pass is congratulated and stops reminders', async ({ app }) => {
+    await expect(app.id('post-exam')).toContainText('¿Qué tal el examen?');
+    await expect(app.id('countdown')).toHaveCount(0);
+    await app.tap('He aprobado');
+    expect((await app.saved()).settings.remindersOn).toBe(false);
+    await app.open();
+    await expect(app.id('post-exam')).toContainText('¡Enhorabuena!');
+    await expect(app.id('start-smart')).toBeVisible();
+  });
+
+  test('a fail asks for a new date, and the plan starts again', async ({ app }) => {
+    await app.tap('He suspendido');
+    await app.pickExamDate('2027-01-20');
+    await expect(app.id('countdown')).toHaveText('Faltan 15 días');
+    await expect(app.id('post-exam')).toHaveCount(0);
+    await app.startPractice('start-plan');
+  });
+
+  test('a fail with no new date yet leads back to Smart practice', async ({ app }) => {
+    await app.tap('He suspendido');
+    await app.tap('Aún no tengo fecha');
+    await expect(app.id('countdown')).toHaveText('Sin fecha');
+    await expect(app.id('post-exam')).toHaveCount(0);
+  });
+});

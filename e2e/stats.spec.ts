@@ -1,0 +1,101 @@
+import { createAttempt } from '../src/app/models/exam';
+import { answerTo, marks } from './support/app';
+import { bank, topics } from './support/content';
+import { expect, test } from './support/test';
+
+const chart = (page, title) => page.locator('section').filter({ has: page.getByRole('heading', { name: title }) });
+
+test('with no data Stats invites practice, and then shows it', async ({ app }) => {
+  await app.openOnboarded({}, '/tabs/stats');
+  await expect(app.text('Aún no hay datos')).toBeVisible();
+  await app.tap('Empezar a practicar');
+  await app.answerQuickly(marks(1));
+  await app.finishPractice();
+  await app.tab('Progreso');
+  await expect(app.id('stats-streak')).toHaveText('1');
+  await expect(app.text(/Aún no has hecho ninguno/)).toBeVisible();
+});
+
+test('the three charts are drawn, and give their values in words', async ({ app, page }) => {
+  const [overdue, missed, ...known] = bank.questions.slice(0, 5);
+  const answers = [
+    answerTo(overdue, true, '2027-01-01T09:00'),
+    answerTo(missed, false, '2027-01-05T09:00'),
+    ...known.map((question) => answerTo(question, true, '2027-01-05T09:01')),
+  ];
+  // An exam left blank, which must stay out of the accuracy.
+  const ids = bank.questions.slice(-20).map(({ id }) => id);
+  await app.openWith({ answers, examAttempts: [createAttempt('blank', ids, new Date('2027-01-05T09:10'))] });
+  await app.tap('Inicio');
+  await app.tab('Progreso');
+
+  await expect(chart(page, 'Aciertos en los últimos 30 días').getByRole('listitem')).toHaveText([
+    '1 ene: 100% de aciertos',
+    '5 ene: 75% de aciertos',
+  ]);
+  await expect(chart(page, 'Repasos de los próximos 14 días').getByRole('listitem')).toHaveText([
+    /5 ene: 2 repasos/,
+    /6 ene: 3 repasos/,
+    ...Array(12).fill(/: 0 repasos/),
+  ]);
+  await expect(chart(page, 'Por temas').getByRole('listitem')).toContainText(topics.map(({ title }) => title));
+  const painted = (canvases) =>
+    canvases.filter((c) => c.getContext('2d').getImageData(0, 0, c.width, c.height).data.some(Boolean)).length;
+  await expect.poll(() => page.locator('canvas').evaluateAll(painted)).toBeGreaterThanOrEqual(2);
+});
+
+test('Home and Stats agree on readiness and streak, and the history has every exam', async ({ app }) => {
+  const { cardStates, examAttempts } = await app.openStudied({ answers: 800 });
+  const strength = Object.values(cardStates)
+    .filter(({ lastResult }) => lastResult === 'correct')
+    .reduce((sum, { intervalDays }) => sum + Math.min(intervalDays, 21) / 21, 0);
+  const readiness = `${Math.round((100 * strength) / bank.questions.length)}%`;
+  await expect(app.id('readiness')).toHaveText(readiness);
+  await expect(app.id('streak')).toHaveText('8');
+  await app.tab('Progreso');
+  await expect(app.id('stats-readiness')).toHaveText(readiness);
+  await expect(app.id('stats-streak')).toHaveText('8');
+  await expect(app.id('best-streak')).toHaveText('8');
+
+  await app.tap('Ver más simulacros');
+  await expect(app.id('attempt')).toContainText(examAttempts.toReversed().map(({ score }) => `${score}/20`));
+  await app.tap(app.id('attempt').last());
+  await expect(app.id('score')).toHaveText(`${examAttempts[0].score}/20`);
+  await app.tap('Inicio');
+  await expect(app.id('readiness')).toBeVisible();
+});
+
+test('there is no pass estimate at first, however often a few questions are crammed', async ({ app }) => {
+  const answers = Array.from({ length: 300 }, (_, turn) =>
+    answerTo(bank.questions[turn % 10], true, Date.parse('2027-01-05T08:00') + turn * 10_000),
+  );
+  await app.openWith({ answers });
+  for (const tab of ['Inicio', 'Progreso']) {
+    await app.tab(tab);
+    await app.expectScreen(tab === 'Inicio' ? 'Teórica Moto' : tab);
+    await expect(app.text(/Todavía es pronto para saberlo/)).toBeVisible();
+    await expect(app.id('estimate')).toHaveCount(0);
+  }
+});
+
+test('with enough evidence Home and Stats give one range, and three topics to practise', async ({ app, page }) => {
+  await app.openStudied({ answers: 600 });
+  await expect(app.id('estimate')).toHaveText(/^Del \d+ al \d+\s%$/);
+  const range = await app.id('estimate').textContent();
+  const card = page.locator('app-estimate-card').filter({ visible: true });
+  const buttons = card.getByRole('link', { name: /^Practicar / });
+
+  for (const [index, tab] of ['Inicio', 'Progreso'].entries()) {
+    await app.tab(tab);
+    await app.expectScreen(tab === 'Inicio' ? 'Teórica Moto' : tab);
+    await expect(app.id('estimate')).toHaveText(range);
+    await expect(card).toContainText('con preguntas de este banco');
+    await expect(card).toContainText(/por primera vez las aciertas el (7|8)\d\s%/);
+    await expect(buttons).toHaveCount(3);
+    const label = await buttons.nth(index).getAttribute('aria-label');
+    await app.tap(buttons.nth(index));
+    await app.expectScreen('Práctica del tema');
+    expect((await app.question()).topicId).toBe(topics.find(({ title }) => label === `Practicar ${title}`).id);
+    await app.tap('Terminar');
+  }
+});
