@@ -7,8 +7,14 @@ const PATIENCE_MS = { read: 8000, write: 60_000 } as const;
 /** localForage's name for IndexedDB. */
 const INDEXED_DB = 'asyncStorage';
 
+/** What Ionic Storage wraps. */
+interface LocalForage {
+  setDriver(driver: string): Promise<void>;
+}
+
 /** Ionic Storage on IndexedDB alone: its fallback would show an empty localStorage to a learner whose data is here. */
 export class Database implements KeyValue {
+  private storage?: Storage;
   private connection?: Promise<Storage>;
 
   get(key: string): Promise<unknown> {
@@ -33,18 +39,25 @@ export class Database implements KeyValue {
     return navigator.locks.request('saved-data', { signal: AbortSignal.timeout(PATIENCE_MS.write) }, work);
   }
 
-  /** Asks the browser not to evict the data when space runs short. It may refuse. */
+  /** Asks the browser not to evict the data when space runs short. It may refuse, or have no way to be asked. */
   async askToPersist(): Promise<void> {
-    if (isSecureContext) await navigator.storage.persist().catch(() => false);
+    if ('storage' in navigator) await navigator.storage.persist().catch(() => false);
   }
 
   private async call<T>(action: (storage: Storage) => Promise<T>, patienceMs: number): Promise<T> {
-    this.connection ??= new Storage({ driverOrder: [INDEXED_DB] }).create();
+    this.connection ??= this.connect();
     try {
       return await firstValueFrom(from(this.connection.then(action)).pipe(timeout(patienceMs)));
     } catch (error) {
       this.connection = undefined;
       throw error;
     }
+  }
+
+  /** Starts the same instance again after a failure: one whose open failed or hung breaks every instance made later. */
+  private async connect(): Promise<Storage> {
+    if (!this.storage) return (this.storage = new Storage({ driverOrder: [INDEXED_DB] })).create();
+    await (this.storage['_db'] as LocalForage).setDriver(INDEXED_DB);
+    return this.storage;
   }
 }
