@@ -11,7 +11,9 @@ import { Navigation } from './common/ui/navigation';
 export function startBackgroundWork(injector: Injector): void {
   const navigation = injector.get(Navigation);
   injector.get(Reminders).whenTapped((kind) => {
-    if (injector.get(ExamRunner).attempt() || injector.get(Router).url.startsWith('/practice')) return;
+    const { url } = injector.get(Router);
+    const isPractising = url.startsWith('/practice') && url !== '/practice/summary';
+    if (injector.get(ExamRunner).attempt() || (isPractising && kind === 'study')) return;
     const plan = injector.get(Figures).plan();
     // Home has the post-exam card, and what is left of a plan whose questions are done.
     if (kind === 'post-exam' || plan?.queue.length === 0) navigation.home();

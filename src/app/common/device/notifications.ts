@@ -16,7 +16,7 @@ const permissionFrom = (status: Promise<PermissionStatus>): Promise<Permission> 
 export const checkPermission = (): Promise<Permission> => permissionFrom(LocalNotifications.checkPermissions());
 export const requestPermission = (): Promise<Permission> => permissionFrom(LocalNotifications.requestPermissions());
 
-/** Call only with permission, or the plugin asks for it. Rejects unless the system now holds them all. */
+/** Schedule only with permission, or the plugin asks for it. Rejects unless the system now holds them all. */
 export async function replacePending(reminders: readonly Reminder[]): Promise<void> {
   await LocalNotifications.cancelAll();
   if (reminders.length === 0) return;

@@ -69,6 +69,8 @@ export class Reminders {
     const permission = await checkPermission();
     if (permission !== 'granted') {
       this.scheduled = undefined;
+      // What was scheduled before a revocation would be out of date by the time it was allowed again.
+      if (permission === 'denied') await replacePending([]);
     } else if (this.awaitingPermission) {
       this.awaitingPermission = false;
       this.store.changeSettings({ remindersOn: true });
