@@ -1,0 +1,155 @@
+import { open, readFile } from 'node:fs/promises';
+import { MAX_BACKUP_MB, writeBackup } from '../src/app/models/backup';
+import { logOf } from './support/database';
+import { aLearner, homeFigures, resetProgress } from './support/learner';
+import { test as phoneTest } from './support/phone';
+import { faultyStorage } from './support/storage-faults';
+import { expect, test } from './support/test';
+
+const FILE_NAME = 'teorica-moto-2027-01-05.json';
+const status = (app) => app.id('data-status');
+const aFile = (text, name = 'copia.json') => ({ name, mimeType: 'application/json', buffer: Buffer.from(text) });
+
+function backupOf({ settings, cardStates, answers, examAttempts }) {
+  return writeBackup({ settings, cardStates, answers, examAttempts }, new Date('2027-01-04T21:30:00+01:00'));
+}
+
+async function pick(app, file) {
+  const chooser = app.page.waitForEvent('filechooser');
+  await app.tap(/^Restaurar una copia/);
+  await (await chooser).setFiles(file);
+}
+
+async function restore(app, file) {
+  await pick(app, file);
+  await app.tap(/^Restaurar$/);
+  await expect(status(app)).toHaveText('Copia restaurada.');
+}
+
+async function expectRefusal(app, file, cause) {
+  await pick(app, file);
+  await expect(status(app)).toContainText(cause);
+  await expect(status(app)).toContainText('No se ha cambiado nada');
+}
+
+test('bad files are refused and change nothing, and the download restores the same figures', async ({ app, page }) => {
+  const profile = await app.openStudied({ answers: 700, settings: { examDate: '2027-01-26' } });
+  const [figures, before] = [await homeFigures(app), await app.saved()];
+  await app.tap('Ajustes');
+  const downloading = page.waitForEvent('download');
+  await app.tap(/^Exportar una copia/);
+  const download = await downloading;
+  expect(download.suggestedFilename()).toBe(FILE_NAME);
+  const text = await readFile(await download.path(), 'utf8');
+
+  await expectRefusal(app, aFile(''), 'vacío');
+  await expectRefusal(app, aFile(text.slice(0, text.length / 2)), 'incompleta');
+  await expectRefusal(app, aFile('{}'), 'no es una copia');
+  await expectRefusal(app, aFile(JSON.stringify({ ...JSON.parse(text), format: 99 })), 'versión más nueva');
+  expect(await app.saved()).toEqual(before);
+
+  await resetProgress(app);
+  await restore(app, aFile(text));
+  await app.tap('Volver');
+  expect(await homeFigures(app)).toEqual(figures);
+  await app.open();
+  expect(await homeFigures(app)).toEqual(figures);
+  const after = await app.saved();
+  expect(logOf(after)).toEqual(profile.answers);
+  expect([after.settings, after.examAttempts]).toEqual([before.settings, before.examAttempts]);
+});
+
+test('a file is described first, and replaces the progress only if the learner agrees', async ({ app, page }) => {
+  await app.openStudied({ answers: 700 });
+  const before = await app.saved();
+  const other = aLearner(200, { licenceClass: 'A1' });
+  // As an editor on Windows would save it.
+  const file = aFile('\uFEFF' + JSON.stringify(JSON.parse(backupOf(other)), null, 4).replaceAll('\n', '\r\n'));
+  await app.tap('Ajustes');
+  await pick(app, file);
+  await expect(page.getByRole('alertdialog')).toContainText(
+    /4 (de )?ene.*200 respuestas y 2 simulacros.*700 respuestas/,
+  );
+  await app.tap('Cancelar');
+  await expect(status(app).getByText(/./)).toHaveCount(0);
+  expect(await app.saved()).toEqual(before);
+
+  await restore(app, file);
+  await expect(page.getByRole('radio', { name: 'A1' })).toBeChecked();
+  const after = await app.saved();
+  expect(logOf(after)).toEqual(other.answers);
+  expect(Object.keys(after).filter((key) => key.startsWith('answers.'))).toEqual([]);
+});
+
+test('markup in a file stays text', async ({ app, page }) => {
+  const markup = '<img class="from-file" src="icons/icon.svg">';
+  const profile = aLearner(100);
+  const [exam] = profile.examAttempts;
+  const text = backupOf(profile)
+    .replaceAll(`"${exam.id}"`, JSON.stringify(markup))
+    .replaceAll(`"${exam.questionIds[0]}"`, JSON.stringify(markup));
+  await app.openOnboarded();
+  await app.tap('Ajustes');
+  await pick(app, aFile(text, `${markup}.json`));
+  await expect(page.getByRole('alertdialog')).toContainText('100 respuestas');
+  await expect(page.locator('.from-file')).toHaveCount(0);
+
+  await app.tap(/^Restaurar$/);
+  await expect(status(app)).toHaveText('Copia restaurada.');
+  await app.tap('Volver');
+  await app.tab('Progreso');
+  await app.tap(app.id('attempt'));
+  await expect(app.id('score')).toHaveText(`${exam.score}/20`);
+  await expect(page.locator('.from-file')).toHaveCount(0);
+});
+
+test('a file past the size limit is refused, and the limit stated', async ({ app }, testInfo) => {
+  const path = testInfo.outputPath('large.json');
+  const file = await open(path, 'w');
+  await file.truncate(MAX_BACKUP_MB * 1_000_000 + 1);
+  await file.close();
+  await app.openOnboarded({}, '/settings');
+  await expectRefusal(app, path, new RegExp(`demasiado grande.*${MAX_BACKUP_MB} MB`));
+});
+
+test('a restore that cannot be saved changes nothing', async ({ app, page }) => {
+  const setFaults = await faultyStorage(page);
+  await app.openStudied({ answers: 700 });
+  const [figures, before] = [await homeFigures(app), await app.saved()];
+  await setFaults({ write: 'fails' });
+  await app.tap('Ajustes');
+  await pick(app, aFile(backupOf(aLearner(200))));
+  await app.tap(/^Restaurar$/);
+  await expect(status(app)).toContainText('No se ha cambiado nada');
+
+  await setFaults({});
+  await app.tap('Volver');
+  expect(await homeFigures(app)).toEqual(figures);
+  await app.open();
+  expect(await app.saved()).toEqual(before);
+});
+
+phoneTest('on a phone the share sheet gets a file that restores', async ({ app, phone }) => {
+  const profile = await app.openStudied({ answers: 700 });
+  await app.tap('Ajustes');
+  await app.tap(/^Exportar una copia/);
+  await expect(status(app)).toHaveText('Copia exportada.');
+  expect(phone.shareSheet.received.map(({ name }) => name)).toEqual([FILE_NAME]);
+
+  await resetProgress(app);
+  await restore(app, aFile(phone.shareSheet.received[0].text));
+  expect(logOf(await app.saved())).toEqual(profile.answers);
+});
+
+phoneTest('a full phone is reported, and a closed share sheet is neither success nor error', async ({ app, phone }) => {
+  await app.openOnboarded({}, '/settings');
+  phone.files.isFull = true;
+  await app.tap(/^Exportar una copia/);
+  await expect(status(app)).toContainText('No se ha podido crear la copia');
+
+  phone.files.isFull = false;
+  phone.shareSheet.isDismissed = true;
+  await app.tap(/^Exportar una copia/);
+  await expect(status(app).getByText(/./)).toHaveCount(0);
+  expect(phone.shareSheet.received).toEqual([]);
+});

@@ -1,0 +1,144 @@
+// The native halves of the plugins, with the quirks that their Kotlin and Swift sources show. Each method takes the
+// call's options and the phone's time, and throws where the plugin rejects.
+
+/** iOS drops the rest without a word. */
+const MOST_PENDING = 64;
+
+export class Notifications {
+  permission = 'prompt';
+  /** What the learner answers when the system asks. */
+  reply = 'granted';
+  timesAsked = 0;
+  /** `rejects`, or `silently`, as on iOS, which resolves before the system has accepted anything. */
+  scheduleFails = null;
+  /** Scheduled for a time already past, and so shown at once. */
+  shown = [];
+  openedAlarmSettings = false;
+  #channels = new Set();
+  #held = new Map();
+  #platform;
+
+  constructor(platform) {
+    this.#platform = platform;
+  }
+
+  /** What the learner will get, soonest first. Android shows nothing on a channel that it does not know. */
+  get pending() {
+    return [...this.#held.values()]
+      .filter(({ channelId }) => this.#platform === 'ios' || !channelId || this.#channels.has(channelId))
+      .map(({ id, title, body, schedule }) => ({ id, title, body, at: new Date(schedule.at) }))
+      .sort((a, b) => a.at - b.at);
+  }
+
+  #ask() {
+    if (this.permission.startsWith('prompt')) {
+      this.timesAsked++;
+      this.permission = this.reply;
+    }
+    return { display: this.permission };
+  }
+
+  methods = {
+    checkPermissions: () => ({ display: this.permission }),
+    requestPermissions: () => this.#ask(),
+    createChannel: ({ id }) => {
+      if (this.#platform === 'ios') throw new Error('not implemented');
+      this.#channels.add(id);
+    },
+    schedule: ({ notifications }, now) => {
+      if (this.#ask().display !== 'granted') throw new Error('Notifications not enabled on this device');
+      if (this.scheduleFails === 'rejects') throw new Error('Unable to schedule');
+      for (const notification of this.scheduleFails ? [] : notifications) {
+        const { id, schedule, isExactNotification } = notification;
+        if (id !== (id | 0)) throw new Error('The identifier should be a Java int');
+        if (this.#platform === 'android' && isExactNotification !== false) this.openedAlarmSettings = true;
+        if (Date.parse(schedule.at) <= now) this.shown.push(notification);
+        else if (this.#held.has(id) || this.#held.size < MOST_PENDING) this.#held.set(id, notification);
+      }
+      return { notifications: notifications.map(({ id }) => ({ id })) };
+    },
+    getPending: () => ({ notifications: [...this.#held.values()] }),
+    getAll: (_, now) => ({
+      notifications: [...this.#held.values()].filter(({ schedule }) => Date.parse(schedule.at) > now),
+    }),
+    cancel: ({ notifications }) => {
+      if (!notifications?.length) throw new Error('Must provide notifications array as notifications option');
+      for (const { id } of notifications) this.#held.delete(id);
+    },
+    cancelAll: () => this.#held.clear(),
+  };
+}
+
+const located = ({ directory, path }) => `${directory}/${path}`;
+const parentOf = (path) => path.slice(0, path.lastIndexOf('/'));
+
+export class Files {
+  /** Text by `DIRECTORY/path`. */
+  texts = new Map();
+  isFull = false;
+  #folders = new Set();
+
+  #hasFolder(path) {
+    return !path.includes('/') || this.#folders.has(path);
+  }
+
+  #inside(folder) {
+    if (!this.#hasFolder(folder)) throw new Error('Folder does not exist');
+    return [...this.texts.keys()].filter((path) => parentOf(path) === folder);
+  }
+
+  #existing(file) {
+    if (!this.texts.has(located(file))) throw new Error('File does not exist');
+    return located(file);
+  }
+
+  methods = {
+    mkdir: (folder) => {
+      if (this.#hasFolder(located(folder))) throw new Error('Directory already exists');
+      this.#folders.add(located(folder));
+    },
+    readdir: (folder) => ({
+      files: this.#inside(located(folder)).map((path) => ({ name: path.split('/').at(-1), type: 'file' })),
+    }),
+    rmdir: (folder) => {
+      const paths = this.#inside(located(folder));
+      if (paths.length > 0 && !folder.recursive) throw new Error('Folder is not empty');
+      for (const path of paths) this.texts.delete(path);
+      this.#folders.delete(located(folder));
+    },
+    writeFile: (file) => {
+      const path = located(file);
+      if (this.isFull) throw new Error('No space left on device');
+      if (!file.encoding) throw new Error('The supplied data is not valid base64 content');
+      if (file.recursive) this.#folders.add(parentOf(path));
+      if (!this.#hasFolder(parentOf(path))) throw new Error('Missing parent directory');
+      this.texts.set(path, file.data);
+      return { uri: `file:///${path}` };
+    },
+    readFile: (file) => ({ data: this.texts.get(this.#existing(file)) }),
+    deleteFile: (file) => void this.texts.delete(this.#existing(file)),
+  };
+}
+
+export class ShareSheet {
+  isDismissed = false;
+  /** What the receiving app got. */
+  received = [];
+  #files;
+
+  constructor(files) {
+    this.#files = files;
+  }
+
+  methods = {
+    share: ({ files }) => {
+      if (this.isDismissed) throw new Error('Share canceled');
+      for (const path of files.map((uri) => uri.replace('file:///', ''))) {
+        // Android's file provider offers only the cache.
+        if (!path.startsWith('CACHE/')) throw new Error('Failed to find configured root');
+        this.received.push({ name: path.split('/').at(-1), text: this.#files.texts.get(path) });
+      }
+      return { activityType: '' };
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { createHash } from 'node:crypto';
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { serve } from '../../tools/static-server';
+import { WWW } from './content';
+import { test as base, expect } from './test';
+
+const SCRIPT = /(chunk|main)-([\w-]{8})\.js/g;
+
+/** Turns the build into the next one: every script has another name, and the page another title. */
+function rebuild(folder, title) {
+  const renamed = (text) => text.replaceAll(SCRIPT, '$1-$2-next.js');
+  for (const name of readdirSync(folder).filter((name) => /\.(js|json|html)$/.test(name))) {
+    const text = renamed(readFileSync(join(folder, name), 'utf8'));
+    rmSync(join(folder, name));
+    writeFileSync(join(folder, renamed(name)), name === 'index.html' ? text.replace(/(?<=<title>)[^<]*/, title) : text);
+  }
+  const manifest = JSON.parse(readFileSync(join(folder, 'ngsw.json'), 'utf8'));
+  for (const url of Object.keys(manifest.hashTable)) {
+    manifest.hashTable[url] = createHash('sha1')
+      .update(readFileSync(join(folder, url)))
+      .digest('hex');
+  }
+  writeFileSync(join(folder, 'ngsw.json'), JSON.stringify(manifest));
+}
+
+/** Serves a copy of the build that the test may replace, and lets its service worker run. */
+export const test = base.extend({
+  serviceWorkers: 'allow',
+  /** Where the app is on the server. */
+  subPath: ['', { option: true }],
+
+  server: async ({ subPath }, use, testInfo) => {
+    const root = testInfo.outputPath('site');
+    const folder = join(root, subPath);
+    cpSync(WWW, folder, { recursive: true });
+    const server = await serve(root);
+    await use({ ...server, url: server.url + subPath, folder, release: (title) => rebuild(folder, title) });
+    await server.close();
+    rmSync(root, { recursive: true });
+  },
+});
+
+/** Waits until the browser holds every file of the build that is being served. */
+export async function expectOfflineCopy(page, server) {
+  const { hashTable } = JSON.parse(readFileSync(join(server.folder, 'ngsw.json'), 'utf8'));
+  const urls = Object.keys(hashTable).map((path) => new URL(path, server.url).href);
+  const isHeld = async (urls) => {
+    for (const name of await caches.keys()) {
+      const held = new Set((await (await caches.open(name)).keys()).map(({ url }) => url));
+      if (urls.every((url) => held.has(url))) return !!navigator.serviceWorker.controller;
+    }
+    return false;
+  };
+  await expect.poll(() => page.evaluate(isHeld, urls), { timeout: 60_000, intervals: [500] }).toBe(true);
+}
