@@ -132,7 +132,7 @@ const atEachStop = (app, inspect) => (name, landmark) =>
 
 async function violations(page) {
   // axe takes a footer that lies under an open sheet to be covering the sheet's button.
-  await page.addStyleTag({ content: 'app-page:has(dialog[open]) > .bottom { visibility: hidden }' });
+  await page.addStyleTag({ content: 'app-page:has(dialog[open]) > footer { visibility: hidden }' });
   const { violations } = await new AxeBuilder({ page })
     .options({ iframes: false, resultTypes: ['violations'] })
     .withTags(WCAG_22_AA)

@@ -235,6 +235,17 @@ test.describe('tapping a notification', () => {
     await app.expectScreen('Práctica inteligente');
   });
 
+  test("a reminder starts today's study afresh when yesterday's was left finished", async ({ app, page, phone }) => {
+    await openAllowed(app, phone, { ...ON, newPerDay: 5 }, '/practice/smart');
+    await app.answer(Array(5).fill(true));
+    await app.tap('Volver al inicio');
+    await app.tap(app.id('start-smart'));
+    await expect(app.control('Practicar sin fin')).toBeVisible();
+    await page.clock.fastForward('24:00:00');
+    await phone.tapNotification(first(phone));
+    await expect(app.id('option')).toHaveCount(3);
+  });
+
   test('a reminder opens a practice that can be answered when a sheet was left open', async ({ app, phone }) => {
     await openAllowed(app, phone, ON, '/settings');
     await app.tap(/^Hora del recordatorio/);

@@ -1,29 +1,44 @@
 import type { Injector } from '@angular/core';
-import { Router } from '@angular/router';
 import { keepOfflineCopy } from './common/device/offline-copy';
 import { ExamRunner } from './common/state/exam-runner';
 import { Figures } from './common/state/figures';
 import { QuestionBank } from './common/state/question-bank';
 import { Reminders } from './common/state/reminders';
 import { Navigation } from './common/ui/navigation';
+import { weekdayDate } from './common/ui/words';
+
+/** Leaves room for a tap between two steps of warming up. */
+const PAUSE_MS = 100;
+
+/** Loads, in order of likely need, what would otherwise delay the first tap that uses it. */
+async function warmUp(injector: Injector): Promise<void> {
+  const content = injector.get(QuestionBank);
+  const steps: (() => unknown)[] = [
+    (): unknown => Promise.all([content.loadTopics(), import('./screens/practice/practice-routes')]),
+    (): unknown => import('./screens/exam/exam-page'),
+    (): unknown => import('./screens/theory/topic-page'),
+    // The first parse compiles the parser's many patterns, and the first date loads the locale.
+    async (): Promise<unknown> =>
+      (await import('./screens/theory/lesson-blocks')).lessonBlocks(content.topics()[0]?.lessonMarkdown ?? ''),
+    (): unknown => weekdayDate(injector.get(Figures).today()),
+    (): unknown => import('./screens/exam/result-page'),
+  ];
+  for (const step of steps) {
+    await step();
+    await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+  }
+}
 
 /** Starts what the first screen did not need. */
 export function startBackgroundWork(injector: Injector): void {
-  const navigation = injector.get(Navigation);
   injector.get(Reminders).whenTapped((kind) => {
-    const { url } = injector.get(Router);
-    const isPractising = url.startsWith('/practice') && url !== '/practice/summary';
-    if (injector.get(ExamRunner).attempt() || (isPractising && kind === 'study')) return;
+    if (injector.get(ExamRunner).attempt()) return;
     const plan = injector.get(Figures).plan();
     // Home has the post-exam card, and what is left of a plan whose questions are done.
-    if (kind === 'post-exam' || plan?.queue.length === 0) navigation.home();
-    else navigation.open(plan ? '/practice/plan' : '/practice/smart');
+    const staysHome = kind === 'post-exam' || plan?.queue.length === 0;
+    injector.get(Navigation).home(staysHome ? undefined : plan ? '/practice/plan' : '/practice/smart');
   });
   void keepOfflineCopy();
-  // The two screens that Home leads to most, so that the first tap does not wait for them.
-  void Promise.allSettled([
-    injector.get(QuestionBank).loadTopics(),
-    import('./screens/practice/practice-routes'),
-    import('./screens/exam/exam-page'),
-  ]);
+  // Whatever fails here is loaded again, and reported, by the screen that needs it.
+  warmUp(injector).catch(() => undefined);
 }

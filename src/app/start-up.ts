@@ -3,6 +3,7 @@ import { Router, type UrlTree } from '@angular/router';
 import { ExamRunner } from './common/state/exam-runner';
 import { QuestionBank } from './common/state/question-bank';
 import { Store } from './common/state/store';
+import { SETTLING_MS } from './common/ui/gradually';
 import { Navigation } from './common/ui/navigation';
 
 /** What has to happen before the first screen, and what can wait until after it. */
@@ -38,10 +39,9 @@ export class StartUp {
   firstScreenShown(): void {
     if (this.hasShown) return;
     this.hasShown = true;
-    // Long enough for the screen to have been painted.
     setTimeout(() => {
       document.getElementById('shell')?.remove();
       void import('./background').then(({ startBackgroundWork }) => startBackgroundWork(this.injector));
-    }, 300);
+    }, SETTLING_MS);
   }
 }

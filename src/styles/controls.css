@@ -97,6 +97,7 @@ ion-alert {
   --max-width: min(360px, 100vw - 32px);
 
   .alert-wrapper.alert-wrapper {
+    border: 1px solid var(--line);
     border-radius: 0;
   }
 

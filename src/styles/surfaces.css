@@ -13,6 +13,14 @@
   clip-path: var(--cut);
 }
 
+/* A page's main actions, under the thumb. */
+footer {
+  flex: none;
+  padding: 10px var(--gutter) max(10px, var(--ion-safe-area-bottom, 0px));
+  border-top: 1px solid var(--line);
+  background: var(--panel);
+}
+
 /* The figure that a board holds out. */
 .headline {
   color: var(--accent);

@@ -27,17 +27,23 @@ function nextUnseen({ bank, deck }: Desk, random: Random): Question | undefined 
   return pickOne(leastSeen?.unseen ?? [], random);
 }
 
+function longestOverdue(cards: readonly CardState[]): CardState[] {
+  const times = cards.map(({ dueAt }) => Date.parse(dueAt));
+  const earliest = Math.min(...times);
+  return cards.filter((_, index) => times[index] === earliest);
+}
+
 /** Due cards, longest overdue first, and then new ones. A miss waits its turn, unless nothing else is left. */
 export function nextSmart(desk: Desk, random: Random): Question | undefined {
   const { asked } = desk;
   const turn = ({ questionId }: CardState): number => asked.lastIndexOf(questionId);
-  const due = shuffled(dueCards(desk.deck, desk.now), random).sort((a, b) => Date.parse(a.dueAt) - Date.parse(b.dueAt));
+  const due = dueCards(desk.deck, desk.now);
   const [missed] = due.filter((card) => turn(card) >= 0).sort((a, b) => turn(a) - turn(b));
   const question = (card: CardState | undefined): Question | undefined => card && desk.bank.byId.get(card.questionId);
 
   if (missed && asked.length - turn(missed) > RETRY_GAP) return question(missed);
   return (
-    question(due.find((card) => turn(card) < 0)) ??
+    question(pickOne(longestOverdue(due.filter((card) => turn(card) < 0)), random)) ??
     (desk.allowance > 0 ? nextUnseen(desk, random) : undefined) ??
     question(missed)
   );

@@ -3,6 +3,7 @@ import { type Backup, backupFileName, restoredProfile, writeBackup } from '../..
 import { type Profile, resetProgress } from '../../models/profile';
 import { Clock } from '../device/clock';
 import { exportFile, forgetExports } from '../device/exported-files';
+import { PLATFORM } from '../device/platform';
 import { Store } from './store';
 
 /** What acts on the whole history at once. */
@@ -10,6 +11,9 @@ import { Store } from './store';
 export class Backups {
   private readonly clock = inject(Clock);
   private readonly store = inject(Store);
+
+  /** Android's picker would hide a backup that another app has relabelled. With no types, iOS offers the camera. */
+  readonly fileTypes = PLATFORM === 'android' ? null : '.json,application/json';
 
   /** Resolves to false if the learner backs out. Rejects if the history cannot be read whole, or the file written. */
   async export(): Promise<boolean> {

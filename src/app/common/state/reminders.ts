@@ -2,13 +2,15 @@ import { computed, effect, inject, Injectable, signal, untracked } from '@angula
 import { merge } from 'rxjs';
 import { planReminders, POST_EXAM_ID } from '../../models/reminder-plan';
 import { Clock } from '../device/clock';
-import { checkPermission, onTap, type Permission, replacePending, requestPermission } from '../device/notifications';
+import type { Permission } from '../device/notifications';
 import { IS_PHONE_APP } from '../device/platform';
-import { openAppSettings } from '../device/system-settings';
 import { Figures } from './figures';
 import { Store } from './store';
 
 export type ReminderStatus = Permission | 'failed';
+
+/** The plugins load when first called, so that onboarding shows without them. */
+const notifications = (): Promise<typeof import('../device/notifications')> => import('../device/notifications');
 
 /** Keeps the system's pending notifications equal to the reminder plan. */
 @Injectable({ providedIn: 'root' })
@@ -41,7 +43,7 @@ export class Reminders {
 
   /** Asks for permission if need be. Without it, reminders stay off. */
   async turnOn(): Promise<void> {
-    const permission = await requestPermission();
+    const permission = await (await notifications()).requestPermission();
     this.currentStatus.set(permission);
     this.awaitingPermission = permission !== 'granted';
     this.store.changeSettings({ remindersOn: permission === 'granted' });
@@ -54,11 +56,11 @@ export class Reminders {
 
   async openSystemSettings(): Promise<void> {
     this.awaitingPermission = true;
-    await openAppSettings();
+    await (await import('../device/system-settings')).openAppSettings();
   }
 
   whenTapped(listener: (kind: 'study' | 'post-exam') => void): void {
-    void onTap((id) => listener(id === POST_EXAM_ID ? 'post-exam' : 'study'));
+    void notifications().then(({ onTap }) => onTap((id) => listener(id === POST_EXAM_ID ? 'post-exam' : 'study')));
   }
 
   refresh(): void {
@@ -66,6 +68,7 @@ export class Reminders {
   }
 
   private async reschedule(): Promise<void> {
+    const { checkPermission, replacePending } = await notifications();
     const permission = await checkPermission();
     if (permission !== 'granted') {
       this.scheduled = undefined;

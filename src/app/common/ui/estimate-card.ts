@@ -30,7 +30,7 @@ import { counted, formatNumber } from './words';
           <li class="row">
             <span class="text">
               {{ title(topic.topicId) }}
-              <small>{{ formatNumber(topic.marks) }} fallos por examen, de media</small>
+              <small>{{ formatNumber(topic.marks) }} fallos por examen</small>
             </span>
             <a
               class="link"

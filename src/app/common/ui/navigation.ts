@@ -33,7 +33,8 @@ export class Navigation {
     void this.controller.navigateRoot(HOME, { replaceUrl: true });
   }
 
-  home(): void {
-    void this.controller.navigateBack(HOME, { replaceUrl: true });
+  /** Goes on to `next`, if given, which then starts afresh even if it was the screen on show. */
+  home(next?: string): void {
+    void this.controller.navigateBack(HOME, { replaceUrl: true, animated: !next }).then(() => next && this.open(next));
   }
 }

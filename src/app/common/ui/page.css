@@ -36,12 +36,6 @@ main {
 }
 
 :host-context(ion-tabs) main,
-main:has(+ .bottom:not(:empty)) {
+main:not(:last-child) {
   padding-bottom: 16px;
-}
-
-.bottom:not(:empty) {
-  padding: 10px var(--gutter) max(10px, var(--ion-safe-area-bottom, 0px));
-  border-top: 1px solid var(--line);
-  background: var(--panel);
 }

@@ -22,7 +22,7 @@ import { Navigation } from './navigation';
     <ng-content select="[slot=below-header]" />
     <!-- Focusable, so that a keyboard can scroll a page with no controls. -->
     <main #scroller tabindex="0"><ng-content /></main>
-    <div class="bottom"><ng-content select="footer" /></div>
+    <ng-content select="footer" />
   `,
   styleUrl: './page.css',
 })
@@ -57,6 +57,11 @@ export class Page {
 
   scrollToTop(): void {
     this.scroller().nativeElement.scrollTop = 0;
+  }
+
+  scrollToEnd(): void {
+    const scroller = this.scroller().nativeElement;
+    scroller.scrollTop = scroller.scrollHeight;
   }
 
   /** For a screen that changes in place. Ionic does the same on arriving at another. */

@@ -5,6 +5,7 @@
     <app-content-image [asset]="asset" [alt]="question().imageAlt ?? ''" />
   }
 </div>
+<ng-content />
 <div class="options" role="group" aria-label="Respuestas">
   @for (option of options(); track option.index) {
     <button

@@ -7,7 +7,10 @@ import { optionLetter } from './words';
 
 const OPTIONS: readonly OptionIndex[] = [0, 1, 2];
 
-/** A question with its picture and options. Once `revealed`, it marks the right option and a wrong choice. */
+/**
+ * A question with its picture and options. Once `revealed`, it marks the right option and a wrong choice.
+ * Its content goes just above the options, which then stay where the thumb left them.
+ */
 @Component({
   selector: 'app-question-card',
   imports: [ContentImage, Icon],

@@ -1,4 +1,4 @@
-import { atTime, type Day } from '../../models/day';
+import { type Day, noonOf } from '../../models/day';
 
 export const formatNumber = (value: number): string => value.toLocaleString('es-ES', { maximumFractionDigits: 1 });
 
@@ -18,9 +18,7 @@ export function clockTime(ms: number): string {
 function dateWording(options: Intl.DateTimeFormatOptions): (date: Day | Date) => string {
   let format: Intl.DateTimeFormat | undefined;
   return (date) =>
-    (format ??= new Intl.DateTimeFormat('es-ES', options)).format(
-      typeof date === 'string' ? atTime(date, '12:00') : date,
-    );
+    (format ??= new Intl.DateTimeFormat('es-ES', options)).format(typeof date === 'string' ? noonOf(date) : date);
 }
 
 export const longDate = dateWording({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' });

@@ -40,7 +40,7 @@
       </div>
     }
 
-    @for (item of items(); track item.number) {
+    @for (item of items().slice(0, rendered()); track item.number) {
       @if (item.question) {
         <app-answer-review [question]="item.question" [chosen]="item.chosen">
           <p class="spread small">

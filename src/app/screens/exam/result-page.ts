@@ -5,6 +5,7 @@ import { ExamRunner } from '../../common/state/exam-runner';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
 import { AnswerReview } from '../../common/ui/answer-review';
+import { gradually } from '../../common/ui/gradually';
 import { Icon } from '../../common/ui/icon';
 import { Navigation } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
@@ -59,6 +60,8 @@ export default class ResultPage {
       })
       .filter(({ scored }) => !scored || !this.onlyMistakes());
   });
+
+  protected readonly rendered = gradually(2, () => this.items().length);
 
   protected sitAnother(): void {
     this.exams.start();

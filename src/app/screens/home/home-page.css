@@ -2,15 +2,11 @@
   margin-right: -10px;
 }
 
-.date {
-  align-items: flex-start;
-}
-
 .date:not(:last-child) {
   padding-bottom: 12px;
   border-bottom: 1px solid var(--line);
 }
 
 .date .link {
-  margin-top: -12px;
+  margin-block: -12px;
 }

@@ -7,16 +7,16 @@
   @if (countdown() || exams.attempt()) {
     <section class="board">
       @if (countdown()) {
-        <div class="spread date">
-          <div>
+        <div class="date">
+          <div class="spread">
             <p class="muted small">Examen del {{ settings().licenceClass }}</p>
-            <p class="display headline" data-testid="countdown">{{ countdown() }}</p>
+            @if (figures.plan()) {
+              <a class="link small" routerLink="/plan">Ver plan</a>
+            } @else if (!settings().examDate) {
+              <a class="link small" routerLink="/plan">Poner fecha</a>
+            }
           </div>
-          @if (figures.plan()) {
-            <a class="link small" routerLink="/plan">Ver plan</a>
-          } @else if (!settings().examDate) {
-            <a class="link small" routerLink="/plan">Poner fecha</a>
-          }
+          <p class="display headline" data-testid="countdown">{{ countdown() }}</p>
         </div>
       }
       @if (exams.attempt()) {
@@ -100,7 +100,7 @@
     </a>
   </nav>
 
-  @defer (when hasSettled()) {
+  @defer (when estimatesShown()) {
     <app-home-estimate />
   }
 </app-page>

@@ -1,9 +1,10 @@
-import { afterNextRender, Component, computed, inject, signal } from '@angular/core';
+import { Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { mdiChevronRight, mdiCog, mdiInfinity, mdiLightningBolt, mdiReplay, mdiTimerOutline } from '@mdi/js';
 import { ExamRunner } from '../../common/state/exam-runner';
 import { Figures } from '../../common/state/figures';
 import { Store } from '../../common/state/store';
+import { gradually } from '../../common/ui/gradually';
 import { Icon } from '../../common/ui/icon';
 import { Navigation } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
@@ -37,7 +38,8 @@ export class HomePage {
     endless: mdiInfinity,
     more: mdiChevronRight,
   };
-  protected readonly hasSettled = signal(false);
+  /** The estimate comes last on the page, and must not delay the rest. */
+  protected readonly estimatesShown = gradually(0, () => 1);
   protected readonly forToday = computed(() => this.figures.due() + this.figures.allowance());
   protected readonly smartLeads = computed(
     () => !this.figures.plan() && !this.exams.attempt() && !this.figures.isExamOver(),
@@ -46,11 +48,6 @@ export class HomePage {
     const countdown = this.figures.countdown();
     return countdown.kind === 'days' ? `Faltan ${countdown.days} días` : COUNTDOWN[countdown.kind];
   });
-
-  constructor() {
-    // The estimate comes last on the page, and must not delay the rest.
-    afterNextRender(() => setTimeout(() => this.hasSettled.set(true), 300));
-  }
 
   protected sitExam(): void {
     this.exams.start();

@@ -17,13 +17,8 @@ app-question-card {
   flex-grow: 1;
 }
 
-app-explanation {
-  scroll-margin-bottom: 12px;
-}
-
 footer {
   display: flex;
-  min-height: 52px;
   align-items: center;
 }
 
@@ -48,6 +43,22 @@ footer .button {
 }
 
 .hint {
+  line-height: 52px;
   font-size: min(0.9375rem, 22px);
   text-align: center;
+}
+
+/* A short screen needs the room for the options. */
+@media (max-height: 640px) {
+  .topic,
+  .hint {
+    display: none;
+  }
+
+  .waiting {
+    padding-top: 0;
+    padding-bottom: var(--ion-safe-area-bottom, 0px);
+    border: 0;
+    background: none;
+  }
 }

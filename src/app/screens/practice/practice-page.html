@@ -16,10 +16,11 @@
       [chosen]="session.chosen()"
       [revealed]="isAnswered()"
       (choose)="session.answer($event)"
-    />
-    @if (isAnswered()) {
-      <app-explanation [question]="question" />
-    }
+    >
+      @if (isAnswered()) {
+        <app-explanation [question]="question" />
+      }
+    </app-question-card>
   } @else {
     <app-empty-state [icon]="icons.done" [heading]="session.kind.nothing.heading">
       <p>{{ session.kind.nothing.text }}</p>
@@ -28,7 +29,7 @@
   }
 
   @if (question) {
-    <footer>
+    <footer [class.waiting]="!isAnswered()">
       <p role="status" data-testid="verdict">
         @if (isAnswered()) {
           <span class="display verdict" [class]="isRight() ? 'right' : 'wrong'">

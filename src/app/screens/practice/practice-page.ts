@@ -43,7 +43,9 @@ export class PracticePage {
     afterRenderEffect(() => {
       const explanation = this.explanation()?.nativeElement as HTMLElement | undefined;
       if (explanation) {
-        explanation.scrollIntoView({ block: 'nearest', behavior: 'auto' });
+        // The options and as much of the explanation as fits, but never less than its beginning.
+        this.page().scrollToEnd();
+        explanation.scrollIntoView({ block: 'nearest' });
       } else {
         this.page().scrollToTop();
         this.card()?.announce();

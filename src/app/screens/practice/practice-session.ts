@@ -9,6 +9,9 @@ import type { Desk } from '../../models/practice-queue';
 import type { OptionIndex, Question } from '../../models/question';
 import { PRACTICE_KINDS, type PracticeKindName, type QuestionSource } from './practice-kinds';
 
+/** The feedback has been painted by then. */
+const FEEDBACK_MS = 100;
+
 export interface Summary {
   readonly kind: PracticeKindName;
   readonly answered: number;
@@ -38,7 +41,6 @@ export class PracticeSession {
 
   readonly kind = PRACTICE_KINDS[this.kindName];
   private readonly source = this.openSource();
-  /** Picked as soon as the one before is answered, so that its picture loads while the explanation is read. */
   private upcoming?: { question: Question | undefined; picture: HTMLImageElement | undefined };
 
   readonly question = signal(this.source.next(this.desk()));
@@ -50,16 +52,17 @@ export class PracticeSession {
     const question = this.question();
     if (!question || this.chosen() !== null) return;
     this.chosen.set(chosen);
+    this.upcoming = undefined;
     this.given.update((given) => [...given, { question, chosen }]);
     this.store.answer(question, chosen, this.kind.mode);
-    const next = this.source.next(this.desk());
-    this.upcoming = { question: next, picture: preloadPicture(next?.imageAsset) };
+    setTimeout(() => this.pickUpcoming(), FEEDBACK_MS);
   }
 
   /** Returns false when there is no question left. */
   advance(): boolean {
-    if (!this.upcoming?.question) return false;
-    this.question.set(this.upcoming.question);
+    const next = this.pickUpcoming();
+    if (!next) return false;
+    this.question.set(next);
     this.chosen.set(null);
     return true;
   }
@@ -77,6 +80,15 @@ export class PracticeSession {
       ),
       missed: [...new Map(wrong.map((miss) => [miss.question, miss])).values()],
     };
+  }
+
+  /** Once per answer. Picking early lets the picture load while the explanation is read. */
+  private pickUpcoming(): Question | undefined {
+    if (!this.upcoming) {
+      const question = this.source.next(this.desk());
+      this.upcoming = { question, picture: preloadPicture(question?.imageAsset) };
+    }
+    return this.upcoming.question;
   }
 
   private openSource(): QuestionSource {

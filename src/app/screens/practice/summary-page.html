@@ -44,11 +44,8 @@
     }
     @if (summary.missed.length) {
       <h2>{{ words.counted(summary.missed.length, 'fallo') }} para repasar</h2>
-      @for (miss of summary.missed.slice(0, reviewsShown()); track miss.question.id) {
+      @for (miss of summary.missed.slice(0, rendered()); track miss.question.id) {
         <app-answer-review [question]="miss.question" [chosen]="miss.chosen" />
-      }
-      @if (summary.missed.length > reviewsShown()) {
-        <button class="button" (click)="showMore()">Ver más fallos</button>
       }
     }
   }

@@ -1,15 +1,14 @@
-import { Component, computed, inject, Injectable, signal } from '@angular/core';
+import { Component, computed, inject, Injectable } from '@angular/core';
 import { ExamRunner } from '../../common/state/exam-runner';
 import { Figures } from '../../common/state/figures';
 import { AnswerReview } from '../../common/ui/answer-review';
+import { gradually } from '../../common/ui/gradually';
 import { Meter } from '../../common/ui/meter';
 import { Navigation } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
 import { counted } from '../../common/ui/words';
 import { percent } from '../../models/readiness';
 import type { Summary } from './practice-session';
-
-const REVIEWS_AT_A_TIME = 10;
 
 /** Carries a session's summary to its page. It is not stored: after a reload the page leads Home. */
 @Injectable({ providedIn: 'root' })
@@ -30,11 +29,7 @@ export class SummaryPage {
 
   protected readonly words = { counted, percent };
   protected readonly plan = computed(() => (this.summary?.kind === 'plan' ? this.figures.plan() : null));
-  protected readonly reviewsShown = signal(REVIEWS_AT_A_TIME);
-
-  protected showMore(): void {
-    this.reviewsShown.update((count) => count + REVIEWS_AT_A_TIME);
-  }
+  protected readonly rendered = gradually(1, () => this.summary?.missed.length ?? 0);
 
   protected sitExam(): void {
     this.exams.start();

@@ -42,8 +42,7 @@ const refusal = (cause: string): Outcome => ({ text: `${cause} No se ha cambiado
         <span class="text">Borrar el progreso <small>Tus ajustes se conservan</small></span>
       </button>
     </div>
-    <!-- Any type: messaging apps and cloud drives often relabel a JSON file. -->
-    <input #picker type="file" hidden (change)="pick(picker)" />
+    <input #picker type="file" hidden [attr.accept]="backups.fileTypes" (change)="pick(picker)" />
     <div #status role="status" data-testid="data-status">
       @if (isBusy()) {
         <p class="muted">Un momento…</p>
@@ -61,7 +60,7 @@ const refusal = (cause: string): Outcome => ({ text: `${cause} No se ha cambiado
   `,
 })
 export class DataSettings {
-  private readonly backups = inject(Backups);
+  protected readonly backups = inject(Backups);
   private readonly store = inject(Store);
   private readonly confirm = inject(Confirm);
   private readonly status = viewChild.required<ElementRef<HTMLElement>>('status');

@@ -10,11 +10,8 @@ const PERCENT_AXIS = {
 };
 const DAY_AXIS = { grid: { display: false }, ticks: { maxRotation: 0, maxTicksLimit: 5 } };
 
-const TOPIC_ROW_PX = 44;
-
 /** Each title sits above its bars: beside them it would leave a phone no room. */
 export const topicChart = (topics: readonly (Standing & { title: string })[]): ChartSpec => ({
-  height: 30 + TOPIC_ROW_PX * topics.length,
   readings: topics.map(({ title, readiness, mastery }) => `${title}: preparación ${readiness}%, dominado ${mastery}%`),
   configure: ({ ink, accent, line }) => ({
     type: 'bar',
@@ -50,7 +47,6 @@ export const topicChart = (topics: readonly (Standing & { title: string })[]): C
 });
 
 export const accuracyChart = (days: readonly { day: Day; accuracy: number | null }[]): ChartSpec => ({
-  height: 180,
   readings: days
     .filter(({ accuracy }) => accuracy !== null)
     .map(({ day, accuracy }) => `${shortDate(day)}: ${accuracy}% de aciertos`),
@@ -74,7 +70,6 @@ export const accuracyChart = (days: readonly { day: Day; accuracy: number | null
 });
 
 export const forecastChart = (days: readonly { day: Day; due: number }[]): ChartSpec => ({
-  height: 180,
   readings: days.map(({ day, due }) => `${weekdayDate(day)}: ${counted(due, 'repaso')}`),
   configure: ({ accent }) => ({
     type: 'bar',

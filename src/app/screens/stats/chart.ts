@@ -35,17 +35,16 @@ Chart.register(
 export type Palette = Readonly<Record<'ink' | 'muted' | 'line' | 'accent', string>>;
 
 export interface ChartSpec {
-  readonly height: number;
   /** The same values in words, for a screen reader. */
   readonly readings: readonly string[];
   configure(palette: Palette): ChartConfiguration<'bar' | 'line', (number | null)[], string>;
 }
 
-/** A chart in the theme's colours. */
+/** A chart in the theme's colours, as high as its parent. */
 @Component({
   selector: 'app-chart',
   template: `
-    <div [style.height.px]="spec().height"><canvas #canvas aria-hidden="true"></canvas></div>
+    <div><canvas #canvas aria-hidden="true"></canvas></div>
     <ul class="unseen">
       @for (reading of spec().readings; track $index) {
         <li>{{ reading }}</li>
@@ -57,6 +56,7 @@ export interface ChartSpec {
     div {
       position: relative;
       display: block;
+      height: 100%;
     }
   `,
 })

@@ -35,19 +35,19 @@
 
     <section class="panel">
       <h2>Aciertos en los últimos {{ spans.accuracy }} días</h2>
-      @defer (on idle) {
-        <app-chart [spec]="accuracyChart()" />
-      } @placeholder {
-        <div [style.height.px]="accuracyChart().height"></div>
-      }
+      <div class="by-day">
+        @defer (when chartsShown() > 0) {
+          <app-chart [spec]="accuracyChart()" />
+        }
+      </div>
     </section>
     <section class="panel">
       <h2>Repasos de los próximos {{ spans.forecast }} días</h2>
-      @defer (on idle) {
-        <app-chart [spec]="forecastChart()" />
-      } @placeholder {
-        <div [style.height.px]="forecastChart().height"></div>
-      }
+      <div class="by-day">
+        @defer (when chartsShown() > 1) {
+          <app-chart [spec]="forecastChart()" />
+        }
+      </div>
     </section>
 
     <section class="stack">
@@ -83,11 +83,11 @@
       <p class="key muted small" aria-hidden="true">
         <span><i></i> Preparación</span> <span><i></i> Dominado</span>
       </p>
-      @defer (on idle) {
-        <app-chart [spec]="topicChart()" />
-      } @placeholder {
-        <div [style.height.px]="topicChart().height"></div>
-      }
+      <div [style.height.px]="30 + 44 * figures.topics().length">
+        @defer (when chartsShown() > 2) {
+          <app-chart [spec]="topicChart()" />
+        }
+      </div>
     </section>
   }
 </app-page>

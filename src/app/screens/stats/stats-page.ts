@@ -6,6 +6,7 @@ import { PassOutlook } from '../../common/state/pass-outlook';
 import { Store } from '../../common/state/store';
 import { EmptyState } from '../../common/ui/empty-state';
 import { EstimateCard } from '../../common/ui/estimate-card';
+import { gradually } from '../../common/ui/gradually';
 import { Icon } from '../../common/ui/icon';
 import { Meter } from '../../common/ui/meter';
 import { Page } from '../../common/ui/page';
@@ -37,6 +38,9 @@ const EXAMS_SHOWN = { atFirst: 5, more: 20 } as const;
     .key :first-child > i {
       background: var(--accent);
     }
+    .by-day {
+      height: 180px;
+    }
     .score {
       font-size: min(1.5rem, 30px);
     }
@@ -59,6 +63,7 @@ export default class StatsPage {
   protected readonly hasData = computed(
     () => this.profile().totals.answerCount + this.figures.deck().size + this.exams().length > 0,
   );
+  protected readonly chartsShown = gradually(0, () => 3);
   protected readonly topicChart = computed(() => topicChart(this.figures.topics()));
   protected readonly accuracyChart = computed(() =>
     accuracyChart(accuracyByDay(this.figures.days(), this.figures.today())),

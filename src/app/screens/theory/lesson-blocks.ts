@@ -1,21 +1,18 @@
-import { marked, type Token, type Tokens } from 'marked';
+import { marked, type MarkedToken } from 'marked';
 
 export type LessonBlock =
-  | { readonly kind: 'heading'; readonly text: string }
   | { readonly kind: 'picture'; readonly asset: string; readonly alt: string }
   | { readonly kind: 'prose' | 'table'; readonly html: string };
 
-function toBlock(token: Token): LessonBlock {
-  if (token.type === 'heading' && token.depth === 2) return { kind: 'heading', text: (token as Tokens.Heading).text };
-  const [first] = token.type === 'paragraph' ? (token.tokens ?? []) : [];
-  if (first?.type === 'image')
-    return { kind: 'picture', asset: (first as Tokens.Image).href, alt: (first as Tokens.Image).text };
-  return { kind: token.type === 'table' ? 'table' : 'prose', html: marked.parser([token]) };
+/** A figure and its unit stay on one line. */
+const UNIT = /(\d) (?=(?:km|m|cm|mm|kW|kg|mg|g)\b|[%€])/g;
+
+function toBlock(token: MarkedToken): LessonBlock {
+  const [first] = token.type === 'paragraph' ? (token.tokens as MarkedToken[]) : [];
+  if (first?.type === 'image') return { kind: 'picture', asset: first.href, alt: first.text };
+  return { kind: token.type === 'table' ? 'table' : 'prose', html: marked.parser([token]).replace(UNIT, '$1&nbsp;') };
 }
 
-/** Splits a lesson so that its pictures and headings can be components. The rest is HTML, for Angular to sanitise. */
+/** Splits Markdown so that its pictures can be components. The rest is HTML, for Angular to sanitise. */
 export const lessonBlocks = (markdown: string): LessonBlock[] =>
-  marked
-    .lexer(markdown)
-    .filter(({ type }) => type !== 'space')
-    .map(toBlock);
+  (marked.lexer(markdown) as MarkedToken[]).filter(({ type }) => type !== 'space').map(toBlock);

@@ -1,16 +1,12 @@
-.headline.lesson-title {
-  font-size: min(2rem, 11vw);
-}
-
 .lesson {
   display: flex;
   flex-direction: column;
   gap: 12px;
+  padding-bottom: 14px;
   line-height: 1.5;
 }
 
 .lesson h2 {
-  margin-top: 16px;
   padding-top: 12px;
   border-top: 2px solid var(--ink);
   font-size: min(1.45rem, 36px);

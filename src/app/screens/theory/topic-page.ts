@@ -1,49 +1,41 @@
-import {
-  afterRenderEffect,
-  Component,
-  computed,
-  type ElementRef,
-  inject,
-  input,
-  viewChildren,
-  ViewEncapsulation,
-} from '@angular/core';
+import { Component, computed, inject, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
-import { ContentImage } from '../../common/ui/content-image';
+import { gradually } from '../../common/ui/gradually';
 import { Page } from '../../common/ui/page';
 import { counted } from '../../common/ui/words';
-import { lessonBlocks } from './lesson-blocks';
+import { LessonSection } from './lesson-section';
 
 @Component({
   selector: 'app-topic-page',
-  imports: [ContentImage, Page, RouterLink],
+  imports: [LessonSection, Page, RouterLink],
   templateUrl: './topic-page.html',
-  styleUrl: './lesson.css',
-  // The lesson's HTML is not made by the template, so scoped styles would miss it.
-  encapsulation: ViewEncapsulation.None,
+  styles: `
+    .headline {
+      font-size: min(2rem, 11vw);
+    }
+  `,
 })
 export default class TopicPage {
   private readonly content = inject(QuestionBank);
   private readonly figures = inject(Figures);
-  private readonly headings = viewChildren<ElementRef<HTMLElement>>('heading');
 
   readonly id = input.required<string>();
-  /** Set when the lesson is opened from an explanation: the heading to start at. */
+  /** Set when the lesson is opened from an explanation: the heading of the section that teaches it. */
   readonly section = input<string>();
 
   protected readonly counted = counted;
   protected readonly topic = computed(() => this.figures.topics().find(({ id }) => id === this.id()));
-  protected readonly blocks = computed(() => lessonBlocks(this.content.topic(this.id())?.lessonMarkdown ?? ''));
-
-  constructor() {
-    afterRenderEffect(() => {
-      const heading = this.headings().find(
-        ({ nativeElement }) => nativeElement.textContent === this.section(),
-      )?.nativeElement;
-      // Not `scrollIntoView`, which would also scroll the outlet that is sliding this page in.
-      heading?.offsetParent?.scrollTo({ top: heading.offsetTop - 8 });
-    });
-  }
+  protected readonly wantsWhole = signal(false);
+  /** The introduction, and then each `##` heading with its text. */
+  private readonly sections = computed(() => this.content.topic(this.id())?.lessonMarkdown.split(/^(?=## )/m) ?? []);
+  private readonly rendered = gradually(2, () => this.sections().length);
+  protected readonly excerpt = computed(() =>
+    this.wantsWhole() ? undefined : this.sections().find((text) => text.startsWith(`## ${this.section()}\n`)),
+  );
+  protected readonly shown = computed(() => {
+    const excerpt = this.excerpt();
+    return excerpt ? [excerpt] : this.sections().slice(0, this.rendered());
+  });
 }
