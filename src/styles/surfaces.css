@@ -93,6 +93,7 @@ footer {
   > .text {
     min-width: 0;
     flex: 1;
+    font-size: min(1rem, 8vw);
     font-weight: 600;
     line-height: 1.25;
   }
@@ -101,7 +102,7 @@ footer {
     display: block;
     margin-top: 2px;
     color: var(--muted);
-    font-size: 0.8125rem;
+    font-size: 0.8125em;
     font-weight: 400;
   }
 }

@@ -59,11 +59,6 @@ export class Page {
     this.scroller().nativeElement.scrollTop = 0;
   }
 
-  scrollToEnd(): void {
-    const scroller = this.scroller().nativeElement;
-    scroller.scrollTop = scroller.scrollHeight;
-  }
-
   /** For a screen that changes in place. Ionic does the same on arriving at another. */
   announce(): void {
     this.scrollToTop();

@@ -1,7 +1,7 @@
 import { Component, type ElementRef, signal, viewChild } from '@angular/core';
 import { Sheet } from './sheet';
 
-/** Shows a picture at twice the width of a phone, to be dragged around. */
+/** Shows a picture wider than a phone, to be dragged around. */
 @Component({
   selector: 'app-picture-zoom',
   imports: [Sheet],
@@ -34,7 +34,7 @@ import { Sheet } from './sheet';
       overflow: auto;
     }
     .enlarged {
-      width: max(100%, min(200%, 960px));
+      width: max(100%, min(160%, 960px));
     }
   `,
 })

@@ -8,5 +8,5 @@
 }
 
 .date .link {
-  margin-block: -12px;
+  margin-block: min(0px, 1.25rem - 32px);
 }

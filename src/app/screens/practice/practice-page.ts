@@ -43,9 +43,8 @@ export class PracticePage {
     afterRenderEffect(() => {
       const explanation = this.explanation()?.nativeElement as HTMLElement | undefined;
       if (explanation) {
-        // The options and as much of the explanation as fits, but never less than its beginning.
-        this.page().scrollToEnd();
-        explanation.scrollIntoView({ block: 'nearest' });
+        // The page usually ends first, which leaves the options where they were.
+        explanation.scrollIntoView({ block: 'start' });
       } else {
         this.page().scrollToTop();
         this.card()?.announce();
