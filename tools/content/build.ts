@@ -1,9 +1,10 @@
 // Builds the bundled content: npm run content [-- --out FOLDER TOPIC...]
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { pictureAsset } from '../../src/app/models/content-schema';
 import { drawingBuilder } from './drawings';
+import { checkOptionOrder, OPTION_ORDER_FILE } from './option-order';
 import { readBank } from './read-bank';
 
 const { values, positionals } = parseArgs({
@@ -11,6 +12,7 @@ const { values, positionals } = parseArgs({
   options: { out: { type: 'string', default: 'src/assets/content' } },
 });
 const { topics, questions, pictures } = readBank('content', positionals);
+writeFileSync(OPTION_ORDER_FILE, checkOptionOrder(readFileSync(OPTION_ORDER_FILE, { encoding: 'utf8', flag: 'a+' }), questions));
 const draw = drawingBuilder('content');
 const files: [string, string][] = [
   ['questions.json', JSON.stringify(questions)],

@@ -16,11 +16,11 @@ export interface Question {
   readonly lessonSection: string;
 }
 
-/** A fingerprint of the right option's wording, by which a later release notices a corrected key. */
-export function keyOf(question: Question): number {
+export function fingerprint(text: string): number {
   let hash = 0;
-  for (const character of question.options[question.correctIndex]) {
-    hash = (Math.imul(hash, 31) + character.charCodeAt(0)) & 0x3fffffff;
-  }
+  for (const character of text) hash = (Math.imul(hash, 31) + character.charCodeAt(0)) & 0x3fffffff;
   return hash;
 }
+
+/** Stands for the right option's wording, by which a later release notices a corrected key. */
+export const keyOf = (question: Question): number => fingerprint(question.options[question.correctIndex]);
