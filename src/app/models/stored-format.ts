@@ -82,6 +82,12 @@ export async function openProfile(stored: StoredValues, readPages: PageReader): 
   };
 }
 
+/** What is left to go on when the data is damaged: the settings, if they are whole. */
+export function salvagedProfile({ settings }: StoredValues): Profile {
+  const usual = { ...NEW_PROFILE.settings, onboardingDone: true };
+  return { ...NEW_PROFILE, settings: v.parse(v.fallback(Settings, usual), { ...usual, ...(settings as object) }) };
+}
+
 /** Moves the oldest answers to new pages, leaving between one and two pages' worth at hand. */
 export function archived(profile: Profile, newId: string): { profile: Profile; pages: StoredValues } {
   const { archive, answers } = profile;

@@ -8,6 +8,7 @@ import {
   isPageKey,
   openProfile,
   type PageReader,
+  salvagedProfile,
   type StoredValues,
   wholeLog,
 } from '../../models/stored-format';
@@ -45,6 +46,11 @@ export class SavedData {
 
   get isEmpty(): boolean {
     return Object.values(this.head).every((value) => value === null);
+  }
+
+  /** After a read that found the data damaged. */
+  get salvaged(): Profile {
+    return salvagedProfile(this.head);
   }
 
   /** Reads two small keys, and the rest only when another tab has written. */

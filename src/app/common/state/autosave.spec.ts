@@ -77,6 +77,13 @@ describe('data that this release cannot use', () => {
     expect([tab.problem, await recordsOn(device)]).toEqual([null, recordsOf(profile)]);
   });
 
+  it('keeps its whole settings through a reset', async () => {
+    const settings = { ...profile.settings, licenceClass: 'A1', examDate: '2027-02-01', onboardingDone: true };
+    const device = aDevice({ settings, examAttempts: [{ id: 1 }] });
+    expect(await (await openTab(device)).autosave.replace(resetProgress)).toBe(true);
+    expect(await recordsOn(device)).toMatchObject({ settings: { ...settings, bestStreak: 0 }, answers: [] });
+  });
+
   it.each([
     ['in its keys', { schemaVersion: FORMAT_VERSION + 1 }],
     ['in a journal', { journal: { schemaVersion: FORMAT_VERSION + 1 } }],

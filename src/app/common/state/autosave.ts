@@ -52,6 +52,7 @@ export class Autosave {
     const written = await this.attempt(async () => {
       await this.read().catch((error: unknown) => {
         if (!(error instanceof UnusableData && error.reason === 'damaged')) throw error;
+        this.rebase(this.data.salvaged, 0);
       });
       await this.write({ id, change });
     });
