@@ -105,3 +105,14 @@ for (const { timezoneId, now, countdown, offersTheFifth } of [
     });
   });
 }
+
+test('finishing in one tab ends the onboarding left open in another', async ({ app, context }) => {
+  await app.open();
+  const other = await context.newPage();
+  await other.goto(app.url);
+  await expect(other.getByRole('button', { name: 'Empezar' })).toBeVisible();
+  await app.page.bringToFront();
+  await app.onboard({ examDate: '2027-01-26' });
+  await other.bringToFront();
+  await expect(other.getByTestId('countdown')).toHaveText('Faltan 21 días');
+});

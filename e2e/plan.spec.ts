@@ -158,3 +158,12 @@ test('an exam a year away gets short days, and every phase is listed', async ({ 
   await app.tap(app.control('Ver más días').last());
   await expect.poll(() => app.id('plan-day').count()).toBeGreaterThan(listed);
 });
+
+test('refused minutes leave the plan following its suggestion', async ({ app, page }) => {
+  await app.openOnboarded({ examDate: '2027-01-26' }, '/plan');
+  const field = page.getByRole('textbox', { name: 'Minutos al día' });
+  await field.clear();
+  await field.pressSequentially('200');
+  await expect(app.text(/^ ?Escribe un número entero/)).toBeVisible();
+  expect((await app.saved()).settings.minutesPerDay).toBeNull();
+});

@@ -1,5 +1,5 @@
 import { answerTo, marks } from './support/app';
-import { bank } from './support/content';
+import { bank, topics } from './support/content';
 import { expect, test } from './support/test';
 
 const missed = (...questions) => ({ answers: questions.map((q) => answerTo(q, false, '2027-01-04T09:00')) });
@@ -207,4 +207,28 @@ test.describe('on a small phone', () => {
     await expect(app.id('explanation')).toBeVisible();
     expect((await app.saved()).answers).toHaveLength(2);
   });
+});
+
+test('practice leaves out the questions of an exam that was left running', async ({ app }) => {
+  await app.openOnboarded();
+  await app.startExam();
+  await app.tap('Salir del simulacro');
+  await app.tap(/^Salir$/);
+  const [{ questionIds }] = (await app.saved()).examAttempts;
+  const topic = bank.byTopic.get(topics[0].id);
+  const others = topic.filter(({ id }) => !questionIds.includes(id));
+  expect(others.length).toBeLessThan(topic.length);
+
+  await app.tab('Teoría');
+  await app.tap(app.id('topic').first());
+  await app.tap('Practicar el tema');
+  await expect(app.id('position')).toHaveText(`1/${others.length}`);
+  expect(new Set(await app.answerQuickly(others.map(() => true)))).toEqual(new Set(others));
+});
+
+test('a screen with nothing to ask gives way to Home on the next study day', async ({ app, page }) => {
+  await app.openOnboarded({}, '/practice/mistakes');
+  await expect(app.text('Sin errores pendientes')).toBeVisible();
+  await page.clock.fastForward('24:00:00');
+  await expect(app.id('readiness')).toBeVisible();
 });

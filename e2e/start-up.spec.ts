@@ -31,7 +31,7 @@ test('an unknown route, attempt or topic leads somewhere sensible', async ({ app
     ['/practice', 'Teórica Moto'],
     ['/practice/summary', 'Teórica Moto'],
     ['/topic/nothing', 'Teoría'],
-    ['/practice/topic?topic=nothing', 'Práctica del tema'],
+    ['/practice/topic;topic=nothing', 'Práctica del tema'],
   ]) {
     await test.step(route, async () => {
       await app.open(route);
@@ -49,7 +49,7 @@ test('the result of a running exam cannot be opened, nor its answers practised',
   const [{ id }] = (await app.saved()).examAttempts;
   await page.goto(`${app.url}#/result/${id}`);
   await expect(app.control('Volver al simulacro')).toBeVisible();
-  await page.goto(`${app.url}#/practice/redo?exam=${id}`);
+  await page.goto(`${app.url}#/practice/redo;exam=${id}`);
   await expect(app.text('Sin errores pendientes')).toBeVisible();
 });
 

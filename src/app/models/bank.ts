@@ -7,6 +7,9 @@ export interface Bank {
   readonly byTopic: ReadonlyMap<string, readonly Question[]>;
 }
 
+export const bankWithout = (bank: Bank, ids: readonly string[]): Bank =>
+  indexBank(bank.questions.filter(({ id }) => !ids.includes(id)));
+
 export function indexBank(questions: readonly Question[]): Bank {
   const byTopic = new Map<string, Question[]>();
   for (const question of questions) {

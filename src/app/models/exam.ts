@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { type Answer, Choice, createAnswer, Id } from './answer';
 import type { Bank } from './bank';
 import { Count, Instant } from './day';
-import type { OptionIndex } from './question';
+import type { OptionIndex, Question } from './question';
 
 export const EXAM = { questions: 20, minutes: 20, passMark: 18 } as const;
 const DURATION_MS = EXAM.minutes * 60_000;
@@ -80,6 +80,15 @@ export function setDoubt(attempt: ExamAttempt, position: number, doubtful: boole
   return { ...attempt, doubts: doubtful ? [...others, position] : others };
 }
 
+/** Smaller steps back are the system's own corrections. */
+const CLOCK_TOLERANCE_MS = 2000;
+
+/** How far the clock has been set back, given the earliest that it can truly be. */
+export function clockSetBackMs(earliestMs: number, now: Date): number {
+  const behind = earliestMs - now.getTime();
+  return behind > CLOCK_TOLERANCE_MS ? behind : 0;
+}
+
 /** Notes the time, and brings the deadline forward by as much as the clock was set back. */
 export function observeClock(attempt: ExamAttempt, now: Date, setBackMs: number): ExamAttempt {
   const deadlineAt = new Date(Date.parse(attempt.deadlineAt) - setBackMs).toISOString();
@@ -119,3 +128,7 @@ export const missedIds = (attempt: ExamAttempt): string[] =>
   attempt.questionIds.filter((_, position) => !attempt.marks?.[position]);
 
 export const blankCount = ({ choices }: ExamAttempt): number => choices.filter((choice) => choice === null).length;
+
+/** Whether today's key would mark this choice otherwise than the key of its day did. */
+export const hasKeyChanged = (question: Question, chosen: OptionIndex | null, scored: boolean): boolean =>
+  chosen !== null && scored !== (chosen === question.correctIndex);

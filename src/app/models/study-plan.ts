@@ -62,3 +62,6 @@ export function todaysPlan(input: PlanInput): TodaysPlan | null {
     deferredReviews: dueCards(deck, now).filter(({ questionId }) => !queued.has(questionId)).length,
   };
 }
+
+/** About five minutes' worth, after which the learner may stop or go on. */
+export const nextRound = (queue: readonly Question[]): Question[] => queue.slice(0, 15);

@@ -1,5 +1,13 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
-import { choose, createAttempt, type ExamAttempt, observeClock, remainingMs, setDoubt } from '../../models/exam';
+import {
+  choose,
+  clockSetBackMs,
+  createAttempt,
+  type ExamAttempt,
+  observeClock,
+  remainingMs,
+  setDoubt,
+} from '../../models/exam';
 import { drawExam } from '../../models/exam-draw';
 import { gradeExam, runningExam, startExam, updateExam } from '../../models/profile';
 import type { OptionIndex } from '../../models/question';
@@ -9,8 +17,6 @@ import { lightTap } from '../device/haptics';
 import { QuestionBank } from './question-bank';
 import { Store } from './store';
 
-/** Smaller steps back are the system's own corrections. */
-const CLOCK_TOLERANCE_MS = 2000;
 /** How often the time is noted on the attempt, which bounds what setting the clock back after a kill can gain. */
 const NOTE_TIME_MS = 30_000;
 
@@ -88,11 +94,11 @@ export class ExamRunner {
     const notedMs = Date.parse(attempt.seenAt ?? attempt.startedAt);
     // Once the deadline has been moved, here or in another tab, an earlier look no longer applies.
     const last = this.lastLook?.id === id && this.lastLook.deadlineAt === deadlineAt ? this.lastLook : undefined;
-    const setBackMs = (last ? last.wallMs + steadyMs - last.steadyMs : notedMs) - now.getTime();
+    const setBackMs = clockSetBackMs(last ? last.wallMs + steadyMs - last.steadyMs : notedMs, now);
     this.lastLook = { id, deadlineAt, wallMs: now.getTime(), steadyMs };
     this.checkedAt.set(now);
 
-    if (setBackMs > CLOCK_TOLERANCE_MS) {
+    if (setBackMs > 0) {
       this.store.apply((profile) =>
         updateExam(profile, id, (stored) =>
           stored.deadlineAt === deadlineAt ? observeClock(stored, now, setBackMs) : stored,

@@ -44,7 +44,6 @@ export class Figures {
     newAllowance(this.days(), this.today(), this.store.settings().newPerDay, this.unseen()),
   );
   readonly streak = computed(() => streak(this.days(), this.now()));
-  readonly bestStreak = computed(() => Math.max(this.store.settings().bestStreak, this.streak()));
   readonly countdown = computed(() => countdown(this.store.settings().examDate, this.now()));
   readonly isExamOver = computed(() => isExamOver(this.store.settings().examDate, this.now()));
 

@@ -2,7 +2,7 @@ import { Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { PassEstimate } from '../../models/pass-estimate';
 import type { Topic } from '../../models/topic';
-import { counted, formatNumber } from './words';
+import { counted, noun } from './words';
 
 @Component({
   selector: 'app-estimate-card',
@@ -22,7 +22,7 @@ import { counted, formatNumber } from './words';
       </p>
       <p class="small muted">
         El examen real traerá preguntas que no has visto. Las que ves por primera vez las aciertas el
-        <b>{{ result.firstSightAccuracy }}&nbsp;%</b> de las veces.
+        <b>{{ result.firstSightAccuracy }}%</b> de las veces.
       </p>
       <h3>Donde más puntos pierdes</h3>
       <ul>
@@ -30,12 +30,11 @@ import { counted, formatNumber } from './words';
           <li class="row">
             <span class="text">
               {{ title(topic.topicId) }}
-              <small>{{ formatNumber(topic.marks) }} fallos por examen</small>
+              <small>{{ cost(topic.marks) }} por examen</small>
             </span>
             <a
               class="link"
-              routerLink="/practice/topic"
-              [queryParams]="{ topic: topic.topicId }"
+              [routerLink]="['/practice/topic', { topic: topic.topicId }]"
               [attr.aria-label]="'Practicar ' + title(topic.topicId)"
               >Practicar</a
             >
@@ -68,14 +67,18 @@ export class EstimateCard {
   readonly topics = input.required<readonly Topic[]>();
 
   protected readonly counted = counted;
-  protected readonly formatNumber = formatNumber;
   protected readonly range = computed(() => {
     const estimate = this.estimate();
     if (estimate.kind === 'early') return '';
     const { low, high } = estimate;
-    if (high === 0) return 'Menos del 1 %';
-    return low === high ? `Un ${low} %` : `Del ${low} al ${high} %`;
+    if (high === 0) return 'Menos del 1%';
+    return low === high ? `Un ${low}%` : `Del ${low} al ${high}%`;
   });
+
+  protected cost(marks: number): string {
+    const rounded = Math.round(marks * 10) / 10;
+    return rounded ? `${String(rounded).replace('.', ',')} ${noun(rounded, 'fallo')}` : 'Menos de 0,1 fallos';
+  }
 
   protected title(topicId: string): string {
     return this.topics().find(({ id }) => id === topicId)?.title ?? '';

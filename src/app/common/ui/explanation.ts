@@ -18,7 +18,6 @@ import { Icon } from './icon';
         }
       </ul>
     }
-    <!-- Not in the query, which Ionic ignores: it would go back to this lesson if open, and end the practice. -->
     <a class="link" [routerLink]="['/topic', question().topicId, { section: question().lessonSection }]">
       <app-icon [path]="bookIcon" /> Ver en la teoría
     </a>

@@ -1,4 +1,4 @@
-import { DestroyRef, inject, Injectable } from '@angular/core';
+import { computed, DestroyRef, effect, inject, Injectable, untracked } from '@angular/core';
 import { NavigationStart, Router } from '@angular/router';
 import { NavController } from '@ionic/angular/nav-controller';
 
@@ -26,6 +26,12 @@ export class Navigation {
 
   back(): void {
     this.controller.back();
+  }
+
+  /** For a screen that time, or another tab, can leave with nothing to show. Call it from the screen's constructor. */
+  homeWhen(isOutdated: () => boolean): void {
+    const outdated = computed(isOutdated);
+    effect(() => outdated() && untracked(() => this.home()));
   }
 
   /** Forgets every screen so far. */

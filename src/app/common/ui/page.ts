@@ -49,9 +49,13 @@ export class Page {
     );
   }
 
+  canGoBack(): boolean {
+    return this.outlet.canGoBack();
+  }
+
   /** To the screen before, or to Home if the app was opened on this one. */
   goBack(): void {
-    if (this.outlet.canGoBack()) this.navigation.back();
+    if (this.canGoBack()) this.navigation.back();
     else this.navigation.home();
   }
 

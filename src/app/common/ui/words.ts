@@ -1,7 +1,5 @@
 import { type Day, noonOf } from '../../models/day';
 
-export const formatNumber = (value: number): string => value.toLocaleString('es-ES', { maximumFractionDigits: 1 });
-
 /** The noun that goes with `count`. The plural adds an "s" unless it is given. */
 export const noun = (count: number, one: string, many = `${one}s`): string => (count === 1 ? one : many);
 
@@ -15,7 +13,7 @@ export function clockTime(ms: number): string {
 }
 
 /** Each is made when first used: the first `Intl` formatter takes a slow phone tens of milliseconds. */
-function dateWording(options: Intl.DateTimeFormatOptions): (date: Day | Date) => string {
+export function dateWording(options: Intl.DateTimeFormatOptions): (date: Day | Date) => string {
   let format: Intl.DateTimeFormat | undefined;
   return (date) =>
     (format ??= new Intl.DateTimeFormat('es-ES', options)).format(typeof date === 'string' ? noonOf(date) : date);
@@ -23,7 +21,6 @@ function dateWording(options: Intl.DateTimeFormatOptions): (date: Day | Date) =>
 
 export const longDate = dateWording({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' });
 export const weekdayDate = dateWording({ weekday: 'short', day: 'numeric', month: 'short' });
-export const shortDate = dateWording({ day: 'numeric', month: 'short' });
 export const dateAndTime = dateWording({
   day: 'numeric',
   month: 'short',

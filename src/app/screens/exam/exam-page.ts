@@ -1,5 +1,5 @@
 import { afterRenderEffect, Component, computed, effect, inject, signal, untracked, viewChild } from '@angular/core';
-import { mdiArrowLeft, mdiArrowRight, mdiFlag, mdiFlagOutline, mdiViewGrid } from '@mdi/js';
+import { mdiArrowLeft, mdiFlag, mdiFlagOutline, mdiViewGrid } from '@mdi/js';
 import { ExamRunner } from '../../common/state/exam-runner';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
@@ -47,7 +47,6 @@ export default class ExamPage {
   );
   protected readonly icons = {
     previous: mdiArrowLeft,
-    next: mdiArrowRight,
     grid: mdiViewGrid,
     doubt: mdiFlag,
     sure: mdiFlagOutline,

@@ -17,7 +17,7 @@
         <p>Se agotó el tiempo. Las preguntas sin responder cuentan como fallos.</p>
       }
       @if (mistakes()) {
-        <a class="button main" routerLink="/practice/redo" [queryParams]="{ exam: attempt.id }">
+        <a class="button main" [routerLink]="['/practice/redo', { exam: attempt.id }]">
           {{ mistakes() === 1 ? 'Practicar el fallo' : 'Practicar los ' + mistakes() + ' fallos' }}
         </a>
       }

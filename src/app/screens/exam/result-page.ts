@@ -9,8 +9,8 @@ import { gradually } from '../../common/ui/gradually';
 import { Icon } from '../../common/ui/icon';
 import { Navigation } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
-import { clockTime, counted } from '../../common/ui/words';
-import { EXAM, missedIds, timeUsedMs } from '../../models/exam';
+import { clockTime } from '../../common/ui/words';
+import { EXAM, hasKeyChanged, missedIds, timeUsedMs } from '../../models/exam';
 
 @Component({
   selector: 'app-result-page',
@@ -40,13 +40,13 @@ export default class ResultPage {
   readonly id = input.required<string>();
 
   protected readonly passMark = EXAM.passMark;
-  protected readonly words = { clockTime, counted, timeUsedMs };
+  protected readonly words = { clockTime, timeUsedMs };
   protected readonly icons = { right: mdiCheckBold, wrong: mdiCloseThick, doubt: mdiFlag };
   protected readonly onlyMistakes = signal(false);
   protected readonly attempt = computed(() => this.store.profile().examAttempts.findLast(({ id }) => id === this.id()));
   protected readonly mistakes = computed(() => {
     const attempt = this.attempt();
-    return attempt ? missedIds(attempt).length : 0;
+    return attempt ? missedIds(attempt).filter((id) => this.bank.byId.has(id)).length : 0;
   });
   protected readonly items = computed(() => {
     const { questionIds = [], choices = [], marks = [], doubts = [] } = this.attempt() ?? {};
@@ -55,13 +55,17 @@ export default class ResultPage {
         const question = this.bank.byId.get(id);
         const chosen = choices[position] ?? null;
         const scored = marks[position] ?? false;
-        const keyChanged = !!question && chosen !== null && scored !== (chosen === question.correctIndex);
+        const keyChanged = !!question && hasKeyChanged(question, chosen, scored);
         return { number: position + 1, question, chosen, scored, keyChanged, wasDoubtful: doubts.includes(position) };
       })
       .filter(({ scored }) => !scored || !this.onlyMistakes());
   });
 
   protected readonly rendered = gradually(2, () => this.items().length);
+
+  constructor() {
+    this.navigation.homeWhen(() => !this.attempt());
+  }
 
   protected sitAnother(): void {
     this.exams.start();

@@ -15,10 +15,10 @@
       </section>
       <ul class="rows points">
         <li>
-          <b>{{ figures.overall().total }} preguntas explicadas</b> Con las últimas reformas y el artículo en que se
-          basan.
+          <b>{{ figures.overall().total }} preguntas explicadas</b> Con las últimas reformas y, en las de normativa, su
+          artículo.
         </li>
-        <li><b>Un plan hasta tu examen</b> Cada día sabrás qué toca y si ya aprobarías.</li>
+        <li><b>Un plan hasta tu examen</b> Lo que toca cada día y una estimación de si ya aprobarías.</li>
         <li><b>Sin conexión, cuenta ni anuncios</b> Tu progreso se queda en este dispositivo.</li>
       </ul>
     }

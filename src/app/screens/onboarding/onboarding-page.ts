@@ -1,4 +1,4 @@
-import { afterRenderEffect, Component, computed, inject, signal, viewChild } from '@angular/core';
+import { afterRenderEffect, Component, computed, effect, inject, signal, untracked, viewChild } from '@angular/core';
 import { FormControl, FormGroup } from '@angular/forms';
 import { Figures } from '../../common/state/figures';
 import { Reminders } from '../../common/state/reminders';
@@ -53,6 +53,8 @@ export default class OnboardingPage {
   });
 
   constructor() {
+    // Also when it is another tab that finishes, whose choices must stand.
+    effect(() => this.store.settings().onboardingDone && untracked(() => this.navigation.startAtHome()));
     afterRenderEffect(() => {
       this.step();
       this.page().announce();
@@ -63,6 +65,5 @@ export default class OnboardingPage {
   protected finish(wantsReminders: boolean): void {
     this.store.changeSettings({ ...this.form.getRawValue(), onboardingDone: true });
     if (wantsReminders) void this.reminders.turnOn();
-    this.navigation.startAtHome();
   }
 }

@@ -40,6 +40,7 @@
         label="Minutos al día"
         [limits]="limits"
         [value]="plan.minutesPerDay"
+        [isSuggested]="store.settings().minutesPerDay === null"
         (valueChange)="store.changeSettings({ minutesPerDay: $event })"
       >
         Para esta fecha te sugerimos {{ plan.suggestedMinutes }}. Si te saltas un día, el plan se reajusta solo.

@@ -49,7 +49,7 @@ export default class PlanPage {
   );
 
   protected dayName({ day }: PlanDay): string {
-    return day === this.figures.today() ? 'Hoy' : weekdayDate(day);
+    return day === this.figures.calendarDay() ? 'Hoy' : weekdayDate(day);
   }
 
   protected showMore(): void {

@@ -4,10 +4,7 @@ import { type ExamAttempt, missedIds } from '../../models/exam';
 import { type Desk, mistakesAmong, nextEndless, nextSmart, topicQueue } from '../../models/practice-queue';
 import type { Question } from '../../models/question';
 import type { Random } from '../../models/random';
-import type { TodaysPlan } from '../../models/study-plan';
-
-/** Questions to a round of the plan: about five minutes. */
-const PLAN_ROUND = 15;
+import { nextRound, type TodaysPlan } from '../../models/study-plan';
 
 /** What a session starts from. */
 export interface Opening extends Desk {
@@ -59,7 +56,7 @@ export const PRACTICE_KINDS = {
     heading: 'Plan de hoy',
     mode: 'smart',
     nothing: { ...UP_TO_DATE, text: 'El plan no tiene más preguntas para hoy.' },
-    open: ({ plan }) => inOrder(plan()?.queue.slice(0, PLAN_ROUND) ?? []),
+    open: ({ plan, bank }) => inOrder(nextRound(plan()?.queue.filter(({ id }) => bank.byId.has(id)) ?? [])),
   },
   mistakes: {
     heading: 'Repasar errores',

@@ -1,5 +1,6 @@
 import { afterRenderEffect, Component, computed, DestroyRef, ElementRef, inject, viewChild } from '@angular/core';
 import { mdiArrowRight, mdiCheckBold, mdiCloseThick, mdiFlagCheckered } from '@mdi/js';
+import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Reminders } from '../../common/state/reminders';
 import { EmptyState } from '../../common/ui/empty-state';
@@ -40,6 +41,10 @@ export class PracticePage {
   constructor() {
     const reminders = inject(Reminders);
     inject(DestroyRef).onDestroy(() => reminders.refresh());
+    const today = inject(Figures).today;
+    const openedOn = today();
+    // "Nothing to ask" holds for one study day only.
+    this.navigation.homeWhen(() => !this.session.question() && today() !== openedOn);
     afterRenderEffect(() => {
       const explanation = this.explanation()?.nativeElement as HTMLElement | undefined;
       if (explanation) {

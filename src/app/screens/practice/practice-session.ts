@@ -4,8 +4,10 @@ import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
 import { preloadPicture } from '../../common/ui/content-image';
+import { bankWithout } from '../../models/bank';
 import { isMastered } from '../../models/card-state';
 import type { Desk } from '../../models/practice-queue';
+import { runningExam } from '../../models/profile';
 import type { OptionIndex, Question } from '../../models/question';
 import { PRACTICE_KINDS, type PracticeKindName, type QuestionSource } from './practice-kinds';
 
@@ -26,14 +28,18 @@ export interface Summary {
 export class PracticeSession {
   private readonly store = inject(Store);
   private readonly figures = inject(Figures);
-  private readonly bank = inject(QuestionBank).bank();
+  /** Without the questions of an exam that was left running, whose answers practice would give away. */
+  private readonly bank = bankWithout(
+    inject(QuestionBank).bank(),
+    runningExam(this.store.profile())?.questionIds ?? [],
+  );
   private readonly route = inject(ActivatedRoute).snapshot;
   private readonly kindName = this.route.data['kind'] as PracticeKindName;
   private readonly deckAtStart = this.figures.deck();
   private readonly given = signal<readonly { question: Question; chosen: OptionIndex }[]>([]);
   private readonly desk = computed<Desk>(() => ({
     bank: this.bank,
-    deck: this.figures.deck(),
+    deck: new Map([...this.figures.deck()].filter(([id]) => this.bank.byId.has(id))),
     now: this.figures.now(),
     allowance: this.figures.allowance(),
     asked: this.given().map(({ question }) => question.id),
@@ -92,8 +98,8 @@ export class PracticeSession {
   }
 
   private openSource(): QuestionSource {
-    const topicId = this.route.queryParamMap.get('topic');
-    const examId = this.route.queryParamMap.get('exam');
+    const topicId = this.route.paramMap.get('topic');
+    const examId = this.route.paramMap.get('exam');
     return this.kind.open({
       ...this.desk(),
       scope: topicId ? (this.bank.byTopic.get(topicId) ?? []) : this.bank.questions,

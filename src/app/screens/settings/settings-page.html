@@ -17,7 +17,7 @@
         label="Preguntas nuevas al día"
         [limits]="newPerDay"
         [value]="settings.newPerDay"
-        (valueChange)="store.changeSettings({ newPerDay: $event })"
+        (valueChange)="store.changeSettings({ newPerDay: $event ?? settings.newPerDay })"
       >
         Solo limita la práctica inteligente; el plan lleva su propio ritmo.
       </app-number-field>

@@ -1,7 +1,9 @@
-import { counted, shortDate, weekdayDate } from '../../common/ui/words';
+import { counted, dateWording, weekdayDate } from '../../common/ui/words';
 import type { Day } from '../../models/day';
 import type { Standing } from '../../models/readiness';
 import type { ChartSpec } from './chart';
+
+const shortDate = dateWording({ day: 'numeric', month: 'short' });
 
 const PERCENT_AXIS = {
   min: 0,

@@ -24,7 +24,7 @@
       </div>
       <div>
         <dt>Mejor racha</dt>
-        <dd class="display" data-testid="best-streak">{{ figures.bestStreak() }}</dd>
+        <dd class="display" data-testid="best-streak">{{ bestStreak() }}</dd>
       </div>
       <div>
         <dt>Dominadas</dt>

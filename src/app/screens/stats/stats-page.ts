@@ -58,6 +58,7 @@ export default class StatsPage {
       .examAttempts.filter((attempt) => !isRunning(attempt))
       .reverse(),
   );
+  protected readonly bestStreak = computed(() => Math.max(this.profile().settings.bestStreak, this.figures.streak()));
   protected readonly examsPassed = computed(() => this.exams().filter(({ passed }) => passed).length);
   protected readonly examsShown = signal<number>(EXAMS_SHOWN.atFirst);
   protected readonly hasData = computed(

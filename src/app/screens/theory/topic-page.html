@@ -18,15 +18,18 @@
     <button class="button" (click)="wantsWhole.set(true); page.announce()">Leer el tema entero</button>
   }
   <footer class="pair">
-    @if (section()) {
+    @if (section() && page.canGoBack()) {
       <button class="button main" (click)="page.goBack()">Volver a la pregunta</button>
     } @else {
       @if (standing?.mistakes; as mistakes) {
-        <a class="button" routerLink="/practice/mistakes" [queryParams]="{ topic: id() }">{{
-          counted(mistakes, 'error', 'errores')
-        }}</a>
+        <a
+          class="button"
+          [attr.aria-label]="'Repasar ' + counted(mistakes, 'error', 'errores')"
+          [routerLink]="['/practice/mistakes', { topic: id() }]"
+          >{{ counted(mistakes, 'error', 'errores') }}</a
+        >
       }
-      <a class="button main" routerLink="/practice/topic" [queryParams]="{ topic: id() }">Practicar el tema</a>
+      <a class="button main" [routerLink]="['/practice/topic', { topic: id() }]">Practicar el tema</a>
     }
   </footer>
 </app-page>
