@@ -33,10 +33,7 @@ export class PracticePage {
   protected readonly isAnswered = computed(() => this.session.chosen() !== null);
   protected readonly isRight = computed(() => this.session.chosen() === this.session.question()?.correctIndex);
   protected readonly position = computed(() => this.session.answered() + Number(!this.isAnswered()));
-  protected readonly total = computed(() => {
-    const remaining = this.session.remaining();
-    return remaining === null ? null : Math.max(this.position(), this.session.answered() + remaining);
-  });
+  protected readonly total = this.session.total;
 
   constructor() {
     const reminders = inject(Reminders);

@@ -52,7 +52,8 @@ export class PracticeSession {
   readonly question = signal(this.source.next(this.desk()));
   readonly chosen = signal<OptionIndex | null>(null);
   readonly answered = computed(() => this.given().length);
-  readonly remaining = computed(() => this.source.remaining(this.desk()));
+  /** The questions answered plus those to come, or null with no end. A miss can add one. */
+  readonly total = signal(this.source.remaining(this.desk()));
 
   answer(chosen: OptionIndex): void {
     const question = this.question();
@@ -88,10 +89,12 @@ export class PracticeSession {
     };
   }
 
-  /** Once per answer. Picking early lets the picture load while the explanation is read. */
+  /** Once per answer, after the feedback. Picking early lets the picture load while the explanation is read. */
   private pickUpcoming(): Question | undefined {
     if (!this.upcoming) {
       const question = this.source.next(this.desk());
+      const remaining = this.source.remaining(this.desk());
+      this.total.set(remaining === null ? null : this.answered() + remaining);
       this.upcoming = { question, picture: preloadPicture(question?.imageAsset) };
     }
     return this.upcoming.question;
