@@ -188,11 +188,12 @@ export class App {
     return question;
   }
 
-  /** Taps "Siguiente", and waits for the question on show to go. */
+  /** Taps "Siguiente", and waits for the question on show to go. The total after the slash can change by itself. */
   async next() {
     const state = () =>
       this.page.evaluate(
-        () => location.hash + [...document.querySelectorAll('[data-testid=position]')].at(-1)?.textContent,
+        () =>
+          location.hash + [...document.querySelectorAll('[data-testid=position]')].at(-1)?.textContent.split('/')[0],
       );
     const before = await state();
     await this.tap(this.id('next'));
@@ -216,7 +217,7 @@ export class App {
       const questions = JSON.parse(json);
       const shown = (id) =>
         [...document.querySelectorAll(`[data-testid=${id}]`)].filter((element) => element.checkVisibility());
-      const place = () => location.hash + shown('position')[0]?.textContent;
+      const place = () => location.hash + shown('position')[0]?.textContent.split('/')[0];
       const until = async (holds) => {
         while (!holds()) await new Promise((resolve) => setTimeout(resolve));
       };
