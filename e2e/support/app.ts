@@ -40,7 +40,10 @@ export class App {
   /** A button or a link, in the dialog on show if there is one. */
   control(name) {
     const named = (scope) => scope.getByRole('button', { name }).or(scope.getByRole('link', { name }));
-    return named(this.page.locator('ion-alert, dialog[open], body:not(:has(ion-alert, dialog[open]))'));
+    const found = named(this.page.locator('ion-alert, dialog[open], body:not(:has(ion-alert, dialog[open]))'));
+    // An option or a picture's description may happen to contain the same word.
+    const content = typeof name === 'string' ? '[data-testid=option], app-content-image > *' : '[data-testid=option]';
+    return found.and(this.page.locator(`:not(${content})`));
   }
 
   /** Waits out the slide between pages, and the moment in which a tap on the same spot is a double tap. */
