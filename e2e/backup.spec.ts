@@ -1,5 +1,5 @@
 import { open, readFile } from 'node:fs/promises';
-import { MAX_BACKUP_MB, writeBackup } from '../src/app/models/backup';
+import { MAX_BACKUP_MB, writeBackup } from '../src/app/models/profile/backup';
 import { logOf } from './support/database';
 import { aLearner, homeFigures, resetProgress } from './support/learner';
 import { test as phoneTest } from './support/phone';

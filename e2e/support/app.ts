@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { createAnswer } from '../../src/app/models/answer';
-import { NEW_PROFILE, recordAnswers } from '../../src/app/models/profile';
+import { NEW_PROFILE, recordAnswers } from '../../src/app/models/profile/profile';
 import { DEFAULT_SETTINGS } from '../../src/app/models/settings';
 import { aStudiedProfile, storedValuesOf } from '../../src/testing/history';
 import { bank } from './content';

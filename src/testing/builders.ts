@@ -1,6 +1,6 @@
 import { createAnswer } from '../app/models/answer';
 import { indexBank } from '../app/models/bank';
-import { NEW_PROFILE, recordAnswers } from '../app/models/profile';
+import { NEW_PROFILE, recordAnswers } from '../app/models/profile/profile';
 
 export const aQuestion = (id, overrides = {}) => ({
   id,

@@ -4,12 +4,12 @@ import { countdown } from '../app/models/countdown';
 import { newAllowance } from '../app/models/day-totals';
 import { blankCount, missedIds, timeUsedMs } from '../app/models/exam';
 import { forecast } from '../app/models/forecast';
-import { estimatePass } from '../app/models/pass-estimate';
+import { estimatePass } from '../app/models/estimate/pass-estimate';
 import { standing } from '../app/models/readiness';
 import { planReminders } from '../app/models/reminder-plan';
 import { streak } from '../app/models/streak';
 import { studyDay } from '../app/models/study-day';
-import { todaysPlan } from '../app/models/study-plan';
+import { todaysPlan } from '../app/models/plan/study-plan';
 
 /** Every figure that the screens work out from a profile. */
 export function figuresOf(profile, bank, at) {

@@ -2,11 +2,11 @@ import { createAnswer } from '../app/models/answer';
 import type { Bank } from '../app/models/bank';
 import { choose, createAttempt } from '../app/models/exam';
 import { drawExam } from '../app/models/exam-draw';
-import { gradeExam, NEW_PROFILE, type Profile, recordAnswers, startExam } from '../app/models/profile';
+import { gradeExam, NEW_PROFILE, type Profile, recordAnswers, startExam } from '../app/models/profile/profile';
 import type { OptionIndex, Question } from '../app/models/question';
 import { pickOne } from '../app/models/random';
 import type { Settings } from '../app/models/settings';
-import { archived, changedValues, type StoredValues } from '../app/models/stored-format';
+import { archived, changedValues, type StoredValues } from '../app/models/profile/stored-format';
 import { seeded } from './seeded';
 
 const DAY_MS = 86_400_000;

@@ -1,5 +1,5 @@
 import { deckOf } from '../app/models/card-state';
-import { NEW_PROFILE, recordAnswers } from '../app/models/profile';
+import { NEW_PROFILE, recordAnswers } from '../app/models/profile/profile';
 import { anAnswer } from './builders';
 
 export const aLearner = (settings = {}) => ({ ...NEW_PROFILE, settings: { ...NEW_PROFILE.settings, ...settings } });

@@ -1,7 +1,7 @@
 import { PrivateCopy } from '../app/common/device/private-copy';
 import { SavedData } from '../app/common/device/saved-data';
 import { Autosave } from '../app/common/state/autosave';
-import { recordAnswers } from '../app/models/profile';
+import { recordAnswers } from '../app/models/profile/profile';
 import { Faults, memoryFolder, memoryStorage } from './memory-storage';
 
 /** One run of the app on `device`, after its first attempt to read. `plan` gives the faults of that start-up. */

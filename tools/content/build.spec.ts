@@ -11,7 +11,8 @@ import { readBank } from './read-bank';
 const QUESTIONS = 'topics/casco/questions.yaml';
 const LESSON = 'topics/casco/lesson.md';
 const DRAWING = 'drawings/casco.svg';
-const svg = (body, viewBox = '0 0 320 200') => `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${body}</svg>`;
+const svg = (body, viewBox = '0 0 320 200') =>
+  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${body}</svg>`;
 const [yes, no, maybe] = ['Sí.', 'No.', 'A veces.'];
 const written = (changes = {}) => ({
   id: 'casco-001',
@@ -46,7 +47,10 @@ function aContentFolder(changes = {}) {
 function build(root) {
   const tsx = pathToFileURL(resolve('node_modules/tsx/dist/loader.mjs')).href;
   const command = ['--import', tsx, resolve('tools/content/build.ts'), '--out', 'out'];
-  return { ...spawnSync(process.execPath, command, { cwd: dirname(root), encoding: 'utf8' }), out: join(root, '../out') };
+  return {
+    ...spawnSync(process.execPath, command, { cwd: dirname(root), encoding: 'utf8' }),
+    out: join(root, '../out'),
+  };
 }
 
 describe('the content build', () => {

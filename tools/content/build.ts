@@ -2,7 +2,7 @@
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { pictureAsset } from '../../src/app/models/content-schema';
+import { pictureAsset } from './schema';
 import { drawingBuilder } from './drawings';
 import { checkOptionOrder, OPTION_ORDER_FILE } from './option-order';
 import { readBank } from './read-bank';
@@ -12,7 +12,10 @@ const { values, positionals } = parseArgs({
   options: { out: { type: 'string', default: 'src/assets/content' } },
 });
 const { topics, questions, pictures } = readBank('content', positionals);
-writeFileSync(OPTION_ORDER_FILE, checkOptionOrder(readFileSync(OPTION_ORDER_FILE, { encoding: 'utf8', flag: 'a+' }), questions));
+writeFileSync(
+  OPTION_ORDER_FILE,
+  checkOptionOrder(readFileSync(OPTION_ORDER_FILE, { encoding: 'utf8', flag: 'a+' }), questions),
+);
 const draw = drawingBuilder('content');
 const files: [string, string][] = [
   ['questions.json', JSON.stringify(questions)],

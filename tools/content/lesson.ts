@@ -1,5 +1,5 @@
 import { marked, type MarkedToken } from 'marked';
-import { pictureAsset } from '../../src/app/models/content-schema';
+import { pictureAsset } from './schema';
 import { ContentError } from './content-error';
 
 export interface Lesson {

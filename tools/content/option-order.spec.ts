@@ -10,7 +10,9 @@ it('refuses options that have changed places, naming the question', () => {
 });
 
 it('lets an option be reworded or a key corrected, and remembers a question that has gone', () => {
-  const updated = checkOptionOrder(record, [aQuestion('q1', { options: ['Sí.', 'Nunca.', 'A veces.'], correctIndex: 2 })]);
+  const updated = checkOptionOrder(record, [
+    aQuestion('q1', { options: ['Sí.', 'Nunca.', 'A veces.'], correctIndex: 2 }),
+  ]);
   expect(updated).not.toBe(record);
   expect(updated.split('\n')[0]).toBe(record.split('\n')[0]);
 });

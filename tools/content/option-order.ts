@@ -8,7 +8,10 @@ export const OPTION_ORDER_FILE = 'content/option-order.txt';
  * line per question ever built: its id and its options' fingerprints. Returns it brought up to date.
  */
 export function checkOptionOrder(record: string, questions: readonly Question[]): string {
-  const rows = record.split('\n').filter(Boolean).map((line) => line.split(' '));
+  const rows = record
+    .split('\n')
+    .filter(Boolean)
+    .map((line) => line.split(' '));
   const known = new Map(rows.map(([id = '', ...prints]) => [id, prints]));
   for (const { id, options } of questions) {
     const prints = options.map((option) => fingerprint(option).toString(36));

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import * as v from 'valibot';
 import { parse } from 'yaml';
-import { toQuestion, WrittenQuestion, WrittenTopic } from '../../src/app/models/content-schema';
+import { toQuestion, WrittenQuestion, WrittenTopic } from './schema';
 import type { Question } from '../../src/app/models/question';
 import type { Topic } from '../../src/app/models/topic';
 import { ContentError } from './content-error';

@@ -6,7 +6,7 @@ import { AFTER_LOGS, logs } from '../../testing/logs';
 import { deckOf, dueCards } from './card-state';
 import { newAllowance } from './day-totals';
 import { mistakesAmong, nextEndless, nextSmart, topicQueue } from './practice-queue';
-import { recordAnswers } from './profile';
+import { recordAnswers } from './profile/profile';
 import { studyDay } from './study-day';
 
 const NOW = new Date('2027-01-05T10:00');

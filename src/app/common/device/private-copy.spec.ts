@@ -3,8 +3,8 @@ import { aBank, anAnswer } from '../../../testing/builders';
 import { aStudiedProfile, storedValuesOf } from '../../../testing/history';
 import { Device } from '../../../testing/memory-storage';
 import { failingWrites, openTab, recordsOf, recordsOn } from '../../../testing/tab';
-import { restoredProfile } from '../../models/backup';
-import { resetProgress } from '../../models/profile';
+import { restoredProfile } from '../../models/profile/backup';
+import { resetProgress } from '../../models/profile/profile';
 
 const NOW = '2027-01-05T10:00';
 const PHONE = { isPhone: true };

@@ -1,5 +1,5 @@
-import type { Archive } from '../../models/profile';
-import { type PageReader, pageKeys, type StoredValues, UnusableData } from '../../models/stored-format';
+import type { Archive } from '../../models/profile/profile';
+import { type PageReader, pageKeys, type StoredValues, UnusableData } from '../../models/profile/stored-format';
 
 /** A folder of text files. A kill may leave the file being written cut short. */
 export interface Folder {

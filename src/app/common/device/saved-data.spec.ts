@@ -4,9 +4,9 @@ import { figuresOf } from '../../../testing/figures';
 import { aStudiedProfile, storedValuesOf } from '../../../testing/history';
 import { Device } from '../../../testing/memory-storage';
 import { failingWrites, openTab, recordsOf, recordsOn } from '../../../testing/tab';
-import { restoredProfile } from '../../models/backup';
-import { NEW_PROFILE, resetProgress } from '../../models/profile';
-import { FORMAT_VERSION } from '../../models/records';
+import { restoredProfile } from '../../models/profile/backup';
+import { NEW_PROFILE, resetProgress } from '../../models/profile/profile';
+import { FORMAT_VERSION } from '../../models/profile/records';
 
 const NOW = '2027-01-05T10:00';
 const bank = aBank(20, 10);

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import type { Profile } from '../../models/profile';
-import type { Records } from '../../models/records';
+import type { Profile } from '../../models/profile/profile';
+import type { Records } from '../../models/profile/records';
 import {
   archived,
   changedValues,
@@ -11,7 +11,7 @@ import {
   salvagedProfile,
   type StoredValues,
   wholeLog,
-} from '../../models/stored-format';
+} from '../../models/profile/stored-format';
 import type { KeyValue } from './key-value';
 import type { PrivateCopy } from './private-copy';
 

@@ -5,12 +5,12 @@ import { seeded } from '../../../testing/seeded';
 import { aStudiedProfile, storedValuesOf } from '../../../testing/history';
 import { Device } from '../../../testing/memory-storage';
 import { failingWrites, openTab, recordsOf } from '../../../testing/tab';
-import { restoredProfile } from '../../models/backup';
+import { restoredProfile } from '../../models/profile/backup';
 import { scheduleAll } from '../../models/card-state';
 import { choose, createAttempt } from '../../models/exam';
 import { drawExam } from '../../models/exam-draw';
-import { gradeExam, recordAnswers, resetProgress, startExam } from '../../models/profile';
-import { totalsOf } from '../../models/totals';
+import { gradeExam, recordAnswers, resetProgress, startExam } from '../../models/profile/profile';
+import { totalsOf } from '../../models/profile/totals';
 
 const NOW = new Date('2027-01-05T10:00');
 const PHONE = { isPhone: true };

@@ -1,7 +1,7 @@
 import { BehaviorSubject, Subject } from 'rxjs';
-import { NEW_PROFILE, type Profile } from '../../models/profile';
-import type { Records } from '../../models/records';
-import { UnusableData } from '../../models/stored-format';
+import { NEW_PROFILE, type Profile } from '../../models/profile/profile';
+import type { Records } from '../../models/profile/records';
+import { UnusableData } from '../../models/profile/stored-format';
 import { newId } from '../device/chance';
 import type { KeyValue } from '../device/key-value';
 import type { SavedData } from '../device/saved-data';

@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
-import { type Backup, backupFileName, restoredProfile, writeBackup } from '../../models/backup';
-import { type Profile, resetProgress } from '../../models/profile';
+import { type Backup, backupFileName, restoredProfile, writeBackup } from '../../models/profile/backup';
+import { type Profile, resetProgress } from '../../models/profile/profile';
 import { Clock } from '../device/clock';
 import { exportFile, forgetExports } from '../device/exported-files';
 import { PLATFORM } from '../device/platform';

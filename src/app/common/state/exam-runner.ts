@@ -9,7 +9,7 @@ import {
   setDoubt,
 } from '../../models/exam';
 import { drawExam } from '../../models/exam-draw';
-import { gradeExam, runningExam, startExam, updateExam } from '../../models/profile';
+import { gradeExam, runningExam, startExam, updateExam } from '../../models/profile/profile';
 import type { OptionIndex } from '../../models/question';
 import { newId, random } from '../device/chance';
 import { Clock } from '../device/clock';

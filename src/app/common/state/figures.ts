@@ -7,7 +7,7 @@ import { newAllowance } from '../../models/day-totals';
 import { standing } from '../../models/readiness';
 import { streak } from '../../models/streak';
 import { studyDay } from '../../models/study-day';
-import { type PlanInput, todaysPlan } from '../../models/study-plan';
+import { type PlanInput, todaysPlan } from '../../models/plan/study-plan';
 import { Clock } from '../device/clock';
 import { QuestionBank } from './question-bank';
 import { Store } from './store';

@@ -1,5 +1,5 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { estimatePass } from '../../models/pass-estimate';
+import { estimatePass } from '../../models/estimate/pass-estimate';
 import { studyDay } from '../../models/study-day';
 import { Figures } from './figures';
 

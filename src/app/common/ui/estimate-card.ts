@@ -1,6 +1,6 @@
 import { Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import type { PassEstimate } from '../../models/pass-estimate';
+import type { PassEstimate } from '../../models/estimate/pass-estimate';
 import type { Topic } from '../../models/topic';
 import { counted, noun } from './words';
 

@@ -2,7 +2,7 @@ import { Component, input, output } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { Meter } from '../../common/ui/meter';
 import { counted } from '../../common/ui/words';
-import type { TodaysPlan } from '../../models/study-plan';
+import type { TodaysPlan } from '../../models/plan/study-plan';
 
 @Component({
   selector: 'app-plan-card',

@@ -7,7 +7,7 @@ import { ExamDateField } from '../../common/ui/exam-date-field';
 import { NumberField } from '../../common/ui/number-field';
 import { Page } from '../../common/ui/page';
 import { counted, weekdayDate } from '../../common/ui/words';
-import { type PlanDay, planOutline } from '../../models/plan-outline';
+import { type PlanDay, planOutline } from '../../models/plan/plan-outline';
 import { MINUTES_PER_DAY } from '../../models/settings';
 
 const DAYS_AT_A_TIME = 30;

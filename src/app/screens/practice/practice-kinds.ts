@@ -4,7 +4,7 @@ import { type ExamAttempt, missedIds } from '../../models/exam';
 import { type Desk, mistakesAmong, nextEndless, nextSmart, topicQueue } from '../../models/practice-queue';
 import type { Question } from '../../models/question';
 import type { Random } from '../../models/random';
-import { nextRound, type TodaysPlan } from '../../models/study-plan';
+import { nextRound, type TodaysPlan } from '../../models/plan/study-plan';
 
 /** What a session starts from. */
 export interface Opening extends Desk {

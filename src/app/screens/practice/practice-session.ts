@@ -7,7 +7,7 @@ import { preloadPicture } from '../../common/ui/content-image';
 import { bankWithout } from '../../models/bank';
 import { isMastered } from '../../models/card-state';
 import type { Desk } from '../../models/practice-queue';
-import { runningExam } from '../../models/profile';
+import { runningExam } from '../../models/profile/profile';
 import type { OptionIndex, Question } from '../../models/question';
 import { PRACTICE_KINDS, type PracticeKindName, type QuestionSource } from './practice-kinds';
 

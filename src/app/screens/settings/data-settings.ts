@@ -5,7 +5,7 @@ import { Store } from '../../common/state/store';
 import { Confirm } from '../../common/ui/confirm';
 import { Icon } from '../../common/ui/icon';
 import { counted, dateAndTime } from '../../common/ui/words';
-import { type Backup, type BackupFault, MAX_BACKUP_MB, readBackup } from '../../models/backup';
+import { type Backup, type BackupFault, MAX_BACKUP_MB, readBackup } from '../../models/profile/backup';
 
 const FAULTS: Readonly<Record<BackupFault, string>> = {
   empty: 'El archivo está vacío.',

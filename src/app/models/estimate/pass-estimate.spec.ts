@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aBank } from '../../testing/builders';
-import { seeded } from '../../testing/seeded';
-import { afterSitting, aLearner, planInput } from '../../testing/plan-builders';
-import { daysFrom } from './day';
+import { aBank } from '../../../testing/builders';
+import { seeded } from '../../../testing/seeded';
+import { afterSitting, aLearner, planInput } from '../../../testing/plan-builders';
+import { daysFrom } from '../day';
 import { passChance } from './pass-chance';
 import { estimatePass } from './pass-estimate';
 

@@ -1,15 +1,15 @@
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aBank, anAnswer } from '../../testing/builders';
-import { figuresOf } from '../../testing/figures';
-import { aStudiedProfile, storedValuesOf } from '../../testing/history';
-import { Device } from '../../testing/memory-storage';
-import { openTab, recordsOf, recordsOn } from '../../testing/tab';
+import { aBank, anAnswer } from '../../../testing/builders';
+import { figuresOf } from '../../../testing/figures';
+import { aStudiedProfile, storedValuesOf } from '../../../testing/history';
+import { Device } from '../../../testing/memory-storage';
+import { openTab, recordsOf, recordsOn } from '../../../testing/tab';
 import { backupFileName, MAX_BACKUP_MB, readBackup, restoredProfile, writeBackup } from './backup';
-import { indexBank } from './bank';
-import { deckOf } from './card-state';
-import { planOutline } from './plan-outline';
+import { indexBank } from '../bank';
+import { deckOf } from '../card-state';
+import { planOutline } from '../plan/plan-outline';
 import { gradeExam, resetProgress, runningExam } from './profile';
 import { FORMAT_VERSION } from './records';
 

@@ -1,4 +1,4 @@
-import { EXAM } from './exam';
+import { EXAM } from '../exam';
 
 export type PlanPhase = 'cover' | 'review' | 'eve' | 'exam';
 

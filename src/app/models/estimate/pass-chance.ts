@@ -1,4 +1,4 @@
-import { EXAM } from './exam';
+import { EXAM } from '../exam';
 
 /** The chance of the pass mark or more, when each question is answered right with the chance `accuracy`. */
 export function passChance(accuracy: number): number {

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { Answer } from './answer';
-import { CardStates } from './card-state';
-import { ExamAttempt, isRunning } from './exam';
-import { DEFAULT_SETTINGS, Settings } from './settings';
+import { Answer } from '../answer';
+import { CardStates } from '../card-state';
+import { ExamAttempt, isRunning } from '../exam';
+import { DEFAULT_SETTINGS, Settings } from '../settings';
 
 /** The version of the records below, in storage and in backup files alike. */
 export const FORMAT_VERSION = 1;

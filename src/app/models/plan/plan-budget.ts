@@ -1,10 +1,10 @@
-import { isExamOver } from './countdown';
-import { type Day, daysBetween } from './day';
+import { isExamOver } from '../countdown';
+import { type Day, daysBetween } from '../day';
 import type { DayStart } from './plan-day';
 import type { PlanInput } from './plan-input';
-import { historiesOf, isUnseen, type QuestionHistory } from './question-history';
+import { historiesOf, isUnseen, type QuestionHistory } from '../recall/question-history';
 import { answersToLearn } from './risk';
-import { studyDay } from './study-day';
+import { studyDay } from '../study-day';
 
 /** The plan never suggests more than a person will keep up, nor less than makes a habit. */
 export const SUGGESTED_MINUTES = { min: 10, max: 90, onExamDay: 30, step: 5 } as const;

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
-import type { Answer } from './answer';
-import { CardStates, scheduleAll } from './card-state';
-import { Count } from './day';
+import type { Answer } from '../answer';
+import { CardStates, scheduleAll } from '../card-state';
+import { Count } from '../day';
 import { NEW_PROFILE, type Profile } from './profile';
 import { Answers, ExamAttempts, FORMAT_VERSION, upgrade } from './records';
-import { Settings } from './settings';
+import { Settings } from '../settings';
 import { Totals, totalsOf } from './totals';
 
 /** Stored values by key. Null stands for a key that is absent, or is to be removed. */

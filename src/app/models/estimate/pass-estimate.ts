@@ -1,12 +1,12 @@
-import type { Bank } from './bank';
-import { EXAM } from './exam';
+import type { Bank } from '../bank';
+import { EXAM } from '../exam';
 import { sigmoid } from './logistic-regression';
 import { passChance } from './pass-chance';
-import type { PlanInput } from './plan-input';
-import { percent } from './readiness';
-import { type Recall, traceAt, wasRightAtFirstSight } from './recall';
+import type { PlanInput } from '../plan/plan-input';
+import { percent } from '../readiness';
+import { type Recall, traceAt, wasRightAtFirstSight } from '../recall/recall';
 import { evidenceOf, predict, type Prediction } from './recall-model';
-import { studyDay } from './study-day';
+import { studyDay } from '../study-day';
 
 /** Only a question's first answer of each study day counts towards this. */
 export const MIN_TRIALS = 100;

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aBank } from '../../testing/builders';
-import { afterSitting, aLearner, planInput } from '../../testing/plan-builders';
-import { dayAfter, daysFrom } from './day';
+import { aBank } from '../../../testing/builders';
+import { afterSitting, aLearner, planInput } from '../../../testing/plan-builders';
+import { dayAfter, daysFrom } from '../day';
 import { answersIn } from './plan-day';
 import { planOutline } from './plan-outline';
 import { todaysPlan } from './study-plan';

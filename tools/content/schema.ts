@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import type { OptionIndex, Question } from './question';
-import { SOURCE_PATTERN } from './source';
+import type { OptionIndex, Question } from '../../src/app/models/question';
+import { SOURCE_PATTERN } from '../../src/app/models/source';
 
 const text = (min: number, max: number): v.GenericSchema<string> =>
   v.pipe(v.string(), v.trim(), v.minLength(min), v.maxLength(max));

@@ -1,6 +1,6 @@
 import type { Prior } from './logistic-regression';
-import type { Past } from './question-history';
-import { daysAnswered, missesOf, runOf } from './results';
+import type { Past } from '../recall/question-history';
+import { daysAnswered, missesOf, runOf } from '../recall/results';
 
 interface Facts {
   readonly days: number;

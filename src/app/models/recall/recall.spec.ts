@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
-import { aBank, anAnswer, aQuestion } from '../../testing/builders';
-import { indexBank } from './bank';
+import { aBank, anAnswer, aQuestion } from '../../../testing/builders';
+import { indexBank } from '../bank';
 import { historiesOf } from './question-history';
 import { addToRecall, NO_RECALL, Recall, TRIALS_KEPT, trialsOf } from './recall';
 

@@ -1,5 +1,5 @@
 import type { DayLoad } from './plan-day';
-import { isUnseen, type QuestionHistory } from './question-history';
+import { isUnseen, type QuestionHistory } from '../recall/question-history';
 import { risk } from './risk';
 
 const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;

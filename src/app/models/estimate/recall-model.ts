@@ -1,8 +1,8 @@
-import type { Bank } from './bank';
-import type { Day } from './day';
+import type { Bank } from '../bank';
+import type { Day } from '../day';
 import { addScaled, dot, fitLogistic, type Observation, sigmoid } from './logistic-regression';
-import { historiesOf } from './question-history';
-import { type Recall, trialsOf } from './recall';
+import { historiesOf } from '../recall/question-history';
+import { type Recall, trialsOf } from '../recall/recall';
 import { FEATURE_PRIORS, featuresOf } from './recall-features';
 
 /** How far, in log odds, a topic is expected to stray from the learner's other topics. */

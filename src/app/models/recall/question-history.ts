@@ -1,6 +1,6 @@
-import type { Bank } from './bank';
-import type { Day } from './day';
-import { keyOf, type Question } from './question';
+import type { Bank } from '../bank';
+import type { Day } from '../day';
+import { keyOf, type Question } from '../question';
 import { dayNumber, type Recall, traceAt, traceForKey } from './recall';
 import { type Results, UNSEEN } from './results';
 

@@ -1,5 +1,5 @@
-import { isUnseen, type Past } from './question-history';
-import { missesOf, runOf } from './results';
+import { isUnseen, type Past } from '../recall/question-history';
+import { missesOf, runOf } from '../recall/results';
 
 /** How many times longer a memory lasts for each day in a row answered right. */
 const GROWTH = 2.5;

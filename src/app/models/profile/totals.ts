@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import type { Answer } from './answer';
-import type { CardStates } from './card-state';
-import { Count } from './day';
-import { addToDays, DayTotals } from './day-totals';
-import { addToRecall, NO_RECALL, Recall } from './recall';
+import type { Answer } from '../answer';
+import type { CardStates } from '../card-state';
+import { Count } from '../day';
+import { addToDays, DayTotals } from '../day-totals';
+import { addToRecall, NO_RECALL, Recall } from '../recall/recall';
 
 /**
  * What the screens need from the answer log, kept up as answers arrive so that no screen reads the log.

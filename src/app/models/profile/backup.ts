@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { Count, Instant, localDay } from './day';
+import { Count, Instant, localDay } from '../day';
 import { NEW_PROFILE, type Profile } from './profile';
 import { FORMAT_VERSION, Records, upgrade } from './records';
 import { totalsOf } from './totals';

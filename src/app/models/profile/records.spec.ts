@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, it } from 'vitest';
-import { aBank, anAnswer } from '../../testing/builders';
-import { figuresOf } from '../../testing/figures';
-import { Device } from '../../testing/memory-storage';
-import { openTab, recordsOn } from '../../testing/tab';
+import { aBank, anAnswer } from '../../../testing/builders';
+import { figuresOf } from '../../../testing/figures';
+import { Device } from '../../../testing/memory-storage';
+import { openTab, recordsOn } from '../../../testing/tab';
 import { readBackup, restoredProfile } from './backup';
 import { gradeExam } from './profile';
 import { FORMAT_VERSION } from './records';

@@ -1,5 +1,5 @@
-import { type Day, daysFrom } from './day';
-import { EXAM } from './exam';
+import { type Day, daysFrom } from '../day';
+import { EXAM } from '../exam';
 import { type PlanBudget, planBudget, SPARE_DAYS } from './plan-budget';
 import { answersIn, type DayLoad, dayLoad } from './plan-day';
 import type { PlanInput } from './plan-input';

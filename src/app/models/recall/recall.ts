@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { type Answer, isBlank } from './answer';
-import type { Day } from './day';
-import { addToPace, Pace, USUAL_PACE } from './pace';
+import { type Answer, isBlank } from '../answer';
+import type { Day } from '../day';
+import { addToPace, Pace, USUAL_PACE } from '../pace';
 import { MISSED_ONCE, type Results, UNSEEN, withLastMissed, withResult } from './results';
 
 /** The latest trials that are kept as evidence for the pass estimate. */

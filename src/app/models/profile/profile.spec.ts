@@ -1,12 +1,12 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aBank, anAnswer, aQuestion, profileWith } from '../../testing/builders';
-import { figuresOf } from '../../testing/figures';
-import { aStudiedProfile } from '../../testing/history';
-import { logs } from '../../testing/logs';
-import { indexBank } from './bank';
-import { daysFrom } from './day';
-import { choose, createAttempt } from './exam';
+import { aBank, anAnswer, aQuestion, profileWith } from '../../../testing/builders';
+import { figuresOf } from '../../../testing/figures';
+import { aStudiedProfile } from '../../../testing/history';
+import { logs } from '../../../testing/logs';
+import { indexBank } from '../bank';
+import { daysFrom } from '../day';
+import { choose, createAttempt } from '../exam';
 import { gradeExam, NEW_PROFILE, recordAnswers, resetProgress, runningExam, startExam, updateExam } from './profile';
 
 const bank = aBank(20);

@@ -1,9 +1,9 @@
-import type { Answer } from './answer';
-import type { Bank } from './bank';
-import { type CardStates, scheduleAll } from './card-state';
-import { type ExamAttempt, grade, isRunning } from './exam';
-import { DEFAULT_SETTINGS, type Settings } from './settings';
-import { longestStreak } from './streak';
+import type { Answer } from '../answer';
+import type { Bank } from '../bank';
+import { type CardStates, scheduleAll } from '../card-state';
+import { type ExamAttempt, grade, isRunning } from '../exam';
+import { DEFAULT_SETTINGS, type Settings } from '../settings';
+import { longestStreak } from '../streak';
 import { addToTotals, NO_TOTALS, type Totals } from './totals';
 
 /** The older part of the answer log, which stays in storage under numbered keys. */

@@ -1,14 +1,14 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aBank } from '../../testing/builders';
-import { seeded } from '../../testing/seeded';
-import { afterSitting, aLearner, planInput } from '../../testing/plan-builders';
-import { dayAfter } from './day';
-import { choose, createAttempt } from './exam';
-import { drawExam } from './exam-draw';
-import { gradeExam, startExam } from './profile';
-import { shuffled } from './random';
-import { archived } from './stored-format';
+import { aBank } from '../../../testing/builders';
+import { seeded } from '../../../testing/seeded';
+import { afterSitting, aLearner, planInput } from '../../../testing/plan-builders';
+import { dayAfter } from '../day';
+import { choose, createAttempt } from '../exam';
+import { drawExam } from '../exam-draw';
+import { gradeExam, startExam } from '../profile/profile';
+import { shuffled } from '../random';
+import { archived } from '../profile/stored-format';
 import { todaysPlan } from './study-plan';
 
 const bank = aBank(100, 60, 40);

@@ -1,12 +1,12 @@
-import { dueCards } from './card-state';
-import type { Day } from './day';
-import { EXAM, type ExamAttempt, isRunning } from './exam';
+import { dueCards } from '../card-state';
+import type { Day } from '../day';
+import { EXAM, type ExamAttempt, isRunning } from '../exam';
 import { planBudget } from './plan-budget';
 import { answersIn, dayLoad } from './plan-day';
 import type { PlanInput } from './plan-input';
 import { planOrder } from './plan-order';
-import type { Question } from './question';
-import { studyDay } from './study-day';
+import type { Question } from '../question';
+import { studyDay } from '../study-day';
 
 export type { PlanInput };
 
