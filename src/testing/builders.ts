@@ -13,6 +13,7 @@ export const aQuestion = (id, overrides = {}) => ({
   imageAsset: null,
   imageAlt: null,
   lessonSection: 'Uno',
+  frequent: false,
   ...overrides,
 });
 

@@ -4,14 +4,14 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 import { drawingBuilder } from './drawings';
-import { readBank } from './read-bank';
+import { questionsWritten, readContent, topicsNamed } from './read-content';
 import { writeSheets } from './render';
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
   options: { sheets: { type: 'string', default: 'blind' }, answers: { type: 'string' } },
 });
-const { questions } = readBank('content', positionals);
+const questions = questionsWritten(topicsNamed(readContent(), positionals));
 const letter = (index: number): string => 'ABC'.charAt(index);
 
 if (values.answers) {

@@ -1,29 +1,40 @@
-// Builds the bundled content: npm run content [-- --out FOLDER TOPIC...]
-import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+// Builds the bundled content: npm run content [-- --out FOLDER]
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { pictureAsset } from './schema';
+import type { Placement } from '../../src/app/models/question';
 import { drawingBuilder } from './drawings';
-import { checkOptionOrder, OPTION_ORDER_FILE } from './option-order';
-import { readBank } from './read-bank';
+import { checkOptionOrder, OPTION_ORDER_FILE, recordedOptionOrder } from './option-order';
+import { questionsAsked, questionsWritten, readContent, topicsOf } from './read-content';
+import { pictureAsset } from './schema';
 
-const { values, positionals } = parseArgs({
-  allowPositionals: true,
-  options: { out: { type: 'string', default: 'src/assets/content' } },
-});
-const { topics, questions, pictures } = readBank('content', positionals);
-writeFileSync(
-  OPTION_ORDER_FILE,
-  checkOptionOrder(readFileSync(OPTION_ORDER_FILE, { encoding: 'utf8', flag: 'a+' }), questions),
-);
+const { out } = parseArgs({ options: { out: { type: 'string', default: 'src/assets/content' } } }).values;
+const content = readContent();
+const { topics, signs, pictures } = content;
+const questions = questionsWritten(topics);
+writeFileSync(OPTION_ORDER_FILE, checkOptionOrder(recordedOptionOrder(), questions));
+
+const [specific, common] = [topicsOf(content, 'specific'), topicsOf(content, 'common')];
+const data = {
+  'questions.json': questionsWritten(specific),
+  'topics.json': specific.map(({ topic }) => topic),
+  'common/questions.json': questionsWritten(common),
+  'common/shared.json': common
+    .flatMap(({ shared }) => shared)
+    .map(({ id, topicId, lessonSection, frequent }): Placement => ({ id, topicId, lessonSection, frequent })),
+  'common/topics.json': common.map((source) => ({
+    ...source.topic,
+    questionIds: questionsAsked([source]).map(({ id }) => id),
+  })),
+  'signs.json': signs,
+};
 const draw = drawingBuilder('content');
-const files: [string, string][] = [
-  ['questions.json', JSON.stringify(questions)],
-  ['topics.json', JSON.stringify(topics)],
-  ...[...pictures].map((name): [string, string] => [pictureAsset(name), draw(name)]),
+const files = [
+  ...Object.entries(data).map(([name, value]) => ({ name, text: JSON.stringify(value) })),
+  ...[...pictures].map((name) => ({ name: pictureAsset(name), text: draw(name) })),
 ];
 
-rmSync(join(values.out, 'img'), { recursive: true, force: true });
-mkdirSync(join(values.out, 'img'), { recursive: true });
-for (const [name, text] of files) writeFileSync(join(values.out, name), text);
-console.log(`${questions.length} questions, ${topics.length} lessons and ${pictures.size} pictures in ${values.out}`);
+rmSync(join(out, 'img'), { recursive: true, force: true });
+for (const folder of ['img', 'common']) mkdirSync(join(out, folder), { recursive: true });
+for (const { name, text } of files) writeFileSync(join(out, name), text);
+console.log(`${questions.length} questions, ${topics.length} lessons and ${pictures.size} pictures in ${out}`);

@@ -1,19 +1,31 @@
-// Reports on the bank, or on some topics: npm run content:check [-- TOPIC...]
-import { bankFaults } from './faults';
+// Reports on the content, or on some topics: npm run content:check [-- TOPIC...]
+import { contentFaults } from './faults';
 import { guessingScores } from './giveaways';
-import { readBank } from './read-bank';
+import { checkOptionOrder, recordedOptionOrder } from './option-order';
+import { questionsAsked, questionsWritten, readContent, topicsNamed } from './read-content';
 
-const bank = readBank('content', process.argv.slice(2));
-const { questions, reforms, pictures } = bank;
-const faults = bankFaults(bank);
-console.log(
-  `${questions.length} questions: ${questions.filter((q) => q.imageAsset).length} with a picture, ` +
-    `${questions.filter((q) => q.sources.length).length} with sources, ${reforms.length} on reforms; ${pictures.size} pictures`,
+const content = readContent();
+const topics = topicsNamed(content, process.argv.slice(2));
+checkOptionOrder(recordedOptionOrder(), questionsWritten(topics));
+
+console.table(
+  Object.fromEntries(
+    topics.map((source) => {
+      const questions = questionsAsked([source]);
+      const row = {
+        questions: questions.length,
+        shared: source.shared.length,
+        picture: questions.filter(({ imageAsset }) => imageAsset).length,
+        sources: questions.filter(({ sources }) => sources.length).length,
+        reform: questions.filter(({ id }) => content.reforms.includes(id)).length,
+        frequent: questions.filter(({ frequent }) => frequent).length,
+      };
+      return [source.topic.id, row];
+    }),
+  ),
 );
-console.log(
-  `Guessing: ${guessingScores(questions)
-    .map(([name, score]) => `${name} ${Math.round(100 * score)}%`)
-    .join(', ')}`,
-);
+const scores = guessingScores(questionsWritten(topics)).map(([name, score]) => `${name} ${Math.round(100 * score)}%`);
+console.log(`Guessing: ${scores.join(', ')}`);
+const faults = contentFaults(content, topics);
 console.log([...faults, `${faults.length} faults`].join('\n'));
 process.exitCode = faults.length ? 1 : 0;

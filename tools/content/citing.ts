@@ -1,8 +1,10 @@
 // Lists the questions that rest on a provision: npm run content:citing -- "RGC art. 118"
 import { fallsUnder } from '../../src/app/models/source';
-import { readBank } from './read-bank';
+import { questionsWritten, readContent } from './read-content';
 
 const provision = process.argv.slice(2).join(' ');
-const found = readBank().questions.filter(({ sources }) => sources.some((source) => fallsUnder(source, provision)));
+const found = questionsWritten(readContent().topics).filter(({ sources }) =>
+  sources.some((source) => fallsUnder(source, provision)),
+);
 for (const { id, lessonSection, text } of found) console.log(`${id} (lesson: ${lessonSection}) ${text}`);
 console.log(`${found.length} questions cite "${provision}"`);

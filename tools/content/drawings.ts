@@ -63,22 +63,31 @@ function pictogram(id: string): string | undefined {
   return `<g id="${id}">${shapes.map(serialize).join('')}</g>`;
 }
 
+function bodyOf(file: string): string {
+  const drawing = readSvg(file);
+  if (drawing.getAttribute('viewBox') !== VIEW_BOX) throw new ContentError(file, `the viewBox must be "${VIEW_BOX}"`);
+  return [...drawing.children].map(serialize).join('');
+}
+
+/** A whole drawing as a part of another, centred on the origin like every part. */
+function drawingAsPart(id: string, file: string): string | undefined {
+  return existsSync(file) ? `<g id="${id}" transform="translate(-160 -100)">${bodyOf(file)}</g>` : undefined;
+}
+
 const references = (svg: string): string[] => [...svg.matchAll(/(?:href="|url\()#([\w-]+)/g)].map(([, id]) => id ?? '');
 
 /** Returns a function that makes one self-contained, minified SVG from a drawing and the parts that it uses. */
 export function drawingBuilder(root: string): (name: string) => string {
   const parts = readParts(root);
+  const fileOf = (name: string): string => join(root, 'drawings', `${name}.svg`);
   return (name) => {
-    const file = join(root, 'drawings', `${name}.svg`);
-    const drawing = readSvg(file);
-    if (drawing.getAttribute('viewBox') !== VIEW_BOX) throw new ContentError(file, `the viewBox must be "${VIEW_BOX}"`);
-
-    const body = [...drawing.children].map(serialize).join('');
+    const file = fileOf(name);
+    const body = bodyOf(file);
     let definitions = '';
     const wanted = new Set(references(body));
     for (const id of wanted) {
       if ((body + definitions).includes(` id="${id}"`)) continue;
-      const part = parts.get(id) ?? pictogram(id);
+      const part = parts.get(id) ?? pictogram(id) ?? drawingAsPart(id, fileOf(id));
       if (!part) throw new ContentError(file, `there is no part named "${id}"`);
       definitions += part;
       references(part).forEach((inner) => wanted.add(inner));

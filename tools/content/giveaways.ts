@@ -10,9 +10,6 @@ function likeness(a: Set<string>, b: Set<string>): number {
 
 /** Ways to pick an option without knowing the subject. Each rates an option; the highest is picked. */
 const GUESSES: Readonly<Record<string, (option: string, question: Question) => number>> = {
-  first: (option, { options }) => Number(option === options[0]),
-  second: (option, { options }) => Number(option === options[1]),
-  third: (option, { options }) => Number(option === options[2]),
   longest: (option) => option.length,
   shortest: (option) => -option.length,
   'without absolutes': (option) =>
@@ -32,6 +29,31 @@ export function guessingScores(questions: readonly Question[]): [string, number]
     }
     return [name, score / questions.length];
   });
+}
+
+/** The real exam's absolutes are mostly wrong too. */
+const ABSOLUTE = /(?<!\p{L})(siempre|nunca|solo|únicamente)(?!\p{L})/u;
+/** A word teaches a false trick when this many options have it, and it is in the key less often than this. */
+const TRICK = { options: 40, rightShare: 1 / 8 } as const;
+
+/** The words and openings that a learner could discard unread, because they are nearly always wrong. */
+export function falseTricks(questions: readonly Question[]): string[] {
+  const tallies = new Map<string, { right: number; all: number }>();
+  for (const { options, correctIndex } of questions) {
+    options.forEach((option, index) => {
+      const words = [...wordsOf(option)];
+      for (const mark of [
+        `the opening "${words.slice(0, 2).join(' ')}"`,
+        ...words.map((word) => `the word "${word}"`),
+      ]) {
+        const { right, all } = tallies.get(mark) ?? { right: 0, all: 0 };
+        tallies.set(mark, { right: right + Number(index === correctIndex), all: all + 1 });
+      }
+    });
+  }
+  return [...tallies]
+    .filter(([mark, { right, all }]) => !ABSOLUTE.test(mark) && all >= TRICK.options && right < all * TRICK.rightShare)
+    .map(([mark, { right, all }]) => `${mark} is right ${right} times in ${all}`);
 }
 
 /** Pairs that ask and answer in nearly the same words, unless each shows its own picture. */

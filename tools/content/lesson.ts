@@ -9,6 +9,17 @@ export interface Lesson {
   readonly pictures: readonly string[];
 }
 
+/** Puts the body of a specific lesson's section in the place of each line `@include topic: Heading`. */
+export function withIncludes(source: string, file: string, lessonOf: (topicId: string) => string | undefined): string {
+  return source.replace(/^@include (\S+): (.+)$/gm, (line, topicId: string, heading: string) => {
+    const section = lessonOf(topicId)
+      ?.split(/^## /m)
+      .find((text) => text.startsWith(`${heading}\n`));
+    if (!section) throw new ContentError(file, `there is no such section: ${line}`);
+    return section.slice(heading.length).trim();
+  });
+}
+
 /** Reads a `lesson.md`, where a picture is written `![what it shows](drawing-name)`. */
 export function readLesson(source: string, file: string): Lesson {
   const sections: string[] = [];

@@ -1,7 +1,10 @@
+import { readFileSync } from 'node:fs';
 import { fingerprint, type Question } from '../../src/app/models/question';
 import { ContentError } from './content-error';
 
 export const OPTION_ORDER_FILE = 'content/option-order.txt';
+
+export const recordedOptionOrder = (): string => readFileSync(OPTION_ORDER_FILE, { encoding: 'utf8', flag: 'a+' });
 
 /**
  * Saved exams hold each choice by its position, so a released option may be reworded but never moved. The record has a

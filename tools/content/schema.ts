@@ -27,8 +27,27 @@ export const WrittenQuestion = v.strictObject({
   sources: v.optional(v.array(v.pipe(v.string(), v.regex(SOURCE_PATTERN, 'a source is misspelt'))), []),
   /** Teaches a rule that changed recently, which older study material gets wrong. */
   reform: v.optional(v.boolean(), false),
+  frequent: v.optional(v.boolean(), false),
 });
 export type WrittenQuestion = v.InferOutput<typeof WrittenQuestion>;
+
+/** One entry of a common topic's `shared.yaml`: a question of the specific test that this topic asks too. */
+export const WrittenPlacement = v.pick(WrittenQuestion, ['id', 'section', 'frequent']);
+
+/** A file of `signs/`. */
+export const WrittenSignFamily = v.strictObject({
+  title: text(3, 60),
+  order: v.pipe(v.number(), v.integer()),
+  signs: v.array(
+    v.strictObject({
+      code: v.pipe(v.string(), v.regex(/^[PRS]-\d+[a-z]?$/)),
+      name: text(3, 140),
+      meaning: text(20, 360),
+      /** Came in with the catalogue of 2025. */
+      new: v.optional(v.boolean(), false),
+    }),
+  ),
+});
 
 /** A topic's `topic.yaml`. */
 export const WrittenTopic = v.strictObject({ title: text(3, 60), order: v.pipe(v.number(), v.integer()) });
@@ -48,5 +67,6 @@ export function toQuestion(written: WrittenQuestion, topicId: string): Question 
     imageAsset: written.picture ? pictureAsset(written.picture.name) : null,
     imageAlt: written.picture?.alt ?? null,
     lessonSection: written.section,
+    frequent: written.frequent,
   };
 }

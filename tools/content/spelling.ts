@@ -1,26 +1,39 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import spanish from 'dictionary-es';
 import nspell from 'nspell';
-import type { WrittenBank } from './read-bank';
+import type { Content, TopicSource } from './read-content';
 
-/** Words that neither the Spanish dictionary nor the topic's own `words.txt` knows, as `topic: word`. */
-export function misspellings({ topics, questions }: WrittenBank, root = 'content'): string[] {
+/** The texts written in one folder, which may have a `words.txt`. */
+export interface Prose {
+  readonly folder: string;
+  readonly texts: readonly (string | null)[];
+}
+
+export const topicProse = ({ folder, topic, own }: TopicSource): Prose => ({
+  folder,
+  texts: [
+    topic.title,
+    topic.lessonMarkdown.replace(/\]\([^)]*\)/g, ' '),
+    ...own.flatMap((q) => [q.text, ...q.options, q.explanation, q.imageAlt]),
+  ],
+});
+
+export const signsProse = ({ signs }: Content): Prose => ({
+  folder: 'content/signs',
+  texts: signs.flatMap((family) => [family.title, ...family.signs.flatMap(({ name, meaning }) => [name, meaning])]),
+});
+
+/** Words that neither the Spanish dictionary nor their folder's `words.txt` knows, as `folder: word`. */
+export function misspellings(folders: readonly Prose[]): string[] {
   const dictionary = nspell(Buffer.from(spanish.aff), Buffer.from(spanish.dic));
-  return topics.flatMap((topic) => {
-    const list = join(root, 'topics', topic.id, 'words.txt');
+  return folders.flatMap(({ folder, texts }) => {
+    const list = join(folder, 'words.txt');
     const known = new Set(existsSync(list) ? readFileSync(list, 'utf8').toLowerCase().split(/\s+/) : []);
-    const prose = [
-      topic.title,
-      topic.lessonMarkdown.replace(/\]\([^)]*\)/g, ' '),
-      ...questions
-        .filter(({ topicId }) => topicId === topic.id)
-        .flatMap((q) => [q.text, ...q.options, q.explanation, q.imageAlt]),
-    ].join(' ');
     // Codes and units (R-407a, km/h, ITV) are not words.
-    const words = new Set(prose.match(/(?<![\p{L}\d/])\p{L}\p{Ll}{2,}(?![\p{L}\d/])/gu));
+    const words = new Set(texts.join(' ').match(/(?<![\p{L}\d/])\p{L}\p{Ll}{2,}(?![\p{L}\d/])/gu));
     return [...words]
       .filter((word) => !known.has(word.toLowerCase()) && !dictionary.correct(word))
-      .map((word) => `${topic.id}: ${word}`);
+      .map((word) => `${basename(folder)}: ${word}`);
   });
 }

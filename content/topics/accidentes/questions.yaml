@@ -152,21 +152,6 @@
     modo que esta choca de frente. Los alcances a una moto detenida y los roces también ocurren, pero
     menos.
 
-- id: accidentes-014
-  section: Los riesgos de la moto
-  text: ¿Cuál de las motocicletas de la imagen es más fácil de ver para el conductor del camión?
-  picture:
-    name: road-lorry-blind-spots
-    alt: Un camión por el carril central de tres. La moto 1 va pegada a su parte trasera; la 2, a la derecha de la cabina; la 3, bastante más atrás, por el carril izquierdo.
-  options:
-    - wrong: La número 1.
-    - wrong: La número 2.
-    - right: La número 3.
-  explanation: >-
-    La moto que va retrasada por el carril izquierdo aparece en el retrovisor de ese lado. Ir cerca no
-    significa ser visto: justo detrás de la caja y a la derecha de la cabina están dos de los mayores
-    ángulos muertos de un camión.
-
 - id: accidentes-015
   section: Los riesgos de la moto
   text: Se acerca a un cruce detrás de un turismo que frena y se arrima a la derecha, sin intermitente. ¿Qué debe hacer con su motocicleta?
@@ -229,19 +214,6 @@
     causar otro accidente.
   sources: [RGC art. 129.3]
 
-- id: accidentes-020
-  section: La obligación de ayudar
-  text: No socorrer a un herido desamparado y en peligro manifiesto y grave, pudiendo hacerlo sin riesgo propio ni ajeno, es...
-  options:
-    - wrong: una infracción administrativa, pero no un delito.
-    - right: un delito, aunque no se haya causado el accidente.
-    - wrong: un delito únicamente para quien causó el accidente.
-  explanation: >-
-    Es el delito de omisión del deber de socorro, que puede cometer cualquier persona. Haber causado el
-    accidente agrava la pena. Quien no pueda socorrer sin ponerse en peligro debe pedir ayuda con
-    urgencia.
-  sources: [CP art. 195.1, CP art. 195.2, CP art. 195.3]
-
 - id: accidentes-021
   section: La obligación de ayudar
   text: Un motorista causa un atropello con un herido grave y huye al ver que otras personas ya lo atienden. ¿Comete un delito por marcharse?
@@ -267,32 +239,6 @@
     sirven para aclarar responsabilidades, y unas fotos no eximen de ello. Pero la seguridad de los
     heridos y de la circulación está por encima de las pruebas.
   sources: [RGC art. 129.2.c]
-
-- id: accidentes-023
-  section: La obligación de ayudar
-  text: Al maniobrar con su motocicleta daña un turismo estacionado cuyo dueño no está. ¿Qué está obligado a hacer?
-  options:
-    - wrong: Esperar allí hasta que vuelva el dueño.
-    - wrong: Nada, si los daños son de poca importancia.
-    - right: Hacerle llegar cuanto antes su nombre y dirección.
-  explanation: >-
-    Cuando solo hay daños materiales y el afectado está ausente, hay que facilitarle el nombre y la
-    dirección, directamente o, si no es posible, a través de los agentes. No se exige esperarlo, pero un
-    daño pequeño no permite desentenderse.
-  sources: [RGC art. 129.2.f]
-
-- id: accidentes-024
-  section: La obligación de ayudar
-  text: Tras un choque solo hay rasguños claramente leves, la circulación es segura y ningún implicado pide que acudan los agentes. ¿Es obligatorio avisarlos?
-  options:
-    - right: No, en ese caso no es necesario.
-    - wrong: Sí, porque hay una persona herida.
-    - wrong: Sí, si ocurre en una vía interurbana.
-  explanation: >-
-    Como norma general, si hay heridos se avisa a los agentes y se les espera. La excepción, en
-    cualquier vía, exige tres cosas a la vez: heridas claramente leves, seguridad de la circulación
-    restablecida y que ningún implicado lo solicite.
-  sources: [RGC art. 129.2.e]
 
 - id: accidentes-025
   section: Proteger y avisar
@@ -381,18 +327,6 @@
     ser posible, entre dos personas: una sujeta la cabeza y otra retira el casco. Estar inconsciente no
     basta, y el dolor de cuello aconseja no tocarlo.
 
-- id: accidentes-032
-  section: Socorrer al herido
-  text: Un herido ha quedado tendido junto a un vehículo que empieza a arder. Si puede hacerlo sin ponerse en peligro, ¿debe moverlo?
-  options:
-    - wrong: No, a un herido nunca lo mueve quien no es sanitario.
-    - wrong: Sí, sentándolo primero para cargarlo al hombro.
-    - right: Sí, con la cabeza, el cuello y el tronco alineados.
-  explanation: >-
-    La regla de no mover a un herido cede ante un peligro inmediato, como un incendio. Se le aleja lo
-    justo, como un bloque y sin doblarle la columna; sentarlo o cargarlo al hombro podría dañarle la
-    médula.
-
 - id: accidentes-033
   section: Socorrer al herido
   text: ¿Se le puede tomar el pulso a un motorista accidentado sin quitarle el casco?
@@ -403,18 +337,6 @@
   explanation: >-
     El pulso carotídeo se palpa con los dedos índice y corazón a un lado de la nuez, una zona que queda
     accesible incluso con un casco integral. Buscar el pulso nunca es motivo para retirar el casco.
-
-- id: accidentes-034
-  section: Socorrer al herido
-  text: Mientras llega la ambulancia, un herido consciente tiene frío y pide de beber. Lo correcto es...
-  options:
-    - wrong: abrigarlo y darle agua a pequeños sorbos.
-    - wrong: ayudarle a caminar para que entre en calor.
-    - right: abrigarlo y no darle nada de beber.
-  explanation: >-
-    Un herido pierde calor deprisa, incluso en verano, y hay que taparlo sin moverlo. No se le da agua,
-    comida ni medicamentos: podría vomitar y atragantarse, tener lesiones internas o necesitar una
-    operación urgente.
 
 - id: accidentes-035
   section: Socorrer al herido
@@ -430,21 +352,6 @@
     La posición lateral de seguridad evita que la lengua o un vómito ahoguen a una persona inconsciente
     que respira. Si no respira, se la coloca boca arriba para reanimarla; con una fractura, lo indicado
     es no moverla.
-
-- id: accidentes-036
-  section: Socorrer al herido
-  text: Un adulto accidentado no responde ni respira. En la reanimación cardiopulmonar se alternan...
-  picture:
-    name: aid-chest-compressions
-    alt: Una persona arrodillada, con los brazos rectos y las manos juntas, presiona el pecho de otra tendida boca arriba.
-  options:
-    - wrong: 15 compresiones y 2 ventilaciones.
-    - right: 30 compresiones y 2 ventilaciones.
-    - wrong: 30 compresiones y 5 ventilaciones.
-  explanation: >-
-    En un adulto se dan 30 compresiones fuertes en el centro del pecho, a un ritmo de 100 a 120 por
-    minuto, y después 2 ventilaciones. Las series de 15 se reservan para niños. Quien no sepa ventilar
-    debe comprimir sin parar.
 
 - id: accidentes-037
   section: Hemorragias, heridas y quemaduras
@@ -560,16 +467,3 @@
     suelo. No señala un vehículo lento ni da prioridad.
   sources: [RGVeh anexo XI.V-16, RGC art. 130.4]
   reform: true
-
-- id: accidentes-046
-  section: Averías y golpes sin heridos
-  text: Un incendio le obliga a detenerse dentro de un túnel. Tras arrimar la motocicleta a la derecha y apagar el motor, debe...
-  options:
-    - wrong: bloquear la dirección, llevarse la llave y caminar hacia la salida más próxima.
-    - wrong: esperar junto a ella, con el casco puesto, a los servicios de emergencia.
-    - right: dejar la llave puesta e ir al refugio o salida más próximos, alejándose del fuego.
-  explanation: >-
-    La llave se deja puesta para que los equipos de emergencia puedan apartar el vehículo. El humo llena
-    un túnel en muy poco tiempo, así que no se espera: se va deprisa al refugio o a la salida más
-    cercanos, en sentido contrario al fuego.
-  sources: [RGC art. 97.3]

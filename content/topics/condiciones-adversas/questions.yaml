@@ -103,22 +103,6 @@
     en el centro del carril. Las rodadas suelen estar más limpias, así que son mejor sitio para
     frenar y para apoyar la moto.
 
-- id: condiciones-adversas-009
-  section: Aceite, gravilla y hojas
-  text: Circula en motocicleta detrás de un turismo y encuentra esta señal. ¿Qué debe hacer?
-  picture:
-    name: sign-p-28
-    alt: Señal triangular de borde rojo con un coche de cuya rueda salen despedidos pequeños fragmentos.
-  options:
-    - wrong: Moderar la velocidad y acercarse al turismo para resguardarse.
-    - right: Moderar la velocidad y alejarse del turismo.
-    - wrong: Mantener la velocidad y vigilar las rocas de la ladera.
-  explanation: >-
-    La señal avisa de proyección de gravilla, no de desprendimientos. La gravilla resta agarre y
-    sale despedida de las ruedas del vehículo de delante, así que conviene alejarse de él. Moderar
-    la velocidad es obligatorio cuando pueda proyectarse sobre otros usuarios.
-  sources: [Señal P-28, RGC art. 46.1.g]
-
 - id: condiciones-adversas-010
   section: Aceite, gravilla y hojas
   text: En otoño, una capa de hojas mojadas cubre parte de una curva. ¿Puede hacer derrapar a una motocicleta?

@@ -142,19 +142,6 @@
     sancionador. Los quince días son para comunicar otros cambios de datos.
   sources: [RGVeh art. 32.3]
 
-- id: documentacion-012
-  section: El titular y sus trámites
-  text: Vende su motocicleta a otro particular. ¿Qué debe hacer usted, como vendedor, ante Tráfico?
-  options:
-    - right: Notificar la venta en diez días.
-    - wrong: Notificar la venta en treinta días.
-    - wrong: Nada, el trámite corresponde al comprador.
-  explanation: >-
-    Cada parte tiene su trámite: el vendedor notifica la venta en diez días y el comprador pide el nuevo
-    permiso de circulación en treinta. Quien vende y no avisa sigue siendo considerado titular mientras
-    la moto no se inscriba a nombre de otro.
-  sources: [RGVeh art. 32.1, RGVeh art. 32.3]
-
 - id: documentacion-013
   section: El titular y sus trámites
   text: Una motocicleta que usa a diario alguien distinto de su titular tiene la ITV caducada. ¿Quién responde de esa infracción?
@@ -235,19 +222,6 @@
     motocicleta, a los cuatro. Ser menos potente no le da más plazo. En lo que coinciden es en las
     siguientes, que son cada dos años.
   sources: [ITV art. 6.1]
-
-- id: documentacion-019
-  section: Cuándo toca la ITV
-  text: Hace una reforma de importancia en su motocicleta, que tiene la ITV en vigor. ¿Qué debe hacer?
-  options:
-    - wrong: Declarar la reforma en la próxima ITV periódica.
-    - wrong: Llevar la factura del taller con la documentación.
-    - right: Someterla a una inspección para legalizar la reforma.
-  explanation: >-
-    Una reforma de importancia cambia las características con las que se aprobó la moto, por lo que
-    exige una inspección propia y queda anotada en la tarjeta ITV. No vale esperar a la inspección
-    periódica, y la factura del taller no legaliza nada.
-  sources: [RGVeh art. 7.2, ITV art. 5.2, ITV art. 6.7.b, LSV art. 67.2]
 
 - id: documentacion-020
   section: Cuándo toca la ITV
@@ -499,19 +473,6 @@
     reglamentarios. No importa que la pegatina sea pequeña o reflectante, ni que deje a la vista todos
     los números y las letras.
   sources: [RGVeh art. 49.4]
-
-- id: documentacion-039
-  section: La matrícula
-  text: Va a viajar con equipaje en una motocicleta prestada. ¿Quién debe comprobar que nada dificulta la lectura de la matrícula?
-  options:
-    - wrong: El titular de la motocicleta.
-    - wrong: El tomador del seguro.
-    - right: Usted, por ser el conductor.
-  explanation: >-
-    Todo conductor debe verificar que la matrícula se lee sin obstáculos, como barro, correas o bultos,
-    aunque la moto no sea suya. No hacerlo es una infracción grave. El titular responde de otras cosas,
-    como pasar la ITV.
-  sources: [LSV art. 10.2, LSV art. 76.p]
 
 - id: documentacion-040
   section: Qué llevar en la moto

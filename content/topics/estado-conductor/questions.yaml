@@ -204,18 +204,6 @@
     Comer o espaciar las copas hace más lenta la absorción, aunque no la impide ni convierte en seguro
     conducir después.
 
-- id: estado-conductor-017
-  section: Cómo actúa el alcohol
-  text: Dos amigos, de 55 y 90 kg, beben lo mismo en iguales condiciones. ¿Cuál alcanzará normalmente una tasa más alta?
-  options:
-    - wrong: El que pesa más.
-    - right: El que pesa menos.
-    - wrong: Los dos tendrán la misma.
-  explanation: >-
-    En un cuerpo más pequeño el alcohol se reparte en menos líquido y queda más concentrado. Por eso la
-    misma bebida no produce la misma tasa en todo el mundo, y no sirve guiarse por lo que aguanta otra
-    persona.
-
 - id: estado-conductor-018
   section: Cómo actúa el alcohol
   text: ¿Protege de los accidentes estar acostumbrado a conducir después de beber?
@@ -266,19 +254,6 @@
     su importe, que se le devuelve si el análisis es negativo y se destina a pagarlo si confirma el
     positivo.
   sources: [LSV art. 14.5, RGC art. 23.3, RGC art. 23.4]
-
-- id: estado-conductor-022
-  section: Controles y sanciones
-  text: El motorista que, requerido por un agente, se niega a realizar las pruebas de alcoholemia...
-  options:
-    - wrong: comete una infracción grave, sin pérdida de puntos.
-    - right: puede ser condenado por un delito.
-    - wrong: ejerce su derecho a no declarar.
-  explanation: >-
-    Someterse a las pruebas es una obligación, y negarse no libra de nada: es un delito castigado con
-    prisión de seis meses a un año y con la privación del derecho a conducir. Además, los agentes pueden
-    inmovilizar la moto.
-  sources: [CP art. 383, LSV art. 104.1.d]
 
 - id: estado-conductor-023
   section: Controles y sanciones
@@ -418,18 +393,6 @@
     El éxtasis aumenta la sensibilidad a la luz y altera la percepción, con destellos o imágenes
     engañosas. Las pupilas dilatadas no ayudan: hacen que los faros cieguen más. También dificulta la
     concentración y deja un fuerte agotamiento.
-
-- id: estado-conductor-034
-  section: Drogas
-  text: ¿Qué sustancias se caracterizan por hacer que el conductor vea u oiga cosas que no existen?
-  options:
-    - wrong: Los tranquilizantes, como el diazepam.
-    - right: Los alucinógenos, como el LSD.
-    - wrong: Los estimulantes, como la cafeína.
-  explanation: >-
-    Los alucinógenos deforman la realidad, el tiempo y el espacio, de modo que el conductor puede
-    esquivar un obstáculo imaginario y no ver uno real. Los tranquilizantes también son peligrosos, pero
-    sobre todo porque adormecen.
 
 - id: estado-conductor-035
   section: Medicamentos, salud y emociones
@@ -690,41 +653,3 @@
     autorizado.
   sources: [LSV art. 76.g, LSV anexo II.20]
   reform: true
-
-- id: estado-conductor-056
-  section: Distracciones
-  text: Lleva el navegador en un soporte del manillar y quiere cambiar el destino. ¿Cuándo puede teclearlo?
-  options:
-    - wrong: En marcha, porque el aparato va en un soporte.
-    - wrong: En una recta sin tráfico, reduciendo la velocidad.
-    - right: Tras estacionar en un lugar seguro.
-  explanation: >-
-    El soporte permite consultar el navegador, pero manejarlo con la mano mientras se conduce es una
-    infracción grave, por despejada que esté la vía. La ruta se programa antes de salir, y para
-    cambiarla hay que apartarse y estacionar.
-  sources: [LSV art. 13.3, LSV art. 76.g]
-
-- id: estado-conductor-057
-  section: Distracciones
-  text: ¿Puede distraerle una conversación por un sistema de manos libres permitido?
-  options:
-    - wrong: No, porque no aparta la vista de la carretera.
-    - right: Sí, porque ocupa parte de su atención.
-    - wrong: No, mientras sujete el manillar con las dos manos.
-  explanation: >-
-    Que un sistema sea legal no significa que sea inofensivo. Al conversar, la mente se va de la vía
-    aunque los ojos y las manos sigan en su sitio: se pasan por alto señales y se reacciona más tarde.
-    Conviene hablar poco y en momentos tranquilos.
-
-- id: estado-conductor-058
-  section: Distracciones
-  text: Con la moto en movimiento, ¿cuál de estos usos de una pantalla está permitido al conductor?
-  options:
-    - right: Seguir la ruta en el GPS.
-    - wrong: Leer mensajes, si no toca el aparato.
-    - wrong: Ver un vídeo, si lo lleva sin sonido.
-  explanation: >-
-    Usar en marcha pantallas con acceso a internet o reproductores de vídeo es incompatible con la
-    atención permanente que exige la conducción, se toquen o no. El GPS es una de las excepciones, y
-    debe bastar con un vistazo breve.
-  sources: [RGC art. 18.1]

@@ -319,18 +319,6 @@
     cruce. La velocidad solo obliga a usar la de carretera cuando la vía está mal iluminada.
   sources: [RGC art. 101.1, RGC art. 100.1]
 
-- id: luces-advertencias-026
-  section: Cruce y carretera
-  text: Una vía se considera insuficientemente iluminada cuando, con vista normal, en algún punto de la calzada no se puede...
-  options:
-    - right: leer una matrícula a 10 metros.
-    - wrong: leer una matrícula a 50 metros.
-    - wrong: distinguir un vehículo oscuro a 150 metros.
-  explanation: >-
-    Hay dos referencias, y basta con que falle una: leer una placa de matrícula a 10 metros y distinguir un
-    vehículo pintado de oscuro a 50 metros. Es fácil intercambiar las cifras; la corta es la de la matrícula.
-  sources: [RGC art. 100.3]
-
 - id: luces-advertencias-027
   section: Cruce y carretera
   text: Hace una parada de noche, sin bajarse de la motocicleta, para que suba un pasajero. ¿Puede dejar encendida la luz de carretera?
@@ -441,31 +429,6 @@
     fuera de poblado a más de 40 km/h, es obligatoria la luz de carretera, que se cambia por la de cruce
     cuando pueda deslumbrar.
   sources: [RGC art. 100.1, RGC art. 101.2]
-
-- id: luces-advertencias-036
-  section: Túneles e inmovilizaciones
-  text: Una avería inmoviliza su motocicleta dentro de un túnel. Además de conectar la señal de emergencia, si la tiene, debe...
-  options:
-    - wrong: apagar el motor y todas las demás luces.
-    - wrong: dejar el motor en marcha y la luz de carretera.
-    - right: apagar el motor y dejar las luces de posición.
-  explanation: >-
-    En un túnel los gases de escape se acumulan, por lo que hay que apagar el motor. Las luces de posición se
-    mantienen encendidas, junto con la señal de emergencia, para que los demás vean la moto a tiempo.
-  sources: [RGC art. 97.3.a]
-
-- id: luces-advertencias-037
-  section: Túneles e inmovilizaciones
-  text: Su motocicleta queda inmovilizada de noche en el arcén de una carretera. ¿Debe dejar encendida alguna luz?
-  options:
-    - wrong: Sí, la de largo alcance.
-    - wrong: No, basta con el catadióptrico.
-    - right: Sí, las de posición.
-  explanation: >-
-    Todo vehículo inmovilizado de noche en la calzada o en el arcén debe tener encendidas las luces de
-    posición. El catadióptrico no las sustituye, porque solo brilla si otro lo ilumina, y la luz de largo
-    alcance deslumbraría.
-  sources: [RGC art. 105.1]
 
 - id: luces-advertencias-038
   section: Niebla y lluvia
@@ -667,19 +630,6 @@
     prepararse para frenar.
   sources: [RGC art. 109.2.c]
 
-- id: luces-advertencias-053
-  section: Avisar de las maniobras
-  text: Un motorista lleva encendido el intermitente derecho, pero señala correctamente con el brazo un giro a la izquierda. ¿Qué indicación vale?
-  options:
-    - wrong: La del intermitente derecho.
-    - wrong: Ninguna, porque se anulan entre sí.
-    - right: La del brazo.
-  explanation: >-
-    Una señal con el brazo, bien hecha y perceptible, anula cualquier otra indicación óptica que la
-    contradiga. El intermitente es la forma habitual de avisar, pero puede haberse quedado encendido por
-    descuido.
-  sources: [RGC art. 108.2]
-
 - id: luces-advertencias-054
   section: Avisar de las maniobras
   text: Va a parar junto al bordillo derecho de una calle para que baje el pasajero. Además de avisar de que frena, debe encender...
@@ -759,16 +709,3 @@
     evitar un accidente, también en ciudad. Lo que nunca se permite es pitar sin motivo, para saludar o para
     protestar.
   sources: [Señal R-310, RGC art. 110.1, RGC art. 110.2.a]
-
-- id: luces-advertencias-060
-  section: Claxon y ráfagas
-  text: ¿Está permitido hacer ráfagas con el faro, en lugar de tocar el claxon, para evitar un posible accidente?
-  options:
-    - right: Sí, incluso en poblado, sin deslumbrar.
-    - wrong: Sí, pero únicamente fuera de poblado y de noche.
-    - wrong: No, los destellos están prohibidos.
-  explanation: >-
-    Las advertencias luminosas pueden sustituir a las acústicas, con sus mismos fines, de día o de noche y
-    también en poblado. Se hacen a intervalos muy cortos y sin deslumbrar. Lo prohibido es usarlas para otra
-    cosa, como saludar.
-  sources: [RGC art. 109.3, RGC art. 110.2.a, RGC art. 100.2]

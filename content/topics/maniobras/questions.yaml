@@ -24,22 +24,6 @@
     otro desplazamiento a la izquierda.
   sources: [RGC art. 109.2.a, RGC art. 85.3]
 
-- id: maniobras-003
-  section: Giros y cambio de sentido
-  text: Conduce la motocicleta 1 y va a girar a la izquierda en este cruce sin señalizar. ¿Debe dejar pasar al turismo 2?
-  picture:
-    name: road-left-turn-oncoming
-    alt: Cruce sin señales. La moto 1 indica un giro a la izquierda. El turismo 2, ya junto al cruce, viene en sentido contrario y sigue recto.
-  options:
-    - right: Sí, porque va a cortar su trayectoria.
-    - wrong: No, porque ya ha señalizado el giro.
-    - wrong: No, porque el turismo viene de frente.
-  explanation: >-
-    Quien gira a la izquierda atraviesa el carril contrario, y debe esperar si la velocidad y la distancia
-    de los que vienen de frente no le permiten hacerlo sin peligro. El intermitente avisa del giro, pero no
-    da prioridad.
-  sources: [RGC art. 74.1]
-
 - id: maniobras-004
   section: Antes de cualquier maniobra
   text: Conduce la motocicleta 1 y quiere incorporarse a la autovía cuando se acerca el turismo 2. ¿Qué debe hacer?
@@ -55,67 +39,6 @@
     si hace falta, y luego se gana velocidad. El turismo debe facilitar la entrada si puede, pero el
     intermitente no le quita la prioridad.
   sources: [RGC art. 72.1, RGC art. 72.4, RGC art. 73.1]
-
-- id: maniobras-005
-  section: Giros y cambio de sentido
-  text: En esta calle de doble sentido va a girar a la izquierda con su motocicleta. ¿Dónde debe colocarse?
-  picture:
-    name: road-left-turn-two-way
-    alt: Calle de doble sentido con una bocacalle a la izquierda. La posición 1 está en el borde izquierdo; la 2, justo a la derecha de la línea central; la 3, en el borde derecho.
-  options:
-    - wrong: En la posición 1, junto al borde izquierdo.
-    - right: En la posición 2, junto a la línea central.
-    - wrong: En la posición 3, junto al borde derecho.
-  explanation: >-
-    En una calzada de doble sentido hay que ceñirse a la línea que separa los sentidos, sin invadir
-    el contrario. El borde izquierdo es para las calles de sentido único, y girar desde la derecha
-    corta el paso a quien viene detrás.
-  sources: [RGC art. 75.1.b]
-
-- id: maniobras-006
-  section: Giros y cambio de sentido
-  text: Observe las flechas de la calzada. Para tomar la calle de la izquierda, la motocicleta debe situarse...
-  picture:
-    name: road-left-turn-one-way
-    alt: Calle con dos flechas pintadas en el mismo sentido, una en cada mitad, y una bocacalle a la izquierda. La posición 1 está en el borde izquierdo; la 2, en el centro; la 3, en el borde derecho.
-  options:
-    - right: en la posición 1, ceñida al borde izquierdo.
-    - wrong: en la posición 2, ceñida al eje de la calzada.
-    - wrong: en la posición 3, ceñida al borde derecho.
-  explanation: >-
-    Las dos flechas apuntan hacia el mismo lado, así que la calle es de sentido único y el giro a la
-    izquierda se prepara junto al borde izquierdo. Quedarse en el eje, como en una de doble sentido,
-    deja un hueco por el que otro puede colarse.
-  sources: [RGC art. 75.1.b]
-
-- id: maniobras-007
-  section: Giros y cambio de sentido
-  text: Conduce la motocicleta 1 y quiere salir de la glorieta, pero el turismo 2 circula a su lado. ¿Cómo debe actuar?
-  picture:
-    name: road-roundabout-exits
-    alt: Glorieta de dos carriles. La motocicleta 1 va por el interior y el turismo 2, a su altura, por el exterior. La flecha de la moto va hacia una salida y se cruza con la del turismo, que sigue girando.
-  options:
-    - right: Dejarlo pasar y, si hace falta, dar otra vuelta.
-    - wrong: Señalizar y salir, pues el carril interior tiene prioridad.
-    - wrong: Detenerse y hacerle señas para que le ceda el paso.
-  explanation: >-
-    Para salir hay que pasar antes al carril exterior, y en todo cambio de carril tiene prioridad
-    quien ya circula por él. Si no hay hueco se da otra vuelta: cruzarse desde el interior o
-    quedarse quieto en el anillo provoca choques.
-  sources: [RGC art. 74.2, RGC art. 75.1.b]
-
-- id: maniobras-008
-  section: Antes de cualquier maniobra
-  text: Va a abandonar una autovía por una salida que tiene carril de deceleración. ¿Cuándo debe entrar en él?
-  options:
-    - wrong: Al final, justo antes de la curva de salida.
-    - wrong: Tras frenar bien en el carril derecho.
-    - right: Lo antes posible, desde su comienzo.
-  explanation: >-
-    Hay que situarse con antelación en el carril más próximo a la salida y entrar cuanto antes en el de
-    deceleración. Así se pierde velocidad dentro de él; frenar antes, en plena autovía, expone a la moto a
-    un alcance.
-  sources: [RGC art. 77]
 
 - id: maniobras-009
   section: Giros y cambio de sentido
@@ -211,22 +134,6 @@
     con meterse entre ellos.
   sources: [RGC art. 85.4]
 
-- id: maniobras-016
-  section: Cómo se adelanta
-  text: Está adelantando con su motocicleta y encuentra estas flechas pintadas en la calzada. ¿Qué le indican?
-  picture:
-    name: mark-return-arrows
-    alt: Una motocicleta adelanta a un turismo en una carretera de doble sentido. Sobre la línea central hay dos flechas blancas curvadas hacia la derecha.
-  options:
-    - wrong: Que se acerca a una curva peligrosa a la derecha.
-    - wrong: Que debe tomar la próxima salida.
-    - right: Que debe regresar lo antes posible al carril derecho.
-  explanation: >-
-    Son flechas de retorno y anuncian una línea continua, por cuya izquierda no se puede circular.
-    Quien ya está adelantando debe terminar lo antes posible, y quien no ha empezado debe renunciar.
-    No informan de curvas ni de salidas.
-  sources: [RGC anexo I.5.4.3]
-
 - id: maniobras-017
   section: Cómo se adelanta
   text: Circula en motocicleta por una carretera y advierte que un turismo se dispone a adelantarle. ¿A qué está obligado?
@@ -255,19 +162,6 @@
     otro, contando con las partes más salientes. El margen suficiente, sin cifra, es lo que se pide
     entre turismos, o a la moto que adelanta a un coche en poblado.
   sources: [RGC art. 85.5]
-
-- id: maniobras-019
-  section: Dónde no se puede adelantar
-  text: En un túnel recto y bien iluminado, con un solo carril para cada sentido, ¿puede adelantar con su motocicleta a un turismo?
-  options:
-    - wrong: Sí, si no viene ningún vehículo de frente.
-    - wrong: Sí, si cabe sin invadir el sentido contrario.
-    - right: No, aunque tenga buena visibilidad.
-  explanation: >-
-    En los túneles y pasos inferiores está prohibido adelantar cuando solo se dispone de un carril
-    para el propio sentido. Ni la iluminación ni la estrechez de la moto lo cambian: harían falta al
-    menos dos carriles en ese sentido.
-  sources: [RGC art. 87.1.d, RGC art. 95.6]
 
 - id: maniobras-020
   section: Separación y velocidad al adelantar
@@ -389,20 +283,6 @@
   sources: [RGC art. 85.4]
   reform: true
 
-- id: maniobras-028
-  section: Separación y velocidad al adelantar
-  text: Adelantar con una motocicleta a un ciclista sin dejar la separación mínima obligatoria supone perder...
-  options:
-    - right: 6 puntos.
-    - wrong: 4 puntos.
-    - wrong: 3 puntos.
-  explanation: >-
-    Desde marzo de 2022, adelantar a ciclistas poniéndolos en peligro, entorpeciéndolos o sin dejar
-    1,5 metros resta 6 puntos. No hace falta que haya contacto ni caída, y da igual que se conduzca
-    una moto o un coche.
-  sources: [LSV anexo II.12]
-  reform: true
-
 - id: maniobras-029
   section: Dónde no se puede adelantar
   text: El turismo circula muy despacio y no se ve a ningún peatón. ¿Puede adelantarlo en este lugar?
@@ -451,19 +331,6 @@
   sources: [RGC art. 88.2]
   reform: true
 
-- id: maniobras-032
-  section: Dónde no se puede adelantar
-  text: Como excepción, está permitido adelantar a un turismo en una intersección cuando...
-  options:
-    - wrong: hay buena visibilidad en todas las direcciones.
-    - wrong: quien adelanta es un vehículo de dos ruedas.
-    - right: se trata de una glorieta.
-  explanation: >-
-    En las intersecciones no se adelanta, salvo en glorietas, con prioridad señalizada, por la
-    derecha a quien gira a la izquierda o a vehículos de dos ruedas. Esta última excepción depende
-    del vehículo adelantado: ir en moto no da ese derecho.
-  sources: [RGC art. 87.1.c]
-
 - id: maniobras-033
   section: Dónde no se puede adelantar
   text: En una curva de visibilidad reducida, con dos carriles para su sentido y los sentidos bien delimitados, ¿puede adelantar?
@@ -476,22 +343,6 @@
     Por eso se permite adelantar, a cualquier vehículo, si los sentidos están claramente delimitados
     y la maniobra se hace sin entrar en el contrario.
   sources: [RGC art. 87.1.a]
-
-- id: maniobras-034
-  section: Dónde no se puede adelantar
-  text: Con estas marcas viales, ¿puede utilizar el carril contrario para adelantar al turismo?
-  picture:
-    name: mark-continuous-own-side
-    alt: "Una motocicleta sigue a un turismo. En el centro de la calzada hay dos líneas juntas: la más cercana a la moto es continua y la otra, discontinua."
-  options:
-    - wrong: Sí, porque una de las líneas es discontinua.
-    - right: No, porque la línea de su lado es continua.
-    - wrong: Sí, si no viene nadie de frente.
-  explanation: >-
-    Cuando hay una línea continua junto a otra discontinua, cada conductor atiende solo a la de su
-    lado. Aquí la moto tiene la continua y no puede cruzarla para adelantar a un turismo; la
-    discontinua sirve a quienes vienen de frente.
-  sources: [RGC anexo I.5.4.1]
 
 - id: maniobras-035
   section: Parada y estacionamiento
@@ -617,7 +468,7 @@
     Es un cebreado enmarcado por una línea continua, y una motocicleta no debe entrar en él ni para
     circular, ni para parar, ni para estacionar. Aunque parezca un espacio libre, sirve para separar
     y encauzar el tráfico.
-  sources: [RGC anexo I.5.4.6, RGC art. 91.2.e]
+  sources: [RGC anexo I, RGC art. 91.2.e]
 
 - id: maniobras-044
   section: Dónde no parar ni estacionar

@@ -790,19 +790,6 @@
     de rodamiento.
   sources: [RGVeh art. 12.5.1, RGVeh anexo VII.2]
 
-- id: mecanica-063
-  section: Estado de los neumáticos
-  text: Un neumático con buen dibujo tiene una ampolla en el flanco. ¿Es obligatorio sustituirlo para seguir circulando?
-  options:
-    - wrong: No, basta con bajarle un poco la presión.
-    - right: Sí, aunque todavía no haya empezado a perder aire.
-    - wrong: No, salvo que sea el delantero.
-  explanation: >-
-    Una ampolla revela que la estructura está dañada y que el neumático puede reventar. Ninguna de las
-    ruedas puede presentar ampollas, deformaciones anormales, roturas, grietas ni cables al descubierto,
-    por bueno que sea su dibujo.
-  sources: [RGVeh anexo VII.4]
-
 - id: mecanica-064
   section: Estado de los neumáticos
   text: Al cambiar los neumáticos de su motocicleta, los nuevos deben ser...

@@ -326,22 +326,6 @@
     daños de un roce o un golpe.
   sources: [RGC art. 15.4, RGC art. 15.5, RGC art. 15.6]
 
-- id: pasajero-carga-026
-  section: Cómo colocar el equipaje
-  text: El equipaje de esta motocicleta va bien atado y respeta las medidas, pero tapa un intermitente. ¿Puede circular así?
-  picture:
-    name: moto-load-covers-indicator
-    alt: Una moto vista desde atrás con dos bolsas. Se ven el piloto rojo, la matrícula y el intermitente izquierdo; una bolsa cuelga sobre el derecho.
-  options:
-    - wrong: Sí, si avisa de los giros con el brazo.
-    - wrong: Sí, porque se ven la matrícula y la luz de frenado.
-    - right: No, debe recolocarlo antes de salir.
-  explanation: >-
-    La carga no puede ocultar ningún dispositivo de alumbrado o de señalización, ni tampoco la
-    matrícula. Hacer las señales con el brazo no autoriza a llevar tapado un intermitente: hay que
-    dejarlo a la vista.
-  sources: [RGC art. 14.1.d]
-
 - id: pasajero-carga-027
   section: Cómo colocar el equipaje
   text: Tiene que llevar un objeto pequeño, pero pesado. ¿En cuál de estos lugares afecta menos a la estabilidad?

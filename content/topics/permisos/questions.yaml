@@ -478,19 +478,6 @@
     conductor novel. Da igual que fuera el del coche, y tampoco influye la cilindrada de la moto.
   sources: [RGVeh anexo XI.V-13]
 
-- id: permisos-039
-  section: Los puntos
-  text: Le han notificado que su permiso ha perdido la vigencia por agotar todos los puntos. Si sigue conduciendo su motocicleta, comete...
-  options:
-    - wrong: una infracción grave, sancionada con multa.
-    - right: un delito, aunque no cause un accidente.
-    - wrong: un delito, pero solo si causa un accidente.
-  explanation: >-
-    Conducir con un permiso que ha perdido su vigencia por la pérdida total de los puntos es un delito, que
-    puede castigarse con prisión. No se queda en una multa de tráfico, y no hace falta que haya un accidente
-    ni otra infracción.
-  sources: [CP art. 384]
-
 - id: permisos-040
   section: El conductor novel
   text: Tiene 20 años y obtuvo su primer permiso hace 18 meses. ¿Se le aplica todavía la tasa de alcohol reducida?
@@ -502,18 +489,6 @@
     Son dos plazos distintos. La L se lleva durante un año, mientras que la tasa reducida, de 0,15 mg/l
     en aire espirado, se aplica durante los dos años siguientes a la obtención del permiso.
   sources: [RGC art. 20, RGVeh anexo XI.V-13]
-
-- id: permisos-041
-  section: Los puntos
-  text: Quien obtiene el A1 como primer permiso de conducción empieza con un saldo de...
-  options:
-    - wrong: doce puntos.
-    - wrong: seis puntos.
-    - right: ocho puntos.
-  explanation: >-
-    Con el primer permiso se reciben ocho puntos, sea de la clase que sea. Los doce no se tienen desde
-    el principio: llegan tras dos años sin sanciones firmes que resten puntos.
-  sources: [LSV art. 63.2.a, LSV art. 65.2]
 
 - id: permisos-042
   section: Los puntos
@@ -553,19 +528,6 @@
   sources: [LSV anexo II.15, RGC art. 118.1.a]
   reform: true
 
-- id: permisos-045
-  section: Los puntos
-  text: ¿Cuál de estas conductas resta seis puntos al conductor de una motocicleta en marcha?
-  options:
-    - wrong: Llevar el móvil encajado dentro del casco.
-    - wrong: Escuchar música con auriculares.
-    - right: Usar el teléfono móvil sujetándolo con la mano.
-  explanation: >-
-    Desde marzo de 2022, usar el móvil sujetándolo con la mano resta seis puntos. Llevarlo encajado
-    entre el casco y la cabeza o conducir con auriculares también está prohibido, pero resta tres.
-  sources: [LSV anexo II.8, LSV anexo II.20]
-  reform: true
-
 - id: permisos-046
   section: Los puntos
   text: La infracción de conducir un vehículo con un permiso que no habilita para ello, ¿resta puntos?
@@ -578,19 +540,6 @@
     límites resta cuatro puntos, además de la multa. Los seis se reservan para conductas como la
     conducción temeraria o usar el móvil sujetándolo con la mano.
   sources: [LSV anexo II.16, LSV anexo II.4, LSV anexo II.8]
-
-- id: permisos-047
-  section: Los puntos
-  text: Ha perdido parte de sus doce puntos por una infracción muy grave. ¿Cuánto tiempo sin nuevas sanciones debe pasar para recuperarlos?
-  options:
-    - wrong: Tres años.
-    - wrong: Un año.
-    - right: Dos años.
-  explanation: >-
-    Desde marzo de 2022 el plazo es siempre de dos años sin sanciones firmes que resten puntos, sea cual
-    sea la gravedad de la infracción. Antes había que esperar tres si era muy grave.
-  sources: [LSV art. 65.1]
-  reform: true
 
 - id: permisos-048
   section: Los puntos

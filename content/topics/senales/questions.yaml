@@ -57,61 +57,6 @@
     cambio de carril.
   sources: [RGC anexo I.3.1.1.4, RGC art. 133.1]
 
-- id: senales-005
-  section: Agentes
-  text: Se ha detenido frente a un agente que hace esta señal. Si baja los brazos sin cambiar de posición, ¿debe seguir detenido?
-  picture:
-    name: officer-arms-level
-    alt: Un agente, de frente, con los dos brazos extendidos horizontalmente.
-  options:
-    - wrong: No, al bajarlos autoriza el paso.
-    - wrong: No, salvo que estén cruzando peatones.
-    - right: Sí, la orden sigue en vigor.
-  explanation: >-
-    Los brazos horizontales detienen a quienes llegan de frente o por la espalda del agente. Bajarlos no
-    da paso: la orden se mantiene hasta que el agente cambie de posición o haga otra señal.
-  sources: [RGC anexo I.1.1.b]
-
-- id: senales-006
-  section: Agentes
-  text: Un agente mueve el brazo de esta forma hacia el lado por el que usted se acerca. Le ordena...
-  picture:
-    name: officer-arm-waving
-    alt: Un agente mueve alternativamente de arriba abajo un brazo extendido.
-  options:
-    - right: disminuir la velocidad.
-    - wrong: detenerse en el lado derecho.
-    - wrong: cambiar de carril.
-  explanation: >-
-    El brazo extendido que sube y baja obliga a reducir la velocidad, no a detenerse. Para ordenar la
-    detención en el lado derecho desde un vehículo, el agente mantiene el brazo inclinado hacia abajo y
-    fijo.
-  sources: [RGC anexo I.1.1.d, RGC anexo I.1.2.d]
-
-- id: senales-007
-  section: Agentes
-  text: Un agente que regula el tráfico da una serie de toques de silbato cortos y frecuentes. ¿Qué ordena?
-  options:
-    - wrong: Reanudar la marcha.
-    - right: Detener los vehículos.
-    - wrong: Circular más despacio.
-  explanation: >-
-    Los toques cortos y repetidos ordenan la detención de los vehículos. La marcha se reanuda con un
-    toque largo, y para pedir menos velocidad el agente mueve el brazo de arriba abajo.
-  sources: [RGC anexo I.1.1.e, RGC anexo I.1.1.d]
-
-- id: senales-008
-  section: Agentes
-  text: Durante una carrera ciclista pasa la motocicleta de un agente con una bandera verde. A partir de su paso, la calzada...
-  options:
-    - right: queda de nuevo abierta al tráfico.
-    - wrong: queda reservada a los participantes.
-    - wrong: puede usarse solo en el sentido de la carrera.
-  explanation: >-
-    La bandera verde pone fin al corte y devuelve la calzada al tráfico normal. La que la cierra
-    temporalmente es la roja, mientras que la amarilla pide extremar la atención o avisa de un peligro.
-  sources: [RGC anexo I.1.2]
-
 - id: senales-009
   section: Obligación e indicación
   text: En una calle señalizada como zona de coexistencia, los peatones tienen prioridad y los vehículos no deben superar los...
@@ -141,22 +86,6 @@
     no puede parar con seguridad. La que exige extremar la precaución es la amarilla intermitente.
   sources: [RGC anexo I.4.2.c, RGC anexo I.4.2.d]
 
-- id: senales-011
-  section: Semáforos
-  text: En un cruce hay una señal de stop y el semáforo muestra esta luz intermitente. ¿Tiene que detenerse?
-  picture:
-    name: light-amber-flashing
-    alt: Un semáforo con la luz amarilla parpadeando.
-  options:
-    - wrong: No, el semáforo anula la señal.
-    - wrong: Solo si llega un vehículo por la derecha.
-    - right: Sí, siempre, aunque no se acerque nadie.
-  explanation: >-
-    La luz amarilla intermitente obliga a extremar la precaución, pero no libra de cumplir otras señales
-    que manden detenerse. A diferencia de lo que ocurre con la luz verde, el stop conserva todo su
-    valor.
-  sources: [RGC anexo I.4.2.d, Señal R-2]
-
 - id: senales-012
   section: Semáforos
   text: Conduce una motocicleta y encuentra estos dos semáforos. ¿Puede continuar la marcha?
@@ -185,22 +114,6 @@
   sources: [RGC anexo I.4.4.1]
   reform: true
 
-- id: senales-014
-  section: Semáforos
-  text: Con el semáforo como en la imagen, ¿puede girar a la derecha?
-  picture:
-    name: light-red-green-arrow
-    alt: Un semáforo en rojo y, a su lado, una flecha verde hacia la derecha iluminada sobre fondo negro.
-  options:
-    - right: Sí, dejando pasar a quienes van por el carril al que entra.
-    - wrong: Sí, con prioridad sobre quienes van por el carril al que entra.
-    - wrong: No, debe esperar a que se apague la luz roja.
-  explanation: >-
-    La flecha verde permite avanzar en su dirección aunque la luz roja esté encendida, pero no da
-    prioridad. Hay que dejar pasar a los vehículos del carril al que se entra y no poner en peligro a
-    quien cruza.
-  sources: [RGC anexo I.4.2.g]
-
 - id: senales-015
   section: Semáforos
   text: Circula por el carril 2 y ve estos semáforos sobre la calzada. ¿Qué debe hacer?
@@ -216,37 +129,6 @@
     señala a cuál hay que pasar. No es un simple aviso de precaución ni anuncia una salida.
   sources: [RGC anexo I.4.3.c]
 
-- id: senales-016
-  section: Señales de peligro
-  text: Circula por una calzada de sentido único y encuentra esta señal. ¿De qué le advierte?
-  picture:
-    name: sign-p-25
-    alt: "Señal triangular con borde rojo y dos flechas negras: la izquierda hacia abajo y la derecha hacia arriba."
-  options:
-    - right: De un tramo próximo con circulación en los dos sentidos.
-    - wrong: De un paso estrecho en el que debe ceder el paso.
-    - wrong: De un lugar próximo donde puede cambiar de sentido.
-  explanation: >-
-    El triángulo con dos flechas negras avisa de que se acerca un tramo de doble sentido, donde pueden
-    venir vehículos de frente. No regula la prioridad: la señal que obliga a ceder en un paso estrecho
-    es redonda y tiene una flecha roja.
-  sources: [Señal P-25, Señal R-5]
-
-- id: senales-017
-  section: Señales de peligro
-  text: Esta señal advierte de la proximidad de...
-  picture:
-    name: sign-p-14a
-    alt: Señal triangular con borde rojo y un trazo negro que sube, se dobla a la derecha y vuelve a subir.
-  options:
-    - wrong: dos curvas peligrosas, ambas hacia la derecha.
-    - right: varias curvas peligrosas, la primera hacia la derecha.
-    - wrong: varias curvas, la primera hacia la izquierda.
-  explanation: >-
-    Anuncia una sucesión de curvas peligrosas próximas entre sí. El dibujo se lee de abajo arriba, en el
-    sentido de la marcha, y su primer giro es a la derecha. No dice cuántas curvas hay.
-  sources: [Señal P-14a]
-
 - id: senales-018
   section: Señales de peligro
   text: ¿Qué encontrará en la calzada después de esta señal?
@@ -261,21 +143,6 @@
     El perfil hundido representa un badén, una depresión de la calzada. El resalte se dibuja al revés,
     como un bulto que sobresale. En ambos casos conviene llegar despacio y con la moto derecha.
   sources: [Señal P-15b, Señal P-15a]
-
-- id: senales-019
-  section: Señales de peligro
-  text: ¿De qué peligro avisa esta señal?
-  picture:
-    name: sign-p-16a
-    alt: Señal triangular con borde rojo y una rampa negra, más alta a la izquierda, con una flecha blanca hacia su extremo derecho y el texto «10 %».
-  options:
-    - wrong: De una subida con un 10 % de pendiente.
-    - wrong: De una curva con un 10 % de peralte.
-    - right: De una bajada con un 10 % de pendiente.
-  explanation: >-
-    Es una bajada con fuerte pendiente, y la cifra expresa su inclinación. El dibujo actual añade una
-    flecha que apunta cuesta abajo; en la señal de subida apunta cuesta arriba.
-  sources: [Señal P-16a, Señal P-16b]
 
 - id: senales-020
   section: Señales de peligro
@@ -516,21 +383,6 @@
     también a las motocicletas, y solo permite acercarse más para adelantar.
   sources: [Señal R-300]
 
-- id: senales-035
-  section: Otras prohibiciones
-  text: En un cruce con esta señal, ¿está permitido cambiar el sentido de la marcha?
-  picture:
-    name: sign-r-303
-    alt: Señal circular blanca con borde rojo y una flecha negra que dobla a la izquierda, tachada en rojo.
-  options:
-    - wrong: Sí, lo que prohíbe es girar a la izquierda.
-    - wrong: Sí, si la motocicleta puede hacerlo en una maniobra.
-    - right: No, ni tampoco girar a la izquierda.
-  explanation: >-
-    La prohibición de girar a la izquierda incluye la de cambiar de sentido, para todos los vehículos.
-    No ocurre al revés: la señal con la flecha en forma de U prohíbe únicamente el cambio de sentido.
-  sources: [Señal R-303, Señal R-304]
-
 - id: senales-036
   section: Otras prohibiciones
   text: En una calzada con dos carriles para su sentido, ¿le prohíbe esta señal adelantar a un turismo por el izquierdo de los dos?
@@ -723,22 +575,7 @@
     Las bandas blancas marcan un paso para peatones, y en él tienen prioridad aunque la moto quepa por
     delante. Si hay que detenerse, se hace sin rebasar la línea transversal continua, para dejar libre todo
     el paso.
-  sources: [RGC art. 65.1.a, RGC anexo I.5.4.2]
-
-- id: senales-048
-  section: Marcas viales
-  text: ¿Qué prohíbe a su motocicleta la línea amarilla pintada junto al bordillo?
-  picture:
-    name: mark-yellow-continuous
-    alt: Una moto circula por una calle con una línea amarilla continua junto al bordillo derecho.
-  options:
-    - wrong: Estacionar, pero puede parar.
-    - wrong: Estacionar, salvo para cargar o descargar.
-    - right: Parar y estacionar a lo largo de toda la línea.
-  explanation: >-
-    La línea amarilla continua prohíbe parar y estacionar en ese lado y en toda su longitud, por breve
-    que sea la parada. La que prohíbe únicamente estacionar es la amarilla discontinua.
-  sources: [RGC anexo I.5.4.7]
+  sources: [RGC art. 65.1.a, RGC anexo I]
 
 - id: senales-049
   section: Marcas viales
@@ -754,7 +591,7 @@
     Es un avanza-motos, recogido en el catálogo de 2025: un espacio que, con el semáforo en rojo, solo
     pueden ocupar los vehículos dibujados. Los turismos esperan antes de la primera línea y las motos,
     antes de la segunda.
-  sources: [RGC anexo I.5.4.7, Señal S-49]
+  sources: [RGC anexo I, Señal S-49]
   reform: true
 
 - id: senales-050
@@ -768,5 +605,5 @@
     Estas marcas, recogidas en el catálogo de 2025, anuncian a motoristas y ciclistas una curva de
     especial riesgo y muestran la parte del carril que conviene evitar. No son una guía sobre la que
     haya que rodar.
-  sources: [RGC anexo I.5.4.7]
+  sources: [RGC anexo I]
   reform: true

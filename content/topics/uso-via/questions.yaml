@@ -1,16 +1,3 @@
-- id: uso-via-001
-  section: Las partes de la vía
-  text: El arcén de una carretera forma parte de...
-  options:
-    - right: la plataforma, pero no de la calzada.
-    - wrong: la calzada, como un carril más.
-    - wrong: la zona peatonal de la vía.
-  explanation: >-
-    La calzada se compone de carriles, y el arcén es la franja que queda junto a ella; los dos juntos forman
-    la plataforma. Por eso, cuando la norma manda a una motocicleta circular por la calzada, deja fuera el
-    arcén.
-  sources: [LSV anexo I.54, LSV anexo I.55, LSV anexo I.61]
-
 - id: uso-via-002
   section: Qué carril usar
   text: Circula por esta autopista, fuera de poblado y sin tráfico. ¿Qué carril debe utilizar normalmente con su motocicleta?
@@ -151,7 +138,7 @@
     La línea discontinua se puede cruzar para cambiar de carril, pero no se circula sobre ella, haya mucho o
     poco tráfico. Quien va entre dos carriles deja a los demás sin saber cuál ocupa y los invita a pasar muy
     cerca.
-  sources: [RGC anexo I.5.4.1]
+  sources: [RGC anexo I]
 
 - id: uso-via-012
   section: Qué carril usar
@@ -240,7 +227,7 @@
     Un carril reservado es para los vehículos que indica su señalización, y la línea continua prohíbe entrar
     en él. Ni la retención ni el poco espacio que ocupa una moto crean una excepción, aunque no se moleste
     al autobús.
-  sources: [RGC art. 35.1, RGC anexo I.5.4.1, Señal S-51a]
+  sources: [RGC art. 35.1, RGC anexo I, Señal S-51a]
 
 - id: uso-via-018
   section: Carriles reservados
@@ -256,7 +243,7 @@
     Si la línea es discontinua, los demás vehículos pueden usar el carril reservado para una maniobra como
     el giro, respetando la preferencia de los autorizados. Quedan excluidos el adelantamiento, la parada, el
     estacionamiento y el cambio de sentido.
-  sources: [Señal S-51a, RGC anexo I.5.4.1]
+  sources: [Señal S-51a, RGC anexo I]
 
 - id: uso-via-019
   section: Carriles reservados
@@ -284,22 +271,6 @@
     ciclomotores lo tienen prohibido aunque lleven pasajero, igual que los turismos con remolque,
     por ligero que sea.
   sources: [RGC art. 35.2.a]
-
-- id: uso-via-021
-  section: Carriles reversibles y con conos
-  text: Las marcas que delimitan el carril central de esta carretera indican que se trata de un carril...
-  picture:
-    name: mark-reversible-lane
-    alt: Carretera de tres carriles. El central tiene una doble línea discontinua a cada lado.
-  options:
-    - right: reversible, que puede abrirse a un sentido o al otro.
-    - wrong: de adelantamiento, abierto a la vez a ambos sentidos.
-    - wrong: reservado a vehículos con alta ocupación.
-  explanation: >-
-    La doble línea discontinua a ambos lados identifica un carril reversible. Su sentido se regula con
-    semáforos de carril u otros medios, así que no se puede entrar en él para adelantar cuando está abierto
-    al sentido contrario.
-  sources: [RGC art. 40.1]
 
 - id: uso-via-022
   section: Carriles reversibles y con conos
@@ -394,22 +365,6 @@
     ir por el arcén derecho o, si no sirve, por la parte imprescindible de la calzada. Los tramos
     señalizados son para los atascos, no para las averías.
   sources: [RGC art. 36.1, LSV art. 17.1]
-
-- id: uso-via-029
-  section: Qué carril usar
-  text: Llega a este cruce por el carril 1, pero quería seguir de frente. ¿Qué debe hacer?
-  picture:
-    name: mark-lane-arrows
-    alt: Tres carriles separados por líneas continuas, con flechas pintadas hacia la izquierda en el 1, de frente en el 2 y hacia la derecha en el 3. La moto va por el 1.
-  options:
-    - wrong: Pasar al carril 2, avisando con antelación.
-    - right: Girar a la izquierda, como indica su flecha.
-    - wrong: Seguir de frente desde el carril 1, con cuidado.
-  explanation: >-
-    La flecha pintada indica el movimiento que deben hacer los vehículos de ese carril, y la línea continua
-    ya no permite pasar a otro, ni siquiera con el intermitente. Hay que girar y recuperar la ruta más
-    adelante.
-  sources: [RGC anexo I.5.4.1, RGC anexo I.5.4.3]
 
 - id: uso-via-030
   section: El arcén y la acera

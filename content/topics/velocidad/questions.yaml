@@ -36,19 +36,6 @@
     vía. Mirar lejos no lo compensa, y también ocurre de día. Por eso es fácil no ver a un peatón o a un
     vehículo que se acerca por un lado.
 
-- id: velocidad-004
-  section: La velocidad adecuada
-  text: En una carretera de 90 km/h se aproxima a una intersección debidamente señalizada, con visibilidad prácticamente nula. ¿Qué velocidad máxima fija la norma para ese caso?
-  options:
-    - wrong: 30 km/h.
-    - right: 50 km/h.
-    - wrong: 40 km/h.
-  explanation: >-
-    En una intersección señalizada donde apenas hay visibilidad, el tope es de 50 km/h aunque la
-    carretera permita más. Es un máximo: si las circunstancias lo exigen, hay que ir más despacio o
-    detenerse. Los 30 km/h son el límite de las vías sin pavimentar.
-  sources: [RGC art. 46.1.h, RGC art. 48.1.f]
-
 - id: velocidad-005
   section: La velocidad adecuada
   text: Va a reducir considerablemente la velocidad sin que exista un peligro inminente. ¿Qué debe hacer?
@@ -314,19 +301,6 @@
     poblado. Puede ampliarse con señales, sin pasar de los 120 km/h que rigen fuera. Los 50 km/h son
     para travesías y calles de varios carriles por sentido.
   sources: [RGC art. 50.6]
-
-- id: velocidad-023
-  section: Límites en poblado
-  text: Llega a un pueblo por una carretera convencional. Las normas de velocidad en poblado le obligan a partir...
-  options:
-    - wrong: de las primeras casas junto a la calzada.
-    - wrong: del primer paso para peatones.
-    - right: de la señal de entrada a poblado.
-  explanation: >-
-    La señal con el nombre de la población marca el punto desde el que rigen las normas de poblado,
-    aunque todavía no haya casas ni pasos para peatones. Por eso hay que reducir antes y llegar a ella a
-    la velocidad permitida.
-  sources: [Señal S-500]
 
 - id: velocidad-024
   section: Otros vehículos y adelantamientos

@@ -14,7 +14,12 @@ export interface Question {
   readonly imageAlt: string | null;
   /** The heading under which the topic's lesson teaches this. */
   readonly lessonSection: string;
+  /** Stands for one of the facts that the exam asks most. The plan asks these first. */
+  readonly frequent: boolean;
 }
+
+/** Where a test puts a question. One that both tests ask has a place in each. */
+export type Placement = Pick<Question, 'id' | 'topicId' | 'lessonSection' | 'frequent'>;
 
 export function fingerprint(text: string): number {
   let hash = 0;

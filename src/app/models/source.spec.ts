@@ -7,10 +7,15 @@ describe('sources', () => {
     (source) => expect(source).toMatch(SOURCE_PATTERN),
   );
 
-  it.each(['RGC 118', 'RGC art.118', 'DGT art. 1', 'LSV anexo 2', 'Señal 104', 'RGC art. 1, RGC art. 2'])(
-    '"%s" is not',
-    (source) => expect(source).not.toMatch(SOURCE_PATTERN),
-  );
+  it.each([
+    'RGC 118',
+    'RGC art.118',
+    'DGT art. 1',
+    'LSV anexo 2',
+    'Señal 104',
+    'RGC art. 1, RGC art. 2',
+    'RGC anexo I.5.4.1',
+  ])('"%s" is not', (source) => expect(source).not.toMatch(SOURCE_PATTERN));
 
   it('are grouped under the full name of each norm', () => {
     expect(citations(['RGC art. 48', 'Señal R-301', 'RGC art. 50.1'])).toEqual([
@@ -20,7 +25,11 @@ describe('sources', () => {
     expect(citations([])).toEqual([]);
   });
 
-  it.each(['RGC', 'LSV', 'RGCond', 'RGVeh', 'ITV', 'Seguro', 'CP', 'V16'])('spell out %s', (norm) => {
+  it('name the catalogue of a road marking', () => {
+    expect(citations(['RGC anexo I.M-4.3'])[0].provisions).toEqual(['anexo I, catálogo de marcas viales, M-4.3']);
+  });
+
+  it.each(['RGC', 'LSV', 'RGCond', 'RGVeh', 'ITV', 'Seguro', 'RSeguro', 'CP', 'V16'])('spell out %s', (norm) => {
     expect(`${norm} art. 1`).toMatch(SOURCE_PATTERN);
     expect(citations([`${norm} art. 1`])[0].norm).toMatch(/^(Reglamento|Ley|Real Decreto|Código) /);
   });

@@ -1,0 +1,16 @@
+- { id: maniobras-011, section: Resumen }
+- { id: maniobras-012, section: Resumen }
+- { id: maniobras-014, section: Resumen }
+- { id: maniobras-017, section: Resumen }
+- { id: maniobras-018, section: Resumen }
+- { id: maniobras-021, section: Resumen }
+- { id: maniobras-022, section: Resumen }
+- { id: maniobras-023, section: Resumen }
+- { id: maniobras-025, section: Resumen }
+- { id: maniobras-027, section: Resumen }
+- { id: maniobras-029, section: Resumen }
+- { id: maniobras-030, section: Resumen }
+- { id: maniobras-031, section: Resumen }
+- { id: maniobras-033, section: Resumen }
+- { id: velocidad-024, section: Resumen }
+- { id: velocidad-028, section: Resumen }

@@ -1,0 +1,2 @@
+title: Adelantamiento
+order: 7

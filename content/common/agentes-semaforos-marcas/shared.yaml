@@ -1,0 +1,12 @@
+- { id: frenada-curvas-028, section: Resumen }
+- { id: maniobras-043, section: Resumen }
+- { id: prioridad-032, section: Resumen }
+- { id: senales-001, section: Resumen }
+- { id: senales-002, section: Resumen }
+- { id: senales-003, section: Resumen }
+- { id: senales-004, section: Resumen }
+- { id: senales-010, section: Resumen }
+- { id: senales-013, section: Resumen }
+- { id: senales-015, section: Resumen }
+- { id: senales-047, section: Resumen }
+- { id: senales-049, section: Resumen }

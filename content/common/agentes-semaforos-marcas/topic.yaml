@@ -1,0 +1,2 @@
+title: Agentes, semáforos y marcas viales
+order: 2

@@ -1,0 +1,2 @@
+title: Alcohol, drogas y medicamentos
+order: 15

@@ -1,0 +1,11 @@
+- { id: condiciones-adversas-046, section: Resumen }
+- { id: luces-advertencias-019, section: Resumen }
+- { id: luces-advertencias-022, section: Resumen }
+- { id: luces-advertencias-023, section: Resumen }
+- { id: luces-advertencias-028, section: Resumen }
+- { id: luces-advertencias-032, section: Resumen }
+- { id: luces-advertencias-034, section: Resumen }
+- { id: luces-advertencias-039, section: Resumen }
+- { id: luces-advertencias-040, section: Resumen }
+- { id: luces-advertencias-041, section: Resumen }
+- { id: luces-advertencias-042, section: Resumen }

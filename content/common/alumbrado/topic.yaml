@@ -1,0 +1,2 @@
+title: Alumbrado
+order: 8

@@ -1,0 +1,7 @@
+- { id: pasajero-carga-002, section: Resumen }
+- { id: pasajero-carga-003, section: Resumen }
+- { id: pasajero-carga-005, section: Resumen }
+- { id: pasajero-carga-009, section: Resumen }
+- { id: pasajero-carga-021, section: Resumen }
+- { id: pasajero-carga-022, section: Resumen }
+- { id: pasajero-carga-031, section: Resumen }

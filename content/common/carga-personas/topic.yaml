@@ -1,0 +1,2 @@
+title: Carga y personas transportadas
+order: 11

@@ -1,0 +1,2 @@
+title: Clima, conducción preventiva y eficiente
+order: 14

@@ -1,0 +1,14 @@
+- { id: estado-conductor-039, section: Resumen }
+- { id: estado-conductor-040, section: Resumen }
+- { id: estado-conductor-041, section: Resumen }
+- { id: estado-conductor-042, section: Resumen }
+- { id: estado-conductor-043, section: Resumen }
+- { id: estado-conductor-044, section: Resumen }
+- { id: estado-conductor-045, section: Resumen }
+- { id: estado-conductor-046, section: Resumen }
+- { id: estado-conductor-047, section: Resumen }
+- { id: estado-conductor-048, section: Resumen }
+- { id: estado-conductor-049, section: Resumen }
+- { id: estado-conductor-050, section: Resumen }
+- { id: estado-conductor-051, section: Resumen }
+- { id: estado-conductor-052, section: Resumen }

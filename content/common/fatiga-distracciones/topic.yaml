@@ -1,0 +1,2 @@
+title: Fatiga, sueño, salud y distracciones
+order: 16

@@ -1,0 +1,11 @@
+- { id: luces-advertencias-050, section: Resumen }
+- { id: luces-advertencias-051, section: Resumen }
+- { id: luces-advertencias-054, section: Resumen }
+- { id: luces-advertencias-055, section: Resumen }
+- { id: luces-advertencias-058, section: Resumen }
+- { id: maniobras-002, section: Resumen }
+- { id: maniobras-004, section: Resumen }
+- { id: maniobras-009, section: Resumen }
+- { id: maniobras-010, section: Resumen }
+- { id: maniobras-040, section: Resumen }
+- { id: uso-via-004, section: Resumen }

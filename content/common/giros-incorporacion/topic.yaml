@@ -1,0 +1,2 @@
+title: Incorporación, giros y marcha atrás
+order: 6

@@ -1,0 +1,14 @@
+- { id: accidentes-042, section: Resumen }
+- { id: accidentes-043, section: Resumen }
+- { id: accidentes-044, section: Resumen }
+- { id: accidentes-045, section: Resumen }
+- { id: documentacion-040, section: Resumen }
+- { id: documentacion-041, section: Resumen }
+- { id: equipamiento-049, section: Resumen }
+- { id: maniobras-035, section: Resumen }
+- { id: maniobras-036, section: Resumen }
+- { id: maniobras-037, section: Resumen }
+- { id: maniobras-038, section: Resumen }
+- { id: maniobras-041, section: Resumen }
+- { id: maniobras-042, section: Resumen }
+- { id: maniobras-044, section: Resumen }

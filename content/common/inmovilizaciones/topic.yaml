@@ -1,0 +1,2 @@
+title: Parada, estacionamiento, averías y túneles
+order: 9

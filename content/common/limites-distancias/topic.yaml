@@ -1,0 +1,2 @@
+title: Límites de velocidad y distancias
+order: 4

@@ -1,0 +1,13 @@
+- { id: frenada-curvas-012, section: Resumen }
+- { id: frenada-curvas-022, section: Resumen }
+- { id: mecanica-004, section: Resumen }
+- { id: mecanica-008, section: Resumen }
+- { id: mecanica-011, section: Resumen }
+- { id: mecanica-042, section: Resumen }
+- { id: mecanica-045, section: Resumen }
+- { id: mecanica-047, section: Resumen }
+- { id: mecanica-051, section: Resumen }
+- { id: mecanica-053, section: Resumen }
+- { id: mecanica-055, section: Resumen }
+- { id: mecanica-057, section: Resumen }
+- { id: mecanica-058, section: Resumen }

@@ -1,0 +1,2 @@
+title: Neumáticos, frenos y mantenimiento
+order: 13

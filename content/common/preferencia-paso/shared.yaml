@@ -1,0 +1,6 @@
+- { id: prioridad-002, section: Resumen }
+- { id: prioridad-007, section: Resumen }
+- { id: prioridad-014, section: Resumen }
+- { id: prioridad-015, section: Resumen }
+- { id: prioridad-019, section: Resumen }
+- { id: prioridad-021, section: Resumen }

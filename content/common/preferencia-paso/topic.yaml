@@ -1,0 +1,2 @@
+title: Preferencia de paso
+order: 3

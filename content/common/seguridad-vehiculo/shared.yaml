@@ -1,0 +1,12 @@
+- { id: equipamiento-001, section: Resumen }
+- { id: equipamiento-010, section: Resumen }
+- { id: equipamiento-014, section: Resumen }
+- { id: equipamiento-022, section: Resumen }
+- { id: equipamiento-028, section: Resumen }
+- { id: equipamiento-035, section: Resumen }
+- { id: equipamiento-047, section: Resumen }
+- { id: equipamiento-053, section: Resumen }
+- { id: luces-advertencias-044, section: Resumen }
+- { id: luces-advertencias-049, section: Resumen }
+- { id: mandos-postura-005, section: Resumen }
+- { id: mecanica-069, section: Resumen }

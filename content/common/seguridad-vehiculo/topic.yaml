@@ -1,0 +1,2 @@
+title: Cinturón, casco y puesto de conducción
+order: 12

@@ -1,0 +1,2 @@
+title: Señales verticales
+order: 1

@@ -1,0 +1,13 @@
+- { id: accidentes-001, section: Resumen }
+- { id: accidentes-002, section: Resumen }
+- { id: accidentes-003, section: Resumen }
+- { id: accidentes-004, section: Resumen }
+- { id: accidentes-005, section: Resumen }
+- { id: accidentes-007, section: Resumen }
+- { id: accidentes-008, section: Resumen }
+- { id: accidentes-018, section: Resumen }
+- { id: accidentes-019, section: Resumen }
+- { id: accidentes-025, section: Resumen }
+- { id: accidentes-026, section: Resumen }
+- { id: accidentes-030, section: Resumen }
+- { id: accidentes-037, section: Resumen }

@@ -1,0 +1,2 @@
+title: Accidentes y primeros auxilios
+order: 17

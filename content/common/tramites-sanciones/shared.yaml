@@ -1,0 +1,15 @@
+- { id: documentacion-001, section: Resumen }
+- { id: documentacion-013, section: Resumen }
+- { id: documentacion-014, section: Resumen }
+- { id: documentacion-021, section: Resumen }
+- { id: documentacion-026, section: Resumen }
+- { id: documentacion-030, section: Resumen }
+- { id: documentacion-031, section: Resumen }
+- { id: permisos-001, section: Resumen }
+- { id: permisos-002, section: Resumen }
+- { id: permisos-013, section: Resumen }
+- { id: permisos-024, section: Resumen }
+- { id: permisos-026, section: Resumen }
+- { id: permisos-029, section: Resumen }
+- { id: permisos-034, section: Resumen }
+- { id: permisos-038, section: Resumen }

@@ -1,0 +1,2 @@
+title: Permisos, puntos, ITV y seguro
+order: 18

@@ -1,0 +1,11 @@
+- { id: accidentes-006, section: Resumen }
+- { id: accidentes-009, section: Resumen }
+- { id: accidentes-010, section: Resumen }
+- { id: condiciones-adversas-019, section: Resumen }
+- { id: equipamiento-006, section: Resumen }
+- { id: prioridad-022, section: Resumen }
+- { id: prioridad-026, section: Resumen }
+- { id: prioridad-027, section: Resumen }
+- { id: prioridad-028, section: Resumen }
+- { id: prioridad-030, section: Resumen }
+- { id: uso-via-014, section: Resumen }

@@ -1,0 +1,2 @@
+title: Peatones, ciclistas y otros usuarios
+order: 10

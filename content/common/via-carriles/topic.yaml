@@ -1,0 +1,2 @@
+title: La vía, los carriles y el arcén
+order: 5
