@@ -1,5 +1,6 @@
 <!doctype html>
-<html lang="es-ES">
+<!-- A browser's translator swaps the text nodes for its own, which would freeze the question and the timer. -->
+<html lang="es-ES" translate="no">
   <head>
     <meta charset="utf-8" />
     <meta
@@ -9,10 +10,11 @@
     <title>Teórica Moto</title>
     <base href="./" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
-    <meta name="description" content="Prepara sin conexión el examen teórico específico de los permisos A1 y A2." />
+    <meta name="description" content="Prepara sin conexión el examen teórico de los permisos A1 y A2." />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#f1f2ee" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0b0d0b" media="(prefers-color-scheme: dark)" />
+    <meta name="google" content="notranslate" />
     <meta name="format-detection" content="telephone=no" />
     <link rel="icon" href="icons/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="icons/apple-touch-icon.png" />
