@@ -4,6 +4,7 @@ import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import type { StorageProblem } from './common/state/autosave';
 import { Store } from './common/state/store';
+import { TextSizing } from './common/state/text-sizing';
 import { BACK_PRIORITY, onBackButton } from './common/ui/back-button';
 import { ignoreDoubleTaps } from './common/ui/double-tap';
 import { HOME, Navigation } from './common/ui/navigation';
@@ -68,6 +69,7 @@ export class App {
 
   constructor() {
     const router = inject(Router);
+    const textSizing = inject(TextSizing);
     const navigation = inject(Navigation);
     router.events.subscribe((event) => this.failedToLoad.set(event instanceof NavigationError));
     ignoreDoubleTaps();
@@ -76,7 +78,7 @@ export class App {
       else void import('./common/device/leave-app').then(({ leaveApp }) => leaveApp());
     });
     effect(() => {
-      document.documentElement.style.fontSize = `${this.store.settings().textSize}%`;
+      document.documentElement.style.fontSize = `${textSizing.size()}%`;
     });
   }
 

@@ -3,6 +3,7 @@ import { Router, type UrlTree } from '@angular/router';
 import { ExamRunner } from './common/state/exam-runner';
 import { QuestionBank } from './common/state/question-bank';
 import { Store } from './common/state/store';
+import { TextSizing } from './common/state/text-sizing';
 import { SETTLING_MS } from './common/ui/gradually';
 import { Navigation } from './common/ui/navigation';
 
@@ -13,7 +14,7 @@ export class StartUp {
   private readonly router = inject(Router);
   private readonly navigation = inject(Navigation);
   private readonly exams = inject(ExamRunner);
-  private readonly loaded = Promise.all([inject(Store).ready, inject(QuestionBank).ready]);
+  private readonly loaded = Promise.all([inject(Store).ready, inject(QuestionBank).ready, inject(TextSizing).ready]);
   private isFirstNavigation = true;
   private hasShown = false;
 

@@ -1,10 +1,9 @@
 import * as v from 'valibot';
 import { Count, Day } from './day';
+import { TEXT_SIZES } from './text-size';
 
 export const NEW_PER_DAY = { min: 5, max: 50 } as const;
 export const MINUTES_PER_DAY = { min: 5, max: 180 } as const;
-/** Percent of the normal size. */
-export const TEXT_SIZES = [100, 125, 150, 200] as const;
 
 const wholeNumberIn = ({ min, max }: { min: number; max: number }): v.GenericSchema<number> =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
@@ -20,7 +19,8 @@ export const Settings = v.object({
   /** The study plan's daily budget. With null, the plan takes what the exam date needs. */
   minutesPerDay: v.nullable(wholeNumberIn(MINUTES_PER_DAY)),
   examPassed: v.boolean(),
-  textSize: v.picklist(TEXT_SIZES),
+  /** With null, the text follows the system's font scale. */
+  textSize: v.nullable(v.picklist(TEXT_SIZES)),
 });
 export type Settings = Readonly<v.InferOutput<typeof Settings>>;
 
@@ -34,7 +34,7 @@ export const DEFAULT_SETTINGS: Settings = {
   bestStreak: 0,
   minutesPerDay: null,
   examPassed: false,
-  textSize: 100,
+  textSize: null,
 };
 
 export const isValidSetting = (name: keyof Settings, value: unknown): boolean => v.is(Settings.entries[name], value);

@@ -26,23 +26,7 @@
 
   <app-reminder-settings />
 
-  <section class="stack">
-    <h2 id="text-size">Tamaño del texto</h2>
-    <div class="segments" role="radiogroup" aria-labelledby="text-size">
-      @for (size of textSizes; track size) {
-        <label>
-          <input
-            type="radio"
-            name="text-size"
-            [checked]="size === settings.textSize"
-            (change)="store.changeSettings({ textSize: size })"
-          />
-          {{ size }}%
-        </label>
-      }
-    </div>
-    <p class="muted small">El tema claro u oscuro sigue al de tu dispositivo.</p>
-  </section>
+  <app-text-size-settings />
 
   <app-data-settings />
 

@@ -8,13 +8,24 @@ import { Icon } from '../../common/ui/icon';
 import { LicenceField } from '../../common/ui/licence-field';
 import { NumberField } from '../../common/ui/number-field';
 import { Page } from '../../common/ui/page';
-import { NEW_PER_DAY, TEXT_SIZES } from '../../models/settings';
+import { NEW_PER_DAY } from '../../models/settings';
 import { DataSettings } from './data-settings';
 import { ReminderSettings } from './reminder-settings';
+import { TextSizeSettings } from './text-size-settings';
 
 @Component({
   selector: 'app-settings-page',
-  imports: [DataSettings, ExamDateField, Icon, LicenceField, NumberField, Page, ReminderSettings, RouterLink],
+  imports: [
+    DataSettings,
+    ExamDateField,
+    Icon,
+    LicenceField,
+    NumberField,
+    Page,
+    ReminderSettings,
+    RouterLink,
+    TextSizeSettings,
+  ],
   templateUrl: './settings-page.html',
 })
 export default class SettingsPage {
@@ -22,6 +33,5 @@ export default class SettingsPage {
   protected readonly figures = inject(Figures);
 
   protected readonly newPerDay = NEW_PER_DAY;
-  protected readonly textSizes = TEXT_SIZES;
   protected readonly icons = { about: mdiInformationOutline, more: mdiChevronRight };
 }
