@@ -6,9 +6,19 @@ const config: CapacitorConfig = {
   webDir: 'www',
   // Never set a hostname or a scheme here: the learner's database belongs to the origin.
   server: { errorPath: 'cannot-start.html' },
-  // The oldest Chrome that Angular builds for. The error page names it too.
-  android: { minWebViewVersion: 119 },
-  ios: { allowsLinkPreview: false },
+  ios: {
+    allowsLinkPreview: false,
+    // Every plugin but capacitor-native-settings, which compiles in private URLs that Apple rejects apps for.
+    includePlugins: [
+      '@capacitor-community/text-to-speech',
+      '@capacitor/app',
+      '@capacitor/filesystem',
+      '@capacitor/haptics',
+      '@capacitor/local-notifications',
+      '@capacitor/share',
+      '@capacitor/text-zoom',
+    ],
+  },
   plugins: {
     LocalNotifications: { smallIcon: 'ic_notification', iconColor: '#ccf52b' },
     SystemBars: { initialViewportFitValueHint: 'cover' },

@@ -40,6 +40,7 @@ class Phone {
   shareSheet = new ShareSheet(this.files);
   vibrations = 0;
   hasVibrator = true;
+  fontScale = 1;
   timesLeft = 0;
   settingsOpened = [];
 
@@ -58,7 +59,10 @@ class Phone {
       Share: this.shareSheet.methods,
       App: { minimizeApp: leave, exitApp: leave },
       Haptics: { impact: vibrate },
-      NativeSettings: { open: (options) => ({ status: this.settingsOpened.push(options) > 0 }) },
+      TextZoom: { getPreferred: () => ({ value: this.fontScale }) },
+      ...(platform === 'android' && {
+        NativeSettings: { openAndroid: (options) => ({ status: this.settingsOpened.push(options) > 0 }) },
+      }),
     };
   }
 

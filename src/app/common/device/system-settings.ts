@@ -1,6 +1,8 @@
-import { AndroidSettings, IOSSettings, NativeSettings } from 'capacitor-native-settings';
+import { AndroidSettings, NativeSettings } from 'capacitor-native-settings';
+import { PLATFORM } from './platform';
 
-/** Phones only. */
+/** Phones only. The iOS build leaves the plugin out; there Capacitor hands any outside address to the system. */
 export async function openAppSettings(): Promise<void> {
-  await NativeSettings.open({ optionAndroid: AndroidSettings.ApplicationDetails, optionIOS: IOSSettings.App });
+  if (PLATFORM === 'ios') location.assign('app-settings:');
+  else await NativeSettings.openAndroid({ option: AndroidSettings.ApplicationDetails });
 }
