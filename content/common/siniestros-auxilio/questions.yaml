@@ -1,5 +1,190 @@
+- id: accidentes-034
+  section: Socorrer al herido
+  text: Mientras llega la ambulancia, un herido consciente tiene frío y pide de beber. Lo correcto es...
+  options:
+    - wrong: abrigarlo y darle agua a pequeños sorbos.
+    - wrong: ayudarle a caminar para que entre en calor.
+    - right: abrigarlo y no darle nada de beber.
+  explanation: >-
+    Un herido pierde calor deprisa, incluso en verano, y hay que taparlo sin moverlo. No se le da agua,
+    comida ni medicamentos: podría vomitar y atragantarse, tener lesiones internas o necesitar una
+    operación urgente.
+  frequent: true
+
+- id: accidentes-032
+  section: Socorrer al herido
+  text: Un herido ha quedado tendido junto a un vehículo que empieza a arder. Si puede hacerlo sin ponerse en peligro, ¿debe moverlo?
+  options:
+    - wrong: No, a un herido nunca lo mueve quien no es sanitario.
+    - wrong: Sí, sentándolo primero para cargarlo al hombro.
+    - right: Sí, con la cabeza, el cuello y el tronco alineados.
+  explanation: >-
+    La regla de no mover a un herido cede ante un peligro inmediato, como un incendio. Se le aleja lo
+    justo, como un bloque y sin doblarle la columna; sentarlo o cargarlo al hombro podría dañarle la
+    médula.
+  frequent: true
+
+- id: siniestros-auxilio-019
+  section: Socorrer al herido
+  text: ¿Debe trasladar en su turismo a un herido grave hasta el hospital?
+  options:
+    - wrong: Sí, si así llega antes que la ambulancia.
+    - right: No, salvo que sea imposible conseguir ayuda sanitaria.
+    - wrong: No, salvo que el propio herido se lo pida.
+  explanation: >-
+    Meter a un herido en un coche, doblado y sin atención durante el viaje, puede agravar sus lesiones
+    aunque se gane tiempo o él lo pida. El traslado corresponde a los sanitarios, y el vehículo
+    particular queda para cuando no existe otro medio.
+  frequent: true
+
+- id: siniestros-auxilio-001
+  section: Los factores de riesgo
+  text: En el tráfico, se considera factor de riesgo...
+  options:
+    - wrong: únicamente la conducta que infringe una norma de circulación.
+    - right: todo lo que aumenta la probabilidad de sufrir un accidente.
+    - wrong: cada una de las consecuencias que deja un accidente.
+  explanation: >-
+    Un factor de riesgo hace más probable el accidente, y puede estar en la persona, en el vehículo o en
+    la vía. No tiene por qué ser una infracción: una placa de hielo o un resfriado también lo son. Las
+    consecuencias son los costes.
+  frequent: true
+
+- id: siniestros-auxilio-002
+  section: Los factores de riesgo
+  text: ¿Cómo influye en los accidentes circular a una velocidad excesiva?
+  options:
+    - wrong: Aumenta su gravedad, pero no su probabilidad.
+    - wrong: Aumenta su probabilidad, pero no su gravedad.
+    - right: Aumenta tanto su probabilidad como su gravedad.
+  explanation: >-
+    A más velocidad queda menos tiempo para reaccionar y hacen falta más metros para detenerse, así que
+    el accidente es más probable. Además, el golpe libera mucha más energía y las lesiones son peores.
+  frequent: true
+
+- id: siniestros-auxilio-003
+  section: Los factores de riesgo
+  text: De los tres grandes factores de riesgo, ¿cuál está detrás de un menor número de accidentes?
+  options:
+    - right: El vehículo.
+    - wrong: La vía y su entorno.
+    - wrong: El conductor.
+  explanation: >-
+    Las mejoras de diseño han hecho del fallo mecánico la causa menos frecuente, y muchos de los que
+    quedan se deben a falta de mantenimiento. La vía y el tiempo ocupan el segundo puesto, muy por
+    detrás del factor humano.
+
+- id: siniestros-auxilio-004
+  section: Los factores de riesgo
+  text: Un turismo está dotado de los sistemas de seguridad más modernos. ¿Disminuye con ello el riesgo de accidente?
+  options:
+    - wrong: Sí, tanto que compensan circular más deprisa.
+    - right: Sí, si el conductor no se confía y asume más riesgos.
+    - wrong: No, esos sistemas solo actúan después del choque.
+  explanation: >-
+    Muchos sistemas ayudan a evitar el accidente, por ejemplo impidiendo que las ruedas se bloqueen al
+    frenar. Pero ninguno corrige un mal uso del vehículo: si el conductor corre más por sentirse
+    protegido, la ventaja desaparece.
+
+- id: siniestros-auxilio-005
+  section: Los factores de riesgo
+  text: ¿Puede el conductor evitar los accidentes relacionados con el mal estado de la vía?
+  options:
+    - wrong: No, evitarlos depende únicamente de quien conserva la vía.
+    - wrong: Sí, todos, con no rebasar la velocidad máxima permitida.
+    - right: Sí, muchos, si adapta la velocidad y la distancia.
+  explanation: >-
+    El conductor no puede arreglar un firme deteriorado, pero sí ir más despacio y dejar más espacio.
+    Respetar el límite no basta: es un máximo pensado para buenas condiciones y puede resultar excesivo
+    con baches, grava o hielo.
+
+- id: siniestros-auxilio-009
+  section: Lo que cuestan los accidentes
+  text: Un camión vuelca, rompe una barrera y contamina un arroyo con su carburante. Esos daños forman parte de los costes...
+  options:
+    - right: materiales.
+    - wrong: administrativos.
+    - wrong: sanitarios.
+  explanation: >-
+    Los costes materiales son los daños en los vehículos y su carga, en la vía y en el medio ambiente.
+    Los sanitarios corresponden a la atención de los heridos, y los administrativos, al trabajo de
+    policías, bomberos, juzgados y aseguradoras.
+  frequent: true
+
+- id: siniestros-auxilio-010
+  section: Lo que cuestan los accidentes
+  text: ¿Cuál de estos es un coste administrativo de un accidente de tráfico?
+  options:
+    - wrong: La rehabilitación de las personas heridas.
+    - right: El trabajo de la policía de tráfico.
+    - wrong: La reparación de las señales dañadas.
+  explanation: >-
+    Los costes administrativos son los de gestionar el accidente: policía, bomberos, juzgados y
+    aseguradoras. La rehabilitación es un coste sanitario, como la ambulancia o el hospital, y reponer
+    las señales es un coste material.
+
+- id: siniestros-auxilio-011
+  section: Lo que cuestan los accidentes
+  text: Por el número de muertes y lesiones que causan, los accidentes de tráfico se consideran...
+  options:
+    - wrong: una consecuencia inevitable del aumento de vehículos.
+    - wrong: un problema limitado a los países con peores carreteras.
+    - right: un problema de salud pública que se puede prevenir.
+  explanation: >-
+    Causan tantas muertes y discapacidades como algunas grandes enfermedades, también en los países con
+    buenas carreteras. No son el precio inevitable de tener más vehículos: las víctimas bajan cuando
+    cambian las conductas.
+
+- id: siniestros-auxilio-012
+  section: Dónde y cuándo ocurren
+  text: En comparación con una carretera convencional, el riesgo de sufrir un accidente mortal en una autopista es...
+  options:
+    - right: menor, aunque se circule más deprisa.
+    - wrong: mayor, porque se circula más deprisa.
+    - wrong: mayor, porque soporta mucho más tráfico.
+  explanation: >-
+    En una autopista los dos sentidos van separados y no hay cruces al mismo nivel, lo que elimina casi
+    todos los choques frontales y laterales. Por eso es más segura que una carretera convencional, pese
+    a la velocidad y al volumen de tráfico.
+
+- id: siniestros-auxilio-006
+  section: Los jóvenes
+  text: Entre los jóvenes, las víctimas mortales de los accidentes de tráfico son...
+  options:
+    - right: en su mayoría hombres.
+    - wrong: en su mayoría mujeres.
+    - wrong: hombres y mujeres en una proporción parecida.
+  explanation: >-
+    Entre los 15 y los 29 años mueren en el tráfico muchos más hombres que mujeres, porque conducen más
+    y asumen más riesgos. Las cifras empiezan a subir en la adolescencia, con los primeros ciclomotores.
+
+- id: siniestros-auxilio-007
+  section: Los jóvenes
+  text: Cuando un conductor joven viaja con un grupo de amigos, su riesgo de accidente suele...
+  options:
+    - wrong: disminuir, porque se siente responsable de ellos.
+    - right: aumentar, porque tiende a exhibirse.
+    - wrong: disminuir, porque los demás le avisan de los peligros.
+  explanation: >-
+    Delante del grupo es más fácil querer impresionar: correr, apurar un adelantamiento o aceptar un
+    reto. Los acompañantes, además, distraen. Es uno de los motivos de los accidentes de jóvenes en las
+    noches de fin de semana.
+
+- id: siniestros-auxilio-008
+  section: Los jóvenes
+  text: En general, los conductores jóvenes que sufren más accidentes tienden a...
+  options:
+    - wrong: infravalorar su capacidad y dudar en las maniobras.
+    - wrong: percibir bien el riesgo, pero reaccionar con lentitud.
+    - right: sobrevalorar su capacidad y percibir poco el riesgo.
+  explanation: >-
+    Su problema no son los reflejos, que suelen ser buenos, ni la inseguridad. Creen conducir mejor de
+    lo que lo hacen y ven menos peligro del que hay, una actitud que refuerzan las películas y los
+    anuncios que asocian velocidad y éxito.
+  frequent: true
+
 - id: accidentes-020
-  section: Resumen
+  section: Qué te exige la ley
   text: No socorrer a un herido desamparado y en peligro manifiesto y grave, pudiendo hacerlo sin riesgo propio ni ajeno, es...
   options:
     - wrong: una infracción administrativa, pero no un delito.
@@ -10,10 +195,11 @@
     accidente agrava la pena. Quien no pueda socorrer sin ponerse en peligro debe pedir ayuda con
     urgencia.
   sources: [CP art. 195.1, CP art. 195.2, CP art. 195.3]
+  frequent: true
 
 - id: accidentes-023
-  section: Resumen
-  text: Al maniobrar con su motocicleta daña un turismo estacionado cuyo dueño no está. ¿Qué está obligado a hacer?
+  section: Qué te exige la ley
+  text: Al maniobrar daña un turismo estacionado cuyo dueño no está. ¿Qué está obligado a hacer?
   options:
     - wrong: Esperar allí hasta que vuelva el dueño.
     - wrong: Nada, si los daños son de poca importancia.
@@ -25,45 +211,134 @@
   sources: [RGC art. 129.2.f]
 
 - id: accidentes-024
-  section: Resumen
+  section: Qué te exige la ley
   text: Tras un choque solo hay rasguños claramente leves, la circulación es segura y ningún implicado pide que acudan los agentes. ¿Es obligatorio avisarlos?
   options:
     - right: No, en ese caso no es necesario.
     - wrong: Sí, porque hay una persona herida.
-    - wrong: Sí, si ocurre en una vía interurbana.
+    - wrong: No, basta con avisarlos en las 24 horas siguientes.
   explanation: >-
     Como norma general, si hay heridos se avisa a los agentes y se les espera. La excepción, en
     cualquier vía, exige tres cosas a la vez: heridas claramente leves, seguridad de la circulación
     restablecida y que ningún implicado lo solicite.
   sources: [RGC art. 129.2.e]
 
-- id: accidentes-032
-  section: Resumen
-  text: Un herido ha quedado tendido junto a un vehículo que empieza a arder. Si puede hacerlo sin ponerse en peligro, ¿debe moverlo?
+- id: accidentes-022
+  section: Qué te exige la ley
+  text: En un accidente con un herido grave, ¿se pueden mover los vehículos antes de que lleguen los agentes?
   options:
-    - wrong: No, a un herido nunca lo mueve quien no es sanitario.
-    - wrong: Sí, sentándolo primero para cargarlo al hombro.
-    - right: Sí, con la cabeza, el cuello y el tronco alineados.
+    - right: Solo si lo exige la seguridad de los heridos o del tráfico.
+    - wrong: Sí, siempre que antes se hagan fotografías de su posición.
+    - wrong: No, aunque pongan en peligro a los heridos.
   explanation: >-
-    La regla de no mover a un herido cede ante un peligro inmediato, como un incendio. Se le aleja lo
-    justo, como un bloque y sin doblarle la columna; sentarlo o cargarlo al hombro podría dañarle la
-    médula.
+    Con muertos o heridos graves hay que conservar la posición de los vehículos y las huellas, que
+    sirven para aclarar responsabilidades, y unas fotos no eximen de ello. Pero la seguridad de los
+    heridos y de la circulación está por encima de las pruebas.
+  sources: [RGC art. 129.2.c]
 
-- id: accidentes-034
-  section: Resumen
-  text: Mientras llega la ambulancia, un herido consciente tiene frío y pide de beber. Lo correcto es...
+- id: siniestros-auxilio-013
+  section: Qué te exige la ley
+  text: Se ve implicado en un choque sin heridos y el otro conductor le pide su identidad y los datos del vehículo. ¿Debe facilitárselos?
   options:
-    - wrong: abrigarlo y darle agua a pequeños sorbos.
-    - wrong: ayudarle a caminar para que entre en calor.
-    - right: abrigarlo y no darle nada de beber.
+    - wrong: Sí, únicamente si reconoce ser el culpable.
+    - right: Sí, tenga o no la culpa del choque.
+    - wrong: No, solo puede exigírselos un agente de la autoridad.
   explanation: >-
-    Un herido pierde calor deprisa, incluso en verano, y hay que taparlo sin moverlo. No se le da agua,
-    comida ni medicamentos: podría vomitar y atragantarse, tener lesiones internas o necesitar una
-    operación urgente.
+    Todo implicado debe detenerse y dar su identidad y los datos del vehículo a los demás implicados que
+    se los pidan, aunque solo haya daños materiales. Darlos no supone reconocer la culpa, y no hace
+    falta que intervenga un agente.
+  sources: [RGC art. 129.2.a, RGC art. 129.2.f, RGC art. 129.2.g]
+  frequent: true
+
+- id: siniestros-auxilio-014
+  section: Qué te exige la ley
+  text: Está implicado en un accidente con heridos graves y ya ha avisado a los agentes. ¿Debe permanecer en el lugar hasta que lleguen?
+  options:
+    - wrong: Sí, salvo que esté claro que la culpa es del otro conductor.
+    - wrong: No, basta con dejar sus datos a alguno de los testigos.
+    - right: Sí, salvo que deba irse para auxiliar a los heridos o ser atendido.
+  explanation: >-
+    Con heridos, el implicado debe quedarse o volver hasta que lleguen los agentes, sea o no culpable.
+    Puede ausentarse si ellos lo autorizan, si tiene que auxiliar a los heridos o si él mismo necesita
+    atención. Dejar los datos no basta.
+  sources: [RGC art. 129.2.e]
+
+- id: siniestros-auxilio-015
+  section: Qué te exige la ley
+  text: Un conductor causa un accidente en el que muere una persona y, sin correr ningún peligro, huye del lugar. Esa huida es...
+  options:
+    - right: un delito, aunque ya no pudiera ayudar a la víctima.
+    - wrong: un delito únicamente si conducía bebido o drogado.
+    - wrong: una infracción grave, sancionada con multa.
+  explanation: >-
+    Quien causa un accidente con fallecidos o con lesiones importantes y se marcha voluntariamente
+    comete el delito de abandono del lugar. No importa que la víctima haya muerto en el acto o que otros
+    la atiendan, ni hace falta haber bebido.
+  sources: [CP art. 382 bis.1]
+
+- id: siniestros-auxilio-016
+  section: Proteger y avisar
+  text: Para que un turismo accidentado no cause nuevos peligros, conviene...
+  options:
+    - wrong: dejar el motor en marcha y encender todo el alumbrado.
+    - right: quitar el contacto y accionar el freno de estacionamiento.
+    - wrong: quitar el contacto y dejarlo sin frenar, para poder empujarlo.
+  explanation: >-
+    Quitar el contacto para el motor y reduce el riesgo de incendio. El freno de estacionamiento, o
+    freno de mano, impide que el coche ruede y atropelle a alguien. Tampoco se debe fumar cerca, porque
+    puede haber combustible derramado.
+
+- id: siniestros-auxilio-017
+  section: Proteger y avisar
+  text: Tras un accidente, empieza a arder un pequeño charco de carburante y nadie tiene extintor. Si puede acercarse sin peligro, lo indicado es...
+  options:
+    - wrong: echar agua sobre las llamas.
+    - wrong: abanicar las llamas con una prenda.
+    - right: sofocar el fuego con tierra o arena.
+  explanation: >-
+    La tierra o la arena dejan el fuego sin aire. El agua no sirve, porque el combustible flota sobre
+    ella y se extiende ardiendo, y abanicarlo lo aviva. Si el fuego crece, hay que alejarse y esperar a
+    los bomberos.
+
+- id: siniestros-auxilio-018
+  section: Proteger y avisar
+  text: Va a avisar al 112 de un accidente en una carretera que no conoce. ¿Qué datos conviene tener preparados?
+  options:
+    - right: La vía, el kilómetro, el sentido y cuántos heridos hay.
+    - wrong: Las matrículas y las aseguradoras de los implicados.
+    - wrong: La causa del accidente y la identidad de los heridos.
+  explanation: >-
+    Con el lugar exacto, la ayuda llega sin rodeos, y con el número y el estado de los heridos se decide
+    qué medios enviar. El kilómetro figura en los postes del borde de la carretera. Los nombres, los
+    seguros y las causas pueden esperar.
+
+- id: siniestros-auxilio-020
+  section: Socorrer al herido
+  text: Ya ha protegido el lugar del accidente y avisado al 112. Al acercarse a un herido, ¿qué debe comprobar primero?
+  options:
+    - wrong: Si tiene fracturas en brazos o piernas.
+    - wrong: Si puede ponerse de pie.
+    - right: Si está consciente y si respira.
+  explanation: >-
+    Primero se comprueba lo que puede matar en minutos: se le habla para ver si responde y se observa si
+    respira con normalidad. Las fracturas pueden esperar, y pedirle que se levante podría agravar una
+    lesión de columna.
+
+- id: siniestros-auxilio-022
+  section: Socorrer al herido
+  text: Un herido consciente está muy nervioso y la ambulancia tardará unos minutos. Entretanto, lo más adecuado es...
+  options:
+    - wrong: dejarlo a solas y en silencio, para que descanse.
+    - right: quedarse a su lado, hablarle con calma y vigilarlo.
+    - wrong: ayudarle a pasear un poco, para que se serene.
+  explanation: >-
+    Acompañar al herido lo tranquiliza, evita que se mueva y permite notar enseguida si pierde la
+    consciencia o deja de respirar. No se le deja solo ni se le hace caminar, porque puede tener
+    lesiones que todavía no siente.
 
 - id: accidentes-036
-  section: Resumen
-  text: Un adulto accidentado no responde ni respira. En la reanimación cardiopulmonar se alternan...
+  section: Si no respira
+  text: Un adulto accidentado no responde ni respira con normalidad. En la reanimación cardiopulmonar se alternan...
   picture:
     name: aid-chest-compressions
     alt: Una persona arrodillada, con los brazos rectos y las manos juntas, presiona el pecho de otra tendida boca arriba.
@@ -72,6 +347,29 @@
     - right: 30 compresiones y 2 ventilaciones.
     - wrong: 30 compresiones y 5 ventilaciones.
   explanation: >-
-    En un adulto se dan 30 compresiones fuertes en el centro del pecho, a un ritmo de 100 a 120 por
-    minuto, y después 2 ventilaciones. Las series de 15 se reservan para niños. Quien no sepa ventilar
-    debe comprimir sin parar.
+    En un adulto se dan 30 compresiones en el centro del pecho, a un ritmo de 100 a 120 por minuto, y 2
+    ventilaciones; las series de 15 son para niños. Boquear no cuenta como respirar. Quien no sepa
+    ventilar comprime sin parar, y si hay un desfibrilador, se usa cuanto antes.
+
+- id: accidentes-041
+  section: Hemorragias, heridas y quemaduras
+  text: Si un herido tiene un trozo de metal clavado en el muslo, hay que...
+  options:
+    - wrong: extraerlo despacio y taponar la herida.
+    - right: dejarlo donde está y evitar que se mueva.
+    - wrong: presionar sobre él para cortar la hemorragia.
+  explanation: >-
+    El propio objeto hace de tapón, y sacarlo puede desencadenar una hemorragia grave. Se sujeta con
+    gasas o paños colocados alrededor, sin apretar sobre él, y se deja que lo extraigan en el hospital.
+
+- id: siniestros-auxilio-021
+  section: Hemorragias, heridas y quemaduras
+  text: ¿Cómo debe enfriarse la quemadura que un herido tiene en el brazo?
+  options:
+    - right: Con agua corriente, durante unos 20 minutos.
+    - wrong: Con agua corriente, durante un minuto como máximo.
+    - wrong: Con hielo sobre la piel, hasta que deje de doler.
+  explanation: >-
+    El calor sigue dañando los tejidos un buen rato, y un chorro breve no basta: hacen falta unos 20
+    minutos de agua fresca, con el resto del cuerpo abrigado. El hielo lesiona más la piel. Después se
+    cubre sin apretar y no se revientan las ampollas.

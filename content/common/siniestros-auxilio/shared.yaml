@@ -1,13 +1,16 @@
-- { id: accidentes-001, section: Resumen }
-- { id: accidentes-002, section: Resumen }
-- { id: accidentes-003, section: Resumen }
-- { id: accidentes-004, section: Resumen }
-- { id: accidentes-005, section: Resumen }
-- { id: accidentes-007, section: Resumen }
-- { id: accidentes-008, section: Resumen }
-- { id: accidentes-018, section: Resumen }
-- { id: accidentes-019, section: Resumen }
-- { id: accidentes-025, section: Resumen }
-- { id: accidentes-026, section: Resumen }
-- { id: accidentes-030, section: Resumen }
-- { id: accidentes-037, section: Resumen }
+- { id: accidentes-025, section: Proteger y avisar, frequent: true }
+- { id: accidentes-026, section: Proteger y avisar }
+- { id: accidentes-030, section: Socorrer al herido, frequent: true }
+- { id: accidentes-018, section: Qué te exige la ley, frequent: true }
+- { id: accidentes-019, section: Qué te exige la ley }
+- { id: accidentes-001, section: Los factores de riesgo, frequent: true }
+- { id: accidentes-002, section: Los factores de riesgo, frequent: true }
+- { id: accidentes-003, section: Los factores de riesgo }
+- { id: accidentes-107, section: Los factores de riesgo }
+- { id: accidentes-004, section: Lo que cuestan los accidentes, frequent: true }
+- { id: accidentes-005, section: Dónde y cuándo ocurren, frequent: true }
+- { id: accidentes-007, section: Dónde y cuándo ocurren }
+- { id: accidentes-106, section: Dónde y cuándo ocurren }
+- { id: accidentes-008, section: Los jóvenes, frequent: true }
+- { id: accidentes-035, section: Si está inconsciente }
+- { id: accidentes-037, section: 'Hemorragias, heridas y quemaduras' }

@@ -1,3 +1,44 @@
+- id: accidentes-029
+  section: Socorrer al herido
+  text: Un motorista accidentado está consciente, respira bien y dice que el casco de protección le agobia. ¿Debe quitárselo usted?
+  options:
+    - wrong: Sí, porque está consciente y lo pide.
+    - right: No, debe dejárselo puesto y abrirle la pantalla.
+    - wrong: No, debe ayudarle a sentarse para que se lo quite él.
+  explanation: >-
+    Estar consciente o mover las extremidades no descarta una fractura en el cuello. Mientras el herido
+    respire bien, el casco se deja puesto hasta que lleguen los sanitarios; se le abre la pantalla y se
+    le tranquiliza.
+  frequent: true
+
+- id: accidentes-025
+  section: Proteger y avisar
+  text: Es el primero en llegar al accidente de la imagen, en el que hay heridos. ¿En qué orden debe actuar?
+  picture:
+    name: road-crash-scene
+    alt: Dos turismos han chocado y ocupan un carril de una carretera de doble sentido. Una motocicleta naranja se acerca por detrás.
+  options:
+    - right: Proteger la zona, avisar al 112 y socorrer a los heridos.
+    - wrong: Socorrer a los heridos, avisar al 112 y proteger la zona.
+    - wrong: Avisar al 112, socorrer a los heridos y proteger la zona.
+  explanation: >-
+    Es la conducta PAS: proteger, avisar y socorrer. Si se atiende a los heridos o se telefonea sin
+    haber señalizado antes el lugar, otro vehículo puede arrollar a las víctimas y a quien las ayuda.
+  frequent: true
+
+- id: accidentes-016
+  section: Si te caes
+  text: Si se cae de la motocicleta y se desliza por el asfalto, debe...
+  options:
+    - wrong: sujetarse al manillar para no separarse de la moto.
+    - right: relajar el cuerpo y no levantarse hasta haberse detenido.
+    - wrong: intentar ponerse de pie cuanto antes, aunque siga deslizándose.
+  explanation: >-
+    Deslizarse relajado sobre una zona amplia, como la espalda, reparte el roce. Quien intenta
+    levantarse en movimiento sale dando vueltas, y quien se agarra a la moto puede quedar atrapado
+    debajo de ella.
+  frequent: true
+
 - id: accidentes-001
   section: Por qué hay accidentes
   text: ¿Qué factor de riesgo está presente en la mayor parte de los accidentes de tráfico?
@@ -9,22 +50,24 @@
     Los errores y las imprudencias de las personas, como distraerse, correr o beber, están detrás de
     entre el 70 y el 90 % de los accidentes. La vía y el tiempo influyen bastante menos, y los fallos
     del vehículo son la causa menos frecuente.
+  frequent: true
 
 - id: accidentes-002
   section: Por qué hay accidentes
   text: ¿Podría evitarse la mayoría de los accidentes de tráfico?
   options:
     - wrong: No, porque son sucesos fortuitos que no se pueden prever.
-    - wrong: No, salvo que se mejoren las carreteras y su señalización.
+    - wrong: Sí, porque casi todos se deben a defectos de la vía que pueden corregirse.
     - right: Sí, porque sus principales causas dependen de quien conduce.
   explanation: >-
     Un accidente rara vez es cuestión de mala suerte: detrás suele haber velocidad, alcohol, cansancio o
     una distracción, riesgos que cada conductor puede eliminar. Mejorar las carreteras ayuda, pero la
     vía pesa mucho menos que la conducta.
+  frequent: true
 
 - id: accidentes-003
   section: Por qué hay accidentes
-  text: Los accidentes debidos al factor vehículo se reducen, sobre todo...
+  text: Los accidentes debidos al factor vehículo disminuyen, sobre todo...
   options:
     - right: con un buen mantenimiento.
     - wrong: circulando por vías en buen estado.
@@ -33,17 +76,67 @@
     Los fallos del vehículo suelen venir de neumáticos, frenos o luces descuidados, y se previenen
     revisándolos a tiempo. El equipamiento reduce las lesiones y una buena carretera quita otros
     riesgos, pero no impiden que la moto falle.
+  frequent: true
 
 - id: accidentes-004
   section: Por qué hay accidentes
   text: ¿Afectan los costes de los accidentes de tráfico a quien nunca ha sufrido uno?
   options:
     - wrong: No, los asumen por completo las aseguradoras.
-    - wrong: No, recaen en las víctimas y en sus familias.
+    - wrong: Sí, únicamente si paga el seguro de un vehículo.
     - right: Sí, los soporta toda la sociedad.
   explanation: >-
     La sanidad, los rescates, los juzgados y las pensiones se pagan entre todos. A eso se suman los
     costes humanos, que ningún seguro repone: años de vida perdidos, capacidad de trabajo y sufrimiento.
+  frequent: true
+
+- id: accidentes-101
+  section: Por qué hay accidentes
+  text: Se calcula que el factor humano interviene en un porcentaje de los accidentes situado entre...
+  options:
+    - wrong: el 10 y el 35 %.
+    - wrong: el 40 y el 60 %.
+    - right: el 70 y el 90 %.
+  explanation: >-
+    Los errores y las imprudencias aparecen en entre el 70 y el 90 % de los accidentes. Del 10 al 35 %
+    corresponde a la vía y su entorno, y del 4 al 13 %, al vehículo. Suman más de cien porque en un
+    mismo accidente pueden coincidir varios factores.
+
+- id: accidentes-103
+  section: Por qué hay accidentes
+  text: Un motorista no puede volver a trabajar por las secuelas de un accidente. Esa pérdida de capacidad productiva se cuenta entre los costes...
+  options:
+    - wrong: materiales.
+    - right: humanos.
+    - wrong: administrativos.
+  explanation: >-
+    Los costes humanos son las vidas perdidas, la capacidad productiva que desaparece y el sufrimiento
+    físico y psicológico. Aunque pueda medirse en dinero, no es un coste material, como los daños de la
+    moto, ni administrativo, como el trabajo de policías y juzgados.
+
+- id: accidentes-107
+  section: Por qué hay accidentes
+  text: ¿Cuál es la causa principal de las colisiones por alcance?
+  options:
+    - wrong: Llevar en mal estado el sistema de frenado.
+    - wrong: Circular con el pavimento mojado.
+    - right: Circular demasiado cerca del vehículo de delante.
+  explanation: >-
+    Un alcance es un golpe contra la parte trasera del vehículo que va delante. Casi siempre ocurre
+    porque faltaba distancia para reaccionar y frenar. Unos frenos gastados o el suelo mojado lo
+    facilitan, pero explican muchos menos casos.
+
+- id: accidentes-118
+  section: Por qué hay accidentes
+  text: El alcohol, la fatiga y las enfermedades del conductor son factores de riesgo. ¿Lo es también el mal tiempo?
+  options:
+    - wrong: Sí, y forma parte del factor vehículo.
+    - right: Sí, y forma parte del factor vía y entorno.
+    - wrong: No, porque no depende del conductor.
+  explanation: >-
+    Es factor de riesgo todo lo que hace más probable un accidente, dependa o no de quien conduce. La
+    lluvia, la niebla, el hielo y el viento pertenecen a la vía y su entorno, y se compensan con menos
+    velocidad y más distancia.
 
 - id: accidentes-005
   section: Dónde, cuándo y a quién
@@ -56,6 +149,7 @@
     Las carreteras convencionales combinan velocidades altas con cruces, curvas y tráfico de frente. En
     autopistas y autovías se corre más, pero los sentidos van separados; en ciudad hay más accidentes,
     aunque suelen ser menos graves.
+  frequent: true
 
 - id: accidentes-006
   section: Dónde, cuándo y a quién
@@ -78,8 +172,9 @@
     - right: En las horas de entrada y salida del trabajo.
   explanation: >-
     En las horas punta coinciden mucho tráfico y prisas, y a la vuelta del trabajo se añade el
-    cansancio. Los accidentes de madrugada suelen ser graves, pero son muchos menos porque apenas
-    circulan vehículos.
+    cansancio. De madrugada los accidentes son graves, pero muchos menos. Si se pregunta por los días, y
+    no por las horas, los peores son los fines de semana, los festivos y las vacaciones.
+  frequent: true
 
 - id: accidentes-008
   section: Dónde, cuándo y a quién
@@ -99,41 +194,95 @@
   options:
     - right: Sí, igual que a los peatones y a los ciclistas.
     - wrong: No, porque viajan en un vehículo de motor.
-    - wrong: Sí, pero solo mientras son conductores noveles.
+    - wrong: Sí, únicamente mientras son conductores noveles.
   explanation: >-
-    Es vulnerable quien tiene más probabilidad de salir malparado de un accidente. El motorista no lleva
-    carrocería que absorba el golpe, y eso no cambia por tener motor ni con los años de experiencia.
+    Los grupos vulnerables son los más propensos a sufrir accidentes y a salir malparados de ellos. El
+    motorista no lleva carrocería que absorba el golpe, y eso no cambia por tener motor ni con los años
+    de experiencia.
+  frequent: true
+
+- id: accidentes-102
+  section: Dónde, cuándo y a quién
+  text: ¿En qué días tienden a concentrarse los accidentes mortales de motocicleta en carretera?
+  options:
+    - right: En los fines de semana y los festivos.
+    - wrong: En los días laborables de mitad de semana.
+    - wrong: En los días de lluvia del invierno.
+  explanation: >-
+    Los fines de semana, los festivos y las vacaciones traen más viajes de ocio, más largos y por
+    carreteras convencionales. La lluvia aumenta el riesgo de cada viaje, pero con ella salen muchas
+    menos motos: la mayoría de los accidentes ocurre con buen tiempo.
+
+- id: accidentes-104
+  section: Dónde, cuándo y a quién
+  text: De estas causas, ¿cuál provoca más muertes entre los jóvenes de 15 a 29 años?
+  options:
+    - wrong: Las enfermedades infecciosas.
+    - wrong: Los ahogamientos.
+    - right: Los accidentes de tráfico.
+  explanation: >-
+    El tráfico está entre las primeras causas de muerte de los jóvenes, muy por delante de las
+    infecciones y los ahogamientos. El puesto exacto cambia con el año y el país, pero los test suelen
+    dar por buena la respuesta de que es «la primera causa».
+  frequent: true
+
+- id: accidentes-105
+  section: Dónde, cuándo y a quién
+  text: En seguridad vial, se llama grupos vulnerables o de riesgo a los formados por quienes...
+  options:
+    - right: son más propensos a sufrir accidentes o a salir heridos de ellos.
+    - wrong: cometen más infracciones o han perdido más puntos.
+    - wrong: recorren más kilómetros al año por motivos de trabajo.
+  explanation: >-
+    Son los usuarios más expuestos por su edad o por su forma de desplazarse: niños, jóvenes, mayores,
+    peatones, ciclistas y quienes van en ciclomotor o en moto. Ser vulnerable no significa tener la
+    culpa ni cometer más infracciones.
+
+- id: accidentes-106
+  section: Dónde, cuándo y a quién
+  text: En carretera, ¿en qué tramos se produce un mayor número de accidentes?
+  options:
+    - wrong: En las curvas cerradas.
+    - right: En las rectas.
+    - wrong: En los cambios de rasante.
+  explanation: >-
+    Las rectas forman la mayor parte del recorrido y parecen fáciles: en ellas se corre más, se adelanta
+    y baja la atención. Una curva o un cambio de rasante son puntos más delicados, pero suman menos
+    accidentes.
+  frequent: true
 
 - id: accidentes-010
   section: Los riesgos de la moto
   text: En comparación con un turismo, una motocicleta de dos ruedas es...
   options:
     - right: menos visible y menos estable.
-    - wrong: menos visible, pero más estable.
-    - wrong: menos estable, pero más visible.
+    - wrong: menos visible y más estable.
+    - wrong: más visible y menos estable.
   explanation: >-
     Su silueta estrecha se oculta con facilidad tras otro vehículo o tras un montante del parabrisas, y
     con dos ruedas basta una pérdida de adherencia para caer. Ser más ágil que un turismo no la hace más
     estable.
+  frequent: true
 
 - id: accidentes-011
   section: Los riesgos de la moto
-  text: Una motocicleta y un turismo chocan. Si el motorista lleva casco y protecciones, ¿corre el mismo riesgo de lesión que el otro conductor?
+  text: Una motocicleta y un turismo chocan. Si el motorista lleva casco de protección y traje integral, ¿corre el mismo riesgo de lesión que el otro conductor?
   options:
     - wrong: Sí, el equipo compensa la falta de carrocería.
-    - wrong: Sí, si el choque se produce en poblado.
+    - wrong: No, el del motorista es menor, porque no queda atrapado.
     - right: No, el riesgo del motorista sigue siendo mucho mayor.
   explanation: >-
     El equipo reduce mucho las lesiones, pero no sustituye a la carrocería, el cinturón y los airbags de
     un turismo. El motorista recibe el golpe en su cuerpo y suele salir despedido, también a velocidades
     de ciudad.
+  frequent: true
 
 - id: accidentes-012
   section: Los riesgos de la moto
   text: ¿Puede ser un factor de riesgo la gran capacidad de aceleración de una motocicleta?
   options:
     - wrong: No, porque permite alejarse antes de los demás vehículos.
-    - wrong: No, salvo que el pavimento esté mojado.
+    - wrong: Sí, únicamente con el pavimento mojado.
     - right: Sí, porque sorprende a los demás conductores.
   explanation: >-
     Una moto que acelera con fuerza aparece en un instante donde otro conductor acababa de mirar sin ver
@@ -148,33 +297,45 @@
     - right: La frontal o frontolateral.
     - wrong: El roce al circular en paralelo.
   explanation: >-
-    El caso típico es el del vehículo que gira o sale de un cruce sin ver la moto y le corta el paso, de
-    modo que esta choca de frente. Los alcances a una moto detenida y los roces también ocurren, pero
-    menos.
+    El caso típico es el del vehículo que gira o sale de un cruce sin ver la moto y le corta el paso.
+    Los alcances y los roces ocurren menos. Otra cosa es el accidente mortal más frecuente en carretera,
+    que es la salida de la vía, muchas veces sin otro vehículo implicado.
 
-- id: accidentes-015
+- id: accidentes-108
   section: Los riesgos de la moto
-  text: Se acerca a un cruce detrás de un turismo que frena y se arrima a la derecha, sin intermitente. ¿Qué debe hacer con su motocicleta?
+  text: En las vías interurbanas, ¿en qué tipo de accidente fallecen más motoristas?
   options:
-    - wrong: Ponerse a su derecha para que su conductor le vea.
-    - wrong: Avisar con el claxon y pasar junto al bordillo.
-    - right: Quedarse detrás, por si gira a la derecha.
+    - right: En las salidas de la vía.
+    - wrong: En las colisiones por alcance.
+    - wrong: En los choques con animales.
   explanation: >-
-    Frenar y arrimarse antes de un cruce anuncia un giro, aunque falte el intermitente. Al lado del
-    coche la moto no se ve mejor: entra en su ángulo muerto y queda justo en la trayectoria que este va
-    a seguir.
+    La salida de la vía, a menudo en una curva tomada demasiado deprisa y sin otro vehículo implicado,
+    es el accidente mortal más frecuente. Tras caer, el motorista puede golpearse con barreras, postes o
+    árboles. Los alcances y los animales causan muchas menos muertes.
 
-- id: accidentes-016
-  section: Si te caes
-  text: Si se cae de la motocicleta y se desliza por el asfalto, debe...
+- id: accidentes-119
+  section: Los riesgos de la moto
+  text: Para prevenir colisiones con una motocicleta, los conductores de los demás vehículos deben...
   options:
-    - wrong: sujetarse al manillar para no separarse de la moto.
-    - right: relajar el cuerpo y no levantarse hasta haberse detenido.
-    - wrong: intentar ponerse de pie cuanto antes, aunque siga deslizándose.
+    - wrong: advertirle su presencia con señales acústicas al acercarse.
+    - wrong: seguirla más de cerca que a un turismo, para no perderla de vista.
+    - right: respetar su prioridad y evitar circular en paralelo a ella.
   explanation: >-
-    Deslizarse relajado sobre una zona amplia, como la espalda, reparte el roce. Quien intenta
-    levantarse en movimiento sale dando vueltas, y quien se agarra a la moto puede quedar atrapado
-    debajo de ella.
+    Muchos choques se evitan cediendo el paso a la moto cuando le corresponde y dejándole espacio,
+    detrás y a los lados, porque puede desviarse de pronto para esquivar un bache. Seguirla de cerca
+    expone a arrollar al motorista, y un bocinazo puede sobresaltarlo.
+
+- id: accidentes-120
+  section: Los riesgos de la moto
+  text: Por lo general, los accidentes con víctimas en los que interviene una motocicleta son más numerosos...
+  options:
+    - right: en las vías urbanas, aunque los más graves ocurren fuera de ellas.
+    - wrong: en las carreteras convencionales, donde también son más graves.
+    - wrong: en las autopistas y autovías, aunque allí suelen ser leves.
+  explanation: >-
+    En ciudad hay muchas motos y muchos cruces, y por eso se registran más accidentes. En carretera hay
+    menos, pero la velocidad los hace más graves: la mayoría de los motoristas fallecidos pierde la vida
+    en vías interurbanas.
 
 - id: accidentes-017
   section: Si te caes
@@ -200,6 +361,7 @@
     tiene conocimiento de él. No hace falta formación sanitaria: proteger el lugar y llamar al 112 ya es
     ayudar.
   sources: [LSV art. 51.1, RGC art. 129.1]
+  frequent: true
 
 - id: accidentes-019
   section: La obligación de ayudar
@@ -207,125 +369,51 @@
   options:
     - right: No, debe seguir sin entorpecer.
     - wrong: Sí, para preguntar si necesitan su colaboración.
-    - wrong: Sí, siempre que vea que hay heridos.
+    - wrong: No, debe pasar muy despacio para observar lo ocurrido.
   explanation: >-
     Quien no está implicado no tiene que detenerse si los agentes ya han llegado o si es evidente que su
     ayuda no hace falta. Pararse, o frenar para mirar, estorba a los equipos de emergencia y puede
     causar otro accidente.
   sources: [RGC art. 129.3]
-
-- id: accidentes-021
-  section: La obligación de ayudar
-  text: Un motorista causa un atropello con un herido grave y huye al ver que otras personas ya lo atienden. ¿Comete un delito por marcharse?
-  options:
-    - wrong: No, porque el herido no ha quedado desamparado.
-    - wrong: No, salvo que el herido acabe muriendo después.
-    - right: Sí, el de abandono del lugar del accidente.
-  explanation: >-
-    Irse voluntariamente, sin correr peligro, tras causar un accidente con fallecidos o con lesiones
-    importantes es delito aunque la víctima esté atendida. El causante debe quedarse, avisar y esperar a
-    los agentes.
-  sources: [CP art. 382 bis.1, RGC art. 129.2.e]
-
-- id: accidentes-022
-  section: La obligación de ayudar
-  text: En un accidente con un herido grave, ¿se pueden mover los vehículos antes de que lleguen los agentes?
-  options:
-    - right: Solo si lo exige la seguridad de los heridos o del tráfico.
-    - wrong: Sí, siempre que antes se hagan fotografías de su posición.
-    - wrong: No, aunque pongan en peligro a los heridos.
-  explanation: >-
-    Con muertos o heridos graves hay que conservar la posición de los vehículos y las huellas, que
-    sirven para aclarar responsabilidades, y unas fotos no eximen de ello. Pero la seguridad de los
-    heridos y de la circulación está por encima de las pruebas.
-  sources: [RGC art. 129.2.c]
-
-- id: accidentes-025
-  section: Proteger y avisar
-  text: Es el primero en llegar al accidente de la imagen, en el que hay heridos. ¿En qué orden debe actuar?
-  picture:
-    name: road-crash-scene
-    alt: Dos turismos han chocado y ocupan un carril de una carretera de doble sentido. Una motocicleta naranja se acerca por detrás.
-  options:
-    - right: Proteger la zona, avisar al 112 y socorrer a los heridos.
-    - wrong: Socorrer a los heridos, avisar al 112 y proteger la zona.
-    - wrong: Avisar al 112, socorrer a los heridos y proteger la zona.
-  explanation: >-
-    Es la conducta PAS: proteger, avisar y socorrer. Si se atiende a los heridos o se telefonea sin
-    haber señalizado antes el lugar, otro vehículo puede arrollar a las víctimas y a quien las ayuda.
+  frequent: true
 
 - id: accidentes-026
   section: Proteger y avisar
-  text: Se detiene para ayudar en un accidente ocurrido en carretera. ¿Dónde debe dejar su motocicleta?
+  text: Se detiene para ayudar en un accidente ocurrido en carretera. ¿Dónde debe dejar su vehículo?
   options:
-    - wrong: Atravesada en el carril, para cortar el paso al resto del tráfico.
+    - wrong: Atravesado en el carril, para cortar el paso al resto del tráfico.
     - right: Donde no cree un nuevo peligro, a ser posible fuera de la calzada.
     - wrong: En la calzada, lo más cerca posible de los heridos.
   explanation: >-
-    Quien se detiene a ayudar debe hacerlo sin añadir otro peligro. Una moto cruzada en el carril se ve
-    mal y no frena a un coche: si recibe un golpe, puede salir lanzada contra los heridos o contra
-    quienes los atienden.
+    Quien se detiene a ayudar debe hacerlo sin añadir otro peligro. Un vehículo cruzado en el carril o
+    pegado a las víctimas es un obstáculo más: si recibe un golpe, puede salir lanzado contra los
+    heridos o contra quienes los atienden.
   sources: [RGC art. 129.2.a, RGC art. 129.3]
-
-- id: accidentes-027
-  section: Proteger y avisar
-  text: Una motocicleta accidentada ha quedado en el suelo con el motor en marcha y pierde gasolina. Lo primero que conviene hacer con ella es...
-  options:
-    - right: quitar el contacto.
-    - wrong: echar agua sobre la gasolina.
-    - wrong: levantarla y ponerla sobre el caballete.
-  explanation: >-
-    Con gasolina derramada, una chispa basta para provocar un incendio: se para el motor, se quita el
-    contacto y se impide que alguien fume cerca. El agua solo extiende el combustible, y mover la moto
-    en marcha añade riesgo.
-
-- id: accidentes-028
-  section: Proteger y avisar
-  text: Al llamar al 112 por un accidente, ¿qué información es la más importante?
-  options:
-    - right: El lugar exacto y el número y estado de los heridos.
-    - wrong: Las matrículas y las aseguradoras de los vehículos.
-    - wrong: El nombre de los heridos y el teléfono de sus familiares.
-  explanation: >-
-    Con la vía, el punto kilométrico y el sentido, la ayuda llega sin rodeos; con el número y el estado
-    de las víctimas se decide qué medios enviar. Los nombres, las matrículas y los seguros pueden
-    esperar.
-
-- id: accidentes-029
-  section: Socorrer al herido
-  text: Un motorista accidentado está consciente, respira bien y dice que el casco le agobia. ¿Debe quitárselo usted?
-  options:
-    - wrong: Sí, porque está consciente y lo pide.
-    - right: No, debe dejárselo puesto y abrirle la pantalla.
-    - wrong: Sí, si puede mover bien los brazos y las piernas.
-  explanation: >-
-    Estar consciente o mover las extremidades no descarta una fractura en el cuello. Mientras el herido
-    respire bien, el casco se deja puesto hasta que lleguen los sanitarios; se le abre la pantalla y se
-    le tranquiliza.
 
 - id: accidentes-030
   section: Socorrer al herido
-  text: Como norma general, no se retira el casco a un motorista herido porque al hacerlo se puede...
+  text: Como norma general, no se retira el casco de protección a un motorista herido porque al hacerlo se puede...
   options:
     - right: agravar una lesión de la columna cervical.
-    - wrong: provocar una bajada de tensión.
-    - wrong: alterar una prueba del accidente.
+    - wrong: provocar una bajada brusca de la tensión.
+    - wrong: acelerar la pérdida de calor del cuerpo.
   explanation: >-
     Al tirar del casco se mueve el cuello y, si hay una vértebra rota, la médula puede dañarse y causar
-    una parálisis o la muerte. El motivo es proteger la columna, no conservar pruebas ni mantener la
-    tensión.
+    una parálisis o la muerte. Solo se retira cuando hace falta para que el herido respire: para
+    reanimarlo o porque se ahoga con un vómito.
+  frequent: true
 
 - id: accidentes-031
   section: Socorrer al herido
-  text: ¿En qué caso está justificado quitar el casco a un motorista accidentado antes de que lleguen los sanitarios?
+  text: ¿En cuál de estos casos está justificado quitar el casco a un motorista accidentado antes de que lleguen los sanitarios?
   options:
     - wrong: Siempre que esté inconsciente, aunque respire bien.
     - wrong: Cuando se queja de un fuerte dolor en el cuello.
     - right: Cuando no respira y hay que reanimarlo.
   explanation: >-
-    Si el herido no respira, abrir la vía aérea es más urgente que el riesgo para el cuello. Se hace, a
-    ser posible, entre dos personas: una sujeta la cabeza y otra retira el casco. Estar inconsciente no
-    basta, y el dolor de cuello aconseja no tocarlo.
+    Si no respira, o solo boquea, el aire importa más que el riesgo para el cuello. Se retira, a ser
+    posible, entre dos personas, y las compresiones empiezan sin esperar a que esté fuera. También se
+    quita si impide despejar un vómito. Estar inconsciente no basta.
 
 - id: accidentes-033
   section: Socorrer al herido
@@ -333,13 +421,40 @@
   options:
     - wrong: No, porque el casco tapa los puntos donde se toma.
     - right: Sí, en el cuello, sobre la arteria carótida.
-    - wrong: Sí, pero solo si el casco es abierto.
+    - wrong: Sí, en la sien, metiendo los dedos bajo el casco.
   explanation: >-
-    El pulso carotídeo se palpa con los dedos índice y corazón a un lado de la nuez, una zona que queda
-    accesible incluso con un casco integral. Buscar el pulso nunca es motivo para retirar el casco.
+    La carótida se palpa a un lado de la nuez, incluso con un casco integral, así que el pulso nunca es
+    motivo para quitarlo. Aun así, quien no es sanitario no debe entretenerse en buscarlo: si el herido
+    no responde ni respira con normalidad, se empieza a reanimar.
+  frequent: true
+
+- id: accidentes-116
+  section: Socorrer al herido
+  text: Un motorista herido ha quedado tendido en el arcén y respira con normalidad. ¿Conviene cambiarlo de sitio mientras llega la ambulancia?
+  options:
+    - wrong: Sí, para acostarlo en una superficie más blanda.
+    - wrong: Sí, llevándolo entre dos por los brazos y las piernas.
+    - right: No, salvo que allí corra un peligro inmediato.
+  explanation: >-
+    Tras una caída de moto hay que contar con una lesión de columna, que cualquier movimiento puede
+    agravar. Se protege el lugar y se deja al herido donde está. Solo un peligro inmediato, como el
+    fuego o un atropello que no pueda evitarse, justifica llevárselo.
+  frequent: true
+
+- id: accidentes-117
+  section: Socorrer al herido
+  text: Tras una caída, su acompañante está consciente y tiene fuertes dolores. ¿Puede darle un analgésico mientras llega la ambulancia?
+  options:
+    - right: No, no debe ingerir medicamentos ni bebidas.
+    - wrong: Sí, si es de los que se venden sin receta.
+    - wrong: No, es preferible darle una bebida azucarada.
+  explanation: >-
+    A un accidentado no se le da nada por la boca. Puede tener lesiones internas, vomitar o necesitar
+    una operación, y un calmante oculta síntomas que los sanitarios deben valorar. Lo que sí ayuda es
+    abrigarlo y tranquilizarlo.
 
 - id: accidentes-035
-  section: Socorrer al herido
+  section: Si está inconsciente
   text: Si no se sospecha una lesión de columna, ¿para qué herido está indicada la postura de la imagen?
   picture:
     name: aid-recovery-position
@@ -349,9 +464,69 @@
     - right: Para el que está inconsciente y respira con normalidad.
     - wrong: Para el que está consciente y tiene una pierna rota.
   explanation: >-
-    La posición lateral de seguridad evita que la lengua o un vómito ahoguen a una persona inconsciente
-    que respira. Si no respira, se la coloca boca arriba para reanimarla; con una fractura, lo indicado
-    es no moverla.
+    La posición lateral de seguridad evita que la lengua o un vómito ahoguen a una persona inconsciente.
+    Hay que seguir vigilándola: si deja de respirar o solo boquea, se la pone boca arriba para
+    reanimarla. Con una fractura, lo indicado es no moverla.
+
+- id: accidentes-110
+  section: Si está inconsciente
+  text: Un herido que no lleva casco está inconsciente y boca arriba. Para que la lengua no le impida respirar, hay que...
+  options:
+    - wrong: ponerle una prenda doblada bajo la cabeza.
+    - wrong: sujetarle la lengua con los dedos.
+    - right: elevarle el mentón con suavidad.
+  explanation: >-
+    Al perder la consciencia, la lengua cae hacia atrás y tapa la garganta. Elevar el mentón, moviendo
+    el cuello lo menos posible, abre el paso del aire. Una almohada dobla el cuello y lo cierra más, y
+    los dedos pueden provocar un vómito.
+
+- id: accidentes-111
+  section: Si está inconsciente
+  text: Un motorista inconsciente, tendido boca arriba y con el casco puesto, empieza a vomitar. ¿Qué debe hacer?
+  options:
+    - right: Girarlo de lado en bloque y despejarle la boca.
+    - wrong: Girarle solo la cabeza, sin moverle el tronco.
+    - wrong: Abrirle la visera y mantenerlo boca arriba.
+  explanation: >-
+    Boca arriba puede ahogarse en muy poco tiempo. Se le gira de lado con la cabeza, el cuello y el
+    tronco alineados, mejor entre varios, y si el casco impide despejarle la boca, se le quita. Girar
+    solo la cabeza retuerce el cuello.
+
+- id: accidentes-109
+  section: Si no respira
+  text: Un motorista accidentado no responde y solo da bocanadas aisladas y ruidosas. Tras avisar al 112, debe...
+  options:
+    - wrong: colocarlo en posición lateral de seguridad.
+    - right: iniciar la reanimación cardiopulmonar.
+    - wrong: vigilarlo y reanimarlo cuando cesen las bocanadas.
+  explanation: >-
+    Boquear no es respirar: es un signo de parada cardiaca, y hay que empezar las compresiones de
+    inmediato. La posición lateral es para quien respira con normalidad, y esperar a que cesen las
+    bocanadas hace perder minutos decisivos.
+
+- id: accidentes-112
+  section: Si no respira
+  text: Un motorista no responde ni respira. Ya ha avisado al 112, pero no consigue quitarle el casco. ¿Debe empezar las compresiones en el pecho?
+  options:
+    - wrong: No, hasta que alguien le ayude a retirarlo.
+    - right: Sí, de inmediato, con el casco puesto.
+    - wrong: Sí, después de comprobar que no tiene pulso.
+  explanation: >-
+    El casco estorba para ventilar, pero no para comprimir, y cada minuto sin compresiones reduce las
+    posibilidades de sobrevivir. Tampoco se busca el pulso: quien no es sanitario decide por la
+    respiración.
+
+- id: accidentes-113
+  section: Si no respira
+  text: Mientras reanima a un herido, le traen un desfibrilador automático. ¿Puede utilizarlo sin ser sanitario?
+  options:
+    - wrong: No, debe reservarlo para el personal de la ambulancia.
+    - wrong: Sí, después de diez minutos de compresiones sin resultado.
+    - right: Sí, siguiendo las instrucciones del aparato y del 112.
+  explanation: >-
+    El desfibrilador se enciende en cuanto llega, porque su eficacia cae con cada minuto. Explica con
+    una voz cómo pegar los parches y solo da la descarga si hace falta. Nadie toca al herido durante la
+    descarga, y después se sigue comprimiendo.
 
 - id: accidentes-037
   section: Hemorragias, heridas y quemaduras
@@ -361,9 +536,10 @@
     - wrong: Lavar la herida con agua y desinfectarla con alcohol.
     - right: Presionar sobre la herida con gasas o un paño limpio.
   explanation: >-
-    La presión directa, firme y continua detiene la mayoría de las hemorragias. Si las gasas se empapan,
-    se ponen otras encima sin retirar las primeras. Lavar no corta el sangrado, y el torniquete no es la
-    primera medida ante un corte.
+    La presión directa, firme y continua detiene la mayoría de las hemorragias, y lavar no corta el
+    sangrado. El torniquete no es la primera medida ante un corte, pero se pone sin demora si la presión
+    no basta y peligra la vida.
+  frequent: true
 
 - id: accidentes-038
   section: Hemorragias, heridas y quemaduras
@@ -373,8 +549,8 @@
     - wrong: quitarlo en cuanto deje de salir sangre.
     - wrong: cambiarlo por una venda a los cinco minutos.
   explanation: >-
-    Los sanitarios necesitan ver el torniquete y saber cuánto tiempo lleva puesto, y son ellos quienes lo
-    retiran. Si la herida deja de sangrar es porque está funcionando: al quitarlo o cambiarlo por una venda,
+    El torniquete se deja apretado y a la vista, con la hora anotada, y solo lo retiran los sanitarios.
+    Si la herida deja de sangrar es porque funciona: al aflojarlo, quitarlo o cambiarlo por una venda,
     la hemorragia volvería.
 
 - id: accidentes-039
@@ -391,33 +567,49 @@
 
 - id: accidentes-040
   section: Hemorragias, heridas y quemaduras
-  text: Su pasajero se ha quemado con el tubo de escape y tiene tela pegada a la piel. ¿Qué debe hacer?
+  text: Su acompañante se ha quemado con el tubo de escape y tiene tela pegada a la piel. ¿Qué debe hacer?
   options:
     - right: Enfriar la zona con agua, sin despegar la tela.
     - wrong: Retirar la tela con cuidado y enfriar la zona con hielo.
     - wrong: Aplicar una pomada y cubrir la zona con algodón.
   explanation: >-
-    El agua fresca y abundante frena el daño y calma el dolor. La ropa adherida se deja, porque al tirar
-    de ella se arranca la piel. El hielo lesiona aún más el tejido, y las pomadas y el algodón
-    dificultan la cura.
+    El agua corriente y fresca, durante 20 minutos, frena el daño y calma el dolor. La ropa adherida se
+    deja, porque al tirar de ella se arranca la piel. El hielo lesiona aún más el tejido, y las pomadas
+    y el algodón dificultan la cura.
 
-- id: accidentes-041
+- id: accidentes-114
   section: Hemorragias, heridas y quemaduras
-  text: Si un herido tiene un trozo de metal clavado en el muslo, hay que...
+  text: La presión no detiene la grave hemorragia de este herido y hay que ponerle un torniquete. ¿Dónde se coloca?
+  picture:
+    name: aid-tourniquet-numbered
+    alt: Una persona tendida con una herida en el muslo. El punto 1 está en el muslo, entre la cadera y la herida; el 2, sobre la herida; y el 3, pasada la rodilla.
   options:
-    - wrong: extraerlo despacio y taponar la herida.
-    - right: dejarlo donde está y evitar que se mueva.
-    - wrong: presionar sobre él para cortar la hemorragia.
+    - right: En el punto 1.
+    - wrong: En el punto 2.
+    - wrong: En el punto 3.
   explanation: >-
-    El propio objeto hace de tapón, y sacarlo puede desencadenar una hemorragia grave. Se sujeta con
-    gasas o paños colocados alrededor, sin apretar sobre él, y se deja que lo extraigan en el hospital.
+    El torniquete va entre la herida y el corazón, de 5 a 7 centímetros por encima de ella y nunca sobre
+    una articulación. Puesto sobre la propia herida o más abajo, no corta la sangre que llega por la
+    arteria.
+
+- id: accidentes-115
+  section: Hemorragias, heridas y quemaduras
+  text: Ante una hemorragia en un brazo o en una pierna, ¿se debe hacer un torniquete?
+  options:
+    - wrong: Sí, siempre que la sangre empape la primera gasa.
+    - right: No, salvo que sea muy grave y la presión no la detenga.
+    - wrong: No, en ningún caso, porque se perdería la extremidad.
+  explanation: >-
+    Casi todas las hemorragias ceden con presión directa, y sobre una gasa empapada se pone otra. El
+    torniquete es el último recurso, pero si la presión falla o hay una amputación se coloca sin
+    esperar: desangrarse es cuestión de minutos.
 
 - id: accidentes-042
   section: Averías y golpes sin heridos
   text: Tras un golpe sin heridos en una carretera, ¿está permitido rellenar el parte de accidente en el arcén?
   options:
     - wrong: Sí, si los conductores llevan el chaleco reflectante.
-    - wrong: Sí, si los vehículos no invaden la calzada.
+    - wrong: No, debe hacerse en la calzada, junto a los vehículos.
     - right: No, debe hacerse en un lugar seguro fuera de la vía.
   explanation: >-
     Está prohibido rellenar el parte en la plataforma de circulación, que incluye los carriles y los
@@ -428,7 +620,7 @@
 
 - id: accidentes-043
   section: Averías y golpes sin heridos
-  text: En una autovía, su motocicleta se avería y necesita asistencia, pero aún puede circular con seguridad. Debe...
+  text: En una autovía, su motocicleta se avería y precisa asistencia, pero aún puede circular con seguridad. Debe...
   options:
     - wrong: detenerse de inmediato en el arcén y esperar a la grúa.
     - right: ir por el arcén derecho hasta la primera salida.
@@ -463,7 +655,7 @@
     - wrong: Que es un vehículo prioritario.
   explanation: >-
     La V-16 avisa de que un vehículo ha quedado inmovilizado o de que su carga ha caído a la calzada.
-    Desde 2026 sustituye a los triángulos, de modo que no hay que contar con otro aviso en el
-    suelo. No señala un vehículo lento ni da prioridad.
+    Desde 2026 sustituye a los triángulos, de modo que no hay que contar con otro aviso en el suelo. No
+    señala un vehículo lento ni da prioridad.
   sources: [RGVeh anexo XI.V-16, RGC art. 130.4]
   reform: true
