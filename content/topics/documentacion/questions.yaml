@@ -2,14 +2,44 @@
   section: Los tres documentos
   text: Además de su permiso de conducción, ¿qué documentos debe llevar cuando conduce una motocicleta?
   options:
-    - wrong: La tarjeta ITV y el recibo del seguro obligatorio.
+    - wrong: La tarjeta ITV y el justificante de compra del vehículo.
     - right: El permiso de circulación y la tarjeta ITV.
     - wrong: El permiso de circulación y el recibo del impuesto municipal.
   explanation: >-
-    Los documentos de la moto que hay que llevar y mostrar a los agentes son dos: el permiso de
-    circulación y la tarjeta de inspección técnica. El seguro y el impuesto deben estar pagados, pero
-    sus recibos pueden quedarse en casa.
-  sources: [LSV art. 59.2, RGVeh art. 26.1]
+    Son el permiso de circulación, físico o digital, y la tarjeta de inspección técnica; los agentes
+    pueden pedir además el informe de la última ITV. El seguro lo consultan en un fichero, y su recibo
+    sirve de prueba si esa consulta falla. El del impuesto no se exige.
+  sources: [LSV art. 59.1, LSV art. 59.2, RGVeh art. 26.1, ITV art. 10.3, RSeguro art. 14.2]
+  frequent: true
+
+- id: documentacion-007
+  section: Qué dice cada papel
+  text: Para poder llevar un acompañante en la motocicleta, ¿dónde exige la norma que conste esa posibilidad?
+  options:
+    - wrong: En el permiso de conducción.
+    - right: En el permiso de circulación.
+    - wrong: En la póliza del seguro obligatorio.
+  explanation: >-
+    Solo se puede llevar pasajero si así consta en el permiso de circulación, que indica las plazas de
+    la moto. El permiso de conducción dice qué vehículos puede conducir una persona, pero no cuántos
+    ocupantes admite cada uno.
+  sources: [RGC art. 12.1]
+  frequent: true
+
+- id: documentacion-040
+  section: Qué llevar en la moto
+  text: ¿Cuál de estos accesorios forma parte de la dotación obligatoria de una motocicleta?
+  options:
+    - right: Un chaleco reflectante de alta visibilidad.
+    - wrong: Un juego de lámparas de repuesto.
+    - wrong: Dos triángulos de preseñalización.
+  explanation: >-
+    Desde el 1 de octubre de 2026, el chaleco figura en la dotación de la moto, y el conductor debe
+    ponérselo si se baja y ocupa la calzada o el arcén de una vía interurbana. Antes no se le exigía
+    ningún accesorio. Lámparas y triángulos siguen sin ser obligatorios.
+  sources: [RGC art. 118.4, RGVeh anexo XII]
+  reform: true
+  frequent: true
 
 - id: documentacion-002
   section: Los tres documentos
@@ -17,7 +47,7 @@
   options:
     - right: Sí, desde el primer día.
     - wrong: No, hasta que pase la primera inspección.
-    - wrong: Sí, salvo que circule dentro de poblado.
+    - wrong: Sí, cuando circule por vías interurbanas.
   explanation: >-
     La tarjeta ITV no es un simple justificante de las inspecciones: describe las características
     técnicas de la moto y la acompaña desde que se matricula. Hay que llevarla en todas las vías, aunque
@@ -26,7 +56,7 @@
 
 - id: documentacion-003
   section: Los tres documentos
-  text: Conduce la motocicleta de un amigo y un agente le pide el permiso de circulación. Está obligado a mostrarlo...
+  text: Conduce la motocicleta de un amigo y un agente de la autoridad le pide el permiso de circulación. Está obligado a mostrarlo...
   options:
     - wrong: su amigo, por ser el titular.
     - wrong: quien figure como tomador del seguro.
@@ -58,49 +88,50 @@
     - wrong: Sí, con una fotografía de las dos caras del permiso.
     - wrong: No, hay que mostrar la tarjeta física.
   explanation: >-
-    Desde marzo de 2022, la ley permite acreditar el permiso en formato físico o digital, así que la
-    tarjeta ya no es la única forma. El permiso digital es el que muestra la aplicación oficial miDGT;
+    Desde marzo de 2022, la ley permite acreditar en formato físico o digital tanto el permiso de
+    conducción como el de circulación. El formato digital es el que muestra la aplicación oficial miDGT;
     una fotografía guardada en el móvil no lo sustituye.
   sources: [LSV art. 59.1]
   reform: true
 
-- id: documentacion-006
+- id: documentacion-106
   section: Los tres documentos
-  text: Su motocicleta está asegurada. Para circular por España, ¿es obligatorio llevar el recibo del seguro?
+  text: Su motocicleta ya ha pasado varias inspecciones técnicas. ¿Pueden pedirle los agentes los informes que le entregaron en ellas?
   options:
-    - right: No, los agentes pueden consultar el seguro en un fichero.
-    - wrong: Sí, junto con el permiso de circulación.
-    - wrong: No, salvo que circule por vías interurbanas.
+    - wrong: Sí, los de todas las inspecciones.
+    - right: Sí, pero solo el de la última inspección.
+    - wrong: No, salvo que no lleve el distintivo V-19.
   explanation: >-
-    Lo obligatorio es tener el seguro en vigor. Las aseguradoras comunican sus contratos a un fichero de
-    vehículos asegurados que los agentes consultan, de modo que el recibo no está entre los documentos
-    que hay que llevar, ni en ciudad ni en carretera.
-  sources: [LSV art. 59.2, Seguro art. 2.2]
+    Los agentes de tráfico pueden requerir el informe de la última inspección, aunque la moto lleve
+    puesta la pegatina V-19. Por eso conviene guardarlo con los demás papeles. Los informes anteriores
+    no hacen falta.
+  sources: [ITV art. 10.3]
 
-- id: documentacion-007
-  section: Qué dice cada papel
-  text: Para poder llevar un pasajero en la motocicleta, ¿dónde exige la norma que conste esa posibilidad?
+- id: documentacion-107
+  section: Los tres documentos
+  text: Con carácter general, ¿cómo comprueban los agentes que una motocicleta tiene el seguro obligatorio en vigor?
   options:
-    - wrong: En el permiso de conducción.
-    - right: En el permiso de circulación.
-    - wrong: En la póliza del seguro obligatorio.
+    - wrong: Examinando la póliza original que lleva el conductor.
+    - wrong: Leyendo la anotación de la tarjeta de inspección técnica.
+    - right: Consultando un fichero de vehículos asegurados.
   explanation: >-
-    Solo se puede llevar pasajero si así consta en el permiso de circulación, que indica las plazas de
-    la moto. El permiso de conducción dice qué vehículos puede conducir una persona, pero no cuántos
-    ocupantes admite cada uno.
-  sources: [RGC art. 12.1]
+    Los agentes consultan el Fichero Informativo de Vehículos Asegurados (FIVA), y por eso los test
+    responden que no hace falta llevar la póliza ni el recibo. Si la consulta falla, el seguro se
+    acredita con el recibo en curso, así que conviene tenerlo a mano.
+  sources: [RSeguro art. 14.2]
+  frequent: true
 
 - id: documentacion-008
   section: Qué dice cada papel
-  text: Las características técnicas de una motocicleta y las reformas que se le hayan autorizado se anotan en...
+  text: Las reformas que se hayan autorizado en una motocicleta se anotan, junto a sus características técnicas completas, en...
   options:
     - wrong: el permiso de circulación.
     - wrong: el libro de mantenimiento.
     - right: la tarjeta ITV.
   explanation: >-
-    La tarjeta de inspección técnica, o ficha técnica, describe cómo es el vehículo y recoge sus
-    reformas autorizadas y sus inspecciones. El permiso de circulación identifica la moto y a su
-    titular, y el libro de mantenimiento no es un documento oficial.
+    La tarjeta de inspección técnica, o ficha técnica, describe el vehículo con detalle y recoge sus
+    reformas y sus inspecciones. El permiso de circulación solo trae algunas características, como la
+    cilindrada o las plazas, y el libro de mantenimiento no es un documento oficial.
   sources: [LSV art. 67.2]
 
 - id: documentacion-009
@@ -111,36 +142,51 @@
     - wrong: el permiso de conducción.
     - right: el permiso de circulación.
   explanation: >-
-    El permiso de circulación es la autorización del vehículo: figura a nombre de un único titular y se
-    renueva cuando este cambia. El de conducción autoriza a la persona, y la tarjeta de inspección
-    técnica recoge las características de la moto.
+    El permiso de circulación es la autorización del vehículo. Figura a nombre de un único titular e
+    incluye algunas características, como la marca, la cilindrada y las plazas. El de conducción
+    autoriza a la persona, y la tarjeta ITV da la descripción técnica completa.
   sources: [LSV art. 66.1, LSV art. 66.2, LSV art. 59.3]
+  frequent: true
 
-- id: documentacion-010
-  section: El titular y sus trámites
-  text: El titular de una motocicleta cambia de domicilio. ¿De qué plazo dispone para comunicarlo a Tráfico?
+- id: documentacion-102
+  section: Qué dice cada papel
+  text: Quiere calcular cuándo debe pasar su motocicleta la primera inspección técnica. ¿Dónde encuentra la fecha desde la que se cuenta el plazo?
   options:
-    - wrong: De diez días.
-    - right: De quince días.
-    - wrong: De treinta días.
+    - right: En el permiso de circulación.
+    - wrong: En el distintivo V-19.
+    - wrong: En la factura de compra.
   explanation: >-
-    Cualquier cambio en los datos del Registro de Vehículos, como el domicilio, se comunica en quince
-    días desde que se produce. Los plazos de diez y de treinta días son los del vendedor y el comprador
-    cuando la moto cambia de manos.
-  sources: [RGVeh art. 30.2, LSV art. 60.1]
+    El plazo corre desde la primera matriculación, que figura en el permiso de circulación, y no desde
+    la compra. La pegatina V-19 y las anotaciones de la tarjeta ITV indican las inspecciones siguientes,
+    pero no existen hasta que se supera la primera.
+  sources: [ITV art. 6.1, ITV art. 12.1]
+  frequent: true
 
-- id: documentacion-011
-  section: El titular y sus trámites
-  text: Compra una motocicleta usada a un particular. Debe solicitar el permiso de circulación a su nombre en un plazo de...
+- id: documentacion-108
+  section: Qué dice cada papel
+  text: ¿Figuran características de la motocicleta en su permiso de circulación?
   options:
-    - wrong: dos meses desde la compra.
-    - right: treinta días desde la compra.
-    - wrong: quince días desde la compra.
+    - right: Sí, pero solo algunas, como la marca y las plazas.
+    - wrong: No, figuran únicamente en la tarjeta de inspección técnica.
+    - wrong: Sí, todas, junto con el resultado de cada inspección.
   explanation: >-
-    El comprador tiene treinta días desde la adquisición para pedir que se renueve el permiso de
-    circulación. Si los deja pasar, se ordena inmovilizar la moto y se inicia un procedimiento
-    sancionador. Los quince días son para comunicar otros cambios de datos.
-  sources: [RGVeh art. 32.3]
+    Además del titular y la matrícula, el permiso de circulación recoge los datos básicos del vehículo:
+    marca, modelo, cilindrada, potencia y plazas. La descripción completa y el resultado de las
+    inspecciones están en la tarjeta ITV.
+  sources: [RGC art. 12.1, LSV art. 67.2, ITV art. 18.1]
+
+- id: documentacion-110
+  section: Qué dice cada papel
+  text: Una vez superada la inspección técnica, ¿en qué documento se anota hasta qué día es válida?
+  options:
+    - wrong: En el permiso de conducción.
+    - wrong: En el libro de mantenimiento.
+    - right: En la tarjeta ITV.
+  explanation: >-
+    La estación anota en la tarjeta ITV el resultado, la fecha de la inspección y el día hasta el que
+    vale. El libro de mantenimiento recoge las revisiones del taller, que no sustituyen a la ITV, y el
+    permiso de conducción no dice nada del vehículo.
+  sources: [ITV art. 18.1]
 
 - id: documentacion-013
   section: El titular y sus trámites
@@ -154,10 +200,11 @@
     inspecciones periódicas y a su estado de conservación cuando afecta a la seguridad. Que otra persona
     conduzca la moto todos los días no le traslada esa responsabilidad.
   sources: [LSV art. 82.f, ITV art. 4.2]
+  frequent: true
 
 - id: documentacion-014
   section: Cuándo toca la ITV
-  text: Una motocicleta de uso particular debe pasar su primera ITV periódica cuando, desde su primera matriculación, cumple...
+  text: Una motocicleta de uso particular debe pasar su primera inspección técnica periódica cuando, desde su primera matriculación, cumple...
   options:
     - right: cuatro años.
     - wrong: tres años.
@@ -167,6 +214,7 @@
     antigüedad, y después la pasan cada dos. Los tres años son el plazo de los ciclomotores de dos
     ruedas.
   sources: [ITV art. 6.1]
+  frequent: true
 
 - id: documentacion-015
   section: Cuándo toca la ITV
@@ -186,7 +234,7 @@
 
 - id: documentacion-016
   section: Cuándo toca la ITV
-  text: Su motocicleta, de uso particular, tiene doce años de antigüedad. ¿Con qué frecuencia debe pasar la ITV?
+  text: Su motocicleta, de uso particular, tiene doce años de antigüedad. ¿Con qué frecuencia debe pasar la inspección técnica periódica?
   options:
     - wrong: Cada año.
     - right: Cada dos años.
@@ -196,46 +244,21 @@
     frecuencia no aumenta con la edad. Es un error común aplicarle la regla de los turismos, cuya
     inspección sí acaba siendo anual.
   sources: [ITV art. 6.1]
+  frequent: true
 
 - id: documentacion-017
   section: Cuándo toca la ITV
-  text: Una motocicleta de 125 cm³ que solo se utiliza en ciudad, ¿tiene que pasar la ITV periódica?
+  text: Una motocicleta de 125 centímetros cúbicos que solo se utiliza en ciudad, ¿tiene que pasar la inspección técnica periódica?
   options:
     - right: Sí, con los mismos plazos que una de más cilindrada.
-    - wrong: Sí, pero con los plazos de un ciclomotor.
-    - wrong: No, salvo que salga a vías interurbanas.
+    - wrong: Sí, con los mismos plazos que un ciclomotor de dos ruedas.
+    - wrong: No, están exentas las que no superan esa cilindrada.
   explanation: >-
     La inspección es obligatoria para circular por cualquier vía pública, también en ciudad, y sus
     plazos no dependen de la cilindrada de la motocicleta. Una 125 no es un ciclomotor: pasa la primera
     a los cuatro años y las siguientes, cada dos.
   sources: [ITV art. 4.1, ITV art. 6.1]
-
-- id: documentacion-018
-  section: Cuándo toca la ITV
-  text: En comparación con una motocicleta, un ciclomotor de dos ruedas de uso particular pasa su primera ITV...
-  options:
-    - wrong: un año después.
-    - wrong: con la misma antigüedad.
-    - right: un año antes.
-  explanation: >-
-    El ciclomotor de dos ruedas pasa la primera inspección a los tres años de su matriculación, y la
-    motocicleta, a los cuatro. Ser menos potente no le da más plazo. En lo que coinciden es en las
-    siguientes, que son cada dos años.
-  sources: [ITV art. 6.1]
-
-- id: documentacion-020
-  section: Cuándo toca la ITV
-  text: Un accidente causa daños importantes en la dirección y los frenos de su motocicleta. Una vez reparada, ¿puede volver a circular sin más trámite?
-  options:
-    - right: No, antes debe superar una inspección técnica.
-    - wrong: Sí, mientras siga en vigor su última ITV periódica.
-    - wrong: No, antes debe obtener un permiso de circulación nuevo.
-  explanation: >-
-    Cuando un daño importante puede afectar a la dirección, la suspensión, la transmisión o los frenos,
-    la moto debe presentarse a inspección antes de volver a circular, aunque la ITV anterior no haya
-    caducado. La propone el agente que hace el atestado y la ordena Tráfico. El permiso de circulación
-    no cambia.
-  sources: [ITV art. 6.7.a, ITV art. 5.6]
+  frequent: true
 
 - id: documentacion-021
   section: Cuándo toca la ITV
@@ -278,7 +301,7 @@
 
 - id: documentacion-024
   section: El resultado de la ITV
-  text: Si el resultado de la ITV es desfavorable, la motocicleta...
+  text: Si el resultado de la inspección técnica es desfavorable, la motocicleta...
   options:
     - right: solo puede circular para ir al taller y volver a inspección.
     - wrong: puede circular con normalidad durante dos meses.
@@ -288,6 +311,7 @@
     taller y regresar a la ITV, pero no usarse con normalidad. Los dos meses son el plazo para volver, y
     la grúa se exige cuando el resultado es negativo.
   sources: [ITV art. 9.4, ITV art. 11.2, ITV art. 11.3]
+  frequent: true
 
 - id: documentacion-025
   section: El resultado de la ITV
@@ -315,18 +339,21 @@
     sancionado.
   sources: [ITV art. 11.2, ITV art. 11.4]
 
-- id: documentacion-027
-  section: El seguro obligatorio
-  text: Su motocicleta está en perfecto estado, pero no tiene seguro. ¿Puede obtener un resultado favorable en la ITV?
+- id: documentacion-105
+  section: El resultado de la ITV
+  text: Su motocicleta lleva este distintivo. ¿Qué indican el mes perforado y el año?
+  picture:
+    name: doc-itv-sticker
+    alt: Pegatina amarilla de la ITV con el número 29. Tiene doce casillas con los meses en números romanos, y la sexta está perforada.
   options:
-    - right: No, mientras no se acredite que está asegurada.
-    - wrong: Sí, porque la inspección se limita a su estado técnico.
-    - wrong: No, salvo que llegue a la estación en una grúa.
+    - right: Que debe pasar la próxima inspección en junio de 2029.
+    - wrong: Que debe pasar la próxima inspección en mayo de 2029.
+    - wrong: Que pasó su última inspección en junio de 2029.
   explanation: >-
-    La estación comprueba el seguro obligatorio en cada inspección, y el resultado no puede ser
-    favorable hasta que se acredite. Da igual que la moto no tenga ningún defecto o que haya llegado sin
-    circular.
-  sources: [LSV art. 78.2, ITV art. 8.3]
+    La pegatina de la ITV no dice cuándo se pasó la inspección, sino cuándo toca la siguiente. La cifra
+    grande es el año, y el agujero marca el mes: aquí ocupa la casilla del VI, junio. El día exacto
+    figura en la tarjeta ITV.
+  sources: [RGVeh anexo XI.V-19, ITV art. 18.1]
 
 - id: documentacion-028
   section: El seguro obligatorio
@@ -336,9 +363,9 @@
     - wrong: su conductor habitual.
     - wrong: cada persona que la conduzca.
   explanation: >-
-    El seguro se contrata por cada vehículo y la ley se lo exige al propietario, conduzca él o no. Otra
-    persona interesada puede contratarlo en su lugar, pero usar la moto, aunque sea a diario, no
-    convierte a nadie en el obligado.
+    La ley del seguro se lo exige al propietario, conduzca él o no. Muchos test dicen «el titular», que
+    suele ser la misma persona y es quien responde de la ITV. Otro interesado puede contratarlo en su
+    lugar, pero usar la moto a diario no convierte a nadie en el obligado.
   sources: [Seguro art. 2.1]
 
 - id: documentacion-029
@@ -347,7 +374,7 @@
   options:
     - wrong: No, por estar en un recinto privado.
     - right: Sí, aunque no circule con ella.
-    - wrong: Sí, salvo que no supere los 125 cm³.
+    - wrong: Sí, únicamente si supera los 125 cm³.
   explanation: >-
     Mientras la moto siga dada de alta, su propietario debe mantener el seguro en vigor, circule o no y
     tenga la cilindrada que tenga. Para quedar exento no basta con guardarla: hay que darla de baja,
@@ -379,6 +406,7 @@
     y a sus bienes, hasta los límites legales. La moto asegurada y lo que transporta quedan fuera: para
     eso hace falta una cobertura voluntaria.
   sources: [Seguro art. 1.1, Seguro art. 2.1, Seguro art. 5.2]
+  frequent: true
 
 - id: documentacion-032
   section: Qué paga el seguro
@@ -392,10 +420,11 @@
     casco y sea o no el dueño de la moto. Para tenerlas cubiertas hay que contratar una garantía
     voluntaria, el llamado seguro del conductor.
   sources: [Seguro art. 5.1, Seguro art. 2.5]
+  frequent: true
 
 - id: documentacion-033
   section: Qué paga el seguro
-  text: Su pasajero resulta herido en una caída de la que usted es responsable. ¿Cubre sus lesiones el seguro obligatorio de la motocicleta?
+  text: Su acompañante resulta herido en una caída de la que usted es responsable. ¿Cubre sus lesiones el seguro obligatorio de la motocicleta?
   options:
     - wrong: Sí, salvo que sea familiar suyo.
     - right: Sí, aunque sea familiar suyo.
@@ -406,31 +435,17 @@
     de la familia, pero no las lesiones.
   sources: [Seguro art. 1.1, Seguro art. 5.1, Seguro art. 5.2]
 
-- id: documentacion-034
+- id: documentacion-104
   section: Qué paga el seguro
-  text: Al aparcar su motocicleta abolla el coche de su padre. ¿Paga esa reparación el seguro obligatorio de la moto?
+  text: En una caída de la que usted es responsable se rompe el ordenador que transportaba en la motocicleta. ¿Lo paga el seguro obligatorio?
   options:
-    - wrong: Sí, como la de cualquier otro vehículo.
-    - wrong: No, porque no cubre los golpes dados al aparcar.
-    - right: No, porque excluye los bienes de los parientes cercanos.
+    - wrong: Sí, si iba dentro de un baúl homologado.
+    - wrong: No, salvo que el ordenador sea de otra persona.
+    - right: No, las cosas transportadas están excluidas.
   explanation: >-
-    El seguro obligatorio no cubre los bienes del conductor, del propietario, del tomador ni del
-    asegurado, ni tampoco los de sus cónyuges y parientes hasta el tercer grado. Si el coche fuera de un
-    desconocido, sí pagaría el golpe dado al aparcar.
+    El seguro obligatorio no cubre los daños de la moto asegurada ni los de las cosas que transporta,
+    sean de quien sean y vayan donde vayan. Para tenerlos cubiertos hace falta una garantía voluntaria.
   sources: [Seguro art. 5.2]
-
-- id: documentacion-035
-  section: Qué paga el seguro
-  text: Un motorista causa un accidente por conducir bajo la influencia del alcohol. Su aseguradora...
-  options:
-    - wrong: puede negarse a pagar a las víctimas.
-    - wrong: paga a las víctimas y no puede exigirle que lo devuelva.
-    - right: paga a las víctimas y puede reclamarle ese dinero.
-  explanation: >-
-    Las víctimas cobran igualmente, porque el seguro obligatorio existe para protegerlas. Después, la
-    aseguradora puede exigir lo pagado a quien causó el daño por conducir bajo la influencia del alcohol
-    o las drogas: es el derecho de repetición.
-  sources: [Seguro art. 6, Seguro art. 10.a]
 
 - id: documentacion-036
   section: La matrícula
@@ -444,6 +459,7 @@
     para que pueda leerse desde atrás. No se puede elegir otro sitio ni tumbarla bajo el colín, aunque
     quede iluminada.
   sources: [RGVeh art. 49.1, RGVeh anexo XVIII.III.2]
+  frequent: true
 
 - id: documentacion-037
   section: La matrícula
@@ -453,40 +469,37 @@
     - wrong: dos placas traseras, una en la moto y otra en el sidecar.
     - right: una sola placa de matrícula, en la parte posterior.
   explanation: >-
-    El sidecar forma parte de la motocicleta y no cambia la regla: una única placa, detrás, igual que en
-    los ciclomotores y los vehículos de tres ruedas. Llevar una delante y otra detrás es lo que se exige
-    a los turismos.
+    El sidecar no cambia la regla: una única placa, detrás. Los test suelen situarla entre las dos
+    ruedas posteriores y lo más alta posible, aunque el reglamento actual no entra en ese detalle.
+    Llevar una delante y otra detrás es lo que se exige a los turismos.
   sources: [RGVeh anexo XVIII.III.2, RGVeh anexo XVIII.III.1]
 
-- id: documentacion-038
+- id: documentacion-103
   section: La matrícula
-  text: ¿Está permitido llevar en la placa de matrícula una pegatina como la estrella de la imagen?
-  picture:
-    name: doc-plate-star
-    alt: Matrícula trasera de una motocicleta con una estrella roja pegada en una esquina. La estrella no toca los números ni las letras.
+  text: ¿Cuántas placas de matrícula debe llevar un triciclo de motor?
   options:
-    - wrong: Sí, porque no tapa ningún carácter.
-    - right: No, la placa no admite adornos.
-    - wrong: No, salvo que sea reflectante.
+    - wrong: Dos, una en la parte anterior y otra en la posterior.
+    - right: Una, en la parte posterior.
+    - wrong: Una, en la parte anterior o en la posterior, indistintamente.
   explanation: >-
-    Está prohibido colocar, inscribir o pintar en la placa adornos o signos distintos de los
-    reglamentarios. No importa que la pegatina sea pequeña o reflectante, ni que deje a la vista todos
-    los números y las letras.
-  sources: [RGVeh art. 49.4]
+    Los vehículos de tres ruedas llevan una sola placa, detrás y en posición vertical o casi vertical,
+    igual que las motocicletas y los ciclomotores. No se puede elegir el sitio, y las dos placas son
+    cosa de los turismos.
+  sources: [RGVeh anexo XVIII.III.2]
+  frequent: true
 
-- id: documentacion-040
-  section: Qué llevar en la moto
-  text: ¿Cuál de estos accesorios forma parte de la dotación obligatoria de una motocicleta?
+- id: documentacion-109
+  section: La matrícula
+  text: Además de la placa de matrícula posterior, ¿puede llevar un cuatriciclo otra en la parte delantera?
   options:
-    - right: Un chaleco reflectante de alta visibilidad.
-    - wrong: Un juego de lámparas de repuesto.
-    - wrong: Dos triángulos de preseñalización.
+    - wrong: Sí, y es obligatoria si el cuatriciclo es pesado.
+    - right: Sí, pero no es obligatoria.
+    - wrong: No, solo se le permite la posterior.
   explanation: >-
-    Desde el 1 de octubre de 2026, el chaleco figura en la dotación de la moto, y el conductor debe
-    ponérselo si se baja y ocupa la calzada o el arcén de una vía interurbana. Antes no se le exigía
-    ningún accesorio. Lámparas y triángulos siguen sin ser obligatorios.
-  sources: [RGC art. 118.4, RGVeh anexo XII]
-  reform: true
+    A los cuatriciclos, ligeros o pesados, se les exige una sola placa, detrás, y pueden añadir otra
+    igual delante si su titular quiere. Esa opción no existe para las motocicletas ni para los vehículos
+    de tres ruedas.
+  sources: [RGVeh anexo XVIII.III.2]
 
 - id: documentacion-041
   section: Qué llevar en la moto
@@ -514,3 +527,16 @@
     ni extintor, circulen por donde circulen. En un viaje pueden ser muy útiles, pero que algo sea
     aconsejable no lo hace obligatorio.
   sources: [RGVeh art. 19, RGVeh anexo XII]
+
+- id: documentacion-101
+  section: Qué llevar en la moto
+  text: ¿Debe ir provista de rueda de repuesto una motocicleta?
+  options:
+    - wrong: Sí, si sus dos ruedas son del mismo tamaño.
+    - wrong: No, salvo que lleve sidecar.
+    - right: No, sea cual sea su modelo.
+  explanation: >-
+    Ninguna motocicleta está obligada a llevar rueda de repuesto, tenga o no sidecar y sean como sean
+    sus ruedas. Esa rueda, o un sistema que la sustituya, forma parte de la dotación de los turismos.
+  sources: [RGVeh anexo XII]
+  frequent: true

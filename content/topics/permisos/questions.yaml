@@ -1,3 +1,48 @@
+- id: permisos-008
+  section: El permiso A1
+  text: El permiso de la clase A1 autoriza a conducir motocicletas cuya cilindrada y potencia no superen...
+  options:
+    - right: los 125 cm³ y los 11 kW.
+    - wrong: los 125 cm³ y los 15 kW.
+    - wrong: los 250 cm³ y los 11 kW.
+  explanation: >-
+    Las motocicletas del A1 no pueden pasar de 125 cm³ ni de 11 kW, y además deben respetar la relación
+    potencia/peso. Los 15 kW son el límite de este permiso para los triciclos de motor, no para las
+    motos.
+  sources: [RGCond art. 4.2]
+  frequent: true
+
+- id: permisos-035
+  section: El conductor novel
+  text: En una motocicleta de dos ruedas, ¿dónde debe colocarse esta señal?
+  picture:
+    name: doc-green-l-plate
+    alt: Placa rectangular verde con una letra L blanca.
+  options:
+    - right: Detrás, en cualquier sitio visible.
+    - wrong: Detrás, obligatoriamente en el lado izquierdo.
+    - wrong: Delante y detrás, en sitios bien visibles.
+  explanation: >-
+    En las motocicletas es suficiente que la señal de conductor novel vaya en un sitio visible de la
+    parte posterior. La obligación de ponerla a la izquierda es la regla de los turismos, y delante no
+    se lleva.
+  sources: [RGVeh anexo XI.V-13]
+  frequent: true
+
+- id: permisos-104
+  section: El conductor novel
+  text: Durante su primer año de permiso, ¿debe circular con su motocicleta a menos velocidad que los demás conductores?
+  options:
+    - wrong: Sí, no puede rebasar los 80 km/h.
+    - wrong: No, salvo en autopistas y autovías.
+    - right: No, se le aplican los mismos límites.
+  explanation: >-
+    La placa L avisa de la poca experiencia del conductor, pero no lleva consigo ningún límite de
+    velocidad propio, en ninguna vía. En una autovía, por ejemplo, puede circular a 120 km/h, como
+    cualquier otro motorista.
+  sources: [RGC art. 48.1.a, RGVeh anexo XI.V-13]
+  frequent: true
+
 - id: permisos-001
   section: Tipos de vehículo
   text: Según la normativa de tráfico, una motocicleta se considera...
@@ -10,10 +55,11 @@
     de motor. Automóvil no significa lo mismo que turismo. El que queda fuera de las dos categorías es
     el ciclomotor.
   sources: [LSV anexo I.12, LSV anexo I.13, LSV anexo I.14]
+  frequent: true
 
 - id: permisos-002
   section: Tipos de vehículo
-  text: Un vehículo de dos ruedas tiene un motor de gasolina de 49 cm³ y alcanza 60 km/h por construcción. ¿Qué es?
+  text: Un vehículo de dos ruedas está provisto de un motor de explosión de 49 centímetros cúbicos y alcanza 60 km/h por construcción. ¿Qué es?
   options:
     - wrong: Un ciclomotor, porque no supera los 50 cm³.
     - right: Una motocicleta, porque supera los 45 km/h.
@@ -36,6 +82,32 @@
     motor son simétricas. Tampoco puede ser un ciclomotor, porque los ciclomotores no son automóviles.
   sources: [LSV anexo I.12, LSV anexo I.13, LSV anexo I.14.b, RGVeh anexo II.A]
 
+- id: permisos-109
+  section: Tipos de vehículo
+  text: Un vehículo de 300 cm³ tiene tres ruedas simétricas, dos delante y una detrás. Se trata de...
+  options:
+    - wrong: una motocicleta con sidecar.
+    - right: un triciclo de motor.
+    - wrong: un ciclomotor de tres ruedas.
+  explanation: >-
+    Con tres ruedas simétricas y más de 50 cm³ o de 45 km/h, es un triciclo de motor, que algunos test
+    llaman motocicleta de tres ruedas. Con sidecar las ruedas son asimétricas, y un ciclomotor no pasa
+    de ninguna de esas dos cifras.
+  sources: [RGVeh anexo II.A, LSV anexo I.9.b, LSV anexo I.14.b]
+
+- id: permisos-112
+  section: Tipos de vehículo
+  text: Un vehículo de dos ruedas con motor de explosión es un ciclomotor cuando no supera...
+  options:
+    - wrong: los 50 cm³ ni los 60 km/h por construcción.
+    - right: los 50 cm³ ni los 45 km/h por construcción.
+    - wrong: los 125 cm³ ni los 45 km/h por construcción.
+  explanation: >-
+    El ciclomotor cumple los dos límites a la vez: 50 cm³ y 45 km/h. Aunque lleva motor, la ley no lo
+    considera vehículo de motor ni automóvil. Los 125 cm³ son el tope de las motocicletas del permiso
+    A1.
+  sources: [LSV anexo I.9.a, LSV anexo I.12]
+
 - id: permisos-004
   section: Permisos y edades
   text: ¿Qué edad hay que haber cumplido para obtener el permiso de la clase A1?
@@ -47,6 +119,7 @@
     El A1 es el primer permiso que autoriza a conducir motocicletas y se puede obtener con 16 años
     cumplidos. A los 15 solo se puede tener el AM, de ciclomotores, y los 18 son la edad del A2.
   sources: [RGCond art. 4.2]
+  frequent: true
 
 - id: permisos-005
   section: Permisos y edades
@@ -54,15 +127,16 @@
   options:
     - right: 18 años, se tenga o no el A1.
     - wrong: 17 años, si ya se tiene el permiso A1.
-    - wrong: 20 años, salvo que ya se tenga el A1.
+    - wrong: 20 años, igual que para el permiso A.
   explanation: >-
     El A2 exige 18 años cumplidos. Tener el A1 no adelanta esa edad, y no tenerlo tampoco la retrasa.
     Los 20 años son el mínimo para el permiso A, el siguiente escalón.
   sources: [RGCond art. 4.2]
+  frequent: true
 
 - id: permisos-006
   section: Permisos y edades
-  text: Una persona obtuvo el A2 al cumplir los 18 años. ¿A partir de qué edad podrá obtener el permiso A?
+  text: Una persona obtuvo el A2 al cumplir los 18 años. ¿A partir de qué edad podrá obtener el permiso de la clase A?
   options:
     - wrong: A partir de los 21 años.
     - wrong: A partir de los 24 años.
@@ -85,22 +159,9 @@
     16.
   sources: [RGCond art. 4.2]
 
-- id: permisos-008
-  section: El permiso A1
-  text: El permiso A1 autoriza a conducir motocicletas cuya cilindrada y potencia no superen...
-  options:
-    - right: los 125 cm³ y los 11 kW.
-    - wrong: los 125 cm³ y los 15 kW.
-    - wrong: los 250 cm³ y los 11 kW.
-  explanation: >-
-    Las motocicletas del A1 no pueden pasar de 125 cm³ ni de 11 kW, y además deben respetar la relación
-    potencia/peso. Los 15 kW son el límite de este permiso para los triciclos de motor, no para las
-    motos.
-  sources: [RGCond art. 4.2]
-
 - id: permisos-009
   section: El permiso A1
-  text: Con el permiso A1, ¿puede conducir una motocicleta de dos ruedas de 125 cm³ y 12 kW?
+  text: Con el permiso de la clase A1, ¿puede conducir una motocicleta de dos ruedas de 125 centímetros cúbicos y 12 kilovatios?
   options:
     - wrong: Sí, porque no supera la cilindrada máxima.
     - right: No, porque supera la potencia máxima.
@@ -109,6 +170,7 @@
     Los tres límites del A1 se exigen a la vez. Esta moto cumple el de cilindrada, pero pasa de 11 kW, y
     un peso mayor no lo compensa. Para conducirla hace falta al menos el permiso A2.
   sources: [RGCond art. 4.2]
+  frequent: true
 
 - id: permisos-010
   section: El permiso A1
@@ -119,13 +181,14 @@
     - wrong: 0,2 kW/kg.
   explanation: >-
     El límite del A1 es de 0,1 kW por kilo, es decir, al menos 10 kg de peso por cada kilovatio. La
-    cifra de 0,11, que aún se ve en algunos test, corresponde a permisos antiguos, y la de 0,2 es la del
-    A2.
+    cifra de 0,11, que aún se ve en algunos test, solo la conservan los permisos antiguos por una
+    disposición transitoria del reglamento. La de 0,2 es la del A2.
   sources: [RGCond art. 4.2]
+  frequent: true
 
 - id: permisos-011
   section: El permiso A1
-  text: Una motocicleta de 125 cm³ tiene 11 kW y pesa 100 kg. ¿Puede conducirla con un permiso A1 recién obtenido?
+  text: Una motocicleta de 125 cm³ tiene 11 kW y pesa 100 kg. ¿Puede conducirla con un permiso de la clase A1 recién obtenido?
   options:
     - wrong: Sí, porque cumple los límites de cilindrada y potencia.
     - wrong: No, porque su potencia debe ser inferior a 11 kW.
@@ -139,7 +202,7 @@
   section: El permiso A1
   text: Tiene 19 años y su único permiso es el A1, con tres años de antigüedad. ¿Puede conducir una motocicleta de 250 cm³?
   options:
-    - wrong: Sí, porque ya tiene más de dos años de experiencia.
+    - wrong: No, hasta que cumpla los 20 años.
     - wrong: Sí, si su potencia no supera los 11 kW.
     - right: No, sigue limitado a 125 cm³.
   explanation: >-
@@ -149,19 +212,20 @@
 
 - id: permisos-013
   section: El permiso A1
-  text: ¿Autoriza el permiso A1 a conducir una motocicleta con sidecar?
+  text: ¿Autoriza el permiso de la clase A1 a conducir una motocicleta con sidecar?
   options:
     - wrong: No, para llevar sidecar se exige como mínimo el permiso A2.
     - right: Sí, si cumple los límites de cilindrada, potencia y relación potencia/peso.
-    - wrong: Sí, pero a partir de los 18 años de edad.
+    - wrong: Sí, a partir de los 18 años de edad.
   explanation: >-
     Una motocicleta con sidecar sigue siendo una motocicleta, así que entra en el A1 si no pasa de 125
     cm³, 11 kW y 0,1 kW/kg. El sidecar no exige un permiso superior ni una edad distinta.
   sources: [RGCond art. 4.2, LSV anexo I.14.b]
+  frequent: true
 
 - id: permisos-014
   section: El permiso A1
-  text: Con el permiso A1 se pueden conducir triciclos de motor cuya potencia no exceda de...
+  text: Con el permiso de la clase A1 se pueden conducir triciclos de motor cuya potencia no exceda de...
   options:
     - right: 15 kW.
     - wrong: 11 kW.
@@ -170,23 +234,38 @@
     Para los triciclos de motor, el A1 fija un único límite: 15 kW de potencia. Es fácil confundirlo con
     los 11 kW, que son el máximo para las motocicletas. Los 35 kW corresponden a las motos del A2.
   sources: [RGCond art. 4.2]
+  frequent: true
 
 - id: permisos-015
   section: El permiso A1
-  text: Además de motocicletas, ¿cuál de estos vehículos puede conducir el titular de un permiso A1?
+  text: Además de motocicletas, ¿cuál de estos vehículos puede conducir el titular de un permiso de la clase A1?
   options:
     - wrong: Un cuatriciclo pesado.
     - right: Un cuatriciclo ligero.
     - wrong: Un tractor agrícola.
   explanation: >-
-    Al obtener el A1 se concede también el AM, que cubre los ciclomotores de dos o tres ruedas y los
-    cuatriciclos ligeros. Los cuatriciclos pesados y los vehículos agrícolas no entran en ningún permiso
-    de moto.
+    Al obtener el A1 se concede también el AM, que cubre los ciclomotores y los cuatriciclos ligeros,
+    también llamados cuadriciclos ligeros. Los cuatriciclos pesados y los vehículos agrícolas no entran
+    en ningún permiso de moto.
   sources: [RGCond art. 4.2, RGCond art. 5.2.a, RGCond art. 5.9]
+  frequent: true
+
+- id: permisos-101
+  section: El permiso A1
+  text: ¿Autoriza el permiso de la clase A1 a conducir ciclomotores?
+  options:
+    - wrong: Sí, únicamente los de dos ruedas.
+    - wrong: No, salvo que se examine también de la clase AM.
+    - right: Sí, de dos o de tres ruedas, indistintamente.
+  explanation: >-
+    Quien obtiene el A1 recibe también el AM sin otro examen, y lo mismo ocurre con el A2. El AM cubre
+    los ciclomotores de dos y de tres ruedas, además de los cuatriciclos ligeros.
+  sources: [RGCond art. 5.2.a, RGCond art. 4.2]
+  frequent: true
 
 - id: permisos-016
   section: El permiso A2
-  text: Durante su primer año con el permiso A2, ¿qué potencia máxima puede tener la motocicleta que conduzca?
+  text: Durante su primer año con el permiso de la clase A2, ¿qué potencia máxima puede tener la motocicleta que conduzca?
   options:
     - wrong: 25 kW.
     - wrong: 47 kW.
@@ -196,22 +275,24 @@
     menos potencia. Conviene no confundir unidades, porque 35 kW equivalen a unos 47 caballos, no a 47
     kW.
   sources: [RGCond art. 4.2]
+  frequent: true
 
 - id: permisos-017
   section: El permiso A2
-  text: ¿Es posible conducir una motocicleta de 600 cm³ con el permiso A2?
+  text: ¿Es posible conducir una motocicleta de 600 centímetros cúbicos con el permiso de la clase A2?
   options:
     - wrong: No, este permiso llega hasta los 500 cm³.
-    - wrong: Sí, pero tras dos años de antigüedad.
+    - wrong: Sí, una vez cumplidos dos años de antigüedad.
     - right: Sí, porque este permiso no limita la cilindrada.
   explanation: >-
     El A2 no fija ninguna cilindrada máxima ni exige antigüedad. Una 600 vale si no pasa de 35 kW ni de
     0,2 kW/kg y no deriva de un vehículo con más del doble de su potencia.
   sources: [RGCond art. 4.2]
+  frequent: true
 
 - id: permisos-018
   section: El permiso A2
-  text: Una motocicleta de 200 kg deriva de un modelo de 80 kW y se ha limitado a 35 kW. ¿Puede conducirla con el permiso A2?
+  text: Una motocicleta de 200 kg deriva de un modelo de 80 kW y se ha limitado a 35 kW. ¿Puede conducirla con el permiso de la clase A2?
   options:
     - right: No, porque el modelo original tiene más del doble de su potencia.
     - wrong: Sí, si la limitación figura en su ficha técnica.
@@ -224,7 +305,7 @@
 
 - id: permisos-019
   section: El permiso A2
-  text: Ninguna de estas motocicletas deriva de otra más potente. ¿Cuál puede conducir con el permiso A2?
+  text: Ninguna de estas motocicletas deriva de otra más potente. ¿Cuál puede conducir con el permiso de la clase A2?
   options:
     - wrong: Una de 35 kW que pesa 150 kg.
     - wrong: Una de 40 kW que pesa 220 kg.
@@ -252,11 +333,49 @@
   options:
     - wrong: No, los triciclos exigen el permiso A o el B.
     - right: Sí, porque el A2 incluye el A1.
-    - wrong: Sí, pero no antes de cumplir los 21 años.
+    - wrong: Sí, cuando haya cumplido los 21 años.
   explanation: >-
     Quien obtiene el A2 recibe también el A1, que autoriza los triciclos de motor de hasta 15 kW. La
     edad de 21 años y un permiso distinto hacen falta cuando el triciclo supera esa potencia.
   sources: [RGCond art. 4.2, RGCond art. 5.2.b]
+
+- id: permisos-103
+  section: El permiso A2
+  text: Tiene 18 años y dos de experiencia con el permiso de la clase A1. Para obtener el A2...
+  options:
+    - wrong: no precisa ninguna prueba, porque se le concede de forma automática.
+    - right: debe superar una prueba de circulación o la formación que la sustituya.
+    - wrong: debe repetir todas las pruebas teóricas y prácticas, como cualquier aspirante.
+  explanation: >-
+    Con dos años de experiencia en el A1 hay un camino más corto: superar la prueba en vías abiertas al
+    tráfico, que el reglamento permite sustituir por una formación. No se repite la teoría, pero el A2
+    nunca llega solo por cumplir años.
+  sources: [RGCond art. 5.3, RGCond art. 49.2]
+
+- id: permisos-105
+  section: El permiso A2
+  text: El permiso de la clase A2 autoriza a conducir motocicletas con una relación potencia/peso máxima de...
+  options:
+    - right: 0,2 kilovatios por kilogramo.
+    - wrong: 0,1 kilovatios por kilogramo.
+    - wrong: 0,35 kilovatios por kilogramo.
+  explanation: >-
+    El A2 admite hasta 0,2 kW por kilo, el doble que el A1, así que una moto de 35 kW debe pesar al
+    menos 175 kg. El número 35 corresponde a la potencia máxima, no a la relación entre potencia y peso.
+  sources: [RGCond art. 4.2]
+
+- id: permisos-106
+  section: El permiso A2
+  text: Con el permiso de la clase A2, ¿puede conducir una motocicleta de 30 kilovatios provista de sidecar?
+  options:
+    - wrong: No, con sidecar el límite baja a 15 kilovatios.
+    - right: Sí, si cumple las demás condiciones de ese permiso.
+    - wrong: No, salvo que haya cumplido los 21 años.
+  explanation: >-
+    Una moto con sidecar sigue siendo una motocicleta: vale el A2 si no pasa de 35 kW ni de 0,2 kW/kg y
+    no deriva de otra con más del doble de potencia. Los 15 kW y los 21 años son reglas de los
+    triciclos, cuyas ruedas son simétricas.
+  sources: [RGCond art. 4.2, LSV anexo I.14.b]
 
 - id: permisos-022
   section: Los permisos A y B
@@ -269,10 +388,11 @@
     Al permiso A se llega únicamente desde el A2, con dos años de antigüedad como mínimo y superando una
     formación. El tiempo que se haya tenido el A1 o el B no cuenta para ese plazo.
   sources: [RGCond art. 5.1.a, RGCond art. 5.4]
+  frequent: true
 
 - id: permisos-023
   section: Los permisos A y B
-  text: Tiene 20 años y acaba de obtener el permiso A. ¿Puede conducir un triciclo de motor de 30 kW?
+  text: Tiene 20 años y acaba de obtener el permiso de la clase A. ¿Puede conducir un triciclo de motor de 30 kW?
   options:
     - right: No, hasta que cumpla los 21 años.
     - wrong: Sí, desde el día en que obtiene el permiso.
@@ -285,7 +405,7 @@
 
 - id: permisos-024
   section: Los permisos A y B
-  text: El permiso B con más de tres años de antigüedad autoriza a conducir las motocicletas del permiso...
+  text: El permiso de la clase B con más de tres años de antigüedad autoriza a conducir las motocicletas del permiso...
   options:
     - right: A1, solo dentro de España.
     - wrong: A1, en toda la Unión Europea.
@@ -308,9 +428,48 @@
     moto, incluido el A, solo cubren los cuatriciclos ligeros, que se consideran ciclomotores.
   sources: [RGCond art. 4.2]
 
+- id: permisos-107
+  section: Los permisos A y B
+  text: ¿Autoriza algún permiso de motocicleta a conducir vehículos especiales agrícolas?
+  options:
+    - wrong: Sí, el de la clase A2, si no superan los 35 kW.
+    - wrong: Sí, el de la clase A, a partir de los 21 años.
+    - right: No, ni siquiera el de la clase A.
+  explanation: >-
+    Los tractores y demás vehículos especiales agrícolas se conducen con el permiso B o, dentro de
+    ciertos límites, con una licencia propia. Los permisos de moto no sirven para ellos, sean cuales
+    sean su potencia y la edad del conductor.
+  sources: [RGCond art. 5.9, RGCond art. 4.2]
+
+- id: permisos-108
+  section: Los permisos A y B
+  text: ¿Qué permiso se precisa para conducir una motocicleta de 500 centímetros cúbicos y 40 kilovatios?
+  options:
+    - right: El de la clase A.
+    - wrong: El de la clase A2, desde el primer día.
+    - wrong: El de la clase A2, con dos años de antigüedad.
+  explanation: >-
+    Por encima de 35 kW hace falta el permiso A, que autoriza cualquier motocicleta, sin que importe la
+    cilindrada. Dos años de A2 permiten optar al A mediante una formación, pero no amplían por sí solos
+    los límites del A2.
+  sources: [RGCond art. 4.2, RGCond art. 5.4]
+
+- id: permisos-110
+  section: Los permisos A y B
+  text: Su único permiso es el de la clase B, obtenido hace dos años. ¿Puede conducir en España una motocicleta de 125 cm³ y 10 kW?
+  options:
+    - wrong: Sí, porque su permiso ya tiene dos años.
+    - wrong: No, salvo que la motocicleta sea automática.
+    - right: No, hasta que su permiso tenga más de tres años.
+  explanation: >-
+    El B permite llevar las motocicletas del A1, dentro de España, cuando su antigüedad supera los tres
+    años. Hasta entonces, de dos ruedas solo autoriza ciclomotores, y el tipo de cambio no influye. Los
+    dos años son el plazo para pasar del A2 al A.
+  sources: [RGCond art. 4.2]
+
 - id: permisos-026
   section: Vigencia y renovación
-  text: Como norma general, el permiso A2 que obtiene una persona de 25 años tiene una vigencia de...
+  text: Como norma general, el permiso de la clase A2 que obtiene una persona de 25 años tiene una vigencia de...
   options:
     - wrong: cinco años.
     - wrong: quince años.
@@ -319,10 +478,11 @@
     Los permisos de moto tienen una vigencia de diez años mientras su titular no cumpla los 65. El plazo
     de cinco años se aplica a partir de esa edad; ser joven o conductor novel no lo acorta ni lo alarga.
   sources: [RGCond art. 12.2]
+  frequent: true
 
 - id: permisos-027
   section: Vigencia y renovación
-  text: Un motorista de 67 años renueva su permiso A1. Como norma general, ¿cuándo tendrá que volver a renovarlo?
+  text: Un motorista de 67 años renueva su permiso de la clase A1. Como norma general, ¿cuándo tendrá que volver a renovarlo?
   options:
     - wrong: A los tres años.
     - right: A los cinco años.
@@ -344,10 +504,11 @@
     un centro de reconocimiento autorizado. No hay que repetir exámenes, y el curso de sensibilización
     sirve para recuperar puntos.
   sources: [RGCond art. 13.1, RGCond art. 44.1]
+  frequent: true
 
 - id: permisos-029
   section: Vigencia y renovación
-  text: Su permiso A2 caducó hace un mes y aún no ha pedido la prórroga. ¿Puede conducir su motocicleta?
+  text: Su permiso de la clase A2 caducó hace un mes y aún no ha pedido la prórroga. ¿Puede conducir su motocicleta?
   options:
     - wrong: Sí, dispone de tres meses de margen desde que caducó.
     - wrong: No, y para renovarlo tendrá que examinarse de nuevo.
@@ -358,31 +519,31 @@
     la prórroga, no un margen posterior.
   sources: [RGCond art. 12.4, RGCond art. 13.1, RGCond art. 13.3]
 
-- id: permisos-030
+- id: permisos-111
   section: Vigencia y renovación
-  text: Como norma general, ¿con qué antelación máxima se puede solicitar la prórroga del permiso de conducción?
+  text: ¿Puede concederse un permiso de la clase A2 con una vigencia más corta que la general?
   options:
-    - right: Tres meses antes de que caduque.
-    - wrong: Un mes antes de que caduque.
-    - wrong: Seis meses antes de que caduque.
+    - right: Sí, si su titular padece una enfermedad que puede agravarse.
+    - wrong: Sí, si es el primer permiso que obtiene su titular.
+    - wrong: No, la vigencia depende únicamente de la edad.
   explanation: >-
-    La prórroga se puede pedir desde tres meses antes de la fecha de caducidad; para adelantarla más hace
-    falta un motivo excepcional y justificado. Renovar dentro de ese plazo no hace perder días, porque
-    la nueva vigencia se cuenta desde la fecha de caducidad.
-  sources: [RGCond art. 13.1]
+    Los plazos de diez y de cinco años pueden acortarse cuando, al conceder o renovar el permiso, se
+    detecta una enfermedad o deficiencia que de momento no impide conducir, pero puede empeorar. Ser
+    conductor novel no los cambia.
+  sources: [RGCond art. 12.3]
 
-- id: permisos-031
-  section: Restricciones y adaptaciones
-  text: En su permiso consta que debe usar gafas o lentes de contacto. ¿Puede conducir la motocicleta sin ellas?
+- id: permisos-113
+  section: Vigencia y renovación
+  text: El titular de un permiso de conducción cambia de domicilio. ¿Debe comunicarlo a la Jefatura Provincial de Tráfico?
   options:
-    - wrong: Sí, de día y con buena visibilidad.
-    - wrong: Sí, si las lleva guardadas en la moto.
-    - right: No, debe usarlas siempre que conduzca.
+    - wrong: Sí, en un plazo de treinta días.
+    - wrong: No, hasta que tenga que renovar el permiso.
+    - right: Sí, en un plazo de quince días.
   explanation: >-
-    Las condiciones que figuran en el permiso mediante códigos son obligatorias cada vez que se conduce,
-    en cualquier vía y a cualquier hora. Las gafas guardadas no corrigen la vista: hay que llevarlas
-    puestas, o usar lentillas.
-  sources: [RGCond art. 3.1, RGCond anexo I.B]
+    El cambio de domicilio, como el de cualquier dato del permiso, se comunica en los quince días
+    siguientes. No se puede dejar para la renovación, porque a esa dirección envía Tráfico sus
+    notificaciones.
+  sources: [RGCond art. 10, LSV art. 60.1]
 
 - id: permisos-032
   section: Restricciones y adaptaciones
@@ -390,28 +551,16 @@
   options:
     - right: Sí, uno extraordinario, con las adaptaciones o restricciones que procedan.
     - wrong: No, su opción es un vehículo para personas de movilidad reducida.
-    - wrong: Sí, pero como máximo el de la clase AM, para ciclomotores.
+    - wrong: Sí, como máximo el de la clase AM, para ciclomotores.
   explanation: >-
     Una discapacidad no cierra por sí sola el acceso a la moto. Si la persona puede conducir con
     seguridad con un vehículo adaptado o con ciertas limitaciones, obtiene un permiso extraordinario en
     el que constan esas condiciones.
   sources: [RGCond art. 7.2, RGCond art. 46.3]
 
-- id: permisos-033
-  section: Restricciones y adaptaciones
-  text: Si realiza las pruebas prácticas del permiso A1 con una motocicleta automática, podrá conducir...
-  options:
-    - wrong: motocicletas de cambio manual o automático.
-    - right: solo motocicletas de cambio automático.
-    - wrong: motocicletas de cambio manual pasado un año.
-  explanation: >-
-    Examinarse con un vehículo automático queda anotado en el permiso, que solo habilita para vehículos
-    de ese tipo. La restricción no desaparece con el tiempo ni al dejar de ser conductor novel.
-  sources: [RGCond anexo VII.A.4]
-
 - id: permisos-034
   section: El conductor novel
-  text: ¿Qué indica esta señal colocada en una motocicleta?
+  text: ¿Qué indica esta señal colocada en la parte posterior de un vehículo?
   picture:
     name: doc-green-l-plate
     alt: Placa rectangular verde con una letra L blanca.
@@ -424,59 +573,32 @@
     primer permiso. La de las autoescuelas es distinta: tiene el fondo azul y lleva la palabra
     «prácticas».
   sources: [RGVeh anexo XI.V-13, RGVeh anexo XI.V-14]
-
-- id: permisos-035
-  section: El conductor novel
-  text: En una motocicleta de dos ruedas, ¿dónde debe colocarse esta señal?
-  picture:
-    name: doc-green-l-plate
-    alt: Placa rectangular verde con una letra L blanca.
-  options:
-    - right: Detrás, en cualquier sitio visible.
-    - wrong: Detrás, obligatoriamente en el lado izquierdo.
-    - wrong: Delante y detrás, en sitios bien visibles.
-  explanation: >-
-    En las motocicletas es suficiente que la señal de conductor novel vaya en un sitio visible de la
-    parte posterior. La obligación de ponerla a la izquierda es la regla de los turismos, y delante no
-    se lleva.
-  sources: [RGVeh anexo XI.V-13]
+  frequent: true
 
 - id: permisos-036
   section: El conductor novel
-  text: Obtuvo su primer permiso hace dos meses y va a usar la moto de su madre, que conduce desde hace veinte años. ¿Debe ponerle la L?
+  text: Obtuvo su primer permiso hace dos meses y va a usar la motocicleta de su madre, que conduce desde hace veinte años. ¿Debe ponerle la placa L?
   options:
     - wrong: No, porque la señal depende de quién es el titular.
     - right: Sí, porque la señal depende de quién conduce.
-    - wrong: No, salvo que vaya a circular por vías interurbanas.
+    - wrong: Sí, cuando vaya a circular por vías interurbanas.
   explanation: >-
     La L avisa de que quien conduce es novel, sea de quien sea la moto y circule por donde circule. Por
     eso es una señal movible: se pone cuando conduce el novel y se quita cuando lo hace otra persona.
   sources: [RGVeh anexo XI.V-13]
 
-- id: permisos-037
-  section: El conductor novel
-  text: Un conductor novel lleva ocho meses con la L cuando un juez le priva del derecho a conducir durante seis. Al volver a conducir, ¿debe llevarla?
-  options:
-    - right: Sí, los cuatro meses que le faltaban.
-    - wrong: Sí, durante un año entero otra vez.
-    - wrong: No, porque su permiso ya tiene más de un año.
-  explanation: >-
-    El año de la L deja de contar mientras el conductor está privado del derecho a conducir, y después
-    continúa donde se quedó. Había cumplido ocho meses, así que le faltan cuatro: el plazo ni se consume
-    sin poder conducir ni empieza de cero.
-  sources: [RGVeh anexo XI.V-13]
-
 - id: permisos-038
   section: El conductor novel
-  text: Conduce turismos con el permiso B desde hace cuatro años y acaba de obtener el A2. ¿Puede circular en moto sin la L?
+  text: Conduce turismos con el permiso B desde hace cuatro años y acaba de obtener el A2. ¿Puede circular en motocicleta sin la placa L?
   options:
     - right: Sí, porque ya ha tenido otro permiso más de un año.
     - wrong: No, debe llevarla durante su primer año en moto.
-    - wrong: Sí, salvo que la motocicleta supere los 125 cm³.
+    - wrong: Sí, porque esa placa no se exige en las motocicletas.
   explanation: >-
     Quien ya ha tenido durante al menos un año otro permiso, de cualquier clase, no se considera
     conductor novel. Da igual que fuera el del coche, y tampoco influye la cilindrada de la moto.
   sources: [RGVeh anexo XI.V-13]
+  frequent: true
 
 - id: permisos-040
   section: El conductor novel
@@ -490,34 +612,23 @@
     en aire espirado, se aplica durante los dos años siguientes a la obtención del permiso.
   sources: [RGC art. 20, RGVeh anexo XI.V-13]
 
-- id: permisos-042
-  section: Los puntos
-  text: Un conductor novel pasa sus dos primeros años sin ninguna sanción ni curso de conducción. ¿Cuántos puntos tendrá entonces?
+- id: permisos-102
+  section: El conductor novel
+  text: Su primer permiso fue el de la clase B, hace seis meses, y hoy obtiene el A2. ¿Debe llevar la placa L en la motocicleta?
   options:
-    - wrong: Diez puntos.
-    - wrong: Quince puntos.
-    - right: Doce puntos.
+    - right: Sí, pero solo durante seis meses más.
+    - wrong: Sí, durante un año a partir de hoy.
+    - wrong: No, porque ya era titular de otro permiso.
   explanation: >-
-    Tras dos años sin sanciones que resten puntos, el saldo pasa de ocho a doce de una sola vez. Los
-    quince son el máximo posible, y sin hacer cursos se alcanzan después de varios años más sin
-    sanciones.
-  sources: [LSV art. 65.2, LSV art. 63.4]
-
-- id: permisos-043
-  section: Los puntos
-  text: Tiene los permisos A2 y B, y pierde puntos por una infracción cometida en moto. ¿Afecta esa pérdida a su permiso B?
-  options:
-    - wrong: No, cada clase de permiso tiene sus propios puntos.
-    - right: Sí, el saldo es único.
-    - wrong: No, salvo que la infracción sea muy grave.
-  explanation: >-
-    Los puntos son del conductor, no de cada clase de permiso. Hay un solo saldo, y lo que se pierde en
-    moto se pierde también para el coche, sea la infracción grave o muy grave.
-  sources: [LSV art. 63.3, LSV art. 64.3]
+    El año de la L se cuenta desde el primer permiso, sea de la clase que sea, y no vuelve a empezar con
+    cada uno. Como aún no lo ha completado, le quedan seis meses, en coche y en moto. Solo se libra
+    quien ya ha tenido otro permiso un año entero.
+  sources: [RGVeh anexo XI.V-13]
+  frequent: true
 
 - id: permisos-044
   section: Los puntos
-  text: Conducir una motocicleta con el casco puesto, pero sin abrochar, supone la pérdida de...
+  text: Conducir una motocicleta con el casco de protección puesto, pero sin abrochar, supone la pérdida de...
   options:
     - right: cuatro puntos.
     - wrong: tres puntos.
@@ -527,19 +638,6 @@
     llevarlo. No hay rebaja por tenerlo puesto: sin abrochar puede salir despedido en una caída.
   sources: [LSV anexo II.15, RGC art. 118.1.a]
   reform: true
-
-- id: permisos-046
-  section: Los puntos
-  text: La infracción de conducir un vehículo con un permiso que no habilita para ello, ¿resta puntos?
-  options:
-    - wrong: No, se sanciona solo con una multa.
-    - right: Sí, resta cuatro puntos.
-    - wrong: Sí, resta seis puntos.
-  explanation: >-
-    Cada clase de permiso habilita para unos vehículos concretos, y conducir uno que queda fuera de sus
-    límites resta cuatro puntos, además de la multa. Los seis se reservan para conductas como la
-    conducción temeraria o usar el móvil sujetándolo con la mano.
-  sources: [LSV anexo II.16, LSV anexo II.4, LSV anexo II.8]
 
 - id: permisos-048
   section: Los puntos
