@@ -216,7 +216,7 @@
   options:
     - right: No, en ese caso no es necesario.
     - wrong: Sí, porque hay una persona herida.
-    - wrong: No, basta con avisarlos en las 24 horas siguientes.
+    - wrong: Sí, cuando ocurre en una vía interurbana.
   explanation: >-
     Como norma general, si hay heridos se avisa a los agentes y se les espera. La excepción, en
     cualquier vía, exige tres cosas a la vez: heridas claramente leves, seguridad de la circulación
@@ -240,7 +240,7 @@
   section: Qué te exige la ley
   text: Se ve implicado en un choque sin heridos y el otro conductor le pide su identidad y los datos del vehículo. ¿Debe facilitárselos?
   options:
-    - wrong: Sí, únicamente si reconoce ser el culpable.
+    - wrong: No, mientras no se aclare quién tuvo la culpa.
     - right: Sí, tenga o no la culpa del choque.
     - wrong: No, solo puede exigírselos un agente de la autoridad.
   explanation: >-

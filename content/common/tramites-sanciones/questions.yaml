@@ -232,7 +232,7 @@
   section: Multas y responsables
   text: Un radar capta una infracción y Tráfico pide al titular del vehículo que identifique a quien conducía. ¿Está obligado a hacerlo?
   options:
-    - wrong: Sí, únicamente si la infracción resta puntos.
+    - wrong: No, averiguarlo es tarea de los agentes.
     - right: Sí, y negarse es una infracción muy grave.
     - wrong: No, puede optar por no contestar y pagar él la multa.
   explanation: >-

@@ -4,7 +4,7 @@
   options:
     - wrong: Sí, porque está consciente y lo pide.
     - right: No, debe dejárselo puesto y abrirle la pantalla.
-    - wrong: No, debe ayudarle a sentarse para que se lo quite él.
+    - wrong: Sí, si puede mover bien los brazos y las piernas.
   explanation: >-
     Estar consciente o mover las extremidades no descarta una fractura en el cuello. Mientras el herido
     respire bien, el casco se deja puesto hasta que lleguen los sanitarios; se le abre la pantalla y se
@@ -57,7 +57,7 @@
   text: ¿Podría evitarse la mayoría de los accidentes de tráfico?
   options:
     - wrong: No, porque son sucesos fortuitos que no se pueden prever.
-    - wrong: Sí, porque casi todos se deben a defectos de la vía que pueden corregirse.
+    - wrong: No, porque casi todos se deben a defectos de la vía o del vehículo.
     - right: Sí, porque sus principales causas dependen de quien conduce.
   explanation: >-
     Un accidente rara vez es cuestión de mala suerte: detrás suele haber velocidad, alcohol, cansancio o
@@ -83,7 +83,7 @@
   text: ¿Afectan los costes de los accidentes de tráfico a quien nunca ha sufrido uno?
   options:
     - wrong: No, los asumen por completo las aseguradoras.
-    - wrong: Sí, únicamente si paga el seguro de un vehículo.
+    - wrong: No, recaen en las víctimas y en sus familias.
     - right: Sí, los soporta toda la sociedad.
   explanation: >-
     La sanidad, los rescates, los juzgados y las pensiones se pagan entre todos. A eso se suman los
@@ -269,7 +269,7 @@
   text: Una motocicleta y un turismo chocan. Si el motorista lleva casco de protección y traje integral, ¿corre el mismo riesgo de lesión que el otro conductor?
   options:
     - wrong: Sí, el equipo compensa la falta de carrocería.
-    - wrong: No, el del motorista es menor, porque no queda atrapado.
+    - wrong: Sí, cuando el choque se produce a velocidad de ciudad.
     - right: No, el riesgo del motorista sigue siendo mucho mayor.
   explanation: >-
     El equipo reduce mucho las lesiones, pero no sustituye a la carrocería, el cinturón y los airbags de
@@ -282,7 +282,7 @@
   text: ¿Puede ser un factor de riesgo la gran capacidad de aceleración de una motocicleta?
   options:
     - wrong: No, porque permite alejarse antes de los demás vehículos.
-    - wrong: Sí, únicamente con el pavimento mojado.
+    - wrong: No, mientras el pavimento esté seco y limpio.
     - right: Sí, porque sorprende a los demás conductores.
   explanation: >-
     Una moto que acelera con fuerza aparece en un instante donde otro conductor acababa de mirar sin ver
@@ -369,7 +369,7 @@
   options:
     - right: No, debe seguir sin entorpecer.
     - wrong: Sí, para preguntar si necesitan su colaboración.
-    - wrong: No, debe pasar muy despacio para observar lo ocurrido.
+    - wrong: Sí, siempre que vea que hay heridos.
   explanation: >-
     Quien no está implicado no tiene que detenerse si los agentes ya han llegado o si es evidente que su
     ayuda no hace falta. Pararse, o frenar para mirar, estorba a los equipos de emergencia y puede
@@ -447,7 +447,7 @@
   options:
     - right: No, no debe ingerir medicamentos ni bebidas.
     - wrong: Sí, si es de los que se venden sin receta.
-    - wrong: No, es preferible darle una bebida azucarada.
+    - wrong: Sí, con poca agua y sin incorporarlo.
   explanation: >-
     A un accidentado no se le da nada por la boca. Puede tener lesiones internas, vomitar o necesitar
     una operación, y un calmante oculta síntomas que los sanitarios deben valorar. Lo que sí ayuda es
@@ -521,7 +521,7 @@
   text: Mientras reanima a un herido, le traen un desfibrilador automático. ¿Puede utilizarlo sin ser sanitario?
   options:
     - wrong: No, debe reservarlo para el personal de la ambulancia.
-    - wrong: Sí, después de diez minutos de compresiones sin resultado.
+    - wrong: No, debe continuar con las compresiones sin interrumpirlas.
     - right: Sí, siguiendo las instrucciones del aparato y del 112.
   explanation: >-
     El desfibrilador se enciende en cuanto llega, porque su eficacia cae con cada minuto. Explica con
@@ -609,7 +609,7 @@
   text: Tras un golpe sin heridos en una carretera, ¿está permitido rellenar el parte de accidente en el arcén?
   options:
     - wrong: Sí, si los conductores llevan el chaleco reflectante.
-    - wrong: No, debe hacerse en la calzada, junto a los vehículos.
+    - wrong: Sí, siempre que los vehículos no invadan la calzada.
     - right: No, debe hacerse en un lugar seguro fuera de la vía.
   explanation: >-
     Está prohibido rellenar el parte en la plataforma de circulación, que incluye los carriles y los

@@ -47,7 +47,7 @@
   options:
     - right: Sí, desde el primer día.
     - wrong: No, hasta que pase la primera inspección.
-    - wrong: Sí, cuando circule por vías interurbanas.
+    - wrong: No, basta con el permiso de circulación.
   explanation: >-
     La tarjeta ITV no es un simple justificante de las inspecciones: describe las características
     técnicas de la moto y la acompaña desde que se matricula. Hay que llevarla en todas las vías, aunque
@@ -374,7 +374,7 @@
   options:
     - wrong: No, por estar en un recinto privado.
     - right: Sí, aunque no circule con ella.
-    - wrong: Sí, únicamente si supera los 125 cm³.
+    - wrong: No, si no supera los 125 cm³.
   explanation: >-
     Mientras la moto siga dada de alta, su propietario debe mantener el seguro en vigor, circule o no y
     tenga la cilindrada que tenga. Para quedar exento no basta con guardarla: hay que darla de baja,
@@ -533,7 +533,7 @@
   text: ¿Debe ir provista de rueda de repuesto una motocicleta?
   options:
     - wrong: Sí, si sus dos ruedas son del mismo tamaño.
-    - wrong: No, salvo que lleve sidecar.
+    - wrong: Sí, cuando lleva sidecar.
     - right: No, sea cual sea su modelo.
   explanation: >-
     Ninguna motocicleta está obligada a llevar rueda de repuesto, tenga o no sidecar y sean como sean

@@ -34,7 +34,7 @@
   text: Durante su primer año de permiso, ¿debe circular con su motocicleta a menos velocidad que los demás conductores?
   options:
     - wrong: Sí, no puede rebasar los 80 km/h.
-    - wrong: No, salvo en autopistas y autovías.
+    - wrong: Sí, 20 km/h por debajo del límite de la vía.
     - right: No, se le aplican los mismos límites.
   explanation: >-
     La placa L avisa de la poca experiencia del conductor, pero no lleva consigo ningún límite de
@@ -202,7 +202,7 @@
   section: El permiso A1
   text: Tiene 19 años y su único permiso es el A1, con tres años de antigüedad. ¿Puede conducir una motocicleta de 250 cm³?
   options:
-    - wrong: No, hasta que cumpla los 20 años.
+    - wrong: Sí, porque ya tiene más de dos años de experiencia.
     - wrong: Sí, si su potencia no supera los 11 kW.
     - right: No, sigue limitado a 125 cm³.
   explanation: >-
@@ -581,7 +581,7 @@
   options:
     - wrong: No, porque la señal depende de quién es el titular.
     - right: Sí, porque la señal depende de quién conduce.
-    - wrong: Sí, cuando vaya a circular por vías interurbanas.
+    - wrong: No, mientras circule por vías urbanas.
   explanation: >-
     La L avisa de que quien conduce es novel, sea de quien sea la moto y circule por donde circule. Por
     eso es una señal movible: se pone cuando conduce el novel y se quita cuando lo hace otra persona.
@@ -593,7 +593,7 @@
   options:
     - right: Sí, porque ya ha tenido otro permiso más de un año.
     - wrong: No, debe llevarla durante su primer año en moto.
-    - wrong: Sí, porque esa placa no se exige en las motocicletas.
+    - wrong: No, debe llevarla durante seis meses.
   explanation: >-
     Quien ya ha tenido durante al menos un año otro permiso, de cualquier clase, no se considera
     conductor novel. Da igual que fuera el del coche, y tampoco influye la cilindrada de la moto.
