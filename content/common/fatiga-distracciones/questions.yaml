@@ -1,50 +1,609 @@
-- id: estado-conductor-056
-  section: Resumen
-  text: Lleva el navegador en un soporte del manillar y quiere cambiar el destino. ¿Cuándo puede teclearlo?
+- id: fatiga-distracciones-001
+  section: El teléfono móvil
+  text: Está detenido ante un semáforo en rojo. ¿Puede coger el móvil para leer un mensaje?
   options:
-    - wrong: En marcha, porque el aparato va en un soporte.
-    - wrong: En una recta sin tráfico, reduciendo la velocidad.
-    - right: Tras estacionar en un lugar seguro.
+    - wrong: Sí, mientras el vehículo permanezca inmóvil.
+    - wrong: Sí, en punto muerto y con el freno de mano puesto.
+    - right: No; durante esa detención sigue conduciendo.
   explanation: >-
-    El soporte permite consultar el navegador, pero manejarlo con la mano mientras se conduce es una
-    infracción grave, por despejada que esté la vía. La ruta se programa antes de salir, y para
-    cambiarla hay que apartarse y estacionar.
-  sources: [LSV art. 13.3, LSV art. 76.g]
+    Esperar en un semáforo o en un atasco forma parte de la conducción, así que el móvil sigue prohibido
+    aunque el vehículo no se mueva o esté frenado. Para usarlo con la mano hay que estacionar en un lugar
+    permitido.
+  sources: [RGC art. 18.2, LSV art. 76.g]
+  frequent: true
+
+- id: fatiga-distracciones-002
+  section: El sueño
+  text: Conduce de noche por una autovía y empieza a dar cabezadas. ¿Qué medida es eficaz?
+  options:
+    - right: Salir a un área de descanso y dormir un rato.
+    - wrong: Detenerse en el arcén y dormir unos minutos.
+    - wrong: Bajar la ventanilla, poner la radio y aminorar.
+  explanation: >-
+    El sueño solo se quita durmiendo, y hay que hacerlo en un lugar seguro, fuera de la vía. El arcén no
+    es un sitio para descansar: otro vehículo puede embestir al que está parado. El aire y la música
+    despejan solo unos instantes.
+  frequent: true
+
+- id: fatiga-distracciones-003
+  section: La fatiga y sus síntomas
+  text: ¿Cuál de estos signos avisa de que un conductor está fatigado?
+  options:
+    - wrong: Parpadea menos y oye con más claridad.
+    - right: Parpadea más a menudo y ve borroso.
+    - wrong: Cambia menos de postura en el asiento.
+  explanation: >-
+    Los ojos son de los primeros en avisar: pesan, se parpadea más y la vista se nubla. También aparecen
+    bostezos, rigidez en la nuca y la necesidad de moverse y recolocarse continuamente en el asiento.
+  frequent: true
+
+- id: fatiga-distracciones-004
+  section: La fatiga y sus síntomas
+  text: Cuando aparece la fatiga, la conducción suele volverse...
+  options:
+    - wrong: más activa, con más miradas a los espejos retrovisores.
+    - wrong: más prudente, porque se acepta un riesgo menor.
+    - right: más pasiva, con menos correcciones de la dirección.
+  explanation: >-
+    El conductor cansado actúa como un autómata: mira menos los espejos, corrige menos la trayectoria con
+    el volante y lo hace tarde. Tampoco es más prudente: con tal de llegar, acepta riesgos que descansado
+    evitaría.
+
+- id: fatiga-distracciones-005
+  section: La fatiga y sus síntomas
+  text: ¿Qué disminuye en un conductor fatigado?
+  options:
+    - right: La capacidad de mantener la atención.
+    - wrong: El tiempo de reacción.
+    - wrong: La distancia de detención.
+  explanation: >-
+    La fatiga reduce la atención, y con ello multiplica las distracciones y los errores. El tiempo de
+    reacción y la distancia necesaria para detenerse no disminuyen, sino que aumentan, porque se tarda
+    más en responder.
+
+- id: fatiga-distracciones-006
+  section: Cómo evitar la fatiga
+  text: La causa principal de la fatiga al volante es...
+  options:
+    - wrong: circular con condiciones meteorológicas adversas.
+    - right: conducir mucho tiempo sin descansar lo suficiente.
+    - wrong: conducir por carreteras que no se conocen.
+  explanation: >-
+    Lo que más cansa es acumular horas de conducción sin pausas, o con pausas demasiado cortas. El mal
+    tiempo o una ruta desconocida adelantan la fatiga, pero esta llega igualmente en un día despejado y
+    por una vía familiar.
+  frequent: true
+
+- id: fatiga-distracciones-007
+  section: Cómo evitar la fatiga
+  text: Mantener una velocidad elevada durante mucho tiempo...
+  options:
+    - wrong: retrasa la fatiga, porque obliga a estar alerta.
+    - wrong: no influye en la fatiga.
+    - right: favorece la fatiga y la agresividad.
+  explanation: >-
+    Cuanto más deprisa se circula, más información hay que atender por segundo y mayor es la tensión. Ese
+    esfuerzo sostenido agota antes y vuelve al conductor más irritable, aunque el viaje dure algo menos.
+
+- id: fatiga-distracciones-008
+  section: Cómo evitar la fatiga
+  text: En un mismo viaje, ¿a quién le aparece antes la fatiga, por lo general?
+  options:
+    - right: Al conductor novel, que aún no ha automatizado sus movimientos.
+    - wrong: Al conductor experto, que se aburre antes por falta de estímulos.
+    - wrong: A los dos a la vez, porque recorren la misma distancia.
+  explanation: >-
+    Quien tiene poca experiencia debe pensar cada maniobra y conduce más tenso, así que gasta más energía
+    y se cansa antes. Le conviene planear etapas más cortas y descansar con más frecuencia.
+
+- id: fatiga-distracciones-009
+  section: Cómo evitar la fatiga
+  text: Para retrasar la fatiga en un viaje largo en turismo, el habitáculo debe ir...
+  options:
+    - wrong: bien caldeado, para relajar los músculos.
+    - right: bien ventilado y a una temperatura moderada.
+    - wrong: cerrado y con el aire en recirculación todo el viaje.
+  explanation: >-
+    El habitáculo es el espacio donde van los ocupantes. Si el aire no se renueva o hace calor, la fatiga
+    y el sueño llegan antes. La recirculación mueve siempre el mismo aire, y debe usarse solo a ratos.
+
+- id: fatiga-distracciones-010
+  section: Cómo evitar la fatiga
+  text: Llevar el asiento mal regulado, ¿influye en la aparición de la fatiga?
+  options:
+    - wrong: Sí; una postura algo incómoda la retrasa.
+    - wrong: No; la fatiga al volante es únicamente mental.
+    - right: Sí; una postura forzada la adelanta.
+  explanation: >-
+    La fatiga es física además de mental. Ir demasiado lejos o demasiado cerca de los mandos mantiene los
+    músculos en tensión y carga la espalda y el cuello. La incomodidad no mantiene despierto: cansa y
+    distrae.
+
+- id: fatiga-distracciones-011
+  section: Cómo evitar la fatiga
+  text: En un viaje largo, ¿cuánto conviene que dure cada descanso?
+  options:
+    - right: De 20 a 30 minutos, saliendo del vehículo.
+    - wrong: Unos 5 minutos, sin necesidad de bajarse.
+    - wrong: Al menos dos horas, con una comida abundante.
+  explanation: >-
+    Para recuperarse hacen falta de 20 a 30 minutos, que se aprovechan para caminar, estirarse y beber
+    agua. Una pausa muy breve apenas sirve, y una comida abundante da sueño. Las dos horas son el tiempo
+    máximo entre descansos.
+
+- id: fatiga-distracciones-012
+  section: Cómo evitar la fatiga
+  text: ¿Por qué fatiga más una carretera con el firme en mal estado?
+  options:
+    - wrong: Porque resulta más monótona que una autopista.
+    - right: Porque produce vibraciones y exige más atención.
+    - wrong: Porque disminuye el tiempo de reacción del conductor.
+  explanation: >-
+    Los baches sacuden el cuerpo y obligan a vigilar el suelo y a corregir sin parar, lo que cansa física
+    y mentalmente. La monotonía es el problema contrario, propio de las vías rectas y en buen estado.
+
+- id: fatiga-distracciones-013
+  section: Cómo evitar la fatiga
+  text: ¿Qué ropa y calzado son los más adecuados para conducir un turismo?
+  options:
+    - wrong: Ropa ceñida y calzado de suela gruesa y rígida.
+    - wrong: Ropa de abrigo y calzado abierto, que no oprima el pie.
+    - right: Ropa cómoda y calzado ligero, flexible y sujeto al pie.
+  explanation: >-
+    En un coche se manejan los pedales con los pies, y hay que notarlos bien. Una suela gruesa quita
+    tacto, y las chanclas o los tacones se enganchan. La ropa apretada o muy gruesa limita los
+    movimientos y adelanta el cansancio.
+
+- id: fatiga-distracciones-014
+  section: Cómo evitar la fatiga
+  text: ¿Cómo influye el calor excesivo en el conductor?
+  options:
+    - right: Aumenta su tiempo de reacción y su agresividad.
+    - wrong: Disminuye su tiempo de reacción y le da sueño.
+    - wrong: Le da sueño, pero lo vuelve más tolerante.
+  explanation: >-
+    Con mucho calor se reacciona más tarde, se cometen más errores, llegan antes la fatiga y el sueño y
+    uno se irrita con facilidad. Conviene ventilar o usar el aire acondicionado, beber agua y parar más a
+    menudo.
+
+- id: estado-conductor-049
+  section: El sueño
+  text: ¿Es posible dormirse unos segundos mientras se conduce sin llegar a darse cuenta?
+  options:
+    - wrong: No; al despertar se nota siempre un sobresalto.
+    - right: Sí, es lo que se llama un microsueño.
+    - wrong: No, habiendo tomado café.
+  explanation: >-
+    Los microsueños duran unos segundos y suelen pasar inadvertidos, pero en ese tiempo el vehículo
+    recorre decenas de metros sin control. El café no los evita: solo disimula un rato la falta de sueño.
+  frequent: true
+
+- id: estado-conductor-050
+  section: El sueño
+  text: La somnolencia aparece con más facilidad al circular por...
+  options:
+    - right: una vía recta y monótona, con poco tráfico.
+    - wrong: una carretera de montaña, con curvas continuas.
+    - wrong: una vía urbana saturada, con muchos semáforos.
+  explanation: >-
+    Cuando el paisaje no cambia y apenas hay que actuar sobre los mandos, el cerebro recibe pocos
+    estímulos y se adormece, más aún con calor. Las curvas y los cruces pueden cansar, pero obligan a
+    mantenerse activo.
+
+- id: fatiga-distracciones-015
+  section: El sueño
+  text: Los accidentes relacionados con el sueño, ¿se producen únicamente de noche?
+  options:
+    - right: No; también de día, sobre todo a primera hora de la tarde.
+    - wrong: Sí; la luz del día impide que aparezca la somnolencia.
+    - wrong: No; de día son frecuentes sobre todo a media mañana.
+  explanation: >-
+    La madrugada es el peor momento, pero hay un segundo bajón después de comer, y quien ha dormido mal
+    puede adormecerse a cualquier hora. La luz del sol no lo evita. A media mañana, en cambio, el cuerpo
+    suele estar más alerta.
+
+- id: fatiga-distracciones-016
+  section: El sueño
+  text: Un conductor somnoliento, que todavía no se ha dormido, tiende a...
+  options:
+    - wrong: decidir tarde, pero con más acierto.
+    - right: decidir tarde y aceptar más riesgos.
+    - wrong: moverse con más rapidez y suavidad.
+  explanation: >-
+    Muchos accidentes por sueño ocurren antes de quedarse dormido. Con somnolencia, los movimientos son
+    lentos y torpes, las decisiones llegan tarde y con más errores, y las ganas de llegar hacen aceptar
+    más riesgos.
+
+- id: fatiga-distracciones-017
+  section: El sueño
+  text: Ha pasado ocho horas en la cama, pero despertándose muchas veces. ¿Puede tener somnolencia al conducir?
+  options:
+    - wrong: No; lo que cuenta es el total de horas.
+    - wrong: No, porque ha superado el mínimo de siete horas.
+    - right: Sí; el sueño fragmentado no repara igual.
+  explanation: >-
+    La mayoría de las personas necesita entre siete y nueve horas, pero importa también la calidad. Un
+    sueño interrumpido no permite descansar, y al día siguiente se nota como si se hubiera dormido poco.
+
+- id: fatiga-distracciones-018
+  section: El sueño
+  text: Para evitar atascos, piensa salir de viaje a una hora a la que normalmente duerme. ¿Aumenta el riesgo de somnolencia?
+  options:
+    - right: Sí, porque altera su horario habitual de sueño.
+    - wrong: No, porque con poco tráfico se conduce más descansado.
+    - wrong: No, en viajes de menos de dos horas.
+  explanation: >-
+    El cuerpo tiende a dormirse a sus horas de costumbre, también en un trayecto corto, y una vía vacía
+    añade monotonía. Por lo mismo, quienes trabajan a turnos tienen más riesgo de dormirse al volante.
+
+- id: fatiga-distracciones-019
+  section: El sueño
+  text: ¿Sirve el café para combatir el sueño al volante?
+  options:
+    - wrong: Lo elimina, siempre que se tome cada dos horas.
+    - right: Lo disimula un rato, pero luego puede volver de golpe.
+    - wrong: Equivale a una siesta corta y recupera los reflejos.
+  explanation: >-
+    El café y las bebidas energéticas despejan durante poco tiempo y no sustituyen al descanso. Al pasar
+    su efecto se produce un rebote: el sueño acumulado reaparece de repente, quizá en plena marcha.
+  frequent: true
+
+- id: fatiga-distracciones-020
+  section: El sueño
+  text: La apnea del sueño es un riesgo para la conducción porque...
+  options:
+    - wrong: provoca pérdidas de respiración mientras se conduce.
+    - wrong: disminuye la visión nocturna y facilita el deslumbramiento.
+    - right: impide descansar de noche y causa somnolencia de día.
+  explanation: >-
+    Quien tiene apnea deja de respirar unos instantes muchas veces mientras duerme, y se levanta sin
+    haber descansado. De día se adormece con facilidad y su riesgo de accidente es mucho mayor, por lo
+    que debe tratarse.
+
+- id: fatiga-distracciones-021
+  section: Distracciones
+  text: ¿Qué efecto tiene una distracción cuando surge un imprevisto?
+  options:
+    - right: Aumenta la distancia de reacción.
+    - wrong: Aumenta la distancia de frenado.
+    - wrong: Disminuye el tiempo de reacción.
+  explanation: >-
+    El conductor distraído descubre el peligro más tarde, y hasta que pisa el freno recorre más metros.
+    La distancia de frenado empieza después, y depende de la velocidad, del vehículo y del firme.
+  frequent: true
+
+- id: fatiga-distracciones-022
+  section: Distracciones
+  text: Circula a 120 km/h y aparta la vista tres segundos para buscar una emisora de radio. ¿Qué distancia recorre sin mirar la vía?
+  options:
+    - wrong: Unos 35 metros.
+    - right: Unos 100 metros.
+    - wrong: Unos 60 metros.
+  explanation: >-
+    A 120 km/h se avanzan unos 33 metros cada segundo, así que en tres se recorre un campo de fútbol a
+    ciegas. Manejar la radio está entre las distracciones más comunes: conviene dejarla lista antes de
+    salir.
+
+- id: fatiga-distracciones-023
+  section: Distracciones
+  text: ¿Qué accidentes son los más característicos de una distracción?
+  options:
+    - wrong: Los vuelcos por derrape sobre pavimento deslizante.
+    - wrong: Los choques frontales durante un adelantamiento.
+    - right: Las salidas de la vía, los alcances y los atropellos.
+  explanation: >-
+    Quien no atiende se desvía de su trayectoria, no ve que el de delante frena o descubre tarde a un
+    peatón. Un alcance es eso, chocar por detrás. Las distracciones intervienen en una gran parte de los
+    accidentes con víctimas.
+
+- id: fatiga-distracciones-024
+  section: Distracciones
+  text: Fumar mientras se conduce un turismo...
+  options:
+    - right: distrae, porque ocupa una mano y el humo irrita los ojos.
+    - wrong: ayuda a mantener la atención en los trayectos monótonos.
+    - wrong: distrae solo en el momento de encender el cigarrillo.
+  explanation: >-
+    Buscar el tabaco, encenderlo, sostenerlo y vigilar la ceniza quitan atención y una mano del volante
+    durante minutos, y el humo molesta a la vista. Los manuales calculan que los fumadores sufren cerca
+    del doble de accidentes.
+  frequent: true
+
+- id: fatiga-distracciones-025
+  section: Distracciones
+  text: Entra una avispa en su turismo mientras circula por carretera. ¿Qué debe hacer?
+  options:
+    - wrong: Detenerse de inmediato en el carril, con la señal de emergencia.
+    - right: Parar en un lugar seguro y hacerla salir.
+    - wrong: Aminorar y espantarla con una mano, sin soltar la otra del volante.
+  explanation: >-
+    El peligro no es tanto la picadura como los manotazos y dejar de mirar la vía. Hay que mantener la
+    calma y buscar un sitio donde parar sin riesgo. Quedarse en el carril puede provocar un choque por
+    detrás.
+
+- id: fatiga-distracciones-026
+  section: Distracciones
+  text: Un niño llora en el asiento posterior y usted viaja sin otro adulto. ¿Cómo debe atenderlo?
+  options:
+    - wrong: Mirándolo por el retrovisor interior.
+    - wrong: Girándose un instante, en una recta y a menor velocidad.
+    - right: Después de parar en un lugar adecuado.
+  explanation: >-
+    Los pasajeros, y en especial los niños, son una fuente habitual de distracción. Girarse o vigilarlos
+    por el espejo aparta la vista de la vía, y además el retrovisor debe seguir mostrando el tráfico.
+    Primero se para y luego se atiende.
+  sources: [RGC art. 18.1]
+
+- id: fatiga-distracciones-027
+  section: Distracciones
+  text: ¿Cuál de estas causas de distracción es externa al conductor?
+  options:
+    - right: Una valla publicitaria o un accidente en el otro sentido.
+    - wrong: La fatiga acumulada después de varias horas de viaje.
+    - wrong: La preocupación por un problema familiar o de trabajo.
+  explanation: >-
+    Son externas las que vienen del entorno: la publicidad, el paisaje, un exceso de señales o un
+    accidente que invita a mirar. La fatiga y las preocupaciones son internas, porque nacen del estado
+    del propio conductor.
+
+- id: fatiga-distracciones-028
+  section: El teléfono móvil
+  text: ¿Está permitido hablar por teléfono mientras se conduce un turismo?
+  options:
+    - wrong: Sí, con un auricular que deje libre el otro oído.
+    - right: Sí, si no se emplean las manos ni auriculares.
+    - wrong: No, ni siquiera con un sistema de manos libres.
+  explanation: >-
+    La prohibición tiene una excepción: que la comunicación se haga sin usar las manos y sin cascos ni
+    auriculares, por ejemplo con el altavoz del manos libres del coche. Un auricular está prohibido
+    aunque sea uno solo.
+  sources: [RGC art. 18.2.b, LSV art. 13.3]
+  frequent: true
 
 - id: estado-conductor-057
-  section: Resumen
+  section: El teléfono móvil
   text: ¿Puede distraerle una conversación por un sistema de manos libres permitido?
   options:
-    - wrong: No, porque no aparta la vista de la carretera.
+    - wrong: No, porque no obliga a apartar la vista ni las manos.
     - right: Sí, porque ocupa parte de su atención.
-    - wrong: No, mientras sujete el manillar con las dos manos.
+    - wrong: No, una vez descolgada la llamada.
   explanation: >-
     Que un sistema sea legal no significa que sea inofensivo. Al conversar, la mente se va de la vía
     aunque los ojos y las manos sigan en su sitio: se pasan por alto señales y se reacciona más tarde.
     Conviene hablar poco y en momentos tranquilos.
+  frequent: true
 
-- id: estado-conductor-058
-  section: Resumen
-  text: Con la moto en movimiento, ¿cuál de estos usos de una pantalla está permitido al conductor?
+- id: fatiga-distracciones-029
+  section: El teléfono móvil
+  text: Circula por una autopista, sin manos libres, y recibe una llamada que espera. ¿Dónde puede atenderla?
   options:
-    - right: Seguir la ruta en el GPS.
-    - wrong: Leer mensajes, si no toca el aparato.
-    - wrong: Ver un vídeo, si lo lleva sin sonido.
+    - right: En un área de servicio o de descanso, tras estacionar.
+    - wrong: En el arcén, con la señal de emergencia encendida.
+    - wrong: En el carril de deceleración de la próxima salida.
   explanation: >-
-    Usar en marcha pantallas con acceso a internet o reproductores de vídeo es incompatible con la
-    atención permanente que exige la conducción, se toquen o no. El GPS es una de las excepciones, y
-    debe bastar con un vistazo breve.
-  sources: [RGC art. 18.1]
+    Una llamada no es una emergencia, y en autopista está prohibido parar fuera de las zonas habilitadas,
+    también en el arcén. Hay que dejarla sonar y devolverla con el vehículo estacionado en un lugar
+    seguro.
+  sources: [RGC art. 18.2, RGC art. 94.1.g]
 
 - id: permisos-045
-  section: Resumen
+  section: El teléfono móvil
   text: ¿Cuál de estas conductas resta seis puntos al conductor de una motocicleta en marcha?
   options:
     - wrong: Llevar el móvil encajado dentro del casco.
     - wrong: Escuchar música con auriculares.
     - right: Usar el teléfono móvil sujetándolo con la mano.
   explanation: >-
-    Desde marzo de 2022, usar el móvil sujetándolo con la mano resta seis puntos. Llevarlo encajado
-    entre el casco y la cabeza o conducir con auriculares también está prohibido, pero resta tres.
+    Desde marzo de 2022, usar el móvil sujetándolo con la mano resta seis puntos. Llevarlo encajado entre
+    el casco y la cabeza o conducir con auriculares también está prohibido, pero resta tres.
   sources: [LSV anexo II.8, LSV anexo II.20]
   reform: true
+  frequent: true
+
+- id: fatiga-distracciones-030
+  section: El teléfono móvil
+  text: Lleva el móvil fijado en un soporte. ¿Puede escribir un mensaje en él mientras conduce?
+  options:
+    - wrong: No; es una infracción muy grave que resta 6 puntos.
+    - wrong: Sí; lo que se prohíbe es sujetarlo con la mano.
+    - right: No; es una infracción grave que resta 3 puntos.
+  explanation: >-
+    Manejar el móvil con la mano está prohibido aunque vaya en un soporte: es una infracción grave, con
+    200 euros y 3 puntos. Los 6 puntos se pierden al usarlo sujetándolo con la mano, que también es
+    infracción grave.
+  sources: [LSV art. 76.g, LSV art. 80.1, LSV anexo II.8, LSV anexo II.20]
+  reform: true
+
+- id: estado-conductor-056
+  section: Navegador y pantallas
+  text: Lleva el navegador fijado en un soporte y quiere cambiar el destino. ¿Cuándo puede teclearlo?
+  options:
+    - wrong: En marcha, ya que no lo sujeta con la mano.
+    - wrong: Mientras espera ante un semáforo en rojo.
+    - right: Tras estacionar en un lugar seguro.
+  explanation: >-
+    El soporte permite consultar el navegador, pero manejarlo con la mano mientras se conduce es una
+    infracción grave, también durante la espera en un semáforo. La ruta se programa antes de salir, y
+    para cambiarla hay que estacionar.
+  sources: [LSV art. 13.3, LSV art. 76.g]
+  frequent: true
+
+- id: estado-conductor-058
+  section: Navegador y pantallas
+  text: Con el vehículo en movimiento, ¿cuál de estos usos de una pantalla está permitido al conductor?
+  options:
+    - right: Seguir la ruta en el GPS.
+    - wrong: Leer mensajes, sin tocar el aparato.
+    - wrong: Consultar el tráfico en una página de internet.
+  explanation: >-
+    Usar en marcha pantallas con acceso a internet o reproductores de vídeo es incompatible con la
+    atención permanente que exige la conducción, se toquen o no. El GPS es una de las excepciones, y debe
+    bastar con un vistazo breve.
+  sources: [RGC art. 18.1]
+
+- id: fatiga-distracciones-031
+  section: Navegador y pantallas
+  text: ¿En cuál de las posiciones de la imagen conviene fijar el navegador de un turismo?
+  picture:
+    name: driver-navigator-numbered
+    alt: El puesto de conducción de un coche. El 1 está en el parabrisas, justo encima del volante; el 2, en el centro del salpicadero, bajo el parabrisas; el 3, frente al acompañante, sobre una tapa rotulada «airbag».
+  options:
+    - wrong: En la 1.
+    - wrong: En la 3.
+    - right: En la 2.
+  explanation: >-
+    El navegador debe verse de un vistazo, bien sujeto, sin tapar la vía y fuera de la zona en la que se
+    despliega un airbag. Delante del conductor oculta parte de la calzada, y sobre la tapa del airbag
+    saldría disparado en un choque.
+  sources: [RGC art. 18.1]
+
+- id: fatiga-distracciones-032
+  section: Navegador y pantallas
+  text: El navegador le indica que gire a la izquierda en un cruce donde encuentra esta señal. ¿Qué debe hacer?
+  picture:
+    name: sign-r-303
+    alt: Señal circular de borde rojo con una flecha negra que dobla a la izquierda, tachada por una barra roja.
+  options:
+    - right: Continuar sin girar a la izquierda y esperar otra ruta.
+    - wrong: Girar, porque la señal prohíbe únicamente cambiar de sentido.
+    - wrong: Cambiar de sentido en el cruce y girar después a la derecha.
+  explanation: >-
+    El navegador es una ayuda y puede estar desactualizado: mandan las señales y el criterio del
+    conductor. Esta prohíbe girar a la izquierda y también cambiar de sentido. Basta con seguir, y el
+    aparato calculará otra ruta.
+  sources: [Señal R-303]
+
+- id: fatiga-distracciones-033
+  section: Navegador y pantallas
+  text: El navegador y el velocímetro de su vehículo marcan velocidades distintas. ¿Por cuál debe guiarse?
+  options:
+    - wrong: Por el navegador.
+    - right: Por el velocímetro.
+    - wrong: Por el que marque menos.
+  explanation: >-
+    La referencia es el velocímetro, el indicador de velocidad del propio vehículo. El navegador la
+    calcula con retraso y puede perder la señal, por ejemplo en un túnel. Tampoco hay que fiarse de los
+    límites que muestra: valen los de la vía.
+
+- id: fatiga-distracciones-034
+  section: Navegador y pantallas
+  text: ¿Puede el conductor de un turismo mirar un monitor con el vehículo en movimiento?
+  options:
+    - wrong: No, ni siquiera el de la cámara de maniobras traseras.
+    - wrong: Sí, cualquiera que venga instalado de fábrica, aunque reproduzca vídeo.
+    - right: No, salvo excepciones como el GPS o la cámara de maniobras traseras.
+  explanation: >-
+    La televisión, el vídeo e internet son incompatibles con la atención permanente, vengan o no de
+    fábrica. Se exceptúan el GPS, la cámara que muestra lo que hay detrás al maniobrar y los monitores
+    para ver subir o bajar a los viajeros.
+  sources: [RGC art. 18.1]
+
+- id: fatiga-distracciones-035
+  section: Enfermedades y alergias
+  text: ¿Puede conducir una persona que padece una enfermedad crónica?
+  options:
+    - right: Sí, en muchos casos, si la tiene controlada y sigue el consejo médico.
+    - wrong: Sí, siempre que suspenda la medicación los días en que vaya a conducir.
+    - wrong: No; toda enfermedad crónica impide obtener o renovar el permiso.
+  explanation: >-
+    Muchas enfermedades crónicas permiten conducir. Hay que conocer bien la dolencia y los efectos de su
+    tratamiento, evitar lo que desencadena las crisis y hacer caso al médico. Dejar la medicación por
+    cuenta propia aumenta el riesgo.
+  frequent: true
+
+- id: fatiga-distracciones-036
+  section: Enfermedades y alergias
+  text: Un conductor diabético nota en marcha sudor frío, temblor y mareo, los primeros síntomas de una crisis. ¿Qué debe hacer?
+  options:
+    - wrong: Tomar algo de azúcar sin detenerse y continuar a menor velocidad.
+    - right: Parar cuanto antes en un lugar seguro y no seguir hasta recuperarse.
+    - wrong: Continuar hasta el centro de salud más próximo, con la señal de emergencia.
+  explanation: >-
+    Son avisos de una bajada de azúcar, que puede acabar en un desmayo. Durante una crisis, o en la fase
+    aguda de cualquier enfermedad, no se conduce: primero se para, después se toma el remedio y, si hace
+    falta, se pide ayuda.
+
+- id: fatiga-distracciones-037
+  section: Enfermedades y alergias
+  text: ¿Qué grupo de enfermedades supone, por lo general, más riesgo para la conducción?
+  options:
+    - wrong: Los trastornos digestivos y renales.
+    - wrong: Las enfermedades de los huesos y las articulaciones.
+    - right: Los trastornos neurológicos y mentales.
+  explanation: >-
+    Las enfermedades neurológicas, como la epilepsia o las demencias, y los trastornos mentales afectan
+    directamente a la consciencia, la atención y las decisiones. Las demás también pueden influir, pero
+    suelen hacerlo menos.
+
+- id: fatiga-distracciones-038
+  section: Enfermedades y alergias
+  text: ¿Está prohibido conducir con una dolencia leve, como un catarro o un dolor de cabeza?
+  options:
+    - right: No, salvo que impida controlar el vehículo con seguridad.
+    - wrong: No, y tampoco exige adoptar ninguna precaución especial.
+    - wrong: Sí, hasta que desaparezcan por completo los síntomas.
+  explanation: >-
+    Una dolencia leve no prohíbe conducir, pero resta atención y pide más prudencia: trayectos cortos,
+    más distancia y cuidado con los medicamentos. El límite es que el conductor debe estar siempre en
+    condiciones de controlar su vehículo.
+  sources: [RGC art. 17.1]
+
+- id: fatiga-distracciones-039
+  section: Enfermedades y alergias
+  text: Si es alérgico al polen, al conducir un turismo en primavera le conviene...
+  options:
+    - wrong: abrir las ventanillas, para que se renueve el aire.
+    - right: cerrar las ventanillas y no poner fuerte la ventilación.
+    - wrong: cerrar las ventanillas y poner la ventilación al máximo.
+  explanation: >-
+    Con las ventanillas abiertas entra el polen, y un chorro fuerte de aire lo remueve y lo lanza a la
+    cara. Ayuda también llevar limpio el interior, usar gafas de sol y cambiar en primavera el filtro de
+    polen del coche.
+  frequent: true
+
+- id: fatiga-distracciones-040
+  section: Emociones y edad
+  text: Un conductor sigue un tratamiento con antidepresivos. ¿Desaparece con ello el riesgo al volante?
+  options:
+    - wrong: Sí; al mejorar el ánimo, devuelven los reflejos desde el primer día.
+    - wrong: No, y debe suspenderlos los días en que conduzca.
+    - right: No; pueden dar somnolencia, y debe consultar a su especialista.
+  explanation: >-
+    La depresión produce distracciones, inseguridad y sueño, y sus medicamentos pueden añadir somnolencia
+    o visión borrosa, sobre todo al principio. El especialista dirá si se puede conducir; el tratamiento
+    nunca se interrumpe por cuenta propia.
+
+- id: fatiga-distracciones-041
+  section: Emociones y edad
+  text: Tiene una cita importante y sabe que el tráfico le estresa. ¿Qué ayuda a conducir con más seguridad?
+  options:
+    - right: Salir con tiempo de sobra y aceptar un posible retraso.
+    - wrong: Fijarse una hora exacta de llegada y ajustar a ella la velocidad.
+    - wrong: Tomar un tranquilizante suave justo antes de salir.
+  explanation: >-
+    Las prisas son una de las grandes fuentes de estrés al volante, y una hora de llegada rígida empuja a
+    correr y a arriesgar. Un tranquilizante no es la solución, porque adormece y retrasa las reacciones.
+
+- id: fatiga-distracciones-042
+  section: Emociones y edad
+  text: ¿Qué situaciones resultan más difíciles a los conductores de edad avanzada?
+  options:
+    - wrong: Las rutinarias, como los trayectos cortos que ya conocen.
+    - right: Las complejas, como incorporarse a una vía rápida con tráfico.
+    - wrong: Las que exigen circular despacio, como una calle tranquila.
+  explanation: >-
+    Con la edad se tarda más en procesar la información y en decidir. Por eso cuestan más las situaciones
+    con muchas cosas que atender en poco tiempo: incorporaciones, cruces, giros a la izquierda y
+    adelantamientos.
+  frequent: true
+
+- id: fatiga-distracciones-043
+  section: Emociones y edad
+  text: Con la edad avanzada, por lo general...
+  options:
+    - wrong: disminuyen la vista, el oído y el tiempo de reacción.
+    - wrong: disminuye la vista, pero se toleran mejor los deslumbramientos.
+    - right: disminuyen la vista y el oído, y aumenta el tiempo de reacción.
+  explanation: >-
+    Con los años se ve y se oye peor, los faros deslumbran más y se tarda más en reaccionar, es decir, el
+    tiempo de reacción aumenta. Por eso hay reconocimientos médicos periódicos para renovar el permiso.

@@ -1,14 +1,17 @@
-- { id: estado-conductor-039, section: Resumen }
-- { id: estado-conductor-040, section: Resumen }
-- { id: estado-conductor-041, section: Resumen }
-- { id: estado-conductor-042, section: Resumen }
-- { id: estado-conductor-043, section: Resumen }
-- { id: estado-conductor-044, section: Resumen }
-- { id: estado-conductor-045, section: Resumen }
-- { id: estado-conductor-046, section: Resumen }
-- { id: estado-conductor-047, section: Resumen }
-- { id: estado-conductor-048, section: Resumen }
-- { id: estado-conductor-049, section: Resumen }
-- { id: estado-conductor-050, section: Resumen }
-- { id: estado-conductor-051, section: Resumen }
-- { id: estado-conductor-052, section: Resumen }
+- { id: estado-conductor-044, section: Cómo evitar la fatiga, frequent: true }
+- { id: estado-conductor-045, section: Cómo evitar la fatiga, frequent: true }
+- { id: estado-conductor-043, section: La fatiga y sus síntomas, frequent: true }
+- { id: estado-conductor-042, section: La fatiga y sus síntomas }
+- { id: estado-conductor-046, section: La fatiga y sus síntomas }
+- { id: estado-conductor-047, section: Cómo evitar la fatiga, frequent: true }
+- { id: estado-conductor-112, section: Cómo evitar la fatiga }
+- { id: estado-conductor-048, section: El sueño, frequent: true }
+- { id: estado-conductor-113, section: El sueño, frequent: true }
+- { id: estado-conductor-051, section: Distracciones }
+- { id: estado-conductor-114, section: Distracciones }
+- { id: estado-conductor-052, section: El teléfono móvil }
+- { id: estado-conductor-039, section: Enfermedades y alergias }
+- { id: estado-conductor-109, section: Enfermedades y alergias, frequent: true }
+- { id: estado-conductor-040, section: Emociones y edad, frequent: true }
+- { id: estado-conductor-041, section: Emociones y edad }
+- { id: estado-conductor-111, section: Emociones y edad, frequent: true }

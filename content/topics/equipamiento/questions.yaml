@@ -1,6 +1,6 @@
 - id: equipamiento-001
   section: Quién debe llevar casco
-  text: Como norma general, ¿en qué vías es obligatorio el casco para el conductor de una motocicleta?
+  text: Como norma general, ¿en qué vías es obligatorio el casco de protección para el conductor de una motocicleta?
   options:
     - wrong: En las interurbanas; en las urbanas es aconsejable.
     - right: En todas, sean urbanas o interurbanas.
@@ -10,45 +10,59 @@
     trayecto. En una calle tranquila también hay bordillos, cruces y coches contra los que golpearse la
     cabeza.
   sources: [RGC art. 118.1.a]
+  frequent: true
+
+- id: equipamiento-024
+  section: Cuidado del casco
+  text: Su casco ha recibido un golpe fuerte en una caída, pero por fuera parece intacto. ¿Debe sustituirlo?
+  options:
+    - wrong: No; solo se cambia si tiene grietas.
+    - wrong: No; basta con cambiar el acolchado.
+    - right: Sí; puede tener daños internos que no se ven.
+  explanation: >-
+    El casco absorbe el golpe aplastando una capa interior que no recupera su forma. Aunque no se vean
+    grietas, puede haber perdido su capacidad de proteger, y cambiar el acolchado no repara esa capa.
+  frequent: true
+
+- id: equipamiento-041
+  section: Ropa y protecciones
+  text: ¿Qué indumentaria protege mejor de la abrasión si el motorista se desliza por el asfalto?
+  options:
+    - wrong: Un conjunto de tela vaquera gruesa, con forro.
+    - right: Un mono de cuero.
+    - wrong: Un traje de fibra sintética, impermeable y acolchado.
+  explanation: >-
+    El cuero es el material que más aguanta el roce, y un mono, o traje integral, cubre todo el cuerpo
+    sin subirse durante el arrastre. La tela vaquera corriente se rompe enseguida, y los tejidos
+    sintéticos aíslan bien del agua, pero resisten menos el asfalto.
+  frequent: true
 
 - id: equipamiento-002
   section: Quién debe llevar casco
-  text: Un adulto viaja en el sidecar de una motocicleta sin estructura de autoprotección. ¿Debe llevar casco?
+  text: Un adulto viaja en el sidecar de una motocicleta sin estructura de autoprotección. ¿Debe llevar casco de protección?
   options:
-    - wrong: No, si el sidecar tiene parabrisas.
-    - wrong: Sí, pero solo cuando circulen fuera de poblado.
+    - wrong: No; en el sidecar es aconsejable.
+    - wrong: Sí, solo fuera de poblado.
     - right: Sí, tanto en poblado como fuera de él.
   explanation: >-
-    La obligación alcanza al conductor y a los pasajeros de las motocicletas con sidecar, en todas las
-    vías. Ni la tercera rueda ni un parabrisas impiden que el ocupante salga despedido en un choque o en
-    un vuelco.
+    La obligación alcanza al conductor y a los pasajeros de las motocicletas con sidecar, vayan donde
+    vayan sentados y en todas las vías. La tercera rueda no impide que el ocupante salga despedido en un
+    choque o en un vuelco.
   sources: [RGC art. 118.1.a]
+  frequent: true
 
-- id: equipamiento-004
+- id: equipamiento-101
   section: Quién debe llevar casco
-  text: Un agente detiene una motocicleta porque el pasajero no lleva el casco obligatorio. ¿Puede inmovilizarla?
+  text: En caso de accidente, la eficacia del casco de protección es...
   options:
-    - wrong: No; debe limitarse a denunciar.
-    - right: Sí, aunque el conductor lleve puesto el suyo.
-    - wrong: Sí, pero solo si el pasajero es un menor.
+    - wrong: mayor para el conductor, que va delante.
+    - right: la misma para el conductor y para el acompañante.
+    - wrong: mayor para el acompañante, que va más alto.
   explanation: >-
-    La falta de casco permite inmovilizar la moto, tanto si quien no lo lleva es el conductor como si es
-    el pasajero, tenga la edad que tenga. La medida se suma a la denuncia y evita que el viaje siga con
-    ese riesgo.
-  sources: [LSV art. 104.1.c]
-
-- id: equipamiento-005
-  section: Quién debe llevar casco
-  text: Circular en motocicleta sin el casco obligatorio es una infracción...
-  options:
-    - wrong: leve, con multa de hasta 100 euros.
-    - right: grave, con multa de 200 euros.
-    - wrong: muy grave, con multa de 500 euros.
-  explanation: >-
-    No usar el casco, o usarlo de forma inadecuada, es una infracción grave, y a las graves les
-    corresponde una multa de 200 euros. Pese al riesgo que supone, la ley no la incluye entre las muy
-    graves.
-  sources: [LSV art. 76.h, LSV art. 80.1]
+    Los dos ocupantes pueden golpearse la cabeza contra el suelo o contra otro vehículo, y el casco los
+    protege por igual. Ir detrás no resguarda de nada: el pasajero necesita un casco tan bueno y tan bien
+    abrochado como el del conductor.
+  frequent: true
 
 - id: equipamiento-006
   section: Quién debe llevar casco
@@ -59,27 +73,39 @@
     - right: Las de la cabeza.
   explanation: >-
     Los golpes en el cráneo y el cerebro son la principal causa de muerte de quienes caen sin casco. El
-    tórax y la columna también pueden sufrir daños graves, pero ninguna prenda salva tantas vidas como
-    el casco.
+    tórax y la columna también pueden sufrir daños graves, pero ninguna prenda salva tantas vidas como el
+    casco.
 
 - id: equipamiento-007
   section: Quién debe llevar casco
-  text: Una caída en motocicleta a unos 25 km/h y sin casco, ¿puede causar una lesión cerebral grave?
+  text: Una caída en motocicleta a unos 25 km/h y sin casco de protección, ¿puede causar una lesión cerebral grave?
   options:
-    - wrong: No; a esa velocidad el golpe es leve.
+    - wrong: No; como mucho, heridas y abrasiones.
     - right: Sí, e incluso una caída con la moto parada.
-    - wrong: Sí, pero solo si interviene otro vehículo.
+    - wrong: No; ese riesgo empieza hacia los 50 km/h.
   explanation: >-
     La altura desde la que cae la cabeza basta para fracturar el cráneo contra el asfalto o un bordillo.
     No hace falta ir deprisa ni chocar con nadie, y por eso el casco es tan útil en los trayectos lentos
     de ciudad.
 
+- id: equipamiento-102
+  section: Quién debe llevar casco
+  text: Además de amortiguar los golpes, ¿qué función cumple un casco integral en una caída?
+  options:
+    - wrong: Inmovilizar las vértebras del cuello.
+    - right: Evitar abrasiones en la cara y en la cabeza.
+    - wrong: Frenar el deslizamiento sobre el asfalto.
+  explanation: >-
+    La carcasa impide que la cara y la cabeza rocen con el suelo y que penetren piedras u objetos
+    cortantes. Es lisa precisamente para resbalar y no engancharse. El casco no sujeta el cuello, que
+    sigue moviéndose con libertad.
+
 - id: equipamiento-008
   section: Homologación, talla y cierre
-  text: El casco que se utiliza para conducir una motocicleta debe estar...
+  text: El casco de protección que se utiliza para conducir una motocicleta debe estar...
   options:
     - wrong: homologado o, en su defecto, certificado por su fabricante.
-    - wrong: anotado en la tarjeta de inspección técnica.
+    - wrong: homologado, solo en vías interurbanas.
     - right: homologado conforme al Reglamento UNECE R22.
   explanation: >-
     Desde el 1 de octubre de 2026, la norma exige en moto un casco homologado conforme al Reglamento
@@ -87,18 +113,18 @@
     casco no se anota en ningún documento del vehículo.
   sources: [RGC art. 118.1.a]
   reform: true
+  frequent: true
 
 - id: equipamiento-009
   section: Homologación, talla y cierre
   text: Le prestan un casco integral de su talla y en buen estado, pero sin homologar. ¿Puede circular con él en motocicleta?
   options:
     - right: No, en ninguna vía.
-    - wrong: Sí, porque cubre toda la cabeza.
-    - wrong: No en carretera, pero sí en poblado.
+    - wrong: Sí, por ser integral.
+    - wrong: Sí, en poblado y bien abrochado.
   explanation: >-
-    Lo que hace legal un casco es la homologación, no su forma ni su aspecto. Sin ella no hay garantía
-    de que absorba un golpe, aunque sea integral y parezca nuevo, y no sirve ni en ciudad ni en
-    carretera.
+    Lo que hace legal un casco es la homologación, no su forma ni su aspecto. Sin ella no hay garantía de
+    que absorba un golpe, aunque sea integral y parezca nuevo, y no sirve ni en ciudad ni en carretera.
   sources: [RGC art. 118.1.a]
 
 - id: equipamiento-010
@@ -109,50 +135,27 @@
     alt: Una cabeza de perfil con un casco azul abierto. Los dos extremos de la correa cuelgan separados junto al cuello.
   options:
     - right: No; tiene que llevarlo siempre bien abrochado.
-    - wrong: Sí, si el casco le queda bien ajustado.
-    - wrong: No, salvo que circule a menos de 30 km/h.
+    - wrong: Sí; abrocharlo es solo aconsejable.
+    - wrong: Sí; en poblado basta con llevarlo puesto.
   explanation: >-
     La norma pide expresamente que el casco vaya adecuadamente abrochado, en todo tipo de vías y a
-    cualquier velocidad. Con la correa suelta, hasta un casco ajustado puede salir despedido en el
-    primer impacto, y es como no llevarlo.
+    cualquier velocidad. Con la correa suelta, hasta un casco ajustado puede salir despedido en el primer
+    impacto, y es como no llevarlo.
   sources: [RGC art. 118.1.a, LSV art. 76.h]
+  frequent: true
 
 - id: equipamiento-011
   section: Homologación, talla y cierre
   text: Al probarse un casco, sabrá que es de su talla si...
   options:
-    - wrong: queda algo holgado y deja pasar el aire.
-    - wrong: le presiona con fuerza la frente y las sienes.
+    - wrong: queda algo holgado, para que ventile.
+    - wrong: presiona la frente, ya que luego cederá.
     - right: ajusta por igual, sin moverse ni hacer daño.
   explanation: >-
-    El casco debe sujetar toda la cabeza de manera uniforme. Si queda holgado, gira con el viento y
-    puede salirse en una caída; si aprieta en algún punto, acaba causando dolor y distrae. El aire debe
-    entrar por las tomas de ventilación.
-
-- id: equipamiento-012
-  section: Homologación, talla y cierre
-  text: Va a llevar de pasajero a su hijo de nueve años. ¿Qué casco debe ponerle?
-  options:
-    - wrong: Uno de adulto, con la correa bien apretada.
-    - right: Uno homologado y de su talla.
-    - wrong: El de bicicleta, que pesa menos.
-  explanation: >-
-    Un niño necesita un casco de moto homologado, igual que un adulto, y de su medida. Uno grande se
-    mueve y puede salirse por mucho que se apriete la correa, y el de bicicleta no está hecho ni
-    homologado para ir en moto.
-  sources: [RGC art. 12.2, RGC art. 118.1.a]
-
-- id: equipamiento-013
-  section: Homologación, talla y cierre
-  text: ¿Cómo debe quedar la correa del casco una vez abrochada?
-  options:
-    - wrong: Tensa sobre la punta de la barbilla.
-    - wrong: Holgada, para poder quitárselo sin soltarla.
-    - right: Ceñida bajo la mandíbula, sin llegar a oprimir.
-  explanation: >-
-    La correa pasa por debajo de la mandíbula y debe quedar ajustada, dejando respirar y tragar con
-    normalidad. Sobre la barbilla resbala, y si permite quitarse el casco sin soltarla, también dejará
-    que se salga en una caída.
+    El casco debe sujetar toda la cabeza de manera uniforme. Si queda holgado, gira con el viento y puede
+    salirse en una caída; si aprieta en algún punto, acaba causando dolor y distrae. El aire debe entrar
+    por las tomas de ventilación.
+  frequent: true
 
 - id: equipamiento-014
   section: Tipos de casco
@@ -165,9 +168,24 @@
     - right: El número 2.
     - wrong: El número 3.
   explanation: >-
-    El casco integral es el que más protege, porque su mentonera fija forma una sola pieza con el resto
-    y cubre el cráneo, la cara y la mandíbula. El abierto deja la barbilla al aire, y el modular
-    levantado también.
+    El casco integral es el que más protege, porque su mentonera fija forma una sola pieza con el resto y
+    cubre el cráneo, la cara y la mandíbula. El abierto deja la barbilla al aire, y el modular levantado
+    también.
+  frequent: true
+
+- id: equipamiento-103
+  section: Tipos de casco
+  text: ¿Qué nombre recibe el tipo de casco de protección de la imagen?
+  picture:
+    name: gear-helmet-jet
+    alt: Una cabeza de perfil con un casco azul sin pantalla, que cubre el cráneo y las orejas y deja al aire la cara y la barbilla.
+  options:
+    - wrong: Integral.
+    - right: Convencional.
+    - wrong: Modular.
+  explanation: >-
+    El examen llama convencional al casco abierto o jet, el que no tiene mentonera. El integral rodea la
+    barbilla con una pieza fija, y el modular lleva una mentonera que se puede levantar.
 
 - id: equipamiento-015
   section: Tipos de casco
@@ -176,8 +194,8 @@
     name: gear-helmet-jet
     alt: Una cabeza de perfil con un casco azul sin pantalla, que cubre el cráneo y las orejas y deja al aire la cara y la barbilla.
   options:
-    - wrong: No; en esa vía se exige uno integral.
-    - wrong: Sí, pero hay que añadir unas gafas.
+    - wrong: No; allí se exige un casco integral.
+    - wrong: Sí, siempre que se le añadan gafas o una visera.
     - right: Sí, siempre que se lleve bien abrochado.
   explanation: >-
     La norma exige que el casco esté homologado y abrochado, pero no impone un tipo según la vía. El
@@ -187,9 +205,9 @@
 
 - id: equipamiento-016
   section: Tipos de casco
-  text: Frente a un casco integral, el principal inconveniente de uno abierto o jet es que...
+  text: Frente a un casco integral, el principal inconveniente de uno convencional o jet es que...
   options:
-    - wrong: reduce el campo de visión lateral.
+    - wrong: disminuye el campo de visión lateral.
     - wrong: deja la nuca y las sienes al descubierto.
     - right: no protege la mandíbula.
   explanation: >-
@@ -205,46 +223,47 @@
     alt: Una cabeza de perfil con un casco amarillo abrochado, con la mentonera y la pantalla levantadas por encima de la frente.
   options:
     - right: No; la cara y la barbilla quedan expuestas.
-    - wrong: Sí, si lleva la correa bien abrochada.
-    - wrong: Sí, mientras circule por ciudad.
+    - wrong: Sí; lo garantiza su homologación.
+    - wrong: No; la nuca queda al descubierto.
   explanation: >-
     Un casco modular o abatible da toda su protección con la mentonera bajada y bloqueada. Levantada,
-    deja la cara descubierta como un casco abierto. La correa evita que el casco se salga, pero no cubre
-    la mandíbula.
+    sigue cubriendo el cráneo y la nuca, pero deja la cara al aire como un casco abierto, por muy
+    homologado que esté.
 
 - id: equipamiento-018
   section: Pantalla y gafas
-  text: La pantalla de su casco está muy rayada. ¿Qué debe hacer?
+  text: La visera de su casco está muy rayada, aunque no tiene grietas. ¿Qué debe hacer?
   options:
-    - wrong: Pulirla con un producto abrasivo.
-    - wrong: Conservarla mientras no tenga grietas.
+    - wrong: Pulirla a fondo.
+    - wrong: Reservarla para circular de día.
     - right: Sustituirla por otra nueva.
   explanation: >-
-    Las rayas restan nitidez de día y todavía más de noche, así que la pantalla debe cambiarse aunque
-    no esté rota. Pulirla con abrasivos estropea su superficie y sus tratamientos, y puede deformar la imagen.
+    Las rayas restan nitidez de día y todavía más de noche, así que la pantalla debe cambiarse aunque no
+    esté rota. Pulirla con abrasivos estropea su superficie y sus tratamientos, y puede deformar la
+    imagen.
 
 - id: equipamiento-019
   section: Pantalla y gafas
-  text: ¿Por qué una pantalla rayada resulta especialmente peligrosa de noche?
+  text: ¿Por qué una visera rayada resulta especialmente peligrosa de noche?
   options:
-    - wrong: Porque se empaña antes al bajar la temperatura.
+    - wrong: Porque se empaña antes con el frío.
     - right: Porque dispersa la luz de los faros y deslumbra.
-    - wrong: Porque los vehículos parecen más pequeños.
+    - wrong: Porque oscurece, igual que una ahumada.
   explanation: >-
     Cada arañazo desvía la luz de los faros y de las farolas y crea halos y destellos que tapan la
-    calzada. El vaho es otro problema distinto: depende de la humedad y de la ventilación, no de las
-    rayas.
+    calzada. No es que deje pasar menos luz, como una pantalla ahumada. El vaho es otro problema: depende
+    de la humedad y de la ventilación.
 
 - id: equipamiento-020
   section: Pantalla y gafas
-  text: ¿Es aconsejable conducir de noche con una pantalla ahumada, como la de la imagen?
+  text: ¿Es aconsejable conducir de noche con una visera como la de la imagen?
   picture:
     name: gear-helmet-full
     alt: Un casco integral rojo, de perfil, con la pantalla bajada y de color gris muy oscuro.
   options:
     - right: No; hace más difícil ver peatones y obstáculos.
-    - wrong: Sí, porque evita que los faros deslumbren.
-    - wrong: Sí, en las vías que tienen alumbrado público.
+    - wrong: Sí, porque disminuye el deslumbramiento.
+    - wrong: Sí, en las vías con alumbrado público.
   explanation: >-
     Una pantalla oscura quita parte de la poca luz que hay de noche, incluso en calles con farolas.
     Atenúa los faros, pero también oculta baches, peatones y animales. De noche se usa una pantalla
@@ -252,23 +271,24 @@
 
 - id: equipamiento-021
   section: Pantalla y gafas
-  text: Para que la pantalla no se empañe en un día frío y lluvioso, conviene que el casco...
+  text: Para que la visera no se empañe en un día frío y lluvioso, conviene que el casco...
   options:
     - right: tenga buena ventilación y pantalla antivaho.
-    - wrong: lleve bien cerradas todas las entradas de aire.
-    - wrong: sea de una talla mayor que la habitual.
+    - wrong: cierre herméticamente.
+    - wrong: lleve un forro grueso, que conserve el calor interior.
   explanation: >-
     El vaho aparece cuando la humedad del aliento se condensa en la pantalla fría. Se combate renovando
-    el aire y con una lámina o un tratamiento antivaho. Cerrar las entradas de aire lo empeora, y un
-    casco grande protege mal.
+    el aire y con una lámina o un tratamiento antivaho. Un casco cerrado del todo o muy abrigado retiene
+    dentro ese aire húmedo y lo empeora.
+  frequent: true
 
 - id: equipamiento-022
   section: Pantalla y gafas
-  text: Si su casco homologado no tiene pantalla, el uso de gafas de protección es...
+  text: Si su casco homologado no está provisto de visera, el uso de gafas de protección es...
   options:
     - right: aconsejable, pero no obligatorio.
     - wrong: obligatorio en vías interurbanas.
-    - wrong: innecesario por debajo de 50 km/h.
+    - wrong: obligatorio, igual que el del casco.
   explanation: >-
     Las gafas no figuran entre los elementos de protección obligatorios en ninguna vía. Aun así conviene
     llevarlas, porque el viento, el polvo o un insecto pueden obligar a cerrar los ojos incluso a poca
@@ -279,59 +299,13 @@
   section: Pantalla y gafas
   text: ¿Cómo deben ser unas buenas gafas para conducir una motocicleta?
   options:
-    - wrong: De vidrio fino, para ver con más nitidez.
-    - right: Inastillables y con un campo de visión amplio.
-    - wrong: Estrechas, para centrar la vista al frente.
+    - wrong: De vidrio, que se raya menos, y con montura rígida.
+    - right: Inastillables, antivaho y con un campo de visión amplio.
+    - wrong: Oscuras y con laterales opacos, contra los reflejos.
   explanation: >-
     Las gafas deben aguantar el impacto de una piedra sin romperse en astillas, resistir las rayas, no
-    empañarse y dejar ver hacia los lados. El vidrio fino puede herir los ojos, y una montura estrecha
-    oculta lo que llega por los cruces.
-
-- id: equipamiento-024
-  section: Cuidado del casco
-  text: Su casco ha recibido un golpe fuerte en una caída, pero por fuera parece intacto. ¿Debe sustituirlo?
-  options:
-    - wrong: No, mientras no aparezcan grietas.
-    - wrong: No; basta con cambiar el acolchado.
-    - right: Sí; puede tener daños internos que no se ven.
-  explanation: >-
-    El casco absorbe el golpe aplastando una capa interior que no recupera su forma. Aunque no se vean
-    grietas, puede haber perdido su capacidad de proteger, y cambiar el acolchado no repara esa capa.
-
-- id: equipamiento-025
-  section: Cuidado del casco
-  text: ¿Con qué conviene limpiar el exterior del casco y su pantalla?
-  options:
-    - right: Con agua, jabón neutro y un paño suave.
-    - wrong: Con disolvente, si hay insectos.
-    - wrong: Con un paño seco, frotando bien.
-  explanation: >-
-    El agua templada y el jabón neutro ablandan la suciedad sin atacar los materiales. Los disolventes
-    pueden debilitar la carcasa sin que se note, y frotar en seco arrastra el polvo y raya la pantalla.
-
-- id: equipamiento-026
-  section: Cuidado del casco
-  text: Decorar el casco con pinturas o adhesivos que no ha previsto su fabricante...
-  options:
-    - wrong: lo protege del envejecimiento por el sol.
-    - right: puede debilitar la carcasa.
-    - wrong: no afecta a su resistencia si es nuevo.
-  explanation: >-
-    Los disolventes de algunas pinturas y pegamentos atacan el material de la carcasa, sea nueva o
-    vieja, y la vuelven más frágil. Lejos de protegerla, pueden además tapar una grieta. Deben usarse
-    productos que admita el fabricante.
-
-- id: equipamiento-027
-  section: Cuidado del casco
-  text: Un casco con muchos años de uso, que nunca ha recibido un golpe, ¿pierde capacidad de protección?
-  options:
-    - wrong: No, mientras conserve la etiqueta de homologación.
-    - right: Sí, porque sus materiales envejecen.
-    - wrong: No, si se guarda en su funda.
-  explanation: >-
-    El sol, el calor y el sudor degradan la carcasa y el relleno, y el acolchado cede hasta dejar el
-    casco holgado. Ni la etiqueta ni la funda lo impiden: conviene renovarlo en el plazo que indique su
-    fabricante.
+    empañarse y dejar ver hacia los lados. El vidrio puede herir los ojos, y unos laterales opacos
+    ocultan lo que llega por los cruces.
 
 - id: equipamiento-028
   section: Guantes
@@ -349,13 +323,14 @@
     casco y el calzado cerrado.
   sources: [RGC art. 118.1.b]
   reform: true
+  frequent: true
 
 - id: equipamiento-029
   section: Guantes
-  text: Va a circular fuera de poblado con un pasajero en su motocicleta. ¿Tiene que llevar guantes también él?
+  text: Va a circular fuera de poblado con un acompañante en su motocicleta. ¿Tiene que llevar guantes también él?
   options:
-    - wrong: No, porque no maneja los mandos.
-    - wrong: Sí, pero solo si es menor de edad.
+    - wrong: No; se exigen a quien maneja los mandos.
+    - wrong: No; para él son un consejo.
     - right: Sí, igual que el conductor.
   explanation: >-
     Fuera de poblado, los guantes de protección se exigen al conductor y al pasajero, tenga la edad que
@@ -369,7 +344,7 @@
   text: Circula en motocicleta por una vía urbana con casco y calzado cerrado, pero sin guantes. ¿Incumple el Reglamento General de Circulación?
   options:
     - wrong: Sí; se exigen en las mismas vías que el casco.
-    - wrong: Sí, si la moto supera los 125 cm³.
+    - wrong: Sí, con más de 125 cm³.
     - right: No, aunque es aconsejable llevarlos.
   explanation: >-
     La obligación de llevar guantes se limita a las vías interurbanas y no depende de la cilindrada. En
@@ -382,13 +357,13 @@
   section: Guantes
   text: En pleno verano va a recorrer dos kilómetros de carretera entre dos pueblos. ¿Puede conducir su motocicleta sin guantes?
   options:
-    - wrong: Sí, porque el trayecto es muy corto.
+    - wrong: Sí; son solo aconsejables.
     - right: No; debe llevarlos aunque haga calor.
-    - wrong: No, salvo que circule a menos de 45 km/h.
+    - wrong: No, salvo que su motocicleta no pase de 125 cm³.
   explanation: >-
-    Una carretera entre dos pueblos es una vía interurbana, y en ella los guantes de protección son
-    obligatorios. No hay excepciones por calor, distancia o velocidad. Para el verano existen guantes de
-    moto ventilados.
+    Una carretera entre dos pueblos es una vía interurbana, y en ella los guantes de protección han
+    pasado de consejo a obligación. No hay excepciones por calor, distancia o cilindrada. Para el verano
+    existen guantes de moto ventilados.
   sources: [RGC art. 118.1.b]
   reform: true
 
@@ -397,18 +372,20 @@
   text: Los guantes más adecuados para conducir una motocicleta son los de...
   options:
     - right: cuero flexible, con refuerzos.
-    - wrong: lana gruesa, que amortigua los golpes.
-    - wrong: tela fina, que da más tacto.
+    - wrong: cuero grueso y rígido.
+    - wrong: tejido sintético fino, que da más tacto.
   explanation: >-
-    El cuero flexible resiste el roce con el asfalto y permite agarrar con firmeza y notar los mandos.
-    La lana y la tela fina resbalan sobre los puños y se deshacen en cuanto tocan el suelo.
+    El cuero flexible, mejor con forro natural, resiste el roce con el asfalto y permite agarrar con
+    firmeza y notar los mandos. Un guante rígido estorba al frenar, y uno de tejido fino se deshace en
+    cuanto toca el suelo.
+  frequent: true
 
 - id: equipamiento-033
   section: Guantes
   text: ¿Qué inconveniente tienen unos guantes demasiado gruesos?
   options:
     - right: Restan tacto para manejar el freno y el embrague.
-    - wrong: Protegen peor del roce con el asfalto.
+    - wrong: Resisten peor la abrasión.
     - wrong: Transmiten más las vibraciones del manillar.
   explanation: >-
     Con demasiado grosor cuesta notar los mandos y dosificar el freno, el embrague y el acelerador. El
@@ -419,27 +396,28 @@
   section: Guantes
   text: Además de proteger en una caída, los guantes mejoran la seguridad porque...
   options:
-    - wrong: dan más tacto que la mano desnuda.
-    - wrong: evitan las oscilaciones del manillar.
+    - wrong: aumentan el tacto de los mandos.
+    - wrong: permiten frenar con menos recorrido de la maneta.
     - right: evitan que el frío entumezca los dedos.
   explanation: >-
     Unas manos frías o mojadas pierden sensibilidad y tardan más en accionar los mandos. Los guantes las
-    aíslan del viento y de la lluvia, aunque siempre quitan algo de tacto y no influyen en la
-    estabilidad de la dirección.
+    aíslan del viento y de la lluvia, aunque siempre quitan algo de tacto y no cambian el funcionamiento
+    de los frenos.
 
 - id: equipamiento-035
   section: Calzado
   text: ¿Está permitido conducir una motocicleta por ciudad con sandalias que dejan los dedos al aire?
   options:
     - right: No, ni en ciudad ni en carretera.
-    - wrong: Sí, si van bien sujetas al tobillo.
-    - wrong: Sí; solo está prohibido fuera de poblado.
+    - wrong: Sí; se prohíben solo en carretera.
+    - wrong: No, salvo que vayan sujetas al tobillo.
   explanation: >-
     Desde el 1 de octubre de 2026 hay que llevar calzado cerrado, que cubra todo el pie, en todo tipo de
     vías. Unas chanclas o unas sandalias no cumplen, por bien sujetas que vayan. Los que se exigen solo
     fuera de poblado son los guantes.
   sources: [RGC art. 118.1.c]
   reform: true
+  frequent: true
 
 - id: equipamiento-036
   section: Calzado
@@ -452,23 +430,9 @@
     - right: Con el 1 y con el 2.
     - wrong: Con cualquiera de los tres.
   explanation: >-
-    Lo obligatorio es que el calzado sea cerrado y cubra todo el pie, y eso lo cumplen tanto la bota
-    como el zapato. Las botas no se exigen para circular, ni siquiera fuera de poblado. La sandalia deja
-    el pie al aire y no vale en ninguna vía.
-  sources: [RGC art. 118.1.c]
-  reform: true
-
-- id: equipamiento-037
-  section: Calzado
-  text: El pasajero de una motocicleta debe llevar calzado cerrado que cubra todo el pie...
-  options:
-    - wrong: únicamente en las vías interurbanas.
-    - right: en cualquier vía por la que circule.
-    - wrong: solo si el escape carece de protector.
-  explanation: >-
-    La regla del calzado es la misma para el conductor y para el pasajero, y rige dentro y fuera de
-    poblado. No depende de cómo sea la moto: los pies del pasajero van cerca de la rueda y del escape, y
-    sufren igual en una caída.
+    Lo obligatorio es que el calzado sea cerrado y cubra todo el pie, y eso lo cumplen tanto la bota como
+    el zapato. Las botas no se exigen para circular, ni siquiera fuera de poblado. La sandalia deja el
+    pie al aire y no vale en ninguna vía.
   sources: [RGC art. 118.1.c]
   reform: true
 
@@ -480,8 +444,8 @@
     alt: Tres pies calzados. El 1 lleva una bota alta; el 2, un zapato bajo de cordones; el 3, una sandalia de tiras.
   options:
     - right: El 1, porque protege el tobillo.
-    - wrong: El 2, porque deja libre el tobillo.
-    - wrong: El 3, porque da más tacto en los pedales.
+    - wrong: El 2, porque deja más libre el tobillo para cambiar.
+    - wrong: El 1 o el 2, indistintamente.
   explanation: >-
     La bota es lo más aconsejable en cualquier trayecto, porque sujeta y protege el tobillo y no se sale
     en una caída. El zapato cerrado es legal, pero deja el tobillo expuesto, y la sandalia ni siquiera
@@ -492,52 +456,43 @@
   section: Calzado
   text: Unas buenas botas para ir en motocicleta deben ser...
   options:
-    - wrong: holgadas, para que salgan con facilidad.
-    - wrong: de suela lisa, para deslizar el pie.
+    - wrong: amplias, altas y de suela plana.
+    - wrong: ligeras, flexibles y de caña baja.
     - right: ajustadas, altas y con un tacón bajo.
   explanation: >-
-    La bota debe ir ajustada y cubrir el tobillo, con suela antideslizante y un pequeño tacón que
-    asiente el pie en la estribera. Si es holgada, se sale en una caída; si la suela es lisa, resbala al
-    apoyar el pie en el suelo.
+    La bota debe ser de cuero, ir ajustada y cubrir el tobillo, con suela antideslizante y un pequeño
+    tacón que asiente el pie en la estribera. Si es amplia, se sale en una caída; si es baja, deja el
+    tobillo sin protección.
+  frequent: true
 
 - id: equipamiento-040
   section: Calzado
-  text: Como norma general, ¿qué debe llevar obligatoriamente quien conduce una motocicleta por una autovía, fuera de poblado?
+  text: Como norma general, ¿qué indumentaria es obligatoria para el conductor y el acompañante de una motocicleta fuera de poblado?
   options:
     - right: Casco, guantes de protección y calzado cerrado.
     - wrong: Casco, guantes y chaqueta con protecciones.
-    - wrong: Casco; lo demás es aconsejable.
+    - wrong: Casco, guantes y botas por encima del tobillo.
   explanation: >-
-    En una vía interurbana se suman las tres obligaciones: casco homologado y abrochado, guantes de
-    protección y calzado cerrado. El casco ya no es lo único exigido. La chaqueta con protecciones es
-    muy recomendable, pero voluntaria.
+    En una vía interurbana se suman tres obligaciones, iguales para los dos ocupantes: casco homologado y
+    abrochado, guantes de protección y calzado cerrado. Las botas y la chaqueta con protecciones son muy
+    recomendables, pero voluntarias.
   sources: [RGC art. 118.1]
   reform: true
-
-- id: equipamiento-041
-  section: Ropa y protecciones
-  text: ¿Qué prenda protege mejor de la abrasión si el motorista se desliza por el asfalto?
-  options:
-    - wrong: Un conjunto de tela vaquera gruesa.
-    - right: Un mono de cuero.
-    - wrong: Un traje impermeable acolchado.
-  explanation: >-
-    El cuero es el material que más aguanta el roce, y un mono cubre todo el cuerpo sin subirse durante
-    el arrastre. La tela vaquera corriente se rompe enseguida, y un impermeable aísla del agua, no del
-    asfalto.
+  frequent: true
 
 - id: equipamiento-042
   section: Ropa y protecciones
-  text: Para circular en motocicleta, llevar chaqueta y pantalón con protecciones es...
+  text: Para el conductor y el acompañante de una motocicleta, llevar un traje con protecciones es...
   options:
     - wrong: obligatorio fuera de poblado.
-    - wrong: innecesario en recorridos urbanos.
+    - wrong: aconsejable solo en los viajes por carretera.
     - right: aconsejable en todos los trayectos.
   explanation: >-
     La norma no exige chaqueta ni pantalón de moto para circular por ninguna vía, pero conviene que
     conductor y pasajero los lleven siempre. También en ciudad y a poca velocidad una caída causa
     quemaduras y fracturas.
   sources: [RGC art. 118.1]
+  frequent: true
 
 - id: equipamiento-043
   section: Ropa y protecciones
@@ -545,73 +500,73 @@
   options:
     - wrong: No; holgada amortigua mejor los golpes.
     - right: Sí, mientras permita moverse con libertad.
-    - wrong: No, salvo para circular en invierno.
+    - wrong: No; ceñida aumenta el consumo de carburante.
   explanation: >-
-    Una chaqueta ajustada mantiene las protecciones sobre los hombros, los codos y la espalda en
-    cualquier época del año. Si sobra tela, se hincha y aletea con el viento, cansa y deja que los
+    Una chaqueta ajustada mantiene las protecciones en su sitio y ofrece menos resistencia al aire, así
+    que también ahorra gasolina. Si sobra tela, se hincha y aletea con el viento, cansa y deja que los
     protectores se desplacen en la caída.
+
+- id: equipamiento-104
+  section: Ropa y protecciones
+  text: ¿Para qué sirve la faja que usan muchos motoristas en los viajes largos?
+  options:
+    - wrong: Para proteger la columna de los impactos, en lugar de la espaldera.
+    - right: Para proteger la zona lumbar del frío y de las vibraciones.
+    - wrong: Para que el acompañante se sujete a ella en las frenadas.
+  explanation: >-
+    La faja abriga los riñones y sujeta la parte baja de la espalda, que sufre con los baches y las
+    vibraciones, y así retrasa el cansancio. Es una prenda blanda: de los golpes en la columna se encarga
+    la espaldera.
 
 - id: equipamiento-044
   section: Ropa y protecciones
   text: El casco, los guantes, las botas y el traje del motorista son elementos de seguridad...
   options:
-    - wrong: activa, porque evitan el accidente.
+    - wrong: activa, porque ayudan a evitar el accidente.
     - right: pasiva, porque reducen las lesiones.
-    - wrong: activa, porque amortiguan los golpes.
+    - wrong: pasiva, porque evitan el accidente.
   explanation: >-
     La seguridad pasiva es la que limita los daños cuando el accidente ya se ha producido, y esa es la
     misión del equipamiento. La activa, como los frenos o los neumáticos, es la que ayuda a que el
     accidente no ocurra.
+  frequent: true
 
 - id: equipamiento-045
   section: Ropa y protecciones
   text: ¿Para qué sirve un chaleco con airbag para motoristas?
   options:
     - right: Para amortiguar los golpes en el tórax y la espalda.
-    - wrong: Para proteger la cabeza si el casco se sale.
-    - wrong: Para evitar las quemaduras en brazos y piernas.
+    - wrong: Para proteger la cabeza y la cara.
+    - wrong: Para evitar abrasiones en brazos y piernas.
   explanation: >-
     El airbag se infla en una fracción de segundo y protege el tronco, sobre todo el pecho y la columna.
     Es un complemento aconsejable: no cubre la cabeza ni las extremidades, así que no sustituye al casco
     ni al traje.
 
-- id: equipamiento-046
-  section: Ropa y protecciones
-  text: ¿Qué equipo se exige al aspirante en las pruebas prácticas del permiso A2, además de casco homologado y guantes?
-  options:
-    - wrong: Calzado cerrado y cualquier ropa de manga larga.
-    - wrong: Botas y un mono de cuero de una sola pieza, con airbag.
-    - right: Botas, y chaqueta y pantalón de moto con protecciones.
-  explanation: >-
-    En el examen práctico se pide más que para circular: chaqueta de moto con protecciones en espalda,
-    hombros y codos, pantalón con rodilleras y botas que protejan el tobillo. No basta la ropa de calle,
-    pero tampoco hace falta un mono ni un airbag.
-  sources: [RGCond anexo VI.C.1]
-  reform: true
-
 - id: equipamiento-047
   section: Hacerse ver y chaleco reflectante
-  text: Para que los demás conductores le vean antes, conviene que el casco y la ropa sean...
+  text: Para que los demás conductores le vean antes, conviene que el casco y la indumentaria sean...
   options:
     - right: de colores claros o vivos, con reflectantes.
-    - wrong: oscuros, para que contrasten con la luz del faro.
-    - wrong: del mismo color que la motocicleta.
+    - wrong: oscuros de día, por contraste, y claros de noche.
+    - wrong: de tonos mates, para no producir reflejos.
   explanation: >-
     La silueta de un motorista es estrecha y pasa inadvertida con facilidad. Los colores claros o vivos
-    destacan de día, y los reflectantes devuelven de noche la luz de los faros. Los tonos oscuros se
-    confunden con el asfalto.
+    destacan también de día, y los reflectantes devuelven de noche la luz de los faros. Los tonos oscuros
+    o apagados se confunden con el asfalto.
+  frequent: true
 
 - id: equipamiento-048
   section: Hacerse ver y chaleco reflectante
-  text: Si viste ropa de alta visibilidad, ¿debe llevar además encendida de día la luz de cruce de la motocicleta?
+  text: Si viste indumentaria de alta visibilidad, ¿debe llevar además encendida de día la luz de corto alcance de la motocicleta?
   options:
     - right: Sí, en todo tipo de vías.
     - wrong: No; con esa ropa basta la luz de posición.
-    - wrong: No, salvo que esté nublado.
+    - wrong: Sí, solo en carretera.
   explanation: >-
     La ropa llamativa ayuda a ser visto, pero nunca sustituye al alumbrado. La motocicleta debe circular
-    de día con la luz de cruce encendida por cualquier vía, haga el tiempo que haga y vista como vista
-    su conductor.
+    de día con la luz de cruce encendida por cualquier vía, haga el tiempo que haga y vista como vista su
+    conductor.
   sources: [RGC art. 104.a]
 
 - id: equipamiento-049
@@ -619,7 +574,7 @@
   text: Su motocicleta se avería de día, fuera de poblado, y usted se baja de ella en el arcén. ¿Debe ponerse el chaleco reflectante?
   options:
     - right: Sí, aunque haya buena visibilidad.
-    - wrong: Sí, pero solo si llega a pisar la calzada.
+    - wrong: No; se exige al pisar la calzada.
     - wrong: No; las motocicletas están exentas.
   explanation: >-
     Desde el 1 de octubre de 2026, el conductor de una moto debe usar el chaleco de alta visibilidad
@@ -627,6 +582,7 @@
     motocicletas quedaban fuera de esta obligación.
   sources: [RGC art. 118.4]
   reform: true
+  frequent: true
 
 - id: equipamiento-050
   section: Hacerse ver y chaleco reflectante
@@ -649,9 +605,9 @@
   section: Hacerse ver y chaleco reflectante
   text: Un repartidor que trabaja en motocicleta debe circular con chaleco reflectante de alta visibilidad...
   options:
-    - wrong: de noche, pero no de día.
+    - wrong: entre la puesta y la salida del sol.
     - right: siempre, en todo tipo de vías.
-    - wrong: en carretera, pero no en ciudad.
+    - wrong: solo en vías interurbanas.
   explanation: >-
     Quien desarrolla su actividad profesional circulando en moto debe llevar puesto el chaleco mientras
     circula, también en ciudad y a pleno día. Es una obligación nueva, distinta de la de ponérselo al
@@ -659,19 +615,19 @@
   sources: [RGC art. 118.4]
   reform: true
 
-- id: equipamiento-052
+- id: equipamiento-105
   section: Otros vehículos y exenciones
-  text: Un motorista tiene un certificado médico que desaconseja el uso del casco. ¿Puede circular sin él?
+  text: ¿Está permitido conducir una motocicleta sin casco de protección?
   options:
-    - wrong: Sí, si lleva consigo el certificado.
-    - wrong: No, salvo en las vías urbanas.
-    - right: No; esa exención se ha suprimido.
+    - right: No, salvo que tenga estructura de autoprotección y cinturón, y así conste en su tarjeta.
+    - wrong: No, en ningún caso, sean cuales sean las características del vehículo.
+    - wrong: Sí, cuando esté provista de sidecar o tenga tres ruedas y se circule por vías urbanas.
   explanation: >-
-    La exención del casco por razones médicas desapareció el 1 de octubre de 2026, de modo que ningún
-    certificado permite ir sin él, tampoco en ciudad. La que se mantiene es la del cinturón de
-    seguridad.
-  sources: [RGC art. 118.1.a, RGC art. 119.1.b, RGC art. 119.3]
-  reform: true
+    Existe una única exención: que el vehículo tenga estructura de autoprotección y cinturones, y que
+    figuren en su tarjeta de inspección técnica. Un techo añadido como accesorio no basta, y tampoco
+    llevar sidecar o tres ruedas.
+  sources: [RGC art. 118.1]
+  frequent: true
 
 - id: equipamiento-053
   section: Otros vehículos y exenciones
@@ -682,44 +638,42 @@
     - wrong: El cinturón en poblado y el casco fuera de él.
   explanation: >-
     Cuando la estructura y los cinturones constan en la tarjeta de inspección técnica, el casco deja de
-    ser obligatorio. A cambio, hay que llevar el cinturón en todo tipo de vías, porque es lo que
-    mantiene el cuerpo dentro de la estructura.
+    ser obligatorio. A cambio, hay que llevar el cinturón en todo tipo de vías, porque es lo que mantiene
+    el cuerpo dentro de la estructura.
   sources: [RGC art. 118.1]
 
-- id: equipamiento-054
+- id: equipamiento-052
   section: Otros vehículos y exenciones
-  text: Quien está exento del casco porque su vehículo tiene estructura de autoprotección y cinturones, ¿lo está también de los guantes y del calzado cerrado?
+  text: Un motorista tiene un certificado médico que desaconseja el uso del casco. ¿Puede circular sin él?
   options:
-    - right: Sí, de ambos, dentro y fuera de poblado.
-    - wrong: No; la exención se limita al casco.
-    - wrong: De los guantes sí, pero no del calzado cerrado.
+    - wrong: Sí, llevando el certificado.
+    - wrong: Sí, en las vías urbanas.
+    - right: No; esa exención se ha suprimido.
   explanation: >-
-    La exención abarca los tres elementos: casco, guantes de protección y calzado cerrado. Vale para el
-    conductor y los pasajeros en cualquier vía, y todos ellos quedan obligados a usar el cinturón de
-    seguridad.
-  sources: [RGC art. 118.1]
+    La exención del casco por razones médicas desapareció el 1 de octubre de 2026, de modo que ningún
+    certificado permite ir sin él, tampoco en ciudad. La que se mantiene es la del cinturón de seguridad.
+  sources: [RGC art. 118.1.a, RGC art. 119.1.b, RGC art. 119.3]
   reform: true
 
-- id: equipamiento-055
+- id: equipamiento-106
   section: Otros vehículos y exenciones
-  text: Ha instalado en su escúter un techo y un cinturón que no figuran en la tarjeta de inspección técnica. ¿Puede circular sin casco?
+  text: En un ciclomotor de dos ruedas sin estructura de autoprotección, ¿es obligatorio el casco de protección?
   options:
-    - right: No; para eso deben constar en la tarjeta.
-    - wrong: Sí, si lleva el cinturón bien abrochado.
-    - wrong: No, salvo que los haya montado un taller.
+    - right: Sí, para el conductor y el acompañante, en todas las vías.
+    - wrong: Sí, para el conductor; para el acompañante es aconsejable.
+    - wrong: No en las vías urbanas, a partir de los 16 años, como en bicicleta.
   explanation: >-
-    La exención exige que el vehículo tenga estructura de autoprotección y cinturones y que así conste
-    en su tarjeta de inspección técnica. Un techo añadido como accesorio no basta, lo monte quien lo
-    monte, y el casco sigue siendo obligatorio.
-  sources: [RGC art. 118.1]
+    El ciclomotor sigue la regla de la motocicleta: sus dos ocupantes llevan casco, bien abrochado,
+    dentro y fuera de poblado. Que no pase de 45 km/h no lo equipara a una bicicleta.
+  sources: [RGC art. 118.1.a]
 
 - id: equipamiento-056
   section: Otros vehículos y exenciones
   text: Para circular fuera de poblado en un quad sin estructura de autoprotección, se exige llevar...
   options:
-    - wrong: casco, pero no guantes ni calzado cerrado.
+    - wrong: casco; los guantes y el calzado cerrado son aconsejables.
     - right: casco, guantes y calzado cerrado.
-    - wrong: guantes y gafas, pero no casco.
+    - wrong: casco y calzado cerrado, sin más.
   explanation: >-
     Los quads, los vehículos de tres ruedas y los cuadriciclos sin estructura ni cinturones siguen las
     mismas reglas que las motos: casco y calzado cerrado en todas las vías, y guantes en las

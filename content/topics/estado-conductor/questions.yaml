@@ -1,3 +1,42 @@
+- id: estado-conductor-044
+  section: Fatiga
+  text: Le quedan 40 kilómetros para llegar y se nota muy cansado. ¿Qué debe hacer?
+  options:
+    - wrong: Tomar un café y continuar.
+    - right: Parar en un lugar seguro y descansar.
+    - wrong: Aminorar la velocidad y continuar hasta el destino.
+  explanation: >-
+    Lo único que quita la fatiga es el descanso. El café y el aire en la cara despejan apenas un momento,
+    y rodar más despacio no devuelve la atención perdida. Estar cerca del destino invita a aguantar justo
+    cuando más cansancio se acumula.
+  frequent: true
+
+- id: estado-conductor-007
+  section: Cómo actúa el alcohol
+  text: ¿Puede el alcohol empeorar la conducción aunque no se supere la tasa permitida?
+  options:
+    - right: Sí, la única tasa segura es cero.
+    - wrong: No; afecta a partir de esa tasa.
+    - wrong: Sí, solo a los conductores noveles.
+  explanation: >-
+    El límite legal marca cuándo se sanciona, no cuándo empieza el peligro. Con cantidades pequeñas,
+    también de cerveza o de vino, ya empeoran los reflejos y el cálculo de las distancias, por mucha
+    experiencia o costumbre que se tenga.
+  frequent: true
+
+- id: estado-conductor-035
+  section: Medicamentos, salud y emociones
+  text: ¿Puede afectar a la conducción un antigripal o un producto de herbolario que se vende sin receta?
+  options:
+    - right: Sí, algunos dan sueño o restan reflejos.
+    - wrong: No, a la dosis que indica el prospecto.
+    - wrong: No; los que afectan precisan receta.
+  explanation: >-
+    Que un producto se venda sin receta o sea de origen natural no lo hace inofensivo. Algunos
+    antigripales, analgésicos y plantas relajantes adormecen incluso en la dosis normal, por lo que
+    conviene leer el prospecto y preguntar en la farmacia.
+  frequent: true
+
 - id: estado-conductor-001
   section: Tasas de alcohol
   text: Un motorista de 30 años, con ocho de permiso, no puede circular con una tasa de alcohol en sangre superior a...
@@ -7,9 +46,10 @@
     - wrong: 0,2 gramos por litro.
   explanation: >-
     El límite general en sangre es de 0,5 gramos por litro, igual en moto que en turismo. La cifra de
-    0,25 corresponde al aire espirado y se expresa en miligramos, y la rebaja a 0,2 de la que tanto se
-    ha hablado no está en vigor.
+    0,25 corresponde al aire espirado y se expresa en miligramos, y la rebaja a 0,2 de la que tanto se ha
+    hablado no está en vigor.
   sources: [RGC art. 20]
+  frequent: true
 
 - id: estado-conductor-002
   section: Tasas de alcohol
@@ -23,6 +63,7 @@
     gramos por litro de sangre. Conviene fijarse en la unidad. El límite de 0,15 es el de los dos
     primeros años de permiso y el de ciertos vehículos profesionales.
   sources: [RGC art. 20]
+  frequent: true
 
 - id: estado-conductor-003
   section: Tasas de alcohol
@@ -33,10 +74,11 @@
     - wrong: Con 0,10 miligramos por litro.
   explanation: >-
     Un menor de edad no puede circular con nada de alcohol, ni en aire ni en sangre. Hasta marzo de 2022
-    se le aplicaba la tasa de 0,15 de los dos primeros años de permiso, que ahora solo vale para quien
-    ya ha cumplido los 18.
+    se le aplicaba la tasa de 0,15 de los dos primeros años de permiso, que ahora solo vale para quien ya
+    ha cumplido los 18.
   sources: [LSV art. 14.1]
   reform: true
+  frequent: true
 
 - id: estado-conductor-004
   section: Tasas de alcohol
@@ -44,11 +86,11 @@
   options:
     - right: No, porque su límite es de 0,15 mg/l.
     - wrong: Sí, porque no llega al límite de 0,25 mg/l.
-    - wrong: Sí, porque su límite es de 0,3 mg/l.
+    - wrong: No, porque su límite es de 0 mg/l el primer año.
   explanation: >-
     Durante los dos años siguientes a la obtención del permiso no se aplica la tasa general, sino la
-    reducida. En aire espirado es de 0,15 mg/l; la cifra de 0,3 es su equivalente en sangre y se mide en
-    gramos por litro.
+    reducida: 0,15 mg/l en aire espirado, o 0,3 g/l en sangre. La tasa cero no depende de ser novel, sino
+    de ser menor de edad.
   sources: [RGC art. 20]
 
 - id: estado-conductor-005
@@ -56,7 +98,7 @@
   text: La tasa cero de alcohol de los conductores menores de edad se aplica...
   options:
     - right: a cualquier vehículo, incluida la bicicleta.
-    - wrong: a las motocicletas, pero no a los ciclomotores.
+    - wrong: a los vehículos a motor y a los ciclomotores.
     - wrong: solo durante su primer año de permiso.
   explanation: >-
     La tasa cero depende de la edad, no del vehículo ni de la antigüedad del permiso. Hasta cumplir los
@@ -78,65 +120,82 @@
   sources: [LSV art. 14.1, RGC art. 20]
   reform: true
 
-- id: estado-conductor-007
-  section: Cómo actúa el alcohol
-  text: ¿Puede el alcohol empeorar la conducción aunque no se supere la tasa permitida?
+- id: estado-conductor-101
+  section: Tasas de alcohol
+  text: Tiene 25 años, el permiso de la clase A2 desde hace cuatro y el B desde hace un mes. ¿Cuál es su tasa máxima de alcohol en aire al conducir su motocicleta?
   options:
-    - right: Sí, la única tasa segura es cero.
-    - wrong: No, los efectos empiezan al rebasar el límite.
-    - wrong: Sí, pero no si procede de la cerveza o del vino.
+    - right: 0,25 mg/l, porque ya pasaron sus dos primeros años de permiso.
+    - wrong: 0,15 mg/l, hasta que el permiso B cumpla dos años.
+    - wrong: 0,15 mg/l, hasta que el permiso B cumpla un año.
   explanation: >-
-    El límite legal marca cuándo se sanciona, no cuándo empieza el peligro. Con cantidades pequeñas ya
-    empeoran los reflejos y el cálculo de las distancias, y el alcohol de la cerveza o del vino es el
-    mismo que el de un licor.
+    La tasa reducida dura los dos años siguientes a la obtención del permiso que habilita para conducir,
+    y con el A2 ya han pasado. Sacar después otra clase no reinicia el plazo: los test lo cuentan siempre
+    desde el primer permiso.
+  sources: [RGC art. 20]
 
 - id: estado-conductor-008
   section: Cómo actúa el alcohol
-  text: Un motorista que ha bebido ve un obstáculo y frena. ¿Qué distancia aumenta por culpa del alcohol?
+  text: Un motorista que ha ingerido alcohol ve un obstáculo y frena. ¿Qué distancia aumenta por haber bebido?
   options:
-    - wrong: La de frenado, pero no la de reacción.
+    - wrong: La de frenado; la de reacción disminuye.
     - right: La de reacción y, con ella, la de detención.
-    - wrong: La de reacción, pero no la de detención.
+    - wrong: La de reacción, sin que varíe la de detención.
   explanation: >-
-    Quien ha bebido tarda más en empezar a frenar, y durante ese tiempo la moto sigue avanzando. Como la
-    distancia de detención es la suma de la de reacción y la de frenado, al crecer la primera crece
-    también el total.
-
-- id: estado-conductor-009
-  section: Cómo actúa el alcohol
-  text: ¿Por qué el alcohol resulta todavía más peligroso en una motocicleta que en un turismo?
-  options:
-    - wrong: Porque en moto pasa antes a la sangre.
-    - right: Porque altera el equilibrio y la coordinación.
-    - wrong: Porque se elimina más despacio.
-  explanation: >-
-    La moto depende del equilibrio de su conductor y de que coordine con finura manos y pies, y el
-    alcohol deteriora ambas cosas. La tasa y el ritmo de eliminación son los mismos en un vehículo que
-    en otro.
+    Quien ha bebido pierde equilibrio y coordinación y tarda más en empezar a frenar, y durante ese
+    tiempo la moto sigue avanzando. Como la distancia de detención es la suma de la de reacción y la de
+    frenado, al crecer la primera crece también el total.
+  frequent: true
 
 - id: estado-conductor-010
   section: Cómo actúa el alcohol
   text: Bajo los efectos del alcohol, el campo visual del conductor...
   options:
-    - wrong: se amplía, porque las pupilas se dilatan.
+    - wrong: conserva su amplitud y pierde nitidez.
     - right: se estrecha y capta peor los laterales.
-    - wrong: no cambia, aunque vea borroso.
+    - wrong: se reduce por el centro.
   explanation: >-
-    El alcohol produce el llamado efecto túnel: se percibe lo que hay delante, pero se pierde
-    información de los lados. Así es fácil no ver a un peatón o a un vehículo que se acerca a un cruce.
-    No se trata solo de ver menos nítido.
+    El alcohol produce el llamado efecto túnel: se percibe lo que hay delante, pero se pierde información
+    de los lados. Así es fácil no ver a un peatón o a un vehículo que se acerca a un cruce. No se trata
+    solo de ver menos nítido.
+
+- id: estado-conductor-102
+  section: Cómo actúa el alcohol
+  text: ¿Cómo influye el alcohol en la sensibilidad a la luz y en la atención del conductor?
+  options:
+    - right: Facilita el deslumbramiento y las distracciones.
+    - wrong: Distrae más, pero deslumbra menos.
+    - wrong: Deslumbra más, sin afectar a la atención.
+  explanation: >-
+    Con alcohol, el ojo se adapta peor a los cambios de luz: los faros ciegan más y se tarda más en
+    recuperar la visión. Además cuesta mantener la atención y repartirla entre varias cosas, de modo que
+    uno se distrae con más facilidad.
 
 - id: estado-conductor-011
   section: Cómo actúa el alcohol
   text: Tras un par de copas, un motorista se nota más seguro y hábil que de costumbre. ¿A qué se debe?
   options:
-    - wrong: A que una dosis pequeña mejora los reflejos.
-    - wrong: A que ya ha eliminado el alcohol.
+    - wrong: A que una dosis pequeña agiliza los reflejos.
+    - wrong: A que el alcohol es un estimulante.
     - right: A una falsa confianza causada por el alcohol.
   explanation: >-
-    El alcohol desinhibe y hace que uno sobrevalore su capacidad justo cuando esta ha disminuido.
-    Ninguna dosis mejora los reflejos: esa sensación de seguridad es un síntoma más, y lleva a aceptar
-    riesgos que sin beber se evitarían.
+    El alcohol no es un estimulante, sino un depresor: desinhibe y hace que uno sobrevalore su capacidad
+    justo cuando esta ha disminuido. Ninguna dosis mejora los reflejos; esa seguridad es un síntoma más,
+    y lleva a aceptar riesgos.
+
+- id: estado-conductor-103
+  section: Cómo actúa el alcohol
+  text: En esta curva de alcoholemia, ¿a partir de cuándo afecta el alcohol a la conducción?
+  picture:
+    name: driver-alcohol-curve
+    alt: Gráfica de la tasa de alcohol a lo largo del tiempo. El punto 1 está en una subida empinada; el 2, en lo más alto, y el 3, en una bajada larga y suave.
+  options:
+    - wrong: Desde el punto 2, cerca de una hora después.
+    - wrong: Desde el tramo 3, horas después.
+    - right: Desde el tramo 1, nada más beber.
+  explanation: >-
+    El alcohol empieza a pasar a la sangre y a actuar casi de inmediato. Lo que tarda cerca de una hora
+    es el máximo, no el comienzo de los efectos, y estos continúan durante las horas que dura la
+    eliminación.
 
 - id: estado-conductor-012
   section: Cómo actúa el alcohol
@@ -146,58 +205,33 @@
     alt: Gráfica de la tasa de alcohol a lo largo del tiempo. El punto 1 está en una subida empinada; el 2, en lo más alto, y el 3, en una bajada larga y suave.
   options:
     - right: De 30 a 90 minutos tras la última copa.
-    - wrong: En el momento de terminar la última copa.
-    - wrong: De tres a cuatro horas tras la última copa.
+    - wrong: De 5 a 10 minutos tras la última copa.
+    - wrong: De dos a tres horas tras la última copa.
   explanation: >-
     El alcohol tarda en pasar del aparato digestivo a la sangre, por lo que la tasa sigue subiendo
     después de dejar de beber y llega al máximo alrededor de una hora más tarde. Esperar unos minutos
     puede significar salir en el peor momento.
-
-- id: estado-conductor-013
-  section: Cómo actúa el alcohol
-  text: En esta curva de alcoholemia, ¿qué ocurre en el tramo del punto 3?
-  picture:
-    name: driver-alcohol-curve
-    alt: Gráfica de la tasa de alcohol a lo largo del tiempo. El punto 1 está en una subida empinada; el 2, en lo más alto, y el 3, en una bajada larga y suave.
-  options:
-    - wrong: El alcohol sigue en la sangre, pero ya no afecta.
-    - wrong: El cuerpo absorbe más alcohol del que elimina.
-    - right: El hígado elimina el alcohol poco a poco.
-  explanation: >-
-    Pasado el máximo empieza la fase de eliminación, que dura horas porque el hígado trabaja a un ritmo
-    lento y casi constante. Que la tasa baje no significa que ya se pueda conducir: mientras queda
-    alcohol, sigue habiendo efectos.
+  frequent: true
 
 - id: estado-conductor-014
   section: Cómo actúa el alcohol
   text: Ha bebido durante una cena. ¿Bajará antes su tasa de alcohol si toma café, bebe agua o hace ejercicio?
   options:
-    - wrong: Sí, con el café, porque es un estimulante.
-    - wrong: Sí, porque casi todo se expulsa al sudar y orinar.
+    - wrong: Sí; el ejercicio y el agua ayudan a expulsarlo por el sudor y la orina.
+    - wrong: Sí, con el café, que es estimulante.
     - right: No, solo baja con el paso del tiempo.
   explanation: >-
-    Casi todo el alcohol lo elimina el hígado, a un ritmo que estos trucos no aceleran; por el sudor y
-    la orina sale muy poco. El café puede hacer que uno se note más despejado, pero la tasa sigue siendo
-    la misma.
-
-- id: estado-conductor-015
-  section: Cómo actúa el alcohol
-  text: Bebió mucho anoche y ha dormido cinco horas. ¿Puede dar positivo al coger la moto por la mañana?
-  options:
-    - wrong: No, durante el sueño se elimina mucho más deprisa.
-    - right: Sí, dormir no acelera la eliminación.
-    - wrong: No, si desayuna bien antes de salir.
-  explanation: >-
-    Tras un consumo elevado, el cuerpo necesita muchas horas para eliminar el alcohol, tanto si se
-    duerme como si no. Es posible levantarse con una tasa superior a la permitida, y el desayuno no
-    retira el que ya está en la sangre.
+    Casi todo el alcohol lo elimina el hígado, a un ritmo que estos trucos no aceleran; por el sudor y la
+    orina sale muy poco. El café puede hacer que uno se note más despejado, pero la tasa sigue siendo la
+    misma.
+  frequent: true
 
 - id: estado-conductor-016
   section: Cómo actúa el alcohol
   text: Con la misma cantidad de alcohol, la tasa en sangre sube antes y llega más alto si se bebe...
   options:
-    - wrong: durante una comida abundante.
-    - wrong: despacio y con pausas.
+    - wrong: junto con alimentos ricos en grasa.
+    - wrong: repartida a lo largo de varias horas.
     - right: con el estómago vacío.
   explanation: >-
     En ayunas, el alcohol pasa a la sangre casi sin obstáculos y el máximo llega antes y es más alto.
@@ -206,54 +240,28 @@
 
 - id: estado-conductor-018
   section: Cómo actúa el alcohol
-  text: ¿Protege de los accidentes estar acostumbrado a conducir después de beber?
+  text: Un conductor bebe habitualmente antes de conducir y apenas nota los efectos. ¿Le protege esa costumbre de los accidentes?
   options:
     - right: No, repetirlo hace más probable acabar sufriendo uno.
-    - wrong: Sí, porque la costumbre conserva los reflejos.
-    - wrong: Sí, en los trayectos cortos y conocidos.
+    - wrong: Sí; la tolerancia conserva sus reflejos.
+    - wrong: Sí; su riesgo es el de quien no bebe.
   explanation: >-
     El bebedor habitual nota menos los síntomas, pero su capacidad para conducir también empeora. Cada
-    viaje con alcohol es una nueva ocasión de accidente, incluso en un recorrido corto que se conoce de
-    memoria.
+    viaje con alcohol es una nueva ocasión de accidente, y quien lo repite tiene muchas probabilidades de
+    sufrirlo tarde o temprano.
 
 - id: estado-conductor-019
   section: Controles y sanciones
   text: En un control preventivo, un agente le pide que sople en el etilómetro. Si no ha bebido, ¿está obligado a hacerlo?
   options:
     - right: Sí, siempre que se lo requieran.
-    - wrong: No, salvo que presente síntomas.
-    - wrong: No, salvo que haya cometido una infracción.
+    - wrong: No, si no presenta síntomas.
+    - wrong: No, si no ha cometido una infracción.
   explanation: >-
     Los controles preventivos pueden afectar a cualquier conductor. Tener síntomas, cometer una
     infracción o verse implicado en un accidente son otros motivos para hacer la prueba, pero en un
     control no hace falta ninguno de ellos.
   sources: [LSV art. 14.2, RGC art. 21.d]
-
-- id: estado-conductor-020
-  section: Controles y sanciones
-  text: Si la primera prueba de alcohol en aire espirado da positivo, ¿cuánto tiempo debe pasar como mínimo hasta la segunda?
-  options:
-    - wrong: 30 minutos.
-    - wrong: 5 minutos.
-    - right: 10 minutos.
-  explanation: >-
-    La segunda prueba se hace como garantía para el conductor, que tiene derecho a comprobar, por sí
-    mismo o mediante un acompañante o testigo, que entre ambas pasan al menos 10 minutos. No puede
-    exigir una espera de media hora.
-  sources: [RGC art. 23.1, RGC art. 23.2]
-
-- id: estado-conductor-021
-  section: Controles y sanciones
-  text: Da positivo en el etilómetro y no está conforme. ¿Puede pedir un análisis de sangre para contrastar el resultado?
-  options:
-    - right: Sí, y lo pagará usted si resulta positivo.
-    - wrong: No, eso tiene que ordenarlo un juez.
-    - wrong: Sí, y es gratuito sea cual sea el resultado.
-  explanation: >-
-    El propio conductor puede solicitar la prueba de contraste, sin orden judicial. Debe depositar antes
-    su importe, que se le devuelve si el análisis es negativo y se destina a pagarlo si confirma el
-    positivo.
-  sources: [LSV art. 14.5, RGC art. 23.3, RGC art. 23.4]
 
 - id: estado-conductor-023
   section: Controles y sanciones
@@ -263,9 +271,9 @@
     - right: 0,60 mg/l.
     - wrong: 0,25 mg/l.
   explanation: >-
-    Por encima de 0,60 mg/l en aire, o de 1,2 g/l en sangre, basta la cifra para que haya delito.
-    Superar 0,25 mg/l es una infracción muy grave, y 0,50 mg/l es el umbral por encima del cual, como
-    norma general, se pierden más puntos.
+    Por encima de 0,60 mg/l en aire, o de 1,2 g/l en sangre, basta la cifra para que haya delito. Superar
+    0,25 mg/l es una infracción muy grave, y 0,50 mg/l es el umbral por encima del cual, como norma
+    general, se pierden más puntos.
   sources: [CP art. 379.2, LSV art. 77.c, LSV anexo II.1]
 
 - id: estado-conductor-024
@@ -273,211 +281,214 @@
   text: Un motorista circula en zigzag, claramente afectado por la bebida, y da 0,50 mg/l en aire. ¿Puede haber cometido un delito?
   options:
     - wrong: No, porque no supera los 0,60 mg/l.
-    - wrong: No, salvo que cause un accidente.
+    - wrong: Sí, porque todo positivo es un delito.
     - right: Sí, por conducir bajo la influencia del alcohol.
   explanation: >-
     Hay dos formas de cometer este delito: superar 0,60 mg/l o conducir influido por el alcohol o las
-    drogas, sea cual sea la tasa. Si se prueba que la bebida afectaba a la conducción, no hace falta que
-    haya ocurrido un accidente.
+    drogas, sea cual sea la tasa. Un positivo más bajo, sin que se pruebe esa influencia, se queda en
+    infracción muy grave.
   sources: [CP art. 379.2]
-
-- id: estado-conductor-025
-  section: Controles y sanciones
-  text: Si da positivo en las pruebas de alcoholemia, ¿pueden los agentes inmovilizar su motocicleta?
-  options:
-    - wrong: No, salvo que la tasa constituya un delito.
-    - right: Sí, salvo que se haga cargo otra persona habilitada.
-    - wrong: No, si paga la multa en el acto.
-  explanation: >-
-    Un resultado positivo basta para inmovilizar el vehículo, aunque no llegue a ser delito, porque se
-    trata de impedir que ese conductor siga circulando. Pagar no lo evita; sí puede llevarse la moto
-    otra persona con permiso y en condiciones.
-  sources: [RGC art. 25.1, LSV art. 104.1.d]
-
-- id: estado-conductor-026
-  section: Controles y sanciones
-  text: ¿Cómo comprueban normalmente los agentes, en un control, si un conductor ha tomado drogas?
-  options:
-    - wrong: Con una muestra de orina.
-    - right: Con una muestra de saliva.
-    - wrong: Con el aire espirado.
-  explanation: >-
-    Se hace una prueba de saliva con un dispositivo autorizado y después se analiza una muestra, también
-    de saliva. El aire espirado sirve para medir el alcohol, y los análisis clínicos quedan para el
-    contraste o para casos justificados.
-  sources: [LSV art. 14.3, LSV art. 14.5]
+  frequent: true
 
 - id: estado-conductor-027
   section: Controles y sanciones
   text: En un control preventivo, las pruebas de detección de drogas son obligatorias para...
   options:
     - right: todo conductor requerido, tenga o no síntomas.
-    - wrong: quien muestre síntomas, y nadie más.
-    - wrong: quien dé positivo en alcohol, y nadie más.
+    - wrong: quien presente síntomas, exclusivamente.
+    - wrong: quien dé positivo en alcohol, exclusivamente.
   explanation: >-
     Las pruebas de drogas obligan en los mismos casos que las de alcohol, incluidos los controles
     preventivos. Son independientes entre sí: el agente puede pedirlas aunque el conductor parezca estar
     bien y haya dado cero en el etilómetro.
   sources: [LSV art. 14.2, RGC art. 28.1.b, RGC art. 28.1.d]
-
-- id: estado-conductor-028
-  section: Controles y sanciones
-  text: Cuando no llega a ser delito, conducir con presencia de drogas en el organismo se sanciona con...
-  options:
-    - wrong: 500 euros y la pérdida de 4 puntos.
-    - wrong: 200 euros y la pérdida de 3 puntos.
-    - right: 1.000 euros y la pérdida de 6 puntos.
-  explanation: >-
-    Es una infracción muy grave con una multa mayor que la habitual: 1.000 euros y 6 puntos, sin
-    escalones según la cantidad. Los 500 euros y 4 puntos corresponden al tramo más bajo de los
-    positivos por alcohol.
-  sources: [LSV art. 77.c, LSV art. 80.1, LSV art. 80.2.a, LSV anexo II.1, LSV anexo II.2]
+  frequent: true
 
 - id: estado-conductor-029
   section: Drogas
   text: Fumó cannabis en una fiesta. Ya no nota sus efectos, pero la droga sigue en su organismo. ¿Puede conducir?
   options:
     - right: No, está prohibida su mera presencia.
-    - wrong: Sí, si no supera la tasa permitida.
-    - wrong: Sí, porque lo que se prohíbe es tener síntomas.
+    - wrong: Sí, por debajo de la tasa máxima fijada para esa droga.
+    - wrong: No, salvo que hayan pasado 24 horas.
   explanation: >-
-    Para las drogas no existe una tasa permitida como la del alcohol. Circular con ellas en el organismo
-    ya es una infracción muy grave, se noten o no sus efectos; si además influyen en la conducción, es
-    un delito.
+    Para las drogas no existe una tasa permitida ni un plazo de espera. Circular con ellas en el
+    organismo ya es una infracción muy grave, se noten o no sus efectos; si además influyen en la
+    conducción, es un delito.
   sources: [LSV art. 14.1, LSV art. 77.c, CP art. 379.2]
 
-- id: estado-conductor-030
+- id: estado-conductor-104
   section: Drogas
-  text: ¿Qué efecto es característico del cannabis en un conductor?
+  text: ¿Qué efecto tienen en común muchas drogas, sean depresoras, estimulantes o alucinógenas?
   options:
-    - right: Retrasa las reacciones y altera el cálculo de distancias.
-    - wrong: Mejora la concentración, porque relaja.
-    - wrong: Quita el sueño y oculta el cansancio durante horas.
+    - right: Alteran la percepción del tiempo y del espacio.
+    - wrong: Producen somnolencia desde el primer momento.
+    - wrong: Aumentan la percepción del riesgo.
   explanation: >-
-    El cannabis adormece, hace reaccionar más tarde y cambia la percepción del tiempo, las distancias y
-    los colores. La relajación que produce no es concentración, y ocultar el cansancio es propio de los
-    estimulantes.
+    Aunque unas adormecen y otras excitan, muchas hacen calcular mal tiempos, distancias y velocidades, y
+    ninguna es segura para conducir. La percepción del riesgo no aumenta, sino que disminuye: se ve menos
+    peligro del que hay.
+  frequent: true
 
 - id: estado-conductor-031
   section: Drogas
   text: El conductor que ha consumido cocaína tiende a comportarse de forma...
   options:
-    - wrong: lenta, insegura y adormilada.
-    - wrong: más atenta y más precisa.
+    - wrong: pasiva y somnolienta.
+    - wrong: temerosa e indecisa.
     - right: impulsiva y competitiva.
   explanation: >-
     La cocaína es un estimulante que provoca euforia y exceso de confianza. Quien la toma cree conducir
     mejor, pero valora peor el riesgo, se pica con otros conductores y decide sin pensar. La lentitud es
     típica de las sustancias depresoras.
 
-- id: estado-conductor-032
-  section: Drogas
-  text: ¿Qué peligro tiene tomar anfetaminas para aguantar un viaje largo en moto?
-  options:
-    - wrong: Dan mucho sueño desde el primer momento.
-    - wrong: Vuelven al conductor lento e indeciso.
-    - right: Ocultan el cansancio, que luego aparece de golpe.
-  explanation: >-
-    Las anfetaminas no descansan el cuerpo: tapan la fatiga con euforia. Cuando pasa el efecto, el
-    agotamiento acumulado llega de repente y puede sorprender en plena marcha. Mientras dura, se conduce
-    con más riesgo, no con más cautela.
-
 - id: estado-conductor-033
   section: Drogas
   text: De noche, un conductor que ha tomado éxtasis...
   options:
-    - wrong: ve mejor, porque tiene las pupilas dilatadas.
-    - wrong: ve con normalidad, aunque oye peor.
+    - wrong: ve mejor, al dilatarse sus pupilas.
+    - wrong: tolera mejor los faros y pierde visión lateral.
     - right: se deslumbra más y puede sufrir ilusiones ópticas.
   explanation: >-
     El éxtasis aumenta la sensibilidad a la luz y altera la percepción, con destellos o imágenes
     engañosas. Las pupilas dilatadas no ayudan: hacen que los faros cieguen más. También dificulta la
     concentración y deja un fuerte agotamiento.
 
-- id: estado-conductor-035
-  section: Medicamentos, salud y emociones
-  text: ¿Puede afectar a la conducción un antigripal o un producto de herbolario que se vende sin receta?
+- id: estado-conductor-105
+  section: Drogas
+  text: Mientras duran los efectos del éxtasis, el conductor suele experimentar...
   options:
-    - right: Sí, algunos dan sueño o restan reflejos.
-    - wrong: No, si se respeta la dosis del prospecto.
-    - wrong: No, los que afectan exigen receta.
+    - right: dificultad para concentrarse.
+    - wrong: un gran agotamiento físico.
+    - wrong: relajación muscular y sueño.
   explanation: >-
-    Que un producto se venda sin receta o sea de origen natural no lo hace inofensivo. Algunos
-    antigripales, analgésicos y plantas relajantes adormecen incluso en la dosis normal, por lo que
-    conviene leer el prospecto y preguntar en la farmacia.
+    El éxtasis es un estimulante: mientras actúa hay euforia y no se nota el cansancio, pero cuesta
+    mantener la atención y concentrarse. El agotamiento y el sueño llegan después, cuando el efecto
+    desaparece.
 
 - id: estado-conductor-036
   section: Medicamentos, salud y emociones
   text: Va a empezar un tratamiento con un medicamento nuevo y usa la moto a diario. ¿Qué debe hacer?
   options:
     - right: Preguntar al médico si puede conducir.
-    - wrong: Tomar media dosis los días en que tenga que conducir.
-    - wrong: Guiarse por cómo le sentó a un conocido.
+    - wrong: Tomar media dosis antes de conducir.
+    - wrong: Dejar de conducir, porque todo medicamento lo impide.
   explanation: >-
     El médico o el farmacéutico pueden indicar si el fármaco afecta a la conducción, y el prospecto
-    también lo advierte. El efecto cambia de una persona a otra, y variar la dosis por cuenta propia
-    pone en riesgo la salud y la seguridad.
+    también lo advierte. Muchos no influyen, así que no hay que renunciar a la moto por sistema, y variar
+    la dosis por cuenta propia es peligroso.
+  frequent: true
 
-- id: estado-conductor-037
+- id: estado-conductor-106
   section: Medicamentos, salud y emociones
-  text: Un tranquilizante recetado por su médico le deja adormilado. ¿Le está permitido conducir en ese estado?
+  text: ¿Afecta un mismo medicamento, a igual dosis, del mismo modo a todos los conductores?
   options:
-    - right: No, aunque se lo hayan recetado.
-    - wrong: Sí, si lleva consigo la receta.
-    - wrong: Sí, por vías urbanas y a velocidad reducida.
+    - wrong: Sí; su efecto depende solo de la dosis.
+    - wrong: Sí, a igualdad de peso corporal.
+    - right: No; influyen la edad, la costumbre y el estado físico.
   explanation: >-
-    Un medicamento prescrito solo es compatible con la conducción si se está en condiciones de llevar el
-    vehículo con diligencia y sin distracción. Si altera el estado físico o mental necesario para
-    circular sin peligro, la receta no sirve de excusa.
+    La misma pastilla puede dejar igual a una persona y adormecer a otra, según su edad, lo habituada que
+    esté, su cansancio o lo demás que tome. El peso es solo un factor más, y no sirve guiarse por cómo le
+    sentó a un conocido.
+
+- id: estado-conductor-107
+  section: Medicamentos, salud y emociones
+  text: Los analgésicos, ¿pueden disminuir la capacidad para conducir?
+  options:
+    - right: 'Sí, pero no todos: algunos dan sueño o restan concentración.'
+    - wrong: No; al quitar el dolor, mejoran la atención y los reflejos.
+    - wrong: Sí, pero solo al mezclarlos con alcohol.
+  explanation: >-
+    Los analgésicos son los medicamentos contra el dolor. Algunos, sobre todo los más potentes, causan
+    por sí solos somnolencia, mareo o falta de concentración. Tomarlos sin control, o en más dosis de la
+    indicada, aumenta el riesgo de accidente.
+  frequent: true
+
+- id: estado-conductor-108
+  section: Medicamentos, salud y emociones
+  text: Los efectos de un ansiolítico o tranquilizante sobre la conducción pueden parecerse a los...
+  options:
+    - wrong: 'de la cafeína: nerviosismo y falta de sueño.'
+    - right: 'del alcohol: somnolencia y reacciones lentas.'
+    - wrong: 'de un descanso: menos tensión y mejores reflejos.'
+  explanation: >-
+    Los tranquilizantes frenan el sistema nervioso, igual que el alcohol, y pueden ser tan peligrosos
+    como él. Calmar los nervios no mejora los reflejos. Tener receta no autoriza a circular si el
+    medicamento impide hacerlo con seguridad.
   sources: [LSV art. 14.1, RGC art. 27.1]
-
-- id: estado-conductor-038
-  section: Medicamentos, salud y emociones
-  text: Si toma una cerveza mientras sigue un tratamiento con antihistamínicos para la alergia...
-  options:
-    - wrong: los efectos de ambos se compensan.
-    - right: la somnolencia puede multiplicarse.
-    - wrong: no hay riesgo mientras no supere la tasa legal.
-  explanation: >-
-    Muchos antihistamínicos ya dan sueño por sí solos, y el alcohol refuerza ese efecto en lugar de
-    contrarrestarlo. La mezcla puede impedir conducir con seguridad aunque la tasa de alcohol quede muy
-    por debajo del límite.
 
 - id: estado-conductor-039
   section: Medicamentos, salud y emociones
   text: Tiene un fuerte resfriado y no toma ninguna medicación. ¿Puede verse afectada su forma de conducir?
   options:
     - right: Sí, el malestar adormece y resta atención.
-    - wrong: No, el riesgo está en los medicamentos.
-    - wrong: No, salvo que tenga fiebre alta.
+    - wrong: No; el riesgo del resfriado está en los medicamentos.
+    - wrong: No, a menos que tenga fiebre alta.
   explanation: >-
-    Una enfermedad leve también cuenta, haya fiebre o no. El resfriado produce somnolencia y dificulta
-    la concentración, y con cada estornudo se recorren bastantes metros sin ver la vía. Si el malestar
-    es fuerte, es mejor dejar la moto.
+    Una enfermedad leve también cuenta, haya fiebre o no. El resfriado produce somnolencia y dificulta la
+    concentración, y con cada estornudo se recorren bastantes metros sin ver la vía. Si el malestar es
+    fuerte, es mejor dejar la moto.
+
+- id: estado-conductor-109
+  section: Medicamentos, salud y emociones
+  text: ¿Qué riesgo supone para un conductor alérgico una serie de estornudos?
+  options:
+    - right: Pierde la concentración y deja de ver la vía unos segundos.
+    - wrong: Es mínimo, porque no llega a cerrar los ojos.
+    - wrong: Ninguno; el riesgo está en la medicación.
+  explanation: >-
+    Al estornudar se cierran los ojos y se sacude el cuerpo, y con varios estornudos seguidos se recorren
+    muchos metros sin atender a la vía. La alergia es un riesgo por sí misma, aparte del sueño que pueda
+    dar su tratamiento.
+
+- id: estado-conductor-110
+  section: Medicamentos, salud y emociones
+  text: Si padece una enfermedad, ¿cuándo conviene preguntar al médico si puede conducir?
+  options:
+    - wrong: Solo cuando precisa tratamiento.
+    - right: Tanto si es crónica como si es pasajera.
+    - wrong: Solo al renovar el permiso, en el reconocimiento.
+  explanation: >-
+    Una dolencia pasajera, como una gripe o un vértigo, puede restar tanta capacidad como una crónica,
+    haya tratamiento o no. El médico dirá qué precauciones tomar; en la fase aguda, cuando los síntomas
+    son más fuertes, no se debe conducir.
 
 - id: estado-conductor-040
   section: Medicamentos, salud y emociones
   text: ¿Cómo suele influir una depresión en la conducción?
   options:
-    - wrong: La hace más segura, porque se va más despacio.
+    - wrong: La vuelve más lenta y, por tanto, más segura.
     - right: Reduce la atención y hace más lentas las decisiones.
-    - wrong: No influye, al no ser una dolencia física.
+    - wrong: Influye solo a través de su medicación.
   explanation: >-
     Quien sufre una depresión tiende a quedarse absorto en sus pensamientos, pasa por alto señales o
-    peligros y decide con más lentitud. Además, su tratamiento puede dar sueño, así que debe consultar
-    al médico si puede conducir.
+    peligros y decide con más lentitud. Además, su tratamiento puede dar sueño, así que debe consultar al
+    médico si puede conducir.
+
+- id: estado-conductor-111
+  section: Medicamentos, salud y emociones
+  text: Un nivel alto de estrés hace que la conducción sea...
+  options:
+    - right: más temeraria, y que la fatiga aparezca antes.
+    - wrong: más temeraria, y que la fatiga se retrase.
+    - wrong: más atenta, y que la fatiga se retrase.
+  explanation: >-
+    El estrés vuelve al conductor impaciente y agresivo: corre más, se acerca demasiado y respeta menos
+    las normas. Esa tensión continua no lo mantiene más atento, sino que lo agota y adelanta el
+    cansancio.
+  frequent: true
 
 - id: estado-conductor-041
   section: Medicamentos, salud y emociones
-  text: Acaba de tener una fuerte discusión y está muy alterado. ¿Es aconsejable salir en moto para relajarse?
+  text: Acaba de tener una fuerte discusión y está muy alterado. ¿Es aconsejable ponerse a conducir?
   options:
     - right: No, es mejor calmarse antes.
-    - wrong: Sí, porque la tensión mejora los reflejos.
-    - wrong: Sí, si elige una carretera con poco tráfico.
+    - wrong: Sí; la tensión disminuye el tiempo de reacción.
+    - wrong: Sí; conducir ayuda a serenarse.
   explanation: >-
-    El enfado y el estrés ocupan la mente, empeoran la concentración y empujan a una conducción más
-    brusca e imprudente, también en una carretera vacía. Además, la tensión hace que el cansancio llegue
-    antes.
+    El enfado ocupa la mente, empeora la concentración y empuja a una conducción más brusca e imprudente.
+    Ni mejora los reflejos ni se pasa conduciendo: si surge en marcha, lo correcto es parar hasta
+    recuperar la calma.
 
 - id: estado-conductor-042
   section: Fatiga
@@ -490,30 +501,20 @@
     El tiempo de reacción depende de la persona: lo alargan una digestión pesada, la fatiga, el alcohol,
     las drogas o la edad avanzada. El firme mojado y los neumáticos gastados aumentan la distancia de
     frenado, que empieza cuando ya se ha reaccionado.
+  frequent: true
 
 - id: estado-conductor-043
   section: Fatiga
   text: Cuando un motorista está fatigado, sus movimientos sobre los mandos se vuelven...
   options:
-    - wrong: más rápidos, porque baja su tiempo de reacción.
+    - wrong: más bruscos, porque disminuye su tiempo de reacción.
     - right: más lentos y menos precisos.
-    - wrong: más suaves y regulares.
+    - wrong: más lentos, pero igual de precisos.
   explanation: >-
     La fatiga reduce la atención y la precisión, y hace que se tarde más en responder: el tiempo de
     reacción aumenta, no disminuye. En moto eso se traduce en frenadas tardías, cambios de marcha torpes
     y curvas mal trazadas.
-
-- id: estado-conductor-044
-  section: Fatiga
-  text: Le quedan 40 kilómetros para llegar y se nota muy cansado. ¿Qué debe hacer?
-  options:
-    - wrong: Levantar la pantalla del casco para despejarse.
-    - right: Parar en un lugar seguro y descansar.
-    - wrong: Seguir más despacio, pegado a la derecha.
-  explanation: >-
-    Lo único que quita la fatiga es el descanso. El aire en la cara despeja apenas un momento, y rodar
-    más despacio no devuelve la atención perdida. Estar cerca del destino invita a aguantar justo cuando
-    más cansancio se acumula.
+  frequent: true
 
 - id: estado-conductor-045
   section: Fatiga
@@ -526,13 +527,14 @@
     La fatiga empieza antes de que se note, así que conviene descansar de 20 a 30 minutos al menos cada
     dos horas o 200 kilómetros. Tres o cuatro horas seguidas son demasiadas; en moto, con viento, frío o
     calor, suele ser buena idea parar incluso antes.
+  frequent: true
 
 - id: estado-conductor-046
   section: Fatiga
   text: En ruta, nota los ojos pesados, el cuello rígido y necesita cambiar de postura a cada rato. ¿Es motivo para hacer una parada?
   options:
-    - wrong: No, son molestias sin relación con la fatiga.
-    - wrong: No, si lleva menos de dos horas conduciendo.
+    - wrong: No; basta con corregir la postura en marcha.
+    - wrong: No, hasta cumplir dos horas de conducción.
     - right: Sí, son avisos de que la fatiga ya ha aparecido.
   explanation: >-
     Los ojos cansados, la rigidez, los cambios continuos de postura y la irritabilidad son síntomas
@@ -541,15 +543,27 @@
 
 - id: estado-conductor-047
   section: Fatiga
-  text: En un viaje con lluvia, viento y tráfico denso, los descansos deben ser...
+  text: En un viaje con lluvia y viento por una vía saturada, los descansos deben ser...
   options:
     - right: más frecuentes, porque la fatiga llega antes.
-    - wrong: menos frecuentes, porque la tensión evita la fatiga.
-    - wrong: los mismos, porque la fatiga depende de los kilómetros.
+    - wrong: menos frecuentes, porque se circula a menor velocidad.
+    - wrong: los de siempre, cada 200 kilómetros.
   explanation: >-
     El tráfico intenso, la lluvia o el viento exigen atención y esfuerzo continuos, y agotan antes; en
-    esos casos hay que descansar más a menudo. La tensión no evita el cansancio, sino que lo acelera,
-    aunque se hayan hecho pocos kilómetros.
+    esos casos hay que descansar más a menudo, aunque se vaya despacio y se hayan hecho pocos kilómetros.
+
+- id: estado-conductor-112
+  section: Fatiga
+  text: ¿Cuál de estas circunstancias adelanta la aparición de la fatiga?
+  options:
+    - wrong: Hacer comidas ligeras en vez de una abundante.
+    - right: Ingerir alcohol o estar en baja forma física.
+    - wrong: Interrumpir a menudo el viaje.
+  explanation: >-
+    El alcohol, las comidas copiosas y la poca resistencia física hacen que el cansancio llegue antes y
+    restan seguridad. Comer ligero, beber agua y parar a menudo son precisamente las formas de
+    retrasarlo.
+  frequent: true
 
 - id: estado-conductor-048
   section: Sueño
@@ -563,65 +577,79 @@
     tarde. El sueño no es solo un peligro nocturno: después de comer también conviene evitar los
     trayectos largos.
 
-- id: estado-conductor-049
+- id: estado-conductor-113
   section: Sueño
-  text: ¿Es posible dormirse unos segundos sobre la moto sin llegar a darse cuenta?
+  text: Con somnolencia, el tiempo de reacción del conductor...
   options:
-    - wrong: No, tener que guardar el equilibrio lo impide.
-    - right: Sí, es lo que se llama un microsueño.
-    - wrong: No, si se ha tomado café.
+    - right: aumenta, aunque no llegue a dormirse.
+    - wrong: disminuye, igual que su atención.
+    - wrong: no varía mientras mantenga los ojos abiertos.
   explanation: >-
-    Los microsueños duran unos segundos y suelen pasar inadvertidos, pero en ese tiempo la moto recorre
-    decenas de metros sin control. Ni el equilibrio ni el café los evitan: el café solo disimula un rato
-    la falta de sueño.
-
-- id: estado-conductor-050
-  section: Sueño
-  text: La somnolencia aparece con más facilidad al circular por...
-  options:
-    - right: una vía recta y monótona, con poco tráfico.
-    - wrong: una carretera de curvas variadas.
-    - wrong: una zona urbana con cruces y semáforos.
-  explanation: >-
-    Cuando el paisaje no cambia y apenas hay que actuar sobre los mandos, el cerebro recibe pocos
-    estímulos y se adormece, más aún con calor. Las curvas y los cruces pueden cansar, pero obligan a
-    mantenerse activo.
+    El sueño hace más lentas las respuestas mucho antes de cerrar los ojos. Que el tiempo de reacción
+    aumente es malo: significa que se tarda más en frenar o en esquivar. Lo que disminuye es la capacidad
+    de reacción.
 
 - id: estado-conductor-051
   section: Distracciones
   text: La mayoría de las distracciones al conducir tienen su origen en...
   options:
-    - wrong: la publicidad y el paisaje.
-    - wrong: el exceso de señales en la vía.
+    - wrong: los elementos del entorno, como la publicidad.
+    - wrong: el diseño y la señalización de la vía.
     - right: el estado y la conducta del conductor.
   explanation: >-
     El entorno también distrae, pero lo más frecuente es que la causa esté en la propia persona: el
     móvil, las preocupaciones, las prisas o el cansancio. Por eso la mayoría de las distracciones se
     pueden evitar.
+  frequent: true
+
+- id: estado-conductor-114
+  section: Distracciones
+  text: ¿Favorece las distracciones circular por un recorrido muy conocido?
+  options:
+    - wrong: No; las favorecen los recorridos desconocidos.
+    - wrong: No; conocer la vía deja más atención para el tráfico.
+    - right: Sí, y también lo hace un tráfico demasiado complejo.
+  explanation: >-
+    La atención falla por los dos extremos. En una vía muy familiar se conduce de memoria y la mente se
+    va a otra parte; con un tráfico muy complejo hay más información de la que se puede atender, y algo
+    se escapa.
 
 - id: estado-conductor-052
   section: Distracciones
   text: ¿Puede conducir su motocicleta escuchando música con un auricular bajo el casco?
   options:
-    - wrong: Sí, si deja libre el otro oído.
+    - wrong: Sí, con el otro oído libre.
     - right: No, en ningún tipo de vía.
-    - wrong: Sí, si es inalámbrico.
+    - wrong: No, salvo que sea inalámbrico.
   explanation: >-
-    Está prohibido conducir con auriculares conectados a un móvil o a un reproductor, sean uno o dos,
-    con cable o sin él, porque aíslan y restan atención. Un auricular suelto no es un intercomunicador
+    Está prohibido conducir con auriculares conectados a un móvil o a un reproductor, sean uno o dos, con
+    cable o sin él, porque aíslan y restan atención. Un auricular suelto no es un intercomunicador
     integrado en el casco.
   sources: [RGC art. 18.2, LSV art. 13.3]
+
+- id: estado-conductor-115
+  section: Distracciones
+  text: ¿Puede un aspirante al permiso de la clase A2 conducir con un auricular conectado a un receptor de sonido?
+  options:
+    - wrong: No, ni siquiera para oír al profesor o al examinador, que deben usar señales.
+    - right: No, salvo para recibir instrucciones en las clases y en el examen de circulación.
+    - wrong: Sí, para cualquier uso, mientras vaya acompañado por su profesor.
+  explanation: >-
+    La prohibición de los auriculares tiene una excepción para el aprendizaje: las clases y la prueba en
+    vías abiertas al tráfico, en las que el alumno va solo en la moto y recibe así las indicaciones. No
+    ampara oír música ni atender llamadas.
+  sources: [RGC art. 18.2]
 
 - id: estado-conductor-053
   section: Distracciones
   text: ¿Está permitido oír las indicaciones del navegador por un dispositivo inalámbrico homologado e integrado en el casco?
   options:
     - wrong: No, se considera un auricular prohibido.
-    - wrong: No, salvo en las prácticas de la autoescuela.
+    - wrong: No, fuera de las clases de la autoescuela.
     - right: Sí, siempre que no afecte a la seguridad.
   explanation: >-
-    Los dispositivos inalámbricos certificados u homologados e integrados en el casco son una excepción
-    a la prohibición de los auriculares. Cualquier motorista puede usarlos para navegación o
+    Los dispositivos inalámbricos certificados u homologados e integrados en el casco son una excepción a
+    la prohibición de los auriculares. Cualquier motorista puede usarlos para navegación o
     intercomunicación, si no comprometen la seguridad.
   sources: [RGC art. 18.2.a, LSV art. 13.3]
   reform: true
@@ -630,26 +658,12 @@
   section: Distracciones
   text: Según el Reglamento General de Circulación, ¿para qué puede usarse en marcha un dispositivo inalámbrico homologado integrado en el casco?
   options:
-    - wrong: Para música y radio, a un volumen moderado.
-    - wrong: Para llamar a emergencias, y nada más.
+    - wrong: Para oír música a volumen moderado.
+    - wrong: Para cualquier uso que no precise las manos.
     - right: Solo para intercomunicación o navegación.
   explanation: >-
     La excepción cubre exclusivamente dos fines: comunicarse, por ejemplo con el pasajero o con otros
     motoristas, y recibir las indicaciones de la ruta. Escuchar música o la radio no figura entre ellos,
     aunque el aparato lo haga posible.
   sources: [RGC art. 18.2.a]
-  reform: true
-
-- id: estado-conductor-055
-  section: Distracciones
-  text: Para hablar sin soltar el manillar, un motorista se encaja el móvil entre el casco y la cabeza. ¿Es correcto?
-  options:
-    - wrong: Sí, porque mantiene las manos libres.
-    - right: No, es una infracción grave.
-    - wrong: No es aconsejable, pero no está prohibido.
-  explanation: >-
-    Desde marzo de 2022, la ley cita expresamente como infracción grave, con pérdida de puntos, usar el
-    móvil ajustado entre el casco y la cabeza. Tener las manos libres no lo convierte en un dispositivo
-    autorizado.
-  sources: [LSV art. 76.g, LSV anexo II.20]
   reform: true
