@@ -1,6 +1,50 @@
+- id: luces-advertencias-019
+  section: Cruce y carretera
+  text: A mediodía y con el cielo despejado, ¿en qué vías debe llevar encendida la luz de corto alcance o cruce una motocicleta?
+  options:
+    - right: En todas, urbanas e interurbanas.
+    - wrong: En las interurbanas únicamente.
+    - wrong: En túneles y carriles reversibles únicamente.
+  explanation: >-
+    Las motocicletas llevan la luz de cruce durante el día en cualquier vía, también en ciudad y con sol, y
+    con ella se encienden las de posición. Limitarla de día a los túneles y a ciertos carriles especiales es
+    la regla de los turismos.
+  sources: [RGC art. 104.a]
+  frequent: true
+
+- id: luces-advertencias-050
+  section: Avisar de las maniobras
+  text: ¿Qué advierte el motorista que circula delante de usted si mantiene el brazo en esta posición?
+  picture:
+    name: rider-arm-level
+    alt: Motorista visto por detrás, con el brazo izquierdo extendido en horizontal y la palma hacia abajo.
+  options:
+    - right: Que va a desplazarse a la izquierda.
+    - wrong: Que va a desplazarse a la derecha.
+    - wrong: Que va a frenar de modo considerable.
+  explanation: >-
+    El brazo horizontal, con la palma hacia abajo, anuncia un desplazamiento hacia el lado que señala la mano,
+    en este caso el izquierdo. Para avisar de una frenada habría que moverlo de arriba abajo.
+  sources: [RGC art. 109.2.a]
+  frequent: true
+
+- id: luces-advertencias-030
+  section: No deslumbrar
+  text: De noche, un turismo se acerca de frente y no quita la luz de largo alcance. ¿Debe usted sustituir la de su motocicleta por la de corto alcance?
+  options:
+    - wrong: No, hasta que el turismo cambie de luz.
+    - wrong: Sí, pero solo después de que él cambie la suya.
+    - right: Sí, aunque el otro conductor incumpla la norma.
+  explanation: >-
+    Hay que pasar a la luz de cruce en cuanto se pueda deslumbrar, sin esperar a que el otro cumpla su
+    obligación. El faro de una moto también ciega, y con los dos conductores deslumbrados el riesgo es mucho
+    mayor.
+  sources: [RGC art. 102.1]
+  frequent: true
+
 - id: luces-advertencias-001
   section: Luces obligatorias
-  text: ¿Cuál de estas luces debe tener obligatoriamente una motocicleta de dos ruedas?
+  text: ¿De cuál de estas luces debe estar provista obligatoriamente una motocicleta de dos ruedas?
   options:
     - wrong: La antiniebla trasera.
     - wrong: La de estacionamiento.
@@ -13,15 +57,16 @@
 
 - id: luces-advertencias-002
   section: Luces obligatorias
-  text: ¿Puede una motocicleta de 125 cm³ estar equipada con dos luces de cruce?
+  text: ¿Puede una motocicleta de 125 centímetros cúbicos estar dotada de dos luces de corto alcance o cruce?
   options:
     - right: Sí, puede llevar una o dos.
     - wrong: No, hasta 125 cm³ lleva una sola luz de cruce.
-    - wrong: No, salvo que se le acople un sidecar.
+    - wrong: Sí, y es obligatorio que lleve las dos.
   explanation: >-
     Las motocicletas pueden tener una o dos luces de cruce, igual que de carretera o de posición. El número no
     depende de la cilindrada, y tampoco hace falta llevar sidecar para montar dos.
   sources: [RGVeh anexo X.2]
+  frequent: true
 
 - id: luces-advertencias-003
   section: Luces obligatorias
@@ -49,10 +94,11 @@
     Es el catadióptrico trasero, que refleja la luz de otros vehículos y hace visible la moto aunque esté
     apagada. Es obligatorio; los opcionales son los laterales. La luz de matrícula no es roja, sino blanca.
   sources: [RGVeh art. 16.2, RGVeh anexo X.1.16, RGVeh anexo X.2]
+  frequent: true
 
 - id: luces-advertencias-005
   section: Luces obligatorias
-  text: El catadióptrico trasero de una motocicleta debe ser...
+  text: El catadióptrico posterior de una motocicleta debe ser...
   options:
     - wrong: rojo y triangular.
     - wrong: amarillo auto y no triangular.
@@ -65,7 +111,7 @@
 
 - id: luces-advertencias-006
   section: Luces obligatorias
-  text: ¿Debe tener una motocicleta una luz que ilumine la placa de matrícula?
+  text: ¿Debe estar provista una motocicleta de una luz que ilumine la placa posterior de matrícula?
   options:
     - right: Sí, de color blanco.
     - wrong: Sí, de color rojo, por ir detrás.
@@ -74,6 +120,7 @@
     La luz de la placa de matrícula es obligatoria y blanca, aunque vaya detrás. Que la placa sea reflectante
     no la sustituye: debe ir iluminada de noche, en los túneles y cuando hay mala visibilidad.
   sources: [RGVeh art. 16.2, RGVeh anexo X.2, RGC art. 103]
+  frequent: true
 
 - id: luces-advertencias-007
   section: Luces obligatorias
@@ -99,21 +146,23 @@
     distingue de las demás luces. El amarillo selectivo es otro tono, propio de algunas luces antiniebla
     delanteras.
   sources: [RGVeh anexo X.2]
+  frequent: true
 
 - id: luces-advertencias-009
   section: Luces obligatorias
   text: La luz de frenado de una motocicleta debe encenderse al accionar...
   options:
     - right: cualquiera de los dos frenos.
-    - wrong: el freno trasero, pero no el delantero.
-    - wrong: los dos frenos a la vez, no uno solo.
+    - wrong: el freno trasero exclusivamente.
+    - wrong: los dos frenos a la vez.
   explanation: >-
     Esta luz avisa a quien circula detrás de que se está usando el freno de servicio, y tanto el delantero
     como el trasero lo son. Si se enciende con uno y no con el otro, hay una avería que debe repararse.
   sources: [RGVeh anexo X.1.10]
+  frequent: true
 
 - id: luces-advertencias-010
-  section: Luces obligatorias
+  section: Con sidecar, tres o cuatro ruedas
   text: Además de las que lleve la propia motocicleta, ¿cuántas luces de frenado debe tener el sidecar?
   options:
     - right: Solo una.
@@ -139,7 +188,7 @@
 
 - id: luces-advertencias-012
   section: Luces opcionales y prohibidas
-  text: ¿Es obligatorio que una motocicleta esté equipada con luces antiniebla?
+  text: ¿Es obligatorio que una motocicleta esté dotada de alumbrado de niebla?
   options:
     - wrong: Sí, con la trasera; la delantera es opcional.
     - wrong: Sí, con la delantera; la trasera es opcional.
@@ -148,6 +197,7 @@
     Una motocicleta puede llevar las dos luces antiniebla, una de ellas o ninguna. La confusión viene de los
     turismos, en los que la trasera es obligatoria y la delantera, opcional.
   sources: [RGVeh art. 17.2, RGVeh art. 16.1, RGVeh anexo X.2]
+  frequent: true
 
 - id: luces-advertencias-013
   section: Luces opcionales y prohibidas
@@ -157,26 +207,28 @@
     - right: blanco o amarillo selectivo.
     - wrong: amarillo auto obligatoriamente.
   explanation: >-
-    La antiniebla delantera de una motocicleta puede ser blanca o de color amarillo selectivo. No hay que
-    confundirlo con el amarillo auto, más anaranjado, que es el de los intermitentes y los catadióptricos
+    Sin sidecar, la antiniebla delantera puede ser blanca o de color amarillo selectivo; con sidecar solo
+    puede ser blanca. El amarillo auto, más anaranjado, es el de los intermitentes y los catadióptricos
     laterales.
   sources: [RGVeh anexo X.2]
+  frequent: true
 
 - id: luces-advertencias-014
   section: Luces opcionales y prohibidas
-  text: En una motocicleta de dos ruedas, la señal de emergencia, que enciende todos los intermitentes a la vez, es un dispositivo...
+  text: En una motocicleta de dos ruedas, la señal de emergencia, que enciende a la vez todos los indicadores de dirección, es un dispositivo...
   options:
     - right: opcional, sea cual sea la cilindrada.
     - wrong: obligatorio si supera los 125 cm³.
-    - wrong: prohibido, salvo que lleve sidecar.
+    - wrong: obligatorio, igual que en los turismos.
   explanation: >-
     Las motocicletas, con sidecar o sin él, pueden llevar señal de emergencia, pero no están obligadas a
-    tenerla, y la cilindrada no influye. Eso sí, cuando la tienen, hay que usarla en los mismos casos que en
-    cualquier otro vehículo.
+    tenerla, y la cilindrada no influye. Sí es obligatoria en los turismos, los vehículos de tres ruedas y
+    los cuatriciclos no ligeros.
   sources: [RGVeh art. 17.2, RGVeh anexo X.2, RGC art. 109.2.c]
+  frequent: true
 
 - id: luces-advertencias-015
-  section: Luces opcionales y prohibidas
+  section: Con sidecar, tres o cuatro ruedas
   text: ¿Cuál de estos vehículos está obligado a disponer de señal de emergencia?
   options:
     - wrong: Una motocicleta con sidecar.
@@ -191,14 +243,15 @@
   section: Luces opcionales y prohibidas
   text: ¿Está permitido instalar una luz de marcha atrás en una motocicleta de dos ruedas sin sidecar?
   options:
-    - wrong: Sí, es opcional si es de color blanco.
+    - wrong: Sí, es opcional, como en los vehículos de tres ruedas.
     - right: No, no está entre sus luces autorizadas.
-    - wrong: Sí, si se enciende solo al retroceder.
+    - wrong: Sí, si es blanca y se enciende solo al retroceder.
   explanation: >-
     Un vehículo solo puede llevar las luces que tiene autorizadas, y la de marcha atrás no figura ni entre las
     obligatorias ni entre las opcionales de la motocicleta. Sí es opcional en los vehículos de tres ruedas y
     en los cuatriciclos no ligeros.
   sources: [RGVeh art. 15.5, RGVeh art. 16.2, RGVeh art. 17.2, RGVeh art. 17.4]
+  frequent: true
 
 - id: luces-advertencias-017
   section: Luces opcionales y prohibidas
@@ -212,55 +265,17 @@
     Puede haber uno o dos por lado, de color amarillo auto y sin forma de triángulo.
   sources: [RGVeh art. 17.2, RGVeh anexo X.2]
 
-- id: luces-advertencias-018
-  section: Luces opcionales y prohibidas
-  text: Para que se le vea mejor de noche, ¿puede añadir tiras de luces decorativas al carenado de su motocicleta?
-  options:
-    - wrong: Sí, si son fijas y no deslumbran a los demás.
-    - right: No, solo se admiten las luces reglamentarias.
-    - wrong: Sí, si son luces blancas delante y rojas detrás.
-  explanation: >-
-    Está prohibido instalar más luces que las autorizadas, aunque sean fijas, tenues o del color de las
-    originales. Los demás reconocen un vehículo y su sentido de marcha por sus luces, y las añadidas pueden
-    confundirlos.
-  sources: [RGVeh art. 15.5]
-
-- id: luces-advertencias-019
-  section: Cruce y carretera
-  text: A mediodía y con el cielo despejado, ¿en qué vías debe llevar encendida la luz de cruce una motocicleta?
-  options:
-    - right: En todas, urbanas e interurbanas.
-    - wrong: En las interurbanas, pero no en poblado.
-    - wrong: En túneles y carriles reversibles únicamente.
-  explanation: >-
-    Las motocicletas deben llevar la luz de cruce durante el día en cualquier vía, también en ciudad y con
-    sol. Limitarla de día a los túneles y a ciertos carriles especiales es la regla de los turismos.
-  sources: [RGC art. 104.a]
-
-- id: luces-advertencias-020
-  section: Túneles e inmovilizaciones
-  text: Estaciona de noche su motocicleta en una calle que no es travesía. ¿Debe dejar encendidas las luces de posición?
-  options:
-    - wrong: Sí, siempre que quede sobre la calzada.
-    - wrong: No, en poblado nunca son obligatorias.
-    - right: No, si la iluminación permite verla a distancia suficiente.
-  explanation: >-
-    En las vías urbanas que no son travesías, un vehículo estacionado puede quedar sin luces cuando la
-    iluminación permite distinguirlo a una distancia suficiente. No basta con estar en poblado: en una
-    calzada a oscuras hacen falta las de posición.
-  sources: [RGC art. 105.3, RGC art. 105.1]
-
 - id: luces-advertencias-021
   section: Cruce y carretera
-  text: ¿Cuál es la razón principal de que las motocicletas lleven la luz de cruce encendida durante el día?
+  text: ¿Cuál es la razón principal de que las motocicletas lleven el alumbrado de corto alcance encendido durante el día?
   options:
-    - wrong: Que su conductor distinga mejor los baches.
-    - wrong: Que se sepa que tienen prioridad en un cruce.
+    - wrong: Que su conductor distinga antes las irregularidades del firme.
+    - wrong: Que la vista de su conductor se fatigue menos.
     - right: Que los demás conductores las vean con más antelación.
   explanation: >-
-    Una moto tiene una silueta estrecha y pasa fácilmente inadvertida entre el tráfico. De día, el faro apenas
-    mejora lo que ve su conductor, pero ayuda a que los demás la descubran a tiempo. No le da ninguna
-    prioridad.
+    Una moto tiene una silueta estrecha y pasa fácilmente inadvertida entre el tráfico. De día, el faro
+    apenas mejora lo que ve su conductor ni le descansa la vista: sirve para que los demás la descubran a
+    tiempo.
   sources: [RGC art. 104.a]
 
 - id: luces-advertencias-022
@@ -281,7 +296,7 @@
 
 - id: luces-advertencias-023
   section: Cruce y carretera
-  text: De noche, en una vía interurbana insuficientemente iluminada y sin nadie a quien deslumbrar, la luz de carretera es obligatoria al circular a más de...
+  text: De noche, en una vía interurbana insuficientemente iluminada y sin nadie a quien deslumbrar, la luz de largo alcance es obligatoria al circular a más de...
   options:
     - right: 40 km/h.
     - wrong: 50 km/h.
@@ -290,6 +305,7 @@
     Por encima de 40 km/h hay que ver más lejos de lo que alumbra la luz de cruce, y la de carretera pasa a
     ser obligatoria. A esa velocidad o menos se puede elegir entre las dos, con tal de no deslumbrar.
   sources: [RGC art. 100.1, RGC art. 101.2.b]
+  frequent: true
 
 - id: luces-advertencias-024
   section: Cruce y carretera
@@ -321,51 +337,29 @@
 
 - id: luces-advertencias-027
   section: Cruce y carretera
-  text: Hace una parada de noche, sin bajarse de la motocicleta, para que suba un pasajero. ¿Puede dejar encendida la luz de carretera?
+  text: Efectúa una parada de noche, sin bajarse de la motocicleta, para que suba un acompañante. ¿Puede dejar encendida la luz de largo alcance?
   options:
-    - wrong: Sí, si la carretera está mal iluminada.
+    - wrong: Sí, si la carretera está insuficientemente iluminada.
     - wrong: Sí, si la parada es breve y no deslumbra.
     - right: No, nunca con el vehículo parado o estacionado.
   explanation: >-
-    La luz de carretera está prohibida siempre que el vehículo esté parado o estacionado, por oscura y
-    solitaria que sea la vía. Para señalar la presencia de la moto se usan las luces de posición.
-  sources: [RGC art. 100.2, RGC art. 105.1]
+    La luz de carretera está prohibida con el vehículo parado o estacionado, por oscura y solitaria que sea
+    la vía. Recoger a alguien es una parada. Distinto es detenerse por el tráfico o ante una señal: entonces
+    se admite, si no deslumbra.
+  sources: [RGC art. 100.2, LSV anexo I.80, LSV anexo I.81]
 
 - id: luces-advertencias-028
   section: Cruce y carretera
-  text: Cuando corresponde usar la luz de carretera, ¿puede llevarse encendida a la vez la de cruce?
+  text: Cuando corresponde usar la luz de largo alcance, ¿puede llevarse encendida a la vez la de corto alcance?
   options:
     - wrong: No, al encender una debe apagarse la otra.
-    - wrong: No, salvo con niebla.
+    - wrong: Sí, y es obligatorio llevar las dos.
     - right: Sí, pueden usarse juntas.
   explanation: >-
-    La luz de carretera puede utilizarse sola o junto con la de cruce, haga el tiempo que haga. Lo que está
-    prohibido es alternarlas en forma de destellos con fines distintos de las advertencias permitidas.
+    La luz de carretera puede utilizarse sola o junto con la de cruce: ninguna de las dos formas es
+    obligatoria. Lo que está prohibido es alternarlas en forma de destellos con fines distintos de las
+    advertencias permitidas.
   sources: [RGC art. 100.1, RGC art. 100.2]
-
-- id: luces-advertencias-029
-  section: Cruce y carretera
-  text: De noche, una avería que no puede reparar en ruta deja su motocicleta con un alumbrado menos intenso. ¿A qué velocidad debe circular?
-  options:
-    - right: A la que le permita detenerse dentro de la zona iluminada.
-    - wrong: A la mitad de la velocidad máxima de la vía.
-    - wrong: A 40 km/h, sea cual sea la distancia que alumbre el faro.
-  explanation: >-
-    No hay una cifra fija: se debe reducir la velocidad hasta poder detener la moto en el tramo que alumbra el
-    faro. Yendo más deprisa, un obstáculo aparecería cuando ya no queda espacio para frenar.
-  sources: [RGC art. 107]
-
-- id: luces-advertencias-030
-  section: No deslumbrar
-  text: De noche, un turismo se acerca de frente y no quita la luz de carretera. ¿Debe usted cambiar a la de cruce?
-  options:
-    - wrong: No, hasta que el turismo cambie de luz.
-    - wrong: No, porque un solo faro no deslumbra.
-    - right: Sí, aunque el otro conductor incumpla la norma.
-  explanation: >-
-    Hay que pasar a la luz de cruce en cuanto se pueda deslumbrar, aunque el otro incumpla su obligación. El
-    faro de una moto también ciega, y con los dos conductores deslumbrados el riesgo es mucho mayor.
-  sources: [RGC art. 102.1]
 
 - id: luces-advertencias-031
   section: No deslumbrar
@@ -381,26 +375,16 @@
 
 - id: luces-advertencias-032
   section: No deslumbrar
-  text: De noche, por una carretera sin iluminar, se acerca a un turismo que circula en su mismo sentido. ¿Puede mantener la luz de carretera?
+  text: De noche, por una carretera sin iluminar, se acerca a un turismo que circula en su mismo sentido. ¿Puede mantener la luz de largo alcance?
   options:
     - wrong: Sí, porque en el mismo sentido no deslumbra.
     - right: No, si puede deslumbrarlo por los retrovisores.
     - wrong: Sí, mientras circule usted a más de 40 km/h.
   explanation: >-
-    La luz de carretera se refleja en los espejos del vehículo de delante y ciega a su conductor, así que debe
-    sustituirse por la de cruce. Evitar el deslumbramiento está por encima de la regla de los 40 km/h.
+    La luz de carretera se refleja en los espejos del vehículo de delante y ciega a su conductor, así que se
+    cambia por la de cruce, también a más de 40 km/h. Muchos test dan como referencia ir a menos de 150
+    metros; lo que decide es si se puede deslumbrar.
   sources: [RGC art. 102.2, RGC art. 100.1]
-
-- id: luces-advertencias-033
-  section: No deslumbrar
-  text: Si carga mucho la parte trasera de la motocicleta y no hace ningún ajuste, el haz de la luz de cruce...
-  options:
-    - wrong: baja y alumbra menos distancia.
-    - right: sube y puede deslumbrar.
-    - wrong: se mantiene igual.
-  explanation: >-
-    El peso hunde la suspensión trasera y levanta el morro, de modo que el faro apunta más alto, no más bajo.
-    Así puede deslumbrar incluso la luz de cruce. Se corrige ajustando la suspensión y la altura del faro.
 
 - id: luces-advertencias-034
   section: Túneles e inmovilizaciones
@@ -419,7 +403,7 @@
 
 - id: luces-advertencias-035
   section: Túneles e inmovilizaciones
-  text: De día, atraviesa a 70 km/h un túnel interurbano insuficientemente iluminado, sin nadie a quien deslumbrar. ¿Debe encender la luz de carretera?
+  text: De día, atraviesa a 70 km/h un túnel interurbano insuficientemente iluminado, sin nadie a quien deslumbrar. ¿Debe encender la luz de largo alcance?
   options:
     - wrong: No, esa luz está prohibida en los túneles.
     - wrong: No, de día basta con la de cruce.
@@ -441,17 +425,19 @@
     Con lluvia intensa hay que llevar alumbrado, y las luces de posición solas no bastan: se necesita al menos
     la de cruce o corto alcance. La señal de emergencia no la sustituye ni sirve para indicar que llueve.
   sources: [RGC art. 106.1, RGC art. 106.2, RGC art. 99.1, RGC art. 104.a]
+  frequent: true
 
 - id: luces-advertencias-039
   section: Niebla y lluvia
-  text: ¿Es aconsejable utilizar la luz de carretera para circular con niebla densa?
+  text: ¿Es aconsejable utilizar la luz de largo alcance para circular con niebla densa?
   options:
     - wrong: Sí, porque es la luz que mejor atraviesa la niebla.
-    - wrong: Sí, porque así se ven mejor las marcas viales.
+    - wrong: No, porque con niebla su uso está prohibido.
     - right: No, porque se refleja en la niebla y se ve peor.
   explanation: >-
-    El haz alto rebota en las gotas de agua y forma una pantalla blanca delante de la moto. Se ve mejor con
-    las luces que apuntan al suelo: la de cruce y, si se dispone de ella, la antiniebla delantera.
+    No está prohibida, pero su haz alto rebota en las gotas de agua y forma una pantalla blanca delante del
+    vehículo. Se ve mejor con las luces que apuntan al suelo: la de cruce y, si se dispone de ella, la
+    antiniebla delantera.
 
 - id: luces-advertencias-040
   section: Niebla y lluvia
@@ -468,6 +454,7 @@
     niebla espesa, lluvia muy intensa, fuerte nevada o nubes densas de polvo o humo. En otros casos molesta a
     quien va detrás.
   sources: [RGC art. 106.2]
+  frequent: true
 
 - id: luces-advertencias-041
   section: Niebla y lluvia
@@ -491,18 +478,18 @@
   options:
     - wrong: Sí, debe seguir encendida mientras quede algo de niebla.
     - right: No, solo se usa en condiciones especialmente desfavorables.
-    - wrong: Sí, salvo que circule otro vehículo justo detrás.
+    - wrong: No, porque con niebla ligera se usa únicamente de noche.
   explanation: >-
     La antiniebla trasera es muy intensa: cuando la niebla deja de ser espesa, deslumbra y puede confundirse
-    con la luz de frenado. Hay que apagarla en cuanto mejoran las condiciones, venga o no alguien detrás.
+    con la luz de frenado. Hay que apagarla en cuanto mejoran las condiciones, sea de día o de noche.
   sources: [RGC art. 106.2]
 
 - id: luces-advertencias-043
   section: Niebla y lluvia
-  text: Al atravesar una nube de polvo que reduce sensiblemente la visibilidad, la luz antiniebla delantera...
+  text: Al atravesar una nube de polvo que disminuye sensiblemente la visibilidad, la luz antiniebla delantera...
   options:
     - wrong: no puede usarse, porque no hay niebla.
-    - wrong: obliga a apagar la de cruce.
+    - wrong: obliga a apagar la luz de cruce.
     - right: puede usarse junto con la de cruce.
   explanation: >-
     Pese a su nombre, la antiniebla delantera sirve también con lluvia intensa, nevada y nubes de humo o de
@@ -521,10 +508,11 @@
     Hasta 100 km/h de velocidad máxima, incluida esa cifra, es obligatorio el espejo izquierdo y el derecho es
     opcional. Los dos se exigen cuando la motocicleta puede superar los 100 km/h.
   sources: [RGVeh anexo III.3]
+  frequent: true
 
 - id: luces-advertencias-045
   section: Espejos retrovisores
-  text: Su motocicleta de 125 cm³ alcanza 115 km/h, pero usted solo la usa en ciudad. ¿Le basta con el retrovisor izquierdo?
+  text: Su motocicleta de 125 centímetros cúbicos alcanza 115 km/h, pero usted solo la usa en poblado. ¿Le basta con el retrovisor izquierdo?
   options:
     - right: No, debe llevar también el derecho.
     - wrong: Sí, porque no supera los 125 cm³.
@@ -533,10 +521,11 @@
     Como la moto puede superar los 100 km/h, necesita un espejo a cada lado. Lo que cuenta es la velocidad
     máxima que es capaz de alcanzar, no su cilindrada ni el lugar o la velocidad a la que se circule.
   sources: [RGVeh anexo III.3]
+  frequent: true
 
 - id: luces-advertencias-046
   section: Espejos retrovisores
-  text: ¿Cuándo conviene regular los espejos retrovisores de la motocicleta?
+  text: ¿Cuándo conviene efectuar el reglaje de los espejos retrovisores de la motocicleta?
   options:
     - wrong: Antes de salir, de pie y con la moto en la pata de cabra.
     - wrong: En marcha, al llegar a un tramo recto y sin tráfico.
@@ -552,10 +541,11 @@
   options:
     - wrong: más grandes y más cercanos de lo que están.
     - right: más pequeños y más lejanos de lo que están.
-    - wrong: más pequeños, pero más cercanos de lo que están.
+    - wrong: más pequeños y más cercanos de lo que están.
   explanation: >-
     El espejo convexo abarca más campo a costa de reducir la imagen, y lo que se ve pequeño parece lejano.
     Antes de desplazarse hay que contar con que el otro vehículo está más cerca de lo que aparenta.
+  frequent: true
 
 - id: luces-advertencias-048
   section: Espejos retrovisores
@@ -577,26 +567,11 @@
   text: Con los dos retrovisores bien regulados, ¿basta con mirarlos antes de cambiar de carril?
   options:
     - wrong: Sí, porque bien regulados eliminan los ángulos muertos.
-    - wrong: Sí, si son convexos y se ha puesto el intermitente.
+    - wrong: Sí, si son convexos, porque abarcan todo el carril contiguo.
     - right: No, conviene mirar también por encima del hombro.
   explanation: >-
     Ningún reglaje elimina del todo los ángulos muertos, ni siquiera con espejos convexos, y en ellos cabe un
     turismo. Un giro breve de la cabeza hacia el lado de la maniobra confirma que el carril está libre.
-
-- id: luces-advertencias-050
-  section: Avisar de las maniobras
-  text: ¿Qué advierte el motorista que circula delante de usted si mantiene el brazo en esta posición?
-  picture:
-    name: rider-arm-level
-    alt: Motorista visto por detrás, con el brazo izquierdo extendido en horizontal y la palma hacia abajo.
-  options:
-    - right: Que va a desplazarse a la izquierda.
-    - wrong: Que va a desplazarse a la derecha.
-    - wrong: Que va a frenar de modo considerable.
-  explanation: >-
-    El brazo horizontal, con la palma hacia abajo, anuncia un desplazamiento hacia el lado que señala la mano,
-    en este caso el izquierdo. Para avisar de una frenada habría que moverlo de arriba abajo.
-  sources: [RGC art. 109.2.a]
 
 - id: luces-advertencias-051
   section: Avisar de las maniobras
@@ -613,6 +588,7 @@
     con el izquierdo, a la derecha. Aunque recuerde a un gesto de alto, la detención se avisa moviendo el
     brazo de arriba abajo.
   sources: [RGC art. 109.2.a, RGC art. 109.2.c]
+  frequent: true
 
 - id: luces-advertencias-052
   section: Avisar de las maniobras
@@ -621,7 +597,7 @@
     name: rider-arm-waving
     alt: Motorista visto por detrás, con el brazo izquierdo extendido. Una flecha doble indica que lo sube y lo baja.
   options:
-    - wrong: Que le invita a adelantarlo.
+    - wrong: Que la vía está libre para adelantarlo.
     - right: Que va a inmovilizar la moto o a frenar mucho.
     - wrong: Que va a cambiar de sentido en cuanto pueda.
   explanation: >-
@@ -629,10 +605,11 @@
     vehículo o a frenar de modo considerable. No es una invitación a adelantar: quien va detrás debe
     prepararse para frenar.
   sources: [RGC art. 109.2.c]
+  frequent: true
 
 - id: luces-advertencias-054
   section: Avisar de las maniobras
-  text: Va a parar junto al bordillo derecho de una calle para que baje el pasajero. Además de avisar de que frena, debe encender...
+  text: Va a efectuar una parada junto al bordillo derecho de una calle para que baje su acompañante. Además de avisar de que frena, debe encender...
   options:
     - wrong: el intermitente izquierdo, que da al tráfico.
     - right: el intermitente derecho.
@@ -645,7 +622,7 @@
 
 - id: luces-advertencias-055
   section: Avisar de las maniobras
-  text: Una retención le obliga a reducir mucho la velocidad. ¿Debe advertirlo a quienes circulan detrás?
+  text: Una retención le obliga a aminorar mucho la velocidad. ¿Debe advertirlo a quienes circulan detrás?
   options:
     - right: Sí, siempre que sea posible, con toques repetidos de freno.
     - wrong: Sí, encendiendo el intermitente derecho hasta detenerse.
@@ -668,6 +645,7 @@
     emergencia. Un solo intermitente anunciaría un desplazamiento, y la antiniebla trasera es para la
     visibilidad muy mala.
   sources: [RGC art. 49.3]
+  frequent: true
 
 - id: luces-advertencias-057
   section: Claxon y ráfagas
@@ -684,7 +662,7 @@
 
 - id: luces-advertencias-058
   section: Claxon y ráfagas
-  text: ¿Dónde puede tocar el claxon para advertir a otro conductor de que va a adelantarlo?
+  text: ¿Dónde puede utilizar las señales acústicas para advertir a otro conductor de que va a adelantarlo?
   options:
     - right: Solo fuera de poblado.
     - wrong: En poblado y fuera de él.
@@ -693,6 +671,7 @@
     El aviso acústico de un adelantamiento está permitido únicamente fuera de poblado. En ciudad, el claxon
     queda para evitar un posible accidente o para advertir de un servicio de urgencia.
   sources: [RGC art. 110.2]
+  frequent: true
 
 - id: luces-advertencias-059
   section: Claxon y ráfagas
@@ -703,9 +682,204 @@
   options:
     - right: Sí, para evitar un accidente.
     - wrong: No, la señal lo prohíbe sin excepciones.
-    - wrong: No, salvo fuera de poblado.
+    - wrong: Sí, pero solo fuera de poblado.
   explanation: >-
     La señal recuerda la prohibición general de hacer señales acústicas, pero deja a salvo las necesarias para
     evitar un accidente, también en ciudad. Lo que nunca se permite es pitar sin motivo, para saludar o para
     protestar.
   sources: [Señal R-310, RGC art. 110.1, RGC art. 110.2.a]
+
+- id: luces-advertencias-101
+  section: Luces obligatorias
+  text: ¿Qué motocicletas de fabricación actual deben estar provistas de luces indicadoras de dirección?
+  options:
+    - wrong: Solo las que superan los 125 centímetros cúbicos.
+    - right: "Todas: de dos ruedas, con sidecar y de tres ruedas."
+    - wrong: Las de tres ruedas; en las demás son opcionales.
+  explanation: >-
+    Los intermitentes son obligatorios desde noviembre de 1999 en las motos de dos ruedas, con sidecar y de
+    tres ruedas, sea cual sea la cilindrada. Lo opcional en las dos primeras es la señal de emergencia, que
+    los enciende todos a la vez.
+  sources: [RGVeh anexo X.2, RGVeh art. 16.4]
+  frequent: true
+
+- id: luces-advertencias-102
+  section: Cruce y carretera
+  text: Durante el día y con buena visibilidad, ¿qué alumbrado debe llevar encendido una motocicleta en circulación?
+  options:
+    - wrong: El de posición, sin ningún otro.
+    - wrong: El de posición y el de largo alcance.
+    - right: El de posición y el de corto alcance.
+  explanation: >-
+    De día, la moto circula con la luz de cruce, y las de posición deben lucir siempre que ella esté
+    encendida. Por eso los test dan por buena «posición y cruce» frente a «solo cruce». Las de posición
+    solas nunca bastan para circular.
+  sources: [RGC art. 104.a, RGVeh art. 15.3]
+  frequent: true
+
+- id: luces-advertencias-103
+  section: Niebla y lluvia
+  text: Circula con niebla espesa en una motocicleta dotada de las dos luces antiniebla. Además de las de posición y cruce, ¿qué es lo más adecuado encender?
+  options:
+    - right: La antiniebla delantera y la posterior.
+    - wrong: La antiniebla delantera, dejando apagada la posterior.
+    - wrong: La antiniebla posterior y la luz de largo alcance.
+  explanation: >-
+    Con niebla espesa se aprovechan las dos: la delantera ilumina el suelo cercano y la trasera hace visible
+    la moto para quien llega por detrás. La luz de carretera no ayuda, porque rebota en la niebla.
+  sources: [RGC art. 106.2]
+  frequent: true
+
+- id: luces-advertencias-104
+  section: Con sidecar, tres o cuatro ruedas
+  text: ¿De qué color puede ser el alumbrado delantero de niebla de una motocicleta de tres ruedas simétricas?
+  options:
+    - wrong: Blanco exclusivamente.
+    - right: Blanco o amarillo.
+    - wrong: Amarillo exclusivamente.
+  explanation: >-
+    En los vehículos de tres ruedas, la antiniebla delantera es opcional y puede ser blanca o amarilla. No
+    hay que confundirlos con la moto con sidecar, que también se apoya en tres ruedas, pero solo puede
+    llevarla blanca.
+  sources: [RGVeh anexo X.2]
+
+- id: luces-advertencias-105
+  section: Con sidecar, tres o cuatro ruedas
+  text: Si se instala una luz antiniebla delantera en una motocicleta con sidecar, ¿qué color se admite?
+  options:
+    - right: Únicamente el blanco.
+    - wrong: El blanco o el amarillo selectivo, indistintamente.
+    - wrong: Únicamente el amarillo selectivo.
+  explanation: >-
+    Con sidecar, el reglamento admite un único color para la antiniebla delantera: el blanco. Poder elegir
+    entre blanco y amarillo selectivo es la regla de las motos de dos ruedas sin sidecar.
+  sources: [RGVeh anexo X.2]
+
+- id: luces-advertencias-106
+  section: Con sidecar, tres o cuatro ruedas
+  text: ¿Puede estar provisto de luz de marcha atrás un vehículo de tres ruedas, como un triciclo de motor?
+  options:
+    - wrong: No, la tiene prohibida, como las motocicletas de dos ruedas.
+    - wrong: Sí, y está obligado a llevarla, como los turismos.
+    - right: Sí, pero no está obligado a llevarla.
+  explanation: >-
+    En los vehículos de tres ruedas y los cuatriciclos no ligeros, la luz de marcha atrás es opcional, y
+    blanca. Quedan a medio camino entre la moto de dos ruedas, que no puede llevarla, y el turismo, en el
+    que es obligatoria.
+  sources: [RGVeh art. 17.4, RGVeh anexo X.2]
+
+- id: luces-advertencias-107
+  section: Con sidecar, tres o cuatro ruedas
+  text: ¿Es obligatorio que un vehículo de tres ruedas de fabricación actual esté dotado de señal de emergencia?
+  options:
+    - right: Sí, y también de indicadores de dirección.
+    - wrong: No, es opcional, como en una motocicleta con sidecar.
+    - wrong: Sí, pero solo cuando tiene carrocería.
+  explanation: >-
+    Los vehículos de tres ruedas, con carrocería o sin ella, deben tener intermitentes con señal de
+    emergencia, igual que los cuatriciclos no ligeros. Solo es opcional en las motos de dos ruedas y en las
+    que llevan sidecar.
+  sources: [RGVeh art. 16.4, RGVeh art. 17.3]
+
+- id: luces-advertencias-108
+  section: Cruce y carretera
+  text: De noche, en una vía interurbana sin iluminar, detiene su motocicleta ante una señal de stop. ¿Puede mantener encendida la luz de largo alcance?
+  options:
+    - wrong: No, está prohibida siempre que el vehículo no se mueve.
+    - right: Sí, salvo que pueda deslumbrar a otros usuarios.
+    - wrong: No, solo puede usarse a más de 40 km/h.
+  explanation: >-
+    Detenerse para cumplir una señal es una detención, y la luz de carretera se prohíbe en las paradas y los
+    estacionamientos. Puede seguir encendida mientras no deslumbre. Los 40 km/h marcan desde cuándo es
+    obligatoria, no desde cuándo se permite.
+  sources: [RGC art. 100.2, RGC art. 101.2, RGC art. 102.1, LSV anexo I.80]
+
+- id: luces-advertencias-109
+  section: Luces obligatorias
+  text: Una motocicleta de dos ruedas lleva dos luces de corto alcance en su parte anterior. ¿Cómo deben ir situadas?
+  options:
+    - wrong: Una en el centro y otra a la izquierda, hacia el eje de la calzada.
+    - right: Una a cada lado de su plano longitudinal medio, simétricas.
+    - wrong: Una en el centro y otra a la derecha, hacia el arcén.
+  explanation: >-
+    Dos luces de cruce se colocan simétricas, a igual distancia del plano que divide la moto a lo largo en
+    dos mitades. En el centro va el faro cuando solo hay uno; nunca se carga la iluminación hacia un lado.
+  sources: [RGVeh anexo X.2]
+
+- id: luces-advertencias-110
+  section: Claxon y ráfagas
+  text: En una carretera estrecha y con muchas curvas, ¿está permitido hacer advertencias acústicas?
+  options:
+    - right: Sí, si sirven para evitar un posible accidente.
+    - wrong: Sí, y es obligatorio hacerlas antes de cada curva.
+    - wrong: No, deben sustituirse por advertencias luminosas.
+  explanation: >-
+    El claxon puede usarse para evitar un posible accidente y, de modo especial, en vías estrechas con
+    muchas curvas, donde no se ve quién viene. Es una posibilidad, no una obligación en cada curva, y las
+    ráfagas son solo una alternativa.
+  sources: [RGC art. 110.2.a, RGC art. 109.3]
+  frequent: true
+
+- id: luces-advertencias-111
+  section: Claxon y ráfagas
+  text: Se cruza con un motorista conocido. ¿Puede saludarlo con un toque de bocina?
+  options:
+    - wrong: Sí, si es un toque breve y circula fuera de poblado.
+    - wrong: No, para saludar deben usarse destellos de luz.
+    - right: No, es un uso inmotivado de las señales acústicas.
+  explanation: >-
+    El claxon se reserva para evitar un accidente, avisar de un adelantamiento fuera de poblado o advertir
+    de un servicio de urgencia. Saludar no es un motivo válido en ninguna vía, y tampoco lo es para hacer
+    ráfagas.
+  sources: [RGC art. 110.1, RGC art. 110.2, RGC art. 100.2]
+
+- id: luces-advertencias-112
+  section: Con sidecar, tres o cuatro ruedas
+  text: En su parte posterior, una motocicleta con sidecar debe llevar...
+  options:
+    - right: uno o dos catadióptricos no triangulares.
+    - wrong: dos catadióptricos triangulares.
+    - wrong: tres catadióptricos no triangulares.
+  explanation: >-
+    Con sidecar se admiten uno o dos catadióptricos traseros, rojos y no triangulares. El sidecar forma
+    parte de la moto y no es un remolque, que es el que los lleva triangulares. Hasta tres puede haber de
+    luces de frenado o de posición.
+  sources: [RGVeh anexo X.2, RGVeh art. 16.3, RGVeh art. 16.5]
+
+- id: luces-advertencias-113
+  section: Con sidecar, tres o cuatro ruedas
+  text: ¿Precisa un cuatriciclo no ligero estar provisto de luz antiniebla posterior?
+  options:
+    - wrong: Sí, como todos los automóviles de cuatro ruedas.
+    - right: No, pero puede llevarla.
+    - wrong: No, y tiene prohibido instalarla.
+  explanation: >-
+    En los cuatriciclos no ligeros y los vehículos de tres ruedas, las dos luces antiniebla son opcionales,
+    como en las motos. Tener cuatro ruedas no los iguala a los turismos, en los que la trasera es
+    obligatoria.
+  sources: [RGVeh art. 17.4, RGVeh art. 16.4, RGVeh art. 16.1]
+
+- id: luces-advertencias-114
+  section: Avisar de las maniobras
+  text: A pleno sol, un pinchazo deja su motocicleta inmovilizada en el arcén de una autopista. ¿Debe encender la señal de emergencia?
+  options:
+    - right: Sí, si la motocicleta dispone de ella.
+    - wrong: No, salvo que haya poca visibilidad.
+    - wrong: No, en el arcén basta con el indicador de dirección derecho.
+  explanation: >-
+    En autopistas y autovías, un vehículo inmovilizado se señaliza con la luz de emergencia, también de día
+    y en el arcén. En una moto es un dispositivo opcional, pero si lo tiene hay que usarlo. Un solo
+    intermitente anunciaría una maniobra.
+  sources: [RGC art. 109.2.c, RGVeh art. 17.2]
+
+- id: luces-advertencias-115
+  section: Claxon y ráfagas
+  text: Fuera de poblado, ¿puede advertir con destellos de luz a otro conductor de que se propone adelantarlo?
+  options:
+    - wrong: Sí, pero solo entre la puesta y la salida del sol.
+    - wrong: No, esa advertencia tiene que ser acústica.
+    - right: Sí, si los hace de modo que no deslumbren.
+  explanation: >-
+    Las ráfagas pueden sustituir al claxon para sus mismos fines, y avisar de un adelantamiento fuera de
+    poblado es uno de ellos. Valen de día y de noche, a intervalos muy cortos y evitando deslumbrar.
+  sources: [RGC art. 109.3, RGC art. 110.2.b]

@@ -1,19 +1,6 @@
-- id: pasajero-carga-001
-  section: Cómo debe ir el pasajero
-  text: ¿Está permitido llevar un pasajero adulto en un ciclomotor de dos ruedas?
-  options:
-    - wrong: No, solo se permite en las motocicletas.
-    - wrong: Sí, basta con que quepa en el asiento.
-    - right: Sí, si así consta en la documentación del vehículo.
-  explanation: >-
-    Ciclomotores y motocicletas siguen la misma regla: pueden llevar un pasajero si su permiso o
-    licencia de circulación lo recoge. Un asiento largo no convierte en biplaza un vehículo autorizado
-    para una sola persona.
-  sources: [RGC art. 12.1]
-
 - id: pasajero-carga-002
   section: Cómo debe ir el pasajero
-  text: El pasajero que viaja detrás del conductor de una motocicleta está obligado a ir...
+  text: El acompañante que viaja detrás del conductor de una motocicleta está obligado a ir...
   options:
     - right: a horcajadas y con los pies en los reposapiés.
     - wrong: a horcajadas, con o sin los pies apoyados.
@@ -23,13 +10,57 @@
     laterales. Con las piernas colgando, el pasajero no puede afirmarse en las frenadas y se arriesga a
     tocar la rueda o el escape.
   sources: [RGC art. 12.1.a]
+  frequent: true
+
+- id: pasajero-carga-011
+  section: Qué debe hacer el pasajero
+  text: Las tres motocicletas toman una curva a la derecha. ¿Qué pasajero, vestido de verde, va bien colocado?
+  picture:
+    name: rider-passenger-leans-numbered
+    alt: Tres motos inclinadas a la derecha, vistas desde atrás. El pasajero 1 se echa a la izquierda; el 2 se inclina a la derecha más que el conductor; el 3 va alineado con él.
+  options:
+    - wrong: El número 1.
+    - wrong: El número 2.
+    - right: El número 3.
+  explanation: >-
+    El pasajero debe acompañar al conductor con su misma inclinación, como si formaran un solo cuerpo.
+    Si se echa hacia fuera para compensar, o hacia dentro para ayudar, cambia la trayectoria y obliga a
+    corregir en plena curva.
+  frequent: true
+
+- id: pasajero-carga-017
+  section: Conducir con más peso
+  text: A igual velocidad, ¿qué aumenta al llevar acompañante y equipaje en la motocicleta?
+  options:
+    - wrong: El tiempo de reacción.
+    - wrong: La distancia de reacción.
+    - right: La distancia de frenado.
+  explanation: >-
+    Con más masa, los frenos tienen más energía que disipar y la moto recorre más metros hasta parar:
+    hay que dejar más separación. El tiempo de reacción depende del conductor, y los metros recorridos
+    durante él no varían con el peso.
+  frequent: true
+
+- id: pasajero-carga-001
+  section: Cómo debe ir el pasajero
+  text: ¿Está permitido llevar un acompañante adulto en un ciclomotor de dos ruedas?
+  options:
+    - wrong: No, solo se permite en las motocicletas.
+    - wrong: Sí, si cabe en el asiento y llega a los reposapiés.
+    - right: Sí, si así consta en la documentación del vehículo.
+  explanation: >-
+    Ciclomotores y motocicletas siguen la misma regla: pueden llevar un pasajero si su permiso o
+    licencia de circulación lo recoge. Un asiento largo no convierte en biplaza un vehículo autorizado
+    para una sola persona.
+  sources: [RGC art. 12.1]
+  frequent: true
 
 - id: pasajero-carga-003
   section: Cómo debe ir el pasajero
   text: Su pasajero, mayor de edad, va mal sentado en la motocicleta. ¿Está usted obligado a cuidar de que mantenga la posición adecuada?
   options:
     - wrong: No, de eso debe ocuparse únicamente el pasajero.
-    - wrong: No, salvo que circulen fuera de poblado.
+    - wrong: Sí, pero solo fuera de poblado.
     - right: Sí, es una obligación del conductor.
   explanation: >-
     El conductor debe cuidar de su propia posición, de la de sus pasajeros y de la colocación de lo que
@@ -39,11 +70,11 @@
 
 - id: pasajero-carga-004
   section: Cómo debe ir el pasajero
-  text: Un agente detiene una motocicleta de dos plazas en la que viajan tres adultos, todos con casco. ¿Qué puede hacer?
+  text: Un agente de la autoridad detiene una motocicleta de dos plazas en la que viajan tres adultos, todos con casco de protección. ¿Qué puede hacer?
   options:
     - wrong: Denunciar al conductor, pero no inmovilizarla.
     - right: Denunciar al conductor e inmovilizar la motocicleta.
-    - wrong: Inmovilizarla solo si lleva exceso de peso.
+    - wrong: Inmovilizarla solo en caso de exceso de peso.
   explanation: >-
     Sin contar la del conductor, esa moto tiene una plaza y lleva a dos personas. Un exceso de ocupación
     del 50 % ya permite inmovilizarla mientras dure, además de denunciar, aunque no se rebase la masa
@@ -62,6 +93,7 @@
     la regla, sino una excepción para cuando conduce el padre, la madre, el tutor o un mayor de edad
     autorizado por ellos.
   sources: [LSV art. 13.5, RGC art. 12.1]
+  frequent: true
 
 - id: pasajero-carga-006
   section: Niños en la moto
@@ -81,7 +113,7 @@
 
 - id: pasajero-carga-007
   section: Niños en la moto
-  text: Una niña de nueve años lleva casco homologado y llega bien a los reposapiés. ¿Puede ir de pasajera por carretera en la motocicleta biplaza que conduce su madre?
+  text: Una niña de nueve años lleva casco de protección homologado y llega bien a los reposapiés. ¿Puede ir de pasajera por carretera en la motocicleta biplaza que conduce su madre?
   options:
     - wrong: No, a esa edad solo puede ir por poblado.
     - right: Sí, sentada a horcajadas detrás de ella.
@@ -91,13 +123,14 @@
     casco homologado y en la postura reglamentaria. La excepción vale en cualquier vía, no solo en
     ciudad.
   sources: [LSV art. 13.5, RGC art. 12.2]
+  frequent: true
 
 - id: pasajero-carga-008
   section: Niños en la moto
-  text: Usted tiene 17 años y el permiso A1. Con autorización de sus padres, ¿puede llevar en la motocicleta a su hermano de diez años?
+  text: Usted tiene 17 años y el permiso de la clase A1. Con autorización de sus padres, ¿puede llevar en la motocicleta a su hermano de diez años?
   options:
     - wrong: Sí, si lleva la autorización por escrito.
-    - wrong: Sí, por ser un familiar directo.
+    - wrong: No, porque los padres no pueden autorizar a otra persona.
     - right: No, porque usted no es mayor de edad.
   explanation: >-
     Los padres solo pueden autorizar a una persona mayor de edad para llevar a un niño de entre siete y
@@ -122,7 +155,7 @@
   section: Niños en la moto
   text: ¿Puede un niño de cinco años viajar en el sidecar de la motocicleta que conduce su padre?
   options:
-    - wrong: Sí, si lleva un casco homologado de su talla.
+    - wrong: Sí, si lleva un casco de protección homologado de su talla.
     - right: No, con esa edad no puede ir ni siquiera en el sidecar.
     - wrong: Sí, porque en el sidecar no hay edad mínima.
   explanation: >-
@@ -131,24 +164,9 @@
     excepción.
   sources: [LSV art. 13.5]
 
-- id: pasajero-carga-011
-  section: Qué debe hacer el pasajero
-  text: Las tres motocicletas toman una curva a la derecha. ¿Qué pasajero, vestido de verde, va bien colocado?
-  picture:
-    name: rider-passenger-leans-numbered
-    alt: Tres motos inclinadas a la derecha, vistas desde atrás. El pasajero 1 se echa a la izquierda; el 2 se inclina a la derecha más que el conductor; el 3 va alineado con él.
-  options:
-    - wrong: El número 1.
-    - wrong: El número 2.
-    - right: El número 3.
-  explanation: >-
-    El pasajero debe acompañar al conductor con su misma inclinación, como si formaran un solo cuerpo.
-    Si se echa hacia fuera para compensar, o hacia dentro para ayudar, cambia la trayectoria y obliga a
-    corregir en plena curva.
-
 - id: pasajero-carga-012
   section: Qué debe hacer el pasajero
-  text: Cuando la motocicleta se detiene ante un semáforo en rojo, el pasajero debe...
+  text: Cuando la motocicleta se detiene ante un semáforo en rojo, el acompañante debe...
   options:
     - right: mantener los pies en los reposapiés.
     - wrong: apoyar los dos pies en el suelo para ayudar a sostenerla.
@@ -157,6 +175,7 @@
     La moto la sostiene solo el conductor. Si el pasajero baja un pie o los dos, mueve el peso sin
     avisar y puede quedar mal sentado al arrancar. En las detenciones conserva la misma postura que en
     marcha.
+  frequent: true
 
 - id: pasajero-carga-013
   section: Qué debe hacer el pasajero
@@ -171,7 +190,7 @@
 
 - id: pasajero-carga-014
   section: Qué debe hacer el pasajero
-  text: Antes de salir, explica a un pasajero sin experiencia cómo sujetarse. ¿Dónde le dirá que ponga las manos?
+  text: Antes de salir, explica a un acompañante sin experiencia cómo sujetarse. ¿Dónde le dirá que ponga las manos?
   options:
     - wrong: En los hombros del conductor.
     - wrong: En los brazos del conductor, junto a los codos.
@@ -195,29 +214,19 @@
     El pasajero va sentado casi encima de la rueda trasera, de modo que esta recibe la mayor parte del
     peso añadido y la delantera queda, en proporción, más ligera. Por eso cambian el tacto de la
     dirección y la forma de frenar.
+  frequent: true
 
 - id: pasajero-carga-016
   section: Conducir con más peso
-  text: Cuando lleva un pasajero, ¿puede usar el freno trasero con más intensidad que cuando viaja solo?
+  text: Cuando lleva un acompañante, ¿puede usar el freno posterior con más intensidad que cuando viaja solo?
   options:
     - right: Sí, porque la rueda trasera tarda más en bloquearse.
     - wrong: No, porque la rueda trasera se bloquea antes.
     - wrong: Sí, y conviene no usar el freno delantero.
   explanation: >-
     El peso del pasajero aprieta la rueda trasera contra el asfalto, así que admite más frenada antes de
-    patinar. Eso no permite olvidarse del freno delantero: hay que seguir usando los dos.
-
-- id: pasajero-carga-017
-  section: Conducir con más peso
-  text: A igual velocidad, ¿qué aumenta al llevar pasajero y equipaje en la motocicleta?
-  options:
-    - wrong: El tiempo de reacción.
-    - wrong: La distancia de reacción.
-    - right: La distancia de frenado.
-  explanation: >-
-    Con más masa, los frenos tienen más energía que disipar y la moto recorre más metros hasta parar:
-    hay que dejar más separación. El tiempo de reacción depende del conductor, y los metros recorridos
-    durante él no varían con el peso.
+    patinar. Aun así, al frenar el peso sigue pasando a la rueda delantera: hay que usar los dos frenos.
+  frequent: true
 
 - id: pasajero-carga-018
   section: Conducir con más peso
@@ -225,7 +234,7 @@
   options:
     - right: más tiempo y más espacio libre.
     - wrong: menos espacio, porque la rueda trasera agarra mejor.
-    - wrong: el mismo espacio, si reduce una marcha.
+    - wrong: el mismo espacio, con una relación de marchas más corta.
   explanation: >-
     El mismo motor tiene que mover más peso, por lo que la moto gana velocidad más despacio y pasa más
     tiempo junto al camión. Reducir una marcha ayuda, pero no devuelve la aceleración que tiene con una
@@ -233,7 +242,7 @@
 
 - id: pasajero-carga-019
   section: Conducir con más peso
-  text: Va a viajar con pasajero y con las maletas llenas. ¿Conviene revisar la presión de los neumáticos para adaptarla al peso?
+  text: Va a viajar con acompañante y con las maletas llenas. ¿Conviene adaptar al peso la presión de inflado de los neumáticos?
   options:
     - wrong: No, debe ser la misma con cualquier carga.
     - right: Sí, suele haber que subirla, según el manual.
@@ -241,13 +250,14 @@
   explanation: >-
     A plena carga el neumático se aplasta y se calienta más, y por eso el fabricante suele indicar una
     presión mayor, sobre todo detrás. Quitar aire agravaría la deformación y restaría estabilidad.
+  frequent: true
 
 - id: pasajero-carga-020
   section: Conducir con más peso
   text: Para saber si una motocicleta respeta su masa máxima autorizada, a su propio peso hay que sumarle...
   options:
-    - wrong: el del equipaje, pero no el de las personas.
-    - wrong: el del pasajero y el del equipaje, pero no el del conductor.
+    - wrong: el del equipaje, sin contar a las personas.
+    - wrong: el del pasajero y el del equipaje, sin contar al conductor.
     - right: el de todos los ocupantes y el del equipaje.
   explanation: >-
     La masa máxima autorizada es el tope para la moto con todo lo que lleva encima: conductor, pasajero
@@ -270,10 +280,11 @@
     moto por el centro. Los 0,25 metros son el límite por detrás, y los 0,40 corresponden a ciertas
     cargas de los vehículos de mercancías.
   sources: [RGC art. 15.4, RGC art. 15.2.b]
+  frequent: true
 
 - id: pasajero-carga-022
   section: Cuánto puede sobresalir la carga
-  text: En una motocicleta de menos de un metro de anchura, la carga puede sobresalir por detrás, como máximo...
+  text: En una motocicleta de menos de un metro de anchura, la carga puede sobresalir por la parte posterior, como máximo...
   picture:
     name: moto-load-rear
     alt: Una moto vista de lado con una caja que asoma por detrás. Una flecha marca la distancia entre el final de la moto y el de la caja.
@@ -286,19 +297,20 @@
     0,50 metros se aplican a cada lado del eje, y el 15 % es el margen de los turismos para cargas
     indivisibles.
   sources: [RGC art. 15.4, RGC art. 15.3]
+  frequent: true
 
 - id: pasajero-carga-023
   section: Cuánto puede sobresalir la carga
-  text: Lleva una caña de pescar bien sujeta en una motocicleta de 80 cm de anchura. ¿Puede sobresalir por delante?
+  text: Lleva una caña de pescar bien sujeta en una motocicleta de 80 cm de anchura. ¿Puede sobresalir por la parte anterior?
   options:
     - wrong: Sí, hasta 0,25 metros.
-    - wrong: Sí, si lleva la punta protegida.
+    - wrong: Sí, hasta un tercio de la longitud de la moto, por ser indivisible.
     - right: No, por delante no puede sobresalir nada.
   explanation: >-
     En los vehículos de menos de un metro de anchura ninguna carga puede rebasar el extremo delantero,
-    aunque sea indivisible o vaya protegida. El margen de 0,25 metros existe solo por la parte
-    posterior.
-  sources: [RGC art. 15.4]
+    aunque sea indivisible. El margen de 0,25 metros existe solo por detrás, y el del tercio es de los
+    vehículos de mercancías.
+  sources: [RGC art. 15.4, RGC art. 15.2.a]
 
 - id: pasajero-carga-024
   section: Cuánto puede sobresalir la carga
@@ -351,6 +363,7 @@
   explanation: >-
     Una maleta mucho más pesada que la otra hace que la moto tire hacia ese lado y responda de forma
     distinta en cada curva. Lo correcto es igualarlas y poner en el fondo los objetos que más pesan.
+  frequent: true
 
 - id: pasajero-carga-029
   section: Cómo colocar el equipaje
@@ -385,13 +398,14 @@
   text: Por vías interurbanas, una motocicleta puede arrastrar un remolque...
   options:
     - right: solo de día y sin condiciones que reduzcan la visibilidad.
-    - wrong: de día o de noche, si el remolque lleva luces.
+    - wrong: de día o de noche, con el alumbrado del remolque encendido.
     - wrong: de día, aunque haya niebla o llueva con fuerza.
   explanation: >-
     Deben darse las dos condiciones a la vez: que sea de día y que nada disminuya la visibilidad. Las
     luces del remolque no permiten circular de noche, y la niebla o la lluvia intensa lo impiden aunque
     sea mediodía.
   sources: [RGC art. 12.3.a]
+  frequent: true
 
 - id: pasajero-carga-032
   section: Con remolque
@@ -401,8 +415,8 @@
     - right: No, en ningún caso.
     - wrong: No, salvo que el remolque tenga asiento y cinturón.
   explanation: >-
-    El remolque de una moto sirve para llevar cosas, nunca personas, tengan la edad que tengan y vaya
-    como vaya equipado. No hay que confundirlo con el sidecar, que sí cuenta con una plaza autorizada.
+    El remolque de una moto sirve para llevar cosas, nunca personas, tengan la edad que tengan y lleven o no
+    casco. No hay que confundirlo con el sidecar, que sí cuenta con una plaza autorizada.
   sources: [RGC art. 12.3.c]
 
 - id: pasajero-carga-033
@@ -411,12 +425,13 @@
   options:
     - wrong: No, solo se admite un acompañante en total.
     - right: Sí, si el permiso de circulación recoge esas plazas.
-    - wrong: No, salvo que uno de los dos sea menor de edad.
+    - wrong: Sí, pero uno de los dos debe ser menor de edad.
   explanation: >-
     La norma admite un pasajero detrás del conductor además del ocupante del sidecar, es decir, tres
     personas. La condición es que la documentación de la moto lo permita; no hace falta que ninguno sea
     menor.
   sources: [RGC art. 12.1, RGC art. 9.1]
+  frequent: true
 
 - id: pasajero-carga-034
   section: Con sidecar
@@ -459,18 +474,18 @@
 
 - id: pasajero-carga-037
   section: Circular en grupo
-  text: Cuatro motocicletas viajan juntas por un tramo recto. ¿Cuál de estas formaciones es la más segura?
+  text: Varias motocicletas viajan juntas por un tramo recto. ¿Cuál de estas formaciones deben adoptar?
   picture:
     name: road-group-formations
-    alt: "Cuatro motos en un carril, de tres formas: 1, por parejas, una al lado de otra; 2, alternadas a izquierda y derecha, con huecos; 3, en fila, casi tocándose."
+    alt: "Motos en un carril, de tres formas: 1, por parejas, una al lado de otra; 2, alternadas a izquierda y derecha, con huecos; 3, en fila, casi tocándose."
   options:
     - wrong: La número 1.
     - right: La número 2.
     - wrong: La número 3.
   explanation: >-
-    Escalonadas a un lado y a otro del carril, y bien separadas, todas ven lo que ocurre delante y
-    tienen sitio para frenar o esquivar. En paralelo se pierde la escapatoria lateral, y en una fila
-    apretada cualquier frenazo acaba en alcance.
+    Una detrás de otra, escalonadas y guardando la distancia de seguridad, todas ven lo que ocurre delante y
+    tienen sitio para frenar o esquivar. En paralelo no se debe circular, y en una fila apretada cualquier
+    frenazo acaba en alcance.
 
 - id: pasajero-carga-038
   section: Circular en grupo
@@ -483,6 +498,7 @@
     Si abre la marcha la moto menos potente, todas pueden seguir su ritmo sin esfuerzo. Detrás de otras
     más rápidas se iría quedando descolgada, y su conductor acabaría arriesgando en curvas y
     adelantamientos para alcanzar al resto.
+  frequent: true
 
 - id: pasajero-carga-039
   section: Circular en grupo
@@ -495,6 +511,7 @@
     Una columna larga es difícil de adelantar y provoca frenazos en cadena. Los grupos pequeños y
     espaciados se integran mejor en el tráfico y, si se han acordado antes la ruta y las paradas, nadie
     tiene que correr para no perderse.
+  frequent: true
 
 - id: pasajero-carga-040
   section: Circular en grupo
@@ -502,11 +519,11 @@
   options:
     - right: Sí, cada una debe poder detenerse sin chocar.
     - wrong: No, tienen la misma excepción que los ciclistas.
-    - wrong: No, salvo que el grupo sea de más de cuatro.
+    - wrong: Sí, aunque basta con la mitad de la habitual.
   explanation: >-
-    Todo conductor debe dejar espacio para detenerse si el de delante frena de golpe, aunque viajen
-    juntos. La excepción para ir en grupo sin esa separación es solo de las bicicletas y no alcanza a
-    las motos, sean cuantas sean.
+    Todo conductor debe dejar espacio para detenerse si el de delante frena de golpe, y viajar juntos no
+    rebaja esa distancia. La excepción para ir en grupo sin separación es solo de las bicicletas y no
+    alcanza a las motos.
   sources: [RGC art. 54.1]
 
 - id: pasajero-carga-041
@@ -534,3 +551,176 @@
     es una infracción muy grave, con 500 € de multa y pérdida de 6 puntos, aunque no se rebase el límite
     ni se salga del carril.
   sources: [RGC art. 55.2, LSV art. 77.g, LSV art. 80.1, LSV anexo II.4]
+
+- id: pasajero-carga-101
+  section: Circular en grupo
+  text: Las conductas competitivas entre los motoristas de un grupo aumentan el riesgo de accidente...
+  options:
+    - wrong: solo en las carreteras convencionales con curvas.
+    - right: en cualquier vía, sea el grupo grande o pequeño.
+    - wrong: solo cuando el grupo es de más de cuatro motocicletas.
+  explanation: >-
+    Picarse lleva a correr más, acortar las distancias y adelantar sin margen. Para eso bastan dos motos, y
+    ocurre igual en una autovía o en una avenida que en un puerto de montaña.
+  frequent: true
+
+- id: pasajero-carga-102
+  section: Circular en grupo
+  text: Dos motocicletas viajan juntas por un carril ancho. ¿Es correcto que circulen en paralelo dentro de él?
+  options:
+    - wrong: Sí, en columna de a dos, como los ciclistas.
+    - wrong: Sí, si el tramo es recto y tiene buena visibilidad.
+    - right: No, deben ir una detrás de otra.
+  explanation: >-
+    Una al lado de otra, ninguna tiene sitio para esquivar un bache o corregir un golpe de viento, y un roce
+    tira a las dos. Por ancho y recto que sea el carril, se va en fila, algo escalonadas. La columna de a
+    dos es cosa de las bicicletas.
+  frequent: true
+
+- id: pasajero-carga-103
+  section: Con sidecar
+  text: Con carácter general, ¿cuántas personas pueden viajar dentro del sidecar de una motocicleta?
+  options:
+    - right: Una únicamente.
+    - wrong: Dos, cuando una de ellas es menor de doce años.
+    - wrong: Ninguna, porque está destinado al equipaje.
+  explanation: >-
+    El sidecar lleva un solo ocupante, y un niño cuenta como una persona: no puede ir en brazos de otra. Con
+    el conductor y el pasajero del asiento trasero suman tres, si el permiso de circulación recoge esas
+    plazas.
+  sources: [RGC art. 12.1, RGC art. 9.1]
+
+- id: pasajero-carga-104
+  section: Conducir con más peso
+  text: Al efectuar un frenado brusco llevando un acompañante, ¿se traslada peso a la rueda delantera?
+  options:
+    - right: Sí, y por eso el freno delantero sigue siendo necesario.
+    - wrong: No, el acompañante lo mantiene sobre la rueda posterior.
+    - wrong: Sí, y por eso debe usarse solo el freno posterior.
+  explanation: >-
+    En toda frenada el peso se va hacia delante, también el del pasajero, que además empuja al conductor.
+    Con él la rueda trasera admite más freno que de costumbre, pero la delantera sigue cargándose y hay que
+    frenar con las dos.
+
+- id: pasajero-carga-105
+  section: Conducir con más peso
+  text: Con acompañante y equipaje, la parte posterior de la motocicleta se hunde. ¿Qué reglaje es el adecuado?
+  options:
+    - wrong: Ablandar la suspensión trasera y subir el haz del faro.
+    - right: Endurecer la suspensión trasera y revisar la altura del faro.
+    - wrong: Ablandar la suspensión trasera y disminuir la presión de inflado.
+  explanation: >-
+    Una suspensión trasera más dura, ajustada según el manual, devuelve la moto a su altura. Hundida de
+    atrás, el faro apunta hacia arriba y deslumbra, así que también se revisa. Ablandarla o quitar aire la
+    haría más inestable.
+
+- id: pasajero-carga-106
+  section: Con remolque
+  text: Ha anochecido y la autovía por la que va a circular está bien iluminada. ¿Puede arrastrar un remolque con su motocicleta?
+  options:
+    - wrong: Sí, si disminuye un 10 % la velocidad.
+    - right: No, aunque la vía tenga alumbrado.
+    - wrong: Sí, porque la iluminación asegura la visibilidad.
+  explanation: >-
+    Una moto solo puede llevar remolque de día, y las farolas no convierten la noche en día. Reducir un 10 %
+    la velocidad y tener buena visibilidad son condiciones que se suman a esa, no formas de librarse de
+    ella.
+  sources: [RGC art. 12.3.a, RGC art. 12.3.b]
+
+- id: pasajero-carga-107
+  section: Con remolque
+  text: De día y con buena visibilidad, ¿está permitido que una motocicleta arrastre un remolque por carretera?
+  options:
+    - wrong: Sí, si no supera el 50 % de la masa máxima autorizada de la motocicleta.
+    - wrong: No, únicamente pueden hacerlo las que llevan sidecar.
+    - right: Sí, si no supera el 50 % de la masa en vacío de la motocicleta.
+  explanation: >-
+    Motocicletas, vehículos de tres ruedas y ciclomotores pueden llevar un remolque que no pase de la mitad
+    de su masa en vacío, es decir, sin ocupantes ni carga. La masa máxima autorizada, mucho mayor, no es la
+    referencia.
+  sources: [RGC art. 12.3]
+  frequent: true
+
+- id: pasajero-carga-108
+  section: Cuánto puede sobresalir la carga
+  text: En una motocicleta de anchura inferior a un metro, los 0,50 metros que puede sobresalir lateralmente la carga se miden desde...
+  options:
+    - wrong: el extremo del manillar de cada lado.
+    - right: el eje longitudinal del vehículo.
+    - wrong: el borde exterior de cada reposapiés.
+  explanation: >-
+    Se cuenta desde la línea que recorre la moto por el centro, de delante atrás, y no desde su costado ni
+    desde el manillar. Por eso la carga nunca puede medir más de un metro de ancho en total.
+  sources: [RGC art. 15.4]
+
+- id: pasajero-carga-109
+  section: Cómo colocar el equipaje
+  text: Para que afecte lo menos posible a la estabilidad de la motocicleta, el equipaje debe colocarse...
+  options:
+    - right: bajo y cerca del centro de gravedad.
+    - wrong: alto y justo detrás del conductor, al abrigo del viento.
+    - wrong: bajo y lo más atrás posible, para ganar tracción.
+  explanation: >-
+    Cuanto más bajo y centrado va el peso, menos cambia el comportamiento de la moto. En alto cuesta más
+    sostenerla e inclinarla, y muy atrás hace palanca y quita agarre a la rueda delantera.
+  frequent: true
+
+- id: pasajero-carga-110
+  section: Con sidecar
+  text: Una motocicleta lleva a su derecha un sidecar cuya rueda no tiene freno. En un frenado brusco, el conjunto tiende a...
+  options:
+    - wrong: girar hacia el lado del sidecar.
+    - wrong: mantener la trayectoria, por apoyarse en tres ruedas.
+    - right: girar hacia el lado contrario al sidecar.
+  explanation: >-
+    La moto frena, pero el sidecar sigue empujando por inercia e intenta adelantarla, de modo que el
+    conjunto se va a la izquierda. Hacia el lado del sidecar se desvía al acelerar, cuando este se queda
+    atrás.
+
+- id: pasajero-carga-111
+  section: Circular en grupo
+  text: En un grupo de motoristas, ¿quién conviene que cierre la marcha?
+  options:
+    - right: Un conductor con mucha experiencia.
+    - wrong: El conductor con menos experiencia.
+    - wrong: El de la motocicleta menos potente.
+  explanation: >-
+    El último ve a todo el grupo, ayuda si alguien tiene un problema y es quien más terreno debe recuperar
+    tras un cruce, así que conviene que sea experto. Un novato o la moto menos potente se quedarían
+    descolgados.
+
+- id: pasajero-carga-112
+  section: Qué debe hacer el pasajero
+  text: Durante la marcha, ¿debe el acompañante inclinar el cuerpo en las curvas?
+  options:
+    - wrong: No, debe mantenerse vertical para servir de contrapeso.
+    - right: Sí, pero a la vez que el conductor y sin anticiparse.
+    - wrong: Sí, un poco antes que el conductor, para ayudarle a entrar.
+  explanation: >-
+    El pasajero copia la postura del conductor y se mueve con él, como si fuera parte de la moto. Tanto
+    adelantarse a la curva como resistirse a ella desplazan el peso por sorpresa y cambian la trayectoria.
+
+- id: pasajero-carga-113
+  section: Circular en grupo
+  text: La motocicleta que le precede en su grupo inicia un adelantamiento. ¿Puede usted adelantar también?
+  options:
+    - wrong: Sí, pegado a ella, porque el grupo cuenta como un solo vehículo.
+    - right: Sí, si comprueba por sí mismo que tiene espacio y tiempo.
+    - wrong: No, hasta que el primero del grupo se lo indique con el brazo.
+  explanation: >-
+    En grupo se adelanta de uno en uno y cada conductor decide por su cuenta. El hueco que le sirve al de
+    delante puede haberse cerrado para el siguiente, y ninguna seña de un compañero sustituye a la propia
+    comprobación.
+  sources: [RGC art. 84.1]
+
+- id: pasajero-carga-114
+  section: Cuánto puede sobresalir la carga
+  text: Transporta un tubo que no puede dividirse en una motocicleta de 2 metros de longitud y 75 cm de anchura. ¿Puede sobresalir por la parte posterior?
+  options:
+    - right: Sí, pero no más de 25 centímetros.
+    - wrong: Sí, hasta 30 centímetros, el 15 % de su longitud.
+    - wrong: No, debe quedar dentro del contorno de la motocicleta.
+  explanation: >-
+    En los vehículos de menos de un metro de ancho, el tope por detrás es de 0,25 metros, sea la carga
+    divisible o no. El 15 % de la longitud para cargas indivisibles es la regla de los turismos.
+  sources: [RGC art. 15.4, RGC art. 15.3]
