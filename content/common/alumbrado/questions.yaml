@@ -1,5 +1,46 @@
+- id: alumbrado-003
+  section: Cuándo hay que encender las luces
+  text: De noche, por una avenida muy bien iluminada, ¿puede circular un turismo solo con las luces de posición?
+  options:
+    - wrong: Sí, si no rebasa los 40 km/h.
+    - wrong: No, debe añadir las de largo alcance.
+    - right: No, debe añadir las de corto alcance.
+  explanation: >-
+    Las luces de posición indican que el vehículo está ahí, pero no bastan para circular. En una vía bien
+    iluminada van acompañadas de las de cruce, a cualquier velocidad. Las de carretera no se usan para
+    circular por poblado.
+  sources: [RGC art. 101.1]
+  frequent: true
+
+- id: alumbrado-009
+  section: Deslumbramiento
+  text: Circula con la luz de largo alcance y aparece un vehículo en sentido contrario. ¿Cuándo debe sustituirla por la de corto alcance?
+  options:
+    - wrong: Cuando el otro conductor haya sustituido la suya.
+    - wrong: Cuando los separen menos de 50 metros.
+    - right: Tan pronto como aprecie que puede deslumbrarlo.
+  explanation: >-
+    No hay una distancia fija ni se espera al otro: se cambia en cuanto exista la posibilidad de deslumbrar,
+    aunque él no lo haga. La luz de carretera no se vuelve a poner hasta haberse cruzado con él.
+  sources: [RGC art. 102.1]
+  frequent: true
+
+- id: alumbrado-001
+  section: Cuándo hay que encender las luces
+  text: El sol acaba de ponerse, pero todavía hay bastante claridad. ¿Debe un turismo circular ya con el alumbrado encendido?
+  options:
+    - wrong: No, hasta que deje de distinguirse un vehículo a 50 metros.
+    - right: Sí, es obligatorio desde el ocaso hasta la salida del sol.
+    - wrong: Sí, pero mientras haya claridad basta con el de posición.
+  explanation: >-
+    La obligación la marca el sol, no la luz que quede: empieza con el ocaso y termina cuando vuelve a
+    salir. Desde ese momento se llevan las luces de posición y, además, la de cruce o la de carretera, según
+    la vía.
+  sources: [RGC art. 98.1, RGC art. 101.1]
+  frequent: true
+
 - id: luces-advertencias-026
-  section: Resumen
+  section: Cruce o carretera
   text: Una vía se considera insuficientemente iluminada cuando, con vista normal, en algún punto de la calzada no se puede...
   options:
     - right: leer una matrícula a 10 metros.
@@ -11,14 +52,466 @@
   sources: [RGC art. 100.3]
 
 - id: luces-advertencias-037
-  section: Resumen
-  text: Su motocicleta queda inmovilizada de noche en el arcén de una carretera. ¿Debe dejar encendida alguna luz?
+  section: Vehículo inmovilizado
+  text: Su vehículo queda inmovilizado de noche en el arcén de una carretera. ¿Debe dejar encendida alguna luz?
   options:
     - wrong: Sí, la de largo alcance.
-    - wrong: No, basta con el catadióptrico.
+    - wrong: No, basta con los catadióptricos.
     - right: Sí, las de posición.
   explanation: >-
     Todo vehículo inmovilizado de noche en la calzada o en el arcén debe tener encendidas las luces de
-    posición. El catadióptrico no las sustituye, porque solo brilla si otro lo ilumina, y la luz de largo
-    alcance deslumbraría.
+    posición. Los catadióptricos no las sustituyen, porque solo brillan si otro los ilumina, y la luz de
+    largo alcance deslumbraría.
   sources: [RGC art. 105.1]
+
+- id: alumbrado-002
+  section: Cuándo hay que encender las luces
+  text: A mediodía, va a atravesar con su turismo un paso inferior corto y bien iluminado. ¿Es obligatorio encender el alumbrado?
+  options:
+    - right: Sí, el de posición y el de corto alcance.
+    - wrong: No, solo es obligatorio en los de más de 200 metros.
+    - wrong: Sí, únicamente el de posición.
+  explanation: >-
+    En los pasos inferiores, que cruzan por debajo de otra vía, se encienden las luces a cualquier hora,
+    igual que en los túneles y midan lo que midan. Si están bien iluminados, corresponden las de posición y
+    las de cruce.
+  sources: [RGC art. 98.1, RGC art. 101.1]
+
+- id: alumbrado-004
+  section: Cruce o carretera
+  text: Circula de noche a 50 km/h por una travesía insuficientemente iluminada. Además de la de posición, ¿qué luz debe llevar encendida?
+  options:
+    - right: La de corto alcance o cruce.
+    - wrong: La de largo alcance.
+    - wrong: La de corto o la de largo alcance, indistintamente.
+  explanation: >-
+    Una travesía es el tramo de carretera que pasa por un poblado, y en poblado se circula con la luz de
+    cruce aunque falte iluminación. La regla de la luz de carretera a más de 40 km/h vale solo fuera de
+    poblado.
+  sources: [RGC art. 101.1, RGC art. 100.1, LSV anexo I.71]
+  frequent: true
+
+- id: alumbrado-005
+  section: Cruce o carretera
+  text: De noche, circula a 35 km/h por una vía interurbana sin iluminar y no puede deslumbrar a nadie. ¿Puede utilizar la luz de largo alcance?
+  options:
+    - wrong: No, a esa velocidad está prohibida.
+    - right: Sí, pero no es obligatoria.
+    - wrong: Sí, y está obligado a utilizarla.
+  explanation: >-
+    Hasta 40 km/h, en una vía interurbana oscura se puede elegir entre la luz de cruce y la de carretera.
+    Esa cifra señala desde cuándo es obligatoria la de carretera; ir más despacio no la prohíbe.
+  sources: [RGC art. 100.1, RGC art. 101.2.b]
+  frequent: true
+
+- id: alumbrado-006
+  section: Cruce o carretera
+  text: Un turismo circula de noche a 110 km/h por una autopista sin iluminación. ¿Debe llevar encendido el alumbrado de largo alcance?
+  options:
+    - wrong: No, está prohibido en las autopistas.
+    - wrong: No, puede elegir entre el de corto y el de largo alcance.
+    - right: Sí, salvo cuando pueda deslumbrar a otros usuarios.
+  explanation: >-
+    Las autopistas siguen la regla de cualquier vía interurbana: si están mal iluminadas y se va a más de 40
+    km/h, la luz de carretera es obligatoria. Se cambia por la de cruce cuando pueda deslumbrar, también a
+    quien va por la otra calzada.
+  sources: [RGC art. 100.1, RGC art. 102.1]
+
+- id: alumbrado-007
+  section: Cruce o carretera
+  text: Fuera de poblado, ¿en qué túneles es obligatoria la luz de largo alcance, siempre que no deslumbre?
+  options:
+    - right: En los insuficientemente iluminados, al circular a más de 40 km/h.
+    - wrong: En los de más de 500 metros, estén o no iluminados.
+    - wrong: En los insuficientemente iluminados, solo durante la noche.
+  explanation: >-
+    Dentro de un túnel se actúa a todas horas como si fuera de noche. Lo que decide entre cruce y carretera
+    es la iluminación y la velocidad, no la longitud: en uno bien iluminado se lleva la de cruce.
+  sources: [RGC art. 100.1, RGC art. 101.1]
+
+- id: alumbrado-008
+  section: Cruce o carretera
+  text: Aunque no deslumbre a nadie, está prohibido tener encendido el alumbrado de largo alcance cuando el vehículo...
+  options:
+    - wrong: circula por una autovía de madrugada.
+    - right: se encuentra parado o estacionado.
+    - wrong: lleva encendida la luz antiniebla delantera.
+  explanation: >-
+    La luz de carretera se prohíbe en toda parada o estacionamiento, haya o no alguien cerca. En cambio,
+    puede usarse en una autovía oscura y es compatible con la antiniebla delantera.
+  sources: [RGC art. 100.2, RGC art. 106.2]
+  frequent: true
+
+- id: alumbrado-010
+  section: Deslumbramiento
+  text: De noche, su luz de largo alcance ilumina de frente a quienes circulan por otra carretera próxima a la suya. ¿Debe pasar a la de corto alcance?
+  options:
+    - right: Sí, si existe la posibilidad de deslumbrarlos.
+    - wrong: No, la obligación se limita a los usuarios de su misma vía.
+    - wrong: No, salvo que ellos se lo pidan con destellos.
+  explanation: >-
+    Hay que evitar deslumbrar a cualquier usuario, vaya por la misma vía o por otra, y eso incluye a
+    peatones y ciclistas. El cambio se hace por propia iniciativa, sin esperar a que nadie lo reclame.
+  sources: [RGC art. 102.1]
+
+- id: alumbrado-011
+  section: Con mala visibilidad
+  text: De día y con niebla ligera, ¿puede un turismo circular con las luces de posición y la antiniebla delantera, sin encender la de cruce?
+  options:
+    - wrong: No, debe ir unida a la de cruce.
+    - right: Sí, puede usarse sin la de cruce o junto con ella.
+    - wrong: No, la antiniebla delantera se reserva para la niebla espesa.
+  explanation: >-
+    Con mala visibilidad sirve la antiniebla delantera, la de cruce o la de carretera, y la primera puede ir
+    sola o con cualquiera de las otras. La que se reserva para la niebla espesa es la antiniebla trasera.
+  sources: [RGC art. 106.2, RGC art. 99.1]
+  frequent: true
+
+- id: alumbrado-012
+  section: Con mala visibilidad
+  text: Cae una lluvia muy intensa y su turismo no tiene luz antiniebla delantera. Además de las de posición, ¿qué luces debe encender?
+  options:
+    - wrong: La de corto alcance y la señal de emergencia.
+    - wrong: La de corto alcance, sin ninguna otra.
+    - right: La de corto alcance y la antiniebla posterior.
+  explanation: >-
+    La lluvia muy intensa es una de las condiciones especialmente desfavorables en las que hay que encender
+    la antiniebla trasera, que todo turismo lleva. Delante sirve la de cruce. La señal de emergencia no se
+    usa para circular con mal tiempo.
+  sources: [RGC art. 106.2, RGVeh art. 16.1]
+  frequent: true
+
+- id: alumbrado-013
+  section: Con mala visibilidad
+  text: ¿De qué alumbrado de niebla debe estar provisto obligatoriamente un turismo?
+  options:
+    - right: Solo del posterior.
+    - wrong: Solo del delantero.
+    - wrong: Del delantero y del posterior.
+  explanation: >-
+    En un turismo es obligatoria la antiniebla trasera, porque nada la sustituye para ser visto por detrás.
+    La delantera es opcional: si falta, se alumbra con la de cruce. En las motos son opcionales las dos.
+  sources: [RGVeh art. 16.1, RGVeh art. 17.1, RGVeh art. 17.2]
+  frequent: true
+
+- id: alumbrado-014
+  section: Con mala visibilidad
+  text: De día, en una vía interurbana, el humo de un incendio disminuye sensiblemente la visibilidad. ¿Es obligatorio utilizar el alumbrado?
+  options:
+    - wrong: No, de día solo se exige con niebla, lluvia o nieve.
+    - right: Sí, el de posición y, al menos, otra luz que alumbre la vía.
+    - wrong: Sí, y es suficiente con el de posición.
+  explanation: >-
+    El humo y el polvo obligan a encender las luces igual que la niebla, la lluvia intensa o la nevada. A
+    las de posición hay que sumar la antiniebla delantera, la de cruce o la de carretera; solas no bastan.
+  sources: [RGC art. 106.1, RGC art. 106.2, RGC art. 99.1]
+
+- id: alumbrado-015
+  section: Luces durante el día
+  text: De día y con buena visibilidad, un turismo debe llevar encendida la luz de corto alcance cuando circula por un carril...
+  options:
+    - wrong: de aceleración.
+    - wrong: para tráfico lento.
+    - right: reversible.
+  explanation: >-
+    El carril reversible se abre unas veces en un sentido y otras en el contrario, y la luz de cruce ayuda a
+    ver quién viene por él. También se exige en los adicionales y en los habilitados en sentido contrario,
+    pero no en los de aceleración o de tráfico lento.
+  sources: [RGC art. 104.b]
+  frequent: true
+
+- id: alumbrado-016
+  section: Luces durante el día
+  text: Es de día. El turismo azul circula en su sentido normal, junto a un carril habilitado en sentido contrario al habitual. ¿Debe llevar alguna luz encendida?
+  picture:
+    name: road-contraflow-cones
+    alt: Vista aérea de una vía de dos calzadas. En la de arriba, una fila de conos separa a un turismo azul de una motocicleta que circula en sentido opuesto.
+  options:
+    - right: Sí, al menos la de corto alcance.
+    - wrong: No, solo debe llevarla quien usa el carril habilitado.
+    - wrong: Sí, la señal de emergencia.
+  explanation: >-
+    La luz de cruce es obligatoria, de día y de noche, a los dos lados de los conos: en el carril habilitado
+    y en el contiguo. En ambos se circula muy cerca de vehículos que vienen de frente donde no es habitual.
+  sources: [RGC art. 41.1, RGC art. 104.b]
+
+- id: alumbrado-017
+  section: Luces durante el día
+  text: En un día despejado, ¿está obligado un turismo a llevar la luz de cruce por una carretera convencional?
+  options:
+    - wrong: Sí, como todos los vehículos de motor fuera de poblado.
+    - right: No, salvo en túneles, ciertos carriles o donde lo exija una señal.
+    - wrong: No, y tiene prohibido encenderla hasta el ocaso.
+  explanation: >-
+    Llevar la luz de cruce de día en todas las vías es obligación de las motocicletas. Un turismo puede
+    encenderla para que se le vea mejor, pero solo se le exige en túneles y pasos inferiores, en carriles
+    especiales o por una señal.
+  sources: [RGC art. 104, RGC art. 98.1, Señal R-413]
+
+- id: alumbrado-018
+  section: Vehículo inmovilizado
+  text: Estaciona de noche su turismo, en línea, en la calzada de una travesía insuficientemente iluminada. ¿Puede sustituir las luces de posición por otras?
+  options:
+    - wrong: Sí, por las dos de posición del lado de la acera.
+    - wrong: No, deben quedar encendidas las cuatro de posición.
+    - right: Sí, por las de estacionamiento o las dos de posición del lado de la calzada.
+  explanation: >-
+    En una travesía oscura, el coche aparcado tiene que verse. Valen las luces de posición, las de
+    estacionamiento o, si está en línea, es decir, paralelo al bordillo, solo las dos de posición del lado
+    por el que pasa el tráfico.
+  sources: [RGC art. 105.2]
+  frequent: true
+
+- id: alumbrado-019
+  section: Vehículo inmovilizado
+  text: ¿Puede dejar un turismo estacionado de noche, con todas las luces apagadas, en la calzada de una vía urbana que no es travesía?
+  options:
+    - right: Sí, si la iluminación permite distinguirlo a suficiente distancia.
+    - wrong: Sí, esté o no iluminada la calle.
+    - wrong: No, debe dejar al menos las luces de estacionamiento.
+  explanation: >-
+    En una calle con alumbrado suficiente, el vehículo aparcado ya se ve y no necesita luces. La excepción
+    depende de esa iluminación: en una calzada a oscuras hay que dejarlo señalizado, aunque sea en poblado.
+  sources: [RGC art. 105.3, RGC art. 105.1]
+
+- id: alumbrado-020
+  section: Vehículo inmovilizado
+  text: A mediodía, con niebla, un turismo queda inmovilizado en el arcén. ¿Qué luces debe tener encendidas?
+  options:
+    - wrong: La señal de emergencia únicamente, por ser de día.
+    - right: La señal de emergencia y las de posición.
+    - wrong: Las de posición y las de largo alcance.
+  explanation: >-
+    Cuando la visibilidad disminuye mucho, un vehículo inmovilizado en la calzada o el arcén lleva las luces
+    de posición, igual que de noche, y además la señal de emergencia, que hace parpadear todos los
+    intermitentes.
+  sources: [RGC art. 105.1, RGC art. 109.2.c]
+
+- id: alumbrado-021
+  section: Reglaje y averías
+  text: Los tres turismos llevan encendida la luz de cruce. ¿Qué consecuencia tiene el reglaje de los faros del número 1?
+  picture:
+    name: car-beam-aim-numbered
+    alt: Tres turismos de noche. El haz del 1 toca el suelo justo delante del coche; el del 2 desciende poco a poco y llega más lejos; el del 3 sube por encima de la horizontal.
+  options:
+    - wrong: Deslumbra a quienes circulan en sentido contrario.
+    - wrong: Mejora la visibilidad, al concentrar la luz en la calzada.
+    - right: Su conductor descubre más tarde los obstáculos.
+  explanation: >-
+    Los faros del 1 apuntan demasiado bajo: alumbran pocos metros y los obstáculos aparecen cuando ya están
+    encima. El 2 va bien reglado. El que deslumbra es el 3, que los lleva demasiado altos.
+
+- id: alumbrado-022
+  section: Reglaje y averías
+  text: Va a viajar de noche con el maletero de su turismo muy cargado. ¿Conviene corregir el reglaje de los faros?
+  options:
+    - right: Sí, bajándolos, para no deslumbrar.
+    - wrong: Sí, subiéndolos, para no perder alcance.
+    - wrong: No, la carga no influye.
+  explanation: >-
+    El peso en el maletero hunde la parte trasera y levanta la delantera, así que los faros apuntan más
+    arriba y hasta la luz de cruce deslumbra. Se bajan con el mando de altura, si el coche no lo hace por sí
+    solo.
+  frequent: true
+
+- id: alumbrado-023
+  section: Reglaje y averías
+  text: En comparación con los faros halógenos convencionales, los de xenón...
+  options:
+    - wrong: iluminan más, a costa de una mayor fatiga visual.
+    - right: iluminan más y disminuyen la fatiga visual.
+    - wrong: iluminan menos y consumen menos.
+  explanation: >-
+    Los faros de xenón dan una luz más intensa y blanca, parecida a la del día. El conductor ve antes los
+    obstáculos y fuerza menos la vista, de modo que se cansa menos, no más.
+
+- id: alumbrado-024
+  section: Reglaje y averías
+  text: ¿Cuándo debe comprobarse el funcionamiento y el reglaje del alumbrado de un vehículo?
+  options:
+    - wrong: Solo antes de pasar la inspección técnica.
+    - wrong: Solo después de sustituir una lámpara.
+    - right: Periódicamente, aunque no se haya notado ningún fallo.
+  explanation: >-
+    Los faros se desajustan con el uso, las lámparas pierden intensidad y una luz trasera fundida no se ve
+    desde el asiento. Por eso se revisan cada cierto tiempo: un alumbrado deficiente reduce lo que se ve y
+    fatiga la vista.
+
+- id: alumbrado-025
+  section: Gálibo y luz amarilla V-2
+  text: Las luces de gálibo son obligatorias en los automóviles cuya...
+  options:
+    - right: anchura excede de 2,10 metros.
+    - wrong: altura excede de 2,10 metros.
+    - wrong: anchura excede de 1,80 metros.
+  explanation: >-
+    Las luces de gálibo señalan la anchura total de los vehículos grandes, como camiones y autobuses. Aunque
+    van en lo alto, lo que cuenta es el ancho: son obligatorias por encima de 2,10 metros, y entre 1,80 y
+    2,10, opcionales.
+  sources: [RGC art. 99.1, RGVeh art. 16.1, RGVeh art. 17.1]
+  frequent: true
+
+- id: alumbrado-026
+  section: Gálibo y luz amarilla V-2
+  text: Este camión mide 2,50 metros de anchura. ¿Cuándo debe circular con las luces que señalan las flechas encendidas?
+  picture:
+    name: car-lorry-clearance-lamps
+    alt: Camión visto por detrás. Dos flechas señalan sendas luces rojas en las esquinas superiores de la caja.
+  options:
+    - wrong: Solo cuando transporte una carga que sobresalga.
+    - right: Siempre que deba llevar las de posición.
+    - wrong: Solo de noche y fuera de poblado.
+  explanation: >-
+    Son las luces de gálibo, blancas delante y rojas detrás. Acompañan a las de posición: entre el ocaso y
+    la salida del sol, en túneles y pasos inferiores y con mala visibilidad, en cualquier vía y con carga o
+    sin ella.
+  sources: [RGC art. 99.1, RGVeh anexo X.2]
+
+- id: alumbrado-027
+  section: Gálibo y luz amarilla V-2
+  text: Un tractor agrícola circula a 30 km/h por una carretera. ¿Cuándo debe llevar encendida la señal luminosa que tiene sobre la cabina?
+  picture:
+    name: car-tractor-beacon
+    alt: Tractor visto de lado, con una luz amarilla que destella sobre el techo.
+  options:
+    - wrong: Solo entre el ocaso y la salida del sol.
+    - wrong: Solo cuando arrastre un remolque.
+    - right: Tanto de día como de noche.
+  explanation: >-
+    Es la señal V-2, que avisa de un vehículo lento. Los vehículos especiales, como los tractores, la llevan
+    encendida a cualquier hora, con remolque o sin él, cuando circulan por vías de uso público sin superar
+    los 40 km/h.
+  sources: [RGC art. 71.3, RGC art. 113]
+  frequent: true
+
+- id: alumbrado-028
+  section: Gálibo y luz amarilla V-2
+  text: Si a un vehículo especial que circula a 25 km/h se le avería la señal luminosa V-2, debe utilizar en su lugar...
+  options:
+    - right: la luz de cruce junto con la señal de emergencia.
+    - wrong: la luz de carretera junto con la antiniebla posterior.
+    - wrong: las luces de posición y el indicador de dirección izquierdo.
+  explanation: >-
+    A falta de la luz amarilla V-2, el vehículo se hace notar con la luz de cruce y todos los intermitentes
+    a la vez. Un solo intermitente anunciaría una maniobra, y la luz de carretera o la antiniebla trasera
+    deslumbrarían.
+  sources: [RGC art. 71.3]
+
+- id: alumbrado-029
+  section: Gálibo y luz amarilla V-2
+  text: Un camión de conservación de carreteras lleva encendida en el techo una luz giratoria de color amarillo auto. ¿Qué indica?
+  options:
+    - wrong: Que es un vehículo prioritario en servicio urgente.
+    - right: Que es un obstáculo, por estar parado o ir muy despacio.
+    - wrong: Que está prohibido adelantarlo.
+  explanation: >-
+    La luz amarilla V-2 señala a un vehículo que trabaja en la vía, parado o a no más de 40 km/h. Pide
+    precaución, pero no le da prioridad ni prohíbe adelantarlo. Los vehículos prioritarios llevan luces
+    azules.
+  sources: [RGC art. 71.2, RGVeh anexo XI]
+
+- id: alumbrado-030
+  section: Las luces de un vehículo
+  text: El turismo que tiene delante enciende estas luces. ¿Qué le advierte?
+  picture:
+    name: car-reversing-lamps
+    alt: Turismo visto por detrás, con una luz blanca encendida a cada lado de la matrícula.
+  options:
+    - wrong: Que está accionando el freno.
+    - wrong: Que ha quedado inmovilizado por una avería.
+    - right: Que va a circular marcha atrás.
+  explanation: >-
+    Las luces blancas de la parte trasera se encienden al poner la marcha atrás: el coche retrocede o está a
+    punto de hacerlo. Las de frenado son rojas, y una avería se avisa con los intermitentes, de color
+    amarillo auto.
+  sources: [RGVeh anexo X.1.7, RGVeh anexo X.2]
+
+- id: alumbrado-031
+  section: Las luces de un vehículo
+  text: Las luces de posición de un automóvil sirven para...
+  options:
+    - right: indicar su presencia y su anchura.
+    - wrong: alumbrar la vía a poca distancia sin deslumbrar.
+    - wrong: indicar su longitud y su altura.
+  explanation: >-
+    Las de posición, blancas delante y rojas detrás, sirven para ser visto: van en los bordes y muestran
+    dónde está el vehículo y cuánto ocupa de ancho. Alumbrar la vía sin deslumbrar es la misión de la luz de
+    cruce.
+  sources: [LSV anexo I.42, LSV anexo I.43]
+
+- id: alumbrado-032
+  section: Las luces de un vehículo
+  text: De noche, sus faros hacen brillar estos dos triángulos rojos en el vehículo que le precede. ¿Qué son?
+  picture:
+    name: car-trailer-reflectors
+    alt: Parte trasera de un vehículo de caja gris, con un triángulo rojo a cada lado.
+  options:
+    - wrong: Luces de gálibo, que identifican a un vehículo ancho.
+    - right: Catadióptricos, que identifican a un remolque.
+    - wrong: Catadióptricos, que identifican a un vehículo averiado.
+  explanation: >-
+    Un catadióptrico no tiene bombilla: refleja la luz que recibe de otro vehículo. Los traseros son rojos,
+    y la forma de triángulo se reserva a los remolques y semirremolques, que van arrastrados. Los de un
+    turismo no son triangulares.
+  sources: [LSV anexo I.44, RGVeh art. 16.5, RGVeh art. 16.1]
+
+- id: alumbrado-033
+  section: Cuándo hay que encender las luces
+  text: Al circular de noche o por un túnel, ¿qué placas de matrícula de un turismo deben ir iluminadas?
+  options:
+    - wrong: La anterior y la posterior.
+    - wrong: Ninguna de las dos.
+    - right: Únicamente la posterior.
+  explanation: >-
+    La matrícula trasera debe ir iluminada, con luz blanca, de noche, en los túneles y con mala visibilidad.
+    Que la placa refleje la luz no sustituye a esa lámpara. Para la delantera no se exige ninguna.
+  sources: [RGC art. 103, RGVeh art. 16.1]
+
+- id: alumbrado-034
+  section: Las luces de un vehículo
+  text: Para que su turismo se vea mejor de noche, ¿puede añadirle luces o pinturas reflectantes?
+  options:
+    - right: No, salvo las que estén reglamentariamente autorizadas.
+    - wrong: Sí, si son blancas delante y rojas detrás.
+    - wrong: Sí, las pinturas libremente; las luces, con autorización.
+  explanation: >-
+    Un vehículo solo puede llevar las luces y los reflectantes autorizados, y la prohibición alcanza también
+    a las pinturas. Los demás lo reconocen por sus luces, y las añadidas confunden aunque respeten los
+    colores.
+  sources: [RGVeh art. 15.5]
+
+- id: alumbrado-035
+  section: Deslumbramiento
+  text: ¿Es aconsejable conducir de noche con la luz interior del habitáculo encendida?
+  options:
+    - wrong: Sí, porque disminuye el deslumbramiento que causan otros vehículos.
+    - right: No, porque produce reflejos y se ve peor el exterior.
+    - wrong: Sí, porque retrasa la fatiga visual.
+  explanation: >-
+    Con luz dentro del coche, los ojos se adaptan a ella y distinguen peor lo que hay en la oscuridad;
+    además, el interior se refleja en los cristales. No protege del deslumbramiento ni descansa la vista.
+
+- id: alumbrado-036
+  section: Reglaje y averías
+  text: Por una avería irreparable en ruta, su turismo alumbra de noche menos de lo normal. ¿Puede continuar la marcha?
+  options:
+    - wrong: Sí, si enciende la señal de emergencia, sin necesidad de aminorar.
+    - wrong: No, debe inmovilizarlo hasta que salga el sol.
+    - right: Sí, si aminora hasta poder detenerse dentro de la zona iluminada.
+  explanation: >-
+    Se puede seguir con un alumbrado más débil, pero a una velocidad que permita parar en el tramo que se
+    ve. La señal de emergencia avisa a los demás, pero no ayuda a descubrir a tiempo un obstáculo.
+  sources: [RGC art. 107]
+
+- id: alumbrado-037
+  section: Las luces de un vehículo
+  text: De noche ve a lo lejos dos luces rojas fijas que, de pronto, brillan con mucha más intensidad. Lo más probable es que sea un turismo que...
+  options:
+    - right: circula en su mismo sentido y está frenando.
+    - wrong: circula en sentido contrario y está frenando.
+    - wrong: circula en su mismo sentido y va a cambiar de dirección.
+  explanation: >-
+    Las luces rojas van detrás, así que se está viendo al coche de espaldas; de frente se verían blancas.
+    Las de frenado son más intensas que las de posición. Un giro se anunciaría con una luz intermitente de
+    color amarillo auto.
+  sources: [RGVeh anexo X.1.10, RGVeh anexo X.2]

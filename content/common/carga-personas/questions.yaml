@@ -1,5 +1,51 @@
+- id: carga-personas-001
+  section: Cuánto puede sobresalir
+  text: ¿Puede circular este turismo con la escalera colocada como muestra la imagen?
+  picture:
+    name: car-load-front
+    alt: Turismo visto de lado, con una escalera en el techo que rebasa el extremo delantero del coche.
+  options:
+    - wrong: Sí, por ser una carga indivisible.
+    - right: No, su carga solo puede sobresalir por la parte posterior.
+    - wrong: No, salvo que señalice el extremo con una luz blanca.
+  explanation: >-
+    En un turismo, la carga nunca puede sobresalir por delante, aunque sea indivisible o se señalice. Eso se
+    permite, con límites, a los vehículos destinados exclusivamente a mercancías, como los camiones.
+  sources: [RGC art. 15.1, RGC art. 15.3, RGC art. 15.2]
+  frequent: true
+
+- id: carga-personas-013
+  section: Plazas y masa
+  text: En un turismo de cinco plazas, ¿pueden viajar el conductor, dos adultos y tres niños de ocho años?
+  options:
+    - right: No, porque cada niño ocupa una plaza.
+    - wrong: Sí, porque dos niños cuentan como una sola plaza.
+    - wrong: Sí, si no se supera la masa máxima autorizada.
+  explanation: >-
+    Son seis personas para cinco plazas. Cada ocupante cuenta como uno, tenga la edad que tenga, y el
+    conductor también. Las plazas y la masa máxima son dos límites distintos, y hay que respetar los dos.
+  sources: [RGC art. 9.1]
+  frequent: true
+
+- id: carga-personas-005
+  section: Cómo se señaliza
+  text: ¿Cuándo debe colocarse este panel en la carga de un turismo?
+  picture:
+    name: car-load-panel
+    alt: Panel cuadrado con franjas diagonales rojas y blancas.
+  options:
+    - wrong: Solo cuando sobresalga por detrás más de un metro.
+    - right: Siempre que sobresalga por detrás.
+    - wrong: Solo cuando sobresalga por detrás y sea de noche.
+  explanation: >-
+    Es la señal V-20. Va en el extremo de cualquier carga que sobresalga por detrás de un turismo o de un
+    vehículo de mercancías, por poco que sea y a cualquier hora. No autoriza a superar los límites de
+    longitud.
+  sources: [RGC art. 15.6]
+  frequent: true
+
 - id: pasajero-carga-026
-  section: Resumen
+  section: Cómo se coloca la carga
   text: El equipaje de esta motocicleta va bien atado y respeta las medidas, pero tapa un intermitente. ¿Puede circular así?
   picture:
     name: moto-load-covers-indicator
@@ -13,3 +59,212 @@
     matrícula. Hacer las señales con el brazo no autoriza a llevar tapado un intermitente: hay que
     dejarlo a la vista.
   sources: [RGC art. 14.1.d]
+
+- id: carga-personas-002
+  section: Cuánto puede sobresalir
+  text: Una carga divisible, como varias cajas, puede sobresalir por la parte posterior de un turismo hasta...
+  options:
+    - right: un 10 % de la longitud del vehículo.
+    - wrong: un 15 % de la longitud del vehículo.
+    - wrong: un tercio de la longitud del vehículo.
+  explanation: >-
+    La carga que se puede repartir en bultos menores sobresale como mucho un 10 % de lo que mide el coche.
+    El 15 % es para la indivisible, y el tercio, para cargas largas en vehículos de mercancías de hasta 5
+    metros.
+  sources: [RGC art. 15.3, RGC art. 15.2.a]
+
+- id: carga-personas-003
+  section: Cuánto puede sobresalir
+  text: Este turismo transporta una escalera de una sola pieza. ¿Cuánto puede medir, como máximo, la parte que sobresale?
+  picture:
+    name: car-load-rear
+    alt: Turismo de 4 metros de longitud con una escalera en el techo. Un signo de interrogación marca lo que asoma por detrás.
+  options:
+    - wrong: 0,25 metros.
+    - wrong: 0,40 metros.
+    - right: 0,60 metros.
+  explanation: >-
+    La escalera es una carga indivisible, así que puede sobresalir por detrás el 15 % de la longitud del
+    coche: 0,60 metros de sus 4. Los 0,40 serían el 10 % de una carga divisible, y los 0,25, el límite de
+    las motos.
+  sources: [RGC art. 15.3, RGC art. 15.4]
+  frequent: true
+
+- id: carga-personas-004
+  section: Cuánto puede sobresalir
+  text: Un tablero va bien sujeto en la baca de este turismo. ¿Está permitido que sobresalga así?
+  picture:
+    name: car-load-side
+    alt: Turismo visto por detrás, con un tablero en el techo más ancho que el coche por los dos lados.
+  options:
+    - right: No, en un turismo no puede sobresalir por los laterales.
+    - wrong: Sí, hasta 0,40 metros por cada lateral.
+    - wrong: No, únicamente puede sobresalir por el lateral derecho.
+  explanation: >-
+    La carga de un turismo no puede rebasar sus costados, tampoco en la baca, que es el soporte del techo.
+    Los 0,40 metros por cada lado son para ciertas cargas indivisibles en vehículos destinados
+    exclusivamente a mercancías.
+  sources: [RGC art. 15.1, RGC art. 15.3, RGC art. 15.2.b]
+  frequent: true
+
+- id: carga-personas-006
+  section: Cómo se señaliza
+  text: La carga de estos turismos sobresale por detrás ocupando toda su anchura. ¿Cuál la lleva bien señalizada?
+  picture:
+    name: car-load-panels-numbered
+    alt: Tres turismos vistos por detrás. El 1 lleva un panel de franjas en el centro; el 2, uno en cada extremo, con las franjas bajando hacia el centro; el 3, uno en cada extremo, con las franjas subiendo hacia el centro.
+  options:
+    - wrong: El 1.
+    - wrong: El 2.
+    - right: El 3.
+  explanation: >-
+    Cuando la carga sobresale por toda la anchura hacen falta dos paneles V-20, uno en cada extremo, con las
+    franjas formando una V invertida, como un tejado. Un solo panel sirve para una carga estrecha.
+  sources: [RGC art. 15.6]
+
+- id: carga-personas-007
+  section: Cómo se señaliza
+  text: De noche, la carga que sobresale por la parte posterior de un turismo debe ir señalizada con...
+  options:
+    - right: el panel V-20 y, además, una luz roja.
+    - wrong: una luz roja, en lugar del panel V-20.
+    - wrong: el panel V-20 y, además, una luz amarilla intermitente.
+  explanation: >-
+    Entre la puesta y la salida del sol, o con mala visibilidad, al panel de franjas se le añade una luz
+    roja, el color de las luces traseras. La luz no sustituye al panel: hacen falta los dos.
+  sources: [RGC art. 15.6]
+  frequent: true
+
+- id: carga-personas-008
+  section: Cómo se señaliza
+  text: Un camión circula de noche con unos postes que sobresalen por delante. ¿Cómo debe señalizarse ese extremo?
+  options:
+    - wrong: Con una luz roja.
+    - right: Con una luz blanca.
+    - wrong: Con el panel V-20.
+  explanation: >-
+    La carga sigue el código de colores del vehículo: luz blanca hacia delante y roja hacia atrás. El panel
+    V-20, de franjas rojas y blancas, señala únicamente lo que sobresale por detrás.
+  sources: [RGC art. 15.6]
+
+- id: carga-personas-009
+  section: Carga y descarga
+  text: ¿Está permitido efectuar operaciones de carga y descarga en la vía?
+  options:
+    - wrong: Sí, es el lugar en que deben hacerse como norma general.
+    - wrong: No, en ningún caso.
+    - right: No, salvo que sea inexcusable y no cause peligro ni perturbación grave.
+  explanation: >-
+    La regla es cargar y descargar fuera de la vía. Por excepción, cuando no hay más remedio, se hace en
+    ella: deprisa, sin ruidos innecesarios y respetando las normas de parada y estacionamiento y los
+    horarios municipales.
+  sources: [RGC art. 16]
+  frequent: true
+
+- id: carga-personas-010
+  section: Carga y descarga
+  text: Tiene que descargar unas cajas de una furgoneta parada en la calle. ¿Cómo debe hacerlo?
+  options:
+    - right: Por el lado más próximo al borde de la calzada, sin depositarlas en la vía.
+    - wrong: Por el lado más próximo al borde de la calzada, apilándolas en la acera.
+    - wrong: Por cualquier lado, dejándolas en la calzada pegadas al vehículo.
+  explanation: >-
+    Se descarga, en lo posible, por el lado del bordillo, lejos del tráfico, y la mercancía se lleva
+    directamente a su destino. Está prohibido dejarla en la calzada, en el arcén y en las zonas peatonales,
+    como la acera.
+  sources: [RGC art. 16.b, RGC art. 16.c]
+
+- id: carga-personas-011
+  section: Cómo se coloca la carga
+  text: Un camión transporta arena, que puede producir polvo o caer. ¿Debe llevarla cubierta?
+  options:
+    - wrong: Sí, pero solo al circular por poblado.
+    - right: Sí, y de forma total y eficaz en cualquier vía.
+    - wrong: No, basta con que no rebase el borde de la caja.
+  explanation: >-
+    Las materias que producen polvo o pueden caer se transportan siempre cubiertas de forma total y eficaz,
+    por ejemplo con una lona. Aunque no lleguen al borde de la caja, el aire las levanta, en ciudad y en
+    carretera.
+  sources: [RGC art. 14.2]
+  frequent: true
+
+- id: carga-personas-012
+  section: Cómo se coloca la carga
+  text: En un turismo, ¿dónde es más seguro llevar un bulto pequeño y pesado?
+  options:
+    - wrong: En la bandeja posterior, detrás de los reposacabezas.
+    - wrong: En el maletero, encima del resto del equipaje.
+    - right: En el fondo del maletero, sin que pueda desplazarse.
+  explanation: >-
+    Lo pesado va abajo y bien sujeto, donde menos afecta a la estabilidad. En un frenazo, un objeto suelto
+    en la bandeja, la repisa que hay tras los asientos, sale lanzado contra los ocupantes; además, quita
+    visibilidad.
+  sources: [RGC art. 14.1]
+
+- id: carga-personas-014
+  section: Plazas y masa
+  text: Un turismo lleva una plaza libre y el equipaje no sobresale, pero su masa en carga supera la masa máxima autorizada. ¿Puede circular?
+  options:
+    - wrong: Sí, porque no excede del número de plazas.
+    - right: No, debe quitar peso antes de salir.
+    - wrong: Sí, si se aumenta la presión de inflado.
+  explanation: >-
+    La masa en carga es lo que pesa de verdad el vehículo con ocupantes y equipaje, y nunca puede superar la
+    máxima autorizada (MMA). Sobrecargado, acelera menos, frena peor y pierde estabilidad, lleve la presión
+    que lleve.
+  sources: [RGC art. 9.1, LSV anexo I.36, LSV anexo I.37]
+
+- id: carga-personas-015
+  section: Vehículos de mercancías
+  text: Este camión transporta unas vigas indivisibles. ¿Cuánto pueden sobresalir, como máximo?
+  picture:
+    name: car-lorry-long-load
+    alt: Camión de 8 metros de longitud con unas vigas que asoman por delante y por detrás. Dos signos de interrogación marcan esas distancias.
+  options:
+    - wrong: Un metro por delante y dos por detrás.
+    - wrong: Un tercio de la longitud del camión por cada extremo.
+    - right: Dos metros por delante y tres por detrás.
+  explanation: >-
+    En los vehículos de mercancías de más de 5 metros, una carga larga e indivisible puede sobresalir 2
+    metros por delante y 3 por detrás. El tercio por cada extremo es el límite de los que miden 5 metros o
+    menos.
+  sources: [RGC art. 15.2.a]
+
+- id: carga-personas-016
+  section: Vehículos de mercancías
+  text: Una furgoneta de 4,50 metros, destinada exclusivamente a mercancías, lleva un tubo indivisible. ¿Puede sobresalir por la parte anterior?
+  options:
+    - right: Sí, pero no más de 1,50 metros.
+    - wrong: Sí, hasta 2 metros.
+    - wrong: No, solo puede sobresalir por la posterior.
+  explanation: >-
+    En los vehículos de mercancías de hasta 5 metros, la carga larga e indivisible puede sobresalir un
+    tercio de su longitud por cada extremo: aquí, 1,50 metros. Los 2 metros son para los más largos, y la
+    prohibición, para los turismos.
+  sources: [RGC art. 15.2.a, RGC art. 15.3]
+
+- id: carga-personas-017
+  section: Pasajeros y animales
+  text: ¿Puede llevar un perro en el habitáculo de su turismo?
+  options:
+    - wrong: Sí, aunque vaya suelto, si ocupa los asientos posteriores.
+    - right: Sí, si va colocado de modo que no pueda interferir en la conducción.
+    - wrong: No, los animales deben viajar en un remolque o en el maletero.
+  explanation: >-
+    El conductor debe cuidar de que los animales no puedan estorbarle. Un perro suelto, aunque vaya detrás,
+    puede saltar hacia delante o salir despedido en un frenazo: se lleva en un transportín, con arnés o tras
+    una reja.
+  sources: [RGC art. 18.1]
+
+- id: carga-personas-018
+  section: Vehículos de mercancías
+  text: Un camión lleva una carga indivisible cuya dimensión menor supera el ancho del vehículo. Puede sobresalir por cada lateral hasta...
+  options:
+    - wrong: 0,50 metros, sin que el ancho total pase de 3 metros.
+    - wrong: 0,40 metros, sea cual sea el ancho total.
+    - right: 0,40 metros, sin que el ancho total pase de 2,55 metros.
+  explanation: >-
+    Cuando la pieza no cabe a lo ancho se ponga como se ponga, un vehículo de mercancías puede llevarla con
+    dos límites a la vez: 0,40 metros por cada lado y 2,55 en total. Los 0,50 metros, medidos desde el eje,
+    son de las motos.
+  sources: [RGC art. 15.2.b, RGC art. 15.4]
