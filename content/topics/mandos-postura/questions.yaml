@@ -11,6 +11,36 @@
   explanation: >-
     El freno delantero se acciona con la maneta derecha, situada delante del puño del acelerador. La
     maneta izquierda es el embrague en las motos con marchas y el freno trasero en las automáticas.
+  frequent: true
+
+- id: mandos-postura-022
+  section: La postura
+  text: ¿Cuál de estos motoristas lleva la postura más adecuada para circular por carretera?
+  picture:
+    name: rider-postures-numbered
+    alt: Tres motoristas de perfil. El 1 va echado hacia atrás con los brazos estirados; el 2, algo inclinado hacia delante con los codos doblados; el 3, tumbado sobre el depósito.
+  options:
+    - wrong: El número 1.
+    - right: El número 2.
+    - wrong: El número 3.
+  explanation: >-
+    El tronco algo adelantado y los codos flexionados permiten manejar el manillar con soltura y ver
+    lejos. Ir rígido y echado hacia atrás cansa y resta control; tumbarse sobre el depósito limita la
+    visión y los movimientos.
+  frequent: true
+
+- id: mandos-postura-042
+  section: Conducción eficiente
+  text: Para consumir menos carburante en una carretera llana, lo mejor es circular...
+  options:
+    - wrong: en marchas cortas, con el motor alto de vueltas.
+    - wrong: en marchas largas, siempre a la velocidad máxima.
+    - right: en marchas largas, a ritmo moderado y constante.
+  explanation: >-
+    Con una marcha larga el motor da menos vueltas para recorrer la misma distancia, y a ritmo uniforme
+    no hay que recuperar velocidad una y otra vez. Las marchas cortas y la velocidad alta se pagan con
+    más gasolina.
+  frequent: true
 
 - id: mandos-postura-002
   section: Los mandos
@@ -26,6 +56,7 @@
     Con cambio manual, la mano izquierda maneja el embrague, que separa el motor de la caja de cambios
     para salir, cambiar de marcha y detenerse. Esa maneta solo hace de freno trasero en las motos
     automáticas.
+  frequent: true
 
 - id: mandos-postura-003
   section: Los mandos
@@ -41,10 +72,11 @@
     El pedal del pie derecho frena la rueda trasera. La delantera se frena con la mano derecha, y las
     marchas se cambian con el otro pie. Conviene llevar la bota cerca del pedal, pero sin apoyarla en
     él.
+  frequent: true
 
 - id: mandos-postura-004
   section: Los mandos
-  text: En un escúter con cambio automático, ¿sirve para frenar la maneta izquierda del manillar?
+  text: En un scooter con cambio automático, ¿sirve para frenar la maneta izquierda del manillar?
   options:
     - wrong: No, acciona el embrague.
     - wrong: Sí, es el mando del freno delantero.
@@ -67,29 +99,28 @@
 
 - id: mandos-postura-006
   section: Los mandos
-  text: Como norma general, ¿se accionan con la mano izquierda el claxon y el cambio de luces de una motocicleta?
+  text: Como norma general, ¿se accionan con la mano izquierda la señal acústica y el cambio entre las luces de corto y largo alcance?
   options:
     - wrong: No, los dos se accionan con la derecha.
     - right: Sí, sin soltar el puño.
-    - wrong: El claxon sí, pero las luces van a la derecha.
+    - wrong: No, la bocina va a la izquierda y las luces, a la derecha.
   explanation: >-
     El claxon, el cambio entre cruce y carretera y los intermitentes suelen agruparse junto al puño
     izquierdo, al alcance del pulgar. Así la mano derecha puede dedicarse a acelerar y frenar.
 
-- id: mandos-postura-007
+- id: mandos-postura-101
   section: Los mandos
-  text: ¿Para qué sirve el interruptor rojo señalado junto al puño derecho?
+  text: En el manillar de la imagen, ¿qué ocurre al girar hacia usted el mando número 3?
   picture:
-    name: moto-handlebar-red-switch
-    alt: Mitad derecha de un manillar. Una interrogación señala un interruptor rojo, sin ningún triángulo, pegado al puño.
+    name: moto-handlebar-numbered
+    alt: Manillar visto desde el asiento. El 1 señala la maneta izquierda; el 2, la maneta derecha; el 3, el puño derecho, y el 4, los botones de la izquierda.
   options:
-    - wrong: Para encender la señal de emergencia.
-    - right: Para detener el motor al instante.
-    - wrong: Para bloquear la dirección al estacionar.
+    - wrong: Entra una marcha más larga.
+    - wrong: Disminuyen las revoluciones del motor.
+    - right: Aumentan las revoluciones del motor.
   explanation: >-
-    Es el cortacorriente: apaga el motor sin soltar el manillar ni buscar la llave, algo útil tras una
-    caída o si se atasca el acelerador. El mando de la señal de emergencia se reconoce porque lleva
-    dibujado un triángulo.
+    El puño derecho es el acelerador: al girarlo hacia el conductor se da gas, y al soltarlo vuelve solo
+    y el motor baja de vueltas. Las marchas se cambian con el pie izquierdo.
 
 - id: mandos-postura-008
   section: Arrancar y cambiar de marcha
@@ -105,6 +136,7 @@
     Es la palanca de cambio: se pisa para reducir y se empuja hacia arriba para pasar a marchas más
     largas. A diferencia de un turismo, en la moto el embrague se maneja con la mano. El pedal de freno
     está a la derecha.
+  frequent: true
 
 - id: mandos-postura-009
   section: Arrancar y cambiar de marcha
@@ -122,7 +154,7 @@
   text: Si a velocidad elevada reduce de marcha y suelta el embrague de golpe, ¿puede averiarse la motocicleta?
   options:
     - wrong: No, el embrague absorbe todo el tirón.
-    - wrong: Solo si la transmisión es por cadena.
+    - wrong: Sí, sobre todo el sistema de frenado.
     - right: Sí, sobre todo la transmisión.
   explanation: >-
     La rueda obliga al motor a subir de vueltas bruscamente y el tirón castiga la transmisión, sea de
@@ -134,36 +166,24 @@
   text: En una motocicleta de inyección, ¿conviene calentar el motor varios minutos en parado antes de iniciar la marcha?
   options:
     - wrong: Sí, dando acelerones cortos.
-    - wrong: Sí, siempre al ralentí y sin acelerar.
+    - wrong: No, es mejor salir enseguida con el motor alto de vueltas.
     - right: No, es mejor salir enseguida con suavidad.
   explanation: >-
     Lo eficiente es arrancar sin tocar el acelerador y echar a andar sin exigir al motor, que se
     calienta antes en marcha. Tenerlo minutos al ralentí gasta y contamina para nada, y los acelerones
     en frío lo desgastan.
 
-- id: mandos-postura-012
+- id: mandos-postura-102
   section: Arrancar y cambiar de marcha
-  text: Va a iniciar la marcha cuesta arriba con una motocicleta de cambio manual. ¿Cómo evita que retroceda?
+  text: Para desembragar en una motocicleta con cambio manual, el conductor debe...
   options:
-    - right: Con el freno trasero, hasta notar que el motor empuja.
-    - wrong: Con el embrague apretado a fondo y el motor acelerado.
-    - wrong: Con los dos pies en el suelo, sin frenar.
+    - right: apretar la maneta izquierda, con lo que el motor deja de mover la rueda.
+    - wrong: soltar la maneta izquierda, con lo que el motor empieza a mover la rueda.
+    - wrong: pisar el pedal izquierdo, con lo que el motor deja de mover la rueda.
   explanation: >-
-    El pie derecho sujeta la moto con el freno trasero y deja la mano libre para dosificar el gas
-    mientras se suelta el embrague. Con el embrague apretado a fondo el motor no llega a la rueda y la
-    moto se va hacia atrás.
-
-- id: mandos-postura-013
-  section: Arrancar y cambiar de marcha
-  text: En las motocicletas de carburador que lo llevan, el estárter sirve para...
-  options:
-    - wrong: dar paso a la reserva de combustible.
-    - right: facilitar el arranque en frío.
-    - wrong: ganar potencia al subir pendientes.
-  explanation: >-
-    El estárter enriquece la mezcla, es decir, aumenta la proporción de gasolina para que el motor frío
-    arranque. Hay que quitarlo cuando se calienta: puesto no da más potencia, sino más consumo y un
-    funcionamiento irregular.
+    Desembragar es apretar la maneta del embrague para separar el motor de la caja de cambios; se hace
+    para cambiar de marcha y al detenerse. Soltarla es embragar. El pie izquierdo solo mueve la palanca
+    de cambio.
 
 - id: mandos-postura-014
   section: Instrumentos y testigos
@@ -179,43 +199,19 @@
     Es el tacómetro o cuentarrevoluciones, que mide lo deprisa que gira el motor: un 5 en la esfera son
     5.000 revoluciones por minuto. No cuenta las vueltas de la rueda, y por eso marca aunque la moto
     esté detenida.
+  frequent: true
 
 - id: mandos-postura-015
   section: Instrumentos y testigos
   text: Mientras acelera en tercera, la aguja del tacómetro se acerca a la zona roja. ¿Qué conviene hacer?
   options:
     - right: Pasar a una marcha más larga o cortar gas.
-    - wrong: Reducir a una marcha más corta.
+    - wrong: Pasar a una relación de marchas más baja.
     - wrong: Seguir así, porque ahí se gasta menos.
   explanation: >-
     La zona roja marca un régimen que puede dañar el motor. Con una marcha más larga, o con menos gas,
     bajan las revoluciones. Reducir haría justo lo contrario: a la misma velocidad, el motor giraría
     todavía más deprisa.
-
-- id: mandos-postura-016
-  section: Instrumentos y testigos
-  text: Una motocicleta que alcanza 90 km/h en llano, ¿está obligada a llevar velocímetro?
-  options:
-    - right: Sí, y debe marcar en km/h.
-    - wrong: No, si ya dispone de cuentarrevoluciones.
-    - wrong: No, solo las que superan los 100 km/h.
-  explanation: >-
-    Todo vehículo de motor capaz de superar los 40 km/h en llano debe llevar un indicador de velocidad
-    en kilómetros por hora. El cuentarrevoluciones no lo sustituye, porque informa del giro del motor y
-    no de la velocidad.
-  sources: [RGVeh art. 11.11]
-
-- id: mandos-postura-017
-  section: Instrumentos y testigos
-  text: Para saber qué distancia ha recorrido la motocicleta desde la última revisión hay que consultar...
-  options:
-    - wrong: el tacómetro.
-    - right: el odómetro.
-    - wrong: el velocímetro.
-  explanation: >-
-    El odómetro o cuentakilómetros suma la distancia recorrida y permite seguir el plan de
-    mantenimiento. El tacómetro, pese a su nombre parecido, indica las revoluciones del motor, y el
-    velocímetro, la velocidad de cada momento.
 
 - id: mandos-postura-018
   section: Instrumentos y testigos
@@ -241,63 +237,31 @@
   options:
     - right: No, debe detenerse cuanto antes y parar el motor.
     - wrong: Sí, solo recuerda que toca cambiar el aceite.
-    - wrong: Sí, a velocidad moderada hasta el próximo taller.
+    - wrong: No, debe esperar unos minutos con el motor al ralentí.
   explanation: >-
     La aceitera roja avisa de que falta presión de aceite: el motor no se está engrasando y puede
     griparse en muy poco tiempo, incluso yendo despacio. Hay que detenerse en un lugar seguro y
     apagarlo; no es un aviso de revisión.
 
-- id: mandos-postura-020
+- id: mandos-postura-103
   section: Instrumentos y testigos
-  text: Si este testigo permanece encendido mientras circula, significa que...
-  picture:
-    name: moto-lamp-battery
-    alt: Testigo rojo con forma de caja con dos bornes, un signo menos y un signo más.
+  text: ¿Qué instrumento ayuda a obtener el mejor rendimiento del motor, al orientar sobre cuándo cambiar de marcha?
   options:
-    - wrong: la batería ya está cargada del todo.
-    - right: falla el sistema de carga.
-    - wrong: hay una lámpara fundida.
+    - wrong: El cuentakilómetros.
+    - right: El cuentarrevoluciones.
+    - wrong: El indicador de temperatura.
   explanation: >-
-    Con el motor en marcha, este testigo indica que la batería no recibe carga. Cuando se agote fallarán
-    las luces y el motor puede pararse, así que conviene detenerse en un lugar seguro. Un testigo rojo
-    nunca anuncia que todo va bien.
-
-- id: mandos-postura-021
-  section: Instrumentos y testigos
-  text: Ve encendido este testigo en el cuadro. ¿Lleva puesta la luz de carretera?
-  picture:
-    name: moto-lamp-main-beam
-    alt: Testigo azul con forma de faro del que salen cinco rayos horizontales.
-  options:
-    - right: Sí, es el de la luz de largo alcance.
-    - wrong: No, es el de la luz de cruce.
-    - wrong: No, es el de la luz antiniebla delantera.
-  explanation: >-
-    El faro azul con rayos horizontales corresponde a la luz de carretera o de largo alcance, y recuerda
-    que se puede deslumbrar a otros. Los testigos de cruce y de antiniebla delantera son verdes y tienen
-    los rayos inclinados.
-
-- id: mandos-postura-022
-  section: La postura
-  text: ¿Cuál de estos motoristas lleva la postura más adecuada para circular por carretera?
-  picture:
-    name: rider-postures-numbered
-    alt: Tres motoristas de perfil. El 1 va echado hacia atrás con los brazos estirados; el 2, algo inclinado hacia delante con los codos doblados; el 3, tumbado sobre el depósito.
-  options:
-    - wrong: El número 1.
-    - right: El número 2.
-    - wrong: El número 3.
-  explanation: >-
-    El tronco algo adelantado y los codos flexionados permiten manejar el manillar con soltura y ver
-    lejos. Ir rígido y echado hacia atrás cansa y resta control; tumbarse sobre el depósito limita la
-    visión y los movimientos.
+    El cuentarrevoluciones o tacómetro muestra a qué régimen gira el motor y permite llevarlo en la zona
+    en la que responde bien sin forzarlo ni gastar de más. El cuentakilómetros solo suma la distancia
+    recorrida.
+  frequent: true
 
 - id: mandos-postura-023
   section: La postura
   text: ¿Se controla mejor la motocicleta llevando los brazos completamente estirados?
   options:
     - wrong: Sí, porque la dirección queda más firme.
-    - wrong: Sí, salvo en las maniobras a poca velocidad.
+    - wrong: No, deben ir muy doblados y pegados al cuerpo.
     - right: No, deben ir algo flexionados.
   explanation: >-
     Con los codos un poco doblados y las muñecas rectas, los brazos amortiguan los baches y mueven el
@@ -310,7 +274,7 @@
   options:
     - right: ceñidas a los lados del depósito.
     - wrong: abiertas, para equilibrarse mejor.
-    - wrong: separadas, salvo al frenar.
+    - wrong: separadas en recta y ceñidas al frenar.
   explanation: >-
     Al sujetar el depósito con las rodillas, el conductor forma un conjunto con la moto y no necesita
     colgarse del manillar. Llevarlas abiertas no mejora el equilibrio: carga los brazos y ofrece más
@@ -322,42 +286,31 @@
   options:
     - wrong: Sí, así puede evitarse una caída.
     - right: No, deben ir en las estriberas.
-    - wrong: Sí, pero solo el pie derecho.
+    - wrong: No, deben ir pisando el pedal de freno y la palanca de cambio.
   explanation: >-
     En marcha, los pies van apoyados por el arco en las estriberas y solo se bajan al detenerse.
     Colgando desequilibran la moto, pueden golpear el suelo y quedan lejos del freno trasero y de la
     palanca de cambio.
 
-- id: mandos-postura-026
-  section: La postura
-  text: Para mantener bien la trayectoria y el equilibrio, ¿hacia dónde debe dirigir la mirada el motorista?
-  options:
-    - wrong: Al suelo, justo delante de la rueda.
-    - right: A lo lejos, al lugar por el que quiere pasar.
-    - wrong: Al obstáculo que desea evitar.
-  explanation: >-
-    La moto tiende a ir hacia donde se mira. Con la cabeza levantada y la vista lejos se guarda mejor el
-    equilibrio y hay tiempo para reaccionar. Clavar los ojos en un obstáculo es la forma más fácil de
-    acabar contra él.
-
 - id: mandos-postura-027
   section: La postura
   text: ¿Debe tener en cuenta su estatura al elegir una motocicleta?
   options:
-    - wrong: No, basta con ajustar el manillar.
+    - wrong: No, basta con reglar el manillar y los espejos.
     - wrong: No, el asiento siempre puede regularse en altura.
     - right: Sí, porque la altura del asiento suele ser fija.
   explanation: >-
     En la mayoría de las motos el asiento no sube ni baja como el de un turismo, así que hay que escoger
     un modelo a la medida. Sentado, el conductor debe llegar al suelo con los dos pies y alcanzar los
     mandos sin estirarse.
+  frequent: true
 
 - id: mandos-postura-028
   section: La postura
   text: ¿Es posible adaptar al conductor la posición de algunos mandos de la motocicleta?
   options:
     - wrong: No, todos vienen fijos de fábrica.
-    - wrong: Solo en los modelos de competición.
+    - wrong: No, cualquier reglaje se considera una reforma del vehículo.
     - right: Sí, por ejemplo, la de las manetas y los pedales.
   explanation: >-
     Muchas motos de calle permiten regular la inclinación o la distancia de las manetas y la altura de
@@ -373,18 +326,20 @@
   explanation: >-
     El conductor es una parte importante del peso total: si su cuerpo sube, sube el centro de gravedad y
     el conjunto es menos estable. No cuenta solo cuánto se pesa, sino dónde va colocado ese peso.
+  frequent: true
 
 - id: mandos-postura-030
   section: La postura
   text: Un manillar muy alto y ancho, en un viaje largo por carretera, produce...
   options:
-    - wrong: menos fatiga, al llevar los brazos en alto.
+    - wrong: menos fatiga y menos consumo.
     - right: más fatiga y más consumo.
-    - wrong: más fatiga, pero menos consumo.
+    - wrong: más fatiga y menos consumo.
   explanation: >-
     Ese manillar obliga a ir erguido y con los brazos abiertos, de modo que el cuerpo hace de vela. El
     motor gasta más para vencer el aire y el conductor se cansa de resistirlo. Una postura algo
     inclinada mejora las dos cosas.
+  frequent: true
 
 - id: mandos-postura-031
   section: La postura
@@ -392,12 +347,40 @@
   options:
     - wrong: No, es una recomendación para evitar la fatiga.
     - right: Sí, siempre, en todo tipo de vías.
-    - wrong: Solo cuando lleva un pasajero.
+    - wrong: Solo cuando lleva un acompañante.
   explanation: >-
     No es un simple consejo. Todo conductor debe conservar su libertad de movimientos, el campo de
     visión y la atención, y para ello ha de cuidar su posición. Si lleva pasajero, debe cuidar además de
     que este mantenga la suya.
   sources: [RGC art. 18.1]
+
+- id: mandos-postura-104
+  section: La postura
+  text: ¿Qué postura debe adoptar, como norma general, el conductor de una motocicleta?
+  options:
+    - wrong: Totalmente erguida, con la espalda rígida y los brazos tensos.
+    - wrong: Lo más atrás posible en el asiento, para cargar la rueda motriz.
+    - right: Natural y relajada, llegando a los mandos sin estirarse.
+  explanation: >-
+    Se va centrado en el asiento, con el tronco algo inclinado y los codos flexionados. Así se manejan
+    los mandos con precisión y el cansancio tarda más en llegar. La rigidez o sentarse muy atrás restan
+    control.
+  frequent: true
+
+- id: mandos-postura-105
+  section: La postura
+  text: A igual velocidad, ¿con cuál de estas dos posturas, la 1 o la 2, se consume más carburante en carretera?
+  picture:
+    name: rider-postures-numbered
+    alt: Tres motoristas de perfil. El 1 va echado hacia atrás con los brazos estirados; el 2, algo inclinado hacia delante con los codos doblados; el 3, tumbado sobre el depósito.
+  options:
+    - right: Con la 1, porque aumenta la resistencia aerodinámica.
+    - wrong: Con la 2, porque carga más peso en la rueda delantera.
+    - wrong: Con las dos por igual, porque el peso total no cambia.
+  explanation: >-
+    Con el tronco levantado y echado hacia atrás, el pecho hace de vela y el motor necesita más gasolina
+    para vencer el aire. Inclinarse un poco hacia delante reduce esa resistencia, y también el
+    cansancio.
 
 - id: mandos-postura-032
   section: Equilibrio y dirección
@@ -410,6 +393,7 @@
     Una rueda que gira tiende a conservar su posición, tanto más cuanto más deprisa lo hace. Por eso,
     desde unos 30 km/h, la moto se mantiene derecha con poco esfuerzo. Lo que la empuja hacia fuera en
     las curvas es la fuerza centrífuga.
+  frequent: true
 
 - id: mandos-postura-033
   section: Equilibrio y dirección
@@ -417,18 +401,19 @@
   options:
     - right: No, hay que corregir con el manillar y el cuerpo.
     - wrong: Sí, porque es mayor cuanto más despacio se va.
-    - wrong: Sí, siempre que el manillar se mantenga inmóvil.
+    - wrong: No, hay que llevar el manillar inmóvil y el cuerpo rígido.
   explanation: >-
     A tan poca velocidad las ruedas giran despacio y el efecto giroscópico apenas ayuda. Es el conductor
-    quien sostiene la moto con pequeñas correcciones continuas; con el manillar inmóvil, se vencería hacia
-    un lado.
+    quien sostiene la moto con pequeñas correcciones continuas; con el manillar inmóvil, se vencería
+    hacia un lado.
+  frequent: true
 
 - id: mandos-postura-034
   section: Equilibrio y dirección
   text: ¿Hace falta mover mucho el manillar para que gire la rueda delantera de una motocicleta?
   options:
     - wrong: Sí, igual que el volante de un turismo.
-    - wrong: Sí, salvo que lleve dirección asistida.
+    - wrong: Sí, sobre todo a velocidad elevada.
     - right: No, porque la dirección es directa.
   explanation: >-
     El manillar va unido a la horquilla sin engranajes intermedios, así que la rueda gira lo mismo que
@@ -447,6 +432,43 @@
     corrige perdiendo velocidad con suavidad. El efecto giroscópico hace lo contrario: ayuda a que la
     moto vaya estable.
 
+- id: mandos-postura-106
+  section: Equilibrio y dirección
+  text: ¿A partir de qué velocidad, aproximadamente, ayuda el efecto giroscópico a mantener estable la motocicleta?
+  options:
+    - wrong: De 10 km/h.
+    - right: De 30 km/h.
+    - wrong: De 70 km/h.
+  explanation: >-
+    Hacia los 30 km/h las ruedas giran lo bastante deprisa para que la moto tienda a sostenerse sola, y
+    el efecto sigue creciendo con la velocidad. A 10 o 15 km/h el equilibrio depende todavía del
+    conductor.
+  frequent: true
+
+- id: mandos-postura-107
+  section: Equilibrio y dirección
+  text: En una vía saturada avanza a unos 10 o 15 km/h. Para conservar el equilibrio debe efectuar con el manillar y el cuerpo movimientos...
+  options:
+    - right: cortos y rápidos.
+    - wrong: amplios y lentos.
+    - wrong: amplios y rápidos.
+  explanation: >-
+    A esa velocidad la moto tiende a vencerse y hay que corregirla en cuanto empieza a hacerlo, con
+    gestos pequeños e inmediatos. Un movimiento amplio la desequilibra hacia el otro lado, y uno lento
+    llega tarde.
+
+- id: mandos-postura-108
+  section: Equilibrio y dirección
+  text: ¿Puede aparecer la fluctuación en una motocicleta pesada y potente que circula sin acompañante?
+  options:
+    - wrong: No, la produce el peso del acompañante.
+    - wrong: Sí, sobre todo en las maniobras lentas.
+    - right: Sí, si circula a velocidad elevada.
+  explanation: >-
+    La fluctuación es un serpenteo propio de la velocidad alta, y puede darse tanto con pasajero como
+    sin él. Se corrige aminorando con suavidad. La inestabilidad a paso lento es otra cosa: falta de
+    efecto giroscópico.
+
 - id: mandos-postura-036
   section: El carenado
   text: ¿Qué aporta a la motocicleta el elemento señalado?
@@ -456,14 +478,15 @@
   options:
     - right: Mejor aerodinámica y protección frente al viento.
     - wrong: Más potencia, a costa de un consumo mayor.
-    - wrong: Mejor estética, sin influir en la conducción.
+    - wrong: Más estabilidad en parado, al bajar el centro de gravedad.
   explanation: >-
     Es el carenado. Guía el aire alrededor de la moto, lo que mejora la estabilidad, y resguarda al
     conductor del viento, el frío y la lluvia. No es un simple adorno ni cambia la potencia del motor.
+  frequent: true
 
 - id: mandos-postura-037
   section: El carenado
-  text: Si se modifica o se desmonta el carenado de una motocicleta, ¿puede variar su consumo?
+  text: Si se modifica o se desmonta el carenado de una motocicleta, ¿puede variar su consumo de carburante?
   options:
     - wrong: No, el consumo depende únicamente del motor.
     - wrong: Sí, sin él siempre gasta menos, porque pesa menos.
@@ -472,6 +495,18 @@
     El carenado está diseñado para que la moto atraviese el aire con poco esfuerzo. Al alterarlo cambia
     esa resistencia y, con ella, el consumo. En carretera, los pocos kilos que se ahorran al quitarlo no
     compensan la peor aerodinámica.
+
+- id: mandos-postura-109
+  section: El carenado
+  text: ¿Influye un carenado integral en la estabilidad de la motocicleta?
+  options:
+    - right: Sí, la mejora, al disminuir la resistencia aerodinámica.
+    - wrong: Sí, la empeora, al aumentar la resistencia aerodinámica.
+    - wrong: No, su única función es resguardar de la lluvia y del frío.
+  explanation: >-
+    El carenado integral cubre el frontal y los costados y hace que el aire pase con menos turbulencias.
+    La moto va más asentada y gasta menos, y además el conductor queda más protegido.
+  frequent: true
 
 - id: mandos-postura-038
   section: Mover y apoyar la moto
@@ -484,12 +519,13 @@
     Se empuja desde la izquierda, con las dos manos en el manillar. Casi vertical, la moto apenas pesa
     en los brazos, y una leve inclinación hacia uno mismo permite apoyarla en la cadera. Si se vence al
     otro lado, es muy difícil sujetarla.
+  frequent: true
 
 - id: mandos-postura-039
   section: Mover y apoyar la moto
   text: Empuja su motocicleta con el manillar girado. ¿Hay riesgo si aprieta de golpe el freno delantero?
   options:
-    - wrong: No, salvo que el suelo esté mojado.
+    - wrong: Sí, puede dañarse el circuito de frenos.
     - wrong: No, a paso de persona no hay riesgo.
     - right: Sí, puede desequilibrarse y caer de lado.
   explanation: >-
@@ -504,48 +540,39 @@
     alt: Dos motos aparcadas, vistas por detrás. La 1 está vertical sobre un soporte de dos patas; la 2, inclinada a la izquierda sobre una sola.
   options:
     - right: Sobre asfalto reblandecido por el calor.
-    - wrong: Sobre hormigón llano, aunque esté mojado.
+    - wrong: Sobre hormigón llano y mojado.
     - wrong: Sobre un pavimento llano de losas de piedra.
   explanation: >-
-    La pata de cabra concentra mucho peso en un apoyo muy pequeño. En asfalto reblandecido, tierra o hierba
-    se va hundiendo hasta que la moto vuelca. Necesita un suelo firme y llano, como el hormigón o la piedra,
-    esté seco o mojado.
+    La pata de cabra concentra mucho peso en un apoyo muy pequeño. En asfalto reblandecido, tierra o
+    hierba se va hundiendo hasta que la moto vuelca. Necesita un suelo firme y llano, como el hormigón o
+    la piedra, esté seco o mojado.
 
-- id: mandos-postura-041
+- id: mandos-postura-110
   section: Mover y apoyar la moto
-  text: ¿Es necesario comprobar que la pata de cabra está plegada antes de iniciar la marcha?
+  text: ¿Puede dejar estacionada su motocicleta como la número 1 con garantías de que no se caiga?
+  picture:
+    name: moto-stands-numbered
+    alt: Dos motos aparcadas, vistas por detrás. La 1 está vertical sobre un soporte de dos patas; la 2, inclinada a la izquierda sobre una sola.
   options:
-    - wrong: No, se recoge sola en todas las motocicletas.
-    - right: "Sí, siempre: podría golpear el suelo al inclinarse."
-    - wrong: No, salvo que vaya a circular con pasajero.
+    - wrong: Sí, en cualquier terreno, porque tiene dos apoyos.
+    - right: Sí, siempre que el suelo sea firme y llano.
+    - wrong: No, ese soporte sirve únicamente para las reparaciones.
   explanation: >-
-    Una pata de cabra desplegada puede clavarse en el asfalto en la primera curva a la izquierda y
-    causar una caída. Muchas motos paran el motor si se mete una marcha con ella bajada, pero no todas,
-    y tampoco hay que confiar en que se recoja sola.
-
-- id: mandos-postura-042
-  section: Conducción eficiente
-  text: Para consumir menos combustible en una carretera llana, lo mejor es circular...
-  options:
-    - wrong: en marchas cortas, con el motor alto de vueltas.
-    - wrong: en marchas largas, siempre a la velocidad máxima.
-    - right: en marchas largas, a ritmo moderado y constante.
-  explanation: >-
-    Con una marcha larga el motor da menos vueltas para recorrer la misma distancia, y a ritmo uniforme
-    no hay que recuperar velocidad una y otra vez. Las marchas cortas y la velocidad alta se pagan con
-    más gasolina.
+    El caballete central es un apoyo muy estable, pero necesita un suelo duro y horizontal, igual que la
+    pata de cabra. En pendiente o sobre tierra blanda la moto puede bajarse de él o volcar.
 
 - id: mandos-postura-043
   section: Conducción eficiente
-  text: Con una motocicleta de inyección, ¿se ahorra combustible bajando una pendiente en punto muerto?
+  text: Con una motocicleta de inyección, ¿se ahorra carburante bajando una pendiente en punto muerto?
   options:
     - wrong: Sí, porque el motor gira al ralentí.
     - right: No, y además se pierde el freno motor.
-    - wrong: Sí, aunque se desgastan más los frenos.
+    - wrong: No, se gasta lo mismo que con una marcha puesta.
   explanation: >-
     Con una marcha puesta y el acelerador cerrado, la inyección se corta y el motor retiene sin
     consumir. En punto muerto necesita gasolina para mantener el ralentí, y todo el trabajo de contener
     la moto recae en los frenos.
+  frequent: true
 
 - id: mandos-postura-044
   section: Conducción eficiente
@@ -566,8 +593,8 @@
     - wrong: Inclinar un poco el tronco hacia delante.
     - right: Montar neumáticos más anchos de lo previsto.
   explanation: >-
-    Un neumático mayor que el previsto por el fabricante pesa más y ofrece más resistencia al rodar.
-    El carenado, aunque añade peso, ayuda a cortar el aire y ahorra combustible en carretera, igual que
+    Un neumático mayor que el previsto por el fabricante pesa más y ofrece más resistencia al rodar. El
+    carenado, aunque añade peso, ayuda a cortar el aire y ahorra combustible en carretera, igual que
     inclinar un poco el cuerpo.
 
 - id: mandos-postura-046
@@ -586,10 +613,46 @@
   section: Conducción eficiente
   text: La conducción eficiente y la conducción preventiva...
   options:
-    - wrong: "se oponen: ahorrar obliga a arriesgar más."
+    - wrong: "se oponen: ahorrar obliga a apurar las distancias."
     - right: "se complementan: ambas se basan en anticiparse."
-    - wrong: no guardan relación entre sí.
+    - wrong: "son independientes: una es para ciudad y otra para carretera."
   explanation: >-
     Mirar lejos, guardar distancia y evitar brusquedades da tiempo para reaccionar y, a la vez, ahorra
     frenazos y acelerones. Por eso quien conduce de forma eficiente no arriesga más, sino que suele ir
     más seguro.
+
+- id: mandos-postura-111
+  section: Conducción eficiente
+  text: ¿Varía el consumo de carburante cuando la motocicleta lleva carga o acompañante?
+  options:
+    - wrong: Sí, disminuye, porque la inercia ayuda a avanzar.
+    - wrong: No, mientras no se rebase la masa máxima autorizada.
+    - right: Sí, aumenta, porque el motor debe mover más masa.
+  explanation: >-
+    Cada kilo de más exige energía al acelerar y al subir, y los bultos frenan además la moto contra el
+    aire. El consumo crece aunque la carga esté dentro de lo permitido, así que no conviene llevar peso
+    inútil.
+  frequent: true
+
+- id: mandos-postura-112
+  section: Conducción eficiente
+  text: ¿Puede influir la indumentaria del motorista en el consumo de carburante?
+  options:
+    - right: Sí, la ropa ajustada lo disminuye.
+    - wrong: Sí, la ropa holgada lo disminuye.
+    - wrong: No, solo influye en la protección.
+  explanation: >-
+    La ropa ancha se hincha y ondea con el viento, lo que aumenta la resistencia al aire, el consumo y
+    el cansancio. Un traje ceñido, que deje moverse con libertad, corta mejor el aire.
+
+- id: mandos-postura-113
+  section: Conducción eficiente
+  text: ¿Qué forma de conducir una motocicleta eleva más el consumo de carburante?
+  options:
+    - wrong: Pasar pronto a una relación de marchas alta.
+    - right: Apurar las marchas y alternar acelerones y frenadas.
+    - wrong: Aminorar soltando el acelerador con una marcha puesta.
+  explanation: >-
+    La conducción agresiva lleva el motor muy revolucionado y desperdicia en cada frenazo la energía
+    gastada en acelerar. Subir pronto de marcha y dejar que el motor retenga son, al contrario, formas
+    de ahorrar.

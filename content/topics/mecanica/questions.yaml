@@ -1,25 +1,65 @@
+- id: mecanica-053
+  section: Presión de los neumáticos
+  text: Para compararla con la que recomienda el fabricante, la presión de inflado de los neumáticos debe medirse...
+  options:
+    - wrong: en caliente, tras rodar un buen rato.
+    - right: con los neumáticos fríos.
+    - wrong: en frío o en caliente, indistintamente.
+  explanation: >-
+    Las presiones del manual son para neumáticos fríos. Al rodar, el aire se calienta y el manómetro
+    marca de más, lo que puede ocultar que falta presión. Conviene medirla con regularidad y antes de
+    cada viaje.
+  frequent: true
+
+- id: mecanica-032
+  section: La transmisión
+  text: Para lubricar la cadena de transmisión de una motocicleta, lo adecuado es utilizar...
+  options:
+    - wrong: un aceite muy fino, que penetre en los eslabones.
+    - wrong: el aceite usado que se retira del motor.
+    - right: grasa espesa o un aerosol específico.
+  explanation: >-
+    La cadena gira muy deprisa y necesita un lubricante que se quede adherido, como la grasa espesa o un
+    aerosol para cadenas. El aceite usado y los aceites finos salen despedidos y pueden manchar el
+    neumático.
+  frequent: true
+
+- id: mecanica-060
+  section: Estado de los neumáticos
+  text: Como norma general, ¿qué neumático de una motocicleta se desgasta antes?
+  options:
+    - wrong: Ninguno, los dos se desgastan al mismo ritmo.
+    - right: El trasero, por ser el de la rueda motriz.
+    - wrong: El delantero, por ser el de la rueda directriz.
+  explanation: >-
+    El neumático trasero empuja la moto en todo momento y suele llevar más peso, por lo que dura menos.
+    No hay que confundirlo con los frenos, donde el que más se desgasta es el delantero.
+  frequent: true
+
 - id: mecanica-001
   section: El motor y su alimentación
-  text: ¿Qué mezcla se quema en el cilindro de un motor de cuatro tiempos que está en buen estado?
+  text: ¿Qué mezcla se quema en un motor de explosión de cuatro tiempos que está en buen estado?
   options:
     - wrong: Gasolina, aceite y aire.
-    - wrong: Gasolina y aceite, sin aire.
+    - wrong: Solo gasolina y aceite.
     - right: Solo gasolina y aire.
   explanation: >-
     El motor de cuatro tiempos quema gasolina con aire. Su aceite circula aparte para lubricar las
     piezas y no se añade al combustible. El que quema aceite junto con la gasolina es el de dos tiempos.
+  frequent: true
 
 - id: mecanica-002
   section: El motor y su alimentación
   text: En un motor de dos tiempos, ¿se quema aceite junto con la gasolina?
   options:
     - wrong: No, eso es propio de los motores de cuatro tiempos.
-    - wrong: No, salvo que el motor esté averiado.
+    - wrong: Sí, durante el rodaje; después quema gasolina sola.
     - right: Sí, porque ese aceite es el que lo lubrica.
   explanation: >-
     El dos tiempos se lubrica con aceite mezclado con la gasolina, ya sea en el depósito o mediante una
     bomba, y ese aceite acaba quemándose. Es en el cuatro tiempos donde quemar aceite delata desgaste o
     avería.
+  frequent: true
 
 - id: mecanica-003
   section: El motor y su alimentación
@@ -27,46 +67,23 @@
   options:
     - right: la bujía se engrase y el encendido falle.
     - wrong: el motor se gripe.
-    - wrong: el motor gane potencia y eche menos humo.
+    - wrong: el motor gane potencia y consuma menos.
   explanation: >-
     El aceite que sobra no se quema bien: produce más humo y ensucia la bujía, que deja de dar una buena
     chispa. El gripaje es el riesgo típico del error contrario, poner menos aceite del necesario.
 
 - id: mecanica-004
   section: El motor y su alimentación
-  text: ¿Influye en el consumo de combustible que el filtro de aire de la motocicleta esté obstruido?
+  text: ¿Influye en el consumo de carburante que el filtro de aire esté obstruido?
   options:
     - wrong: No, afecta a la refrigeración.
     - right: Sí, lo aumenta.
-    - wrong: Sí, lo reduce, al entrar menos aire.
+    - wrong: Sí, lo disminuye, al entrar menos aire.
   explanation: >-
     Con el filtro obstruido llega poco aire al cilindro y la gasolina se quema mal. El motor rinde menos
     y gasta más para hacer el mismo trabajo, así que no hay ningún ahorro. El filtro se limpia o se
     cambia según el manual.
-
-- id: mecanica-005
-  section: El motor y su alimentación
-  text: Su motocicleta echa humo negro por el escape. ¿Cuál es la causa más probable?
-  options:
-    - wrong: A la mezcla le llega demasiado aire.
-    - wrong: Entra líquido refrigerante en el cilindro.
-    - right: A la mezcla le sobra gasolina.
-  explanation: >-
-    El humo negro es gasolina mal quemada: la mezcla es demasiado rica, a menudo porque el filtro de
-    aire está sucio. Un exceso de aire no produce hollín, y el refrigerante daría un humo blanco y
-    espeso.
-
-- id: mecanica-006
-  section: El motor y su alimentación
-  text: En una motocicleta de cuatro tiempos, el humo azulado que sale de forma continua por el escape indica que...
-  options:
-    - wrong: el motor ha alcanzado su temperatura normal.
-    - wrong: el filtro de aire está muy obstruido.
-    - right: el motor está quemando aceite.
-  explanation: >-
-    El tono azulado aparece cuando entra aceite en el cilindro y se quema, algo que no debe ocurrir en
-    un cuatro tiempos. Conviene vigilar el nivel e ir al taller. Un filtro de aire sucio daría humo
-    negro.
+  frequent: true
 
 - id: mecanica-007
   section: El motor y su alimentación
@@ -80,6 +97,41 @@
     no sale en la posición normal de abierta, y permite recorrer unos kilómetros más. Cerrada, corta el
     suministro.
 
+- id: mecanica-101
+  section: El motor y su alimentación
+  text: ¿Qué misión tiene la llave de paso que llevan algunas motocicletas?
+  options:
+    - wrong: Regular la cantidad de aire que entra en el carburador.
+    - right: Abrir o cortar el paso de carburante del depósito al carburador.
+    - wrong: Abrir o cortar el paso de aceite del cárter a la caja de cambios.
+  explanation: >-
+    La llave de paso está a la salida del depósito y controla la gasolina que baja al carburador. Tiene
+    tres posiciones: abierta, cerrada y reserva. No interviene en la entrada de aire ni en el engrase.
+
+- id: mecanica-102
+  section: El motor y su alimentación
+  text: En un motor de dos tiempos, ¿hay que echar el aceite en el mismo depósito que la gasolina?
+  options:
+    - right: Sí, salvo que tenga engrase separado, con su propio depósito de aceite.
+    - wrong: Sí, en todos los modelos, tengan o no bomba de aceite.
+    - wrong: No, el aceite va en el cárter y nunca se mezcla con la gasolina.
+  explanation: >-
+    En el engrase por mezcla, el aceite se añade a la gasolina al repostar. En el engrase separado va en
+    un depósito aparte, cuyo nivel hay que vigilar, y una bomba lo dosifica. En ambos casos acaba
+    quemándose con la gasolina.
+
+- id: mecanica-103
+  section: El motor y su alimentación
+  text: ¿Qué mantenimiento precisa el carburador de una motocicleta?
+  options:
+    - wrong: Engrasarlo por dentro y tensar su correa.
+    - wrong: Rellenarlo periódicamente con agua destilada.
+    - right: Limpiarlo periódicamente y reglar el ralentí.
+  explanation: >-
+    El carburador prepara la mezcla de aire y gasolina a través de conductos muy finos, que se obstruyen
+    con la suciedad. Se limpia y se ajusta el ralentí, que es el giro del motor sin acelerar. No lleva
+    correa, grasa ni agua.
+
 - id: mecanica-008
   section: Aceite y refrigeración
   text: Como norma general, ¿cómo debe estar la motocicleta para comprobar el nivel de aceite del motor?
@@ -90,31 +142,32 @@
   explanation: >-
     La lectura es fiable con la moto derecha, en suelo horizontal y con el aceite reposado en el cárter.
     Sobre la pata de cabra el aceite se va hacia un lado, y con el motor en marcha está repartido por el
-    circuito.
+    circuito. Se suele mirar en frío, salvo que el manual diga otra cosa.
+  frequent: true
 
 - id: mecanica-009
   section: Aceite y refrigeración
-  text: Con la motocicleta vertical y el motor frío, el visor del aceite se ve como en la imagen. ¿Es correcto el nivel?
+  text: Con la motocicleta vertical y a la temperatura que indica el manual, el visor del aceite se ve así. ¿Es correcto el nivel?
   picture:
     name: moto-oil-glass
     alt: Visor redondo en el motor. El aceite llega a media altura entre las marcas MIN y MAX.
   options:
     - right: Sí, no hace falta añadir aceite.
-    - wrong: No, el aceite debe cubrir todo el visor.
-    - wrong: No, en frío debe quedar justo en el mínimo.
+    - wrong: No, el aceite debe llegar a la marca de máximo.
+    - wrong: Sí, aunque conviene rellenar hasta cubrir el visor.
   explanation: >-
     El nivel es correcto siempre que quede entre las marcas de mínimo y máximo. Llenar hasta cubrir el
     visor no protege más: el exceso de aceite también perjudica al motor y puede provocar fugas y humo.
 
 - id: mecanica-010
   section: Aceite y refrigeración
-  text: Con la motocicleta vertical y el motor frío, el visor del aceite se ve así. ¿A qué se expone si circula sin corregirlo?
+  text: Mira el aceite como indica el manual y el visor se ve así. ¿A qué se expone si circula sin corregirlo?
   picture:
     name: moto-oil-glass-low
     alt: Visor redondo en el motor. El aceite ocupa el fondo y no alcanza la marca MIN.
   options:
-    - wrong: A que la cadena se quede sin lubricar.
-    - wrong: A que la bujía se engrase.
+    - wrong: A que la cadena se quede sin lubricar y se rompa.
+    - wrong: A que la bujía se engrase y deje de dar chispa.
     - right: A que el motor se recaliente y se gripe.
   explanation: >-
     El nivel no llega al mínimo. Sin aceite suficiente aumentan el rozamiento y el calor, y las piezas
@@ -126,7 +179,7 @@
   text: Si repone aceite en su motor de cuatro tiempos cada vez que baja el nivel, ¿sigue siendo necesario cambiarlo?
   options:
     - wrong: No, basta con sustituir el filtro de vez en cuando.
-    - wrong: No, salvo que la motocicleta eche humo azulado.
+    - wrong: Sí, cuando el escape empiece a echar humo azulado.
     - right: Sí, en los plazos que fije el fabricante.
   explanation: >-
     El aceite se ensucia y pierde propiedades con los kilómetros y el tiempo, y rellenar no retira el
@@ -152,17 +205,18 @@
   section: Aceite y refrigeración
   text: Para que un motor refrigerado por aire no se caliente en exceso, es necesario...
   options:
-    - wrong: reponer a menudo el líquido refrigerante.
+    - wrong: reponer periódicamente el líquido refrigerante.
     - right: mantener sus aletas limpias y despejadas.
     - wrong: cubrir sus aletas con una capa de grasa.
   explanation: >-
     El barro, la grasa o cualquier objeto sobre las aletas las aíslan del aire e impiden que suelten el
     calor. Este tipo de motor no tiene líquido refrigerante que reponer: su cuidado consiste en
     mantenerlas limpias.
+  frequent: true
 
 - id: mecanica-014
   section: Aceite y refrigeración
-  text: En un escúter con refrigeración por aire forzado, ¿qué elemento debe funcionar bien para que el motor no se recaliente?
+  text: En un scooter con refrigeración por aire forzado, ¿qué elemento debe funcionar bien para que el motor no se recaliente?
   options:
     - right: El ventilador.
     - wrong: El radiador del refrigerante.
@@ -172,17 +226,17 @@
     ventilador empuja el aire hacia sus aletas. La bomba de agua y el radiador pertenecen a la
     refrigeración por líquido.
 
-- id: mecanica-015
+- id: mecanica-104
   section: Aceite y refrigeración
-  text: Acaba de parar tras un trayecto largo. ¿Es buen momento para abrir el tapón del radiador y mirar el nivel de refrigerante?
+  text: ¿Debe comprobarse con el motor frío el nivel de aceite de una motocicleta?
   options:
-    - right: No, hay que esperar a que el motor se enfríe.
-    - wrong: Sí, porque el nivel se mide en caliente.
-    - wrong: No, debe abrirse con el motor en marcha.
+    - wrong: No, debe hacerse con el motor en marcha y acelerado.
+    - right: Sí, salvo que el fabricante indique que se haga en caliente.
+    - wrong: No, la temperatura es indiferente en todos los modelos.
   explanation: >-
-    En caliente el circuito está a presión y, al quitar el tapón, el líquido puede salir hirviendo y
-    causar quemaduras graves. Además, está dilatado y el nivel engaña. Se comprueba con el motor parado
-    y frío.
+    La regla general es mirarlo con el motor parado y frío, cuando el aceite ha bajado al cárter.
+    Algunos fabricantes piden calentar el motor, pararlo y esperar unos minutos: en ese caso manda el
+    manual.
 
 - id: mecanica-016
   section: Batería y bujía
@@ -198,28 +252,19 @@
     Lo que pierde el electrolito con el uso es agua, y por eso se repone con agua destilada hasta quedar
     entre las marcas. Añadir ácido alteraría su concentración, y el agua del grifo lleva sales que dañan
     las placas.
+  frequent: true
 
 - id: mecanica-017
   section: Batería y bujía
   text: Los bornes de la batería de una motocicleta deben mantenerse...
   options:
     - wrong: algo flojos, para que absorban las vibraciones.
-    - wrong: humedecidos con agua destilada.
+    - wrong: limpios y humedecidos con agua destilada.
     - right: limpios, apretados y protegidos con grasa.
   explanation: >-
     Un borne flojo o sulfatado hace mal contacto y provoca fallos de arranque y de carga. Se limpian, se
-    aprietan y se cubren con un poco de grasa o vaselina para que la humedad no los corroa.
-
-- id: mecanica-018
-  section: Batería y bujía
-  text: ¿Qué elemento recarga la batería mientras la motocicleta circula?
-  options:
-    - right: El alternador.
-    - wrong: La bobina de encendido.
-    - wrong: El motor de arranque.
-  explanation: >-
-    El alternador, movido por el motor, genera la corriente que alimenta la instalación y recarga la
-    batería. El motor de arranque y la bobina de encendido hacen lo contrario: consumen electricidad.
+    aprietan y se cubren con un poco de grasa o vaselina para que la humedad no los corroa. El agua
+    destilada va dentro de los vasos, no en los bornes.
 
 - id: mecanica-019
   section: Batería y bujía
@@ -227,30 +272,28 @@
   options:
     - wrong: Sí, la corriente la aporta el alternador.
     - right: No, el motor de arranque se alimenta de ella.
-    - wrong: Sí, siempre que el motor esté todavía caliente.
+    - wrong: Sí, cuando el motor está todavía caliente.
   explanation: >-
     El arranque eléctrico toma su energía de la batería. El alternador no puede sustituirla, porque no
     genera corriente hasta que el motor gira, y da igual que esté frío o caliente. Las motos sin
     arranque eléctrico usan un pedal.
 
-- id: mecanica-020
+- id: mecanica-105
   section: Batería y bujía
-  text: ¿Para qué sirve la pieza del motor que se muestra en la imagen?
-  picture:
-    name: moto-spark-plug
-    alt: Pieza alargada con un cuerpo de cerámica blanca, una tuerca, una rosca y un pequeño gancho metálico en la punta.
+  text: ¿Puede funcionar sin batería el encendido de una motocicleta?
   options:
-    - wrong: Para medir la presión del aceite.
-    - wrong: Para inyectar la gasolina.
-    - right: Para inflamar la mezcla con una chispa.
+    - right: Sí, si es un encendido por magneto.
+    - wrong: Sí, si el motor es de inyección electrónica.
+    - wrong: No, todos los sistemas de encendido la precisan.
   explanation: >-
-    Es una bujía. Va roscada en la parte alta del cilindro y entre sus electrodos salta la chispa que
-    enciende la mezcla de aire y gasolina. No aporta combustible: de eso se encargan el carburador o los
-    inyectores.
+    La magneto, o volante magnético, genera su propia corriente al girar el motor, así que la bujía da
+    chispa sin batería. El encendido por batería y la inyección electrónica toman de ella la corriente
+    para arrancar.
+  frequent: true
 
 - id: mecanica-021
   section: Repostaje y escape
-  text: Para cargar combustible en su motocicleta, además de parar el motor, debe...
+  text: Para repostar carburante, además de parar el motor, debe...
   options:
     - wrong: dejar encendida la luz de posición.
     - right: apagar las luces y el teléfono móvil.
@@ -260,14 +303,15 @@
     radiación electromagnética, como el móvil, apagados. No debe quedar encendida ninguna luz, tampoco
     la de posición.
   sources: [RGC art. 115.3]
+  frequent: true
 
 - id: mecanica-022
   section: Repostaje y escape
   text: En una gasolinera de autoservicio, sin empleados, ¿puede repostar con el motor al ralentí?
   options:
     - right: No, el motor debe estar siempre parado.
-    - wrong: Sí, si tarda menos de dos minutos.
-    - wrong: Sí, si la motocicleta está en punto muerto.
+    - wrong: Sí, durante un máximo de dos minutos.
+    - wrong: No en las cubiertas; en las que están al aire libre, sí.
   explanation: >-
     Quien se sirve el combustible debe cumplir los mismos requisitos que le exigiría un empleado,
     empezando por parar el motor. Los dos minutos son la referencia para apagarlo en un túnel o lugar
@@ -276,7 +320,7 @@
 
 - id: mecanica-023
   section: Repostaje y escape
-  text: ¿En qué vías está prohibido circular con una motocicleta con el llamado escape libre?
+  text: ¿En qué vías está prohibido circular con el llamado escape libre, sin el dispositivo silenciador de explosiones?
   options:
     - wrong: Solo en las urbanas y en las travesías.
     - wrong: En las urbanas, y en las interurbanas durante la noche.
@@ -286,6 +330,7 @@
     vías públicas y a cualquier hora. Que en carretera haya menos vecinos a los que molestar no cambia
     la norma.
   sources: [RGC art. 7.2]
+  frequent: true
 
 - id: mecanica-024
   section: Repostaje y escape
@@ -294,8 +339,8 @@
     name: moto-parts-numbered
     alt: Moto de perfil con cuatro piezas numeradas. La 4 es un cilindro metálico al final del tubo que sale del motor.
   options:
-    - wrong: No, salvo que circule por vías interurbanas.
-    - wrong: Sí, hasta la fecha de la próxima ITV.
+    - wrong: No en poblado; por vías interurbanas, sí.
+    - wrong: Sí, hasta la próxima inspección técnica.
     - right: No, debe repararla o sustituirla antes.
   explanation: >-
     La pieza es el silenciador del escape. No basta con llevarlo: se prohíbe circular, en cualquier vía,
@@ -305,10 +350,10 @@
 
 - id: mecanica-025
   section: Repostaje y escape
-  text: En un control se comprueba que su motocicleta supera el nivel de ruido permitido. ¿Pueden los agentes inmovilizarla?
+  text: En un control se comprueba que su motocicleta rebasa el nivel de ruido permitido. ¿Pueden inmovilizarla los agentes de la autoridad?
   options:
     - right: Sí, igual que por exceso de gases o humos.
-    - wrong: No, si tiene la ITV en vigor.
+    - wrong: Sí, cuando además tenga caducada la inspección técnica.
     - wrong: No, esa medida se reserva al exceso de humos.
   explanation: >-
     Superar los niveles permitidos de ruido, gases o humos permite a los agentes inmovilizar el
@@ -328,28 +373,17 @@
     causa interferencias en otros aparatos. Un escape en mal estado también contamina, pero con ruido y
     gases.
 
-- id: mecanica-027
-  section: Repostaje y escape
-  text: ¿Es peligroso dejar el motor en marcha en un garaje cerrado, aunque no se vea salir humo?
-  options:
-    - wrong: No, si el motor se mantiene al ralentí.
-    - right: Sí, se acumula un gas tóxico que no se ve ni se huele.
-    - wrong: No, salvo que el motor sea de dos tiempos.
-  explanation: >-
-    Todos los motores de gasolina, también al ralentí, expulsan monóxido de carbono. Es un gas sin color
-    ni olor que en un local cerrado se acumula deprisa y puede causar la muerte. La falta de humo no
-    garantiza nada.
-
 - id: mecanica-028
   section: La transmisión
   text: La misión del sistema de transmisión de una motocicleta es llevar...
   options:
-    - wrong: el giro del manillar a la rueda delantera.
+    - wrong: la fuerza del motor a las dos ruedas.
     - wrong: la fuerza del motor a la rueda delantera.
     - right: la fuerza del motor a la rueda trasera.
   explanation: >-
     La rueda motriz de una moto es la trasera, y la transmisión le hace llegar el giro del motor
     mediante una cadena, una correa o un cardán. La delantera no recibe fuerza: la orienta la dirección.
+  frequent: true
 
 - id: mecanica-029
   section: La transmisión
@@ -370,48 +404,38 @@
   section: La transmisión
   text: ¿Conviene dejar la cadena de transmisión lo más tensa posible?
   options:
-    - wrong: Sí, salvo que vaya a llevar un pasajero.
+    - wrong: No, conviene dejarla lo más floja posible.
     - right: No, porque podría llegar a romperse.
     - wrong: Sí, porque así dura más.
   explanation: >-
     La cadena necesita algo de holgura para acompañar el movimiento de la suspensión trasera. Demasiado
     tensa, se desgasta antes, fuerza los rodamientos y puede partirse en marcha, se viaje con pasajero o
     sin él.
+  frequent: true
 
 - id: mecanica-031
   section: La transmisión
   text: ¿Cuál es el principal peligro de circular con la cadena demasiado floja?
   options:
-    - wrong: Que el embrague patine al acelerar con fuerza.
+    - wrong: Que el embrague patine al acelerar.
     - right: Que se salga y bloquee la rueda trasera.
-    - wrong: Que el motor se quede sin lubricación y se gripe.
+    - wrong: Que fuerce los rodamientos de la rueda.
   explanation: >-
     Una cadena con demasiada holgura da tirones y puede saltar de la corona. Si se engancha, bloquea la
-    rueda trasera y provoca una caída. El embrague y el engrase del motor no dependen de la tensión de
-    la cadena.
-
-- id: mecanica-032
-  section: La transmisión
-  text: Para lubricar la cadena de transmisión de una motocicleta, lo adecuado es utilizar...
-  options:
-    - wrong: un aceite muy fino, que penetre en los eslabones.
-    - wrong: el aceite usado que se retira del motor.
-    - right: grasa espesa o un aerosol específico.
-  explanation: >-
-    La cadena gira muy deprisa y necesita un lubricante que se quede adherido, como la grasa espesa o un
-    aerosol para cadenas. El aceite usado y los aceites finos salen despedidos y pueden manchar el
-    neumático.
+    rueda trasera y provoca una caída. La que fuerza los rodamientos es la demasiado tensa, y el
+    embrague no depende de la cadena.
 
 - id: mecanica-033
   section: La transmisión
-  text: La cadena de su motocicleta quedó bien ajustada al montarla. ¿Debe volver a comprobar su tensión más adelante?
+  text: La cadena de su motocicleta quedó bien ajustada al montarla. ¿Debe comprobar periódicamente su tensado?
   options:
     - right: Sí, porque se alarga con el uso.
-    - wrong: No, si la mantiene bien engrasada.
+    - wrong: No, basta con mantenerla bien engrasada.
     - wrong: Sí, porque se acorta con el uso.
   explanation: >-
     Los eslabones se desgastan y la cadena se va alargando, de modo que cada vez queda más floja. El
     engrase retrasa ese desgaste, pero no lo evita: hay que revisar la tensión con regularidad.
+  frequent: true
 
 - id: mecanica-034
   section: La transmisión
@@ -427,7 +451,7 @@
 
 - id: mecanica-035
   section: La transmisión
-  text: ¿Necesita una transmisión por cardán que se tense y se engrase tan a menudo como una cadena?
+  text: ¿Precisa una transmisión por cardán que se tense y se engrase tan a menudo como una cadena?
   options:
     - wrong: Sí, porque también se estira con el uso.
     - right: No, exige mucho menos mantenimiento.
@@ -437,33 +461,32 @@
     tensarlo, y basta con atender a su aceite cuando lo indique el manual. La cadena, que va al aire, es
     la que pide más cuidados.
 
-- id: mecanica-036
-  section: La transmisión
-  text: ¿Debe tener la maneta del embrague un pequeño recorrido libre antes de empezar a actuar?
-  options:
-    - right: Sí, para que el embrague no patine.
-    - wrong: No, salvo con el motor frío.
-    - wrong: No, cualquier holgura indica una avería.
-  explanation: >-
-    El embrague une y separa el motor y la caja de cambios. Si la maneta no tiene nada de juego, puede
-    quedar ligeramente accionado, patinar y desgastarse. Esa pequeña holgura es normal, en frío y en
-    caliente.
-
 - id: mecanica-037
   section: La transmisión
   text: El mantenimiento habitual de la caja de cambios que corresponde al conductor consiste en...
   options:
-    - wrong: desmontarla para limpiar los engranajes.
+    - wrong: desmontarla periódicamente para limpiar y ajustar los engranajes.
     - right: vigilar su funcionamiento, sus ruidos y su limpieza exterior.
-    - wrong: lubricarla con el aerosol de la cadena.
+    - wrong: engrasar sus engranajes cada vez que se engrasa la cadena.
   explanation: >-
     Al conductor le basta con comprobar que las marchas entran bien, estar atento a ruidos extraños y
     mantenerla limpia por fuera para descubrir fugas. Los engranajes van bañados en aceite, y abrir la
     caja es tarea del taller.
 
+- id: mecanica-106
+  section: La transmisión
+  text: ¿Llevan cadena todas las motocicletas para transmitir el movimiento a la rueda posterior?
+  options:
+    - wrong: Sí, es el único sistema que admite una rueda con suspensión.
+    - right: No, algunas utilizan una correa o un árbol con cardán.
+    - wrong: No, algunas lo transmiten a través de la tija.
+  explanation: >-
+    La cadena es lo más habitual, pero muchos escúteres usan una correa y algunas motos grandes, un eje
+    rígido o árbol con junta cardán. La tija no transmite fuerza: es una pieza de la dirección.
+
 - id: mecanica-038
   section: Los frenos
-  text: ¿Qué frenos debe tener obligatoriamente una motocicleta de dos ruedas?
+  text: ¿De qué frenos debe estar provista obligatoriamente una motocicleta de dos ruedas?
   options:
     - right: Uno para la rueda delantera y otro para la trasera.
     - wrong: Uno por rueda y otro de estacionamiento.
@@ -473,6 +496,7 @@
     delantera como la trasera. El freno de estacionamiento se exige a los vehículos de tres ruedas
     simétricas, no a las motos de dos.
   sources: [RGVeh art. 12.8.4, RGVeh art. 12.8.5]
+  frequent: true
 
 - id: mecanica-039
   section: Los frenos
@@ -482,7 +506,7 @@
     alt: Motocicleta vista por detrás, con un sidecar ocupado a su derecha.
   options:
     - right: No, bastan los dos frenos de la motocicleta.
-    - wrong: Sí, todas las ruedas del vehículo deben tenerlo.
+    - wrong: No, porque en ese vehículo basta con frenar la rueda trasera.
     - wrong: Sí, cuando en el sidecar vaya a viajar un pasajero.
   explanation: >-
     La moto debe conservar sus dos dispositivos de frenado, delantero y trasero, pero no se exige que
@@ -504,6 +528,7 @@
     Es un freno de disco: la pinza aprieta dos pastillas contra el disco, y su material se va gastando
     con cada frenada. Las zapatas son propias del freno de tambor, y los rodamientos no intervienen en
     la frenada.
+  frequent: true
 
 - id: mecanica-041
   section: Los frenos
@@ -519,6 +544,7 @@
     Las dos piezas curvas son zapatas: al frenar se separan y rozan el interior del tambor, y los
     muelles las devuelven a su sitio. Hay que limpiarlas y cambiarlas cuando se gastan. Un freno de
     disco va a la vista y lleva una pinza con pastillas.
+  frequent: true
 
 - id: mecanica-042
   section: Los frenos
@@ -542,6 +568,7 @@
     Al frenar, el peso se desplaza hacia delante y el freno delantero asume la mayor parte del trabajo,
     aunque se usen los dos. Ser la rueda motriz hace que se gaste antes el neumático trasero, no su
     freno.
+  frequent: true
 
 - id: mecanica-044
   section: Los frenos
@@ -563,24 +590,61 @@
   text: Si la maneta de un freno hidráulico tiene un tacto esponjoso y se hunde más de lo normal, lo más probable es que...
   options:
     - wrong: las pastillas estén mojadas.
-    - wrong: el cable esté muy tenso.
+    - wrong: el disco esté rayado.
     - right: haya aire en el circuito.
   explanation: >-
-    El aire, a diferencia del líquido, se comprime: parte del recorrido de la maneta se pierde y la moto
-    frena menos. Hay que purgar el circuito. Unas pastillas mojadas restan frenada sin ablandar la
-    maneta, y este freno no lleva cable.
+    El aire, a diferencia del líquido, se comprime: parte del recorrido del mando se pierde y el
+    vehículo frena menos. Hay que purgar el circuito, es decir, sacarle el aire. Unas pastillas mojadas
+    restan frenada, pero no ablandan el mando.
 
 - id: mecanica-046
   section: Los frenos
   text: ¿Hay que cambiar el líquido de frenos aunque su nivel se mantenga entre las marcas?
   options:
-    - wrong: No, basta con rellenarlo.
+    - wrong: Sí, cada vez que se cambie el aceite del motor.
     - right: Sí, porque absorbe humedad y pierde eficacia.
     - wrong: No, porque el circuito es cerrado.
   explanation: >-
     Con el tiempo el líquido absorbe humedad y hierve a menor temperatura, por lo que el freno puede
     fallar cuando más se le exige. Se sustituye en los plazos del fabricante: que el nivel sea correcto
     no dice nada de su estado.
+
+- id: mecanica-107
+  section: Los frenos
+  text: ¿Qué sistema de la motocicleta tiene como misión aminorar la velocidad y, si es preciso, detenerla?
+  options:
+    - wrong: El de transmisión, por medio del embrague.
+    - right: El de frenado.
+    - wrong: El de suspensión.
+  explanation: >-
+    El sistema de frenado sirve para las dos cosas: perder velocidad y detenerse. El embrague solo
+    separa el motor de la rueda, con lo que la moto sigue rodando, y la suspensión mantiene las ruedas
+    pegadas al suelo.
+
+- id: mecanica-108
+  section: Los frenos
+  text: En las motocicletas actuales, el freno de la rueda delantera suele ser...
+  options:
+    - right: de disco.
+    - wrong: de tambor.
+    - wrong: de zapatas, accionado por varilla.
+  explanation: >-
+    La rueda delantera soporta la mayor parte de la frenada y por eso monta el freno más potente y que
+    mejor se enfría, el de disco. El de tambor, con zapatas, queda para la rueda trasera de algunos
+    modelos sencillos.
+  frequent: true
+
+- id: mecanica-109
+  section: Los frenos
+  text: Si un freno de su motocicleta se acciona por cable, su mantenimiento incluye...
+  options:
+    - wrong: purgar el aire y reponer el líquido.
+    - wrong: engrasar las zapatas para que no chirríen.
+    - right: engrasar el cable y ajustar su tensión.
+  explanation: >-
+    El cable se estira y se reseca, de modo que hay que ajustarlo, engrasarlo y cambiarlo si se
+    deshilacha. El líquido y la purga son propios del freno hidráulico. Las zapatas se limpian y nunca
+    se engrasan: dejarían de frenar.
 
 - id: mecanica-047
   section: Suspensión y dirección
@@ -593,6 +657,7 @@
     La suspensión absorbe las irregularidades para que los neumáticos no se despeguen del pavimento, y
     de ello dependen la adherencia y la estabilidad. Impedir el bloqueo de las ruedas es la función del
     ABS.
+  frequent: true
 
 - id: mecanica-048
   section: Suspensión y dirección
@@ -642,7 +707,7 @@
   options:
     - right: Sí, porque las ruedas rebotan y agarran menos.
     - wrong: No, solo restan comodidad.
-    - wrong: No, salvo que se circule con pasajero.
+    - wrong: Sí, porque recalientan el líquido de frenos.
   explanation: >-
     Un freno solo es eficaz si el neumático apoya bien. Con los amortiguadores gastados la rueda rebota
     y pierde contacto con el suelo, con pasajero o sin él: la frenada se alarga y los neumáticos se
@@ -660,23 +725,25 @@
     desgastan, aparece holgura y la moto pierde precisión, sobre todo al frenar. El basculante y su
     amortiguador pertenecen a la suspensión trasera.
 
-- id: mecanica-053
-  section: Presión de los neumáticos
-  text: Para compararla con la que recomienda el fabricante, la presión de los neumáticos debe medirse...
+- id: mecanica-110
+  section: Suspensión y dirección
+  text: La horquilla telescópica de una motocicleta forma parte del sistema de...
   options:
-    - wrong: en caliente, tras rodar un buen rato.
-    - right: con los neumáticos fríos.
-    - wrong: en frío o en caliente, porque no varía.
+    - wrong: transmisión.
+    - right: suspensión.
+    - wrong: frenado.
   explanation: >-
-    Las presiones del manual son para neumáticos fríos. Al rodar, el aire se calienta y el manómetro marca
-    de más, lo que puede ocultar que falta presión. Conviene medirla con regularidad y antes de cada viaje.
+    Las barras de la horquilla llevan dentro muelles y aceite, y se encogen y se estiran para absorber
+    los baches: son la suspensión delantera. La pinza del freno va sujeta a ella, pero pertenece a otro
+    sistema.
+  frequent: true
 
 - id: mecanica-054
   section: Presión de los neumáticos
   text: Tras una hora de autovía, los neumáticos marcan algo más de la presión recomendada. ¿Debe quitarles aire?
   options:
     - right: No, al enfriarse quedarían bajos de presión.
-    - wrong: Sí, al trasero, que es el que más se calienta.
+    - wrong: No, debe añadirles más para que se enfríen.
     - wrong: Sí, hasta dejarlos en el valor recomendado.
   explanation: >-
     Es normal que la presión suba con el calor de la marcha. El valor del fabricante es para neumáticos
@@ -685,7 +752,7 @@
 
 - id: mecanica-055
   section: Presión de los neumáticos
-  text: ¿Qué presión deben llevar los neumáticos de una motocicleta?
+  text: ¿Qué presión de inflado deben llevar los neumáticos de una motocicleta?
   options:
     - wrong: La máxima que figura en el flanco del neumático.
     - right: La que indique el fabricante de la moto para cada rueda.
@@ -694,6 +761,7 @@
     La presión correcta depende del modelo y de la carga, suele ser distinta delante y detrás y figura
     en el manual o en una etiqueta de la moto. La cifra del flanco es un límite del neumático, no la
     presión de uso.
+  frequent: true
 
 - id: mecanica-056
   section: Presión de los neumáticos
@@ -724,6 +792,7 @@
     Con poca presión el neumático se aplasta y carga el peso sobre los bordes, que se gastan antes que
     el centro. El exceso de presión deja la marca opuesta: una franja central lisa y los laterales con
     dibujo.
+  frequent: true
 
 - id: mecanica-058
   section: Presión de los neumáticos
@@ -736,28 +805,42 @@
     Demasiado inflado, el neumático apoya únicamente en una franja central estrecha: agarra menos, se
     gasta por el centro y rebota, lo que castiga la suspensión. Cargar sobre los bordes es propio de la
     presión baja.
+  frequent: true
 
 - id: mecanica-059
   section: Presión de los neumáticos
-  text: Circular con los neumáticos por debajo de la presión recomendada hace que...
+  text: Circular con una presión de inflado inferior a la recomendada hace que...
   options:
-    - wrong: aumente el consumo, pero mejore la estabilidad.
+    - wrong: aumenten el consumo y la estabilidad.
     - right: aumenten el consumo y el riesgo de aquaplaning.
-    - wrong: disminuya el riesgo de aquaplaning.
+    - wrong: disminuyan el consumo y el riesgo de aquaplaning.
   explanation: >-
     Un neumático desinflado ofrece más resistencia al rodar, así que se gasta más gasolina. Además, se
     deforma, resta estabilidad y evacua peor el agua: bajar la presión cuando llueve es un error.
+  frequent: true
 
-- id: mecanica-060
-  section: Estado de los neumáticos
-  text: Como norma general, ¿qué neumático de una motocicleta se desgasta antes?
+- id: mecanica-111
+  section: Presión de los neumáticos
+  text: Una presión de inflado excesiva, además de gastar el centro del neumático...
   options:
-    - wrong: Ninguno, los dos se desgastan al mismo ritmo.
-    - right: El trasero, por ser el de la rueda motriz.
-    - wrong: El delantero, por ser el de la rueda directriz.
+    - right: castiga los elementos de la suspensión.
+    - wrong: alarga la vida de los amortiguadores.
+    - wrong: aumenta la superficie de contacto con el suelo.
   explanation: >-
-    El neumático trasero empuja la moto en todo momento y suele llevar más peso, por lo que dura menos.
-    No hay que confundirlo con los frenos, donde el que más se desgasta es el delantero.
+    Un neumático demasiado duro apenas absorbe las irregularidades: rebota y pasa los golpes a la
+    suspensión, que se desgasta antes. Además apoya en menos superficie, por lo que agarra peor.
+
+- id: mecanica-112
+  section: Presión de los neumáticos
+  text: ¿Con qué frecuencia conviene comprobar la presión de inflado de los neumáticos de la motocicleta?
+  options:
+    - wrong: Una o dos veces al año, con el cambio de estación.
+    - wrong: Cuando se vean aplastados al sentarse en ella.
+    - right: Al menos una o dos veces al mes y antes de un viaje.
+  explanation: >-
+    Los neumáticos pierden aire poco a poco aunque no estén pinchados, y la falta no se aprecia a simple
+    vista hasta que es grande. Por eso se miden a menudo, en frío y con un manómetro.
+  frequent: true
 
 - id: mecanica-061
   section: Estado de los neumáticos
@@ -783,7 +866,7 @@
   options:
     - right: No, debe tener dibujo en las ranuras principales.
     - wrong: Sí, porque a las motocicletas no se les exige dibujo.
-    - wrong: Sí, mientras conserve el dibujo en los laterales.
+    - wrong: No con lluvia; con la calzada seca sí está permitido.
   explanation: >-
     La zona central está lisa y no puede evacuar el agua. Aunque el mínimo legal de 1,6 mm no se aplica
     a las motocicletas, sus neumáticos sí deben presentar dibujo en las ranuras principales de la banda
@@ -795,7 +878,7 @@
   text: Al cambiar los neumáticos de su motocicleta, los nuevos deben ser...
   options:
     - right: de las medidas y características previstas por el fabricante, o equivalentes.
-    - wrong: de cualquier medida que encaje en la llanta, si están homologados.
+    - wrong: de cualquier medida homologada que encaje en la llanta de la motocicleta.
     - wrong: de la misma marca y el mismo modelo que los que traía de fábrica.
   explanation: >-
     El tipo y el tamaño del neumático influyen en la seguridad y en la conducción. Por eso deben tener
@@ -803,53 +886,29 @@
     repetir marca, pero no basta con que encajen.
   sources: [RGVeh anexo VII.1]
 
-- id: mecanica-065
-  section: Estado de los neumáticos
-  text: Acaba de montar neumáticos nuevos. ¿Ofrecen su máxima adherencia desde el primer kilómetro?
-  options:
-    - wrong: Sí, porque tienen todo el dibujo.
-    - wrong: Sí, salvo con la calzada mojada.
-    - right: No, al principio agarran menos.
-  explanation: >-
-    La superficie de un neumático nuevo es muy lisa y resbala más, también en seco, hasta que se
-    desgasta ligeramente. Durante los primeros kilómetros hay que acelerar, frenar e inclinar con
-    suavidad.
-
-- id: mecanica-066
-  section: Estado de los neumáticos
-  text: Si se clava un tornillo en un neumático sin cámara, ¿suele perder el aire más deprisa que uno con cámara?
-  options:
-    - wrong: No, porque sin cámara no puede perder aire.
-    - wrong: Sí, porque no hay cámara que lo retenga.
-    - right: No, suele desinflarse más despacio.
-  explanation: >-
-    En un neumático sin cámara la goma se ciñe al objeto clavado y el aire escapa poco a poco, lo que da
-    más tiempo para reaccionar. Aun así pierde presión y hay que repararlo. Una cámara pinchada puede
-    vaciarse de golpe.
-
-- id: mecanica-067
-  section: Estado de los neumáticos
-  text: Tras cambiar el neumático delantero, el manillar vibra al alcanzar cierta velocidad, aun sin frenar. Lo más probable es que...
-  options:
-    - wrong: haya aire en el circuito de frenos.
-    - wrong: la cadena necesite más lubricante.
-    - right: la rueda esté desequilibrada.
-  explanation: >-
-    Si el peso de la rueda no queda bien repartido, aparece una vibración a determinadas velocidades. Se
-    corrige en el taller, equilibrándola con contrapesos. El aire en los frenos se nota en el tacto de
-    la maneta, y no hace vibrar el manillar.
-
 - id: mecanica-068
   section: Estado de los neumáticos
   text: Si en marcha se pincha la rueda delantera de su motocicleta, debe sujetar con firmeza el manillar y...
   options:
-    - wrong: frenar a fondo con los dos frenos.
+    - wrong: detenerse cuanto antes, frenando con fuerza con los dos frenos.
     - right: perder velocidad poco a poco, evitando el freno delantero.
     - wrong: perder velocidad poco a poco, evitando el freno trasero.
   explanation: >-
     Frenar con la rueda pinchada la carga y la deforma todavía más, y puede hacer perder la dirección.
     Se deja de acelerar con suavidad y se usa, con tacto, el freno de la rueda sana, en este caso el
     trasero.
+
+- id: mecanica-113
+  section: Estado de los neumáticos
+  text: ¿Influyen el tipo y el diseño de los neumáticos en la conducción de una motocicleta?
+  options:
+    - right: Sí, afectan a la seguridad y a la técnica de conducción.
+    - wrong: Sí, afectan al consumo, sin cambiar la adherencia.
+    - wrong: No, todos los homologados se comportan igual.
+  explanation: >-
+    El perfil, el dibujo y la goma deciden cuánto agarra el neumático y cómo se inclina la moto. Uno de
+    tacos, por ejemplo, agarra menos en asfalto que uno de carretera, y obliga a frenar e inclinar con
+    más cuidado.
 
 - id: mecanica-069
   section: Seguridad activa y pasiva
@@ -859,9 +918,10 @@
     - wrong: activa, porque reducen las lesiones tras el choque.
     - right: activa, porque ayudan a evitar el accidente.
   explanation: >-
-    La seguridad activa reúne lo que sirve para que el accidente no llegue a ocurrir: frenos, ABS,
-    neumáticos, suspensión, dirección y luces. Reducir las lesiones cuando ya se ha producido es tarea
-    de la pasiva.
+    La seguridad activa reúne lo que sirve para que el accidente no llegue a ocurrir: frenos,
+    neumáticos, suspensión, dirección, luces, espejos, ayudas electrónicas y hasta la potencia del
+    motor, entre otros. Reducir las lesiones cuando ya se ha producido es tarea de la pasiva.
+  frequent: true
 
 - id: mecanica-070
   section: Seguridad activa y pasiva
@@ -874,3 +934,142 @@
     El airbag actúa cuando el choque ya se ha producido y reduce sus daños, igual que el casco o la ropa
     de protección: es seguridad pasiva. El ABS y el alumbrado ayudan a evitar el accidente, así que son
     seguridad activa.
+  frequent: true
+
+- id: mecanica-114
+  section: Seguridad activa y pasiva
+  text: ¿Puede considerarse la potencia del motor un elemento de seguridad de la motocicleta?
+  options:
+    - wrong: Sí, de seguridad pasiva.
+    - right: Sí, de seguridad activa.
+    - wrong: No, solo influye en las prestaciones.
+  explanation: >-
+    Una reserva de potencia, bien usada, permite acabar antes un adelantamiento o apartarse de un
+    peligro. Como ayuda a evitar el accidente, cuenta como seguridad activa. La pasiva es la que reduce
+    las lesiones.
+
+- id: mecanica-115
+  section: Ayudas a la conducción
+  text: ¿Qué hace el control de tracción de una motocicleta?
+  options:
+    - wrong: Evita que las ruedas se bloqueen en una frenada brusca.
+    - wrong: Reparte la fuerza del motor entre las dos ruedas.
+    - right: Reduce la fuerza del motor si la rueda trasera patina al acelerar.
+  explanation: >-
+    El control de tracción compara el giro de las dos ruedas y, si la trasera va más deprisa porque
+    patina, recorta la potencia. Es muy útil en mojado. El bloqueo al frenar lo evita el ABS, y la rueda
+    delantera no recibe fuerza del motor.
+  frequent: true
+
+- id: mecanica-116
+  section: Ayudas a la conducción
+  text: En una motocicleta provista de sistema de frenada combinada (CBS), al accionar un solo mando de freno...
+  options:
+    - right: la frenada se reparte entre las dos ruedas.
+    - wrong: se impide que las ruedas lleguen a bloquearse.
+    - wrong: se reduce automáticamente una marcha.
+  explanation: >-
+    La frenada combinada hace que un mando actúe sobre los dos frenos, lo que da una frenada más
+    equilibrada. No es un ABS: si se frena demasiado fuerte, las ruedas pueden bloquearse igualmente.
+  frequent: true
+
+- id: mecanica-117
+  section: Ayudas a la conducción
+  text: Este testigo sigue encendido después de iniciar la marcha. ¿Funcionan los frenos de la motocicleta?
+  picture:
+    name: moto-lamp-abs
+    alt: Testigo amarillo con las letras ABS dentro de un círculo.
+  options:
+    - wrong: Sí, indica que el antibloqueo está listo para actuar.
+    - right: Sí, pero las ruedas pueden bloquearse en una frenada brusca.
+    - wrong: No, el sistema de frenado ha quedado anulado.
+  explanation: >-
+    El testigo del ABS se enciende al dar el contacto y se apaga tras rodar unos metros. Si sigue
+    encendido, el antibloqueo está averiado o desconectado: la moto frena como una sin ABS y hay que
+    hacerla revisar.
+
+- id: mecanica-118
+  section: Ayudas a la conducción
+  text: ¿Qué aporta el control de estabilidad con ABS en curva frente a un ABS convencional?
+  options:
+    - right: Ajusta la frenada a la inclinación de la motocicleta.
+    - wrong: Gira el manillar para mantenerla dentro del carril.
+    - wrong: Impide la caída, sea cual sea la velocidad de entrada.
+  explanation: >-
+    Unos sensores miden cuánto va inclinada la moto y el sistema dosifica la frenada y la aceleración
+    para que no derrape ni se levante de golpe. No maneja la dirección ni crea adherencia: entrar
+    demasiado rápido sigue siendo peligroso.
+
+- id: mecanica-119
+  section: Ayudas a la conducción
+  text: El sistema que impide que la rueda delantera se despegue del suelo (anti-wheelie) actúa cuando el conductor...
+  options:
+    - wrong: frena con fuerza.
+    - right: acelera con fuerza.
+    - wrong: reduce de marcha bruscamente.
+  explanation: >-
+    Al acelerar, el peso se va hacia atrás y la rueda delantera puede levantarse; el sistema lo evita
+    recortando la potencia. En una frenada fuerte la que tiende a despegarse es la trasera, y de eso se
+    ocupa el control de elevación trasera.
+
+- id: mecanica-120
+  section: Ayudas a la conducción
+  text: ¿Para qué sirve el asistente de arranque en pendiente de una motocicleta?
+  options:
+    - wrong: Para poner en marcha el motor con la batería descargada.
+    - wrong: Para limitar la velocidad en los descensos prolongados.
+    - right: Para mantenerla frenada un momento y que no retroceda al salir.
+  explanation: >-
+    Tras detenerse en una cuesta, el sistema conserva la presión del freno aunque se suelte el mando, y
+    la libera al acelerar. Así la moto no se va hacia atrás. No arranca el motor ni sirve para dejarla
+    estacionada.
+
+- id: mecanica-121
+  section: Ayudas a la conducción
+  text: Su motocicleta tiene detector de ángulo muerto y se enciende este aviso en el espejo izquierdo. ¿Qué indica?
+  picture:
+    name: moto-mirror-warning
+    alt: Espejo retrovisor izquierdo de una moto, con un triángulo amarillo iluminado en una esquina del cristal.
+  options:
+    - right: Que hay un vehículo a ese lado, en una zona que el espejo puede no mostrar.
+    - wrong: Que el carril de ese lado está libre y puede efectuar el desplazamiento.
+    - wrong: Que se ha dejado encendido el indicador de dirección de ese lado.
+  explanation: >-
+    Un radar vigila los carriles contiguos y enciende el aviso del lado en el que detecta un vehículo:
+    no es momento de desplazarse. Que esté apagado no dispensa de mirar los espejos y girar la cabeza.
+
+- id: mecanica-122
+  section: Ayudas a la conducción
+  text: El control de crucero adaptativo de una motocicleta mantiene la velocidad elegida y, además...
+  options:
+    - wrong: la conserva centrada en el carril.
+    - right: la ajusta para guardar la distancia con el vehículo de delante.
+    - wrong: la detiene ante los semáforos en rojo y las señales de stop.
+  explanation: >-
+    Un radar mide la separación con el vehículo que precede, y el sistema aminora o recupera velocidad
+    para conservarla. No obedece señales ni maneja la dirección: eso sigue siendo cosa del conductor.
+
+- id: mecanica-123
+  section: Ayudas a la conducción
+  text: ¿Qué hace el aviso de colisión frontal que incorporan algunas motocicletas?
+  options:
+    - wrong: Llama a emergencias después de un choque.
+    - wrong: Infla el airbag justo antes del impacto.
+    - right: Alerta si se acerca demasiado deprisa al vehículo de delante.
+  explanation: >-
+    Este sistema detecta el riesgo de alcance y avisa con luces, sonido o vibración para que el
+    conductor frene o esquive a tiempo. Actúa antes del choque, así que es seguridad activa. La llamada
+    automática a emergencias es el eCall.
+
+- id: mecanica-124
+  section: Ayudas a la conducción
+  text: ¿Mejoran la seguridad los sistemas avanzados de ayuda al motorista (ARAS)?
+  options:
+    - right: Sí, pero el conductor debe mantener la misma atención y prudencia.
+    - wrong: Sí, y permiten disminuir la distancia de seguridad.
+    - wrong: No, están pensados para la comodidad y el ahorro de carburante.
+  explanation: >-
+    Las ayudas avisan de peligros y corrigen algunos errores, pero tienen límites y sus sensores pueden
+    fallar con suciedad o mal tiempo. Quien las aprovecha para correr más o acercarse más pierde todo lo
+    que aportan.
+  frequent: true
