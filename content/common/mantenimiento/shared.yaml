@@ -1,13 +1,13 @@
-- { id: frenada-curvas-012, section: Resumen }
-- { id: frenada-curvas-022, section: Resumen }
-- { id: mecanica-004, section: Resumen }
-- { id: mecanica-008, section: Resumen }
-- { id: mecanica-011, section: Resumen }
-- { id: mecanica-042, section: Resumen }
-- { id: mecanica-045, section: Resumen }
-- { id: mecanica-047, section: Resumen }
-- { id: mecanica-051, section: Resumen }
-- { id: mecanica-053, section: Resumen }
-- { id: mecanica-055, section: Resumen }
-- { id: mecanica-057, section: Resumen }
-- { id: mecanica-058, section: Resumen }
+- { id: mecanica-053, section: Presión de los neumáticos, frequent: true }
+- { id: mecanica-055, section: Presión de los neumáticos, frequent: true }
+- { id: mecanica-057, section: Presión de los neumáticos }
+- { id: mecanica-058, section: Presión de los neumáticos, frequent: true }
+- { id: frenada-curvas-012, section: Frenadas de emergencia, frequent: true }
+- { id: frenada-curvas-022, section: Los frenos, frequent: true }
+- { id: mecanica-042, section: Los frenos }
+- { id: mecanica-045, section: Los frenos }
+- { id: mecanica-047, section: Suspensión y transmisión, frequent: true }
+- { id: mecanica-051, section: Suspensión y transmisión, frequent: true }
+- { id: mecanica-008, section: Motor y niveles, frequent: true }
+- { id: mecanica-004, section: Motor y niveles }
+- { id: mecanica-011, section: Motor y niveles }

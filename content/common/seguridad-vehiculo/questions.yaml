@@ -1,5 +1,564 @@
+- id: seguridad-vehiculo-012
+  section: Cómo se coloca el cinturón
+  text: ¿Cuál de estos ocupantes lleva bien colocado el cinturón de seguridad?
+  picture:
+    name: car-belts-numbered
+    alt: Tres ocupantes de frente. En el 1, la banda diagonal sale de debajo del brazo. En el 2 pasa por el hombro y la banda horizontal cruza el vientre. En el 3 pasa por el hombro y la horizontal va sobre las caderas.
+  options:
+    - wrong: El número 1.
+    - wrong: El número 2.
+    - right: El número 3.
+  explanation: >-
+    El cinturón debe apoyarse en huesos fuertes: la banda diagonal, en la clavícula, entre el cuello y
+    el hombro, y la inferior, en las caderas. Bajo el brazo o sobre el vientre puede causar graves
+    lesiones internas.
+  frequent: true
+
+- id: seguridad-vehiculo-001
+  section: El cinturón de seguridad
+  text: En un turismo provisto de cinturones en todas las plazas, ¿quiénes deben llevarlo abrochado en vía urbana?
+  options:
+    - wrong: El conductor y el acompañante delantero.
+    - right: El conductor y todos los pasajeros.
+    - wrong: El conductor y los pasajeros menores de edad.
+  explanation: >-
+    El cinturón es obligatorio en todas las plazas que lo tengan, delanteras y traseras, tanto en ciudad
+    como en carretera. Ni la edad ni lo corto del trayecto libran de él.
+  sources: [RGC art. 117.1]
+  frequent: true
+
+- id: seguridad-vehiculo-018
+  section: El reposacabezas
+  text: ¿Cuál de estos reposacabezas está bien regulado?
+  picture:
+    name: car-head-restraints-numbered
+    alt: Tres ocupantes de perfil. El reposacabezas 1 está a la altura de la cabeza y casi la toca; el 2, a la altura del cuello; el 3, a la altura de la cabeza y muy separado de ella.
+  options:
+    - right: El número 1.
+    - wrong: El número 2.
+    - wrong: El número 3.
+  explanation: >-
+    El centro del reposacabezas debe quedar a la altura de los ojos, con el borde superior hacia la
+    coronilla, y muy cerca de la cabeza. Si está bajo, el cuello se dobla por encima; si está lejos, la
+    frena demasiado tarde.
+  frequent: true
+
+- id: seguridad-vehiculo-002
+  section: El cinturón de seguridad
+  text: ¿Deben utilizar el cinturón de seguridad los pasajeros de un autobús?
+  options:
+    - right: Sí, si su asiento lo tiene instalado.
+    - wrong: Sí, pero únicamente fuera de poblado.
+    - wrong: No, salvo que ocupen la primera fila.
+  explanation: >-
+    La obligación alcanza a los ocupantes de cualquier vehículo que tenga cinturones, también camiones y
+    autobuses, y en estos hay que informar de ella a los pasajeros. No se exige donde no están
+    instalados, como en muchos autobuses urbanos.
+  sources: [RGC art. 117.1, RGC art. 117.2]
+
+- id: seguridad-vehiculo-003
+  section: El cinturón de seguridad
+  text: En un choque frontal, un pasajero del asiento posterior que no lleva el cinturón...
+  options:
+    - wrong: queda protegido por el respaldo del asiento delantero.
+    - wrong: se pone en peligro él, sin afectar a los demás ocupantes.
+    - right: puede golpear mortalmente a quien viaja delante.
+  explanation: >-
+    El cuerpo sigue avanzando a la velocidad que llevaba el coche y choca contra el asiento delantero
+    con una fuerza enorme, que puede aplastar a su ocupante. Detrás, el cinturón es tan necesario como
+    delante.
+  frequent: true
+
+- id: seguridad-vehiculo-004
+  section: El cinturón de seguridad
+  text: Utilizar correctamente el cinturón de seguridad reduce el riesgo de morir en un accidente...
+  options:
+    - right: a la mitad, aproximadamente.
+    - wrong: en una décima parte, aproximadamente.
+    - wrong: en las plazas delanteras, pero no en las posteriores.
+  explanation: >-
+    Sin cinturón, la probabilidad de morir es más o menos el doble, en cualquier asiento. El cinturón
+    evita salir despedido y frena el cuerpo antes de que golpee el interior del coche.
+  frequent: true
+
+- id: seguridad-vehiculo-005
+  section: El cinturón de seguridad
+  text: ¿En qué tipo de accidente resulta más eficaz el cinturón de seguridad?
+  options:
+    - wrong: En los golpes laterales.
+    - right: En los choques frontales.
+    - wrong: En los alcances recibidos por detrás.
+  explanation: >-
+    El cinturón retiene sobre todo el cuerpo que sale lanzado hacia delante, como ocurre en un choque
+    frontal. También es muy útil en los vuelcos. En un golpe por detrás, lo que más protege el cuello es
+    el reposacabezas.
+
+- id: seguridad-vehiculo-006
+  section: El cinturón de seguridad
+  text: En un choque a 50 km/h, ¿puede un conductor sin cinturón sujetarse con los brazos para no golpearse?
+  options:
+    - wrong: Sí, si ve venir el golpe y agarra con fuerza el volante.
+    - wrong: No, aunque a esa velocidad las lesiones son siempre leves.
+    - right: No, y el golpe puede ser mortal.
+  explanation: >-
+    Chocar a 50 km/h equivale a caer desde un tercer piso, y no hay brazos capaces de frenar el cuerpo.
+    Por eso el cinturón es muy eficaz precisamente en ciudad, donde muchos lo creen innecesario.
+
+- id: seguridad-vehiculo-007
+  section: El cinturón de seguridad
+  text: Circular sin el cinturón de seguridad, o llevándolo de forma inadecuada, supone para el conductor una infracción...
+  options:
+    - wrong: leve, sin pérdida de puntos.
+    - right: grave, con pérdida de 4 puntos.
+    - wrong: muy grave, con pérdida de 6 puntos.
+  explanation: >-
+    No usar el cinturón, o usarlo mal, es una infracción grave que resta 4 puntos al conductor. Se
+    sanciona igual que no llevar el casco o el sistema de retención infantil cuando son obligatorios.
+  sources: [LSV art. 76.h, LSV anexo II.15]
+
+- id: seguridad-vehiculo-008
+  section: Quién puede ir sin cinturón
+  text: ¿Debe llevar abrochado el cinturón el conductor de un turismo que circula por poblado?
+  options:
+    - right: Sí, excepto al efectuar la marcha atrás o la maniobra de estacionamiento.
+    - wrong: Sí, excepto en las calles limitadas a 30 km/h o menos.
+    - wrong: No, dentro de poblado es aconsejable, pero no obligatorio.
+  explanation: >-
+    El conductor puede quitárselo mientras da marcha atrás o aparca, porque necesita girar el cuerpo. La
+    exención no alcanza a los pasajeros, y no hay ninguna para las calles de velocidad reducida.
+  sources: [RGC art. 117.1, RGC art. 119.1.a]
+  frequent: true
+
+- id: seguridad-vehiculo-009
+  section: Quién puede ir sin cinturón
+  text: Una mujer embarazada, ¿puede viajar en un turismo sin el cinturón de seguridad?
+  options:
+    - wrong: Sí, a partir del sexto mes de embarazo.
+    - wrong: Sí, siempre que ocupe un asiento posterior.
+    - right: No, salvo que tenga un certificado de exención por razones médicas graves.
+  explanation: >-
+    El embarazo no exime del cinturón, que protege a la madre y al feto. Como cualquier persona, solo
+    queda exenta con un certificado por razones médicas graves o discapacidad, que debe mostrar si un
+    agente lo pide.
+  sources: [RGC art. 117.1, RGC art. 119.1.b]
+  frequent: true
+
+- id: seguridad-vehiculo-010
+  section: Quién puede ir sin cinturón
+  text: Un taxista de servicio, ¿está obligado a llevar el cinturón cuando circula por poblado?
+  options:
+    - right: Sí, igual que en carretera.
+    - wrong: Sí, salvo que circule sin clientes.
+    - wrong: No, dentro de poblado está exento.
+  explanation: >-
+    Desde el 1 de octubre de 2026 los taxistas deben llevar el cinturón en todas las vías, con clientes
+    o sin ellos. La exención que tenían en poblado se ha suprimido, aunque muchos test antiguos la
+    siguen dando por buena.
+  sources: [RGC art. 117.1, RGC art. 119.2]
+  reform: true
+  frequent: true
+
+- id: seguridad-vehiculo-011
+  section: Quién puede ir sin cinturón
+  text: ¿Quién puede circular sin cinturón de seguridad dentro de poblado?
+  options:
+    - wrong: El repartidor que efectúa paradas frecuentes para cargar y descargar.
+    - right: El conductor de un vehículo en servicio de urgencia.
+    - wrong: El profesor de autoescuela durante una clase práctica.
+  explanation: >-
+    Conductores y pasajeros de vehículos en servicio de urgencia están exentos en poblado, pero no en
+    autopistas, autovías ni carreteras. Repartidores y profesores también lo estaban, y dejaron de
+    estarlo el 1 de octubre de 2026.
+  sources: [RGC art. 119.2]
+  reform: true
+
+- id: seguridad-vehiculo-013
+  section: Cómo se coloca el cinturón
+  text: En un choque, el ocupante de la imagen se desliza por debajo del cinturón. ¿Qué favorece este «efecto submarino»?
+  picture:
+    name: car-belt-sliding
+    alt: Ocupante de perfil que resbala hacia delante en su asiento; la banda inferior del cinturón le queda sobre el vientre.
+  options:
+    - right: Llevar el respaldo muy reclinado o el cinturón flojo.
+    - wrong: Llevar el respaldo casi vertical y el cinturón ceñido.
+    - wrong: Llevar el reposacabezas demasiado alto.
+  explanation: >-
+    Si el cuerpo va tumbado o el cinturón tiene holgura, la cadera se cuela bajo la banda inferior, que
+    se clava en el vientre, y las piernas golpean el salpicadero. Se evita con el respaldo casi vertical
+    y el cinturón bien ajustado.
+  frequent: true
+
+- id: seguridad-vehiculo-014
+  section: Cómo se coloca el cinturón
+  text: ¿Es aconsejable conducir sentado sobre un cojín o una toalla?
+  options:
+    - wrong: Sí, porque el cinturón queda más ajustado.
+    - right: No, porque el cuerpo puede resbalar bajo el cinturón.
+    - wrong: No, porque impide que se dispare el airbag.
+  explanation: >-
+    Los cojines, las toallas y las fundas sueltas resbalan sobre el asiento en un choque y facilitan el
+    efecto submarino. No afectan al disparo del airbag. Para ir más alto se regula el asiento.
+
+- id: seguridad-vehiculo-015
+  section: Cómo se coloca el cinturón
+  text: ¿Pierde eficacia el cinturón si se lleva sobre un abrigo grueso o aflojado con una pinza?
+  options:
+    - right: Sí, en los dos casos, porque queda con holgura.
+    - wrong: Sí con la pinza; el abrigo, en cambio, amortigua el golpe.
+    - wrong: No, porque se tensa por completo en el momento del choque.
+  explanation: >-
+    El cinturón debe ir ceñido al cuerpo y sin retorcer. Con una pinza o con ropa voluminosa queda un
+    hueco, y el cuerpo avanza demasiado antes de ser retenido. El tensor que llevan muchos coches no
+    compensa esa holgura.
+
+- id: seguridad-vehiculo-016
+  section: Cómo se coloca el cinturón
+  text: ¿Cómo debe colocarse una embarazada la banda inferior del cinturón?
+  options:
+    - wrong: Sobre el centro del vientre, algo floja.
+    - wrong: Por encima del vientre, bajo el pecho.
+    - right: Por debajo del vientre, ajustada a las caderas.
+  explanation: >-
+    La banda inferior va lo más baja posible, sobre los huesos de la pelvis, y la diagonal pasa entre
+    los senos y por un lado del vientre. Así ninguna presiona al feto en un frenazo o un choque.
+
+- id: seguridad-vehiculo-017
+  section: Cómo se coloca el cinturón
+  text: Tras un choque fuerte, los cinturones que iban abrochados parecen intactos. ¿Qué debe hacerse con ellos?
+  options:
+    - right: Hacerlos revisar con sus anclajes y sustituirlos.
+    - wrong: Seguir usándolos mientras la hebilla cierre bien.
+    - wrong: Lavarlos y dejarlos estirados para que recuperen su forma.
+  explanation: >-
+    Al retener un cuerpo, la cinta se estira y el mecanismo y los anclajes pueden dañarse sin que se
+    vea. Podrían no resistir otro golpe, aunque abrochen con normalidad.
+
+- id: seguridad-vehiculo-019
+  section: El reposacabezas
+  text: La función principal del reposacabezas es...
+  options:
+    - wrong: permitir apoyar la cabeza para retrasar la fatiga.
+    - right: evitar el latigazo cervical, sobre todo en los alcances.
+    - wrong: evitar el efecto submarino en los choques frontales.
+  explanation: >-
+    Cuando un coche recibe un golpe por detrás, el asiento empuja el tronco y la cabeza se queda atrás,
+    lo que lesiona el cuello: es el latigazo cervical. El reposacabezas la sujeta. Es un elemento de
+    seguridad, no de descanso.
+  frequent: true
+
+- id: seguridad-vehiculo-020
+  section: El reposacabezas
+  text: ¿Qué separación debe quedar entre la cabeza y el reposacabezas?
+  options:
+    - wrong: Unos 10 centímetros.
+    - wrong: Al menos 25 centímetros.
+    - right: La menor posible, y no más de 4 centímetros.
+  explanation: >-
+    Cuanto menos recorrido tenga la cabeza hacia atrás, menos sufre el cuello: por eso no deben
+    superarse los 4 cm. Los 25 cm son la distancia que conviene guardar entre el pecho y el airbag del
+    volante.
+
+- id: seguridad-vehiculo-021
+  section: El reposacabezas
+  text: ¿Es necesario regular el reposacabezas de los asientos posteriores?
+  options:
+    - right: Sí, si van ocupados, según la estatura de cada pasajero.
+    - wrong: Sí, dejándolo siempre en su posición más baja.
+    - wrong: No, salvo que en ellos viajen niños.
+  explanation: >-
+    El cuello corre el mismo riesgo detrás que delante, y un reposacabezas mal ajustado protege poco o
+    incluso agrava la lesión. Cada ocupante debe ponerlo a su altura antes de salir.
+
+- id: seguridad-vehiculo-022
+  section: El airbag
+  text: En un turismo provisto de airbag, ¿es necesario utilizar el cinturón de seguridad?
+  options:
+    - wrong: No en poblado, donde el airbag basta para retener el cuerpo.
+    - right: Sí, porque el airbag lo complementa y sin él puede causar lesiones.
+    - wrong: Sí, porque con el cinturón puesto no llega a dispararse el airbag.
+  explanation: >-
+    El airbag está calculado para recibir un cuerpo que el cinturón ya ha frenado. Sin cinturón, el
+    ocupante choca con la bolsa mientras se infla a gran velocidad y puede sufrir lesiones graves. El
+    cinturón sigue siendo obligatorio.
+  sources: [RGC art. 117.1]
+  frequent: true
+
+- id: seguridad-vehiculo-023
+  section: El airbag
+  text: Para que el airbag del volante proteja sin lesionar, el pecho del conductor debe quedar...
+  options:
+    - wrong: Sí, salvo en poblado, donde el airbag basta para retener el cuerpo.
+    - wrong: a unos 10 centímetros del volante.
+    - right: a unos 25 centímetros del volante, como mínimo.
+  explanation: >-
+    La bolsa sale con mucha violencia y necesita espacio para inflarse del todo antes de recibir al
+    conductor. Quien conduce pegado al volante recibe el golpe del propio airbag.
+
+- id: seguridad-vehiculo-024
+  section: El airbag
+  text: En un golpe lateral, ¿qué airbag protege especialmente la cabeza de los ocupantes?
+  options:
+    - right: El de cortina.
+    - wrong: El frontal.
+    - wrong: El de rodilla.
+  explanation: >-
+    El airbag de cortina se despliega desde el techo y cubre las ventanillas. El lateral, que suele
+    salir del asiento, protege el tórax. El frontal y el de rodilla están pensados para los choques de
+    frente.
+
+- id: seguridad-vehiculo-025
+  section: El airbag
+  text: Su acompañante quiere viajar con los pies sobre el salpicadero y el cinturón abrochado. ¿Es peligroso?
+  options:
+    - wrong: No, el airbag amortiguaría el golpe en las piernas.
+    - right: Sí, el airbag le lanzaría las piernas contra el cuerpo.
+    - wrong: Sí, porque en esa postura el airbag queda desactivado.
+  explanation: >-
+    El airbag del acompañante sale del salpicadero, el panel que hay bajo el parabrisas, y arrastra lo
+    que encuentra. Además, en esa postura el cuerpo se cuela bajo el cinturón. El conductor debe cuidar
+    de que los pasajeros vayan bien sentados.
+  sources: [RGC art. 18.1]
+
+- id: seguridad-vehiculo-026
+  section: Niños a bordo
+  text: ¿Qué menores deben utilizar obligatoriamente un sistema de retención infantil en un turismo?
+  options:
+    - wrong: Los que no han cumplido 12 años, sea cual sea su estatura.
+    - right: Los de estatura igual o inferior a 135 centímetros.
+    - wrong: Los de estatura igual o inferior a 150 centímetros.
+  explanation: >-
+    Lo que decide es la estatura, no la edad: hasta 135 cm, incluidos, hace falta una silla o un
+    elevador homologado. Seguir usándolo hasta los 150 cm es aconsejable, pero no obligatorio.
+  sources: [RGC art. 117.1, RGC art. 117.3]
+  frequent: true
+
+- id: seguridad-vehiculo-027
+  section: Niños a bordo
+  text: Un niño de 120 centímetros, con su sistema de retención, ¿puede ocupar el asiento delantero de un turismo de cinco plazas?
+  options:
+    - wrong: Sí, siempre que el trayecto sea urbano.
+    - wrong: No, en ningún caso hasta que cumpla 12 años.
+    - right: No, salvo que detrás vayan otros menores como él en todos los asientos o no quepan todas las sillas.
+  explanation: >-
+    Los menores de hasta 135 cm viajan detrás. Solo pueden ir delante, con su silla, si no hay asientos
+    traseros, si todos están ocupados por otros menores de esa talla o si no es posible instalar en
+    ellos todas las sillas.
+  sources: [RGC art. 117.3]
+  frequent: true
+
+- id: seguridad-vehiculo-028
+  section: Niños a bordo
+  text: En una furgoneta sin asientos posteriores, ¿puede viajar un niño de 110 centímetros?
+  options:
+    - right: Sí, si utiliza un sistema de retención homologado y adaptado a él.
+    - wrong: Sí, con el cinturón de adulto, por no haber asientos posteriores.
+    - wrong: No, los menores de esa estatura nunca pueden ir delante.
+  explanation: >-
+    Que el vehículo no tenga asientos traseros es una de las excepciones que permiten llevar delante a
+    un menor de hasta 135 cm. La excepción afecta al lugar, no a la silla, que sigue siendo obligatoria.
+  sources: [RGC art. 117.3]
+
+- id: seguridad-vehiculo-029
+  section: Niños a bordo
+  text: En un turismo biplaza con airbag frontal de acompañante, ¿puede llevar a un bebé como muestra la imagen?
+  picture:
+    name: car-child-seat-front
+    alt: Asiento delantero con una silla infantil orientada hacia atrás. Su respaldo queda junto al salpicadero, donde se lee «airbag».
+  options:
+    - wrong: Sí, siempre que el airbag permanezca activado.
+    - right: Sí, únicamente si el airbag ha sido desactivado.
+    - wrong: No, delante la silla debe mirar siempre hacia el frente.
+  explanation: >-
+    Al inflarse, el airbag golpearía el respaldo de la silla, justo donde va la cabeza del bebé. Por eso
+    una silla orientada hacia atrás solo puede ir en el asiento delantero con el airbag frontal
+    desactivado.
+  sources: [RGC art. 117.3]
+  frequent: true
+
+- id: seguridad-vehiculo-030
+  section: Niños a bordo
+  text: Una niña de diez años mide 142 centímetros. ¿Puede viajar en un turismo sujeta solo con el cinturón de seguridad?
+  options:
+    - right: Sí, pero es aconsejable que use un elevador hasta los 150 centímetros.
+    - wrong: Sí, pero tiene prohibido el asiento delantero hasta los 12 años.
+    - wrong: No, precisa un sistema de retención hasta los 12 años.
+  explanation: >-
+    Por encima de 135 cm la norma permite usar el cinturón de adulto, en cualquier asiento y a cualquier
+    edad. Aun así, hasta los 150 cm un elevador ayuda a que las bandas pasen por la clavícula y las
+    caderas.
+  sources: [RGC art. 117.1]
+
+- id: seguridad-vehiculo-031
+  section: Niños a bordo
+  text: Si puede instalarse correctamente en las tres, ¿en cuál de estas plazas va más protegida una silla infantil?
+  picture:
+    name: car-seats-numbered
+    alt: Turismo visto desde arriba. El 1 es el asiento del acompañante; el 2, el central trasero; el 3, el trasero derecho.
+  options:
+    - wrong: En la número 1.
+    - right: En la número 2.
+    - wrong: En la número 3.
+  explanation: >-
+    La plaza central trasera es la más alejada de las puertas y, por tanto, de un golpe lateral. La
+    trasera derecha es cómoda para bajar al niño por la acera, pero queda más expuesta. Delante solo
+    puede ir por excepción.
+
+- id: seguridad-vehiculo-032
+  section: Niños a bordo
+  text: Para un niño de dos años, la orientación más segura de la silla es...
+  options:
+    - wrong: en el sentido de la marcha.
+    - wrong: cualquiera de las dos, indistintamente.
+    - right: en sentido contrario al de la marcha.
+  explanation: >-
+    Un niño pequeño tiene la cabeza muy pesada y el cuello débil. De espaldas a la marcha, el respaldo
+    de la silla sujeta cabeza y tronco a la vez en un choque frontal. Se aconseja todo el tiempo
+    posible, al menos hasta unos cuatro años.
+
+- id: seguridad-vehiculo-033
+  section: Niños a bordo
+  text: El sistema de retención infantil debe estar homologado y elegirse según...
+  options:
+    - right: la talla y el peso del niño.
+    - wrong: la edad del niño, únicamente.
+    - wrong: el tipo de vía por el que se va a circular.
+  explanation: >-
+    Dos niños de la misma edad pueden tener cuerpos muy distintos, así que la silla debe adaptarse a su
+    talla y a su peso. Se instala siguiendo las instrucciones de su fabricante, con el cinturón o con
+    los anclajes Isofix.
+  sources: [RGC art. 117.3, RGC art. 117.4]
+
+- id: seguridad-vehiculo-034
+  section: Niños a bordo
+  text: ¿Puede un taxi transportar a un niño de 110 centímetros sin sistema de retención infantil?
+  options:
+    - wrong: Sí, por cualquier vía, en brazos de un adulto.
+    - right: Sí, si circula en tráfico urbano y el niño ocupa un asiento trasero.
+    - wrong: No, los taxis no tienen ninguna excepción.
+  explanation: >-
+    En tráfico urbano o en áreas urbanas de grandes ciudades, los taxis pueden llevar sin silla a quien
+    no alcance los 135 cm, siempre en un asiento trasero. Fuera de esas zonas la silla es obligatoria
+    también en el taxi.
+  sources: [RGC art. 119.2]
+
+- id: seguridad-vehiculo-035
+  section: Niños a bordo
+  text: En un turismo particular, un niño viaja junto a su madre sin el sistema de retención obligatorio. Conduce un amigo. ¿Quién responde de la infracción?
+  options:
+    - wrong: La madre del niño.
+    - wrong: El titular del vehículo.
+    - right: El conductor.
+  explanation: >-
+    De que un menor no use su silla responde el conductor, aunque vayan los padres en el coche, y los
+    agentes pueden inmovilizar el vehículo. En cambio, un pasajero adulto responde él mismo de no llevar
+    el cinturón.
+  sources: [LSV art. 82.a, LSV art. 104.1.c]
+
+- id: seguridad-vehiculo-036
+  section: Seguridad activa y pasiva
+  text: ¿Cuáles de estos elementos de un turismo son de seguridad pasiva?
+  options:
+    - right: El cinturón, el airbag y el reposacabezas.
+    - wrong: Los frenos, la dirección y el alumbrado.
+    - wrong: El ABS, el airbag y los neumáticos.
+  explanation: >-
+    La seguridad pasiva no evita el accidente: reduce las lesiones cuando ya se ha producido. Frenos,
+    ABS, dirección, luces y neumáticos ayudan a que no ocurra, y por eso son seguridad activa.
+  frequent: true
+
+- id: seguridad-vehiculo-037
+  section: Seguridad activa y pasiva
+  text: Para proteger a los ocupantes en un choque, la carrocería de un turismo se diseña de modo que...
+  options:
+    - wrong: sea totalmente rígida y no se deforme por ninguna parte.
+    - right: se deforme por delante y por detrás, y conserve el habitáculo.
+    - wrong: se deforme sobre todo el habitáculo, para absorber el golpe.
+  explanation: >-
+    El morro y la parte trasera se arrugan de forma controlada para absorber la energía del choque,
+    mientras el habitáculo, donde van las personas, resiste. Un coche rígido del todo pasaría el golpe
+    entero a sus ocupantes.
+
+- id: seguridad-vehiculo-038
+  section: Ayudas a la conducción
+  text: Este testigo parpadea mientras toma una curva con su turismo. ¿Qué indica?
+  picture:
+    name: car-lamp-stability
+    alt: Testigo amarillo con un coche que deja dos huellas onduladas.
+  options:
+    - right: Que el control de estabilidad está actuando para corregir un derrape.
+    - wrong: Que el asistente de carril ha detectado que pisa una línea.
+    - wrong: Que la presión de inflado de un neumático es insuficiente.
+  explanation: >-
+    El control de estabilidad (ESC o ESP) frena ruedas por separado y quita fuerza al motor para que el
+    coche siga la trayectoria que marca el volante. Si parpadea, se está al límite de la adherencia y
+    hay que aminorar.
+
+- id: seguridad-vehiculo-039
+  section: Ayudas a la conducción
+  text: Su turismo tiene frenado automático de emergencia y asistente de mantenimiento de carril. ¿Puede prestar menos atención a la vía?
+  options:
+    - wrong: Sí, en autopistas y autovías bien señalizadas.
+    - right: No, son ayudas y el control sigue correspondiendo al conductor.
+    - wrong: No de noche; de día los sensores vigilan por usted.
+  explanation: >-
+    Los sistemas avanzados de ayuda a la conducción (ADAS) avisan o intervienen ante algunos peligros,
+    pero pueden fallar con lluvia, suciedad o marcas borradas. La atención permanente es obligatoria con
+    ellos o sin ellos.
+  sources: [RGC art. 18.1]
+
+- id: seguridad-vehiculo-040
+  section: Ayudas a la conducción
+  text: ¿Qué hace el asistente inteligente de velocidad (ISA)?
+  options:
+    - wrong: Mantiene la distancia con el vehículo que precede.
+    - wrong: Avisa de los lugares en los que hay radares.
+    - right: Reconoce el límite de la vía y ayuda a no rebasarlo.
+  explanation: >-
+    El ISA lee las señales con una cámara o consulta un mapa, y avisa o limita la aceleración cuando se
+    supera el límite. El conductor puede anularlo y sigue siendo el responsable. La distancia la regula
+    el control de crucero adaptativo.
+
+- id: seguridad-vehiculo-041
+  section: Casco y equipo del motorista
+  text: En un ciclomotor que circula por una vía interurbana, ¿qué debe llevar el acompañante?
+  options:
+    - wrong: Casco de protección; lo demás se exige solo al conductor.
+    - right: Casco de protección, guantes y calzado cerrado.
+    - wrong: Casco de protección, chaqueta con protecciones y botas.
+  explanation: >-
+    Desde el 1 de octubre de 2026, conductor y pasajero de ciclomotores y motos deben llevar calzado
+    cerrado en todas las vías y guantes en las interurbanas, además del casco. La chaqueta y las botas
+    son muy aconsejables, pero no obligatorias.
+  sources: [RGC art. 118.1]
+  reform: true
+
+- id: seguridad-vehiculo-042
+  section: Casco y equipo del motorista
+  text: ¿Deben utilizar casco de protección los ocupantes de un cuadriciclo?
+  options:
+    - right: Sí, salvo que tenga estructura de autoprotección y cinturones, y así conste en su documentación.
+    - wrong: Sí en vías interurbanas; en las urbanas es solo aconsejable.
+    - wrong: No, porque el casco se exige únicamente en los vehículos de dos ruedas.
+  explanation: >-
+    El casco se exige en todas las vías en motos, ciclomotores, vehículos de tres ruedas, cuadriciclos y
+    quads. Si la tarjeta de inspección técnica recoge una estructura de autoprotección y cinturones, se
+    usa el cinturón en su lugar.
+  sources: [RGC art. 118.1]
+
+- id: seguridad-vehiculo-043
+  section: Casco y equipo del motorista
+  text: Al elegir un casco de protección, conviene que tenga...
+  options:
+    - wrong: color oscuro y ninguna abertura, para que no entre aire.
+    - wrong: una talla más de la necesaria, para que ventile mejor.
+    - right: orificios de ventilación y visera antivaho.
+  explanation: >-
+    La ventilación y una pantalla con tratamiento antivaho evitan que el aliento la empañe y quite
+    visión. El casco debe quedar ajustado, porque uno grande se mueve o se sale, y con un color claro se
+    ve mejor.
+
 - id: equipamiento-003
-  section: Resumen
+  section: Casco y equipo del motorista
   text: Su pasajero, mayor de edad, viaja en la motocicleta sin casco. ¿Quién es el responsable de la infracción?
   options:
     - wrong: El pasajero, por ser mayor de edad.
@@ -10,3 +569,133 @@
     si el pasajero no lo lleva, responde el conductor. Da igual la edad del pasajero o de quién sea la
     moto.
   sources: [LSV art. 82.a]
+
+- id: seguridad-vehiculo-044
+  section: Espejos y visibilidad
+  text: Con carácter general, ¿qué espejos retrovisores debe llevar un turismo?
+  options:
+    - wrong: Los dos exteriores; el interior es opcional.
+    - right: El exterior izquierdo y el interior.
+    - wrong: El interior y los dos exteriores.
+  explanation: >-
+    En un turismo son obligatorios el retrovisor interior y el exterior izquierdo. El derecho, aunque
+    casi todos lo traen, es opcional mientras el interior permita ver bien hacia atrás.
+  sources: [RGVeh anexo III.2]
+  frequent: true
+
+- id: seguridad-vehiculo-045
+  section: Espejos y visibilidad
+  text: ¿Es obligatorio el espejo retrovisor exterior derecho en un turismo?
+  options:
+    - wrong: Sí, en cuanto pueda superar los 100 km/h.
+    - wrong: Sí, para circular por autopistas y autovías.
+    - right: No, salvo que el interior no permita ver bien hacia atrás.
+  explanation: >-
+    El derecho pasa a ser obligatorio cuando la carrocería, la carga o unas cortinillas impiden ver por
+    el interior. La regla de los 100 km/h es de las motocicletas, y el tipo de vía no influye.
+  sources: [RGVeh anexo III.2, RGC art. 19.1]
+
+- id: seguridad-vehiculo-046
+  section: Espejos y visibilidad
+  text: ¿Está permitido circular con cortinillas contra el sol en las ventanillas posteriores?
+  options:
+    - right: Sí, si el vehículo lleva dos espejos retrovisores exteriores.
+    - wrong: Sí, si el vehículo lleva el espejo interior y el izquierdo.
+    - wrong: No, están prohibidas en todas las ventanillas.
+  explanation: >-
+    Las cortinillas y las láminas contra el sol quitan visión hacia atrás, así que solo se admiten en
+    las ventanillas posteriores y con un retrovisor exterior a cada lado. El interior no suple al
+    derecho.
+  sources: [RGC art. 19.1]
+
+- id: seguridad-vehiculo-047
+  section: Espejos y visibilidad
+  text: ¿Pueden colocarse vidrios tintados o coloreados en un turismo?
+  options:
+    - wrong: Sí, de cualquier tipo, llevando dos retrovisores exteriores.
+    - right: Sí, pero únicamente si están homologados.
+    - wrong: No, en ningún caso.
+  explanation: >-
+    Los vidrios tintados no homologados están prohibidos siempre, se lleven los espejos que se lleven.
+    Tampoco pueden ponerse láminas o adhesivos que impidan al conductor ver con claridad toda la vía.
+  sources: [RGC art. 19.1, RGC art. 19.2]
+
+- id: seguridad-vehiculo-048
+  section: Espejos y visibilidad
+  text: ¿En cuál de estos casos está bien reglado el espejo retrovisor interior?
+  picture:
+    name: car-mirror-views-numbered
+    alt: Tres espejos interiores. En el 1 se ve casi solo el techo; en el 2, media ventana trasera a un lado; en el 3, la ventana trasera entera.
+  options:
+    - wrong: En el número 1.
+    - wrong: En el número 2.
+    - right: En el número 3.
+  explanation: >-
+    El espejo interior debe encuadrar la luneta, el cristal trasero, de modo que se vea entera sin mover
+    la cabeza. Si muestra el techo o solo una parte, queda sin vigilar lo que viene por detrás.
+
+- id: seguridad-vehiculo-049
+  section: Espejos y visibilidad
+  text: ¿Cuándo deben reglarse los espejos retrovisores de un turismo?
+  options:
+    - right: Con el vehículo inmovilizado en llano, después de ajustar el asiento.
+    - wrong: Con el vehículo inmovilizado en llano, antes de ajustar el asiento.
+    - wrong: En marcha y en un tramo recto, para ver el tráfico real.
+  explanation: >-
+    Lo que muestran los espejos depende de dónde queden los ojos, así que primero se coloca el asiento y
+    después se orientan, siempre antes de salir. Hacerlo en marcha es una distracción peligrosa.
+  frequent: true
+
+- id: seguridad-vehiculo-050
+  section: Espejos y visibilidad
+  text: Durante la marcha, los espejos retrovisores deben consultarse...
+  options:
+    - wrong: únicamente antes de efectuar una maniobra.
+    - right: con frecuencia y mediante miradas breves.
+    - wrong: pocas veces y mediante miradas detenidas.
+  explanation: >-
+    Los vistazos rápidos y repetidos permiten saber siempre qué hay detrás y a los lados sin perder de
+    vista lo de delante. Una mirada larga supone recorrer muchos metros a ciegas.
+
+- id: seguridad-vehiculo-051
+  section: El puesto de conducción
+  text: ¿Cuál de estos conductores lleva bien regulado el asiento?
+  picture:
+    name: car-seats-reach-numbered
+    alt: Tres conductores de perfil. El 1 va pegado al volante, con las piernas muy dobladas; el 2, con brazos y piernas algo flexionados; el 3, reclinado y con brazos y piernas estirados.
+  options:
+    - wrong: El número 1.
+    - right: El número 2.
+    - wrong: El número 3.
+  explanation: >-
+    Las piernas deben quedar algo flexionadas incluso con los pedales pisados a fondo, y los codos, un
+    poco doblados. Pegado al volante se maniobra mal y el airbag puede lesionar; estirado y tumbado
+    faltan fuerza y sujeción.
+  frequent: true
+
+- id: seguridad-vehiculo-052
+  section: El puesto de conducción
+  text: ¿En cuál de las imágenes se sujeta correctamente el volante para circular?
+  picture:
+    name: car-wheel-hands-numbered
+    alt: Tres volantes. En el 1 las dos manos van juntas arriba; en el 2, una a cada lado; en el 3, juntas abajo.
+  options:
+    - wrong: En la número 1.
+    - right: En la número 2.
+    - wrong: En la número 3.
+  explanation: >-
+    Se conduce con las dos manos, una a cada lado y por fuera del aro, como las agujas de un reloj a las
+    nueve y cuarto (también se enseña las diez y diez). Juntas, arriba o abajo, no permiten un giro
+    rápido y preciso.
+
+- id: seguridad-vehiculo-053
+  section: El puesto de conducción
+  text: Para comprobar que el respaldo y el volante están a la distancia correcta, con la espalda apoyada y los brazos estirados deben llegar a lo alto del volante...
+  options:
+    - right: las muñecas.
+    - wrong: las puntas de los dedos.
+    - wrong: los codos.
+  explanation: >-
+    Si las muñecas descansan sobre la parte alta del aro sin despegar los hombros del respaldo, al coger
+    el volante los codos quedan algo flexionados. Llegar solo con los dedos indica que se va demasiado
+    lejos.

@@ -1,12 +1,12 @@
-- { id: equipamiento-001, section: Resumen }
-- { id: equipamiento-010, section: Resumen }
-- { id: equipamiento-014, section: Resumen }
-- { id: equipamiento-022, section: Resumen }
-- { id: equipamiento-028, section: Resumen }
-- { id: equipamiento-035, section: Resumen }
-- { id: equipamiento-047, section: Resumen }
-- { id: equipamiento-053, section: Resumen }
-- { id: luces-advertencias-044, section: Resumen }
-- { id: luces-advertencias-049, section: Resumen }
-- { id: mandos-postura-005, section: Resumen }
-- { id: mecanica-069, section: Resumen }
+- { id: equipamiento-001, section: Casco y equipo del motorista, frequent: true }
+- { id: equipamiento-010, section: Casco y equipo del motorista }
+- { id: equipamiento-014, section: Casco y equipo del motorista, frequent: true }
+- { id: equipamiento-022, section: Casco y equipo del motorista }
+- { id: equipamiento-028, section: Casco y equipo del motorista, frequent: true }
+- { id: equipamiento-035, section: Casco y equipo del motorista }
+- { id: equipamiento-047, section: Casco y equipo del motorista }
+- { id: equipamiento-053, section: Casco y equipo del motorista }
+- { id: luces-advertencias-044, section: Espejos y visibilidad, frequent: true }
+- { id: luces-advertencias-049, section: Espejos y visibilidad, frequent: true }
+- { id: mandos-postura-005, section: El puesto de conducción }
+- { id: mecanica-069, section: Seguridad activa y pasiva, frequent: true }
