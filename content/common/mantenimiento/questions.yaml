@@ -46,7 +46,7 @@
   options:
     - right: se calienta más, se desgasta antes y puede reventar.
     - wrong: se calienta menos, por lo que dura más kilómetros.
-    - wrong: se desgasta por el centro y ahorra carburante.
+    - wrong: se desgasta sobre todo por el centro y ahorra carburante.
   explanation: >-
     Con poco aire, los costados del neumático se doblan en exceso a cada vuelta y generan calor, que
     daña su estructura. También sube el consumo, y el desgaste aparece en los bordes, no en el centro.
@@ -129,7 +129,7 @@
   options:
     - right: Circular a velocidad elevada con tiempo caluroso.
     - wrong: Circular a menudo sobre pavimento mojado.
-    - wrong: Aminorar con el freno motor antes de las curvas.
+    - wrong: Aminorar con el freno motor antes de entrar en las curvas.
   explanation: >-
     El calor ablanda la goma y la velocidad la calienta todavía más, por lo que los neumáticos se gastan
     antes en verano. También los castigan la carga, las frenadas bruscas y una suspensión en mal estado.
@@ -180,7 +180,7 @@
   options:
     - wrong: No, basta con disminuir la presión de inflado.
     - right: Sí, aunque todavía no haya empezado a perder aire.
-    - wrong: Sí, salvo que esté en una rueda trasera.
+    - wrong: No, salvo que esté montado en una de las ruedas delanteras.
   explanation: >-
     Una ampolla revela que la estructura está dañada y que el neumático puede reventar. Ninguna de las
     ruedas puede presentar ampollas, deformaciones anormales, roturas, grietas ni cables al descubierto,
@@ -206,7 +206,7 @@
   text: Tras un pinchazo ha montado una rueda de uso temporal, más estrecha que las demás. ¿Puede circular con ella por autovía?
   options:
     - right: Sí, pero respetando las limitaciones que indique su fabricante.
-    - wrong: Sí, a la misma velocidad que con una rueda normal.
+    - wrong: Sí, a la misma velocidad y sin más límites que con una rueda normal.
     - wrong: No, solo puede utilizarse en vías urbanas.
   explanation: >-
     La rueda de uso temporal sirve para llegar a un taller por cualquier vía, pero agarra menos y tiene
@@ -257,8 +257,8 @@
   text: Si un turismo baja una pendiente con el motor apagado, ¿frena igual que con el motor en marcha?
   options:
     - wrong: Sí, el sistema de frenado no depende del motor.
-    - wrong: No, frena con más fuerza y las ruedas se bloquean antes.
-    - right: No, hay que pisar mucho más fuerte, porque el servofreno deja de ayudar.
+    - wrong: Sí, siempre que se mantenga el contacto puesto.
+    - right: No, porque el servofreno deja de ayudar.
   explanation: >-
     El servofreno multiplica la fuerza del pie gracias al motor. Con el motor apagado su ayuda se agota
     tras unas pocas frenadas y el pedal se vuelve muy duro. Nunca se debe circular así.
@@ -291,7 +291,7 @@
   section: Frenadas de emergencia
   text: Si al frenar bruscamente un turismo sin ABS se bloquean las ruedas, ¿qué debe hacer?
   options:
-    - right: Disminuir la presión sobre el pedal hasta que vuelvan a girar.
+    - right: Aflojar el pedal hasta que vuelvan a girar.
     - wrong: Mantener el pedal a fondo y esquivar con el volante.
     - wrong: Accionar además el freno de estacionamiento.
   explanation: >-
@@ -305,8 +305,8 @@
   text: Durante una frenada a fondo con un turismo provisto de ABS, ¿puede girar el volante para esquivar un obstáculo?
   options:
     - wrong: No, el vehículo seguirá recto hasta que suelte el freno.
-    - wrong: Sí, pero antes debe levantar el pie del freno.
-    - right: Sí, porque las ruedas siguen girando y conservan la dirección.
+    - wrong: No, salvo que antes levante el pie del freno.
+    - right: Sí, porque las ruedas siguen girando.
   explanation: >-
     Esa es la gran ventaja del ABS: al impedir que las ruedas se bloqueen, permite frenar y dirigir a la
     vez, sin soltar el pedal. El coche que sigue recto con el volante girado es el que lleva las ruedas

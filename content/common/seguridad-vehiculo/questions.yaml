@@ -121,7 +121,7 @@
   text: ¿Debe llevar abrochado el cinturón el conductor de un turismo que circula por poblado?
   options:
     - right: Sí, excepto al efectuar la marcha atrás o la maniobra de estacionamiento.
-    - wrong: Sí, excepto en las calles limitadas a 30 km/h o menos.
+    - wrong: Sí, excepto en las calles de plataforma única o limitadas a 30 km/h o menos.
     - wrong: No, dentro de poblado es aconsejable, pero no obligatorio.
   explanation: >-
     El conductor puede quitárselo mientras da marcha atrás o aparca, porque necesita girar el cuerpo. La
@@ -193,8 +193,8 @@
   text: ¿Es aconsejable conducir sentado sobre un cojín o una toalla?
   options:
     - wrong: Sí, porque el cinturón queda más ajustado.
-    - right: No, porque el cuerpo puede resbalar bajo el cinturón.
-    - wrong: No, porque impide que se dispare el airbag.
+    - right: No, el cuerpo puede resbalar bajo el cinturón.
+    - wrong: Sí, siempre que así vea mejor por encima del volante.
   explanation: >-
     Los cojines, las toallas y las fundas sueltas resbalan sobre el asiento en un choque y facilitan el
     efecto submarino. No afectan al disparo del airbag. Para ir más alto se regula el asiento.
@@ -238,7 +238,7 @@
   text: La función principal del reposacabezas es...
   options:
     - wrong: permitir apoyar la cabeza para retrasar la fatiga.
-    - right: evitar el latigazo cervical, sobre todo en los alcances.
+    - right: evitar el latigazo cervical en los alcances.
     - wrong: evitar el efecto submarino en los choques frontales.
   explanation: >-
     Cuando un coche recibe un golpe por detrás, el asiento empuja el tronco y la cabeza se queda atrás,
@@ -251,8 +251,8 @@
   text: ¿Qué separación debe quedar entre la cabeza y el reposacabezas?
   options:
     - wrong: Unos 10 centímetros.
-    - wrong: Al menos 25 centímetros.
-    - right: La menor posible, y no más de 4 centímetros.
+    - wrong: Como mínimo, 25 centímetros.
+    - right: Como máximo, 4 centímetros.
   explanation: >-
     Cuanto menos recorrido tenga la cabeza hacia atrás, menos sufre el cuello: por eso no deben
     superarse los 4 cm. Los 25 cm son la distancia que conviene guardar entre el pecho y el airbag del
@@ -274,8 +274,8 @@
   text: En un turismo provisto de airbag, ¿es necesario utilizar el cinturón de seguridad?
   options:
     - wrong: No en poblado, donde el airbag basta para retener el cuerpo.
-    - right: Sí, porque el airbag lo complementa y sin él puede causar lesiones.
-    - wrong: Sí, porque con el cinturón puesto no llega a dispararse el airbag.
+    - right: Sí, sin él el airbag puede causar lesiones.
+    - wrong: No, salvo en las plazas posteriores, que carecen de airbag frontal.
   explanation: >-
     El airbag está calculado para recibir un cuerpo que el cinturón ya ha frenado. Sin cinturón, el
     ocupante choca con la bolsa mientras se infla a gran velocidad y puede sufrir lesiones graves. El
@@ -287,7 +287,7 @@
   section: El airbag
   text: Para que el airbag del volante proteja sin lesionar, el pecho del conductor debe quedar...
   options:
-    - wrong: Sí, salvo en poblado, donde el airbag basta para retener el cuerpo.
+    - wrong: lo más cerca posible del volante, para que lo frene antes.
     - wrong: a unos 10 centímetros del volante.
     - right: a unos 25 centímetros del volante, como mínimo.
   explanation: >-
@@ -312,7 +312,7 @@
   options:
     - wrong: No, el airbag amortiguaría el golpe en las piernas.
     - right: Sí, el airbag le lanzaría las piernas contra el cuerpo.
-    - wrong: Sí, porque en esa postura el airbag queda desactivado.
+    - wrong: No, salvo que lleve el respaldo del asiento muy reclinado.
   explanation: >-
     El airbag del acompañante sale del salpicadero, el panel que hay bajo el parabrisas, y arrastra lo
     que encuentra. Además, en esa postura el cuerpo se cuela bajo el cinturón. El conductor debe cuidar
@@ -351,7 +351,7 @@
   text: En una furgoneta sin asientos posteriores, ¿puede viajar un niño de 110 centímetros?
   options:
     - right: Sí, si utiliza un sistema de retención homologado y adaptado a él.
-    - wrong: Sí, con el cinturón de adulto, por no haber asientos posteriores.
+    - wrong: Sí, sujeto con el cinturón de adulto, por no haber asientos posteriores.
     - wrong: No, los menores de esa estatura nunca pueden ir delante.
   explanation: >-
     Que el vehículo no tenga asientos traseros es una de las excepciones que permiten llevar delante a
@@ -380,7 +380,7 @@
   text: Una niña de diez años mide 142 centímetros. ¿Puede viajar en un turismo sujeta solo con el cinturón de seguridad?
   options:
     - right: Sí, pero es aconsejable que use un elevador hasta los 150 centímetros.
-    - wrong: Sí, pero tiene prohibido el asiento delantero hasta los 12 años.
+    - wrong: Sí, pero tiene prohibido ocupar el asiento delantero hasta cumplir los 12 años.
     - wrong: No, precisa un sistema de retención hasta los 12 años.
   explanation: >-
     Por encima de 135 cm la norma permite usar el cinturón de adulto, en cualquier asiento y a cualquier
@@ -432,7 +432,7 @@
   section: Niños a bordo
   text: ¿Puede un taxi transportar a un niño de 110 centímetros sin sistema de retención infantil?
   options:
-    - wrong: Sí, por cualquier vía, en brazos de un adulto.
+    - wrong: Sí, por cualquier vía, si viaja detrás y en brazos de un adulto con cinturón.
     - right: Sí, si circula en tráfico urbano y el niño ocupa un asiento trasero.
     - wrong: No, los taxis no tienen ninguna excepción.
   explanation: >-
@@ -485,7 +485,7 @@
     name: car-lamp-stability
     alt: Testigo amarillo con un coche que deja dos huellas onduladas.
   options:
-    - right: Que el control de estabilidad está actuando para corregir un derrape.
+    - right: Que el control de estabilidad corrige un derrape.
     - wrong: Que el asistente de carril ha detectado que pisa una línea.
     - wrong: Que la presión de inflado de un neumático es insuficiente.
   explanation: >-
@@ -499,7 +499,7 @@
   options:
     - wrong: Sí, en autopistas y autovías bien señalizadas.
     - right: No, son ayudas y el control sigue correspondiendo al conductor.
-    - wrong: No de noche; de día los sensores vigilan por usted.
+    - wrong: Sí, de día y con buen tiempo, cuando los sensores funcionan mejor.
   explanation: >-
     Los sistemas avanzados de ayuda a la conducción (ADAS) avisan o intervienen ante algunos peligros,
     pero pueden fallar con lluvia, suciedad o marcas borradas. La atención permanente es obligatoria con
@@ -510,7 +510,7 @@
   section: Ayudas a la conducción
   text: ¿Qué hace el asistente inteligente de velocidad (ISA)?
   options:
-    - wrong: Mantiene la distancia con el vehículo que precede.
+    - wrong: Mantiene la distancia de seguridad con el vehículo que precede.
     - wrong: Avisa de los lugares en los que hay radares.
     - right: Reconoce el límite de la vía y ayuda a no rebasarlo.
   explanation: >-
@@ -588,7 +588,7 @@
   text: ¿Es obligatorio el espejo retrovisor exterior derecho en un turismo?
   options:
     - wrong: Sí, en cuanto pueda superar los 100 km/h.
-    - wrong: Sí, para circular por autopistas y autovías.
+    - wrong: Sí, siempre que vaya a circular por autopistas o por autovías.
     - right: No, salvo que el interior no permita ver bien hacia atrás.
   explanation: >-
     El derecho pasa a ser obligatorio cuando la carrocería, la carga o unas cortinillas impiden ver por
@@ -600,7 +600,7 @@
   text: ¿Está permitido circular con cortinillas contra el sol en las ventanillas posteriores?
   options:
     - right: Sí, si el vehículo lleva dos espejos retrovisores exteriores.
-    - wrong: Sí, si el vehículo lleva el espejo interior y el izquierdo.
+    - wrong: Sí, si el vehículo lleva el espejo interior y el exterior izquierdo.
     - wrong: No, están prohibidas en todas las ventanillas.
   explanation: >-
     Las cortinillas y las láminas contra el sol quitan visión hacia atrás, así que solo se admiten en

@@ -154,7 +154,7 @@
   text: Si a velocidad elevada reduce de marcha y suelta el embrague de golpe, ¿puede averiarse la motocicleta?
   options:
     - wrong: No, el embrague absorbe todo el tirón.
-    - wrong: Sí, sobre todo el sistema de frenado.
+    - wrong: No, salvo que la transmisión sea por cadena.
     - right: Sí, sobre todo la transmisión.
   explanation: >-
     La rueda obliga al motor a subir de vueltas bruscamente y el tirón castiga la transmisión, sea de
@@ -286,7 +286,7 @@
   options:
     - wrong: Sí, así puede evitarse una caída.
     - right: No, deben ir en las estriberas.
-    - wrong: No, deben ir pisando el pedal de freno y la palanca de cambio.
+    - wrong: Sí, pero solo el pie derecho.
   explanation: >-
     En marcha, los pies van apoyados por el arco en las estriberas y solo se bajan al detenerse.
     Colgando desequilibran la moto, pueden golpear el suelo y quedan lejos del freno trasero y de la
@@ -525,7 +525,7 @@
   section: Mover y apoyar la moto
   text: Empuja su motocicleta con el manillar girado. ¿Hay riesgo si aprieta de golpe el freno delantero?
   options:
-    - wrong: Sí, puede dañarse el circuito de frenos.
+    - wrong: No, salvo que el suelo esté mojado.
     - wrong: No, a paso de persona no hay riesgo.
     - right: Sí, puede desequilibrarse y caer de lado.
   explanation: >-
@@ -567,7 +567,7 @@
   options:
     - wrong: Sí, porque el motor gira al ralentí.
     - right: No, y además se pierde el freno motor.
-    - wrong: No, se gasta lo mismo que con una marcha puesta.
+    - wrong: Sí, aunque se desgastan más los frenos.
   explanation: >-
     Con una marcha puesta y el acelerador cerrado, la inyección se corta y el motor retiene sin
     consumir. En punto muerto necesita gasolina para mantener el ralentí, y todo el trabajo de contener

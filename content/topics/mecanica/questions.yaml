@@ -53,7 +53,7 @@
   text: En un motor de dos tiempos, ¿se quema aceite junto con la gasolina?
   options:
     - wrong: No, eso es propio de los motores de cuatro tiempos.
-    - wrong: Sí, durante el rodaje; después quema gasolina sola.
+    - wrong: No, salvo que el motor esté averiado.
     - right: Sí, porque ese aceite es el que lo lubrica.
   explanation: >-
     El dos tiempos se lubrica con aceite mezclado con la gasolina, ya sea en el depósito o mediante una
@@ -154,7 +154,7 @@
   options:
     - right: Sí, no hace falta añadir aceite.
     - wrong: No, el aceite debe llegar a la marca de máximo.
-    - wrong: Sí, aunque conviene rellenar hasta cubrir el visor.
+    - wrong: No, el aceite debe cubrir todo el visor.
   explanation: >-
     El nivel es correcto siempre que quede entre las marcas de mínimo y máximo. Llenar hasta cubrir el
     visor no protege más: el exceso de aceite también perjudica al motor y puede provocar fugas y humo.
@@ -179,7 +179,7 @@
   text: Si repone aceite en su motor de cuatro tiempos cada vez que baja el nivel, ¿sigue siendo necesario cambiarlo?
   options:
     - wrong: No, basta con sustituir el filtro de vez en cuando.
-    - wrong: Sí, cuando el escape empiece a echar humo azulado.
+    - wrong: No, hasta que el escape empiece a echar humo azulado.
     - right: Sí, en los plazos que fije el fabricante.
   explanation: >-
     El aceite se ensucia y pierde propiedades con los kilómetros y el tiempo, y rellenar no retira el
@@ -311,7 +311,7 @@
   options:
     - right: No, el motor debe estar siempre parado.
     - wrong: Sí, durante un máximo de dos minutos.
-    - wrong: No en las cubiertas; en las que están al aire libre, sí.
+    - wrong: Sí, si la motocicleta está en punto muerto.
   explanation: >-
     Quien se sirve el combustible debe cumplir los mismos requisitos que le exigiría un empleado,
     empezando por parar el motor. Los dos minutos son la referencia para apagarlo en un túnel o lugar
@@ -353,7 +353,7 @@
   text: En un control se comprueba que su motocicleta rebasa el nivel de ruido permitido. ¿Pueden inmovilizarla los agentes de la autoridad?
   options:
     - right: Sí, igual que por exceso de gases o humos.
-    - wrong: Sí, cuando además tenga caducada la inspección técnica.
+    - wrong: No, si tiene en vigor la inspección técnica.
     - wrong: No, esa medida se reserva al exceso de humos.
   explanation: >-
     Superar los niveles permitidos de ruido, gases o humos permite a los agentes inmovilizar el
@@ -601,7 +601,7 @@
   section: Los frenos
   text: ¿Hay que cambiar el líquido de frenos aunque su nivel se mantenga entre las marcas?
   options:
-    - wrong: Sí, cada vez que se cambie el aceite del motor.
+    - wrong: No, basta con rellenarlo cuando baje.
     - right: Sí, porque absorbe humedad y pierde eficacia.
     - wrong: No, porque el circuito es cerrado.
   explanation: >-
@@ -743,7 +743,7 @@
   text: Tras una hora de autovía, los neumáticos marcan algo más de la presión recomendada. ¿Debe quitarles aire?
   options:
     - right: No, al enfriarse quedarían bajos de presión.
-    - wrong: No, debe añadirles más para que se enfríen.
+    - wrong: Sí, al trasero, que es el que más se calienta.
     - wrong: Sí, hasta dejarlos en el valor recomendado.
   explanation: >-
     Es normal que la presión suba con el calor de la marcha. El valor del fabricante es para neumáticos
@@ -866,7 +866,7 @@
   options:
     - right: No, debe tener dibujo en las ranuras principales.
     - wrong: Sí, porque a las motocicletas no se les exige dibujo.
-    - wrong: No con lluvia; con la calzada seca sí está permitido.
+    - wrong: Sí, mientras conserve el dibujo en los laterales.
   explanation: >-
     La zona central está lisa y no puede evacuar el agua. Aunque el mínimo legal de 1,6 mm no se aplica
     a las motocicletas, sus neumáticos sí deben presentar dibujo en las ranuras principales de la banda
