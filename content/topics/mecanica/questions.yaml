@@ -153,8 +153,8 @@
     alt: Visor redondo en el motor. El aceite llega a media altura entre las marcas MIN y MAX.
   options:
     - right: Sí, no hace falta añadir aceite.
-    - wrong: No, el aceite debe llegar a la marca de máximo.
     - wrong: No, el aceite debe cubrir todo el visor.
+    - wrong: No, el aceite debe llegar a la marca de máximo.
   explanation: >-
     El nivel es correcto siempre que quede entre las marcas de mínimo y máximo. Llenar hasta cubrir el
     visor no protege más: el exceso de aceite también perjudica al motor y puede provocar fugas y humo.
