@@ -152,3 +152,19 @@ test('an answer vibrates, and counts on a phone that cannot', async ({ app, phon
   await expect.poll(() => phone.vibrations).toBe(2);
   expect(logOf(await app.saved())).toHaveLength(2);
 });
+
+test("the text follows the phone's font scale until the learner picks a size", async ({ app, page, phone }) => {
+  const root = page.locator('html');
+  phone.fontScale = 3.1;
+  await app.openOnboarded({}, '/settings');
+  await expect(root).toHaveCSS('font-size', '32px');
+  await phone.whileAway(() => (phone.fontScale = 1.3));
+  await expect(page.getByRole('radio', { name: '125%' })).toBeChecked();
+
+  await page.getByRole('radio', { name: '100%' }).check();
+  await app.saved();
+  await app.open('/settings');
+  await expect(root).toHaveCSS('font-size', '16px');
+  await app.tap('Usar el tamaño del móvil');
+  await expect(root).toHaveCSS('font-size', '20px');
+});

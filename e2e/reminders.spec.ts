@@ -62,6 +62,16 @@ test.describe('what is scheduled', () => {
     await app.answer([true]);
     await phone.pause();
     await expect.poll(() => first(phone)?.body).toBe('Tienes 2 repasos pendientes hoy');
+    // The system may suspend the app at any point of this.
+    expect(phone.notifications.cancelled).toEqual([]);
+  });
+
+  test('reminders that a force stop removed return at the next start', async ({ app, phone }) => {
+    await openAllowed(app, phone, ON);
+    await app.kill();
+    phone.notifications.forceStop();
+    await app.open();
+    await expect.poll(() => times(phone)).toHaveLength(30);
   });
 
   test('acceptance check 12: a reset empties the stats, keeps the date and reschedules', async ({ app, phone }) => {
@@ -99,6 +109,7 @@ test.describe('what is scheduled', () => {
       await expect.poll(() => times(phone)).toEqual(['2027-01-06 19:00', '2027-01-07 18:00']);
       await app.pickExamDate('2027-01-05');
       await expect.poll(() => times(phone)).toEqual([]);
+      await expect(toggle(app)).toContainText('Sin avisos por delante');
       expect(phone.notifications.shown).toEqual([]);
     });
   });
@@ -119,6 +130,16 @@ test.describe('what is scheduled', () => {
       // The clocks go forward on 28 March.
       expect(times(phone).filter((time) => time.endsWith('19:00'))).toHaveLength(60);
       expect(times(phone).at(-1)).toBe('2027-05-05 18:00');
+    });
+
+    test("the link opens the app's settings with no plugin", async ({ app, context, page, phone }) => {
+      phone.notifications.permission = 'denied';
+      await app.openOnboarded({}, '/settings');
+      const session = await context.newCDPSession(page);
+      await session.send('Page.enable');
+      const opened = new Promise((resolve) => session.on('Page.frameRequestedNavigation', ({ url }) => resolve(url)));
+      await app.tap('Abrir los ajustes del sistema');
+      expect(await opened).toBe('app-settings:');
     });
 
     test('reminders that the system drops in silence show as off', async ({ app, phone }) => {
@@ -198,6 +219,19 @@ test.describe('permission', () => {
 
     await phone.whileAway(() => (phone.notifications.permission = 'granted'));
     await expect(toggle(app)).toBeChecked();
+    await expect.poll(() => times(phone)).toHaveLength(30);
+  });
+
+  test('a blocked channel shows as denied, with the way to the settings', async ({ app, phone }) => {
+    await openAllowed(app, phone, ON, '/settings');
+    await phone.whileAway(() => (phone.notifications.areChannelsBlocked = true));
+    await expect(toggle(app)).toContainText('Permiso denegado para');
+    await app.tap(toggle(app));
+    await expect(toggle(app)).not.toBeChecked();
+
+    await app.tap('Abrir los ajustes del sistema');
+    await phone.whileAway(() => (phone.notifications.areChannelsBlocked = false));
+    await expect(toggle(app)).toContainText('Activado');
     await expect.poll(() => times(phone)).toHaveLength(30);
   });
 
@@ -294,21 +328,30 @@ test.describe('tapping a notification', () => {
 webTest.describe('on the web', () => {
   const NOTE = /Para recibir recordatorios necesitas la app del móvil/;
 
-  webTest('a browser whose notifications throw reaches Home, and claims no reminders', async ({ app, page }) => {
-    await page.addInitScript(() => {
-      function Notification() {
-        throw new TypeError("Failed to construct 'Notification': Illegal constructor.");
-      }
-      Notification.permission = 'default';
-      Notification.requestPermission = async () => (Notification.permission = 'granted');
-      window.Notification = Notification;
+  for (const permission of ['default', 'granted']) {
+    webTest(`a browser whose notifications throw claims no reminders (${permission})`, async ({ app, page }) => {
+      await page.addInitScript((permission) => {
+        function Notification() {
+          throw new TypeError("Failed to construct 'Notification': Illegal constructor.");
+        }
+        Notification.permission = permission;
+        Notification.requestPermission = async () => (Notification.permission = 'granted');
+        window.Notification = Notification;
+      }, permission);
+      await app.open();
+      await app.onboard({ reminders: true });
+      await app.tap('Ajustes');
+      await expect(toggle(app)).toContainText('No disponible');
+      await expect(toggle(app)).not.toBeChecked();
+      await expect(app.text(NOTE)).toBeVisible();
     });
-    await app.open();
-    await app.onboard({ reminders: true });
-    await app.tap('Ajustes');
-    await expect(toggle(app)).toContainText('No disponible');
-    await expect(toggle(app)).not.toBeChecked();
-    await expect(app.text(NOTE)).toBeVisible();
+  }
+
+  webTest('a browser that can notify has its reminders on', async ({ app, context }) => {
+    await context.grantPermissions(['notifications']);
+    await app.openOnboarded({}, '/settings');
+    await app.tap(toggle(app));
+    await expect(toggle(app)).toContainText('Activado');
   });
 
   webTest('onboarding and Settings say that reminders need the phone app', async ({ app, page }) => {

@@ -14,6 +14,10 @@ export class Notifications {
   /** Scheduled for a time already past, and so shown at once. */
   shown = [];
   openedAlarmSettings = false;
+  /** Android: the learner has silenced the app's channels, and left its permission alone. */
+  areChannelsBlocked = false;
+  /** The id of every pending notification that the app has cancelled. */
+  cancelled = [];
   #channels = new Set();
   #held = new Map();
   #platform;
@@ -25,6 +29,7 @@ export class Notifications {
   /** What the learner will get, soonest first. Android shows nothing on a channel that it does not know. */
   get pending() {
     return [...this.#held.values()]
+      .filter(({ hasNoAlarm }) => !hasNoAlarm)
       .filter(({ channelId }) => this.#platform === 'ios' || !channelId || this.#channels.has(channelId))
       .map(({ id, title, body, schedule }) => ({ id, title, body, at: new Date(schedule.at) }))
       .sort((a, b) => a.at - b.at);
@@ -33,9 +38,20 @@ export class Notifications {
   #ask() {
     if (this.permission.startsWith('prompt')) {
       this.timesAsked++;
-      this.permission = this.reply;
+      // Android asks twice, and reads differently after the first refusal.
+      const mayAskAgain = this.#platform === 'android' && this.permission === 'prompt' && this.reply === 'denied';
+      this.permission = mayAskAgain ? 'prompt-with-rationale' : this.reply;
     }
-    return { display: this.permission };
+    return { display: this.permission === 'granted' ? 'granted' : 'denied' };
+  }
+
+  #cancel(ids) {
+    for (const id of ids) if (this.#held.delete(id)) this.cancelled.push(id);
+  }
+
+  /** Android drops the alarms of an app that is force-stopped, and the plugin goes on listing them. */
+  forceStop() {
+    for (const notification of this.#held.values()) notification.hasNoAlarm = true;
   }
 
   methods = {
@@ -44,6 +60,10 @@ export class Notifications {
     createChannel: ({ id }) => {
       if (this.#platform === 'ios') throw new Error('not implemented');
       this.#channels.add(id);
+    },
+    listChannels: () => {
+      if (this.#platform === 'ios') throw new Error('not implemented');
+      return { channels: [...this.#channels].map((id) => ({ id, importance: this.areChannelsBlocked ? 0 : 3 })) };
     },
     schedule: ({ notifications }, now) => {
       if (this.#ask().display !== 'granted') throw new Error('Notifications not enabled on this device');
@@ -58,14 +78,10 @@ export class Notifications {
       return { notifications: notifications.map(({ id }) => ({ id })) };
     },
     getPending: () => ({ notifications: [...this.#held.values()] }),
-    getAll: (_, now) => ({
-      notifications: [...this.#held.values()].filter(({ schedule }) => Date.parse(schedule.at) > now),
-    }),
     cancel: ({ notifications }) => {
       if (!notifications?.length) throw new Error('Must provide notifications array as notifications option');
-      for (const { id } of notifications) this.#held.delete(id);
+      this.#cancel(notifications.map(({ id }) => id));
     },
-    cancelAll: () => this.#held.clear(),
   };
 }
 

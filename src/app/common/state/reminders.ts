@@ -1,13 +1,12 @@
 import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
 import { merge } from 'rxjs';
-import { planReminders, POST_EXAM_ID } from '../../models/reminder-plan';
+import { planReminders, POST_EXAM_ID, type Reminder } from '../../models/reminder-plan';
+import { isSwitchedOn, type Permission, reminderStatus } from '../../models/reminder-status';
+import { rescheduling } from '../../models/rescheduling';
 import { Clock } from '../device/clock';
-import type { Permission } from '../device/notifications';
 import { IS_PHONE_APP } from '../device/platform';
 import { Figures } from './figures';
 import { Store } from './store';
-
-export type ReminderStatus = Permission | 'failed';
 
 /** The plugins load when first called, so that onboarding shows without them. */
 const notifications = (): Promise<typeof import('../device/notifications')> => import('../device/notifications');
@@ -18,15 +17,23 @@ export class Reminders {
   private readonly clock = inject(Clock);
   private readonly store = inject(Store);
   private readonly figures = inject(Figures);
-  private readonly currentStatus = signal<ReminderStatus>('prompt');
+  private readonly permission = signal<Permission>('prompt');
+  /** What the system has accepted since the app started. Undefined while that is not known. */
+  private readonly scheduled = signal<readonly Reminder[] | undefined>(undefined);
+  private readonly hasFailed = signal(false);
   private queue = Promise.resolve();
-  /** The plan that the system holds, to spare it sixty identical alarms at every pause. */
-  private scheduled?: string;
   /** The learner asked for reminders and was refused, so they start as soon as the system allows them. */
   private awaitingPermission = false;
 
-  readonly status = this.currentStatus.asReadonly();
-  readonly areOn = computed(() => this.store.settings().remindersOn && this.status() === 'granted');
+  readonly status = computed(() =>
+    reminderStatus({
+      permission: this.permission(),
+      isWanted: this.store.settings().remindersOn,
+      hasFailed: this.hasFailed(),
+      scheduled: this.scheduled(),
+    }),
+  );
+  readonly areOn = computed(() => isSwitchedOn(this.status()));
   /** A browser notifies only while the page is open, and has no settings page to link to. */
   readonly isPhoneApp = IS_PHONE_APP;
 
@@ -44,9 +51,11 @@ export class Reminders {
   /** Asks for permission if need be. Without it, reminders stay off. */
   async turnOn(): Promise<void> {
     const permission = await (await notifications()).requestPermission();
-    this.currentStatus.set(permission);
+    this.permission.set(permission);
+    this.scheduled.set(undefined);
     this.awaitingPermission = permission !== 'granted';
     this.store.changeSettings({ remindersOn: permission === 'granted' });
+    this.refresh();
   }
 
   turnOff(): void {
@@ -64,28 +73,30 @@ export class Reminders {
   }
 
   refresh(): void {
-    this.queue = this.queue.then(() => this.reschedule()).catch(() => this.currentStatus.set('failed'));
+    this.queue = this.queue
+      .then(() => this.reschedule())
+      .then(
+        () => this.hasFailed.set(false),
+        () => this.hasFailed.set(true),
+      );
   }
 
   private async reschedule(): Promise<void> {
-    const { checkPermission, replacePending } = await notifications();
-    const permission = await checkPermission();
-    if (permission !== 'granted') {
-      this.scheduled = undefined;
-      // What was scheduled before a revocation would be out of date by the time it was allowed again.
-      if (permission === 'denied') await replacePending([]);
-    } else if (this.awaitingPermission) {
+    const permission = await (await notifications()).checkPermission();
+    this.permission.set(permission);
+    if (permission === 'unavailable') return;
+    if (permission === 'granted' && this.awaitingPermission) {
       this.awaitingPermission = false;
       this.store.changeSettings({ remindersOn: true });
-    } else if (this.store.isComplete()) {
-      const plan = planReminders(this.store.settings(), this.figures.deck(), this.figures.unseen(), this.clock.now());
-      const description = JSON.stringify(plan);
-      if (description !== this.scheduled) {
-        this.scheduled = undefined;
-        await replacePending(plan);
-        this.scheduled = description;
-      }
     }
-    this.currentStatus.set(permission);
+    if (!this.store.isComplete()) return;
+    const plan = planReminders(this.store.settings(), this.figures.deck(), this.figures.unseen(), this.clock.now());
+    const { pendingIds, cancel, schedule } = await notifications();
+    const steps = rescheduling({ permission, plan, pendingIds: await pendingIds(), scheduled: this.scheduled() ?? [] });
+    // Until both steps are through, nobody knows what the system holds.
+    if (steps.cancel.length + steps.schedule.length > 0) this.scheduled.set(undefined);
+    await cancel(steps.cancel);
+    await schedule(steps.schedule);
+    this.scheduled.set(permission === 'granted' ? plan : undefined);
   }
 }

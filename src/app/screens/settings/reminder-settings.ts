@@ -4,6 +4,7 @@ import { Reminders } from '../../common/state/reminders';
 import { Store } from '../../common/state/store';
 import { Icon } from '../../common/ui/icon';
 import { ReminderTimeField } from '../../common/ui/reminder-time-field';
+import type { ReminderStatus } from '../../models/reminder-status';
 
 @Component({
   selector: 'app-reminder-settings',
@@ -22,7 +23,7 @@ import { ReminderTimeField } from '../../common/ui/reminder-time-field';
         <app-icon [path]="bell" />
         <span class="text">
           Recordatorio diario
-          <small aria-live="polite">{{ reminders.areOn() ? 'Activado' : whyOff[status] }}</small>
+          <small aria-live="polite">{{ captions[status] }}</small>
         </span>
         <span class="switch"></span>
       </button>
@@ -32,7 +33,7 @@ import { ReminderTimeField } from '../../common/ui/reminder-time-field';
       />
     </div>
     @if (reminders.isPhoneApp) {
-      @if (status === 'denied') {
+      @if (status === 'denied' || status === 'blocked') {
         <button class="link" (click)="reminders.openSystemSettings()">Abrir los ajustes del sistema</button>
       }
     } @else {
@@ -83,10 +84,12 @@ export class ReminderSettings {
   protected readonly reminders = inject(Reminders);
 
   protected readonly bell = mdiBellOutline;
-  protected readonly whyOff = {
-    granted: 'Desactivado',
-    prompt: 'Desactivado',
+  protected readonly captions: Readonly<Record<ReminderStatus, string>> = {
+    on: 'Activado',
+    idle: 'Sin avisos por delante. Volverán cuando pongas otra fecha de examen.',
+    off: 'Desactivado',
     denied: 'Permiso denegado',
+    blocked: 'Permiso denegado para las notificaciones de «Recordatorios de estudio»',
     failed: 'Desactivado: no se han podido programar los avisos. Toca para reintentarlo.',
     unavailable: 'No disponible en este navegador',
   };
