@@ -78,7 +78,7 @@ export default defineConfig(
   },
   {
     files: ['src/**/*.ts'],
-    ignores: [...TESTS, 'src/app/common/device/**'],
+    ignores: [...TESTS, 'src/app/common/device/**', 'src/worker/**'],
     rules: {
       ...barring(DEVICE),
       'no-restricted-globals': ['error', { name: 'fetch', message: outside }],

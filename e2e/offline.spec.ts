@@ -1,5 +1,6 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
+import { join } from 'node:path';
 import { bank, topics, WWW } from './support/content';
 import { practise } from './support/learner';
 import { test as phoneTest } from './support/phone';
@@ -53,6 +54,7 @@ test('acceptance check 11: an exam, a practice and the theory work in airplane m
 
 test('after one visit to Home, every other screen and picture opens with no server', async ({ app, page, server }) => {
   await app.openStudied({ answers: 300, settings: { examDate: '2027-01-26' } });
+  await expect(app.id('offline-status')).toHaveText('Lista para usar sin conexión');
   await disconnect(app, server);
   await app.open();
 
@@ -83,24 +85,61 @@ test('a new build never interrupts an exam, which goes on after a reload', async
   await app.answer([true, true]);
   await app.saved();
 
+  const picture = `assets/content/${bank.questions.find(({ imageAsset }) => imageAsset).imageAsset}`;
+  const pictureShown = () => page.evaluate(async (url) => (await fetch(url)).text(), picture);
+  const oldPicture = await pictureShown();
+  writeFileSync(join(server.folder, picture), '<svg/>');
   server.release('The next build');
   await page.reload();
   await expect(app.id('position')).toHaveText('Pregunta 3 de 20');
   await expectOfflineCopy(page, server);
   await app.answer([true]);
   await expect(page).toHaveTitle('Teórica Moto');
+  expect(await pictureShown()).toBe(oldPicture);
   await app.saved();
 
-  // The worker takes a moment to switch after the last file has arrived.
-  await expect(async () => {
-    await page.reload();
-    expect(await page.title()).toBe('The next build');
-  }).toPass();
   await server.close();
   await context.setOffline(true);
+  await page.reload();
+  await expect(page).toHaveTitle('The next build');
+  expect(await pictureShown()).toBe('<svg/>');
+  await expect.poll(() => page.evaluate(() => caches.keys())).toHaveLength(1);
   await expect(app.id('position')).toHaveText('Pregunta 4 de 20');
   await app.submitAnyway();
   await expect(app.id('score')).toHaveText('3/20');
+});
+
+test.describe('a download that goes wrong', () => {
+  test.use({ expectedErrors: /integrity|Failed to fetch/ });
+
+  test('is reported, and tried again when the connection returns', async ({ app, page, server }) => {
+    const pack = join(server.folder, 'pictures.pack');
+    const whole = readFileSync(pack);
+    writeFileSync(pack, whole.subarray(0, 1000));
+    await app.openOnboarded();
+    await expect(app.id('offline-status')).toContainText('No se ha podido descargar');
+
+    writeFileSync(pack, whole);
+    await page.evaluate(() => dispatchEvent(new Event('online')));
+    await expect(app.id('offline-status')).toHaveText('Lista para usar sin conexión');
+  });
+});
+
+plainTest("a browser's translator does not freeze an exam", async ({ app, page }) => {
+  await app.openOnboarded();
+  await app.startExam();
+  // As Chrome's does, wherever the page lets it.
+  await page.evaluate(() => {
+    for (const element of document.body.querySelectorAll('*')) {
+      const texts = [...element.childNodes].filter((node) => node instanceof Text && element.translate);
+      for (const text of texts)
+        text.replaceWith(Object.assign(document.createElement('font'), { textContent: text.data }));
+    }
+  });
+  await app.tap(app.id('next'));
+  await page.clock.fastForward('05:00');
+  await expect(app.id('position')).toHaveText('Pregunta 2 de 20');
+  await expect(app.id('timer')).toContainText(/15:00|14:\d\d/);
 });
 
 test.describe('under a sub-path', () => {

@@ -1,13 +1,9 @@
 // Fails the build when www/ outgrows its byte budgets.
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { filesUnder } from './files-under';
 
 const bytes = (files: Iterable<string>): number => [...files].reduce((sum, file) => sum + statSync(file).size, 0);
-
-const filesUnder = (folder: string): string[] =>
-  readdirSync(folder, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => join(entry.parentPath, entry.name));
 
 /** The page's scripts and styles, and what they import. Home is among them; a browser test checks that it needs no more. */
 function startUpFiles(): Set<string> {

@@ -1,6 +1,7 @@
-import { createHash } from 'node:crypto';
 import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
+import { filesUnder } from '../../tools/files-under';
+import { addOfflineCopy } from '../../tools/offline-copy';
 import { serve } from '../../tools/static-server';
 import { WWW } from './content';
 import { test as base, expect } from './test';
@@ -15,13 +16,7 @@ function rebuild(folder, title) {
     rmSync(join(folder, name));
     writeFileSync(join(folder, renamed(name)), name === 'index.html' ? text.replace(/(?<=<title>)[^<]*/, title) : text);
   }
-  const manifest = JSON.parse(readFileSync(join(folder, 'ngsw.json'), 'utf8'));
-  for (const url of Object.keys(manifest.hashTable)) {
-    manifest.hashTable[url] = createHash('sha1')
-      .update(readFileSync(join(folder, url)))
-      .digest('hex');
-  }
-  writeFileSync(join(folder, 'ngsw.json'), JSON.stringify(manifest));
+  addOfflineCopy(folder);
 }
 
 /** Serves a copy of the build that the test may replace, and lets its service worker run. */
@@ -41,14 +36,17 @@ export const test = base.extend({
   },
 });
 
-/** Waits until the browser holds every file of the build that is being served. */
+/** Waits until the browser holds every file of the build that is being served, and its worker is in charge. */
 export async function expectOfflineCopy(page, server) {
-  const { hashTable } = JSON.parse(readFileSync(join(server.folder, 'ngsw.json'), 'utf8'));
-  const urls = Object.keys(hashTable).map((path) => new URL(path, server.url).href);
+  const urls = filesUnder(server.folder)
+    .map((file) => new URL(relative(server.folder, file), server.url).href)
+    .filter((url) => !/(ngsw-worker\.js|pictures\.pack)$/.test(url));
   const isHeld = async (urls) => {
     for (const name of await caches.keys()) {
       const held = new Set((await (await caches.open(name)).keys()).map(({ url }) => url));
-      if (urls.every((url) => held.has(url))) return !!navigator.serviceWorker.controller;
+      if (!urls.every((url) => held.has(url))) continue;
+      const { active, installing, waiting } = await navigator.serviceWorker.getRegistration();
+      return active?.state === 'activated' && !installing && !waiting;
     }
     return false;
   };

@@ -1,7 +1,7 @@
 import type { Injector } from '@angular/core';
-import { keepOfflineCopy } from './common/device/offline-copy';
 import { ExamRunner } from './common/state/exam-runner';
 import { Figures } from './common/state/figures';
+import { OfflineReadiness } from './common/state/offline-readiness';
 import { QuestionBank } from './common/state/question-bank';
 import { Reminders } from './common/state/reminders';
 import { Navigation } from './common/ui/navigation';
@@ -38,7 +38,7 @@ export function startBackgroundWork(injector: Injector): void {
     const staysHome = kind === 'post-exam' || plan?.queue.length === 0;
     injector.get(Navigation).home(staysHome ? undefined : plan ? '/practice/plan' : '/practice/smart');
   });
-  void keepOfflineCopy();
+  injector.get(OfflineReadiness).prepare();
   // Whatever fails here is loaded again, and reported, by the screen that needs it.
   warmUp(injector).catch(() => undefined);
 }

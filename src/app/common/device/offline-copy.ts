@@ -1,12 +1,16 @@
-import { isDevMode } from '@angular/core';
-import { IS_PHONE_APP } from './platform';
-
 /**
- * On the web, a service worker keeps the whole app for use with no network. A new release is fetched in the
- * background and used from the next start, so it never interrupts anything. The phone app carries its own files.
+ * Resolves once the service worker (`src/worker/`) holds the whole app, which is at once after the first visit.
+ * Rejects if the connection drops first, without HTTPS, and in some private windows.
  */
-export async function keepOfflineCopy(): Promise<void> {
-  if (IS_PHONE_APP || isDevMode() || !('serviceWorker' in navigator)) return;
-  // Private windows may refuse. The app then works while the server can be reached.
-  await navigator.serviceWorker.register('ngsw-worker.js').catch(() => undefined);
+export async function keepOfflineCopy(onDownloadStart: () => void): Promise<void> {
+  const { active, installing, waiting } = await navigator.serviceWorker.register('ngsw-worker.js');
+  const worker = installing ?? waiting;
+  if (active || !worker) return;
+  onDownloadStart();
+  await new Promise<void>((resolve, reject) =>
+    worker.addEventListener('statechange', () => {
+      if (worker.state === 'activated') resolve();
+      if (worker.state === 'redundant') reject(new Error('The offline copy is incomplete'));
+    }),
+  );
 }

@@ -102,5 +102,6 @@
 
   @defer (when estimatesShown()) {
     <app-home-estimate />
+    <app-offline-status />
   }
 </app-page>

@@ -11,6 +11,7 @@ import { Page } from '../../common/ui/page';
 import { clockTime, counted, noun } from '../../common/ui/words';
 import { EXAM } from '../../models/exam';
 import { HomeEstimate } from './home-estimate';
+import { OfflineStatus } from './offline-status';
 import { PlanCard } from './plan-card';
 import { PostExamCard } from './post-exam-card';
 
@@ -18,7 +19,7 @@ const COUNTDOWN = { none: 'Sin fecha', today: 'Hoy', tomorrow: 'Mañana', past: 
 
 @Component({
   selector: 'app-home-page',
-  imports: [HomeEstimate, Icon, Page, PlanCard, PostExamCard, RouterLink],
+  imports: [HomeEstimate, Icon, OfflineStatus, Page, PlanCard, PostExamCard, RouterLink],
   templateUrl: './home-page.html',
   styleUrl: './home-page.css',
 })

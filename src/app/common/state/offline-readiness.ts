@@ -1,0 +1,28 @@
+import { Injectable, isDevMode, signal } from '@angular/core';
+import { keepOfflineCopy } from '../device/offline-copy';
+import { IS_PHONE_APP } from '../device/platform';
+
+export type OfflineState = 'downloading' | 'ready' | 'failed';
+
+/** Whether the web version would open with no network. */
+@Injectable({ providedIn: 'root' })
+export class OfflineReadiness {
+  private readonly currentState = signal<OfflineState | undefined>(undefined);
+
+  /** Undefined until it is known, and always in the phone app, which carries its own files. */
+  readonly state = this.currentState.asReadonly();
+
+  /** Downloads the app unless the browser holds it, and tries again whenever the connection returns. */
+  prepare(): void {
+    if (IS_PHONE_APP || isDevMode()) return;
+    this.download();
+    addEventListener('online', () => this.download());
+  }
+
+  private download(): void {
+    keepOfflineCopy(() => this.currentState.set('downloading')).then(
+      () => this.currentState.set('ready'),
+      () => this.currentState.set('failed'),
+    );
+  }
+}
