@@ -50,6 +50,15 @@ import type { ReminderStatus } from '../../models/reminder-status';
   `,
   host: { class: 'stack' },
   styles: `
+    :host {
+      container-type: inline-size;
+    }
+    /* With the largest text, "Recordatorio" needs the bell's room. */
+    @container (width < 12em) {
+      app-icon {
+        display: none;
+      }
+    }
     .switch {
       width: 50px;
       height: 28px;
