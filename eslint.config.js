@@ -19,7 +19,7 @@ const layer = (folder, ...allowed) => ({
 const screens = readdirSync(new URL(`${APP}/screens`, import.meta.url));
 
 const DEVICE = {
-  group: ['@capacitor/*', 'capacitor-*', '@ionic/storage*'],
+  group: ['@capacitor/*', 'capacitor-*', 'idb'],
   message: 'Wrap plugins in common/device/.',
 };
 const RXJS = { group: ['rxjs', 'rxjs/*'], message: 'Screens and shared UI see signals only.' };

@@ -32,7 +32,7 @@ describe('imports run one way', () => {
     ['common/state', '@capacitor/app'],
     ['common/ui', 'rxjs'],
     ['screens/home', 'rxjs'],
-    ['screens/home', '@ionic/storage-angular'],
+    ['screens/home', 'idb'],
   ])('%s may not use %s', async (folder, path) => {
     expect(await errorsIn(folder, importing(path))).toContain('no-restricted-imports');
   });

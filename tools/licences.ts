@@ -4,14 +4,7 @@ import { join } from 'node:path';
 import manifest from '../package.json';
 
 /** Besides the direct dependencies: what they bundle, and the libraries that pictures take pictograms from. */
-const ALSO = [
-  'localforage',
-  '@stencil/core',
-  'ionicons',
-  '@kurkle/color',
-  '@mdi/svg',
-  '@rapideditor/mapillary_sprite_source',
-];
+const ALSO = ['@stencil/core', 'ionicons', '@kurkle/color', '@mdi/svg', '@rapideditor/mapillary_sprite_source'];
 
 const packagesByText = new Map<string, string[]>();
 for (const name of [...Object.keys(manifest.dependencies), ...ALSO].sort()) {

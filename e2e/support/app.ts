@@ -99,8 +99,7 @@ export class App {
 
   /** Opens the app as someone who has been through onboarding and done nothing else. */
   async openOnboarded(settings = {}, route = '') {
-    await this.seed({ settings: { ...DEFAULT_SETTINGS, onboardingDone: true, ...settings } });
-    await this.open(route);
+    await this.openWith({ settings }, route);
   }
 
   /** Opens the app as someone who has given these answers. */

@@ -1,7 +1,7 @@
 // The browser's real IndexedDB, under Ionic Storage's default names. The page must be on the app's origin.
 import type { Page } from '@playwright/test';
 import type { Profile } from '../../src/app/models/profile/profile';
-import { pageKeys, type StoredValues } from '../../src/app/models/profile/stored-format';
+import { archivedRecords, type StoredValues } from '../../src/app/models/profile/stored-format';
 
 /** Values cross as one JSON text, which is far quicker than Playwright's own encoding of 50,000 answers. */
 const transact = (page: Page, json: string | null) =>
@@ -32,6 +32,6 @@ export const readKeys = async (page: Page) => JSON.parse(await transact(page, nu
 
 /** The whole answer log among stored keys, oldest first. */
 export const logOf = (keys: Partial<Profile> & StoredValues) => [
-  ...pageKeys(keys.archive?.pages ?? 0).flatMap((key) => keys[key]),
+  ...(keys.archive ? archivedRecords('answers', keys.archive, keys) : []),
   ...(keys.answers ?? []),
 ];

@@ -1,21 +1,13 @@
-import { Component, computed, effect, inject, signal } from '@angular/core';
+import { Component, effect, inject, signal } from '@angular/core';
 import { NavigationError, Router } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
-import type { StorageProblem } from './common/state/autosave';
-import { Store } from './common/state/store';
 import { TextSizing } from './common/state/text-sizing';
 import { BACK_PRIORITY, onBackButton } from './common/ui/back-button';
 import { ignoreDoubleTaps } from './common/ui/double-tap';
 import { HOME, Navigation } from './common/ui/navigation';
 import { StartUp } from './start-up';
-
-const WARNINGS: Readonly<Record<StorageProblem, string>> = {
-  unreadable: 'No se ha podido leer tu progreso. Puedes seguir: lo que hagas se le sumará en cuanto se pueda leer.',
-  unsaved: 'No se han podido guardar los últimos cambios. Comprueba que queda espacio y no cierres la app.',
-  newer: 'Tu progreso es de una versión más nueva de la app. Actualízala: hasta entonces no se guardará nada.',
-  damaged: 'Tu progreso está dañado y no se guardará nada. En Ajustes puedes restaurar una copia o empezar de cero.',
-};
+import { StorageWarning } from './storage-warning';
 
 @Component({
   selector: 'app-root',
@@ -30,8 +22,8 @@ const WARNINGS: Readonly<Record<StorageProblem, string>> = {
           </div>
         } @else if (warning(); as warning) {
           <div class="notice spread" data-testid="storage-warning">
-            {{ warning }}
-            <button class="link" (click)="store.retry()">Reintentar</button>
+            {{ warning.text }}
+            <button class="link" (click)="warning.act()">{{ warning.button }}</button>
           </div>
         }
       </div>
@@ -59,13 +51,9 @@ const WARNINGS: Readonly<Record<StorageProblem, string>> = {
   `,
 })
 export class App {
-  protected readonly store = inject(Store);
   protected readonly startUp = inject(StartUp);
   protected readonly failedToLoad = signal(false);
-  protected readonly warning = computed(() => {
-    const problem = this.store.problem();
-    return problem && WARNINGS[problem];
-  });
+  protected readonly warning = inject(StorageWarning).current;
 
   constructor() {
     const router = inject(Router);

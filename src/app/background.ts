@@ -4,6 +4,7 @@ import { Figures } from './common/state/figures';
 import { OfflineReadiness } from './common/state/offline-readiness';
 import { QuestionBank } from './common/state/question-bank';
 import { Reminders } from './common/state/reminders';
+import { Store } from './common/state/store';
 import { Navigation } from './common/ui/navigation';
 import { weekdayDate } from './common/ui/words';
 
@@ -39,6 +40,7 @@ export function startBackgroundWork(injector: Injector): void {
     injector.get(Navigation).home(staysHome ? undefined : plan ? '/practice/plan' : '/practice/smart');
   });
   injector.get(OfflineReadiness).prepare();
+  void injector.get(Store).loadOlderExams();
   // Whatever fails here is loaded again, and reported, by the screen that needs it.
   warmUp(injector).catch(() => undefined);
 }

@@ -5,7 +5,7 @@ import { QuestionBank } from './common/state/question-bank';
 import { Store } from './common/state/store';
 import { TextSizing } from './common/state/text-sizing';
 import { SETTLING_MS } from './common/ui/gradually';
-import { Navigation } from './common/ui/navigation';
+import { HOME, Navigation } from './common/ui/navigation';
 
 /** What has to happen before the first screen, and what can wait until after it. */
 @Injectable({ providedIn: 'root' })
@@ -31,6 +31,8 @@ export class StartUp {
     await this.loaded;
     if (!this.isFirstNavigation) return true;
     this.isFirstNavigation = false;
+    // A reloaded inner page may be about an old exam.
+    if (url !== HOME) await this.injector.get(Store).loadOlderExams();
     this.exams.watchClock();
     const expired = this.exams.expired();
     const instead = expired ? `/result/${expired}` : this.exams.attempt() && '/exam';

@@ -6,7 +6,7 @@ import { gradeExam, NEW_PROFILE, type Profile, recordAnswers, startExam } from '
 import type { OptionIndex, Question } from '../app/models/question';
 import { pickOne } from '../app/models/random';
 import type { Settings } from '../app/models/settings';
-import { archived, changedValues, type StoredValues } from '../app/models/profile/stored-format';
+import { archived, headValues, type StoredValues } from '../app/models/profile/stored-format';
 import { seeded } from './seeded';
 
 const DAY_MS = 86_400_000;
@@ -55,5 +55,5 @@ export function aStudiedProfile(bank: Bank, { answers, now, perDay = 100, settin
 /** The keys that the app would have stored for this profile. */
 export function storedValuesOf(whole: Profile): StoredValues {
   const { profile, pages } = archived(whole, 'log');
-  return { ...pages, ...changedValues({}, profile), revisions: ['seed'] };
+  return { ...pages, ...headValues(profile), revisions: ['seed'] };
 }

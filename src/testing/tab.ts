@@ -1,20 +1,25 @@
 import { PrivateCopy } from '../app/common/device/private-copy';
-import { SavedData } from '../app/common/device/saved-data';
+import { WaitingFile } from '../app/common/device/waiting-file';
 import { Autosave } from '../app/common/state/autosave';
 import { recordAnswers } from '../app/models/profile/profile';
-import { Faults, memoryFolder, memoryStorage } from './memory-storage';
+import { Faults } from './device';
+
+export const PHONE = { isPhone: true };
 
 /** One run of the app on `device`, after its first attempt to read. `plan` gives the faults of that start-up. */
-export async function openTab(device, { plan = undefined, isPhone = false } = {}) {
+export async function openTab(device, { plan = undefined, isPhone = false, waits = true } = {}) {
   const faults = new Faults();
   faults.follow(plan);
-  const storage = memoryStorage(device, faults);
-  const copy = new PrivateCopy(memoryFolder(device, faults));
-  const autosave = new Autosave(storage, new SavedData(storage, isPhone ? async () => copy : undefined));
-  await autosave.sync();
+  const { database, closeSilently } = await device.database(faults);
+  const folder = device.folder(faults);
+  const files = { privateCopy: new PrivateCopy(folder), waitingFile: new WaitingFile(folder) };
+  const autosave = new Autosave(database, isPhone ? async () => files : undefined);
+  const started = autosave.sync();
+  if (waits) await started;
   return {
     autosave,
     faults,
+    closeSilently,
     get profile() {
       return autosave.profile.value;
     },
@@ -23,11 +28,18 @@ export async function openTab(device, { plan = undefined, isPhone = false } = {}
     },
     /** Resolves to whether they were saved. */
     record: (...answers) => autosave.apply((profile) => recordAnswers(profile, answers)),
+    /** Resolves to whether it was saved. */
+    replace: (change) =>
+      autosave.replace(change).then(
+        () => true,
+        () => false,
+      ),
   };
 }
 
 /** All that the next start-up would find. It looks at a clone, so that looking repairs nothing. */
-export const recordsOn = async (device, options = {}) => (await openTab(device.clone(), options)).autosave.records();
+export const recordsOn = async (device, options = {}) =>
+  (await openTab(await device.clone(), options)).autosave.records();
 
 export const recordsOf = ({ settings, cardStates, answers, examAttempts }) => ({
   settings,
@@ -36,5 +48,6 @@ export const recordsOf = ({ settings, cardStates, answers, examAttempts }) => ({
   examAttempts,
 });
 
-export const failingReads = ({ isWrite }) => (isWrite ? undefined : 'reject');
-export const failingWrites = ({ isWrite }) => (isWrite ? 'reject' : undefined);
+/** Plans of faults, for the database alone. */
+export const failingDatabase = ({ inDatabase }) => (inDatabase ? 'reject' : undefined);
+export const failingWrites = ({ inDatabase, isWrite }) => (inDatabase && isWrite ? 'reject' : undefined);

@@ -1,7 +1,9 @@
 import { Directory, Encoding, Filesystem } from '@capacitor/filesystem';
-import { Share } from '@capacitor/share';
-import { type Folder, PrivateCopy } from './private-copy';
+import type { Folder } from './folder';
+import { PrivateCopy } from './private-copy';
+import { WaitingFile } from './waiting-file';
 
+/** Android's `data_extraction_rules.xml` names this folder, to carry it to a new phone. */
 const FOLDER = 'progress';
 /** Private to the app, and left out of cloud backups. */
 const directory = Directory.LibraryNoCloud;
@@ -14,34 +16,10 @@ const progressFolder: Folder = {
     return (await Filesystem.readdir({ directory, path: FOLDER })).files.map(({ name }) => name);
   },
   read: async (name) => (await Filesystem.readFile({ directory, path: `${FOLDER}/${name}`, encoding })).data as string,
-  write: (name, data) => Filesystem.writeFile({ directory, path: `${FOLDER}/${name}`, data, encoding }),
+  write: (name, data) =>
+    Filesystem.writeFile({ directory, path: `${FOLDER}/${name}`, data, encoding, recursive: true }),
   delete: (name) => Filesystem.deleteFile({ directory, path: `${FOLDER}/${name}` }),
 };
 
 export const privateCopy = new PrivateCopy(progressFolder);
-
-/** The share sheet hands over a file, which must outlive the call: the receiving app reads it later. */
-const EXPORTS = { directory: Directory.Cache, path: 'exports' };
-
-/** Rejects when there is nothing to remove. */
-export const removeSharedFiles = (): Promise<void> =>
-  Filesystem.rmdir({ ...EXPORTS, recursive: true }).catch(() => undefined);
-
-/** Resolves to false if the learner closes the share sheet. */
-export async function shareFile(name: string, data: string): Promise<boolean> {
-  await removeSharedFiles();
-  const { uri } = await Filesystem.writeFile({
-    ...EXPORTS,
-    path: `${EXPORTS.path}/${name}`,
-    data,
-    encoding,
-    recursive: true,
-  });
-  try {
-    await Share.share({ files: [uri], dialogTitle: 'Guardar la copia' });
-    return true;
-  } catch (error) {
-    if (/cancel/i.test((error as Error).message)) return false;
-    throw error;
-  }
-}
+export const waitingFile = new WaitingFile(progressFolder);

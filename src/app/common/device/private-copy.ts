@@ -1,80 +1,78 @@
-import type { Archive } from '../../models/profile/profile';
-import { type PageReader, pageKeys, type StoredValues, UnusableData } from '../../models/profile/stored-format';
+import * as v from 'valibot';
+import type { Profile } from '../../models/profile/profile';
+import { allPageKeys, headValues, type StoredValues } from '../../models/profile/stored-format';
+import { type Folder, readJson, readNumbered } from './folder';
+import { inTurns } from './in-turns';
 
-/** A folder of text files. A kill may leave the file being written cut short. */
-export interface Folder {
-  list(): Promise<string[]>;
-  read(name: string): Promise<string>;
-  write(name: string, text: string): Promise<unknown>;
-  delete(name: string): Promise<unknown>;
-}
-
-interface HeadFile {
-  readonly serial: number;
-  readonly revision: string;
-  readonly archive: Archive;
-  readonly values: StoredValues;
-}
+const HeadFile = v.object({
+  serial: v.number(),
+  revision: v.string(),
+  /** Format 1 has no pages of exams. */
+  archive: v.object({ id: v.string(), pages: v.number(), answers: v.number(), examPages: v.optional(v.number(), 0) }),
+  values: v.record(v.string(), v.unknown()),
+});
+type HeadFile = v.InferOutput<typeof HeadFile>;
 
 const headName = (serial: number): string => `head-${serial}.json`;
-const pageName = (archive: Archive, key: string): string => `${archive.id}-${key}.json`;
-
-/** Undefined for a file that was cut short. */
-function parsed(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
+const isHead = (name: string): boolean => name.startsWith('head-');
+const pageName = (archiveId: string, key: string): string => `${archiveId}-${key}.json`;
+const isPage = (name: string): boolean => /\.\d+\.json$/.test(name);
 
 /**
  * A second copy of the saved data in the app's own files, which the system does not evict as it may a WebView's
  * database. Pages are written once. The head goes to a new file each time, so the last whole one always survives.
  */
 export class PrivateCopy {
+  private readonly inTurn = inTurns();
   private latest?: HeadFile;
 
   constructor(private readonly folder: Folder) {}
 
-  /** Every key of the copy: none if there is no copy. */
-  async read(): Promise<StoredValues> {
-    const head = await this.latestHead();
-    if (!head) return {};
-    const values = { ...head.values };
-    const names = await this.folder.list();
-    for (const key of pageKeys(head.archive.pages)) {
-      const name = pageName(head.archive, key);
-      values[key] = names.includes(name) && parsed(await this.folder.read(name));
-      // Unlike a failed read, this will not pass, so the learner must be free to restore a backup or start again.
-      if (!values[key]) throw new UnusableData('damaged');
-    }
-    return values;
-  }
-
-  async write(revision: string, values: StoredValues, archive: Archive, readPages: PageReader): Promise<void> {
-    const before = await this.latestHead();
-    const keys = pageKeys(archive.pages);
-    if (before?.revision !== revision) {
-      for (const key of keys.slice(before?.archive.id === archive.id ? before.archive.pages : 0)) {
-        const [page] = await readPages([key]);
-        await this.folder.write(pageName(archive, key), JSON.stringify(page));
+  /** Every key of the copy that is still there, unchecked: none if there is no copy. */
+  read(): Promise<StoredValues> {
+    return this.inTurn(async () => {
+      const names = await this.folder.list();
+      const head = await this.latestHead(names);
+      // With the head lost, any page is better than none.
+      const isOurs = (name: string): boolean => !head || name.startsWith(`${head.archive.id}-`);
+      const named = head && new Set(allPageKeys(head.archive));
+      const values: Record<string, unknown> = head ? { ...head.values, revisions: [head.revision] } : {};
+      for (const name of names.filter((name) => isPage(name) && isOurs(name))) {
+        const key = name.slice(name.lastIndexOf('-') + 1, -'.json'.length);
+        if (!named || named.has(key)) values[key] = await readJson(this.folder, name);
       }
-      const head: HeadFile = { serial: (before?.serial ?? 0) + 1, revision, archive, values };
-      // A write that fails may still have landed, and the pages that it names must not be written again.
-      this.latest = undefined;
-      await this.folder.write(headName(head.serial), JSON.stringify(head));
-      this.latest = head;
-    }
-    const needed = new Set([headName(this.latest?.serial ?? 0), ...keys.map((key) => pageName(archive, key))]);
-    for (const name of await this.folder.list()) if (!needed.has(name)) await this.folder.delete(name);
+      return Object.fromEntries(Object.entries(values).filter(([, value]) => value !== null && value !== undefined));
+    });
   }
 
-  private async latestHead(): Promise<HeadFile | undefined> {
-    if (this.latest) return this.latest;
-    const names = (await this.folder.list()).filter((name) => name.startsWith('head-'));
-    const texts = await Promise.all(names.map((name) => this.folder.read(name)));
-    const whole = texts.flatMap((text) => (parsed(text) as HeadFile | undefined) ?? []);
-    return (this.latest = whole.sort((a, b) => b.serial - a.serial)[0]);
+  /** `readPages` must reject rather than return a damaged page. The copy then stays as it was. */
+  write(revision: string, head: Profile, readPages: (keys: string[]) => Promise<StoredValues>): Promise<void> {
+    return this.inTurn(async () => {
+      const { archive } = head;
+      const names = await this.folder.list();
+      const before = await this.latestHead(names);
+      // A page that no head names yet may have been cut short.
+      const copied = new Set(before?.archive.id === archive.id ? allPageKeys(before.archive) : []);
+      const keys = allPageKeys(archive);
+      for (const key of keys.filter((key) => !copied.has(key) || !names.includes(pageName(archive.id, key)))) {
+        await this.folder.write(pageName(archive.id, key), JSON.stringify((await readPages([key]))[key]));
+      }
+      let latest = before;
+      if (latest?.revision !== revision) {
+        latest = { serial: (before?.serial ?? 0) + 1, revision, archive, values: headValues(head) };
+        // A write that fails may still have landed, so the folder has to be read again.
+        this.latest = undefined;
+        await this.folder.write(headName(latest.serial), JSON.stringify(latest));
+        this.latest = latest;
+      }
+      const needed = new Set([headName(latest.serial), ...keys.map((key) => pageName(archive.id, key))]);
+      for (const name of names) if ((isHead(name) || isPage(name)) && !needed.has(name)) await this.folder.delete(name);
+    });
+  }
+
+  private async latestHead(names: readonly string[]): Promise<HeadFile | undefined> {
+    if (this.latest && names.includes(headName(this.latest.serial))) return this.latest;
+    const file = (await readNumbered(this.folder, names.filter(isHead))).findLast((file) => v.is(HeadFile, file));
+    return (this.latest = file && v.parse(HeadFile, file));
   }
 }

@@ -1,128 +1,203 @@
-import * as v from 'valibot';
-import type { Profile } from '../../models/profile/profile';
-import type { Records } from '../../models/profile/records';
+import type { ExamAttempt } from '../../models/exam';
+import { type Archive, NEW_PROFILE, type Profile } from '../../models/profile/profile';
+import { FORMAT_VERSION, type Records } from '../../models/profile/records';
 import {
+  allPageKeys,
   archived,
-  changedValues,
-  HEAD_KEYS,
-  isPageKey,
-  openProfile,
-  type PageReader,
-  salvagedProfile,
+  archivedRecords,
+  COPY_UNREAD_KEY,
+  formatOf,
+  headValues,
+  isWholePage,
+  openHead,
+  PAGE_SIZE,
+  pageKeys,
+  revisionsIn,
   type StoredValues,
-  wholeLog,
 } from '../../models/profile/stored-format';
-import type { KeyValue } from './key-value';
+import type { Database } from './database';
 import type { PrivateCopy } from './private-copy';
 
 /** Enough for a tab to find its own last write after a run of another tab's. */
 const REVISIONS_KEPT = 50;
-const Revisions = v.fallback(v.array(v.string()), []);
-const Journal = v.fallback(v.record(v.string(), v.unknown()), {});
 
-/**
- * Keeps a profile in key-value storage, where one change touches several keys.
- *
- * A change is first written whole, under the key `journal`; from then on it is saved. It is then copied to its own
- * keys, and the journal removed. Reading lays a journal that was left behind over the keys, so an interruption
- * anywhere gives either the old profile or the new one.
- *
- * Call `read` and then `write` inside one `KeyValue.exclusively`.
- */
+/** The data was saved by a later release, and this one must not write over it. */
+export class NewerData extends Error {}
+
+/** A page of the archive is not whole. The next `read` repairs it. */
+export class DamagedPage extends Error {}
+
+/** What the database was last found to hold, or was given. */
+interface Snapshot {
+  /** The profile as the head keys hold it. */
+  readonly head: Profile;
+  /** All of the archived exams, or none if they have not been read. */
+  readonly olderExams: readonly ExamAttempt[];
+  /** The two together. */
+  readonly profile: Profile;
+  /** The latest revision under the database's own key. */
+  readonly revision: string | undefined;
+  /** An upgrade or a repair is only in memory until the next write, which replaces every key. */
+  readonly isWritten: boolean;
+}
+
+function snapshotOf(head: Profile, olderExams: readonly ExamAttempt[], revision?: string, isWritten = true): Snapshot {
+  const profile = olderExams.length > 0 ? { ...head, examAttempts: [...olderExams, ...head.examAttempts] } : head;
+  return { head, olderExams, profile, revision, isWritten };
+}
+
+const areAllOf = (olderExams: readonly ExamAttempt[], archive: Archive): boolean =>
+  olderExams.length === archive.examPages * PAGE_SIZE.examAttempts;
+
+/** Keeps a profile in the database and, on a phone, in the private copy. Make one `read` or `write` at a time. */
 export class SavedData {
-  /** The head keys as last read or written, and the profile that they hold, if they hold a usable one. */
-  private head: StoredValues = {};
-  private profile?: Profile;
-  /** Values that are not yet under their own keys. */
-  private journal: StoredValues = {};
-  /** Ids of the latest writes, newest first. */
+  /** Ids of the latest changes that were written, newest first. */
   revisions: readonly string[] = [];
+  /** Home needs none of the archived exams, so `read` leaves them out until this is set. */
+  readsOlderExams = false;
+  private snapshot?: Snapshot;
+  private hasDamagedPage = false;
+  /** The private copy may hold records that the database has lost, so it must not be written over. */
+  private isCopyUnread = false;
 
   constructor(
-    private readonly storage: KeyValue,
-    /** Loaded when first needed, to keep its plugin out of start-up. */
+    private readonly database: Database,
+    /** Only a phone has one. */
     private readonly copy?: () => Promise<PrivateCopy>,
   ) {}
 
-  get isEmpty(): boolean {
-    return Object.values(this.head).every((value) => value === null);
+  get needsWriting(): boolean {
+    return this.snapshot?.isWritten === false;
   }
 
-  /** After a read that found the data damaged. */
-  get salvaged(): Profile {
-    return salvagedProfile(this.head);
-  }
-
-  /** Reads two small keys, and the rest only when another tab has written. */
+  /** Reads one small key, and the rest only the first time or when another tab has written. */
   async read(): Promise<Profile> {
-    this.journal = v.parse(Journal, await this.storage.get('journal'));
-    const revisions = v.parse(Revisions, await this.value('revisions'));
-    if (this.profile && revisions[0] && revisions[0] === this.revisions[0]) return this.profile;
+    const known = this.snapshot;
+    const isCurrent = known && revisionsIn((await this.database.read(['revisions'])).values)[0] === known.revision;
+    if (this.hasDamagedPage) this.snapshot = await this.openWhole();
+    else this.snapshot = isCurrent ? known : await this.open(known);
 
-    this.profile = undefined;
-    this.revisions = revisions;
-    await this.readHead();
-    if (this.isEmpty && this.copy) {
-      // The system may have evicted the database. The copy stands in as a journal, which the next write applies.
-      this.journal = await (await this.copy()).read();
-      await this.readHead();
+    const { head, olderExams, revision } = this.snapshot;
+    if (this.readsOlderExams && !areAllOf(olderExams, head.archive)) {
+      this.snapshot = await this.readPages(pageKeys('examAttempts', head.archive), head.archive).then(
+        (pages) => snapshotOf(head, archivedRecords('examAttempts', head.archive, pages), revision),
+        (error: unknown) => {
+          this.snapshot = known;
+          if (error instanceof DamagedPage) return this.openWhole();
+          throw error;
+        },
+      );
     }
-    return (this.profile = await openProfile(this.head, this.readPages));
+    return this.snapshot.profile;
   }
 
   /**
-   * Returns the profile as stored, its older answers archived. `ids` become the latest revisions, newest first.
-   * `replacesLog` drops the pages that were there.
+   * Saves a profile made from the one last read, and returns it as stored. `changeIds`, newest first, become the latest
+   * revisions. Returns undefined, with nothing written, if the database has to be read first.
    */
-  async write(wanted: Profile, ids: readonly [string, ...string[]], replacesLog: boolean): Promise<Profile> {
-    const { profile, pages } = archived(wanted, ids[0]);
-    const changed = changedValues(this.head, profile);
-    if (!replacesLog && Object.keys({ ...this.journal, ...changed }).length === 0) return profile;
+  async write(
+    wanted: Profile,
+    changeIds: readonly [string, ...string[]],
+    startsNewHistory: boolean,
+  ): Promise<Profile | undefined> {
+    const before = this.snapshot;
+    if (!before) return undefined;
+    const replacesAll = startsNewHistory || !before.isWritten;
+    const olderExams = replacesAll ? [] : before.olderExams;
+    const keepsExams = !replacesAll && wanted.examAttempts === before.profile.examAttempts;
+    let examAttempts = keepsExams ? before.head.examAttempts : wanted.examAttempts;
+    if (!keepsExams && olderExams.length > 0) examAttempts = examAttempts.slice(olderExams.length);
 
-    const oldKeys = replacesLog ? [...(await this.storage.keys()), ...Object.keys(this.journal)] : [];
-    const dropped = Object.fromEntries(oldKeys.filter(isPageKey).map((key) => [key, null]));
-    const revisions = [...ids, ...this.revisions].slice(0, REVISIONS_KEPT);
-    const journal = { ...this.journal, ...dropped, ...pages, ...changed, revisions };
-    await this.put('journal', journal);
-    Object.assign(this, { journal, revisions, profile, head: { ...this.head, ...changed } });
+    const { profile: head, pages } = archived({ ...wanted, examAttempts }, changeIds[0]);
+    const revisions = [...changeIds, ...(startsNewHistory ? [] : this.revisions.slice(0, REVISIONS_KEPT))];
+    const isCopyUnread = this.isCopyUnread && !startsNewHistory;
+    const values = {
+      ...pages,
+      ...headValues(head, replacesAll ? undefined : before.head),
+      ...(isCopyUnread && { [COPY_UNREAD_KEY]: true }),
+      revisions,
+    };
+    if (!(await this.database.write(values, before.revision, replacesAll))) return undefined;
 
-    try {
-      for (const [key, value] of Object.entries(journal)) await this.put(key, value);
-      await this.put('journal', null);
-      this.journal = {};
-    } catch {
-      // The change is safe in the journal, and the next write finishes the job.
+    this.revisions = revisions;
+    this.isCopyUnread = isCopyUnread;
+    if (head.archive === wanted.archive) {
+      this.snapshot = { head, olderExams, profile: wanted, revision: changeIds[0], isWritten: true };
+    } else {
+      const justArchived = examAttempts.slice(0, examAttempts.length - head.examAttempts.length);
+      const allOlder = areAllOf(olderExams, wanted.archive) ? [...olderExams, ...justArchived] : [];
+      this.snapshot = snapshotOf(head, allOlder, changeIds[0]);
     }
-    return profile;
+    return this.snapshot.profile;
   }
 
-  /** Everything in `profile`, with its archived answers. */
-  async records(profile: Profile): Promise<Records> {
-    const { settings, cardStates, examAttempts } = profile;
-    return { settings, cardStates, examAttempts: [...examAttempts], answers: await wholeLog(profile, this.readPages) };
+  /** Everything in a profile made from the one last read, with what is archived. */
+  async records({ settings, cardStates, answers, examAttempts, archive }: Profile): Promise<Records> {
+    const recentExams = examAttempts.slice(this.snapshot?.olderExams.length);
+    const pages = await this.readPages(allPageKeys(archive), archive);
+    return {
+      settings,
+      cardStates,
+      examAttempts: [...archivedRecords('examAttempts', archive, pages), ...recentExams],
+      answers: [...archivedRecords('answers', archive, pages), ...answers],
+    };
   }
 
   /** Brings the phone's private copy up to what was last written. */
   async updateCopy(): Promise<void> {
-    const [revision] = this.revisions;
-    if (!this.copy || !this.profile || !revision) return;
-    await (await this.copy()).write(revision, this.head, this.profile.archive, this.readPages);
+    if (!this.copy || !this.snapshot?.isWritten || this.isCopyUnread) return;
+    const { head, revision } = this.snapshot;
+    if (!revision) return;
+    const readPages = (keys: string[]): Promise<StoredValues> => this.readPages(keys, head.archive);
+    await (await this.copy()).write(revision, head, readPages);
   }
 
-  private async readHead(): Promise<void> {
-    const entries = HEAD_KEYS.map(async (key): Promise<[string, unknown]> => [key, await this.value(key)]);
-    this.head = Object.fromEntries(await Promise.all(entries));
+  private async open(known?: Snapshot): Promise<Snapshot> {
+    const { values, keys } = await this.database.readHead();
+    // On a phone, the system may have evicted the database, or brought the private copy from another phone.
+    const isNew = keys.length === 0 && Object.keys(await this.readCopy()).length === 0;
+    const head = isNew ? NEW_PROFILE : openHead(values, keys);
+    if (!head) return this.openWhole();
+    this.revisions = revisionsIn(values);
+    const isSameArchive = known?.head.archive.id === head.archive.id && areAllOf(known.olderExams, head.archive);
+    return snapshotOf(head, isSameArchive ? known.olderExams : [], this.revisions[0]);
   }
 
-  private readonly readPages: PageReader = (keys) => Promise.all(keys.map((key) => this.value(key)));
+  /** Upgrades and repairs. That is rare, so its code is loaded only now. */
+  private async openWhole(): Promise<Snapshot> {
+    const [{ values, keys }, { repair, withJournalApplied }] = await Promise.all([
+      this.database.read(),
+      import('../../models/profile/repair'),
+    ]);
+    const stored = keys.length > 0 ? withJournalApplied(values) : await this.readCopy();
+    if (formatOf(stored) > FORMAT_VERSION) {
+      this.snapshot = undefined;
+      throw new NewerData();
+    }
 
-  private value(key: string): Promise<unknown> {
-    return key in this.journal ? Promise.resolve(this.journal[key]) : this.storage.get(key);
+    let profile = repair(stored);
+    this.isCopyUnread = false;
+    if (this.copy && keys.length > 0 && (profile.losses || COPY_UNREAD_KEY in stored)) {
+      const copy = await this.readCopy().catch(() => undefined);
+      if (copy) profile = repair(stored, copy);
+      else this.isCopyUnread = true;
+    }
+    this.hasDamagedPage = false;
+    this.revisions = revisionsIn(stored);
+    return snapshotOf(profile, [], revisionsIn(values)[0], false);
   }
 
-  /** Tries twice. */
-  private put(key: string, value: unknown): Promise<unknown> {
-    const attempt = (): Promise<unknown> => (value === null ? this.storage.remove(key) : this.storage.set(key, value));
-    return attempt().catch(attempt);
+  private async readCopy(): Promise<StoredValues> {
+    return this.copy ? (await this.copy()).read() : {};
+  }
+
+  /** Rejects unless each is whole, and the database still has this archive. */
+  private async readPages(keys: readonly string[], archive: Archive): Promise<StoredValues> {
+    if (keys.length === 0) return {};
+    const { values } = await this.database.read([...keys, 'archive']);
+    const isSameArchive = (values['archive'] as Archive | undefined)?.id === archive.id;
+    if (isSameArchive && keys.every((key) => isWholePage(key, values[key]))) return values;
+    this.hasDamagedPage = true;
+    throw new DamagedPage();
   }
 }

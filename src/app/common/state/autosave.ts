@@ -1,14 +1,30 @@
-import { BehaviorSubject, Subject } from 'rxjs';
-import { NEW_PROFILE, type Profile } from '../../models/profile/profile';
+import { BehaviorSubject, firstValueFrom, from, Subject, timeout } from 'rxjs';
+import { type Change, NEW_PROFILE, type Profile } from '../../models/profile/profile';
 import type { Records } from '../../models/profile/records';
-import { UnusableData } from '../../models/profile/stored-format';
+import type { StorageProblem } from '../../models/profile/storage-problem';
 import { newId } from '../device/chance';
-import type { KeyValue } from '../device/key-value';
-import type { SavedData } from '../device/saved-data';
+import { type Database, SILENCE_MS } from '../device/database';
+import { inTurns } from '../device/in-turns';
+import type { PrivateCopy } from '../device/private-copy';
+import { DamagedPage, NewerData, SavedData } from '../device/saved-data';
+import type { WaitingChange, WaitingFile } from '../device/waiting-file';
 
-/** A pure function, because it runs again if the stored profile turns out not to be the one that it was made on. */
-export type Change = (profile: Profile) => Profile;
-export type StorageProblem = 'unreadable' | 'unsaved' | UnusableData['reason'];
+export class StorageFailure extends Error {
+  constructor(
+    readonly problem: StorageProblem,
+    cause?: unknown,
+  ) {
+    super(`Storage problem: ${problem}`, { cause });
+  }
+}
+
+function problemOf(error: unknown): StorageProblem {
+  if (error instanceof StorageFailure) return error.problem;
+  return error instanceof NewerData ? 'newer' : 'unreadable';
+}
+
+/** What a phone keeps outside the database. Loaded apart, to keep its plugin out of the web version's start-up. */
+export type PhoneFiles = () => Promise<{ readonly privateCopy: PrivateCopy; readonly waitingFile: WaitingFile }>;
 
 /**
  * Shows each change at once, and saves it afterwards. The profile on show is always the stored one plus the changes
@@ -18,61 +34,126 @@ export type StorageProblem = 'unreadable' | 'unsaved' | UnusableData['reason'];
 export class Autosave {
   readonly profile = new BehaviorSubject(NEW_PROFILE);
   readonly problem = new BehaviorSubject<StorageProblem | null>(null);
+  /** Whether changes that the database would not take outlive a kill: on a phone, while its files can be written. */
+  readonly keepsWaitingChanges: BehaviorSubject<boolean>;
   /** Emits after each read that succeeds, and after each write of a change. */
   readonly reads = new Subject<void>();
   readonly writes = new Subject<void>();
 
+  private readonly data: SavedData;
+  private readonly inTurn = inTurns();
   private stored = NEW_PROFILE;
-  private waiting: { readonly id: string; readonly change: Change }[] = [];
-  private queue: Promise<unknown> = Promise.resolve();
+  private waiting: WaitingChange[] = [];
+  /** A sync that has yet to start. It will serve whoever else asks meanwhile. */
+  private nextSync?: Promise<boolean>;
+  private hasStarted = false;
 
   constructor(
-    private readonly storage: KeyValue,
-    private readonly data: SavedData,
-  ) {}
+    private readonly database: Database,
+    private readonly phoneFiles?: PhoneFiles,
+  ) {
+    this.data = new SavedData(
+      database,
+      phoneFiles && (async (): Promise<PrivateCopy> => (await phoneFiles()).privateCopy),
+    );
+    this.keepsWaitingChanges = new BehaviorSubject(!!phoneFiles);
+    database.onStall = (mode): void => this.report(mode === 'readonly' ? 'unreadable' : 'unsaved');
+  }
 
   /** Resolves to whether the change has been saved. If not, it waits for the next attempt. */
   apply(change: Change): Promise<boolean> {
+    const changed = change(this.profile.value);
     this.waiting.push({ id: newId(), change });
-    this.profile.next(change(this.profile.value));
+    this.profile.next(changed);
+    if (this.problem.value) void this.keepWaitingChanges();
     return this.sync();
   }
 
   /** Takes in what other tabs wrote, and saves what is waiting. */
   sync(): Promise<boolean> {
-    return this.attempt(async () => {
-      await this.read();
-      if (this.waiting.length > 0 || !this.data.isEmpty) await this.write();
-    });
+    return (this.nextSync ??= this.attempt(async () => {
+      this.nextSync = undefined;
+      // A write notices by itself that another tab has written, so an ordinary change is a single transaction.
+      if (this.waiting.length === 0 || this.problem.value) await this.read();
+      while (this.waiting.length > 0 || this.data.needsWriting) {
+        if (await this.write()) break;
+        await this.read();
+      }
+    }).then((problem) => problem === null));
   }
 
-  /** For reset and import: all or nothing, and shown only once saved. Nothing else may write over damaged data. */
-  async replace(change: Change): Promise<boolean> {
-    const id = newId();
-    const written = await this.attempt(async () => {
-      await this.read().catch((error: unknown) => {
-        if (!(error instanceof UnusableData && error.reason === 'damaged')) throw error;
-        this.rebase(this.data.salvaged, 0);
-      });
-      await this.write({ id, change });
+  /** From now on, the profile also holds the archived exams. */
+  async includeOlderExams(): Promise<void> {
+    const { archive } = this.stored;
+    if (this.data.readsOlderExams) return;
+    this.data.readsOlderExams = true;
+    if (archive.examPages > 0) await this.attempt(() => this.read()).then(() => this.data.needsWriting && this.sync());
+  }
+
+  /** For reset and restore: all or nothing, and shown only once saved. Rejects with a `StorageFailure` if it is not. */
+  async replace(change: Change): Promise<void> {
+    const replacement = { id: newId(), change };
+    const isSaved = (): boolean => this.data.revisions.includes(replacement.id);
+    const problem = await this.attempt(async () => {
+      do await this.read();
+      while (!isSaved() && !(await this.write(replacement)));
     });
     // A write can land and still report failure.
-    if (!written) await this.sync();
+    if (problem) await this.sync();
+    if (!isSaved()) throw new StorageFailure(problem ?? 'unsaved');
+    await this.phoneFiles?.()
+      .then(({ waitingFile }) => waitingFile.deleteAll())
+      .catch(() => undefined);
     await this.updateCopy();
-    return this.data.revisions.includes(id);
   }
 
-  /** Rejects unless the whole history could be read. Unsaved changes are included. */
-  records(): Promise<Records> {
-    return this.inTurn(async () => {
+  /** The whole history, with what is unsaved. Rejects with a `StorageFailure` if it cannot be read. */
+  async records(): Promise<Records> {
+    const readAll = async (): Promise<Records> => {
       await this.read();
       return this.data.records(this.profile.value);
-    });
+    };
+    try {
+      return await this.inTurn(() =>
+        readAll().catch((error: unknown) =>
+          error instanceof DamagedPage ? readAll() : Promise.reject(error as Error),
+        ),
+      );
+    } catch (error) {
+      throw new StorageFailure(problemOf(error), error);
+    } finally {
+      if (this.data.needsWriting) void this.sync();
+    }
   }
 
   /** A failure leaves the earlier copy whole, and the next call catches up. */
-  updateCopy(): Promise<void> {
-    return this.inTurn(() => this.data.updateCopy()).catch(() => undefined);
+  async updateCopy(): Promise<void> {
+    // A write that is under way comes first. The copy is then made out of turn, so that it never holds up an answer.
+    await this.inTurn(() => Promise.resolve());
+    await this.data.updateCopy().catch((error: unknown) => error instanceof DamagedPage && this.sync());
+  }
+
+  /** On a phone, puts what is waiting in a file. It does not wait its turn, because the database may be hanging. */
+  async keepWaitingChanges(): Promise<void> {
+    if (!this.phoneFiles || !this.hasStarted || this.problem.value === 'newer') return;
+    const isKept = await this.phoneFiles()
+      .then(({ waitingFile }) => {
+        const last = this.waiting.at(-1);
+        return last ? waitingFile.write(last.id, this.stored, this.profile.value) : waitingFile.deleteSaved();
+      })
+      .then(
+        () => true,
+        () => false,
+      );
+    this.keepsWaitingChanges.next(isKept);
+  }
+
+  /** Takes in what an earlier run kept. Whatever cannot be read now stays in its file for the next start. */
+  private async takeInKeptChanges(phoneFiles: PhoneFiles): Promise<void> {
+    const reading = phoneFiles().then(({ waitingFile }) => waitingFile.read());
+    const kept = await firstValueFrom(from(reading).pipe(timeout(SILENCE_MS.warning))).catch(() => undefined);
+    this.waiting.unshift(...(kept ?? []));
+    if (kept?.length) this.rebase(this.stored, 0);
   }
 
   private async read(): Promise<void> {
@@ -82,19 +163,25 @@ export class Autosave {
     this.reads.next();
   }
 
-  private async write(replacement?: { id: string; change: Change }): Promise<void> {
+  /** Tries twice. Resolves to false if the database has to be read first. */
+  private async write(replacement?: WaitingChange): Promise<boolean> {
     const shown = this.profile.value;
     const count = this.waiting.length;
     // A replacement settles the waiting changes too: should it land unreported, they must not be laid over it.
-    const last = this.waiting.at(-1)?.id ?? newId();
-    const ids = replacement ? ([replacement.id, last] as const) : ([last] as const);
-    const stored = await this.data
-      .write(replacement?.change(shown) ?? shown, ids, !!replacement)
+    const [latest = newId(), ...earlier] = [...this.waiting, ...(replacement ? [replacement] : [])]
+      .map(({ id }) => id)
+      .reverse();
+    const wanted = replacement?.change(shown) ?? shown;
+    const write = (): Promise<Profile | undefined> => this.data.write(wanted, [latest, ...earlier], !!replacement);
+    const stored = await write()
+      .catch(write)
       .catch((cause: unknown) => {
-        throw new WriteFailure('Could not save', { cause });
+        throw new StorageFailure((cause as Error | null)?.name === 'QuotaExceededError' ? 'full' : 'unsaved', cause);
       });
+    if (!stored) return false;
     this.rebase(stored, count);
-    if (count > 0 || replacement) this.writes.next();
+    this.writes.next();
+    return true;
   }
 
   /** Moves on to a stored profile that includes the first `saved` waiting changes. */
@@ -105,22 +192,22 @@ export class Autosave {
     if (profile !== this.profile.value) this.profile.next(profile);
   }
 
-  private async attempt(work: () => Promise<void>): Promise<boolean> {
-    const problem = await this.inTurn(work).then(() => null, problemOf);
-    this.problem.next(problem);
-    return problem === null;
+  private attempt(work: () => Promise<void>): Promise<StorageProblem | null> {
+    const start = async (): Promise<void> => {
+      if (this.phoneFiles) await this.takeInKeptChanges(this.phoneFiles);
+      this.hasStarted = true;
+      await work();
+    };
+    return this.inTurn(async () => {
+      // The first read is already under way, and asking for a lock would only delay it.
+      const problem = await (this.hasStarted ? this.database.stayAwake(work) : start()).then(() => null, problemOf);
+      this.report(problem);
+      return problem;
+    });
   }
 
-  private inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const result = this.queue.then(() => this.storage.exclusively(work));
-    this.queue = result.catch(() => undefined);
-    return result;
+  private report(problem: StorageProblem | null): void {
+    if (problem !== this.problem.value) this.problem.next(problem);
+    if (problem || this.waiting.length === 0) void this.keepWaitingChanges();
   }
-}
-
-class WriteFailure extends Error {}
-
-function problemOf(error: unknown): StorageProblem {
-  if (error instanceof UnusableData) return error.reason;
-  return error instanceof WriteFailure ? 'unsaved' : 'unreadable';
 }

@@ -1,34 +1,58 @@
-import { inject, Injectable } from '@angular/core';
+import { computed, inject, Injectable } from '@angular/core';
 import { type Backup, backupFileName, restoredProfile, writeBackup } from '../../models/profile/backup';
-import { type Profile, resetProgress } from '../../models/profile/profile';
+import type { StorageProblem } from '../../models/profile/storage-problem';
+import { type Change, resetProgress } from '../../models/profile/profile';
 import { Clock } from '../device/clock';
-import { exportFile, forgetExports } from '../device/exported-files';
+import { exportFile, forgetExports, isOutOfSpace } from '../device/exported-files';
 import { PLATFORM } from '../device/platform';
+import { StorageFailure } from './autosave';
+import { Reminders } from './reminders';
 import { Store } from './store';
+
+function causeOf(error: unknown): StorageProblem {
+  if (error instanceof StorageFailure) return error.problem;
+  return isOutOfSpace(error) ? 'full' : 'unsaved';
+}
 
 /** What acts on the whole history at once. */
 @Injectable({ providedIn: 'root' })
 export class Backups {
   private readonly clock = inject(Clock);
   private readonly store = inject(Store);
+  private readonly reminders = inject(Reminders);
 
-  /** Android's picker would hide a backup that another app has relabelled. With no types, iOS offers the camera. */
-  readonly fileTypes = PLATFORM === 'android' ? null : '.json,application/json';
+  /**
+   * No filter, because a messenger may rename a backup or drop its extension. With no types iOS would offer the camera,
+   * so it gets the one that stands for any file.
+   */
+  readonly fileTypes = PLATFORM === 'ios' ? 'application/octet-stream,application/json,text/plain' : null;
+  readonly answerCount = computed(() => (this.store.isComplete() ? this.store.profile().totals.answerCount : null));
+  readonly isNewLearner = computed(() => this.answerCount() === 0 && !this.store.settings().onboardingDone);
 
-  /** Resolves to false if the learner backs out. Rejects if the history cannot be read whole, or the file written. */
-  async export(): Promise<boolean> {
-    const now = this.clock.now();
-    return exportFile(backupFileName(now), writeBackup(await this.store.records(), now));
+  async export(): Promise<'done' | 'cancelled' | StorageProblem> {
+    try {
+      const now = this.clock.now();
+      const isSaved = await exportFile(backupFileName(now), writeBackup(await this.store.records(), now));
+      return isSaved ? 'done' : 'cancelled';
+    } catch (error) {
+      return causeOf(error);
+    }
   }
 
-  /** Like `reset`, resolves to false if it could not be saved, and then nothing has changed. */
-  restore(backup: Backup): Promise<boolean> {
-    return this.store.replace((): Profile => restoredProfile(backup));
+  async restore(backup: Backup): Promise<'done' | StorageProblem> {
+    const result = await this.replace(() => restoredProfile(backup));
+    // The permission belongs to the phone, not to the backup. A browser may leave the question unanswered for ever.
+    if (result === 'done' && backup.settings.remindersOn) void this.reminders.turnOn();
+    return result;
   }
 
-  async reset(): Promise<boolean> {
-    const done = await this.store.replace(resetProgress);
-    if (done) await forgetExports();
-    return done;
+  async reset(): Promise<'done' | StorageProblem> {
+    const result = await this.replace(resetProgress);
+    if (result === 'done') await forgetExports();
+    return result;
+  }
+
+  private replace(change: Change): Promise<'done' | StorageProblem> {
+    return this.store.replace(change).then(() => 'done', causeOf);
   }
 }

@@ -1,61 +1,57 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import { auditTime, filter, firstValueFrom, fromEvent, interval, merge, take, timer } from 'rxjs';
+import { auditTime, filter, firstValueFrom, fromEvent, interval, merge, take } from 'rxjs';
 import { createAnswer, type PracticeMode } from '../../models/answer';
-import { recordAnswers } from '../../models/profile/profile';
+import { type Change, recordAnswers } from '../../models/profile/profile';
 import type { OptionIndex, Question } from '../../models/question';
 import type { Records } from '../../models/profile/records';
 import { changeSettings, type Settings } from '../../models/settings';
 import { newId, random } from '../device/chance';
 import { Clock } from '../device/clock';
-import { Database } from '../device/database';
+import { database } from '../device/database';
 import { lightTap } from '../device/haptics';
 import { IS_PHONE_APP } from '../device/platform';
-import type { PrivateCopy } from '../device/private-copy';
-import { SavedData } from '../device/saved-data';
-import { Autosave, type Change } from './autosave';
+import { Autosave, type PhoneFiles } from './autosave';
 
-/** After this long the app opens from memory, and the read goes on behind it. */
-const START_UP_PATIENCE_MS = 4000;
 const RETRY_MS = 15_000;
 const COPY_DELAY_MS = 5000;
 
-const privateCopy = async (): Promise<PrivateCopy> => (await import('../device/phone-files')).privateCopy;
+const phoneFiles: PhoneFiles = () => import('../device/phone-files');
 
 /** The learner's profile, and the actions that change it. */
 @Injectable({ providedIn: 'root' })
 export class Store {
   private readonly clock = inject(Clock);
-  private readonly database = new Database();
-  private readonly autosave = new Autosave(
-    this.database,
-    new SavedData(this.database, IS_PHONE_APP ? privateCopy : undefined),
-  );
+  private readonly autosave = new Autosave(database, IS_PHONE_APP ? phoneFiles : undefined);
 
   readonly profile = toSignal(this.autosave.profile, { requireSync: true });
   readonly settings = computed(() => this.profile().settings);
   readonly problem = toSignal(this.autosave.problem, { requireSync: true });
   /** False while the profile on show may lack what is stored. */
-  readonly isComplete = computed(() => this.problem() === null || this.problem() === 'unsaved');
+  readonly isComplete = computed(() => this.problem() !== 'unreadable' && this.problem() !== 'newer');
+  /** Whether, during a problem, what the learner does would outlive a kill. */
+  readonly keepsWaitingChanges = toSignal(this.autosave.keepsWaitingChanges, { requireSync: true });
 
   /** For the rules that a screen calls itself. */
   readonly random = random;
 
-  /** Resolves once saved data has been read, or has failed to be. */
-  readonly ready: Promise<void> = this.open();
+  /** Resolves once saved data has been read, or has failed or is slow to be. */
+  readonly ready: Promise<void> = this.unlessInTrouble(firstValueFrom(this.autosave.reads));
 
   constructor() {
     const { writes } = this.autosave;
     const otherTabs = new BroadcastChannel('saved-data');
     writes.subscribe(() => otherTabs.postMessage(null));
-    writes.pipe(take(1)).subscribe(() => void this.database.askToPersist());
+    writes.pipe(take(1)).subscribe(() => void database.askToPersist());
 
     const retries = interval(RETRY_MS).pipe(filter(() => this.problem() !== null));
     merge(fromEvent(otherTabs, 'message'), this.clock.resumes, retries).subscribe(() => this.retry());
     if (IS_PHONE_APP) {
       const settled = merge(this.autosave.reads, writes).pipe(auditTime(COPY_DELAY_MS));
       merge(settled, this.clock.pauses).subscribe(() => void this.autosave.updateCopy());
+      this.clock.pauses.subscribe(() => void this.autosave.keepWaitingChanges());
     }
+    this.retry();
   }
 
   answer(question: Question, option: OptionIndex, mode: PracticeMode): void {
@@ -72,8 +68,8 @@ export class Store {
     void this.autosave.apply(change);
   }
 
-  /** Replaces the whole history, or nothing. Resolves to which it was. */
-  replace(change: Change): Promise<boolean> {
+  /** Replaces the whole history, or rejects with a `StorageFailure` and changes nothing. */
+  replace(change: Change): Promise<void> {
     return this.autosave.replace(change);
   }
 
@@ -85,11 +81,13 @@ export class Store {
     void this.autosave.sync();
   }
 
-  private async open(): Promise<void> {
-    const read = firstValueFrom(this.autosave.reads).then(() => true);
-    const tooSlow = firstValueFrom(timer(START_UP_PATIENCE_MS)).then(() => false);
-    if (!(await Promise.race([read, this.autosave.sync(), tooSlow])) && !this.problem()) {
-      this.autosave.problem.next('unreadable');
-    }
+  /** Adds the archived exams to the profile. Start-up leaves them out, because Home has no use for them. */
+  loadOlderExams(): Promise<void> {
+    return this.unlessInTrouble(this.autosave.includeOlderExams());
+  }
+
+  /** Waits for `work`, but not once there is a problem: the app then runs from memory. */
+  private async unlessInTrouble(work: Promise<void>): Promise<void> {
+    await Promise.race([work, firstValueFrom(this.autosave.problem.pipe(filter(Boolean)))]);
   }
 }

@@ -1,11 +1,10 @@
 import * as v from 'valibot';
 import { Count, Instant, localDay } from '../day';
-import { NEW_PROFILE, type Profile } from './profile';
-import { FORMAT_VERSION, Records, upgrade } from './records';
-import { totalsOf } from './totals';
+import { type Profile, profileOf } from './profile';
+import { FORMAT_VERSION, Records } from './records';
+import { upgrade } from './upgrades';
 
 const APP = 'teorica-moto';
-/** About 450,000 answers as exported, 310,000 once an editor has indented the file by two spaces, 245,000 by four. */
 export const MAX_BACKUP_MB = 100;
 
 const Envelope = v.looseObject({ app: v.literal(APP), format: Count });
@@ -31,11 +30,8 @@ function parseBackup(text: string): BackupReading {
   }
   if (!v.is(Envelope, json)) return { fault: 'foreign' };
   if (json.format > FORMAT_VERSION) return { fault: 'newer' };
-  try {
-    return { backup: v.parse(Backup, upgrade(json, json.format), { abortEarly: true }) };
-  } catch {
-    return { fault: 'damaged' };
-  }
+  const { success, output } = v.safeParse(Backup, upgrade(json, json.format), { abortEarly: true });
+  return success ? { backup: output } : { fault: 'damaged' };
 }
 
 /** `Blob.text()` decodes UTF-8 and drops a byte order mark. */
@@ -44,13 +40,5 @@ export async function readBackup(file: Blob): Promise<BackupReading> {
 }
 
 /** The profile that takes the place of the present one when these records are restored. */
-export function restoredProfile({ settings, cardStates, answers, examAttempts }: Records): Profile {
-  return {
-    settings: { ...settings, onboardingDone: true },
-    cardStates,
-    answers,
-    examAttempts,
-    archive: NEW_PROFILE.archive,
-    totals: totalsOf(answers),
-  };
-}
+export const restoredProfile = (records: Records): Profile =>
+  profileOf({ ...records, settings: { ...records.settings, onboardingDone: true } });

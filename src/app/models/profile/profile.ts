@@ -1,38 +1,67 @@
+import * as v from 'valibot';
 import type { Answer } from '../answer';
 import type { Bank } from '../bank';
 import { type CardStates, scheduleAll } from '../card-state';
+import { Count } from '../day';
 import { type ExamAttempt, grade, isRunning } from '../exam';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
 import { longestStreak } from '../streak';
-import { addToTotals, NO_TOTALS, type Totals } from './totals';
+import type { Records } from './records';
+import { addToTotals, NO_TOTALS, type Totals, totalsOf } from './totals';
 
-/** The older part of the answer log, which stays in storage under numbered keys. */
-export interface Archive {
-  /** Changes when the log is replaced, so that a copy of one log's pages is never taken for another's. */
-  readonly id: string;
-  readonly pages: number;
-  readonly answers: number;
-}
+/** The older answers and exams, which are stored in pages under numbered keys. */
+export const Archive = v.object({
+  /** Changes when the pages are replaced, so that a copy of the old ones is never taken for the new. */
+  id: v.string(),
+  /** Pages of answers, and how many answers they hold. */
+  pages: Count,
+  answers: Count,
+  examPages: Count,
+});
+export type Archive = Readonly<v.InferOutput<typeof Archive>>;
+
+/** How many records were damaged and could not be recovered. */
+export const Losses = v.object({ answers: Count, exams: Count, settings: Count });
+export type Losses = Readonly<v.InferOutput<typeof Losses>>;
 
 /** Everything about a learner that the app keeps in memory. Each action turns one profile into the next. */
 export interface Profile {
   readonly settings: Settings;
   readonly cardStates: CardStates;
+  /** Oldest first. Until just after the first screen, the archived ones are missing: all but the last 25 or more. */
   readonly examAttempts: readonly ExamAttempt[];
   /** The newest answers, oldest first. The rest are in the archive. */
   readonly answers: readonly Answer[];
   readonly archive: Archive;
   readonly totals: Totals;
+  /** Kept until the learner has seen them. */
+  readonly losses: Losses | null;
 }
+
+/** A pure function, because it runs again if the stored profile turns out not to be the one that it was made on. */
+export type Change = (profile: Profile) => Profile;
 
 export const NEW_PROFILE: Profile = {
   settings: DEFAULT_SETTINGS,
   cardStates: {},
   examAttempts: [],
   answers: [],
-  archive: { id: '', pages: 0, answers: 0 },
+  archive: { id: '', pages: 0, answers: 0, examPages: 0 },
   totals: NO_TOTALS,
+  losses: null,
 };
+
+/** A profile with nothing archived yet. A running exam goes last, where archiving will not reach it. */
+export function profileOf({ settings, cardStates, answers, examAttempts }: Records): Profile {
+  return {
+    ...NEW_PROFILE,
+    settings,
+    cardStates,
+    answers,
+    examAttempts: [...examAttempts.filter((attempt) => !isRunning(attempt)), ...examAttempts.filter(isRunning)],
+    totals: totalsOf(answers),
+  };
+}
 
 export function recordAnswers(profile: Profile, answers: readonly Answer[]): Profile {
   const { settings } = profile;

@@ -1,115 +1,146 @@
 import * as v from 'valibot';
-import type { Answer } from '../answer';
-import { CardStates, scheduleAll } from '../card-state';
+import { CardStates } from '../card-state';
 import { Count } from '../day';
-import { NEW_PROFILE, type Profile } from './profile';
-import { Answers, ExamAttempts, FORMAT_VERSION, upgrade } from './records';
+import { isRunning } from '../exam';
 import { Settings } from '../settings';
-import { Totals, totalsOf } from './totals';
+import { Archive, Losses, NEW_PROFILE, type Profile } from './profile';
+import { Answers, ExamAttempts, FORMAT_VERSION, type Records } from './records';
+import { openTotals, storedTotals } from './stored-totals';
 
-/** Stored values by key. Null stands for a key that is absent, or is to be removed. */
+/** Stored values by key. Null stands for a key that is to be removed. */
 export type StoredValues = Readonly<Record<string, unknown>>;
 
-const PROFILE_KEYS = ['answers', 'cardStates', 'examAttempts', 'settings', 'archive', 'totals'] as const;
-/** The keys that start-up reads. Their size does not grow with the answer log. */
-export const HEAD_KEYS = [...PROFILE_KEYS, 'schemaVersion'] as const;
+const PROFILE_KEYS = ['settings', 'answers', 'examAttempts', 'cardStates', 'archive', 'totals', 'losses'] as const;
+/** The keys that start-up reads. Their size does not grow with the number of answers or exams. */
+export const HEAD_KEYS = [...PROFILE_KEYS, 'counts', 'schemaVersion', 'revisions'] as const;
+/** Set by a repair that could not read the phone's private copy, so that the next start-up tries again. */
+export const COPY_UNREAD_KEY = 'copyUnread';
 
-/** Answers to an archive page. Rewriting one long array on every answer would soon take tenths of a second. */
-const PAGE_SIZE = 200;
+/** Records to an archive page. Rewriting one long array on every tap would soon take tenths of a second. */
+export const PAGE_SIZE = { answers: 200, examAttempts: 25 } as const;
+export type PagedList = keyof typeof PAGE_SIZE;
 
-export const pageKeys = (pages: number): string[] => Array.from({ length: pages }, (_, page) => `answers.${page}`);
+export const pageKeys = (list: PagedList, archive: Archive): string[] =>
+  Array.from({ length: list === 'answers' ? archive.pages : archive.examPages }, (_, page) => `${list}.${page}`);
 
-export const isPageKey = (key: string): boolean => key.startsWith('answers.');
+export const allPageKeys = (archive: Archive): string[] => [
+  ...pageKeys('answers', archive),
+  ...pageKeys('examAttempts', archive),
+];
 
-/** What was read is not a profile that this release may write over. */
-export class UnusableData extends Error {
-  constructor(readonly reason: 'newer' | 'damaged') {
-    super(`The saved data is ${reason}`);
-  }
+export function isWholePage(key: string, page: unknown): boolean {
+  const list = key.startsWith('answers.') ? 'answers' : 'examAttempts';
+  return v.is(list === 'answers' ? Answers : ExamAttempts, page) && page.length === PAGE_SIZE[list];
 }
 
-const Head = v.object({
-  settings: Settings,
-  answers: v.nullish(Answers),
-  examAttempts: v.nullish(ExamAttempts),
-  archive: v.nullish(v.object({ id: v.string(), pages: Count, answers: Count })),
+/** The archived part of a list, from pages that are known to be whole. */
+export const archivedRecords = <List extends PagedList>(
+  list: List,
+  archive: Archive,
+  pages: StoredValues,
+): Records[List] => pageKeys(list, archive).flatMap((key) => pages[key]) as Records[List];
+
+/** Ids of the latest changes that were written, newest first. */
+export const revisionsIn = (stored: StoredValues): string[] =>
+  v.parse(v.fallback(v.array(v.string()), []), stored['revisions']);
+
+/** How many records there should be, by which a key that has gone missing is noticed. */
+export const Counts = v.object({ answers: Count, exams: Count, cards: Count });
+export type Counts = v.InferOutput<typeof Counts>;
+
+const countsOf = ({ answers, examAttempts, cardStates, archive }: Profile): Counts => ({
+  answers: archive.answers + answers.length,
+  exams: archive.examPages * PAGE_SIZE.examAttempts + examAttempts.length,
+  cards: Object.keys(cardStates).length,
 });
 
-/** Returns the value itself, not a copy, so that `changedValues` can tell by identity what is as it was stored. */
-function checked<T>(schema: v.GenericSchema<T>, value: unknown): T {
-  if (!v.is(schema, value)) throw new UnusableData('damaged');
-  return value;
-}
+/** Should the version key be lost, `counts` shows that the store is not one of format 0 or 1. */
+export const formatOf = ({ schemaVersion, counts }: StoredValues): number =>
+  v.is(Count, schemaVersion) ? schemaVersion : counts ? FORMAT_VERSION : 0;
 
-function upgraded(stored: StoredValues): StoredValues {
-  const version = checked(Count, stored['schemaVersion'] ?? 0);
-  if (version > FORMAT_VERSION) throw new UnusableData('newer');
-  try {
-    return upgrade(stored, version);
-  } catch {
-    throw new UnusableData('damaged');
-  }
-}
+const Head = v.object({
+  schemaVersion: v.literal(FORMAT_VERSION),
+  counts: Counts,
+  settings: Settings,
+  answers: v.optional(Answers),
+  examAttempts: v.optional(ExamAttempts),
+  cardStates: v.optional(CardStates),
+  archive: v.optional(Archive),
+  losses: v.optional(Losses),
+});
 
-export type PageReader = (keys: string[]) => Promise<unknown[]>;
-
-export async function wholeLog(
-  profile: Pick<Profile, 'archive' | 'answers'>,
-  readPages: PageReader,
-): Promise<Answer[]> {
-  const pages = await readPages(pageKeys(profile.archive.pages));
-  const older = pages.flatMap((page) => checked(Answers, page));
-  if (older.length !== profile.archive.answers) throw new UnusableData('damaged');
-  return [...older, ...profile.answers];
-}
-
-/** Checks and upgrades the head keys. It reads the archive only to rebuild cards or totals that are missing or off. */
-export async function openProfile(stored: StoredValues, readPages: PageReader): Promise<Profile> {
-  const values = upgraded(stored);
-  const head = checked(Head, values);
-  const answers = head.answers ?? NEW_PROFILE.answers;
-  const archive = head.archive ?? NEW_PROFILE.archive;
-  const log = (): Promise<Answer[]> => wholeLog({ archive, answers }, readPages);
-  const { cardStates, totals } = values;
-  const countsEveryAnswer = v.is(Totals, totals) && totals.answerCount === archive.answers + answers.length;
-  return {
+/**
+ * The quick way in, from the head keys and the names of all keys. The profile lacks its archived exams.
+ * Undefined if anything is old, missing, left over or invalid: that is for `repair.ts`.
+ */
+export function openHead(head: StoredValues, keys: readonly string[]): Profile | undefined {
+  const totals = head['totals'] === undefined ? NEW_PROFILE.totals : openTotals(head['totals']);
+  if (!totals || !v.is(Head, head)) return undefined;
+  const profile: Profile = {
     settings: head.settings,
+    answers: head.answers ?? NEW_PROFILE.answers,
     examAttempts: head.examAttempts ?? NEW_PROFILE.examAttempts,
-    answers,
-    archive,
-    cardStates: v.is(CardStates, cardStates) ? cardStates : scheduleAll({}, await log()),
-    totals: countsEveryAnswer ? totals : totalsOf(await log()),
+    cardStates: head.cardStates ?? NEW_PROFILE.cardStates,
+    archive: head.archive ?? NEW_PROFILE.archive,
+    losses: head.losses ?? null,
+    totals,
   };
+  const { answers, exams, cards } = countsOf(profile);
+  const { counts } = head;
+  const addsUp = answers === counts.answers && exams === counts.exams && cards === counts.cards;
+  const otherKeys = new Set(keys);
+  for (const key of HEAD_KEYS) otherKeys.delete(key);
+  const hasItsPages =
+    otherKeys.size === profile.archive.pages + profile.archive.examPages &&
+    allPageKeys(profile.archive).every((key) => otherKeys.has(key));
+  return addsUp && answers === totals.answerCount && hasItsPages ? profile : undefined;
 }
 
-/** What is left to go on when the data is damaged: the settings, if they are whole. */
-export function salvagedProfile({ settings }: StoredValues): Profile {
-  const usual = { ...NEW_PROFILE.settings, onboardingDone: true };
-  return { ...NEW_PROFILE, settings: v.parse(v.fallback(Settings, usual), { ...usual, ...(settings as object) }) };
-}
-
-/** Moves the oldest answers to new pages, leaving between one and two pages' worth at hand. */
+/**
+ * Moves the oldest answers and exams to new pages, leaving between one and two pages' worth of each.
+ * `profile` must not hold exams that are archived already.
+ */
 export function archived(profile: Profile, newId: string): { profile: Profile; pages: StoredValues } {
-  const { archive, answers } = profile;
-  const count = Math.floor(answers.length / PAGE_SIZE) - 1;
-  if (count <= 0) return { profile, pages: {} };
-  const keys = pageKeys(archive.pages + count).slice(archive.pages);
+  const { archive, answers, examAttempts } = profile;
+  const fullPages = (list: PagedList): number => Math.max(0, Math.floor(profile[list].length / PAGE_SIZE[list]) - 1);
+  const answerPages = fullPages('answers');
+  // Pages never change, so they wait while an exam is running.
+  const examPages = examAttempts.slice(0, -PAGE_SIZE.examAttempts).some(isRunning) ? 0 : fullPages('examAttempts');
+  if (answerPages + examPages === 0) return { profile, pages: {} };
+
+  const grown: Archive = {
+    id: archive.id || newId,
+    pages: archive.pages + answerPages,
+    answers: archive.answers + answerPages * PAGE_SIZE.answers,
+    examPages: archive.examPages + examPages,
+  };
+  const newPages = (list: PagedList): [string, unknown][] =>
+    pageKeys(list, grown)
+      .slice(pageKeys(list, archive).length)
+      .map((key, page) => [key, profile[list].slice(page * PAGE_SIZE[list], (page + 1) * PAGE_SIZE[list])]);
   return {
     profile: {
       ...profile,
-      answers: answers.slice(count * PAGE_SIZE),
-      archive: { id: archive.id || newId, pages: archive.pages + count, answers: archive.answers + count * PAGE_SIZE },
+      answers: answers.slice(answerPages * PAGE_SIZE.answers),
+      examAttempts: examAttempts.slice(examPages * PAGE_SIZE.examAttempts),
+      archive: grown,
     },
-    pages: Object.fromEntries(keys.map((key, page) => [key, answers.slice(page * PAGE_SIZE, (page + 1) * PAGE_SIZE)])),
+    pages: Object.fromEntries([...newPages('answers'), ...newPages('examAttempts')]),
   };
 }
 
-/** The head keys that must be written for `stored` to hold `profile`. What is empty is not stored. */
-export function changedValues(stored: StoredValues, profile: Profile): StoredValues {
-  const wanted = PROFILE_KEYS.map((key): [string, unknown] => {
-    const isEmpty = key !== 'settings' && profile[key] === NEW_PROFILE[key];
-    return [key, isEmpty ? null : profile[key]];
-  });
-  wanted.push(['schemaVersion', FORMAT_VERSION]);
-  return Object.fromEntries(wanted.filter(([key, value]) => value !== (stored[key] ?? null)));
+/** The head keys that hold `profile`: all of them, or those that differ from `before`. What is empty is not stored. */
+export function headValues(profile: Profile, before?: Profile): StoredValues {
+  const stored = (key: (typeof PROFILE_KEYS)[number]): unknown => {
+    if (key !== 'settings' && profile[key] === NEW_PROFILE[key]) return null;
+    return key === 'totals' ? storedTotals(profile.totals) : profile[key];
+  };
+  const entries = PROFILE_KEYS.filter((key) => profile[key] !== before?.[key]).map(
+    (key) => [key, stored(key)] as const,
+  );
+  return {
+    ...Object.fromEntries(before ? entries : entries.filter(([, value]) => value !== null)),
+    counts: countsOf(profile),
+    schemaVersion: FORMAT_VERSION,
+  };
 }

@@ -5,10 +5,10 @@ import { Count } from '../day';
 import { addToDays, DayTotals } from '../day-totals';
 import { addToRecall, NO_RECALL, Recall } from '../recall/recall';
 
-/**
- * What the screens need from the answer log, kept up as answers arrive so that no screen reads the log.
- * Stored totals that do not fit this shape, or do not count every answer, are rebuilt from the log.
- */
+/** Raise this whenever the shape or the meaning of anything in `Totals` changes. Stored totals are then rebuilt. */
+export const TOTALS_VERSION = 1;
+
+/** What the screens need from the answer log, kept up as answers arrive so that no screen reads the log. */
 export const Totals = v.object({ answerCount: Count, days: DayTotals, recall: Recall });
 export type Totals = Readonly<v.InferOutput<typeof Totals>>;
 

@@ -21,6 +21,7 @@
         <li><b>Un plan hasta tu examen</b> Lo que toca cada día y una estimación de si ya aprobarías.</li>
         <li><b>Sin conexión, cuenta ni anuncios</b> Tu progreso se queda en este dispositivo.</li>
       </ul>
+      <app-restore-backup [backups]="backups" />
     }
     @case (1) {
       <section class="stack">

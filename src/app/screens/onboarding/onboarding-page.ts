@@ -1,5 +1,6 @@
 import { afterRenderEffect, Component, computed, effect, inject, signal, untracked, viewChild } from '@angular/core';
 import { FormControl, FormGroup } from '@angular/forms';
+import { Backups } from '../../common/state/backups';
 import { Figures } from '../../common/state/figures';
 import { Reminders } from '../../common/state/reminders';
 import { Store } from '../../common/state/store';
@@ -10,6 +11,7 @@ import { Meter } from '../../common/ui/meter';
 import { Navigation } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
 import { ReminderTimeField } from '../../common/ui/reminder-time-field';
+import { RestoreBackup } from '../../common/ui/restore-backup';
 import type { Day } from '../../models/day';
 import { EXAM } from '../../models/exam';
 import { DEFAULT_SETTINGS } from '../../models/settings';
@@ -18,7 +20,7 @@ const HEADINGS = ['Teórica Moto', 'Tu examen', 'Un aviso al día'] as const;
 
 @Component({
   selector: 'app-onboarding-page',
-  imports: [CommonTestNotice, ExamDateField, LicenceField, Meter, Page, ReminderTimeField],
+  imports: [CommonTestNotice, ExamDateField, LicenceField, Meter, Page, ReminderTimeField, RestoreBackup],
   templateUrl: './onboarding-page.html',
   styles: `
     .points li {
@@ -40,6 +42,7 @@ export default class OnboardingPage {
   private readonly navigation = inject(Navigation);
   private readonly page = viewChild.required(Page);
   protected readonly reminders = inject(Reminders);
+  protected readonly backups = inject(Backups);
   protected readonly figures = inject(Figures);
 
   protected readonly exam = EXAM;

@@ -1,0 +1,73 @@
+import { DEFAULT_SETTINGS } from '../settings';
+import { type Fields, FORMAT_VERSION, hasFields } from './records';
+
+/**
+ * What a change of format does to each kind of record. A kind that is left out stays as it is.
+ * The records are unchecked: pass a bad value along, and the schemas will catch it afterwards.
+ */
+interface Upgrade {
+  readonly settings?: (settings: Fields) => Fields;
+  readonly card?: (card: Fields) => Fields;
+  readonly answer?: (answer: Fields) => Fields;
+  /** `logged` are the answers that the log holds for this exam. */
+  readonly exam?: (exam: Fields, logged: readonly Fields[]) => Fields;
+}
+
+/** Format 0 has no version key, and an exam's choices are only in the log. */
+const FROM_FORMAT_0: Upgrade = {
+  exam(exam, logged) {
+    const questionIds: unknown[] = Array.isArray(exam['questionIds']) ? exam['questionIds'] : [];
+    const given = questionIds.map((id) => logged.findLast((answer) => answer['questionId'] === id));
+    const choices = given.map((answer) => answer?.['chosenIndex'] ?? null);
+    const marks = given.map((answer) => answer?.['correct'] ?? false);
+    return { choices, ...(exam['state'] !== 'running' && { marks }), doubts: [], ...exam };
+  },
+};
+
+/** Format 1 is release 1.0's. */
+const FROM_FORMAT_1: Upgrade = {
+  // 100% was the default, and Android applied its font scale on top of it. Null is now what follows that scale.
+  settings: (settings) => ({ ...settings, ...(settings['textSize'] === 100 && { textSize: null }) }),
+};
+
+/** The step at index n takes format n to n + 1. Add one for every change of format, and never alter a released one. */
+const UPGRADES: readonly Upgrade[] = [FROM_FORMAT_0, FROM_FORMAT_1];
+
+/** Applies `change` to a record. What is not a record at all is left for the schemas to refuse. */
+const changed = (record: unknown, change?: (record: Fields) => Fields): unknown =>
+  change && hasFields(record) ? change(record) : record;
+
+const eachChanged = (list: unknown, change?: (record: Fields) => Fields): unknown =>
+  change && Array.isArray(list) ? list.map((record) => changed(record, change)) : list;
+
+function answersByExam(log: unknown): Map<unknown, Fields[]> {
+  const byExam = new Map<unknown, Fields[]>();
+  for (const answer of Array.isArray(log) ? log.filter(hasFields) : []) {
+    if (answer['examId']) byExam.set(answer['examId'], [...(byExam.get(answer['examId']) ?? []), answer]);
+  }
+  return byExam;
+}
+
+function applyStep(records: Fields, { settings, card, answer, exam }: Upgrade): Fields {
+  const { cardStates, answers } = records;
+  const logged = exam && answersByExam(answers);
+  return {
+    ...records,
+    settings: changed(records['settings'], settings),
+    cardStates: changed(cardStates, (cards) =>
+      Object.fromEntries(Object.entries(cards).map(([id, state]) => [id, changed(state, card)])),
+    ),
+    answers: eachChanged(answers, answer),
+    examAttempts: eachChanged(
+      records['examAttempts'],
+      exam && ((one): Fields => exam(one, logged?.get(one['id']) ?? [])),
+    ),
+  };
+}
+
+/** Brings the four parts of `Records` from `format` to the present one. A setting that is new takes its default. */
+export function upgrade(records: Fields, format: number): Fields {
+  if (format === FORMAT_VERSION) return records;
+  const withDefaults: Upgrade = { settings: (settings) => ({ ...DEFAULT_SETTINGS, ...settings }) };
+  return [...UPGRADES.slice(format), withDefaults].reduce(applyStep, records);
+}
