@@ -1,3 +1,53 @@
+- id: senales-028
+  section: Entrada prohibida
+  text: Conduce una motocicleta de dos ruedas. ¿Puede entrar en una calle con esta señal?
+  picture:
+    name: sign-r-103
+    alt: Señal circular blanca con borde rojo y un coche visto de frente.
+  options:
+    - wrong: No, porque es un vehículo de motor.
+    - wrong: Sí, hasta 125 centímetros cúbicos de cilindrada.
+    - right: Sí, con una motocicleta de cualquier cilindrada.
+  explanation: >-
+    Esta señal prohíbe el acceso a los vehículos de motor, pero exceptúa a las motocicletas de dos
+    ruedas, sin condiciones de cilindrada ni de ocupantes. La que también les cierra el paso muestra un
+    coche y una moto.
+  sources: [Señal R-103, Señal R-102]
+  frequent: true
+
+- id: senales-020
+  section: Señales de peligro
+  text: Al ver esta señal desde su motocicleta, debe contar con un tramo...
+  picture:
+    name: sign-p-19
+    alt: Señal triangular con borde rojo y un coche inclinado sobre dos huellas onduladas.
+  options:
+    - wrong: con fuertes rachas de viento lateral.
+    - wrong: en el que las ruedas pueden proyectar gravilla suelta.
+    - right: en el que el pavimento puede resultar deslizante.
+  explanation: >-
+    El coche que derrapa avisa de pavimento deslizante, y afecta a todos los vehículos. En moto exige
+    frenar, acelerar e inclinar con suavidad. La gravilla se representa con piedras que saltan, y el
+    viento, con una manga.
+  sources: [Señal P-19, Señal P-28, Señal P-29]
+  frequent: true
+
+- id: senales-102
+  section: Entrada prohibida
+  text: ¿Puede acceder con su motocicleta a una vía en cuya entrada está esta señal?
+  picture:
+    name: sign-r-114
+    alt: Señal circular blanca con borde rojo y una bicicleta.
+  options:
+    - wrong: No, afecta a todos los vehículos de dos ruedas.
+    - wrong: No, es una vía reservada para ciclos.
+    - right: Sí, solo prohíbe la entrada a los ciclos.
+  explanation: >-
+    La bicicleta dentro de un borde rojo cierra el paso a los ciclos y a nadie más: motos y ciclomotores
+    pueden entrar. La vía reservada para ciclos se señala con la bicicleta sobre fondo azul.
+  sources: [Señal R-114, Señal R-407a]
+  frequent: true
+
 - id: senales-001
   section: Qué señal manda
   text: En una intersección encuentra este semáforo en verde junto a esta señal. ¿Está obligado a detenerse?
@@ -7,11 +57,12 @@
   options:
     - right: No, porque el semáforo prevalece sobre la señal.
     - wrong: Sí, porque prevalece la señal más restrictiva.
-    - wrong: Sí, salvo que la intersección tenga buena visibilidad.
+    - wrong: No, pero debe ceder el paso a la vía transversal.
   explanation: >-
     Los semáforos están por encima de las señales verticales, así que con luz verde se pasa sin hacer el
     stop. La regla de la más restrictiva solo resuelve contradicciones entre señales del mismo tipo.
   sources: [RGC art. 133.1, RGC art. 133.2]
+  frequent: true
 
 - id: senales-002
   section: Qué señal manda
@@ -28,6 +79,7 @@
     sobre todas las demás señales, semáforos incluidos. Solo sigue quien ya está dentro del cruce o no
     puede detenerse con seguridad.
   sources: [RGC art. 133.1.a, RGC anexo I.1.1.a]
+  frequent: true
 
 - id: senales-003
   section: Qué señal manda
@@ -35,10 +87,10 @@
   options:
     - wrong: la última que haya visto.
     - right: siempre la más restrictiva.
-    - wrong: la que esté colocada a mayor altura.
+    - wrong: la de prohibición antes que la de obligación.
   explanation: >-
     Entre señales del mismo tipo no sirve el orden de preferencia, porque tienen igual rango: prevalece
-    la más restrictiva. No decide la altura a la que estén ni cuál se vea antes.
+    la más restrictiva. No decide que sean de prohibición o de obligación, ni cuál se vea antes.
   sources: [RGC art. 133.2]
 
 - id: senales-004
@@ -50,7 +102,7 @@
   options:
     - wrong: Sí, porque prevalece la marca vial.
     - right: No, los conos prohíben atravesar la línea que los une.
-    - wrong: Sí, salvo que haya operarios trabajando en el otro carril.
+    - wrong: Sí, los conos solo aconsejan no cambiar de carril.
   explanation: >-
     Los conos forman una barrera, aunque haya hueco entre ellos y no se vea a nadie trabajando. El
     balizamiento prevalece sobre las marcas viales, de modo que la línea discontinua deja de permitir el
@@ -79,38 +131,26 @@
     alt: Un semáforo con la luz amarilla encendida de forma fija.
   options:
     - wrong: Pasar extremando la precaución.
-    - wrong: Pasar, salvo que haya peatones esperando.
+    - wrong: Aminorar la marcha y pasar si no hay peatones.
     - right: Detenerse, igual que debe hacer ante una luz roja.
   explanation: >-
     La luz amarilla fija obliga a detenerse como la roja. Solo permite pasar a quien está tan cerca que
     no puede parar con seguridad. La que exige extremar la precaución es la amarilla intermitente.
   sources: [RGC anexo I.4.2.c, RGC anexo I.4.2.d]
 
-- id: senales-012
-  section: Semáforos
-  text: Conduce una motocicleta y encuentra estos dos semáforos. ¿Puede continuar la marcha?
-  picture:
-    name: light-bicycle-green
-    alt: "Dos semáforos: uno con la luz circular roja encendida y otro con la silueta de una bicicleta en verde."
-  options:
-    - wrong: Sí, como todo vehículo de dos ruedas.
-    - right: No, debe esperar a la luz verde circular.
-    - wrong: Sí, si su motocicleta no supera los 125 cm³.
-  explanation: >-
-    El semáforo con una bicicleta no da paso a las motocicletas, sea cual sea su cilindrada. A ellas les
-    afecta el semáforo circular, que está en rojo y prohíbe pasar.
-  sources: [RGC anexo I.4.4.1, RGC anexo I.4.2.a]
-
 - id: senales-013
   section: Semáforos
   text: Las luces de un semáforo que muestran la silueta de una bicicleta se refieren...
+  picture:
+    name: light-bicycle-green
+    alt: "Dos semáforos: uno con la luz circular roja encendida y otro con la silueta de una bicicleta en verde."
   options:
     - right: solo a los ciclos.
     - wrong: a los ciclos y a los ciclomotores.
     - wrong: a los ciclos, ciclomotores y motocicletas.
   explanation: >-
     Desde julio de 2025 este semáforo se dirige exclusivamente a los ciclos. Antes incluía también a los
-    ciclomotores, que ahora obedecen el semáforo general, igual que las motocicletas.
+    ciclomotores, que ahora obedecen el semáforo circular, igual que las motocicletas.
   sources: [RGC anexo I.4.4.1]
   reform: true
 
@@ -143,38 +183,6 @@
     El perfil hundido representa un badén, una depresión de la calzada. El resalte se dibuja al revés,
     como un bulto que sobresale. En ambos casos conviene llegar despacio y con la moto derecha.
   sources: [Señal P-15b, Señal P-15a]
-
-- id: senales-020
-  section: Señales de peligro
-  text: Al ver esta señal desde su motocicleta, debe contar con un tramo...
-  picture:
-    name: sign-p-19
-    alt: Señal triangular con borde rojo y un coche inclinado sobre dos huellas onduladas.
-  options:
-    - wrong: con fuertes rachas de viento lateral.
-    - wrong: en el que las ruedas pueden proyectar gravilla suelta.
-    - right: en el que el pavimento puede resultar deslizante.
-  explanation: >-
-    El coche que derrapa avisa de pavimento deslizante, y afecta a todos los vehículos. En moto exige
-    frenar, acelerar e inclinar con suavidad. La gravilla se representa con piedras que saltan, y el
-    viento, con una manga.
-  sources: [Señal P-19, Señal P-28, Señal P-29]
-
-- id: senales-021
-  section: Señales de peligro
-  text: ¿Qué peligro indica esta señal?
-  picture:
-    name: sign-p-30
-    alt: Señal triangular con borde rojo y un coche inclinado, con las ruedas de la derecha más bajas que las de la izquierda.
-  options:
-    - right: Un desnivel a lo largo de la vía, en el lado dibujado.
-    - wrong: Un resalte que atraviesa la calzada de lado a lado.
-    - wrong: Un estrechamiento de la calzada por la derecha.
-  explanation: >-
-    Es la señal de escalón lateral: el desnivel corre paralelo a la marcha, en el lado que muestra el
-    símbolo. No cruza la calzada como un resalte, y puede desequilibrar a una moto que lo pise de
-    refilón.
-  sources: [Señal P-30]
 
 - id: senales-022
   section: Señales de peligro
@@ -209,22 +217,6 @@
   sources: [Señal P-9a, Señal P-9b, Señal P-9c]
   reform: true
 
-- id: senales-024
-  section: Señales de prioridad
-  text: ¿Qué le anuncia esta señal sobre la calzada por la que circula?
-  picture:
-    name: sign-r-4
-    alt: Señal en forma de rombo amarillo con un ancho borde blanco, cruzada por una franja negra.
-  options:
-    - wrong: Que pasa a tener prioridad en los cruces.
-    - right: Que va a perder su prioridad en los cruces.
-    - wrong: Que termina en ella un tramo en obras.
-  explanation: >-
-    El rombo amarillo indica calzada con prioridad y, tachado, avisa de que se acerca el lugar donde la
-    pierde. Desde ahí se atiende a las señales de cada cruce o, si no las hay, a las normas generales.
-    Su color no tiene relación con las obras.
-  sources: [Señal R-4, Señal R-3, RGC art. 57.1]
-
 - id: senales-025
   section: Señales de prioridad
   text: Esta señal está unos metros antes de un cruce en el que no hay línea de detención. ¿Dónde debe detenerse?
@@ -255,6 +247,7 @@
     El círculo vacío cierra la vía a toda clase de vehículos, tengan motor o no, y en los dos sentidos.
     El disco rojo con una franja blanca, en cambio, prohíbe la entrada por el lado en que está colocado.
   sources: [Señal R-100, Señal R-101]
+  frequent: true
 
 - id: senales-027
   section: Entrada prohibida
@@ -270,22 +263,7 @@
     La señal prohíbe el acceso a los vehículos de motor, y las motocicletas lo son, sean de gasolina o
     eléctricas. El ciclomotor puede pasar porque la ley lo excluye de esa definición.
   sources: [Señal R-102, LSV anexo I.12]
-
-- id: senales-028
-  section: Entrada prohibida
-  text: Conduce una motocicleta de dos ruedas. ¿Puede entrar en una calle con esta señal?
-  picture:
-    name: sign-r-103
-    alt: Señal circular blanca con borde rojo y un coche visto de frente.
-  options:
-    - wrong: No, porque es un vehículo de motor.
-    - wrong: Sí, excepto si lleva pasajero.
-    - right: Sí, con una motocicleta de cualquier cilindrada.
-  explanation: >-
-    Esta señal prohíbe el acceso a los vehículos de motor, pero exceptúa a las motocicletas de dos
-    ruedas, sin condiciones de cilindrada ni de ocupantes. La que también les cierra el paso muestra un
-    coche y una moto.
-  sources: [Señal R-103, Señal R-102]
+  frequent: true
 
 - id: senales-029
   section: Entrada prohibida
@@ -309,15 +287,16 @@
   text: Circula con un escúter de 125 cm³. ¿Le prohíbe la entrada esta señal?
   picture:
     name: sign-r-105
-    alt: Señal circular blanca con borde rojo y un vehículo de dos ruedas con motor y pedales, sin conductor.
+    alt: Señal circular blanca con borde rojo y un vehículo de dos ruedas con motor y asiento alargado, sin conductor.
   options:
     - right: No, porque su vehículo es una motocicleta.
     - wrong: Sí, porque afecta a ciclomotores y motocicletas.
-    - wrong: Sí, salvo que tenga el permiso A2.
+    - wrong: No, porque se dirige solo a las bicicletas.
   explanation: >-
     La señal prohíbe la entrada a los ciclomotores. Un escúter de 125 cm³ es una motocicleta, aunque se
     les parezca, y puede pasar. La prohibición para motocicletas muestra una moto con su conductor.
   sources: [Señal R-105, LSV anexo I.14.a]
+  frequent: true
 
 - id: senales-031
   section: Entrada prohibida
@@ -382,6 +361,7 @@
     La señal fija la separación mínima con el vehículo precedente. Aunque dibuje dos coches, obliga
     también a las motocicletas, y solo permite acercarse más para adelantar.
   sources: [Señal R-300]
+  frequent: true
 
 - id: senales-036
   section: Otras prohibiciones
@@ -431,6 +411,7 @@
     La señal prohíbe estacionar durante la primera quincena, que se cuenta desde las 9 horas del día 1
     hasta las 9 horas del día 16. El cambio no se hace a medianoche. La parada sí está permitida.
   sources: [Señal R-308c]
+  frequent: true
 
 - id: senales-039
   section: Otras prohibiciones
@@ -463,29 +444,14 @@
     dos ruedas, sea cual sea su cilindrada. La que sí las obliga es el círculo azul con el dibujo de una
     moto.
   sources: [Señal R-404, Señal R-405]
-
-- id: senales-041
-  section: Obligación e indicación
-  text: Para quien conduce una motocicleta de dos ruedas, la calzada que tiene esta señal a su entrada es...
-  picture:
-    name: sign-r-405
-    alt: Señal circular azul con una moto blanca y su conductor, que lleva casco.
-  options:
-    - wrong: de uso aconsejado.
-    - wrong: de uso prohibido.
-    - right: de uso obligatorio.
-  explanation: >-
-    Un círculo azul impone una obligación, no un consejo: las motocicletas de dos ruedas deben ir por
-    esa calzada. Si la moto apareciera sobre fondo blanco y con borde rojo, tendrían prohibida la
-    entrada.
-  sources: [Señal R-405, Señal R-104]
+  frequent: true
 
 - id: senales-042
-  section: Obligación e indicación
-  text: Hay un atasco y a su derecha empieza una vía con esta señal. ¿Puede utilizarla con su motocicleta?
+  section: Vías reservadas y fin de obligación
+  text: La vía está saturada y a su derecha empieza otra con esta señal. ¿Puede utilizarla con su motocicleta?
   picture:
     name: sign-r-407b
-    alt: Señal circular azul con un vehículo blanco de dos ruedas con motor y pedales, sin conductor.
+    alt: Señal circular azul con un vehículo blanco de dos ruedas con motor y asiento alargado, sin conductor.
   options:
     - right: No, es solo para ciclomotores.
     - wrong: Sí, si no supera los 45 km/h.
@@ -512,25 +478,9 @@
     azul.
   sources: [Señal R-411, Señal R-301, Señal S-7]
 
-- id: senales-044
-  section: Obligación e indicación
-  text: ¿Qué indica esta señal?
-  picture:
-    name: sign-s-19
-    alt: Señal rectangular azul con un autobús negro, de perfil, dentro de un recuadro blanco.
-  options:
-    - wrong: Un carril reservado para autobuses.
-    - right: El lugar de una parada de autobuses.
-    - wrong: Una calzada obligatoria para autobuses.
-  explanation: >-
-    El autobús dentro de un recuadro blanco señala una parada. Cerca de ella hay que contar con peatones y
-    con autobuses que se incorporan. La señal de carril reservado dibuja el carril, y las de obligación son
-    redondas.
-  sources: [Señal S-19, Señal S-51a]
-
 - id: senales-045
   section: Obligación e indicación
-  text: Sale de un túnel en un día soleado y ve esta señal. ¿Puede apagar la luz de cruce de su motocicleta?
+  text: Sale de un túnel en un día soleado y ve esta señal. ¿Puede apagar la luz de corto alcance de su motocicleta?
   picture:
     name: sign-s-24
     alt: Señal rectangular azul con un faro cuyos rayos apuntan hacia abajo y un signo de interrogación.
@@ -543,13 +493,14 @@
     tienen su propia norma: deben llevarla encendida durante el día en cualquier vía, y la de posición
     no basta.
   sources: [Señal S-24, RGC art. 104.a]
+  frequent: true
 
 - id: senales-046
   section: Obligación e indicación
-  text: En la zona de estancia y juego que comienza con esta señal, la velocidad máxima es de...
+  text: Esta señal de zona de estancia y juego va siempre acompañada de otra, que limita la velocidad a...
   picture:
-    name: sign-s-28
-    alt: Señal rectangular azul con un adulto, un niño que juega con una pelota, un coche y una casa.
+    name: sign-play-zone-hidden-limit
+    alt: Señal rectangular azul con un adulto, un niño que juega con una pelota, un coche y una casa. A su lado, una señal de velocidad máxima con un interrogante en lugar de la cifra.
   options:
     - right: 10 km/h.
     - wrong: 20 km/h.
@@ -560,6 +511,7 @@
     coexistencia.
   sources: [Señal S-28, Señal S-47]
   reform: true
+  frequent: true
 
 - id: senales-047
   section: Marcas viales
@@ -575,7 +527,7 @@
     Las bandas blancas marcan un paso para peatones, y en él tienen prioridad aunque la moto quepa por
     delante. Si hay que detenerse, se hace sin rebasar la línea transversal continua, para dejar libre todo
     el paso.
-  sources: [RGC art. 65.1.a, RGC anexo I]
+  sources: [RGC art. 65.1.a, RGC anexo I.M-4.3, RGC anexo I.M-4.1]
 
 - id: senales-049
   section: Marcas viales
@@ -591,7 +543,7 @@
     Es un avanza-motos, recogido en el catálogo de 2025: un espacio que, con el semáforo en rojo, solo
     pueden ocupar los vehículos dibujados. Los turismos esperan antes de la primera línea y las motos,
     antes de la segunda.
-  sources: [RGC anexo I, Señal S-49]
+  sources: [RGC anexo I.M-4.1, Señal S-49]
   reform: true
 
 - id: senales-050
@@ -605,5 +557,297 @@
     Estas marcas, recogidas en el catálogo de 2025, anuncian a motoristas y ciclistas una curva de
     especial riesgo y muestran la parte del carril que conviene evitar. No son una guía sobre la que
     haya que rodar.
-  sources: [RGC anexo I]
+  sources: [RGC anexo I.M-8.4]
+  reform: true
+
+- id: senales-101
+  section: Entrada prohibida
+  text: ¿Qué indica esta señal, situada al principio de una calle?
+  picture:
+    name: sign-r-101
+    alt: Señal circular roja con una franja blanca horizontal.
+  options:
+    - wrong: Circulación prohibida en ambos sentidos.
+    - right: Entrada prohibida a toda clase de vehículos.
+    - wrong: Entrada prohibida solo a los vehículos de motor.
+  explanation: >-
+    Ningún vehículo, tenga motor o no, puede entrar por ese extremo, aunque pueden venir otros de frente.
+    La señal que prohíbe circular en los dos sentidos es un círculo blanco y vacío con el borde rojo.
+  sources: [Señal R-101, Señal R-100]
+  frequent: true
+
+- id: senales-103
+  section: Otras prohibiciones
+  text: Son las 8 de la mañana del día 1. ¿Está permitido estacionar en el lado de la calzada donde está esta señal?
+  picture:
+    name: sign-r-308d
+    alt: Señal circular azul con borde rojo, una diagonal roja y las cifras «16-31» en blanco.
+  options:
+    - right: No, pero sí efectuar una parada.
+    - wrong: Sí, la prohibición terminó a medianoche.
+    - wrong: No, ni tampoco efectuar una parada.
+  explanation: >-
+    La prohibición de la segunda quincena va desde las 9 horas del día 16 hasta las 9 horas del día 1, así
+    que a las 8 sigue vigente. Como todas las de una sola diagonal, no prohíbe la parada.
+  sources: [Señal R-308d]
+
+- id: senales-104
+  section: Tipos de vía y carteles
+  text: En un cartel, un cajetín azul con la inscripción «A-4» identifica...
+  options:
+    - wrong: una carretera convencional autonómica.
+    - right: una autopista o una autovía.
+    - wrong: la salida número 4 de la vía.
+  explanation: >-
+    El cajetín es el recuadro con el nombre de la carretera, y la letra A se reserva a autopistas y
+    autovías. No significa «autonómica» ni numera una salida. Las autopistas de peaje tienen su propio
+    cajetín, con las letras AP.
+  sources: [Señal S-410, Señal S-410a]
+
+- id: senales-105
+  section: Qué señal manda
+  text: En un tramo en obras encuentra un panel direccional provisional, con franjas rojas y blancas en forma de flecha. ¿Prohíbe el paso?
+  options:
+    - right: Sí, y además informa del sentido de la circulación.
+    - wrong: No, se limita a marcar el trazado de una curva.
+    - wrong: Sí, pero solo mientras haya operarios trabajando.
+  explanation: >-
+    El panel provisional hace dos cosas: cierra el paso, haya o no operarios, e indica hacia dónde seguir.
+    El que solo marca el trazado de una curva, sin prohibir nada, es el panel direccional permanente.
+  sources: [RGC anexo I.3.1.1.3, RGC anexo I.3.1.2.3]
+  frequent: true
+
+- id: senales-106
+  section: Qué señal manda
+  text: De noche, una hilera de luces amarillas colocadas sobre la calzada separa su carril del contiguo. ¿Puede pasar entre ellas con su motocicleta?
+  options:
+    - wrong: Sí, extremando la precaución.
+    - wrong: No si son fijas; sí si son intermitentes.
+    - right: No, sean fijas o intermitentes.
+  explanation: >-
+    Las luces amarillas de balizamiento, fijas o intermitentes, prohíben cruzar la línea imaginaria que las
+    une, igual que los conos. No son un semáforo en amarillo intermitente, que solo pide precaución.
+  sources: [RGC anexo I.3.1.1.6]
+
+- id: senales-107
+  section: Obligación e indicación
+  text: Esta señal obliga a circular por la calzada a cuya entrada está situada a las motocicletas...
+  picture:
+    name: sign-r-405
+    alt: Señal circular azul con una moto blanca y su conductor, que lleva casco.
+  options:
+    - wrong: de dos ruedas y a las provistas de sidecar.
+    - right: de dos ruedas, pero no a las que llevan sidecar.
+    - wrong: de dos ruedas y también a los ciclomotores.
+  explanation: >-
+    El círculo azul es una obligación, no un consejo, y se dirige a las motos de dos ruedas y a los
+    vehículos de tres ruedas asimilados. La moto con sidecar sigue la señal del coche, y los ciclomotores
+    tienen la suya, sin conductor.
+  sources: [Señal R-405, Señal R-404, Señal R-407b]
+  frequent: true
+
+- id: senales-108
+  section: Semáforos
+  text: Va con su motocicleta por el carril 1 cuando se enciende sobre él esta luz. ¿A qué le obliga?
+  picture:
+    name: light-lane-signals
+    alt: Tres carriles numerados de izquierda a derecha. Sobre el 1, un aspa roja; sobre el 2, una flecha amarilla oblicua hacia abajo y a la derecha; sobre el 3, una flecha verde hacia abajo.
+  options:
+    - wrong: A detenerse en el carril hasta que se apague.
+    - wrong: A aminorar la marcha, sin cambiar de carril.
+    - right: A abandonar el carril lo antes posible.
+  explanation: >-
+    El aspa roja prohíbe ocupar el carril sobre el que está, y quien ya va por él debe dejarlo en el tiempo
+    más breve posible. No ordena detenerse, como haría la luz roja de un semáforo circular.
+  sources: [RGC anexo I.4.3.a]
+  frequent: true
+
+- id: senales-109
+  section: Tipos de vía y carteles
+  text: Esta señal indica la proximidad de...
+  picture:
+    name: sign-s-25
+    alt: Señal cuadrada azul con una flecha recta de la que sale un ramal a la derecha, que la cruza y vuelve hacia abajo.
+  options:
+    - right: una salida para cambiar de sentido a distinto nivel.
+    - wrong: un lugar para efectuar un cambio de sentido al mismo nivel.
+    - wrong: una salida que conduce a una calzada sin continuación.
+  explanation: >-
+    El ramal sale por la derecha y cruza la vía por encima o por debajo: es un cambio de sentido a distinto
+    nivel. El que se hace al mismo nivel se anuncia con una sola flecha en forma de U.
+  sources: [Señal S-25, Señal S-22]
+
+- id: senales-110
+  section: Otras prohibiciones
+  text: Si la señal de separación mínima entre vehículos no lleva ninguna cifra, ¿qué distancia debe guardar con su motocicleta?
+  options:
+    - wrong: Al menos 50 metros, salvo para adelantar.
+    - right: La de seguridad reglamentaria.
+    - wrong: Al menos 100 metros, como en un túnel.
+  explanation: >-
+    Sin cifra, la señal no fija unos metros concretos: recuerda que hay que guardar la distancia de
+    seguridad que exigen las normas. Con cifra, esa es la separación mínima, salvo para adelantar.
+  sources: [Señal R-300]
+
+- id: senales-111
+  section: Señales de peligro
+  text: Esta señal advierte del peligro por la proximidad de...
+  picture:
+    name: sign-p-15
+    alt: Señal triangular con borde rojo y una franja negra horizontal con dos ondulaciones.
+  options:
+    - wrong: dos cambios de rasante seguidos y sin visibilidad.
+    - wrong: un desnivel a lo largo de uno de los lados de la vía.
+    - right: un resalte, un badén o pavimento en mal estado.
+  explanation: >-
+    Es la señal de perfil irregular, que sirve para cualquiera de esas tres cosas. Las dos ondas no cuentan
+    obstáculos ni representan cambios de rasante. El desnivel a lo largo de la vía es el escalón lateral.
+  sources: [Señal P-15, Señal P-30]
+
+- id: senales-112
+  section: Vías reservadas y fin de obligación
+  text: Circula en una motocicleta de dos ruedas. ¿Puede seguir adelante después de esta señal?
+  picture:
+    name: sign-r-508
+    alt: Señal circular azul con una moto blanca y su conductor, cruzada por una franja roja.
+  options:
+    - right: Sí, indica que la calzada deja de ser obligatoria para usted.
+    - wrong: No, a partir de ella se prohíbe la entrada a las motocicletas.
+    - wrong: Sí, pero desde ahí debe circular por el arcén.
+  explanation: >-
+    Un círculo azul tachado en rojo pone fin a una obligación; este, nuevo en 2025, a la calzada
+    obligatoria para motos de dos ruedas. No prohíbe nada: la entrada prohibida tiene fondo blanco y borde
+    rojo.
+  sources: [Señal R-508, Señal R-104]
+  reform: true
+  frequent: true
+
+- id: senales-113
+  section: Paneles y controles
+  text: ¿De qué informa este cartel?
+  picture:
+    name: sign-s-991c
+    alt: Cartel blanco con un semáforo con la luz roja encendida, unas ondas y tres vehículos.
+  options:
+    - wrong: De un semáforo que se pone en rojo si se rebasa la velocidad.
+    - right: De un dispositivo que controla el paso con el semáforo en rojo.
+    - wrong: De un semáforo que se pone en verde al detectar vehículos.
+  explanation: >-
+    Las ondas dirigidas a los vehículos anuncian un control, y el dibujo de la izquierda dice qué se
+    vigila: aquí, quién se salta el semáforo. Hay carteles parecidos para el stop, la separación mínima y
+    la velocidad.
+  sources: [Señal S-991c]
+  reform: true
+  frequent: true
+
+- id: senales-114
+  section: Paneles y controles
+  text: En una carretera convencional encuentra esta señal con su panel. ¿Le obliga a no rebasar los 50 km/h?
+  picture:
+    name: sign-limit-in-fog
+    alt: Una señal de velocidad máxima de 50 y, debajo, un panel blanco con un vehículo medio oculto por líneas horizontales.
+  options:
+    - wrong: Sí, siempre, porque en el tramo suele haber niebla.
+    - wrong: No, con ese panel pasa a ser una recomendación.
+    - right: Sí, pero únicamente cuando haya niebla.
+  explanation: >-
+    El panel limita la señal de encima a los momentos en que hay niebla; entonces es una prohibición, no un
+    consejo. Hay paneles equivalentes para la lluvia y para la nieve.
+  sources: [Señal S-890c, Señal R-301]
+  reform: true
+
+- id: senales-115
+  section: Tipos de vía y carteles
+  text: En la carretera que comienza con esta señal, el carril central...
+  picture:
+    name: sign-s-1c
+    alt: Señal rectangular blanca con el texto «Carretera 2+1» y el dibujo de una calzada de tres carriles.
+  options:
+    - right: sirve para adelantar y se asigna de forma alterna a cada sentido.
+    - wrong: pueden usarlo a la vez los vehículos de ambos sentidos para adelantar.
+    - wrong: está reservado a los vehículos con dos o más ocupantes.
+  explanation: >-
+    Una carretera 2+1 tiene tres carriles y doble sentido. El central facilita los adelantamientos y
+    pertenece en unos tramos a un sentido y en otros al contrario, nunca a los dos a la vez. Las cifras
+    cuentan carriles, no ocupantes.
+  sources: [Señal S-1c]
+  reform: true
+  frequent: true
+
+- id: senales-116
+  section: Vías reservadas y fin de obligación
+  text: ¿Puede utilizar una motocicleta eléctrica la vía señalizada de este modo?
+  picture:
+    name: sign-s-38
+    alt: Señal cuadrada azul con un patinete con enchufe y una bicicleta.
+  options:
+    - wrong: Sí, si no supera los 25 km/h.
+    - right: No, ni tampoco un ciclomotor.
+    - wrong: No, pero un ciclomotor sí.
+  explanation: >-
+    La vía se reserva a los ciclos y a los vehículos de movilidad personal, como los patinetes eléctricos,
+    y queda prohibida a todos los demás. El enchufe es parte del dibujo del patinete: no abre la vía a
+    motos ni a ciclomotores eléctricos.
+  sources: [Señal S-38]
+  reform: true
+  frequent: true
+
+- id: senales-117
+  section: Marcas viales
+  text: En una carretera, las marcas llamadas «dientes de dragón» le advierten de que se aproxima a...
+  options:
+    - wrong: una curva de especial riesgo para las motocicletas.
+    - wrong: una zona de frenado de emergencia.
+    - right: una travesía o una vía urbana.
+  explanation: >-
+    Los dientes de dragón avisan de que llega una travesía o una calle, donde hay que reducir mucho la
+    velocidad y extremar la precaución. Las curvas de especial riesgo se anuncian con las marcas de guiado
+    para motoristas.
+  sources: [RGC anexo I.M-8.1, RGC anexo I.M-8.4]
+  reform: true
+
+- id: senales-118
+  section: Tipos de vía y carteles
+  text: En este cartel de una glorieta, ¿qué significa que unos destinos aparezcan sobre fondo azul?
+  picture:
+    name: sign-s-203
+    alt: Cartel blanco con el esquema de una glorieta. Manzanares y Albacete figuran sobre fondo azul; Arenas y Daimiel, sobre blanco.
+  options:
+    - right: Que esa salida conduce hacia una autopista o autovía.
+    - wrong: Que esa salida es obligatoria para los automóviles.
+    - wrong: Que por esa salida se sigue un desvío provisional.
+  explanation: >-
+    En los carteles de orientación, el azul corresponde a autopistas y autovías, y el blanco, a las demás
+    carreteras. No impone ninguna obligación. Los desvíos por obras se indican sobre fondo amarillo.
+  sources: [Señal S-200, Señal S-203, RGC anexo I.5.2.5]
+  frequent: true
+
+- id: senales-119
+  section: Obligación e indicación
+  text: En la zona que comienza con esta señal, ¿tienen prioridad los peatones?
+  picture:
+    name: sign-s-47
+    alt: Señal cuadrada azul con un coche, un ciclista, un adulto con un niño y un límite de 20.
+  options:
+    - wrong: Sí, pero solo en los pasos para peatones.
+    - right: Sí, en toda la zona de circulación.
+    - wrong: No, la tienen los ciclistas.
+  explanation: >-
+    En una zona de coexistencia los peatones tienen prioridad y pueden usar toda la calle, por lo que no se
+    pintan pasos para ellos. Los vehículos van a 20 km/h como máximo y solo estacionan en los lugares
+    señalizados.
+  sources: [Señal S-47]
+  reform: true
+
+- id: senales-120
+  section: Marcas viales
+  text: Las líneas blancas de los bordes de su carril pasan a ser quebradas. Debe disminuir la velocidad porque se acerca a...
+  options:
+    - wrong: un estrechamiento de la calzada.
+    - wrong: un paso a nivel sin barreras.
+    - right: un paso para peatones o ciclistas.
+  explanation: >-
+    Las líneas de borde quebradas, recogidas en el catálogo de 2025, anuncian un paso para peatones o para
+    ciclistas y piden menos velocidad y más atención. No son el zigzag amarillo, que prohíbe estacionar.
+  sources: [RGC anexo I.M-8.2, RGC anexo I.M-7.9]
   reform: true
