@@ -163,7 +163,7 @@
   options:
     - wrong: Sí, por la regla general de prioridad de la derecha.
     - right: No, pero debe facilitarles la maniobra en lo posible.
-    - wrong: No, y debe acelerar para pasar antes que ellos.
+    - wrong: No, ni tiene por qué facilitarles la maniobra.
   explanation: >-
     La flecha gruesa es la vía propia, que conserva la prioridad: ceden los que llegan por el trazo fino.
     Aun así, todo conductor debe facilitar la incorporación en la medida de lo posible.
@@ -857,7 +857,7 @@
   options:
     - wrong: un paso a nivel o un puente móvil.
     - wrong: un estrechamiento de tres carriles a dos.
-    - right: una salida.
+    - right: una salida de la vía por la que circula.
   explanation: >-
     Los paneles azules de tres, dos y una franja cuentan los 300, 200 y 100 metros que faltan para la
     próxima salida. Las balizas de los pasos a nivel son blancas con franjas rojas.

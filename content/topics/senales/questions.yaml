@@ -6,7 +6,7 @@
     alt: Señal circular blanca con borde rojo y un coche visto de frente.
   options:
     - wrong: No, porque es un vehículo de motor.
-    - wrong: Sí, hasta 125 centímetros cúbicos de cilindrada.
+    - wrong: Sí, pero solo hasta 125 cm³.
     - right: Sí, con una motocicleta de cualquier cilindrada.
   explanation: >-
     Esta señal prohíbe el acceso a los vehículos de motor, pero exceptúa a las motocicletas de dos
@@ -670,7 +670,7 @@
     alt: Señal cuadrada azul con una flecha recta de la que sale un ramal a la derecha, que la cruza y vuelve hacia abajo.
   options:
     - right: una salida para cambiar de sentido a distinto nivel.
-    - wrong: un lugar para efectuar un cambio de sentido al mismo nivel.
+    - wrong: un lugar para cambiar de sentido al mismo nivel.
     - wrong: una salida que conduce a una calzada sin continuación.
   explanation: >-
     El ramal sale por la derecha y cruza la vía por encima o por debajo: es un cambio de sentido a distinto
@@ -682,7 +682,7 @@
   text: Si la señal de separación mínima entre vehículos no lleva ninguna cifra, ¿qué distancia debe guardar con su motocicleta?
   options:
     - wrong: Al menos 50 metros, salvo para adelantar.
-    - right: La de seguridad reglamentaria.
+    - right: La distancia de seguridad que exigen las normas.
     - wrong: Al menos 100 metros, como en un túnel.
   explanation: >-
     Sin cifra, la señal no fija unos metros concretos: recuerda que hay que guardar la distancia de
@@ -781,7 +781,7 @@
     name: sign-s-38
     alt: Señal cuadrada azul con un patinete con enchufe y una bicicleta.
   options:
-    - wrong: Sí, si no supera los 25 km/h.
+    - wrong: Sí, a 25 km/h como máximo.
     - right: No, ni tampoco un ciclomotor.
     - wrong: No, pero un ciclomotor sí.
   explanation: >-
