@@ -305,7 +305,7 @@
   text: Ha dejado atrás esta señal y está llegando al lugar que anuncia. ¿A qué vehículos puede adelantar allí?
   picture:
     name: sign-p-8
-    alt: Señal triangular de borde rojo con una locomotora de vapor negra.
+    alt: Señal triangular de borde rojo con un tren negro visto de frente.
   options:
     - wrong: A los de dos ruedas, avisándoles antes.
     - wrong: A cualquiera, si no se acerca ningún tren.
