@@ -4,6 +4,7 @@ import type { Bank } from './bank';
 import { Count, dayAfter, Instant } from './day';
 import { keyOf } from './question';
 import { startOfStudyDay, studyDay } from './study-day';
+import { daysAhead, isMisdated } from './wrong-clock';
 
 const EASE = { min: 1.3, max: 2.5, gain: 0.05, loss: 0.2 } as const;
 /** Uncapped, daily practice of one question would overflow the date. */
@@ -88,7 +89,9 @@ export function deckOf(cards: CardStates, bank: Bank): Deck {
   return deck;
 }
 
-export const isDue = (card: CardState, now: Date): boolean => Date.parse(card.dueAt) <= now.getTime();
+/** One that was answered with the clock set ahead is due as soon as the clock is put right. */
+export const isDue = (card: CardState, now: Date): boolean =>
+  Date.parse(card.dueAt) <= now.getTime() || isMisdated(daysAhead(Date.parse(card.lastAnsweredAt), now));
 
 export const dueCards = (deck: Deck, now: Date): CardState[] => [...deck.values()].filter((card) => isDue(card, now));
 

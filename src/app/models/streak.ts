@@ -1,6 +1,7 @@
 import type { Day } from './day';
 import type { DayTotal, DayTotals } from './day-totals';
 import { studyDay, studyDayElsewhere, utcOffsetAt } from './study-day';
+import { daysAhead, isMisdatedStreak } from './wrong-clock';
 
 type Visit = readonly [Day, Pick<DayTotal, 'startedAt' | 'utcOffset'>];
 
@@ -27,10 +28,12 @@ function runs(days: DayTotals): { length: number; last: Visit }[] {
 
 const longest = (found: readonly { length: number }[]): number => Math.max(0, ...found.map(({ length }) => length));
 
-/** Consecutive study days up to today or yesterday. A run that ends later still counts: the clock was set back. */
+/** Consecutive study days up to today or yesterday. A run that ends a little later counts: the clock was set back. */
 export function streak(days: DayTotals, now: Date): number {
   const today: Visit = [studyDay(now), { startedAt: now.getTime(), utcOffset: utcOffsetAt(now) }];
-  return longest(runs(days).filter(({ last }) => follows(last, today)));
+  const isAlive = (last: Visit): boolean =>
+    follows(last, today) && !isMisdatedStreak(daysAhead(last[1].startedAt, now));
+  return longest(runs(days).filter(({ last }) => isAlive(last)));
 }
 
 export const longestStreak = (days: DayTotals): number => longest(runs(days));

@@ -1,5 +1,6 @@
 import { Injectable } from '@angular/core';
 import { distinctUntilChanged, filter, fromEvent, interval, map, merge, type Observable, share } from 'rxjs';
+import { storableTime } from '../../models/wrong-clock';
 
 /** The time, and the app's comings and goings. A tick only means "look again": never count ticks. */
 @Injectable({ providedIn: 'root' })
@@ -24,7 +25,7 @@ export class Clock {
   );
 
   now(): Date {
-    return new Date();
+    return storableTime(Date.now());
   }
 
   /** Milliseconds on a counter that setting the clock does not move. It may stand still while the phone sleeps. */
