@@ -1,5 +1,6 @@
 import { open, readFile } from 'node:fs/promises';
 import { MAX_BACKUP_MB, writeBackup } from '../src/app/models/profile/backup';
+import { storedValuesOf } from '../src/testing/history';
 import { logOf } from './support/database';
 import { aLearner, homeFigures, resetProgress } from './support/learner';
 import { test as phoneTest } from './support/phone';
@@ -120,7 +121,7 @@ test('a restore that cannot be saved changes nothing', async ({ app, page }) => 
   await app.tap('Ajustes');
   await pick(app, aFile(backupOf(aLearner(200))));
   await app.tap(/^Restaurar$/);
-  await expect(status(app)).toContainText('No se ha cambiado nada');
+  await expect(status(app)).toContainText(/no queda espacio.*No se ha cambiado nada/);
 
   await setFaults({});
   await app.tap('Volver');
@@ -129,27 +130,69 @@ test('a restore that cannot be saved changes nothing', async ({ app, page }) => 
   expect(await app.saved()).toEqual(before);
 });
 
-phoneTest('on a phone the share sheet gets a file that restores', async ({ app, phone }) => {
-  const profile = await app.openStudied({ answers: 700 });
-  await app.tap('Ajustes');
+test('while reads fail, the present count is called unknown, and an export does not blame space', async ({
+  app,
+  page,
+}) => {
+  const setFaults = await faultyStorage(page);
+  await app.seed(storedValuesOf(aLearner(600)));
+  await setFaults({ read: 'fails' });
+  await app.open('/settings');
   await app.tap(/^Exportar una copia/);
-  await expect(status(app)).toHaveText('Copia exportada.');
-  expect(phone.shareSheet.received.map(({ name }) => name)).toEqual([FILE_NAME]);
+  await expect(status(app)).toContainText('no se puede leer tu progreso');
+  await pick(app, aFile(backupOf(aLearner(200))));
+  await expect(page.getByRole('alertdialog')).toContainText('no se sabe cuántas respuestas tiene');
+});
 
+for (const name of ['copia.txt', 'DOC-20270105-WA0001'])
+  phoneTest(
+    `a new phone restores ${name} from the welcome screen, and asks to remind`,
+    async ({ app, page, phone }) => {
+      const profile = aLearner(200, { remindersOn: true });
+      await app.open();
+      await expect(page.locator('input[type=file]')).not.toHaveAttribute('accept');
+      await pick(app, { ...aFile(backupOf(profile), name), mimeType: 'application/octet-stream' });
+      await expect(page.getByRole('alertdialog')).toContainText('200 respuestas');
+      await expect(page.getByRole('alertdialog')).not.toContainText('Sustituirá');
+      await app.tap(/^Restaurar$/);
+      await expect(app.id('streak')).toHaveText('2');
+      await expect.poll(() => phone.notifications.pending.length).toBeGreaterThan(0);
+      expect([phone.notifications.timesAsked, logOf(await app.saved())]).toEqual([1, profile.answers]);
+    },
+  );
+
+phoneTest('Android claims an export only once there is a file, and the file restores', async ({ app, phone }) => {
+  const profile = await app.openStudied({ answers: 700 }, '/settings');
+  const exportCopy = () => app.tap(/^Exportar una copia/);
+  phone.saveAs.error = 'write failed: ENOSPC (No space left on device)';
+  await exportCopy();
+  await expect(status(app)).toHaveText(/^No se ha podido crear la copia: no queda espacio/);
+  phone.saveAs.error = 'Permission denied';
+  await exportCopy();
+  await expect(status(app)).toHaveText(/^No se ha podido crear la copia: el dispositivo ha dado un error/);
+  Object.assign(phone.saveAs, { error: null, isCancelled: true });
+  await exportCopy();
+  await expect(status(app).getByText(/./)).toHaveCount(0);
+
+  phone.saveAs.isCancelled = false;
+  await exportCopy();
+  await expect(status(app)).toHaveText('Copia exportada.');
+  expect(phone.saveAs.saved.map(({ name }) => name)).toEqual([FILE_NAME]);
   await resetProgress(app);
-  await restore(app, aFile(phone.shareSheet.received[0].text));
+  await restore(app, aFile(phone.saveAs.saved[0].text));
   expect(logOf(await app.saved())).toEqual(profile.answers);
 });
 
-phoneTest('a full phone is reported, and a closed share sheet is neither success nor error', async ({ app, phone }) => {
-  await app.openOnboarded({}, '/settings');
-  phone.files.isFull = true;
-  await app.tap(/^Exportar una copia/);
-  await expect(status(app)).toContainText('No se ha podido crear la copia');
+phoneTest.describe('on iOS', () => {
+  phoneTest.use({ platform: 'ios' });
 
-  phone.files.isFull = false;
-  phone.shareSheet.isDismissed = true;
-  await app.tap(/^Exportar una copia/);
-  await expect(status(app).getByText(/./)).toHaveCount(0);
-  expect(phone.shareSheet.received).toEqual([]);
+  phoneTest('the share sheet gets the file, and closing it is neither success nor error', async ({ app, phone }) => {
+    await app.openOnboarded({}, '/settings');
+    await app.tap(/^Exportar una copia/);
+    await expect(status(app)).toHaveText('Copia exportada.');
+    phone.shareSheet.isDismissed = true;
+    await app.tap(/^Exportar una copia/);
+    await expect(status(app).getByText(/./)).toHaveCount(0);
+    expect(phone.shareSheet.received.map(({ name }) => name)).toEqual([FILE_NAME]);
+  });
 });

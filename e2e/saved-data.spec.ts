@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { storedValuesOf } from '../src/testing/history';
 import { App, marks } from './support/app';
 import { bank } from './support/content';
@@ -51,6 +52,47 @@ for (const count of [100, 20_000]) {
     await expect(app.text(/^\s*\d+\. Acierto/)).toHaveCount(exam.score);
   });
 }
+
+test('a profile that release 1.0 made in a browser opens in its running exam, with every record', async ({
+  app,
+  page,
+}) => {
+  const { database } = JSON.parse(readFileSync('src/testing/fixtures/device-1.json', 'utf8'));
+  await page.clock.setSystemTime(new Date('2027-01-07T10:05:00+01:00'));
+  await app.seed(database);
+  await app.open();
+  await expect(app.id('position')).toHaveText('Pregunta 8 de 20');
+  await expect(warning(app)).toHaveCount(0);
+  const saved = await app.saved();
+  expect([logOf(saved), saved.cardStates]).toEqual([logOf(database), database.cardStates]);
+  expect(saved.examAttempts).toMatchObject(database.examAttempts.map(({ id, choices }) => ({ id, choices })));
+});
+
+test('damage costs the damaged records alone, and the learner is told until they have seen it', async ({
+  app,
+  page,
+}) => {
+  const stored = storedValuesOf(aLearner(3000, { newPerDay: 35 }));
+  const { archive: _archive, ...withoutArchive } = stored;
+  await app.seed({
+    ...withoutArchive,
+    answers: stored.answers.with(5, { ...stored.answers[5], correct: null }),
+    examAttempts: stored.examAttempts.with(0, { ...stored.examAttempts[0], score: 99 }),
+    settings: { ...stored.settings, textSize: 110 },
+  });
+  await app.open();
+  await expect(app.id('streak')).toHaveText('30');
+  await app.saved();
+  await app.open('/settings');
+  await expect(warning(app)).toContainText('se han perdido 1 respuesta, 1 simulacro y 1 ajuste');
+  await app.tap('Entendido');
+  await expect(warning(app)).toHaveCount(0);
+
+  const downloading = page.waitForEvent('download');
+  await app.tap(/^Exportar una copia/);
+  const { answers, examAttempts, settings } = JSON.parse(readFileSync(await (await downloading).path(), 'utf8'));
+  expect([answers.length, examAttempts.length, settings.newPerDay]).toEqual([2999, 29, 35]);
+});
 
 test('an update that drops, adds and corrects a question keeps the figures and old results', async ({ app, page }) => {
   const profile = await app.openStudied({ answers: 2000 });
@@ -140,7 +182,7 @@ test.describe('when storage fails', () => {
   test('writes that keep failing are reported, and land once there is room', async ({ app, page }) => {
     const setFaults = await openWithFaults(app, { write: 'fails' });
     await practise(app, [true, false]);
-    await expect(warning(app)).toContainText('No se han podido guardar');
+    await expect(warning(app)).toContainText(/No se han podido guardar.*no queda espacio.*no cierres la app/);
     await expect(app.id('streak')).toHaveText('4');
     expect(logOf(await app.saved())).toHaveLength(300);
 
@@ -235,6 +277,23 @@ test('the browser is asked to keep the data', async ({ app, page }) => {
   await app.open();
   await app.onboard();
   await expect.poll(() => page.evaluate(() => window.askedToPersist)).toBe(true);
+});
+
+phoneTest('on a phone, answers given while the database fails outlive a kill', async ({ app, page, phone }) => {
+  const setFaults = await faultyStorage(page);
+  await app.seed(storedValuesOf(aLearner(300)));
+  await setFaults({ read: 'fails' });
+  await app.open();
+  await practise(app, [true, false]);
+  await expect(warning(app)).toContainText('Puedes seguir: lo que hagas se apunta aparte');
+  await phone.pause();
+
+  await app.kill();
+  await setFaults({});
+  await app.open();
+  await expect(app.id('streak')).toHaveText('4');
+  expect(logOf(await app.saved())).toHaveLength(302);
+  await expect.poll(() => [...phone.files.texts.keys()].filter((path) => path.includes('waiting'))).toEqual([]);
 });
 
 phoneTest.describe("when the phone evicts the WebView's database", () => {

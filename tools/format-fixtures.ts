@@ -21,4 +21,4 @@ const reading = await readBackup(new Blob([readFileSync(pathOf('backup-1'))]));
 if ('fault' in reading) throw new Error(`backup-1.json is refused as ${reading.fault}`);
 const { settings, cardStates, answers, examAttempts } = restoredProfile(reading.backup);
 const records = { settings, cardStates, answers: [...answers], examAttempts: [...examAttempts] };
-writeFileSync(pathOf(`backup-${FORMAT_VERSION}`), `${writeBackup(records, new Date(reading.backup.exportedAt))}\n`);
+writeFileSync(pathOf(`backup-${FORMAT_VERSION}`), writeBackup(records, new Date(reading.backup.exportedAt)));

@@ -1,4 +1,5 @@
 import { Files, Notifications, ShareSheet } from './phone-plugins';
+import { SaveAs } from './save-file-plugin';
 import { test as base, expect } from './test';
 
 /** Runs in the page, in place of Capacitor's native-bridge.js. The plugins' own JavaScript runs on top of it. */
@@ -38,6 +39,7 @@ function installBridge({ platform, headers }) {
 class Phone {
   files = new Files();
   shareSheet = new ShareSheet(this.files);
+  saveAs = new SaveAs(this.files);
   vibrations = 0;
   hasVibrator = true;
   fontScale = 1;
@@ -61,6 +63,7 @@ class Phone {
       Haptics: { impact: vibrate },
       TextZoom: { getPreferred: () => ({ value: this.fontScale }) },
       ...(platform === 'android' && {
+        SaveFile: this.saveAs.methods,
         NativeSettings: { openAndroid: (options) => ({ status: this.settingsOpened.push(options) > 0 }) },
       }),
     };

@@ -7,15 +7,14 @@ import { Faults } from './device';
 export const PHONE = { isPhone: true };
 
 /** One run of the app on `device`, after its first attempt to read. `plan` gives the faults of that start-up. */
-export async function openTab(device, { plan = undefined, isPhone = false, waits = true } = {}) {
+export async function openTab(device, { plan = undefined, isPhone = false } = {}) {
   const faults = new Faults();
   faults.follow(plan);
   const { database, closeSilently } = await device.database(faults);
   const folder = device.folder(faults);
   const files = { privateCopy: new PrivateCopy(folder), waitingFile: new WaitingFile(folder) };
   const autosave = new Autosave(database, isPhone ? async () => files : undefined);
-  const started = autosave.sync();
-  if (waits) await started;
+  await autosave.sync();
   return {
     autosave,
     faults,

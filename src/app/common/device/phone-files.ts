@@ -9,12 +9,12 @@ const FOLDER = 'progress';
 const directory = Directory.LibraryNoCloud;
 const encoding = Encoding.UTF8;
 
+const listFiles = async (): Promise<string[]> =>
+  (await Filesystem.readdir({ directory, path: FOLDER })).files.map(({ name }) => name);
+
 const progressFolder: Folder = {
-  async list() {
-    // This rejects when the folder exists. If it could not be made, listing it fails too.
-    await Filesystem.mkdir({ directory, path: FOLDER, recursive: true }).catch(() => undefined);
-    return (await Filesystem.readdir({ directory, path: FOLDER })).files.map(({ name }) => name);
-  },
+  // On the first run there is no folder. If listing failed for another reason, making the folder fails too.
+  list: () => listFiles().catch(() => Filesystem.mkdir({ directory, path: FOLDER, recursive: true }).then(listFiles)),
   read: async (name) => (await Filesystem.readFile({ directory, path: `${FOLDER}/${name}`, encoding })).data as string,
   write: (name, data) =>
     Filesystem.writeFile({ directory, path: `${FOLDER}/${name}`, data, encoding, recursive: true }),

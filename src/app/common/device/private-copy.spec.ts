@@ -1,13 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { aBank, anAnswer } from '../../../testing/builders';
 import { aStudiedProfile, storedValuesOf } from '../../../testing/history';
-import { Device } from '../../../testing/memory-storage';
-import { failingWrites, openTab, recordsOf, recordsOn } from '../../../testing/tab';
+import { Device } from '../../../testing/device';
+import { failingDatabase, failingWrites, openTab, PHONE, recordsOf, recordsOn } from '../../../testing/tab';
 import { restoredProfile } from '../../models/profile/backup';
-import { resetProgress } from '../../models/profile/profile';
+import { choose, createAttempt } from '../../models/exam';
+import { resetProgress, startExam } from '../../models/profile/profile';
 
 const NOW = '2027-01-05T10:00';
-const PHONE = { isPhone: true };
 const studied = (answers, seed = 1) => aStudiedProfile(aBank(20, 10), { answers, now: NOW, seed });
 const profile = studied(599);
 const pageFiles = (device) => [...device.files.keys()].filter((name) => name.includes('answers.'));
@@ -22,8 +22,7 @@ async function aPhoneWithACopy() {
 
 describe("the phone's private copy", () => {
   it('puts everything back in the database after an eviction', async () => {
-    const { device } = await aPhoneWithACopy();
-    device.evict();
+    const device = (await aPhoneWithACopy()).device.withFilesOnly();
     expect((await openTab(device, PHONE)).problem).toBeNull();
     device.files.clear();
     expect(await recordsOn(device)).toEqual(recordsOf(profile));
@@ -53,16 +52,14 @@ describe("the phone's private copy", () => {
     tab.faults.follow((call) => (call.name === 'write' && call.key.includes(name) ? 'die' : undefined));
     await tab.autosave.updateCopy();
     expect(tab.faults.isDead).toBe(true);
-    expect(await recordsOn(new Device({}, Object.fromEntries(device.files)), PHONE)).toEqual(recordsOf(profile));
+    expect(await recordsOn(device.withFilesOnly(), PHONE)).toEqual(recordsOf(profile));
 
     await (await openTab(device, PHONE)).autosave.updateCopy();
-    device.evict();
-    expect((await recordsOn(device, PHONE)).answers).toHaveLength(600);
+    expect((await recordsOn(device.withFilesOnly(), PHONE)).answers).toHaveLength(600);
   });
 
   it('is not written over while it cannot be read, and joins the new answers when it can', async () => {
-    const { device } = await aPhoneWithACopy();
-    device.evict();
+    const device = (await aPhoneWithACopy()).device.withFilesOnly();
     const tab = await openTab(device, { ...PHONE, plan: ({ name }) => (name === 'read' ? 'reject' : undefined) });
     await tab.record(anAnswer('q0', true, NOW));
     await tab.autosave.updateCopy();
@@ -74,8 +71,7 @@ describe("the phone's private copy", () => {
   });
 
   it('still restores after a restore that could not be saved', async () => {
-    const { device } = await aPhoneWithACopy();
-    device.evict();
+    const device = (await aPhoneWithACopy()).device.withFilesOnly();
     const tab = await openTab(device, { ...PHONE, plan: failingWrites });
     expect([tab.problem, tab.profile.totals.answerCount]).toEqual(['unsaved', 599]);
     expect(await recordsOn(device, PHONE)).toEqual(recordsOf(profile));
@@ -84,30 +80,105 @@ describe("the phone's private copy", () => {
   it.each([
     ['cut', (files, name) => files.set(name, '[{"id":')],
     ['gone', (files, name) => files.delete(name)],
-  ])('with a page %s counts as damaged, so that a backup can replace it', async (_, damage) => {
-    const { device } = await aPhoneWithACopy();
-    device.evict();
+  ])('with a page %s brings back the rest, and says how much is lost', async (_, damage) => {
+    const device = (await aPhoneWithACopy()).device.withFilesOnly();
     damage(device.files, pageFiles(device)[0]);
     const tab = await openTab(device, PHONE);
-    expect([tab.problem, tab.faults.writes]).toEqual(['damaged', []]);
-    expect(await tab.autosave.replace(() => restoredProfile(profile))).toBe(true);
-    device.evict();
-    expect(await recordsOn(device, PHONE)).toEqual(recordsOf(profile));
+    expect([tab.problem, tab.profile.losses]).toEqual([null, { answers: 200, exams: 0, settings: 0 }]);
+    expect((await tab.autosave.records()).answers).toEqual(profile.answers.slice(200));
+  });
+
+  it('is not written over by a damaged store while it cannot be read, and fills the gap when it can', async () => {
+    const { device } = await aPhoneWithACopy();
+    const files = new Map(device.files);
+    await device.change({ 'answers.0': null });
+    const tab = await openTab(device, { ...PHONE, plan: ({ name }) => (name === 'read' ? 'reject' : undefined) });
+    tab.faults.follow();
+    const answer = anAnswer('q0', true, NOW);
+    expect([await tab.record(answer), tab.profile.losses.answers]).toEqual([true, 200]);
+    await tab.autosave.updateCopy();
+    expect(device.files).toEqual(files);
+
+    const next = await openTab(device, PHONE);
+    expect([next.profile.losses, (await next.autosave.records()).answers]).toEqual([
+      null,
+      [...profile.answers, answer],
+    ]);
+  });
+
+  it.each(['settings', 'revisions', 'totals'])('fills a database that has lost all but %s', async (key) => {
+    const { device } = await aPhoneWithACopy();
+    const damaged = new Device({ [key]: (await device.stored())[key] }, Object.fromEntries(device.files));
+    expect(await recordsOn(damaged, PHONE)).toEqual(recordsOf(profile));
+  });
+
+  it('does not bring back a history that was reset, even if it missed the reset', async () => {
+    const { device, tab } = await aPhoneWithACopy();
+    tab.faults.follow(({ inDatabase }) => (inDatabase ? undefined : 'reject'));
+    await tab.replace(resetProgress);
+    await device.change({ settings: null });
+    expect((await recordsOn(device, PHONE)).answers).toEqual([]);
   });
 
   it('holds no progress after a reset', async () => {
     const { device, tab } = await aPhoneWithACopy();
-    await tab.autosave.replace(resetProgress);
+    await tab.replace(resetProgress);
     expect([...device.files.values()].join()).not.toContain('questionId');
-    device.evict();
-    expect(await recordsOn(device, PHONE)).toEqual(recordsOf(resetProgress(profile)));
+    expect(await recordsOn(device.withFilesOnly(), PHONE)).toEqual(recordsOf(resetProgress(profile)));
   });
 
   it("holds the imported log's pages after an import, not the old ones of the same number", async () => {
     const { device, tab } = await aPhoneWithACopy();
     const imported = recordsOf(studied(599, 2));
-    await tab.autosave.replace(() => restoredProfile(imported));
-    device.evict();
-    expect(await recordsOn(device, PHONE)).toEqual(imported);
+    await tab.replace(() => restoredProfile(imported));
+    expect(await recordsOn(device.withFilesOnly(), PHONE)).toEqual(imported);
+  });
+});
+
+describe.each([
+  ['reads', failingDatabase],
+  ['writes', failingWrites],
+])('what a phone does while its %s fail', (_, plan) => {
+  const answers = [anAnswer('q0', true, NOW), anAnswer('q1', false, NOW)];
+  const exam = choose(createAttempt('open', ['q0', 'q1'], new Date(NOW)), 0, 2, new Date(NOW));
+
+  async function runAndKill(device, ...changes) {
+    const tab = await openTab(device, { ...PHONE, plan });
+    for (const change of changes) await change(tab);
+    await tab.autosave.keepWaitingChanges();
+    return tab;
+  }
+
+  it('outlives two kills, and is taken in once', async () => {
+    const { device } = await aPhoneWithACopy();
+    await runAndKill(device, (tab) => tab.record(answers[0]));
+    await runAndKill(
+      device,
+      (tab) => tab.record(answers[1]),
+      (tab) =>
+        tab.autosave.apply((shown) =>
+          startExam({ ...shown, settings: { ...shown.settings, newPerDay: 7 } }, exam, aBank(2)),
+        ),
+    );
+    const leftOver = [...device.files].filter(([name]) => name.startsWith('waiting-'));
+    await (await openTab(device, PHONE)).autosave.keepWaitingChanges();
+    expect([leftOver.length, device.files.has(leftOver[0][0])]).toEqual([1, false]);
+
+    // As if the app had been killed before it could delete the file.
+    device.files.set(...leftOver[0]);
+    expect(await recordsOn(device, PHONE)).toMatchObject({
+      settings: { ...profile.settings, newPerDay: 7, bestStreak: 7 },
+      answers: [...profile.answers, ...answers],
+      examAttempts: [...profile.examAttempts, exam],
+    });
+  });
+
+  it('is not said to be kept if the files fail too', async () => {
+    const tab = await runAndKill((await aPhoneWithACopy()).device, (tab) => tab.record(answers[0]));
+    expect(tab.autosave.keepsWaitingChanges.value).toBe(true);
+    tab.faults.follow(() => 'reject');
+    await tab.record(answers[1]);
+    await tab.autosave.keepWaitingChanges();
+    expect(tab.autosave.keepsWaitingChanges.value).toBe(false);
   });
 });

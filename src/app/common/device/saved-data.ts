@@ -177,10 +177,12 @@ export class SavedData {
 
     let profile = repair(stored);
     this.isCopyUnread = false;
-    if (this.copy && keys.length > 0 && (profile.losses || COPY_UNREAD_KEY in stored)) {
+    // Every write leaves revisions, so a store without them may have lost more than it can tell.
+    const mayHaveGaps = profile.losses || COPY_UNREAD_KEY in stored || revisionsIn(stored).length === 0;
+    if (keys.length > 0 && mayHaveGaps) {
       const copy = await this.readCopy().catch(() => undefined);
-      if (copy) profile = repair(stored, copy);
-      else this.isCopyUnread = true;
+      this.isCopyUnread = !copy;
+      if (copy && Object.keys(copy).length > 0) profile = repair(stored, copy);
     }
     this.hasDamagedPage = false;
     this.revisions = revisionsIn(stored);

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { aBank, anAnswer } from '../../../testing/builders';
 import { figuresOf } from '../../../testing/figures';
 import { aStudiedProfile, storedValuesOf } from '../../../testing/history';
-import { Device } from '../../../testing/memory-storage';
+import { Device } from '../../../testing/device';
 import { openTab, recordsOf, recordsOn } from '../../../testing/tab';
 import { backupFileName, MAX_BACKUP_MB, readBackup, restoredProfile, writeBackup } from './backup';
 import { indexBank } from '../bank';
@@ -15,7 +15,7 @@ import { FORMAT_VERSION } from './records';
 
 const NOW = new Date('2027-01-05T10:00');
 const bank = aBank(20, 10);
-const GOOD = readFileSync('src/testing/fixtures/backup-1.json', 'utf8');
+const GOOD = readFileSync('src/testing/fixtures/backup-2.json', 'utf8');
 const read = (...parts) => readBackup(new Blob(parts));
 const indented = (text, indent) => JSON.stringify(JSON.parse(text), null, indent);
 
@@ -34,12 +34,12 @@ describe('a backup', () => {
   it('brings back every record and figure after a reset, archived answers included', async () => {
     const profile = aStudiedProfile(bank, { answers: 700, now: NOW, settings: { examDate: '2027-02-01' } });
     const device = new Device(storedValuesOf(profile));
-    const { autosave } = await openTab(device);
+    const { autosave, replace } = await openTab(device);
     const file = writeBackup(await autosave.records(), NOW);
     await autosave.replace(resetProgress);
 
     const { backup } = await read(file);
-    expect(await autosave.replace(() => restoredProfile(backup))).toBe(true);
+    expect(await replace(() => restoredProfile(backup))).toBe(true);
     expect(await recordsOn(device)).toEqual(recordsOf(profile));
     expect(figuresOf((await openTab(device)).profile, bank, NOW)).toEqual(figuresOf(profile, bank, NOW));
   });
@@ -176,7 +176,7 @@ describe('the importer, fed damaged files', () => {
         if (!backup) return;
 
         const device = new Device();
-        expect(await (await openTab(device)).autosave.replace(() => restoredProfile(backup))).toBe(true);
+        expect(await (await openTab(device)).replace(() => restoredProfile(backup))).toBe(true);
         const tab = await openTab(device);
         expectSoundFigures(tab.profile);
         await tab.autosave.apply((profile) => gradeExam(profile, runningExam(profile)?.id ?? 'none', bank, NOW));

@@ -68,7 +68,7 @@ export function repair(stored: StoredValues, copy: StoredValues = {}): Profile {
   // Whoever has data to repair is not new, and is not asked to start again.
   const usual = { ...DEFAULT_SETTINGS, onboardingDone: true };
   const settings = salvageFields(Settings, [found.settings, spare.settings], usual);
-  const neverHadSettings = formatOf(stored) === 0 && stored['settings'] === undefined;
+  const neverHadSettings = formatOf(stored) === 0 && !stored['settings'] && !stored['revisions'];
 
   const unseen = v.is(Losses, stored['losses']) ? stored['losses'] : NO_LOSSES;
   const losses: Losses = {
