@@ -16,6 +16,7 @@ function examStartingWithLongest() {
   const others = bank.questions.filter((question) => question !== longest).slice(0, 19);
   return createAttempt(
     'exam',
+    'specific',
     [longest, ...others].map(({ id }) => id),
     new Date('2027-01-05T09:59'),
   );

@@ -25,7 +25,10 @@ test('the three charts are drawn, and give their values in words', async ({ app,
   ];
   // An exam left blank, which must stay out of the accuracy.
   const ids = bank.questions.slice(-20).map(({ id }) => id);
-  await app.openWith({ answers, examAttempts: [createAttempt('blank', ids, new Date('2027-01-05T09:10'))] });
+  await app.openWith({
+    answers,
+    examAttempts: [createAttempt('blank', 'specific', ids, new Date('2027-01-05T09:10'))],
+  });
   await app.tap('Inicio');
   await app.tab('Progreso');
 

@@ -19,7 +19,7 @@
     <link rel="icon" href="icons/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="icons/apple-touch-icon.png" />
     <link rel="manifest" href="manifest.webmanifest" />
-    <link rel="preload" href="assets/content/questions.json" as="fetch" crossorigin />
+    <link rel="preload" href="assets/content/syllabus.json" as="fetch" crossorigin />
     <style>
       /* The first paint: Home's header and board, where the real ones will be. */
       #shell {

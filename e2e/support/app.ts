@@ -3,7 +3,7 @@ import { createAnswer } from '../../src/app/models/answer';
 import { NEW_PROFILE, recordAnswers } from '../../src/app/models/profile/profile';
 import { DEFAULT_SETTINGS } from '../../src/app/models/settings';
 import { aStudiedProfile, storedValuesOf } from '../../src/testing/history';
-import { bank } from './content';
+import { allQuestions, bank } from './content';
 import { readKeys, writeKeys } from './database';
 
 /** A file on the app's origin that runs none of its code. */
@@ -146,9 +146,9 @@ export class App {
     return readKeys(this.page);
   }
 
-  async pickExamDate(day) {
+  async pickExamDate(day, field = /^Fecha del examen/) {
     const [year, month, date] = day.split('-').map(Number);
-    await this.tap(/^Fecha del examen/);
+    await this.tap(field);
     const calendar = this.page.locator('ion-datetime.datetime-ready');
     const wanted = `.calendar-month:nth-child(2) [data-day="${date}"][data-month="${month}"][data-year="${year}"]`;
     const title = calendar.locator('.calendar-month-year-toggle');
@@ -161,9 +161,11 @@ export class App {
     await this.tap('Guardar');
   }
 
-  async onboard({ examDate, reminders = false } = {}) {
+  async onboard({ examDate, reminders = false, held = 'El B, de coche' } = {}) {
     await this.tap('Empezar');
-    if (examDate) await this.pickExamDate(examDate);
+    await this.page.getByRole('radio', { name: held, exact: true }).check();
+    await this.tap('Continuar');
+    if (examDate) await this.pickExamDate(examDate, /^Fecha del (examen|test específico)/);
     await this.tap('Continuar');
     await this.tap(reminders ? 'Activar recordatorios' : 'Ahora no');
     await expect(this.id('readiness')).toBeVisible();
@@ -173,7 +175,7 @@ export class App {
   async question() {
     const text = (await this.id('question-text').textContent()).trim();
     const shown = await this.id('option').allTextContents();
-    const alike = bank.questions.filter(
+    const alike = allQuestions.questions.filter(
       (q) => q.text === text && q.options.every((option, index) => shown[index].includes(option)),
     );
     if (alike.length < 2) return alike[0];
@@ -244,13 +246,13 @@ export class App {
       }
       return ids;
     };
-    const ids = await this.page.evaluate(run, [JSON.stringify(bank.questions), results]);
-    return ids.map((id) => bank.byId.get(id));
+    const ids = await this.page.evaluate(run, [JSON.stringify(allQuestions.questions), results]);
+    return ids.map((id) => allQuestions.byId.get(id));
   }
 
   /** From Home. */
-  async startExam() {
-    await this.tap(this.id('start-exam'));
+  async startExam(testId = 'start-exam') {
+    await this.tap(this.id(testId));
     await this.expectScreen('Simulacro');
   }
 

@@ -1,10 +1,20 @@
 import { readFileSync } from 'node:fs';
-import { indexBank } from '../../src/app/models/bank';
+import { indexBank, joinBanks } from '../../src/app/models/bank';
+import { placed } from '../../src/app/models/question';
+import { unpackSyllabus } from '../../src/app/models/syllabus';
 
 /** The built app under test. */
 export const WWW = process.env.WWW ?? 'www';
 
 const built = (name) => JSON.parse(readFileSync(`${WWW}/assets/content/${name}.json`, 'utf8'));
 
-export const bank = indexBank(built('questions'));
+const syllabusOf = (test, questions) => ({ ...unpackSyllabus(test, built('syllabus')[test]), ...indexBank(questions) });
+
+/** Each test's syllabus, with the text of its questions. */
+export const bank = syllabusOf('specific', built('questions'));
+export const commonBank = syllabusOf('common', [
+  ...placed(bank.byId, built('common/shared')),
+  ...built('common/questions'),
+]);
+export const allQuestions = joinBanks([bank, commonBank]);
 export const topics = built('topics');

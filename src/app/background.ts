@@ -1,4 +1,4 @@
-import type { Injector } from '@angular/core';
+import { effect, type Injector, untracked } from '@angular/core';
 import { ExamRunner } from './common/state/exam-runner';
 import { Figures } from './common/state/figures';
 import { OfflineReadiness } from './common/state/offline-readiness';
@@ -15,12 +15,14 @@ const PAUSE_MS = 100;
 async function warmUp(injector: Injector): Promise<void> {
   const content = injector.get(QuestionBank);
   const steps: (() => unknown)[] = [
-    (): unknown => Promise.all([content.loadTopics(), import('./screens/practice/practice-routes')]),
+    (): unknown => Promise.all([content.loadQuestions(), import('./screens/practice/practice-routes')]),
     (): unknown => import('./screens/exam/exam-page'),
-    (): unknown => import('./screens/theory/topic-page'),
+    (): unknown => Promise.all([content.loadLessons(), import('./screens/theory/topic-page')]),
     // The first parse compiles the parser's many patterns, and the first date loads the locale.
     async (): Promise<unknown> =>
-      (await import('./screens/theory/lesson-blocks')).lessonBlocks(content.topics()[0]?.lessonMarkdown ?? ''),
+      (await import('./screens/theory/lesson-blocks')).lessonBlocks(
+        content.lessons('specific')[0]?.lessonMarkdown ?? '',
+      ),
     (): unknown => weekdayDate(injector.get(Figures).today()),
     (): unknown => import('./screens/exam/result-page'),
   ];
@@ -30,8 +32,21 @@ async function warmUp(injector: Injector): Promise<void> {
   }
 }
 
+/** The plan's first suggestion becomes the learner's own minutes, so that they never change overnight. */
+function keepSuggestedMinutes(injector: Injector): void {
+  const [store, figures] = [injector.get(Store), injector.get(Figures)];
+  effect(
+    () => {
+      const plan = store.settings().minutesPerDay === null && store.isComplete() && figures.plan();
+      if (plan) untracked(() => store.changeSettings({ minutesPerDay: plan.minutesPerDay }));
+    },
+    { injector },
+  );
+}
+
 /** Starts what the first screen did not need. */
 export function startBackgroundWork(injector: Injector): void {
+  keepSuggestedMinutes(injector);
   injector.get(Reminders).whenTapped((kind) => {
     if (injector.get(ExamRunner).attempt()) return;
     const plan = injector.get(Figures).plan();

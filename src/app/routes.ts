@@ -1,9 +1,16 @@
 import { inject } from '@angular/core';
-import { type CanActivateFn, Router, type Routes } from '@angular/router';
+import {
+  type ActivatedRouteSnapshot,
+  type CanActivateFn,
+  type ResolveData,
+  Router,
+  type Routes,
+} from '@angular/router';
 import { ExamRunner } from './common/state/exam-runner';
 import { QuestionBank } from './common/state/question-bank';
 import { Store } from './common/state/store';
 import { HOME } from './common/ui/navigation';
+import { type ExamAttempt, isRunning } from './models/exam';
 import { HomePage } from './screens/home/home-page';
 import { StartUp } from './start-up';
 import { Tabs } from './tabs';
@@ -21,7 +28,29 @@ const unless =
 
 const onceLoaded: CanActivateFn = (_, { url }) => inject(StartUp).admit(url);
 
-const withTopics = { topics: (): Promise<void> => inject(QuestionBank).loadTopics() };
+const withQuestions = { questions: (): Promise<void> => inject(QuestionBank).loadQuestions() };
+const withLessons = { lessons: (): Promise<void> => inject(QuestionBank).loadLessons() };
+
+const attemptWith = (id: string | null): ExamAttempt | undefined =>
+  inject(Store)
+    .profile()
+    .examAttempts.findLast((attempt) => (id ? attempt.id === id : isRunning(attempt)));
+
+/** The questions of the exam that the URL names, or else of the running one. */
+const withExamQuestions: ResolveData = {
+  questions: ({ paramMap }: ActivatedRouteSnapshot): Promise<void> =>
+    inject(QuestionBank).loadQuestions([attemptWith(paramMap.get('id'))?.test ?? 'specific']),
+};
+
+/** The one way to start a mock exam. Its time starts only once its questions have loaded. */
+const startExam: CanActivateFn = async ({ paramMap }) => {
+  const [content, exams, router] = [inject(QuestionBank), inject(ExamRunner), inject(Router)];
+  const test = content.tests().find((id) => id === paramMap.get('test'));
+  if (!test) return router.parseUrl(HOME);
+  await content.loadQuestions([test]);
+  exams.start(test);
+  return router.parseUrl('/exam');
+};
 
 const SCREENS: Routes = [
   {
@@ -29,43 +58,30 @@ const SCREENS: Routes = [
     component: Tabs,
     children: [
       { path: 'home', component: HomePage },
-      { path: 'theory', resolve: withTopics, loadComponent: () => import('./screens/theory/theory-page') },
-      { path: 'stats', resolve: withTopics, loadComponent: () => import('./screens/stats/stats-page') },
+      { path: 'theory', loadComponent: () => import('./screens/theory/theory-page') },
+      { path: 'stats', loadComponent: () => import('./screens/stats/stats-page') },
       { path: '**', redirectTo: 'home' },
     ],
   },
   {
     path: 'topic/:id',
-    canActivate: [
-      unless(
-        (id) =>
-          !inject(QuestionBank)
-            .bank()
-            .byTopic.has(id ?? ''),
-        '/tabs/theory',
-      ),
-    ],
-    resolve: withTopics,
+    canActivate: [unless((id) => !inject(QuestionBank).topic(id), '/tabs/theory')],
+    resolve: withLessons,
     loadComponent: () => import('./screens/theory/topic-page'),
   },
   { path: 'plan', loadComponent: () => import('./screens/plan/plan-page') },
-  { path: 'practice', resolve: withTopics, loadChildren: () => import('./screens/practice/practice-routes') },
+  { path: 'practice', resolve: withQuestions, loadChildren: () => import('./screens/practice/practice-routes') },
+  { path: 'start-exam/:test', canActivate: [startExam], children: [] },
   {
     path: 'exam',
     canActivate: [unless(() => !inject(ExamRunner).attempt(), HOME)],
+    resolve: withExamQuestions,
     loadComponent: () => import('./screens/exam/exam-page'),
   },
   {
     path: 'result/:id',
-    canActivate: [
-      unless(
-        (id) =>
-          !inject(Store)
-            .profile()
-            .examAttempts.some((attempt) => attempt.id === id && attempt.state !== 'running'),
-        HOME,
-      ),
-    ],
+    canActivate: [unless((id) => (attemptWith(id)?.state ?? 'running') === 'running', HOME)],
+    resolve: withExamQuestions,
     loadComponent: () => import('./screens/exam/result-page'),
   },
   { path: 'settings', loadComponent: () => import('./screens/settings/settings-page') },

@@ -93,6 +93,50 @@
   }
 }
 
+/* With the largest text, a switch's label needs its icon's room. */
+[role='switch'] {
+  container-type: inline-size;
+
+  @container (width < 12em) {
+    app-icon {
+      display: none;
+    }
+  }
+}
+
+/* The knob of a row with role="switch". */
+.switch {
+  width: 50px;
+  height: 28px;
+  flex: none;
+  padding: 3px;
+  border: 2px solid var(--muted);
+  transform: skewX(-10deg);
+}
+
+.switch::before {
+  display: block;
+  width: 18px;
+  height: 100%;
+  background: var(--muted);
+  content: '';
+  transition: translate 120ms;
+}
+
+[aria-checked='true'] .switch {
+  border-color: var(--on-lime);
+  background: var(--lime);
+}
+
+[aria-checked='true'] .switch::before {
+  background: var(--on-lime);
+  translate: 22px;
+}
+
+:disabled .switch {
+  opacity: 0.4;
+}
+
 ion-alert {
   --max-width: min(360px, 100vw - 32px);
 

@@ -1,27 +1,49 @@
 import { createAnswer } from '../app/models/answer';
 import { indexBank } from '../app/models/bank';
 import { NEW_PROFILE, recordAnswers } from '../app/models/profile/profile';
+import { fingerprint } from '../app/models/question';
+import { TESTS } from '../app/models/theory-test';
 
-export const aQuestion = (id, overrides = {}) => ({
-  id,
-  topicId: 'topic-0',
-  text: `¿${id}?`,
-  options: ['Sí.', 'No.', 'A veces.'],
-  correctIndex: 0,
-  explanation: 'Porque sí.',
-  sources: [],
-  imageAsset: null,
-  imageAlt: null,
-  lessonSection: 'Uno',
-  frequent: false,
-  ...overrides,
-});
+const withKey = (question) => ({ ...question, key: fingerprint(question.options[question.correctIndex]) });
 
-/** A bank with topics of these sizes. Its questions are q0, q1… and the first option is always right. */
+export const aQuestion = (id, overrides = {}) =>
+  withKey({
+    id,
+    topicId: 'topic-0',
+    text: `¿${id}?`,
+    options: ['Sí.', 'No.', 'A veces.'],
+    correctIndex: 0,
+    explanation: 'Porque sí.',
+    sources: [],
+    imageAsset: null,
+    imageAlt: null,
+    lessonSection: 'Uno',
+    frequent: false,
+    ...overrides,
+  });
+
+/** A test's syllabus, with whatever text these questions have. */
+export function aSyllabus(questions, test = 'specific') {
+  const bank = indexBank(questions);
+  const topics = [...bank.byTopic.keys()].map((id, index) => ({ id, title: id, order: index + 1 }));
+  return { ...bank, test: TESTS[test], topics };
+}
+
+/** The specific test, with topics of these sizes. Its questions are q0, q1… and the first option is always right. */
 export function aBank(...sizes) {
   const topicIds = sizes.flatMap((size, topic) => Array(size).fill(`topic-${topic}`));
-  return indexBank(topicIds.map((topicId, index) => aQuestion(`q${index}`, { topicId })));
+  return aSyllabus(topicIds.map((topicId, index) => aQuestion(`q${index}`, { topicId })));
 }
+
+/** The common test, with `own` questions c-0, c-1… in one topic, and the `shared` ones in another. */
+export const aCommonBank = (own, shared = []) =>
+  aSyllabus(
+    [
+      ...Array.from({ length: own }, (_, index) => aQuestion(`c-${index}`, { topicId: 'own' })),
+      ...shared.map((question) => ({ ...question, topicId: 'shared' })),
+    ],
+    'common',
+  );
 
 let serial = 0;
 

@@ -1,40 +1,54 @@
+import '@angular/compiler';
+import { computed, createEnvironmentInjector, Injector, signal } from '@angular/core';
+import { NEVER } from 'rxjs';
+import { Clock } from '../app/common/device/clock';
+import { Figures } from '../app/common/state/figures';
+import { PassOutlook } from '../app/common/state/pass-outlook';
+import { QuestionBank } from '../app/common/state/question-bank';
+import { Store } from '../app/common/state/store';
 import { accuracyByDay } from '../app/models/accuracy';
-import { deckOf, dueCards } from '../app/models/card-state';
 import { countdown } from '../app/models/countdown';
-import { newAllowance } from '../app/models/day-totals';
 import { blankCount, missedIds, timeUsedMs } from '../app/models/exam';
 import { forecast } from '../app/models/forecast';
-import { estimatePass } from '../app/models/estimate/pass-estimate';
-import { standing } from '../app/models/readiness';
 import { planReminders } from '../app/models/reminder-plan';
-import { streak } from '../app/models/streak';
-import { studyDay } from '../app/models/study-day';
-import { todaysPlan } from '../app/models/plan/study-plan';
 
-/** Every figure that the screens work out from a profile. */
+/** The app's own `Figures` and `PassOutlook`, over this profile and these syllabuses, with the clock stopped `at`. */
+export function wiredFigures(profile, syllabuses, at) {
+  const syllabus = (id) => syllabuses.find(({ test }) => test.id === id);
+  const injector = createEnvironmentInjector(
+    [
+      { provide: Clock, useValue: { minutes: NEVER, now: () => new Date(at) } },
+      { provide: Store, useValue: { profile: signal(profile), settings: computed(() => profile.settings) } },
+      { provide: QuestionBank, useValue: { syllabuses: signal(syllabuses), syllabus } },
+      Figures,
+      PassOutlook,
+    ],
+    Injector.NULL,
+  );
+  return { figures: injector.get(Figures), outlook: injector.get(PassOutlook) };
+}
+
+/** Every figure that the screens show to someone who sits the specific test. */
 export function figuresOf(profile, bank, at) {
-  const now = new Date(at);
-  const today = studyDay(now);
-  const { settings, totals } = profile;
-  const deck = deckOf(profile.cardStates, bank);
-  const unseen = bank.questions.length - deck.size;
+  const { figures, outlook } = wiredFigures(profile, [bank], at);
+  const overall = figures.overall();
   return {
-    ...standing(bank.questions, deck),
-    unseen,
-    due: dueCards(deck, now).length,
-    allowance: newAllowance(totals.days, today, settings.newPerDay, unseen),
-    streak: streak(totals.days, now),
-    countdown: countdown(settings.examDate, now),
-    forecast: forecast(deck, today),
-    accuracy: accuracyByDay(totals.days, today),
-    reminders: planReminders(settings, deck, unseen, now),
+    ...overall,
+    unseen: overall.total - overall.seen,
+    due: figures.smartWork().reviews,
+    allowance: figures.smartWork().fresh,
+    streak: figures.streak(),
+    countdown: countdown(figures.sittings()[0].date, figures.now()),
+    forecast: forecast(figures.deck(), figures.today(), outlook.outline()),
+    accuracy: accuracyByDay(figures.days(), figures.today()),
+    reminders: planReminders(figures.planInput()),
     exams: profile.examAttempts.map((attempt) => ({
       score: attempt.score,
       missed: missedIds(attempt).length,
       blanks: blankCount(attempt),
       timeUsedMs: timeUsedMs(attempt),
     })),
-    plan: todaysPlan({ bank, deck, profile, now }),
-    estimate: estimatePass({ bank, deck, profile, now }),
+    plan: figures.plan(),
+    estimate: outlook.estimates.specific(),
   };
 }

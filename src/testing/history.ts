@@ -1,12 +1,12 @@
 import { createAnswer } from '../app/models/answer';
-import type { Bank } from '../app/models/bank';
 import { choose, createAttempt } from '../app/models/exam';
 import { drawExam } from '../app/models/exam-draw';
 import { gradeExam, NEW_PROFILE, type Profile, recordAnswers, startExam } from '../app/models/profile/profile';
-import type { OptionIndex, Question } from '../app/models/question';
+import type { OptionIndex, QuestionEntry } from '../app/models/question';
 import { pickOne } from '../app/models/random';
 import type { Settings } from '../app/models/settings';
 import { archived, headValues, type StoredValues } from '../app/models/profile/stored-format';
+import type { Syllabus } from '../app/models/syllabus';
 import { seeded } from './seeded';
 
 const DAY_MS = 86_400_000;
@@ -23,9 +23,13 @@ interface Past {
  * An onboarded learner who gave about `answers` answers, four in five right, over the days before `now`.
  * Each day that has room for one ends with a mock exam.
  */
-export function aStudiedProfile(bank: Bank, { answers, now, perDay = 100, settings = {}, seed = 1 }: Past): Profile {
+export function aStudiedProfile(
+  bank: Syllabus,
+  { answers, now, perDay = 100, settings = {}, seed = 1 }: Past,
+): Profile {
   const random = seeded(seed);
-  const pick = ({ correctIndex }: Question) => (random() < 0.8 ? correctIndex : (correctIndex + 1) % 3) as OptionIndex;
+  const pick = ({ correctIndex }: QuestionEntry) =>
+    (random() < 0.8 ? correctIndex : (correctIndex + 1) % 3) as OptionIndex;
   const days = Math.ceil(answers / perDay);
   let profile = { ...NEW_PROFILE, settings: { ...NEW_PROFILE.settings, onboardingDone: true, ...settings } };
 
@@ -35,19 +39,24 @@ export function aStudiedProfile(bank: Bank, { answers, now, perDay = 100, settin
     const count = Math.min(perDay, answers - day * perDay);
     const sitsExam = count >= 40;
     const practice = Array.from({ length: sitsExam ? count - 20 : count }, (_, index) => {
-      const question = pickOne(bank.questions, random) as Question;
+      const question = pickOne(bank.questions, random) as QuestionEntry;
       return createAnswer(question, pick(question), { id: `a${day}-${index}`, mode: 'endless', at: later() });
     });
     profile = recordAnswers(profile, practice);
     if (!sitsExam) continue;
 
-    const ids = drawExam(bank, random);
-    const blank = createAttempt(`e${day}`, ids, later());
+    const ids = drawExam(bank, profile.examAttempts, random);
+    const blank = createAttempt(`e${day}`, bank.test.id, ids, later());
     const attempt = ids.reduce(
-      (sat, id, position) => choose(sat, position, pick(bank.byId.get(id) as Question), later()),
+      (sat, id, position) => choose(sat, position, pick(bank.byId.get(id) as QuestionEntry), later()),
       blank,
     );
-    profile = gradeExam(startExam(profile, attempt, bank), attempt.id, bank, later());
+    profile = gradeExam(
+      startExam(profile, attempt, () => bank),
+      attempt.id,
+      bank,
+      later(),
+    );
   }
   return profile;
 }

@@ -1,15 +1,13 @@
-import { deckOf } from '../app/models/card-state';
-import { NEW_PROFILE, recordAnswers } from '../app/models/profile/profile';
+import { choose, createAttempt } from '../app/models/exam';
+import { drawExam } from '../app/models/exam-draw';
+import { gradeExam, NEW_PROFILE, recordAnswers, startExam } from '../app/models/profile/profile';
+import { seeded } from './seeded';
 import { anAnswer } from './builders';
 
 export const aLearner = (settings = {}) => ({ ...NEW_PROFILE, settings: { ...NEW_PROFILE.settings, ...settings } });
 
-export const planInput = (bank, profile, now) => ({
-  bank,
-  deck: deckOf(profile.cardStates, bank),
-  profile,
-  now: new Date(now),
-});
+/** `banks` is one syllabus, or both. */
+export const planInput = (banks, profile, now) => ({ syllabuses: [banks].flat(), profile, now: new Date(now) });
 
 /** Answers the questions in one sitting that begins at `from`. */
 export function afterSitting(profile, questions, from, { isRight = (_question, _index) => true, seconds = 15 } = {}) {
@@ -17,5 +15,19 @@ export function afterSitting(profile, questions, from, { isRight = (_question, _
   return recordAnswers(
     profile,
     questions.map((question, index) => anAnswer(question.id, isRight(question, index), start + index * seconds * 1000)),
+  );
+}
+
+/** Sits a mock exam of this syllabus's test, gets the first `right` questions right and leaves the rest blank. */
+export function afterExam(profile, syllabus, when, right = syllabus.test.questions) {
+  const at = new Date(when);
+  const ids = drawExam(syllabus, profile.examAttempts, seeded(1));
+  let attempt = createAttempt(`exam-${profile.examAttempts.length}`, syllabus.test.id, ids, at);
+  for (let position = 0; position < right; position++) attempt = choose(attempt, position, 0, at);
+  return gradeExam(
+    startExam(profile, attempt, () => syllabus),
+    attempt.id,
+    syllabus,
+    at,
   );
 }

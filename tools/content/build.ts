@@ -3,9 +3,10 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Placement } from '../../src/app/models/question';
+import { type PackedTopic, packTopic } from '../../src/app/models/syllabus';
 import { drawingBuilder } from './drawings';
 import { checkOptionOrder, OPTION_ORDER_FILE, recordedOptionOrder } from './option-order';
-import { questionsAsked, questionsWritten, readContent, topicsOf } from './read-content';
+import { questionsAsked, questionsWritten, readContent, topicsOf, type TopicSource } from './read-content';
 import { pictureAsset } from './schema';
 
 const { out } = parseArgs({ options: { out: { type: 'string', default: 'src/assets/content' } } }).values;
@@ -15,7 +16,10 @@ const questions = questionsWritten(topics);
 writeFileSync(OPTION_ORDER_FILE, checkOptionOrder(recordedOptionOrder(), questions));
 
 const [specific, common] = [topicsOf(content, 'specific'), topicsOf(content, 'common')];
+const packed = (sources: readonly TopicSource[]): PackedTopic[] =>
+  sources.map((source) => packTopic(source.topic, questionsAsked([source])));
 const data = {
+  'syllabus.json': { specific: packed(specific), common: packed(common) },
   'questions.json': questionsWritten(specific),
   'topics.json': specific.map(({ topic }) => topic),
   'common/questions.json': questionsWritten(common),

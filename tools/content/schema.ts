@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { OptionIndex, Question } from '../../src/app/models/question';
+import { fingerprint, type OptionIndex, type Question } from '../../src/app/models/question';
 import { SOURCE_PATTERN } from '../../src/app/models/source';
 
 const text = (min: number, max: number): v.GenericSchema<string> =>
@@ -62,6 +62,7 @@ export function toQuestion(written: WrittenQuestion, topicId: string): Question 
     text: written.text,
     options: [wording(a), wording(b), wording(c)],
     correctIndex: written.options.findIndex((option) => 'right' in option) as OptionIndex,
+    key: fingerprint(written.options.flatMap((option) => ('right' in option ? option.right : [])).join()),
     explanation: written.explanation,
     sources: written.sources,
     imageAsset: written.picture ? pictureAsset(written.picture.name) : null,

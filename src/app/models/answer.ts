@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { Count, Day, Instant } from './day';
-import { keyOf, type OptionIndex, type Question } from './question';
+import type { OptionIndex, QuestionEntry } from './question';
 import { studyDay, utcOffsetAt } from './study-day';
 
 /** Ids are used as keys of plain objects, so they may not be the name of something that every object has. */
@@ -21,7 +21,7 @@ export const Answer = v.object({
   examId: v.nullable(v.string()),
   answeredAt: Instant,
   studyDay: Day,
-  /** The question's `keyOf` at the time. */
+  /** The question's `key` at the time. */
   key: v.optional(Count),
   /** Where the learner was, in minutes ahead of UTC, so that travelling does not break a streak. */
   utcOffset: v.optional(v.pipe(v.number(), v.minValue(-1440), v.maxValue(1440))),
@@ -36,7 +36,7 @@ export interface AnswerContext {
   readonly examId?: string;
 }
 
-export function createAnswer(question: Question, chosenIndex: OptionIndex | null, context: AnswerContext): Answer {
+export function createAnswer(question: QuestionEntry, chosenIndex: OptionIndex | null, context: AnswerContext): Answer {
   return {
     id: context.id,
     questionId: question.id,
@@ -46,7 +46,7 @@ export function createAnswer(question: Question, chosenIndex: OptionIndex | null
     examId: context.examId ?? null,
     answeredAt: context.at.toISOString(),
     studyDay: studyDay(context.at),
-    key: keyOf(question),
+    key: question.key,
     utcOffset: utcOffsetAt(context.at),
   };
 }

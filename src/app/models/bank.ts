@@ -1,21 +1,29 @@
-import type { Question } from './question';
+import { groupedBy } from './ordering';
+import type { Question, QuestionEntry } from './question';
 
-/** The bundled questions, indexed. */
-export interface Bank {
-  readonly questions: readonly Question[];
-  readonly byId: ReadonlyMap<string, Question>;
-  readonly byTopic: ReadonlyMap<string, readonly Question[]>;
+/** Questions, indexed. The rules need only their entries, and the screens their text too. */
+export interface Bank<Q extends QuestionEntry = QuestionEntry> {
+  readonly questions: readonly Q[];
+  readonly byId: ReadonlyMap<string, Q>;
+  readonly byTopic: ReadonlyMap<string, readonly Q[]>;
 }
 
-export const bankWithout = (bank: Bank, ids: readonly string[]): Bank =>
-  indexBank(bank.questions.filter(({ id }) => !ids.includes(id)));
+export type WordedBank = Bank<Question>;
 
-export function indexBank(questions: readonly Question[]): Bank {
-  const byTopic = new Map<string, Question[]>();
-  for (const question of questions) {
-    const topic = byTopic.get(question.topicId) ?? [];
-    byTopic.set(question.topicId, topic);
-    topic.push(question);
-  }
-  return { questions, byId: new Map(questions.map((question) => [question.id, question])), byTopic };
+/** A question listed twice is in both of its topics, and otherwise counts once, in the place that it was given first. */
+export function indexBank<Q extends QuestionEntry>(listed: readonly Q[]): Bank<Q> {
+  const byId = new Map<string, Q>();
+  for (const question of listed) if (!byId.has(question.id)) byId.set(question.id, question);
+  return { questions: [...byId.values()], byId, byTopic: groupedBy(listed, ({ topicId }) => topicId) };
 }
+
+const listingOf = <Q extends QuestionEntry>({ byTopic }: Bank<Q>): Q[] => [...byTopic.values()].flat();
+
+/** The questions of several tests together. One that they share is learnt once. */
+export function joinBanks<Q extends QuestionEntry>(banks: readonly Bank<Q>[]): Bank<Q> {
+  const [first, ...others] = banks;
+  return first && !others.length ? first : indexBank(banks.flatMap(listingOf));
+}
+
+export const bankWithout = <Q extends QuestionEntry>(bank: Bank<Q>, ids: readonly string[]): Bank<Q> =>
+  ids.length ? indexBank(listingOf(bank).filter(({ id }) => !ids.includes(id))) : bank;

@@ -2,7 +2,6 @@ import * as v from 'valibot';
 import { type Answer, Id, isBlank } from './answer';
 import type { Bank } from './bank';
 import { Count, dayAfter, Instant } from './day';
-import { keyOf } from './question';
 import { startOfStudyDay, studyDay } from './study-day';
 import { daysAhead, isMisdated } from './wrong-clock';
 
@@ -20,7 +19,7 @@ export const CardState = v.object({
   lapses: Count,
   lastResult: v.picklist(['correct', 'wrong']),
   lastAnsweredAt: Instant,
-  /** The question's `keyOf` when it was last answered. */
+  /** The question's `key` when it was last answered. */
   key: v.optional(Count),
 });
 export type CardState = Readonly<v.InferOutput<typeof CardState>>;
@@ -84,7 +83,7 @@ export function deckOf(cards: CardStates, bank: Bank): Deck {
   const deck = new Map<string, CardState>();
   for (const question of bank.questions) {
     const card = cards[question.id];
-    if (card) deck.set(question.id, forKey(card, keyOf(question)));
+    if (card) deck.set(question.id, forKey(card, question.key));
   }
   return deck;
 }

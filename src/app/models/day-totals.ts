@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { type Answer, isBlank } from './answer';
 import { Count, Day } from './day';
 
-/** One study day of the answer log, added up. A day of blanks only is present, with nothing counted. */
+/** One study day of the answer log, added up. A day of blanks only is not a study day. */
 const DayTotal = v.object({
   answered: Count,
   correct: Count,
@@ -22,6 +22,7 @@ export function addToDays(days: DayTotals, answers: readonly Answer[], seenBefor
   const next = { ...days };
   const seenNow = new Set<string>();
   for (const answer of answers) {
+    if (isBlank(answer)) continue;
     const { questionId, studyDay, utcOffset } = answer;
     const day = (next[studyDay] ??= {
       answered: 0,
@@ -30,7 +31,6 @@ export function addToDays(days: DayTotals, answers: readonly Answer[], seenBefor
       startedAt: Date.parse(answer.answeredAt),
       utcOffset,
     });
-    if (isBlank(answer)) continue;
     next[studyDay] = {
       ...day,
       answered: day.answered + 1,

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
-import { aBank } from '../../testing/builders';
+import { afterExam, aLearner } from '../../testing/plan-builders';
+import { aCommonBank, aBank } from '../../testing/builders';
 import { indexBank } from './bank';
 import {
   blankCount,
@@ -20,7 +21,7 @@ const MINUTE = 60_000;
 const bank = aBank(20);
 const ids = bank.questions.map(({ id }) => id);
 const at = (time) => new Date(`2027-01-05T${time}`);
-const started = createAttempt('e', ids, at('10:00'));
+const started = createAttempt('e', 'specific', ids, at('10:00'));
 /** Option 0 is right, and null leaves a blank. */
 const withChoices = (options) =>
   options.reduce(
@@ -41,7 +42,9 @@ describe('the timer', () => {
   });
 
   it.each(['2027-03-28T01:50+01:00', '2027-10-31T02:50+02:00'])('gives 20 real minutes from %s', (start) => {
-    expect(Date.parse(createAttempt('e', ids, new Date(start)).deadlineAt) - Date.parse(start)).toBe(20 * MINUTE);
+    expect(Date.parse(createAttempt('e', 'specific', ids, new Date(start)).deadlineAt) - Date.parse(start)).toBe(
+      20 * MINUTE,
+    );
   });
 
   it('adds no time when the clock is set back', () => {
@@ -91,7 +94,7 @@ describe('grading', () => {
   });
 
   it('dates a blank at the start and a choice when it was made, however late the grading', () => {
-    const attempt = choose(createAttempt('e', ids, at('03:50')), 0, 0, at('04:05'));
+    const attempt = choose(createAttempt('e', 'specific', ids, at('03:50')), 0, 0, at('04:05'));
     const [chosen, blank] = grade(attempt, bank, new Date('2027-01-09T12:00')).answers;
     expect(chosen).toMatchObject({ mode: 'exam', examId: 'e', studyDay: '2027-01-05' });
     expect(blank).toMatchObject({ chosenIndex: null, correct: false, studyDay: '2027-01-04' });
@@ -117,5 +120,20 @@ describe('grading', () => {
         expect(v.is(ExamAttempt, attempt)).toBe(true);
       }),
     );
+  });
+});
+
+describe('the common test', () => {
+  it.each([
+    [27, true],
+    [26, false],
+  ])('with %i of 30 passes: %s, in an attempt that can be stored', (right, passed) => {
+    const [attempt] = afterExam(aLearner(), aCommonBank(60), at('10:00'), right).examAttempts;
+    expect(attempt).toMatchObject({ test: 'common', score: right, passed, deadlineAt: at('10:30').toISOString() });
+    expect([v.is(ExamAttempt, attempt), v.is(ExamAttempt, { ...attempt, test: 'specific' })]).toEqual([true, false]);
+  });
+
+  it('left with no answers earns no study day', () => {
+    expect(afterExam(aLearner(), aCommonBank(60), at('10:00'), 0).totals.days).toEqual({});
   });
 });

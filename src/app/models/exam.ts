@@ -3,18 +3,17 @@ import { type Answer, Choice, createAnswer, Id } from './answer';
 import type { Bank } from './bank';
 import { Count, Instant } from './day';
 import type { OptionIndex, Question } from './question';
-
-export const EXAM = { questions: 20, minutes: 20, passMark: 18 } as const;
-const DURATION_MS = EXAM.minutes * 60_000;
+import { TEST_IDS, TESTS, type TestId } from './theory-test';
 
 const AttemptFields = v.object({
   id: v.string(),
-  questionIds: v.pipe(v.array(Id), v.nonEmpty(), v.maxLength(EXAM.questions)),
+  test: v.picklist(TEST_IDS),
+  questionIds: v.pipe(v.array(Id), v.nonEmpty()),
   startedAt: Instant,
   deadlineAt: Instant,
   submittedAt: v.nullable(Instant),
   state: v.picklist(['running', 'submitted', 'expired']),
-  score: v.pipe(Count, v.maxValue(EXAM.questions)),
+  score: Count,
   passed: v.boolean(),
   /** By position, like `marks` and `chosenAt`. */
   choices: v.array(Choice),
@@ -29,6 +28,7 @@ const AttemptFields = v.object({
 });
 export const ExamAttempt = v.pipe(
   AttemptFields,
+  v.check(({ test, questionIds, score }) => Math.max(questionIds.length, score) <= TESTS[test].questions),
   v.check(({ questionIds, choices, marks, chosenAt }) =>
     [choices, marks, chosenAt].every((row) => !row || row.length === questionIds.length),
   ),
@@ -37,12 +37,15 @@ export type ExamAttempt = Readonly<v.InferOutput<typeof ExamAttempt>>;
 
 export const isRunning = (attempt: ExamAttempt): boolean => attempt.state === 'running';
 
-export function createAttempt(id: string, questionIds: string[], now: Date): ExamAttempt {
+const durationMs = (test: TestId): number => TESTS[test].minutes * 60_000;
+
+export function createAttempt(id: string, test: TestId, questionIds: string[], now: Date): ExamAttempt {
   return {
     id,
+    test,
     questionIds,
     startedAt: now.toISOString(),
-    deadlineAt: new Date(now.getTime() + DURATION_MS).toISOString(),
+    deadlineAt: new Date(now.getTime() + durationMs(test)).toISOString(),
     submittedAt: null,
     state: 'running',
     score: 0,
@@ -54,11 +57,11 @@ export function createAttempt(id: string, questionIds: string[], now: Date): Exa
 }
 
 export function remainingMs(attempt: ExamAttempt, now: Date): number {
-  return Math.min(DURATION_MS, Math.max(0, Date.parse(attempt.deadlineAt) - now.getTime()));
+  return Math.min(durationMs(attempt.test), Math.max(0, Date.parse(attempt.deadlineAt) - now.getTime()));
 }
 
 export function timeUsedMs(attempt: ExamAttempt): number {
-  return DURATION_MS - remainingMs(attempt, new Date(attempt.submittedAt ?? attempt.deadlineAt));
+  return durationMs(attempt.test) - remainingMs(attempt, new Date(attempt.submittedAt ?? attempt.deadlineAt));
 }
 
 /** A choice made after the deadline does not count. */
@@ -116,7 +119,7 @@ export function grade(running: ExamAttempt, bank: Bank, now: Date): { attempt: E
       state: expired ? 'expired' : 'submitted',
       submittedAt: expired ? attempt.deadlineAt : now.toISOString(),
       score,
-      passed: score >= EXAM.passMark,
+      passed: score >= TESTS[attempt.test].passMark,
       marks,
     },
     answers: answers.filter((answer) => answer !== undefined),

@@ -10,7 +10,7 @@ describe('the forecast', () => {
   it('has 14 days, the first with everything overdue, and nothing from later', () => {
     const dueDays = ['2026-11-01', '2027-01-04', '2027-01-05', '2027-01-06', '2027-01-18', '2027-01-19'];
     const deck = new Map(dueDays.map((day) => [day, { dueAt: new Date(`${day}T04:00`).toISOString() }]));
-    const bars = forecast(deck, '2027-01-05');
+    const bars = forecast(deck, '2027-01-05', null);
     expect(bars.map(({ due }) => due)).toEqual([3, 1, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 0, 1]);
     expect([bars[0].day, bars[13].day]).toEqual(['2027-01-05', '2027-01-18']);
   });

@@ -1,11 +1,16 @@
 import { type Deck, isDue } from './card-state';
 import { type Day, daysFrom } from './day';
+import type { PlanOutline } from './plan/plan-outline';
 import { startOfStudyDay, studyDay } from './study-day';
 
 export const FORECAST_DAYS = 14;
 
-/** The reviews that fall due on each of the next study days. Today's include everything overdue. */
-export function forecast(deck: Deck, today: Day): { day: Day; due: number }[] {
+/**
+ * The reviews of each of the next study days: the plan's, up to the exam, or with no plan the cards that fall due.
+ * Today's are then all that is overdue.
+ */
+export function forecast(deck: Deck, today: Day, outline: PlanOutline | null): { day: Day; due: number }[] {
+  if (outline) return outline.days.slice(0, FORECAST_DAYS).map(({ day, reviews }) => ({ day, due: reviews }));
   const counts = new Map(daysFrom(today, FORECAST_DAYS).map((day) => [day, 0]));
   const dawn = startOfStudyDay(today);
   for (const card of deck.values()) {

@@ -1,4 +1,5 @@
-import type { Bank } from './bank';
+import type { WordedBank } from './bank';
+import { introductionOrder } from './introduction-order';
 import { type CardState, type Deck, dueCards, isDue, isMistake } from './card-state';
 import type { Question } from './question';
 import { pickOne, type Random, shuffled } from './random';
@@ -10,21 +11,13 @@ const ENDLESS_GAP = 100;
 
 /** What a session knows when it picks its next question. */
 export interface Desk {
-  readonly bank: Bank;
+  readonly bank: WordedBank;
   readonly deck: Deck;
   readonly now: Date;
   /** New questions that Smart practice may still ask today. */
   readonly allowance: number;
   /** Ids of the questions answered in this session, in order. */
   readonly asked: readonly string[];
-}
-
-/** An unseen question from the topic of which the learner has seen least, which spreads them over the topics. */
-function nextUnseen({ bank, deck }: Desk, random: Random): Question | undefined {
-  const [leastSeen] = shuffled([...bank.byTopic.values()], random)
-    .map((questions) => ({ size: questions.length, unseen: questions.filter(({ id }) => !deck.has(id)) }))
-    .sort((a, b) => b.unseen.length / b.size - a.unseen.length / a.size);
-  return pickOne(leastSeen?.unseen ?? [], random);
 }
 
 function longestOverdue(cards: readonly CardState[]): CardState[] {
@@ -44,7 +37,7 @@ export function nextSmart(desk: Desk, random: Random): Question | undefined {
   if (missed && asked.length - turn(missed) > RETRY_GAP) return question(missed);
   return (
     question(pickOne(longestOverdue(due.filter((card) => turn(card) < 0)), random)) ??
-    (desk.allowance > 0 ? nextUnseen(desk, random) : undefined) ??
+    (desk.allowance > 0 ? unseenAmong(desk.bank.questions, desk.deck)[0] : undefined) ??
     question(missed)
   );
 }
@@ -57,6 +50,10 @@ export function nextEndless({ bank, asked }: Desk, random: Random): Question | u
     random,
   );
 }
+
+/** Those of `questions` that have not been seen, in the order in which to meet them. */
+export const unseenAmong = (questions: readonly Question[], deck: Deck): Question[] =>
+  introductionOrder(questions, (question) => question).filter(({ id }) => !deck.has(id));
 
 /** Those of `questions` whose last answer was wrong. */
 export function mistakesAmong(questions: readonly Question[], deck: Deck, random: Random): Question[] {

@@ -24,7 +24,7 @@ describe('readiness', () => {
       ['q1', { intervalDays: 7, lastResult: 'correct' }],
       ['q2', { intervalDays: 30, lastResult: 'wrong' }],
     ]);
-    const expected = { total: 4, seen: 3, mistakes: 1, mastered: 1, mastery: 25, readiness: 33 };
+    const expected = { total: 4, seen: 3, known: 2, mistakes: 1, mastered: 1, mastery: 25, readiness: 33 };
     expect(standing(aBank(4).questions, deck)).toEqual(expected);
   });
 

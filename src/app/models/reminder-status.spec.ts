@@ -1,5 +1,4 @@
 import { expect, it } from 'vitest';
-import { POST_EXAM_ID } from './reminder-plan';
 import { isSwitchedOn, reminderStatus } from './reminder-status';
 
 const WORKING = { permission: 'granted', isWanted: true, hasFailed: false, scheduled: [{ id: 20270105 }] };
@@ -8,7 +7,7 @@ it.each([
   [{}, 'on', true],
   [{ scheduled: undefined }, 'on', true],
   [{ scheduled: [] }, 'idle', true],
-  [{ scheduled: [{ id: POST_EXAM_ID }] }, 'idle', true],
+  [{ scheduled: [{ id: 1 }] }, 'idle', true],
   [{ isWanted: false }, 'off', false],
   [{ permission: 'prompt' }, 'off', false],
   [{ hasFailed: true }, 'failed', false],

@@ -1,4 +1,4 @@
-import { POST_EXAM_ID, type Reminder } from './reminder-plan';
+import { isPostExamPrompt, type Reminder } from './reminder-plan';
 
 /** `prompt`: not asked yet. `blocked`: the app may notify, but Android's channel for reminders is silenced. */
 export type Permission = 'granted' | 'prompt' | 'denied' | 'blocked' | 'unavailable';
@@ -22,7 +22,7 @@ export function reminderStatus({ permission, isWanted, hasFailed, scheduled }: R
   if (permission !== 'granted') return permission;
   if (!isWanted) return 'off';
   if (hasFailed) return 'failed';
-  return scheduled?.every(({ id }) => id === POST_EXAM_ID) ? 'idle' : 'on';
+  return scheduled?.every(({ id }) => isPostExamPrompt(id)) ? 'idle' : 'on';
 }
 
 export const isSwitchedOn = (status: ReminderStatus): boolean => status === 'on' || status === 'idle';

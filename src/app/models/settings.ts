@@ -8,17 +8,25 @@ export const MINUTES_PER_DAY = { min: 5, max: 180 } as const;
 const wholeNumberIn = ({ min, max }: { min: number; max: number }): v.GenericSchema<number> =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 
+/** How a real exam went. Null until the learner says. */
+const Outcome = v.nullable(v.picklist(['passed', 'failed']));
+export type Outcome = v.InferOutput<typeof Outcome>;
+
 export const Settings = v.object({
   licenceClass: v.picklist(['A1', 'A2']),
+  /** Of the specific test. `sitting.ts` reads and changes these five. */
   examDate: v.nullable(Day),
+  outcome: Outcome,
+  commonTest: v.boolean(),
+  commonExamDate: v.nullable(Day),
+  commonOutcome: Outcome,
   remindersOn: v.boolean(),
   reminderTime: v.pipe(v.string(), v.isoTime()),
   newPerDay: wholeNumberIn(NEW_PER_DAY),
   onboardingDone: v.boolean(),
   bestStreak: Count,
-  /** The study plan's daily budget. With null, the plan takes what the exam date needs. */
+  /** The study plan's daily budget. Null until there is a plan, whose first suggestion then stays. */
   minutesPerDay: v.nullable(wholeNumberIn(MINUTES_PER_DAY)),
-  examPassed: v.boolean(),
   /** With null, the text follows the system's font scale. */
   textSize: v.nullable(v.picklist(TEXT_SIZES)),
 });
@@ -27,25 +35,23 @@ export type Settings = Readonly<v.InferOutput<typeof Settings>>;
 export const DEFAULT_SETTINGS: Settings = {
   licenceClass: 'A2',
   examDate: null,
+  outcome: null,
+  commonTest: false,
+  commonExamDate: null,
+  commonOutcome: null,
   remindersOn: false,
   reminderTime: '19:00',
   newPerDay: 20,
   onboardingDone: false,
   bestStreak: 0,
   minutesPerDay: null,
-  examPassed: false,
   textSize: null,
 };
 
-export const isValidSetting = (name: keyof Settings, value: unknown): boolean => v.is(Settings.entries[name], value);
-
 export const isValidExamDate = (day: Day | null, today: Day): boolean => v.is(Day, day) && day >= today;
 
-/** An invalid change is not made. Another exam date opens the question of how it went again. */
+/** An invalid change is not made. */
 export function changeSettings(settings: Settings, change: Partial<Settings>): Settings {
-  const changed = { ...settings, ...('examDate' in change && { examPassed: false }), ...change };
+  const changed = { ...settings, ...change };
   return v.is(Settings, changed) ? changed : settings;
 }
-
-/** What answering "he aprobado" changes. */
-export const EXAM_PASSED: Partial<Settings> = { examPassed: true, remindersOn: false };

@@ -1,5 +1,9 @@
-import type { Question } from '../../models/question';
+import type { Placement, Question } from '../../models/question';
+import type { PackedSyllabuses } from '../../models/syllabus';
+import type { TestId } from '../../models/theory-test';
 import type { Topic } from '../../models/topic';
+
+const FOLDERS: Readonly<Record<TestId, string>> = { specific: '', common: 'common/' };
 
 /** The content build has checked these files, so they are not checked again on a phone. */
 async function bundled<T>(name: string): Promise<T> {
@@ -8,5 +12,9 @@ async function bundled<T>(name: string): Promise<T> {
   return (await response.json()) as T;
 }
 
-export const readQuestions = (): Promise<Question[]> => bundled('questions');
-export const readTopics = (): Promise<Topic[]> => bundled('topics');
+export const readSyllabuses = (): Promise<PackedSyllabuses> => bundled('syllabus');
+/** Those written for this test. */
+export const readQuestions = (test: TestId): Promise<Question[]> => bundled(`${FOLDERS[test]}questions`);
+/** Where the common test puts the specific test's questions that it asks too. */
+export const readSharedPlacements = (): Promise<Placement[]> => bundled('common/shared');
+export const readTopics = (test: TestId): Promise<Topic[]> => bundled(`${FOLDERS[test]}topics`);

@@ -50,9 +50,9 @@ const LEARNERS = [
 
 function inAnExam({ seed, answers }) {
   const random = seeded(seed);
-  let attempt = createAttempt('open', drawExam(bank, random), NOW);
+  let attempt = createAttempt('open', 'specific', drawExam(bank, [], random), NOW);
   for (let position = 0; position < 15; position++) attempt = choose(attempt, position, Math.floor(random() * 3), NOW);
-  return startExam(aStudiedProfile(bank, { answers, now: NOW, seed }), attempt, bank);
+  return startExam(aStudiedProfile(bank, { answers, now: NOW, seed }), attempt, () => bank);
 }
 
 /** The learner's phone, and the only states that it may ever be found in. */

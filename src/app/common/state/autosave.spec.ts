@@ -158,8 +158,8 @@ describe('two tabs', () => {
 
   it('grade an exam once, with the choices of both', async () => {
     const { device, first, second } = await twoTabs();
-    const attempt = createAttempt('e', [...bank.byId.keys()], NOW);
-    await first.autosave.apply((before) => startExam(before, attempt, bank));
+    const attempt = createAttempt('e', 'specific', [...bank.byId.keys()], NOW);
+    await first.autosave.apply((before) => startExam(before, attempt, () => bank));
     const inBoth = (change) => Promise.all([first, second].map((tab, n) => tab.autosave.apply((p) => change(p, n))));
     await inBoth((before, position) => updateExam(before, 'e', (sat) => choose(sat, position, 0, NOW)));
     await inBoth((before) => gradeExam(before, 'e', bank, NOW));

@@ -11,6 +11,7 @@ import {
 import { drawExam } from '../../models/exam-draw';
 import { gradeExam, runningExam, startExam, updateExam } from '../../models/profile/profile';
 import type { OptionIndex } from '../../models/question';
+import type { TestId } from '../../models/theory-test';
 import { newId, random } from '../device/chance';
 import { Clock } from '../device/clock';
 import { lightTap } from '../device/haptics';
@@ -49,15 +50,13 @@ export class ExamRunner {
     this.clock.pauses.subscribe(() => this.update((attempt, now) => observeClock(attempt, now, 0)));
   }
 
-  /** Returns the id of the exam that is now running: a new one, unless there was one. */
-  start(): string {
-    const running = this.look();
-    if (running) return running.id;
-    const bank = this.content.bank();
-    const attempt = createAttempt(newId(), drawExam(bank, random), this.clock.now());
-    this.store.apply((profile) => startExam(profile, attempt, bank));
+  /** Does nothing if an exam is running. */
+  start(test: TestId): void {
+    if (this.look()) return;
+    const ids = drawExam(this.content.syllabus(test), this.store.profile().examAttempts, random);
+    const attempt = createAttempt(newId(), test, ids, this.clock.now());
+    this.store.apply((profile) => startExam(profile, attempt, (id) => this.content.syllabus(id)));
     this.look();
-    return attempt.id;
   }
 
   choose(position: number, option: OptionIndex): void {
@@ -80,8 +79,8 @@ export class ExamRunner {
     if (id) this.store.apply((profile) => updateExam(profile, id, (attempt) => change(attempt, now)));
   }
 
-  private grade({ id }: ExamAttempt): void {
-    const [bank, now] = [this.content.bank(), this.clock.now()];
+  private grade({ id, test }: ExamAttempt): void {
+    const [bank, now] = [this.content.syllabus(test), this.clock.now()];
     this.store.apply((profile) => gradeExam(profile, id, bank, now));
   }
 

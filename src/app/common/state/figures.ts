@@ -1,13 +1,17 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import { deckOf, dueCards } from '../../models/card-state';
-import { countdown, isExamOver } from '../../models/countdown';
+import { joinBanks } from '../../models/bank';
+import { type Deck, deckOf } from '../../models/card-state';
+import { NO_WORK, smartWork, syllabusesStudied } from '../../models/daily-work';
 import { localDay } from '../../models/day';
-import { newAllowance } from '../../models/day-totals';
-import { standing } from '../../models/readiness';
+import type { PlanInput } from '../../models/plan/plan-input';
+import { todaysPlan, type Work } from '../../models/plan/study-plan';
+import { type Standing, standing } from '../../models/readiness';
+import { sittingsOf, testsPending } from '../../models/sitting';
 import { streak } from '../../models/streak';
 import { studyDay } from '../../models/study-day';
-import { type PlanInput, todaysPlan } from '../../models/plan/study-plan';
+import type { TestId } from '../../models/theory-test';
+import type { TopicHeading } from '../../models/topic';
 import { Clock } from '../device/clock';
 import { QuestionBank } from './question-bank';
 import { Store } from './store';
@@ -30,28 +34,40 @@ export class Figures {
   readonly today = computed(() => studyDay(this.now()));
   readonly calendarDay = computed(() => localDay(this.now()));
   readonly days = computed(() => this.store.profile().totals.days);
-  readonly deck = computed(() => deckOf(this.cardStates(), this.content.bank()));
-
-  readonly overall = computed(() => standing(this.content.bank().questions, this.deck()));
-  readonly topics = computed(() =>
-    this.content
-      .topics()
-      .map((topic) => ({ ...topic, ...standing(this.content.bank().byTopic.get(topic.id) ?? [], this.deck()) })),
-  );
-  readonly unseen = computed(() => this.content.bank().questions.length - this.deck().size);
-  readonly due = computed(() => dueCards(this.deck(), this.now()).length);
-  readonly allowance = computed(() =>
-    newAllowance(this.days(), this.today(), this.store.settings().newPerDay, this.unseen()),
-  );
   readonly streak = computed(() => streak(this.days(), this.now()));
-  readonly countdown = computed(() => countdown(this.store.settings().examDate, this.now()));
-  readonly isExamOver = computed(() => isExamOver(this.store.settings().examDate, this.now()));
+
+  readonly sittings = computed(() => sittingsOf(this.store.settings()));
+  readonly hasPassedAll = computed(() => testsPending(this.store.settings()).length === 0);
+  /** The tests that practice draws on, their questions together, and the cards of those. */
+  readonly studied = computed(() => syllabusesStudied(this.content.syllabuses(), this.store.settings()), {
+    equal: (a, b) => a.length === b.length && a[0] === b[0],
+  });
+  readonly bank = computed(() => joinBanks(this.studied()));
+  readonly deck = computed(() => deckOf(this.cardStates(), this.bank()));
+  readonly overall = computed(() => standing(this.bank().questions, this.deck()));
 
   readonly planInput = computed<PlanInput>(() => ({
-    bank: this.content.bank(),
-    deck: this.deck(),
+    syllabuses: this.content.syllabuses(),
     profile: this.store.profile(),
     now: this.now(),
   }));
   readonly plan = computed(() => todaysPlan(this.planInput()));
+  readonly smartWork = computed(() => smartWork(this.bank(), this.deck(), this.store.profile(), this.now()));
+  /** "Para hoy": the one amount of work that the app asks for. */
+  readonly work = computed<Work>(() => (this.hasPassedAll() ? NO_WORK : (this.plan() ?? this.smartWork())));
+
+  /** One test's cards, even if it has been passed. */
+  deckOf(test: TestId): Deck {
+    return deckOf(this.cardStates(), this.content.syllabus(test));
+  }
+
+  standingIn(test: TestId): Standing {
+    return standing(this.content.syllabus(test).questions, this.deckOf(test));
+  }
+
+  topicsOf(test: TestId): (TopicHeading & Standing)[] {
+    const { topics, byTopic } = this.content.syllabus(test);
+    const deck = this.deckOf(test);
+    return topics.map((topic) => ({ ...topic, ...standing(byTopic.get(topic.id) ?? [], deck) }));
+  }
 }

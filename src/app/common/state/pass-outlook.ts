@@ -1,17 +1,38 @@
-import { computed, inject, Injectable } from '@angular/core';
-import { estimatePass } from '../../models/estimate/pass-estimate';
-import { studyDay } from '../../models/study-day';
+import { computed, inject, Injectable, type Signal } from '@angular/core';
+import { estimatePass, type PassEstimate } from '../../models/estimate/pass-estimate';
+import { planOutline } from '../../models/plan/plan-outline';
+import type { TestId } from '../../models/theory-test';
 import { Figures } from './figures';
+import { QuestionBank } from './question-bank';
+import { Store } from './store';
 
-/** The pass estimate. It is apart from `Figures` so that its mathematics loads after Home has shown. */
+/** The estimates, and what follows from them. They are apart from `Figures` so that Home need not wait for them. */
 @Injectable({ providedIn: 'root' })
 export class PassOutlook {
   private readonly figures = inject(Figures);
+  private readonly content = inject(QuestionBank);
+  private readonly profile = inject(Store).profile;
+  /** An exam's choices or a setting leave this as it is, so they do not fit the estimates again. */
+  private readonly recall = computed(() => this.profile().totals.recall);
 
-  /** The estimate reads only the totals and the study day, so an exam's choices or a setting do not fit it again. */
-  private readonly input = computed(() => this.figures.planInput(), {
-    equal: (a, b) => a.profile.totals === b.profile.totals && studyDay(a.now) === studyDay(b.now),
+  readonly estimates: Readonly<Record<TestId, Signal<PassEstimate>>> = {
+    specific: this.estimateOf('specific'),
+    common: this.estimateOf('common'),
+  };
+
+  /** A learner who is told "Listo" is not also told that time is short. */
+  readonly outline = computed(() => {
+    const plan = this.figures.plan();
+    const ready = plan?.start.goals.map(({ test }) => test.id).filter((test) => this.isReady(test));
+    return plan && planOutline(plan, ready);
   });
 
-  readonly estimate = computed(() => estimatePass(this.input()));
+  private estimateOf(test: TestId): Signal<PassEstimate> {
+    return computed(() => estimatePass(this.content.syllabus(test), this.recall(), this.figures.today()));
+  }
+
+  private isReady(test: TestId): boolean {
+    const estimate = this.estimates[test]();
+    return estimate.kind === 'known' && estimate.verdict === 'ready';
+  }
 }

@@ -1,6 +1,6 @@
 import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
 import { merge } from 'rxjs';
-import { planReminders, POST_EXAM_ID, type Reminder } from '../../models/reminder-plan';
+import { isPostExamPrompt, planReminders, type Reminder } from '../../models/reminder-plan';
 import { isSwitchedOn, type Permission, reminderStatus } from '../../models/reminder-status';
 import { rescheduling } from '../../models/rescheduling';
 import { Clock } from '../device/clock';
@@ -69,7 +69,7 @@ export class Reminders {
   }
 
   whenTapped(listener: (kind: 'study' | 'post-exam') => void): void {
-    void notifications().then(({ onTap }) => onTap((id) => listener(id === POST_EXAM_ID ? 'post-exam' : 'study')));
+    void notifications().then(({ onTap }) => onTap((id) => listener(isPostExamPrompt(id) ? 'post-exam' : 'study')));
   }
 
   refresh(): void {
@@ -90,7 +90,7 @@ export class Reminders {
       this.store.changeSettings({ remindersOn: true });
     }
     if (!this.store.isComplete()) return;
-    const plan = planReminders(this.store.settings(), this.figures.deck(), this.figures.unseen(), this.clock.now());
+    const plan = planReminders({ ...this.figures.planInput(), now: this.clock.now() });
     const { pendingIds, cancel, schedule } = await notifications();
     const steps = rescheduling({ permission, plan, pendingIds: await pendingIds(), scheduled: this.scheduled() ?? [] });
     // Until both steps are through, nobody knows what the system holds.

@@ -18,14 +18,20 @@ const FURTHEST_DAYS = 730;
     <button type="button" class="row" (click)="open()">
       <app-icon [path]="icons.calendar" />
       <span class="text"
-        >Fecha del examen <small>{{ wording() }}</small></span
+        >{{ label() }} <small>{{ wording() }}</small></span
       >
       <app-icon [path]="icons.more" />
     </button>
-    <app-sheet #sheet heading="Fecha del examen">
+    <app-sheet #sheet [heading]="label()">
       @if (sheet.isOpen()) {
         @defer (on immediate) {
-          <app-datetime-picker kind="date" [min]="today()" [max]="furthest()" [(value)]="draft" />
+          <app-datetime-picker
+            kind="date"
+            [min]="today()"
+            [max]="furthest()"
+            [(value)]="draft"
+            (valueChange)="error.set('')"
+          />
         }
         <p class="wrong" role="alert">{{ error() }}</p>
         <div class="pair">
@@ -41,6 +47,7 @@ const FURTHEST_DAYS = 730;
 export class ExamDateField {
   private readonly sheet = viewChild.required(Sheet);
 
+  readonly label = input.required<string>();
   readonly date = input.required<Day | null>();
   readonly today = input.required<Day>();
   readonly dateChange = output<Day | null>();

@@ -1,4 +1,4 @@
-import { Component, computed, effect, input, output } from '@angular/core';
+import { Component, effect, input, output } from '@angular/core';
 import { FormControl, ReactiveFormsModule, type ValidationErrors, Validators } from '@angular/forms';
 import { mdiMinus, mdiPlus } from '@mdi/js';
 import { Icon } from './icon';
@@ -24,7 +24,7 @@ const STEP = 5;
           [formControl]="control"
           [attr.aria-invalid]="control.invalid"
           [attr.aria-describedby]="name() + '-error'"
-          (focus)="beforeTyping = typed = stored()"
+          (focus)="beforeTyping = typed = value()"
           (blur)="beforeTyping = undefined"
           (input)="type()"
         />
@@ -71,18 +71,14 @@ export class NumberField {
   readonly label = input.required<string>();
   readonly limits = input.required<{ readonly min: number; readonly max: number }>();
   readonly value = input.required<number>();
-  /** The value is only a suggestion, and null is what is stored. */
-  readonly isSuggested = input(false);
-  /** Null when refused typing falls back on the suggestion. */
-  readonly valueChange = output<number | null>();
+  readonly valueChange = output<number>();
 
   protected readonly icons = { less: mdiMinus, more: mdiPlus };
   protected readonly control = new FormControl('', { nonNullable: true });
   /** The value when the field took the focus. Typing "55" passes through "5", which must not be what stays. */
-  protected beforeTyping?: number | null;
+  protected beforeTyping?: number;
   /** What typing last saved. `value` catches up only at the next render, which a quick second key beats. */
-  protected typed?: number | null;
-  protected readonly stored = computed(() => (this.isSuggested() ? null : this.value()));
+  protected typed?: number;
 
   constructor() {
     effect(() => {
@@ -99,7 +95,7 @@ export class NumberField {
   }
 
   protected type(): void {
-    const { beforeTyping = this.stored() } = this;
+    const { beforeTyping = this.value() } = this;
     const next = this.control.valid ? Number(this.control.value) : beforeTyping;
     if (next !== this.typed) this.valueChange.emit(next);
     this.typed = next;

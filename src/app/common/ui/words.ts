@@ -1,4 +1,6 @@
+import type { Countdown } from '../../models/countdown';
 import { type Day, noonOf } from '../../models/day';
+import type { TestId } from '../../models/theory-test';
 
 /** The noun that goes with `count`. The plural adds an "s" unless it is given. */
 export const noun = (count: number, one: string, many = `${one}s`): string => (count === 1 ? one : many);
@@ -30,3 +32,15 @@ export const dateAndTime = dateWording({
 });
 
 export const optionLetter = (index: number): string => 'ABC'.charAt(index);
+
+const TEST_ADJECTIVES: Readonly<Record<TestId, string>> = { specific: 'específico', common: 'común' };
+
+/** "test común", within a sentence, and "Test común", as a title. */
+export const testName = (test: TestId): string => `test ${TEST_ADJECTIVES[test]}`;
+export const testTitle = (test: TestId): string => `Test ${TEST_ADJECTIVES[test]}`;
+
+/** Empty once the day has gone. */
+export function countdownWords(countdown: Countdown): string {
+  if (countdown.kind === 'days') return `Faltan ${countdown.days} días`;
+  return { none: 'Sin fecha', today: 'Hoy', tomorrow: 'Mañana', past: '' }[countdown.kind];
+}

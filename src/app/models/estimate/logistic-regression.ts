@@ -11,12 +11,6 @@ export interface Prior {
   readonly deviation: number;
 }
 
-export interface Fit {
-  readonly weights: readonly number[];
-  /** The variance of `dot(direction, weights)`, by Laplace's approximation. */
-  readonly varianceAlong: (direction: readonly number[]) => number;
-}
-
 const MAX_STEPS = 25;
 const TOLERANCE = 0.01;
 /** Far from the answer, a full Newton step can overshoot and never come back. */
@@ -31,7 +25,7 @@ export function dot(a: readonly number[], b: readonly number[]): number {
 }
 
 /** Adds `scale` times `vector` to `sum`, in place. */
-export function addScaled(sum: number[], vector: readonly number[], scale: number): void {
+function addScaled(sum: number[], vector: readonly number[], scale: number): void {
   for (let index = 0; index < sum.length; index++) sum[index] = (sum[index] ?? 0) + scale * (vector[index] ?? 0);
 }
 
@@ -57,16 +51,13 @@ function slopeAt(
 }
 
 /** The most probable weights, by Newton's method. */
-export function fitLogistic(observations: readonly Observation[], priors: readonly Prior[]): Fit {
+export function fitLogistic(observations: readonly Observation[], priors: readonly Prior[]): number[] {
   const weights = priors.map(({ mean }) => mean);
   for (let steps = 1; ; steps++) {
     const { gradient, curvature } = slopeAt(weights, observations, priors);
-    const solve = (vector: readonly number[]): number[] => curvature.solve(Matrix.columnVector(vector)).to1DArray();
-    const step = solve(gradient);
+    const step = curvature.solve(Matrix.columnVector(gradient)).to1DArray();
     const length = Math.max(...step.map(Math.abs));
     addScaled(weights, step, Math.min(1, LONGEST_STEP / length));
-    if (length < TOLERANCE || steps === MAX_STEPS) {
-      return { weights, varianceAlong: (direction) => dot(direction, solve(direction)) };
-    }
+    if (length < TOLERANCE || steps === MAX_STEPS) return weights;
   }
 }

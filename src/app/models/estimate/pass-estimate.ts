@@ -1,74 +1,93 @@
-import type { Bank } from '../bank';
-import { EXAM } from '../exam';
-import { sigmoid } from './logistic-regression';
-import { passChance } from './pass-chance';
-import type { PlanInput } from '../plan/plan-input';
+import type { Day } from '../day';
 import { percent } from '../readiness';
-import { type Recall, traceAt, wasRightAtFirstSight } from '../recall/recall';
-import { evidenceOf, predict, type Prediction } from './recall-model';
-import { studyDay } from '../study-day';
+import { traceFinder } from '../recall/question-history';
+import { type Recall, traceAt } from '../recall/recall';
+import { dayNumber, isUnseen, NO_PAST, pastOn } from '../recall/trace';
+import type { Syllabus } from '../syllabus';
+import type { TheoryTest } from '../theory-test';
+import { type Advice, adviceFor, type Prediction } from './advice';
+import { evidenceOf } from './evidence';
+import { passChance } from './pass-chance';
+import { fitRecallModel } from './recall-model';
+import { type WeakTopic, weakTopics } from './weak-topics';
 
 /** Only a question's first answer of each study day counts towards this. */
 export const MIN_TRIALS = 100;
+/** The share of a real paper that our bank does not teach. It is answered as this learner answers at first sight. */
+export const UNTAUGHT_SHARE = 0.15;
+/** The chance, in percent, from which a learner is ready. */
+export const READY_CHANCE = 80;
 /** The latest first sights that make up their accuracy: the learner's early days say little about today. */
-const FIRST_SIGHTS = 200;
-const COSTLIEST_TOPICS = 3;
-/** The range is meant to hold the truth at least nine times in ten. */
-const RANGE_DEVIATIONS = 1.645;
-/** In log odds: what the regression gets wrong however much evidence it has. */
-const MODEL_ERROR = 0.08;
+const FIRST_SIGHTS = 400;
 /** Nobody is sure to pass. */
 const HIGHEST = 99;
+const WEEK = 7;
 
-export interface TopicCost {
-  readonly topicId: string;
-  /** The marks that the topic is expected to lose in one exam. */
-  readonly marks: number;
+export type Verdict = 'not-yet' | 'nearly' | 'ready';
+
+/** How the real exam would go today. */
+export interface Outlook {
+  readonly kind: 'known';
+  /** The right answers to expect, unrounded, and as shown. */
+  readonly exactScore: number;
+  readonly score: number;
+  /** In the score as shown, over the last seven days. */
+  readonly change: number;
+  /** Whole percents. */
+  readonly chance: number;
+  readonly firstSightAccuracy: number;
+  readonly verdict: Verdict;
+  readonly advice: Advice;
 }
 
-/** The figures are whole percents. They speak of an exam drawn from this bank, not of the real one. */
-export type PassEstimate =
-  | { readonly kind: 'early'; readonly answersNeeded: number }
-  | {
-      readonly kind: 'range';
-      readonly chance: number;
-      readonly low: number;
-      readonly high: number;
-      readonly firstSightAccuracy: number;
-      /** The costliest first. */
-      readonly costliestTopics: TopicCost[];
-    };
+export type PassEstimate = { readonly test: TheoryTest; readonly weakTopics: WeakTopic[] } & (
+  { readonly kind: 'early'; readonly answersNeeded: number } | Outlook
+);
 
-function firstSightAccuracy({ ids, traces }: Recall, bank: Bank): number {
-  const sights = ids.flatMap((id, place) => (bank.byId.has(id) ? place : [])).slice(-FIRST_SIGHTS);
-  return percent(sights.filter((place) => wasRightAtFirstSight(traceAt(traces, place))).length, sights.length);
+const mean = (values: readonly number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
+
+function accuracyAtFirstSight({ ids, traces }: Recall, { byId }: Syllabus): number {
+  const places = ids.flatMap((id, place) => (byId.has(id) ? place : [])).slice(-FIRST_SIGHTS);
+  return mean(places.map((place) => traceAt(traces, place).rightAtFirstSight));
 }
 
-function costliestTopics({ missesByTopic }: Prediction, bank: Bank): TopicCost[] {
-  return [...missesByTopic]
-    .map(([topicId, misses]) => ({ topicId, marks: (misses * EXAM.questions) / bank.questions.length }))
-    .sort((a, b) => b.marks - a.marks)
-    .slice(0, COSTLIEST_TOPICS);
+export function verdictOf({ passMark }: TheoryTest, score: number, chance: number): Verdict {
+  if (chance >= READY_CHANCE) return 'ready';
+  return score >= passMark - 1 ? 'nearly' : 'not-yet';
 }
 
-/** The ends are rounded outwards. */
-function rangeOf({ accuracy, error }: Prediction): { chance: number; low: number; high: number } {
-  const logOdds = Math.log(accuracy / (1 - accuracy));
-  const margin = RANGE_DEVIATIONS * Math.hypot(error / (accuracy * (1 - accuracy)), MODEL_ERROR);
-  const at = (shift: number): number => Math.min(HIGHEST, 100 * passChance(sigmoid(logOdds + shift)));
-  return { chance: Math.round(at(0)), low: Math.floor(at(-margin)), high: Math.ceil(at(margin)) };
-}
+export function estimatePass(syllabus: Syllabus, recall: Recall, today: Day): PassEstimate {
+  const { test, questions } = syllabus;
+  const evidence = evidenceOf(recall, syllabus);
+  const known = { test, weakTopics: weakTopics(evidence) };
+  if (evidence.length < MIN_TRIALS) return { ...known, kind: 'early', answersNeeded: MIN_TRIALS - evidence.length };
 
-/** The chance of passing today. */
-export function estimatePass({ bank, profile, now }: PlanInput): PassEstimate {
-  const { recall } = profile.totals;
-  const evidence = evidenceOf(recall, bank);
-  if (evidence.length < MIN_TRIALS) return { kind: 'early', answersNeeded: MIN_TRIALS - evidence.length };
-  const prediction = predict(evidence, recall, bank, studyDay(now));
+  const model = fitRecallModel(evidence);
+  const traces = questions.map(traceFinder(recall));
+  const firstSight = accuracyAtFirstSight(recall, syllabus);
+  const predictOn = (day: number): Prediction[] => {
+    const pasts = traces.map((trace) => (trace ? pastOn(trace, day) : NO_PAST));
+    const shareSeen = 1 - pasts.filter(isUnseen).length / pasts.length;
+    return pasts.map((past, index) => ({ past, chance: model(questions[index]?.topicId ?? '', past, shareSeen) }));
+  };
+  const onRealPaper = (predictions: readonly Prediction[]): number =>
+    (1 - UNTAUGHT_SHARE) * mean(predictions.map(({ chance }) => chance)) + UNTAUGHT_SHARE * firstSight;
+
+  const predictions = predictOn(dayNumber(today));
+  const accuracy = onRealPaper(predictions);
+  const score = Math.round(accuracy * test.questions);
+  const chance = Math.min(HIGHEST, Math.round(100 * passChance(test, accuracy)));
+  const verdict = verdictOf(test, score, chance);
+  const missRate = mean(evidence.map(({ trial }) => Number(!trial.correct)));
   return {
-    kind: 'range',
-    ...rangeOf(prediction),
-    firstSightAccuracy: firstSightAccuracy(recall, bank),
-    costliestTopics: costliestTopics(prediction, bank),
+    ...known,
+    kind: 'known',
+    exactScore: accuracy * test.questions,
+    score,
+    change: score - Math.round(onRealPaper(predictOn(dayNumber(today) - WEEK)) * test.questions),
+    chance,
+    firstSightAccuracy: percent(firstSight, 1),
+    verdict,
+    advice: verdict === 'ready' ? { kind: 'mock' } : adviceFor(predictions, known.weakTopics[0], missRate),
   };
 }

@@ -1,53 +1,97 @@
-import { EXAM } from '../exam';
+import type { TheoryTest } from '../theory-test';
 
-export type PlanPhase = 'cover' | 'review' | 'eve' | 'exam';
+/** Where a learner stands towards one test as a day begins. A question of both tests counts for the nearer. */
+export interface Goal {
+  readonly test: TheoryTest;
+  /** Study days before the exam, this one included: 1 on the eve, 0 on the day. */
+  readonly daysLeft: number;
+  readonly seen: number;
+  readonly unseen: number;
+  /** The answers that it would take to learn its questions. */
+  readonly answersNeeded: number;
+}
 
-/** How one day's answers are shared out. */
-export interface DayLoad {
-  readonly phase: PlanPhase;
+export interface DayStart {
+  /** The nearest first. */
+  readonly goals: readonly Goal[];
+  readonly minutes: number;
+  readonly secondsPerAnswer: number;
+  /** Even if that exam has been sat by now. */
+  readonly isExamDay: boolean;
+}
+
+/** What one test gets of a day. */
+export interface Load {
+  readonly goal: Goal;
   readonly fresh: number;
   readonly reviews: number;
   readonly mockExam: boolean;
 }
 
-/** Where a learner stands as a day begins. */
-export interface DayStart {
-  /** Study days before the exam, this one included: 1 on the eve, 0 on the day. */
-  readonly daysLeft: number;
-  /** The answers that fit in the day's minutes. */
-  readonly budget: number;
-  readonly seen: number;
-  readonly unseen: number;
-}
-
+/**
+ * Some questions are always half learnt, and a pass does not need them all. Leaving this many days' work undone
+ * keeps the last misses from piling up on the eve.
+ */
+export const SPARE_DAYS = 2.5;
+/** The day of an exam is short on purpose. */
+const EXAM_DAY_MINUTES = 30;
 /** The share of a day that goes to new questions while there are any. */
 const FRESH_SHARE = 0.85;
 /** Days before the exam. A mock exam teaches less than as many chosen questions, so there are few. */
 const MOCK_DAYS = [1, 4, 8, 14];
 const MOCK_EVERY = 28;
-/** The answers on the day of the exam, once the bank is covered. */
+/** A test's answers on its own day, once its questions have all been seen. */
 const WARM_UP = 30;
+/** In sharing out a day, a test that is fully learnt still counts for this much of each question, to stay fresh. */
+const UPKEEP = 0.2;
 
-function hasMockExam({ daysLeft, budget, seen, unseen }: DayStart): boolean {
-  const isMockDay = MOCK_DAYS.includes(daysLeft) || (daysLeft > 0 && daysLeft % MOCK_EVERY === 0);
-  if (!isMockDay || Math.min(budget, seen + unseen) < EXAM.questions) return false;
+export const sum = <T>(items: readonly T[], amount: (item: T) => number): number =>
+  items.reduce((total, item) => total + amount(item), 0);
+
+export const answersFitting = (minutes: number, secondsPerAnswer: number): number =>
+  Math.round((minutes * 60) / secondsPerAnswer);
+
+export const minutesFor = (answers: number, secondsPerAnswer: number): number =>
+  answers && Math.max(1, Math.round((answers * secondsPerAnswer) / 60));
+
+export const mockAnswers = ({ goal, mockExam }: Load): number => (mockExam ? goal.test.questions : 0);
+
+export const answersIn = (load: Load): number => load.fresh + load.reviews + mockAnswers(load);
+
+/** Two tests on one date rehearse a day apart, so that a short day still has room for each. */
+function hasMockExam(goal: Goal, goals: readonly Goal[], budget: number): boolean {
+  const { test, daysLeft, seen, unseen } = goal;
+  const daysBefore = daysLeft - goals.filter((other) => other.daysLeft === daysLeft).indexOf(goal);
+  const isMockDay = MOCK_DAYS.includes(daysBefore) || (daysBefore > 0 && daysBefore % MOCK_EVERY === 0);
+  if (!isMockDay || Math.min(budget, seen + unseen) < test.questions) return false;
   // However little was studied, the real exam should not be the first one.
-  return seen >= unseen || (daysLeft === 1 && budget >= 2 * EXAM.questions);
+  return seen >= unseen || (daysBefore === 1 && budget >= 2 * test.questions);
 }
 
-function phaseOf({ daysLeft, unseen }: DayStart): PlanPhase {
-  if (daysLeft <= 1) return daysLeft === 1 ? 'eve' : 'exam';
-  return unseen > 0 ? 'cover' : 'review';
+/** The answers a day that a test calls for: more for a nearer one, and for a weaker one. */
+const urgency = ({ answersNeeded, seen, daysLeft }: Goal): number =>
+  Math.max(1, answersNeeded + UPKEEP * seen) / (daysLeft + SPARE_DAYS);
+
+/** The most that a test can be given: each question comes once a day. */
+function room({ test, daysLeft, seen, unseen }: Goal, mockExam: boolean): number {
+  return Math.min(daysLeft === 0 && unseen === 0 ? WARM_UP : Infinity, seen + unseen - (mockExam ? test.questions : 0));
 }
 
-export function dayLoad(start: DayStart): DayLoad {
-  const { daysLeft, budget, seen, unseen } = start;
-  const mockExam = hasMockExam(start);
-  const answers = Math.min(daysLeft === 0 && unseen === 0 ? WARM_UP : Infinity, budget, seen + unseen);
-  const practice = answers - (mockExam ? EXAM.questions : 0);
-  const fresh = Math.min(unseen, Math.max(Math.ceil(practice * FRESH_SHARE), practice - seen));
-  return { phase: phaseOf(start), fresh, reviews: practice - fresh, mockExam };
+/** Shares a day's minutes among the tests: first any mock exam, and then practice by urgency. */
+export function dayLoads({ goals, minutes, secondsPerAnswer, isExamDay }: DayStart): Load[] {
+  let budget = answersFitting(isExamDay ? Math.min(minutes, EXAM_DAY_MINUTES) : minutes, secondsPerAnswer);
+  const planned = goals.map((goal) => {
+    const mockExam = !isExamDay && hasMockExam(goal, goals, budget);
+    if (mockExam) budget -= goal.test.questions;
+    return { goal, mockExam, most: room(goal, mockExam) };
+  });
+  return planned.map(({ goal, mockExam, most }, index) => {
+    const rest = planned.slice(index);
+    const share = Math.round((budget * urgency(goal)) / sum(rest, (other) => urgency(other.goal)));
+    const leftByOthers = budget - sum(rest.slice(1), (other) => other.most);
+    const practice = Math.min(most, Math.max(share, leftByOthers));
+    budget -= practice;
+    const fresh = Math.min(goal.unseen, Math.max(Math.ceil(practice * FRESH_SHARE), practice - goal.seen));
+    return { goal, fresh, reviews: practice - fresh, mockExam };
+  });
 }
-
-export const answersIn = ({ fresh, reviews, mockExam }: DayLoad): number =>
-  fresh + reviews + (mockExam ? EXAM.questions : 0);

@@ -1,11 +1,10 @@
-import type { Bank } from '../bank';
-import type { Deck } from '../card-state';
 import type { Profile } from '../profile/profile';
+import type { Syllabus } from '../syllabus';
 
-/** All that the plan and the pass estimate depend on. Neither keeps a state of its own. */
+/** All that the plan depends on. It keeps no state of its own. */
 export interface PlanInput {
-  readonly bank: Bank;
-  readonly deck: Deck;
+  /** Of each test that the learner sits. */
+  readonly syllabuses: readonly Syllabus[];
   readonly profile: Profile;
   readonly now: Date;
 }

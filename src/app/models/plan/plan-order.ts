@@ -1,36 +1,38 @@
-import type { DayLoad } from './plan-day';
-import { isUnseen, type QuestionHistory } from '../recall/question-history';
+import { introductionOrder } from '../introduction-order';
+import { interleaved, sortedBy } from '../ordering';
+import type { QuestionHistory } from '../recall/question-history';
+import { isUnseen } from '../recall/trace';
+import type { Load } from './plan-day';
 import { risk } from './risk';
 
+/** In days. It lets today's answers be ranked too, behind those of earlier days. */
+const SAME_DAY = 0.1;
 const GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
 
-const sortedBy = <T>(items: readonly T[], rank: (item: T, index: number) => number): T[] =>
-  items
-    .map((item, index) => ({ item, place: rank(item, index) }))
-    .sort((a, b) => a.place - b.place)
-    .map(({ item }) => item);
-
-/** Mixes two lists evenly, keeping the order of each. */
-const interleaved = <T>(first: readonly T[], second: readonly T[]): T[] =>
-  sortedBy([...first, ...second], (_, index) =>
-    index < first.length ? index / first.length : (index - first.length + 0.5) / second.length,
-  );
-
 /**
- * The whole bank in the order of the day: first the day's load, with new questions and reviews mixed, and then the
- * rest, which stands in for any that a mock exam takes. The order holds all day.
+ * One test's questions in the order of the day: its load, with new questions and reviews mixed, and the rest, which
+ * stand in for any that a mock exam takes. The order holds all day.
  */
-export function planOrder(histories: readonly QuestionHistory[], { fresh, reviews }: DayLoad): QuestionHistory[] {
-  // Steps of the golden ratio spread any stretch of the list evenly over the topics, with no need for chance.
+export function planOrder(
+  histories: readonly QuestionHistory[],
+  { fresh, reviews }: Load,
+): { planned: QuestionHistory[]; spare: QuestionHistory[] } {
+  const unseen = introductionOrder(histories, ({ question }) => question).filter(({ atDawn }) => isUnseen(atDawn));
+  // Among equal risks, steps of the golden ratio spread the topics evenly, with no need for chance.
   const spread = sortedBy(histories, (_, index) => (index * GOLDEN_RATIO) % 1);
-  const unseen = spread.filter(({ atDawn }) => isUnseen(atDawn));
   const seen = sortedBy(
     spread.filter(({ atDawn }) => !isUnseen(atDawn)),
     ({ atDawn }) => -risk(atDawn),
   );
-  return [
-    ...interleaved(seen.slice(0, reviews), unseen.slice(0, fresh)),
-    ...unseen.slice(fresh),
-    ...seen.slice(reviews),
-  ];
+  return {
+    planned: interleaved([seen.slice(0, reviews), unseen.slice(0, fresh)]),
+    spare: [...unseen.slice(fresh), ...seen.slice(reviews)],
+  };
 }
+
+/** The seen questions from the one most worth another look now. */
+export const shakiestFirst = (histories: readonly QuestionHistory[]): QuestionHistory[] =>
+  sortedBy(
+    histories.filter(({ now }) => !isUnseen(now)),
+    ({ now }) => -risk({ ...now, daysSince: now.daysSince + SAME_DAY }),
+  );

@@ -1,52 +1,55 @@
-import { type Day, daysFrom } from '../day';
-import { EXAM } from '../exam';
-import { type PlanBudget, planBudget, SPARE_DAYS } from './plan-budget';
-import { answersIn, type DayLoad, dayLoad } from './plan-day';
-import type { PlanInput } from './plan-input';
+import { type Day, dayAfter } from '../day';
+import type { TestId } from '../theory-test';
+import { courseFrom, type Fit, fitOf, minutesNeeded } from './plan-course';
+import { answersIn, type Load, minutesFor, sum } from './plan-day';
+import type { TodaysPlan, Work } from './study-plan';
 
-/** The shares of the answers needed that make the time enough, and tight. */
-const FIT = { enough: 0.95, tight: 0.7 } as const;
-/** However long the days, a pass can spare no more answers than this for each question of the bank. */
-const MOST_SPARED = 0.9;
-
-export interface PlanDay extends DayLoad {
+export interface PlanDay extends Work {
   readonly day: Day;
+  readonly phase: 'cover' | 'review' | 'eve' | 'exam';
   readonly minutes: number;
+  readonly mockExams: readonly TestId[];
+  /** The tests that are sat for real on this day. */
+  readonly exams: readonly TestId[];
 }
 
 export interface PlanOutline {
-  /** The learner's own budget, or else the suggested one. */
-  readonly minutesPerDay: number;
-  readonly suggestedMinutes: number;
-  readonly fit: 'enough' | 'tight' | 'short';
+  readonly fit: Fit;
   readonly unseenAtExam: number;
-  /** From today, whole, to the day of the exam. */
+  /** The minutes a day that would do, or null if none would. */
+  readonly minutesNeeded: number | null;
+  /** From what is left of today to the day of the last exam. */
   readonly days: PlanDay[];
 }
 
-function fitOf({ start, answersNeeded, histories }: PlanBudget, days: readonly PlanDay[]): PlanOutline['fit'] {
-  // The day of the exam is short on purpose, so its length says nothing of what can be spared.
-  const spared = Math.min(start.daysLeft ? SPARE_DAYS * start.budget : Infinity, MOST_SPARED * histories.length);
-  const covered = days.reduce((sum, day) => sum + answersIn(day), spared);
-  if (covered < FIT.tight * answersNeeded) return 'short';
-  return covered < FIT.enough * answersNeeded ? 'tight' : 'enough';
+export function workIn(loads: readonly Load[]): Work {
+  const fresh = sum(loads, (load) => load.fresh);
+  return { fresh, reviews: sum(loads, answersIn) - fresh };
 }
 
-/** The days up to the exam, for a learner who does each day's plan. Null with no exam ahead. */
-export function planOutline(input: PlanInput): PlanOutline | null {
-  const budget = planBudget(input);
-  if (!budget) return null;
-  const { start, minutesPerDay, suggestedMinutes } = budget;
-  const size = start.seen + start.unseen;
+const testsOf = (loads: readonly Load[]): TestId[] => loads.map(({ goal }) => goal.test.id);
 
-  let { unseen } = start;
-  const days = daysFrom(budget.today, start.daysLeft + 1).map((day, index) => {
-    const load = dayLoad({ ...start, daysLeft: start.daysLeft - index, seen: size - unseen, unseen });
-    unseen -= load.fresh;
-    // A mock exam draws from the whole bank, so it also shows some of what is unseen.
-    if (load.mockExam) unseen -= Math.floor((EXAM.questions * unseen) / size);
-    return { day, ...load, minutes: Math.round((answersIn(load) * budget.secondsPerAnswer) / 60) };
-  });
-  const fit = unseen > 0 ? 'short' : fitOf(budget, days);
-  return { minutesPerDay, suggestedMinutes, fit, unseenAtExam: unseen, days };
+function phaseOf(loads: readonly Load[]): PlanDay['phase'] {
+  const daysLeft = Math.min(...loads.map(({ goal }) => goal.daysLeft));
+  if (daysLeft <= 1) return daysLeft === 1 ? 'eve' : 'exam';
+  return loads.some(({ goal }) => goal.unseen > 0) ? 'cover' : 'review';
+}
+
+/** The days ahead, for a learner who does each day's plan. `ready` are the tests that they would pass today. */
+export function planOutline(plan: TodaysPlan, ready: readonly TestId[] = []): PlanOutline {
+  const { start, fresh, reviews, mockExams, minutesLeft } = plan;
+  const course = courseFrom({ ...start, minutes: plan.minutesPerDay }, ready);
+  const days = course.days.map((loads, index): PlanDay => ({
+    day: dayAfter(start.today, index),
+    phase: phaseOf(loads),
+    exams: testsOf(loads.filter(({ goal }) => goal.daysLeft === 0)),
+    ...(index === 0
+      ? { fresh, reviews, mockExams, minutes: minutesLeft }
+      : {
+          ...workIn(loads),
+          mockExams: testsOf(loads.filter(({ mockExam }) => mockExam)),
+          minutes: minutesFor(sum(loads, answersIn), start.secondsPerAnswer),
+        }),
+  }));
+  return { fit: fitOf(course), unseenAtExam: course.unseenAtExam, minutesNeeded: minutesNeeded(start, ready), days };
 }

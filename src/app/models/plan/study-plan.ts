@@ -1,67 +1,93 @@
-import { dueCards } from '../card-state';
+import { joinBanks } from '../bank';
 import type { Day } from '../day';
-import { EXAM, type ExamAttempt, isRunning } from '../exam';
-import { planBudget } from './plan-budget';
-import { answersIn, dayLoad } from './plan-day';
+import { type ExamAttempt, isRunning } from '../exam';
+import { interleaved } from '../ordering';
+import type { QuestionEntry } from '../question';
+import { historiesOf } from '../recall/question-history';
+import { isUnseen } from '../recall/trace';
+import { studyDay } from '../study-day';
+import type { TestId } from '../theory-test';
+import { suggestedMinutes } from './plan-course';
+import { answersIn, dayLoads, minutesFor, mockAnswers, sum } from './plan-day';
 import type { PlanInput } from './plan-input';
 import { planOrder } from './plan-order';
-import type { Question } from '../question';
-import { studyDay } from '../study-day';
+import { type PlanStart, planStart } from './plan-start';
 
-export type { PlanInput };
+/** What the app asks for on one day. A planned mock exam's questions count as reviews. */
+export interface Work {
+  readonly reviews: number;
+  readonly fresh: number;
+}
 
-export interface TodaysPlan {
+/** `reviews` and `fresh` are what is left of it. */
+export interface TodaysPlan extends Work {
+  readonly start: PlanStart;
+  /** The learner's minutes a day, or the suggested ones until they have been fixed. */
+  readonly minutesPerDay: number;
   /** Today's answers, a planned mock exam's included. It stays put all day, unless the settings change. */
   readonly total: number;
   /** Equals `total` when the day is done. */
   readonly done: number;
   readonly minutesLeft: number;
   /** What is left to practise today, in order. A pending mock exam is not in it. */
-  readonly queue: Question[];
-  /** It is 'none' on a day with no mock exam planned, even if the learner sits one. */
-  readonly mockExam: 'none' | 'pending' | 'done';
-  /** Due cards that the plan leaves for a later day. */
-  readonly deferredReviews: number;
+  readonly queue: QuestionEntry[];
+  /** The tests whose planned mock exam is still to be sat. */
+  readonly mockExams: TestId[];
 }
 
-/** How many questions were answered in each exam handed in on `day`. */
-function examsOn(day: Day, attempts: readonly ExamAttempt[]): number[] {
+/** The exams handed in on `day`, with how many questions were answered in each. */
+function examsOn(day: Day, attempts: readonly ExamAttempt[]): { test: TestId; answered: number }[] {
+  // Working out the study day of thousands of old attempts would delay Home.
+  const dayBefore = new Date(Date.parse(day) - 86_400_000).toISOString();
   return attempts
-    .filter((attempt) => !isRunning(attempt) && studyDay(new Date(attempt.submittedAt ?? attempt.deadlineAt)) === day)
-    .map(({ choices }) => choices.filter((choice) => choice !== null).length);
+    .filter((attempt) => {
+      const endedAt = attempt.submittedAt ?? attempt.deadlineAt;
+      return endedAt > dayBefore && !isRunning(attempt) && studyDay(new Date(endedAt)) === day;
+    })
+    .map(({ test, choices }) => ({ test, answered: choices.filter((choice) => choice !== null).length }));
 }
 
 /** Null with no exam ahead. Work in any mode counts towards the day, but a question practised twice counts once. */
 export function todaysPlan(input: PlanInput): TodaysPlan | null {
-  const budget = planBudget(input);
-  if (!budget) return null;
-  const { deck, profile, now } = input;
-  const { histories } = budget;
-  const load = dayLoad(budget.start);
+  const start = planStart(input);
+  if (!start) return null;
+  const { settings, examAttempts, totals } = input.profile;
+  const minutesPerDay = settings.minutesPerDay ?? suggestedMinutes(start);
+  const loads = dayLoads({ ...start, minutes: minutesPerDay });
 
-  const exams = examsOn(budget.today, profile.examAttempts);
-  // An exam left mostly blank was not sat.
-  const plannedExam = load.mockExam ? exams.findIndex((answered) => answered >= EXAM.questions / 2) : -1;
-  const isMockPending = load.mockExam && plannedExam < 0;
-  const inOtherExams = exams.reduce((sum, answered, index) => sum + (index === plannedExam ? 0 : answered), 0);
-  const practised = histories.filter(({ today }) => today === 'practice').length;
+  const exams = examsOn(start.today, examAttempts);
+  const mocks = loads
+    .filter(({ mockExam }) => mockExam)
+    .map((load) => {
+      const { id, questions } = load.goal.test;
+      // An exam left mostly blank was not sat.
+      return { load, sat: exams.find(({ test, answered }) => test === id && answered >= questions / 2) };
+    });
+  const pending = mocks.filter(({ sat }) => !sat).map(({ load }) => load);
+  const inOtherExams = sum(exams, ({ answered }) => answered) - sum(mocks, ({ sat }) => sat?.answered ?? 0);
+  // Of every test: the morning's warm-up still counts once that exam is over.
+  const everything = historiesOf(joinBanks(input.syllabuses).questions, totals.recall, start.today);
+  const practised = everything.filter(({ today }) => today === 'practice').length;
 
-  const queue = planOrder(histories, load)
+  const orders = loads.map((load) => planOrder(start.histories.get(load.goal) ?? [], load));
+  const waiting = [...interleaved(orders.map(({ planned }) => planned)), ...orders.flatMap(({ spare }) => spare)]
     .filter(({ today }) => !today)
-    .slice(0, Math.max(0, load.fresh + load.reviews - practised - inOtherExams))
-    .map(({ question }) => question);
-  const queued = new Set(queue.map(({ id }) => id));
-  const total = answersIn(load);
-  const left = queue.length + (isMockPending ? EXAM.questions : 0);
+    .slice(0, Math.max(0, sum(loads, ({ fresh, reviews }) => fresh + reviews) - practised - inOtherExams));
+  const fresh = waiting.filter(({ atDawn }) => isUnseen(atDawn)).length;
+  const total = sum(loads, answersIn);
+  const left = waiting.length + sum(pending, mockAnswers);
   return {
+    start,
+    minutesPerDay,
     total,
     done: total - left,
-    minutesLeft: left && Math.max(1, Math.round((left * profile.totals.recall.pace.seconds) / 60)),
-    queue,
-    mockExam: isMockPending ? 'pending' : load.mockExam ? 'done' : 'none',
-    deferredReviews: dueCards(deck, now).filter(({ questionId }) => !queued.has(questionId)).length,
+    fresh,
+    reviews: left - fresh,
+    minutesLeft: minutesFor(left, start.secondsPerAnswer),
+    queue: waiting.map(({ question }) => question),
+    mockExams: pending.map(({ goal }) => goal.test.id),
   };
 }
 
 /** About five minutes' worth, after which the learner may stop or go on. */
-export const nextRound = (queue: readonly Question[]): Question[] => queue.slice(0, 15);
+export const nextRound = <Q>(queue: readonly Q[]): Q[] => queue.slice(0, 15);

@@ -1,13 +1,12 @@
 import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aBank, anAnswer } from '../../../testing/builders';
+import { aBank, aSyllabus, anAnswer } from '../../../testing/builders';
 import { figuresOf } from '../../../testing/figures';
 import { aStudiedProfile, storedValuesOf } from '../../../testing/history';
 import { Device } from '../../../testing/device';
 import { openTab, recordsOf, recordsOn } from '../../../testing/tab';
 import { backupFileName, MAX_BACKUP_MB, readBackup, restoredProfile, writeBackup } from './backup';
-import { indexBank } from '../bank';
 import { deckOf } from '../card-state';
 import { planOutline } from '../plan/plan-outline';
 import { gradeExam, resetProgress, runningExam } from './profile';
@@ -65,7 +64,7 @@ describe('a backup', () => {
   });
 
   it('holds 250,000 answers within the limit, even once an editor has indented it by two spaces', () => {
-    const longIds = indexBank(
+    const longIds = aSyllabus(
       bank.questions.map((question) => ({ ...question, id: `condiciones-adversas-${question.id}` })),
     );
     const { answers, ...rest } = recordsOf(aStudiedProfile(longIds, { answers: 2500, now: NOW }));

@@ -1,10 +1,9 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aBank, anAnswer, aQuestion, profileWith } from '../../../testing/builders';
+import { aBank, aSyllabus, anAnswer, aQuestion, profileWith } from '../../../testing/builders';
 import { figuresOf } from '../../../testing/figures';
 import { aStudiedProfile } from '../../../testing/history';
 import { logs } from '../../../testing/logs';
-import { indexBank } from '../bank';
 import { daysFrom } from '../day';
 import { choose, createAttempt } from '../exam';
 import { gradeExam, NEW_PROFILE, recordAnswers, resetProgress, runningExam, startExam, updateExam } from './profile';
@@ -14,7 +13,11 @@ const ids = bank.questions.map(({ id }) => id);
 const NOW = new Date('2027-01-05T10:00');
 const chooseFirst = (option) => (attempt) => choose(attempt, 0, option, NOW);
 const inExam = (profile, option = 0) =>
-  updateExam(startExam(profile, createAttempt('e', ids, NOW), bank), 'e', chooseFirst(option));
+  updateExam(
+    startExam(profile, createAttempt('e', 'specific', ids, NOW), () => bank),
+    'e',
+    chooseFirst(option),
+  );
 const masteredAll = profileWith(
   daysFrom('2026-12-31', 5).flatMap((day) => ids.map((id) => anAnswer(id, true, `${day}T10:00`))),
 );
@@ -68,7 +71,7 @@ describe('an exam', () => {
   });
 
   it('runs alone: starting another grades it with its choices', () => {
-    const { examAttempts } = startExam(inExam(NEW_PROFILE), createAttempt('next', ids, NOW), bank);
+    const { examAttempts } = startExam(inExam(NEW_PROFILE), createAttempt('next', 'specific', ids, NOW), () => bank);
     expect(examAttempts).toMatchObject([
       { id: 'e', state: 'submitted', score: 1 },
       { id: 'next', state: 'running' },
@@ -90,9 +93,17 @@ describe('a reset', () => {
 });
 
 describe('an update that drops one question, adds one and corrects one key', () => {
-  const updated = indexBank([aQuestion('q1', { correctIndex: 2 }), ...bank.questions.slice(2), aQuestion('new')]);
-  const allRight = ids.reduce((sat, _, position) => choose(sat, position, 0, NOW), createAttempt('e', ids, NOW));
-  const profile = gradeExam(startExam(masteredAll, allRight, bank), 'e', bank, NOW);
+  const updated = aSyllabus([aQuestion('q1', { correctIndex: 2 }), ...bank.questions.slice(2), aQuestion('new')]);
+  const allRight = ids.reduce(
+    (sat, _, position) => choose(sat, position, 0, NOW),
+    createAttempt('e', 'specific', ids, NOW),
+  );
+  const profile = gradeExam(
+    startExam(masteredAll, allRight, () => bank),
+    'e',
+    bank,
+    NOW,
+  );
 
   it('makes the figures follow the new bank', () => {
     expect(figuresOf(profile, bank, NOW)).toMatchObject({ seen: 20, readiness: 100, due: 0 });

@@ -6,6 +6,7 @@ import { Count } from '../day';
 import { type ExamAttempt, grade, isRunning } from '../exam';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
 import { longestStreak } from '../streak';
+import type { TestId } from '../theory-test';
 import type { Records } from './records';
 import { addToTotals, NO_TOTALS, type Totals, totalsOf } from './totals';
 
@@ -101,13 +102,13 @@ export function gradeExam(profile: Profile, id: string, bank: Bank, now: Date): 
 }
 
 /** One exam runs at a time. One that this tab did not know of is graded as it stands, so its choices are kept. */
-export function startExam(profile: Profile, attempt: ExamAttempt, bank: Bank): Profile {
+export function startExam(profile: Profile, attempt: ExamAttempt, bankOf: (test: TestId) => Bank): Profile {
   const earlier = runningExam(profile);
-  const free = earlier ? gradeExam(profile, earlier.id, bank, new Date(attempt.startedAt)) : profile;
+  const free = earlier ? gradeExam(profile, earlier.id, bankOf(earlier.test), new Date(attempt.startedAt)) : profile;
   return { ...free, examAttempts: [...free.examAttempts, attempt] };
 }
 
 export const resetProgress = (profile: Profile): Profile => ({
   ...NEW_PROFILE,
-  settings: { ...profile.settings, bestStreak: 0 },
+  settings: { ...profile.settings, bestStreak: 0, outcome: null, commonOutcome: null },
 });

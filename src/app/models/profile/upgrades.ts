@@ -24,10 +24,15 @@ const FROM_FORMAT_0: Upgrade = {
   },
 };
 
-/** Format 1 is release 1.0's. */
+/** Format 1 is release 1.0's. It knew only the specific test, and kept a pass but not a fail. */
 const FROM_FORMAT_1: Upgrade = {
-  // 100% was the default, and Android applied its font scale on top of it. Null is now what follows that scale.
-  settings: (settings) => ({ ...settings, ...(settings['textSize'] === 100 && { textSize: null }) }),
+  settings: ({ examPassed, ...settings }) => ({
+    ...settings,
+    ...(examPassed === true && { outcome: 'passed' }),
+    // 100% was the default, and Android applied its font scale on top of it. Null is now what follows that scale.
+    ...(settings['textSize'] === 100 && { textSize: null }),
+  }),
+  exam: (exam) => ({ test: 'specific', ...exam }),
 };
 
 /** The step at index n takes format n to n + 1. Add one for every change of format, and never alter a released one. */

@@ -1,18 +1,11 @@
-import type { Bank } from '../bank';
 import type { Day } from '../day';
-import { keyOf, type Question } from '../question';
-import { dayNumber, type Recall, traceAt, traceForKey } from './recall';
-import { type Results, UNSEEN } from './results';
-
-/** What predicts whether a question will be answered right. */
-export interface Past {
-  readonly results: Results;
-  /** Study days since the last answer. */
-  readonly daysSince: number;
-}
+import type { QuestionEntry } from '../question';
+import { type Recall, traceAt } from './recall';
+import { dayNumber, NO_PAST, type Past, type Trace, traceForKey } from './trace';
+import type { TrackRecord } from './track-record';
 
 export interface QuestionHistory {
-  readonly question: Question;
+  readonly question: QuestionEntry;
   readonly now: Past;
   /** As it stood when the study day began. Today's answers do not change it. */
   readonly atDawn: Past;
@@ -20,23 +13,27 @@ export interface QuestionHistory {
   readonly today: 'practice' | 'exam' | null;
 }
 
-const NO_PAST: Past = { results: UNSEEN, daysSince: 0 };
+/** Returns a function that finds a question's trace, as it stands under today's key. */
+export function traceFinder({ ids, traces }: Recall): (question: QuestionEntry) => Trace | undefined {
+  const places = new Map(ids.map((id, place) => [id, place]));
+  return ({ id, key }) => {
+    const place = places.get(id);
+    return place === undefined ? undefined : traceForKey(traceAt(traces, place), key);
+  };
+}
 
-export const isUnseen = ({ results }: Past): boolean => results === UNSEEN;
-
-/** One history for each question of today's bank, in its order. */
-export function historiesOf(bank: Bank, recall: Recall, day: Day): QuestionHistory[] {
-  const places = new Map(recall.ids.map((id, place) => [id, place]));
+/** One history for each of the questions, in their order. */
+export function historiesOf(questions: readonly QuestionEntry[], recall: Recall, day: Day): QuestionHistory[] {
+  const traceOf = traceFinder(recall);
   const today = dayNumber(day);
   // A last answer in the future means that the clock was set back.
-  const past = (results: Results, lastDay: number): Past => ({ results, daysSince: Math.max(0, today - lastDay) });
-  return bank.questions.map((question) => {
-    const place = places.get(question.id);
-    if (place === undefined) return { question, now: NO_PAST, atDawn: NO_PAST, today: null };
-    const trace = traceForKey(traceAt(recall.traces, place), keyOf(question));
-    const [results, lastDay, resultsBefore, dayBefore, inExam] = trace;
-    const now = past(results, lastDay);
-    if (lastDay !== today) return { question, now, atDawn: now, today: null };
-    return { question, now, atDawn: past(resultsBefore, dayBefore), today: inExam ? 'exam' : 'practice' };
+  const past = (record: TrackRecord, lastDay: number): Past => ({ record, daysSince: Math.max(0, today - lastDay) });
+  return questions.map((question) => {
+    const trace = traceOf(question);
+    if (!trace) return { question, now: NO_PAST, atDawn: NO_PAST, today: null };
+    const now = past(trace.record, trace.day);
+    if (trace.day !== today) return { question, now, atDawn: now, today: null };
+    const atDawn = past(trace.recordBefore, trace.dayBefore);
+    return { question, now, atDawn, today: trace.inExam ? 'exam' : 'practice' };
   });
 }

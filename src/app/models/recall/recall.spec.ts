@@ -4,10 +4,11 @@ import { describe, expect, it } from 'vitest';
 import { aBank, anAnswer, aQuestion } from '../../../testing/builders';
 import { indexBank } from '../bank';
 import { historiesOf } from './question-history';
-import { addToRecall, NO_RECALL, Recall, TRIALS_KEPT, trialsOf } from './recall';
+import { addToRecall, NO_RECALL, Recall, traceAt, TRIALS_KEPT, trialsOf } from './recall';
+import { dayNumber, NO_PAST, pastOn } from './trace';
 
 const recallOf = (...answers) => addToRecall(NO_RECALL, answers);
-const historyOn = (day, recall, bank = aBank(1)) => historiesOf(bank, recall, day)[0];
+const historyOn = (day, recall, bank = aBank(1)) => historiesOf(bank.questions, recall, day)[0];
 const START = Date.parse('2027-03-25T00:00');
 
 /** In any order of time, as a clock that is set back gives. */
@@ -34,12 +35,12 @@ describe('the fold', () => {
   });
 
   it('stops growing, and keeps the latest trials', () => {
-    const log = Array.from({ length: TRIALS_KEPT + 500 }, (_, index) =>
-      anAnswer(`q${index % 50}`, index >= 500, START + Math.floor(index / 50) * 86_400_000),
+    const log = Array.from({ length: TRIALS_KEPT.inAll + 500 }, (_, index) =>
+      anAnswer(`q-${index % 50}`, index >= 500, START + Math.floor(index / 50) * 86_400_000),
     );
     const recall = recallOf(...log);
     expect(recall.ids).toHaveLength(50);
-    expect(trialsOf(recall).map((trial) => trial.at(-1))).toEqual(Array(TRIALS_KEPT).fill(1));
+    expect(trialsOf(recall).map(({ correct }) => correct)).toEqual(Array(TRIALS_KEPT.inAll).fill(true));
   });
 
   it.each([
@@ -60,22 +61,34 @@ describe("a question's history", () => {
       anAnswer('q0', true, '2027-01-05T10:00', 'exam'),
     );
     expect(historyOn('2027-01-05', recall)).toMatchObject({
-      atDawn: { results: 0b10, daysSince: 3 },
-      now: { results: 0b101, daysSince: 0 },
+      atDawn: { record: 0b10, daysSince: 3 },
+      now: { record: 0b101, daysSince: 0 },
       today: 'exam',
     });
-    expect(historyOn('2027-01-07', recall)).toMatchObject({ atDawn: { results: 0b101, daysSince: 2 }, today: null });
+    expect(historyOn('2027-01-07', recall)).toMatchObject({ atDawn: { record: 0b101, daysSince: 2 }, today: null });
+  });
+
+  it.each([
+    ['2026-12-19', NO_PAST],
+    ['2026-12-20', { record: 0b10, daysSince: 0 }],
+    ['2026-12-29', { record: 0b10, daysSince: 9 }],
+    ['2027-01-04', { record: 0b101, daysSince: 2 }],
+    ['2027-01-09', { record: 0b1011, daysSince: 4 }],
+  ])('can be read as it stood on %s', (day, past) => {
+    const days = ['2026-12-20', '2027-01-02', '2027-01-05'];
+    const { traces } = recallOf(...days.map((on, index) => anAnswer('q0', index > 0, `${on}T10:00`)));
+    expect(pastOn(traceAt(traces, 0), dayNumber(day))).toEqual(past);
   });
 
   it('counts the day as missed when a right answer is followed by a wrong one', () => {
     const recall = recallOf(anAnswer('q0', true, '2027-01-05T10:00'), anAnswer('q0', false, '2027-01-05T10:30'));
-    expect(historyOn('2027-01-06', recall).now.results).toBe(0b10);
+    expect(historyOn('2027-01-06', recall).now.record).toBe(0b10);
   });
 
   it('takes a sitting that crosses 04:00 as one trial, though the repeat is work of the new day', () => {
     const recall = recallOf(anAnswer('q0', true, '2027-01-05T03:50'), anAnswer('q0', true, '2027-01-05T04:10'));
     expect(trialsOf(recall)).toHaveLength(1);
-    expect(historyOn('2027-01-05', recall)).toMatchObject({ now: { results: 0b11 }, today: 'practice' });
+    expect(historyOn('2027-01-05', recall)).toMatchObject({ now: { record: 0b11 }, today: 'practice' });
   });
 
   it('notices an answer given after the clock was set back, but takes no evidence from it', () => {
@@ -87,7 +100,7 @@ describe("a question's history", () => {
   it('starts again from a miss when the right answer has been corrected', () => {
     const recall = recallOf(anAnswer('q0', true, '2027-01-02T10:00'), anAnswer('q0', true, '2027-01-03T10:00'));
     const corrected = indexBank([aQuestion('q0', { correctIndex: 1 })]);
-    expect(historyOn('2027-01-05', recall, corrected).now).toEqual({ results: 0b10, daysSince: 2 });
+    expect(historyOn('2027-01-05', recall, corrected).now).toEqual({ record: 0b10, daysSince: 2 });
   });
 });
 

@@ -1,47 +1,30 @@
 import * as v from 'valibot';
 import { type Answer, isBlank } from '../answer';
-import type { Day } from '../day';
-import { addToPace, Pace, USUAL_PACE } from '../pace';
-import { MISSED_ONCE, type Results, UNSEEN, withLastMissed, withResult } from './results';
+import { addToPace, Pace, USUAL_PACE } from './pace';
+import { type Past, type Trace, traceAfter } from './trace';
 
-/** The latest trials that are kept as evidence for the pass estimate. */
-export const TRIALS_KEPT = 2000;
-/** A repeat within this many minutes belongs to the same sitting, even if 04:00 falls in between. */
-const SITTING_MINUTES = 180;
-/** Stands for an answer that was logged without its question's key. */
-const NO_KEY = -1;
-
-/** One question's past. Days are `dayNumber`s, and flags are 0 or 1. */
-export type Trace = readonly [
-  results: Results,
-  day: number,
-  /** The first two as they stood before `day`, from which the plan of that day is worked out again. */
-  resultsBefore: Results,
-  dayBefore: number,
-  /** Whether the first answer of `day` was in an exam. */
-  inExam: number,
-  rightAtFirstSight: number,
-  minute: number,
-  key: number,
-];
-const TRACE_LENGTH: Trace['length'] = 8;
+/**
+ * The latest trials are kept as evidence for the estimate: so many in all, and beyond those so many of each topic.
+ * Otherwise a few weeks on one test would push out all the evidence for the other.
+ */
+export const TRIALS_KEPT = { inAll: 2000, perTopic: 100 } as const;
 
 /** A question's first answer of a study day, with what was known before it. */
-export type Trial = readonly [
+export interface Trial extends Past {
   /** The question's place in `ids`. */
-  place: number,
-  results: Results,
-  daysSince: number,
-  /** How many questions the learner had seen. */
-  seen: number,
-  correct: number,
-];
-const TRIAL_LENGTH: Trial['length'] = 5;
+  readonly place: number;
+  /** How many of `ids` the learner had seen. */
+  readonly seen: number;
+  readonly correct: boolean;
+}
+
+const TRACE_LENGTH = 9;
+const TRIAL_LENGTH = 5;
 
 /** One check of the whole array: a schema for each of its thousands of numbers would slow the start-up. */
 const Integers = v.custom<readonly number[]>((value) => Array.isArray(value) && value.every(Number.isSafeInteger));
 
-/** What the plan and the pass estimate need from the answer log. Rows lie end to end, as it is saved on every answer. */
+/** What the plan and the estimate need from the answer log. Rows lie end to end, as it is saved on every answer. */
 export const Recall = v.pipe(
   v.object({
     /** Question ids, in order of first sight. */
@@ -58,68 +41,83 @@ export type Recall = Readonly<v.InferOutput<typeof Recall>>;
 
 export const NO_RECALL: Recall = { ids: [], traces: [], trials: [], pace: USUAL_PACE };
 
-/**
- * Days since 1970. A bare date parses as UTC, where every day has 24 hours. `| 0` makes it an integer to the engine
- * as well, which then saves the rows in a third of the space.
- */
-export const dayNumber = (day: Day): number => (Date.parse(day) / 86_400_000) | 0;
+/** Returns a function that gives the numbers of `rows` one by one, from `start` on. */
+const reader = (rows: readonly number[], start: number) => (): number => rows[start++] ?? 0;
 
-const rowAt = <Row extends readonly number[]>(rows: readonly number[], length: Row['length'], index: number): Row =>
-  rows.slice(index * length, (index + 1) * length) as readonly number[] as Row;
-
-export const traceAt = (traces: Recall['traces'], place: number): Trace => rowAt<Trace>(traces, TRACE_LENGTH, place);
-
-export const wasRightAtFirstSight = ([, , , , , right]: Trace): boolean => right === 1;
-
-export const trialsOf = ({ trials }: Recall): Trial[] =>
-  Array.from({ length: trials.length / TRIAL_LENGTH }, (_, index) => rowAt<Trial>(trials, TRIAL_LENGTH, index));
-
-/** Whoever learnt an answer that has since been corrected stands where a miss would leave them. */
-export function traceForKey(trace: Trace, key: number): Trace {
-  const [, day, , dayBefore, inExam, rightAtFirstSight, minute, learntKey] = trace;
-  if (learntKey === key || learntKey === NO_KEY || key === NO_KEY) return trace;
-  return [MISSED_ONCE, day, MISSED_ONCE, dayBefore, inExam, rightAtFirstSight, minute, key];
-}
-
-/** The trace after `answer`. If the answer is a trial, `tried` tells what it was a trial of. */
-function follow(past: Trace | undefined, answer: Answer): { trace: Trace; tried?: [Results, daysSince: number] } {
-  const { correct, key = NO_KEY } = answer;
-  const day = dayNumber(answer.studyDay);
-  const minute = Math.floor(Date.parse(answer.answeredAt) / 60_000);
-  const inExam = Number(answer.mode === 'exam');
-  if (!past) {
-    const trace: Trace = [withResult(UNSEEN, correct), day, UNSEEN, day, inExam, Number(correct), minute, key];
-    return { trace, tried: [UNSEEN, 0] };
-  }
-
-  const [results, lastDay, resultsBefore, dayBefore, wasInExam, atFirstSight, lastMinute] = traceForKey(past, key);
-  // Getting a repeat right proves nothing, but missing it shows that the earlier answer was luck.
-  const repeated = correct ? results : withLastMissed(results);
-  if (day === lastDay) {
-    return { trace: [repeated, day, resultsBefore, dayBefore, wasInExam, atFirstSight, minute, key] };
-  }
-  const isTrial = day > lastDay && minute - lastMinute > SITTING_MINUTES;
-  const next = isTrial ? withResult(results, correct) : repeated;
+export function traceAt(traces: Recall['traces'], place: number): Trace {
+  const next = reader(traces, place * TRACE_LENGTH);
   return {
-    trace: [next, day, results, lastDay, inExam, atFirstSight, minute, key],
-    ...(isTrial && { tried: [results, day - lastDay] }),
+    record: next(),
+    day: next(),
+    recordBefore: next(),
+    dayBefore: next(),
+    recentDays: next(),
+    inExam: next(),
+    rightAtFirstSight: next(),
+    minute: next(),
+    key: next(),
   };
 }
 
+function traceRow(trace: Trace): number[] {
+  const { record, day, recordBefore, dayBefore, recentDays, inExam, rightAtFirstSight, minute, key } = trace;
+  return [record, day, recordBefore, dayBefore, recentDays, inExam, rightAtFirstSight, minute, key];
+}
+
+export function trialsOf({ trials }: Recall): Trial[] {
+  const next = reader(trials, 0);
+  return Array.from({ length: trials.length / TRIAL_LENGTH }, () => ({
+    place: next(),
+    record: next(),
+    daysSince: next(),
+    seen: next(),
+    correct: next() === 1,
+  }));
+}
+
+const trialRow = ({ place, record, daysSince, seen, correct }: Trial): number[] => [
+  place,
+  record,
+  daysSince,
+  seen,
+  Number(correct),
+];
+
+/** An id is the topic in which its question was written, a hyphen and a number. */
+const topicOfId = (id: string): string => id.slice(0, id.lastIndexOf('-'));
+
+function keptTrials(trials: readonly number[], ids: readonly string[]): readonly number[] {
+  const firstOfLatest = trials.length - TRIALS_KEPT.inAll * TRIAL_LENGTH;
+  if (firstOfLatest <= 0) return trials;
+  const topics = ids.map(topicOfId);
+  const laterInTopic = new Map<string | undefined, number>();
+  const isKept: boolean[] = [];
+  for (let start = trials.length - TRIAL_LENGTH; start >= 0; start -= TRIAL_LENGTH) {
+    const topic = topics[trials[start] ?? 0];
+    const later = laterInTopic.get(topic) ?? 0;
+    laterInTopic.set(topic, later + 1);
+    isKept.push(start >= firstOfLatest || later < TRIALS_KEPT.perTopic);
+  }
+  isKept.reverse();
+  return trials.filter((_, index) => isKept[Math.floor(index / TRIAL_LENGTH)]);
+}
+
 export function addToRecall(recall: Recall, answers: readonly Answer[]): Recall {
-  const places = new Map(recall.ids.map((id, place) => [id, place]));
+  const ids = [...recall.ids];
+  const places = new Map(ids.map((id, place) => [id, place]));
   const traces = [...recall.traces];
   const trials = [...recall.trials];
   let { pace } = recall;
   for (const answer of answers) {
     if (isBlank(answer)) continue;
-    const seen = places.size;
+    const seen = ids.length;
     const place = places.get(answer.questionId) ?? seen;
-    const { trace, tried } = follow(place < seen ? traceAt(traces, place) : undefined, answer);
+    const { trace, tried } = traceAfter(place < seen ? traceAt(traces, place) : undefined, answer);
     places.set(answer.questionId, place);
-    trace.forEach((value, field) => (traces[place * TRACE_LENGTH + field] = value));
-    if (tried) trials.push(...([place, ...tried, seen, Number(answer.correct)] satisfies Trial));
+    ids[place] = answer.questionId;
+    traceRow(trace).forEach((value, field) => (traces[place * TRACE_LENGTH + field] = value));
+    if (tried) trials.push(...trialRow({ ...tried, place, seen, correct: answer.correct }));
     pace = addToPace(pace, answer);
   }
-  return { ids: [...places.keys()], traces, trials: trials.slice(-TRIALS_KEPT * TRIAL_LENGTH), pace };
+  return { ids, traces, trials: keptTrials(trials, ids), pace };
 }

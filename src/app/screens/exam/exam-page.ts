@@ -24,12 +24,12 @@ const LAST_MINUTES_MS = 2 * 60_000;
 })
 export default class ExamPage {
   private readonly store = inject(Store);
-  private readonly bank = inject(QuestionBank).bank();
   private readonly confirm = inject(Confirm);
   private readonly page = viewChild.required(Page);
   private readonly card = viewChild(QuestionCard);
   protected readonly exams = inject(ExamRunner);
 
+  private readonly bank = inject(QuestionBank).questions(this.exams.attempt()?.test ?? 'specific');
   private readonly id = this.exams.attempt()?.id;
   /** It stays on show after grading, until the result has slid in. */
   protected readonly attempt = computed(() => this.store.profile().examAttempts.findLast(({ id }) => id === this.id));

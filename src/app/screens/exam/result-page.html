@@ -8,7 +8,7 @@
         <p class="display verdict" data-testid="score">{{ attempt.score }}/{{ attempt.questionIds.length }}</p>
       </div>
       <p class="spread muted small">
-        <span>Se aprueba con {{ passMark }} aciertos</span>
+        <span>Se aprueba con {{ test().passMark }} aciertos</span>
         <span
           >Tiempo: <b data-testid="time-used">{{ words.clockTime(words.timeUsedMs(attempt)) }}</b></span
         >

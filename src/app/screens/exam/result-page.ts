@@ -1,7 +1,6 @@
 import { Component, computed, inject, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { mdiCheckBold, mdiCloseThick, mdiFlag } from '@mdi/js';
-import { ExamRunner } from '../../common/state/exam-runner';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
 import { AnswerReview } from '../../common/ui/answer-review';
@@ -10,7 +9,8 @@ import { Icon } from '../../common/ui/icon';
 import { Navigation } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
 import { clockTime } from '../../common/ui/words';
-import { EXAM, hasKeyChanged, missedIds, timeUsedMs } from '../../models/exam';
+import { hasKeyChanged, missedIds, timeUsedMs } from '../../models/exam';
+import { TESTS } from '../../models/theory-test';
 
 @Component({
   selector: 'app-result-page',
@@ -33,26 +33,25 @@ import { EXAM, hasKeyChanged, missedIds, timeUsedMs } from '../../models/exam';
 })
 export default class ResultPage {
   private readonly store = inject(Store);
-  private readonly exams = inject(ExamRunner);
-  private readonly bank = inject(QuestionBank).bank();
+  private readonly content = inject(QuestionBank);
   protected readonly navigation = inject(Navigation);
 
   readonly id = input.required<string>();
 
-  protected readonly passMark = EXAM.passMark;
+  protected readonly test = computed(() => TESTS[this.attempt()?.test ?? 'specific']);
   protected readonly words = { clockTime, timeUsedMs };
   protected readonly icons = { right: mdiCheckBold, wrong: mdiCloseThick, doubt: mdiFlag };
   protected readonly onlyMistakes = signal(false);
   protected readonly attempt = computed(() => this.store.profile().examAttempts.findLast(({ id }) => id === this.id()));
   protected readonly mistakes = computed(() => {
     const attempt = this.attempt();
-    return attempt ? missedIds(attempt).filter((id) => this.bank.byId.has(id)).length : 0;
+    return attempt ? missedIds(attempt).filter((id) => this.content.questions(this.test().id).byId.has(id)).length : 0;
   });
   protected readonly items = computed(() => {
     const { questionIds = [], choices = [], marks = [], doubts = [] } = this.attempt() ?? {};
     return questionIds
       .map((id, position) => {
-        const question = this.bank.byId.get(id);
+        const question = this.content.questions(this.test().id).byId.get(id);
         const chosen = choices[position] ?? null;
         const scored = marks[position] ?? false;
         const keyChanged = !!question && hasKeyChanged(question, chosen, scored);
@@ -68,7 +67,6 @@ export default class ResultPage {
   }
 
   protected sitAnother(): void {
-    this.exams.start();
-    this.navigation.replace('/exam');
+    this.navigation.replace(`/start-exam/${this.test().id}`);
   }
 }

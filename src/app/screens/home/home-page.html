@@ -1,90 +1,52 @@
 @let overall = figures.overall();
+@let running = exams.attempt();
 <app-page heading="Teórica Moto">
   <a slot="end" class="icon-button settings" routerLink="/settings" aria-label="Ajustes"
     ><app-icon [path]="icons.settings"
   /></a>
 
-  @if (countdown() || exams.attempt()) {
-    <section class="board">
-      @if (countdown()) {
-        <div class="date">
-          <div class="spread">
-            <p class="muted small">Examen del {{ settings().licenceClass }}</p>
-            @if (figures.plan()) {
-              <a class="link small" routerLink="/plan">Ver plan</a>
-            } @else if (!settings().examDate) {
-              <a class="link small" routerLink="/plan">Poner fecha</a>
-            }
-          </div>
-          <p class="display headline" data-testid="countdown">{{ countdown() }}</p>
-        </div>
-      }
-      @if (exams.attempt()) {
-        <p><b>Tienes un simulacro a medias.</b> Quedan {{ words.clockTime(exams.remainingMs()) }}.</p>
-        <button class="button main" (click)="sitExam()">Volver al simulacro</button>
-      } @else if (figures.plan(); as plan) {
-        <app-plan-card [plan]="plan" (sitExam)="sitExam()" />
-      } @else if (smartLeads()) {
-        <p>
-          @if (forToday()) {
-            <b>Hoy te {{ words.noun(forToday(), 'toca', 'tocan') }} {{ words.counted(forToday(), 'pregunta') }}.</b>
-            Primero los repasos y después las nuevas.
-          } @else {
-            <b>Todo al día.</b> Si quieres más, haz un simulacro o practica sin fin.
-          }
-        </p>
-        <a class="button main" routerLink="/practice/smart" data-testid="start-smart">Práctica inteligente</a>
-      }
-    </section>
-  }
-  @if (figures.isExamOver()) {
+  @for (sitting of reports().leading; track sitting.test.id) {
     @defer (on immediate) {
-      <app-post-exam-card />
+      <app-post-exam-card [sitting]="sitting" [leads]="true" />
     }
   }
-
-  <div class="stack">
-    <dl class="figures">
-      <div>
-        <dt>Preparación</dt>
-        <dd class="display" data-testid="readiness">{{ overall.readiness }}%</dd>
-        <dd>Vistas {{ overall.seen }} de {{ overall.total }}</dd>
-      </div>
-      <div>
-        <dt>Racha</dt>
-        <dd class="display" data-testid="streak">{{ figures.streak() }}</dd>
-        <dd>{{ words.noun(figures.streak(), 'día seguido', 'días seguidos') }}</dd>
-      </div>
-      <div>
-        <dt>Para hoy</dt>
-        <dd class="display" data-testid="for-today">{{ forToday() }}</dd>
-        <dd data-testid="due">{{ words.counted(figures.due(), 'repaso') }}</dd>
-        <dd data-testid="new">{{ words.counted(figures.allowance(), 'nueva') }}</dd>
-      </div>
-    </dl>
-    @if (figures.plan()?.deferredReviews; as deferred) {
-      <p class="muted small" data-testid="deferred">
-        {{ words.counted(deferred, 'repaso puede', 'repasos pueden') }} esperar: el plan pone primero lo que más te
-        conviene.
-      </p>
+  @if (!figures.hasPassedAll()) {
+    <app-today-board />
+    @defer (on immediate) {
+      <app-home-outlook />
+    } @placeholder {
+      <div class="verdicts" [style.--tests]="figures.studied().length"></div>
     }
-  </div>
+  }
+  @for (sitting of reports().others; track sitting.test.id) {
+    @defer (on immediate) {
+      <app-post-exam-card [sitting]="sitting" [leads]="false" />
+    }
+  }
 
   <nav class="rows" aria-label="Formas de estudiar">
-    @if (!smartLeads()) {
-      <a class="row" routerLink="/practice/smart" data-testid="start-smart">
-        <app-icon [path]="icons.smart" />
-        <span class="text">Práctica inteligente <small>Tus repasos y unas cuantas nuevas</small></span>
-        <app-icon [path]="icons.more" />
-      </a>
-    }
-    <button class="row" data-testid="start-exam" (click)="sitExam()">
-      <app-icon [path]="icons.exam" />
-      <span class="text"
-        >Simulacro de examen <small>{{ exam.questions }} preguntas en {{ exam.minutes }} minutos</small></span
+    @for (sitting of figures.sittings(); track sitting.test.id) {
+      @let test = sitting.test;
+      <button
+        class="row"
+        [attr.data-testid]="test.id === 'common' ? 'start-exam-common' : 'start-exam'"
+        [disabled]="!!running && running.test !== test.id"
+        (click)="navigation.open('/start-exam/' + test.id)"
       >
-      <app-icon [path]="icons.more" />
-    </button>
+        <app-icon [path]="icons.exam" />
+        <span class="text">
+          {{ sitsBoth() ? 'Simulacro del ' + words.testName(test.id) : 'Simulacro de examen' }}
+          <small>
+            @if (!running) {
+              {{ test.questions }} preguntas en {{ test.minutes }} minutos
+            } @else {
+              {{ running.test === test.id ? 'Lo tienes a medias' : 'Termina antes el que tienes a medias' }}
+            }
+          </small>
+        </span>
+        <app-icon [path]="icons.more" />
+      </button>
+    }
     <a class="row" routerLink="/practice/mistakes" data-testid="start-mistakes">
       <app-icon [path]="icons.mistakes" />
       <span class="text">
@@ -93,6 +55,13 @@
       </span>
       <app-icon [path]="icons.more" />
     </a>
+    @if (!smartLeads()) {
+      <a class="row" routerLink="/practice/smart" data-testid="start-smart">
+        <app-icon [path]="icons.smart" />
+        <span class="text">Práctica inteligente <small>Repasos y unas cuantas nuevas</small></span>
+        <app-icon [path]="icons.more" />
+      </a>
+    }
     <a class="row" routerLink="/practice/endless" data-testid="start-endless">
       <app-icon [path]="icons.endless" />
       <span class="text">Modo sin fin <small>Preguntas al azar hasta que tú digas</small></span>
@@ -100,8 +69,25 @@
     </a>
   </nav>
 
-  @defer (when estimatesShown()) {
-    <app-home-estimate />
+  <div class="rows">
+    <app-week-card />
+    <div class="panel memory small">
+      <p class="spread">
+        <span>Memoria a largo plazo</span> <b data-testid="readiness">{{ overall.readiness }}%</b>
+      </p>
+      <p class="muted">
+        <span>Vistas {{ overall.seen }} de {{ overall.total }}</span>
+        @if (sitsBoth()) {
+          {{
+            figures.studied().length > 1 ? 'entre los dos test' : 'del ' + words.testName(figures.studied()[0]!.test.id)
+          }}
+        }
+        · Tarda semanas en subir, y no es tu nota.
+      </p>
+    </div>
+  </div>
+
+  @defer (when isSettled()) {
     <app-offline-status />
   }
 </app-page>

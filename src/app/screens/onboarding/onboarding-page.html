@@ -1,4 +1,3 @@
-@let fields = form.controls;
 <app-page [heading]="heading()" [leave]="step() ? 'step' : null" (leaving)="step.set(step() - 1)">
   @if (step()) {
     <app-meter [value]="step() + 1" [of]="steps" />
@@ -8,16 +7,10 @@
       <section class="board">
         <img src="icons/mark.svg" alt="" />
         <h2 class="headline">A por el teórico de moto</h2>
-        <p>
-          El test del A1 y el A2: {{ exam.questions }} preguntas, {{ exam.minutes }} minutos y
-          {{ exam.passMark }} aciertos para aprobar.
-        </p>
+        <p>Los dos test del A1 y el A2, el de moto y el común, con lecciones y simulacros.</p>
       </section>
       <ul class="rows points">
-        <li>
-          <b>{{ figures.overall().total }} preguntas explicadas</b> Con las últimas reformas y, en las de normativa, su
-          artículo.
-        </li>
+        <li><b>Cada pregunta, explicada</b> Con las últimas reformas y, en las de normativa, su artículo.</li>
         <li><b>Un plan hasta tu examen</b> Lo que toca cada día y una estimación de si ya aprobarías.</li>
         <li><b>Sin conexión, cuenta ni anuncios</b> Tu progreso se queda en este dispositivo.</li>
       </ul>
@@ -26,26 +19,61 @@
     @case (1) {
       <section class="stack">
         <h2>¿Qué permiso te vas a sacar?</h2>
-        <app-licence-field
-          [licence]="fields.licenceClass.value"
-          (licenceChange)="fields.licenceClass.setValue($event)"
-        />
-        <p class="muted small">El test específico es el mismo para los dos.</p>
+        <app-licence-field [licence]="settings().licenceClass" (licenceChange)="choose({ licenceClass: $event })" />
       </section>
       <section class="stack">
-        <h2>¿Ya tienes fecha?</h2>
-        <app-exam-date-field
-          [date]="fields.examDate.value"
-          [today]="figures.calendarDay()"
-          (dateChange)="fields.examDate.setValue($event)"
-        />
-        <p class="muted small">Con ella tendrás un plan día a día. Puedes ponerla o cambiarla más tarde.</p>
+        <h2>¿Cuál tienes ya?</h2>
+        <app-held-field [licence]="settings().licenceClass" [(held)]="held" />
       </section>
-      <app-common-test-notice />
     }
     @case (2) {
+      <section class="board" data-testid="tests-required">
+        @switch (required().length) {
+          @case (0) {
+            <h2>No tienes examen teórico</h2>
+            <p>Con el A1, para el A2 te libras de los dos test. Aun así, puedes seguir y repasar el de moto.</p>
+          }
+          @case (1) {
+            <h2>Te toca un solo test</h2>
+            <p>
+              El específico de moto: {{ tests.specific.questions }} preguntas, y se aprueba con
+              {{ tests.specific.passMark }}.
+            </p>
+          }
+          @default {
+            <h2>Te tocan dos test</h2>
+            <p>
+              El <b>específico</b> de moto ({{ tests.specific.questions }} preguntas) y el <b>común</b> de normas y
+              señales ({{ tests.common.questions }}).
+            </p>
+          }
+        }
+      </section>
+      <div class="rows">
+        <app-exam-dates [settings]="settings()" [today]="figures.calendarDay()" (settingsChange)="choose($event)" />
+        @if (preview(); as preview) {
+          <app-number-field
+            name="minutes-per-day"
+            label="Minutos al día"
+            [limits]="minutes"
+            [value]="preview.minutesPerDay"
+            (valueChange)="choose({ minutesPerDay: $event })"
+          />
+          <app-plan-fit
+            class="panel"
+            [outline]="preview.outline"
+            [minutesPerDay]="preview.minutesPerDay"
+            (minutesChange)="choose({ minutesPerDay: $event })"
+          />
+        }
+      </div>
+      @if (!preview()) {
+        <p class="muted small">Con una fecha tendrás un plan día a día. Puedes ponerla o cambiarla más tarde.</p>
+      }
+    }
+    @case (3) {
       <p>Un rato cada día rinde más que un atracón la víspera. Podemos recordarte cuántos repasos te esperan.</p>
-      <app-reminder-time-field [time]="fields.reminderTime.value" (timeChange)="fields.reminderTime.setValue($event)" />
+      <app-reminder-time-field [time]="settings().reminderTime" (timeChange)="choose({ reminderTime: $event })" />
       @if (!reminders.isPhoneApp) {
         <p class="notice small">
           Para recibir recordatorios necesitas la app del móvil. Un navegador solo avisa, si puede, mientras esta página

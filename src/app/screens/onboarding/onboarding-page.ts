@@ -1,26 +1,40 @@
-import { afterRenderEffect, Component, computed, effect, inject, signal, untracked, viewChild } from '@angular/core';
-import { FormControl, FormGroup } from '@angular/forms';
+import {
+  afterRenderEffect,
+  Component,
+  computed,
+  effect,
+  inject,
+  linkedSignal,
+  signal,
+  untracked,
+  viewChild,
+} from '@angular/core';
 import { Backups } from '../../common/state/backups';
 import { Figures } from '../../common/state/figures';
+import { QuestionBank } from '../../common/state/question-bank';
 import { Reminders } from '../../common/state/reminders';
 import { Store } from '../../common/state/store';
-import { CommonTestNotice } from '../../common/ui/common-test-notice';
-import { ExamDateField } from '../../common/ui/exam-date-field';
+import { ExamDates } from '../../common/ui/exam-dates';
 import { LicenceField } from '../../common/ui/licence-field';
 import { Meter } from '../../common/ui/meter';
 import { Navigation } from '../../common/ui/navigation';
+import { NumberField } from '../../common/ui/number-field';
 import { Page } from '../../common/ui/page';
+import { PlanFit } from '../../common/ui/plan-fit';
 import { ReminderTimeField } from '../../common/ui/reminder-time-field';
 import { RestoreBackup } from '../../common/ui/restore-backup';
-import type { Day } from '../../models/day';
-import { EXAM } from '../../models/exam';
-import { DEFAULT_SETTINGS } from '../../models/settings';
+import { planOutline } from '../../models/plan/plan-outline';
+import { todaysPlan } from '../../models/plan/study-plan';
+import { MINUTES_PER_DAY, type Settings } from '../../models/settings';
+import { testsSat, withCommonTest } from '../../models/sitting';
+import { type Held, TESTS, testsRequired } from '../../models/theory-test';
+import { HeldField } from './held-field';
 
-const HEADINGS = ['Teórica Moto', 'Tu examen', 'Un aviso al día'] as const;
+const HEADINGS = ['Teórica Moto', 'Tu permiso', 'Tu examen', 'Un aviso al día'] as const;
 
 @Component({
   selector: 'app-onboarding-page',
-  imports: [CommonTestNotice, ExamDateField, LicenceField, Meter, Page, ReminderTimeField, RestoreBackup],
+  imports: [ExamDates, HeldField, LicenceField, Meter, NumberField, Page, PlanFit, ReminderTimeField, RestoreBackup],
   templateUrl: './onboarding-page.html',
   styles: `
     .points li {
@@ -39,20 +53,35 @@ const HEADINGS = ['Teórica Moto', 'Tu examen', 'Un aviso al día'] as const;
 })
 export default class OnboardingPage {
   private readonly store = inject(Store);
+  private readonly content = inject(QuestionBank);
   private readonly navigation = inject(Navigation);
   private readonly page = viewChild.required(Page);
+  /** Nothing is saved until the last step. */
+  private readonly chosen = signal<Partial<Settings>>({});
   protected readonly reminders = inject(Reminders);
   protected readonly backups = inject(Backups);
   protected readonly figures = inject(Figures);
 
-  protected readonly exam = EXAM;
+  protected readonly tests = TESTS;
+  protected readonly minutes = MINUTES_PER_DAY;
   protected readonly steps = HEADINGS.length;
   protected readonly step = signal(0);
   protected readonly heading = computed(() => HEADINGS[this.step()] ?? '');
-  protected readonly form = new FormGroup({
-    licenceClass: new FormControl(DEFAULT_SETTINGS.licenceClass, { nonNullable: true }),
-    examDate: new FormControl<Day | null>(null),
-    reminderTime: new FormControl(DEFAULT_SETTINGS.reminderTime, { nonNullable: true }),
+  /** Nobody goes for the licence that they hold. */
+  protected readonly held = linkedSignal<string | undefined, Held>({
+    source: () => this.chosen().licenceClass,
+    computation: (licence, previous) => (previous && previous.value !== licence ? previous.value : 'nothing'),
+  });
+  protected readonly required = computed(() => testsRequired(this.held()));
+  protected readonly settings = computed<Settings>(() => {
+    const settings = { ...this.store.settings(), ...this.chosen() };
+    return { ...settings, ...withCommonTest(settings, this.required().includes('common'), this.figures.now()) };
+  });
+  protected readonly preview = computed(() => {
+    const settings = this.settings();
+    const syllabuses = testsSat(settings).map((test) => this.content.syllabus(test));
+    const plan = todaysPlan({ syllabuses, profile: { ...this.store.profile(), settings }, now: this.figures.now() });
+    return plan && { minutesPerDay: plan.minutesPerDay, outline: planOutline(plan) };
   });
 
   constructor() {
@@ -64,9 +93,14 @@ export default class OnboardingPage {
     });
   }
 
+  protected choose(change: Partial<Settings>): void {
+    this.chosen.update((chosen) => ({ ...chosen, ...change }));
+  }
+
   /** It does not wait for the system's question, which a browser may leave unanswered for ever. */
   protected finish(wantsReminders: boolean): void {
-    this.store.changeSettings({ ...this.form.getRawValue(), onboardingDone: true });
+    const { commonTest, commonExamDate } = this.settings();
+    this.store.changeSettings({ ...this.chosen(), commonTest, commonExamDate, onboardingDone: true });
     if (wantsReminders) void this.reminders.turnOn();
   }
 }

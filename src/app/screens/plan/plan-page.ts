@@ -1,16 +1,19 @@
 import { Component, computed, inject, signal } from '@angular/core';
 import { mdiCalendar } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
+import { PassOutlook } from '../../common/state/pass-outlook';
 import { Store } from '../../common/state/store';
 import { EmptyState } from '../../common/ui/empty-state';
-import { ExamDateField } from '../../common/ui/exam-date-field';
+import { ExamDates } from '../../common/ui/exam-dates';
 import { NumberField } from '../../common/ui/number-field';
 import { Page } from '../../common/ui/page';
-import { counted, weekdayDate } from '../../common/ui/words';
-import { type PlanDay, planOutline } from '../../models/plan/plan-outline';
+import { PlanFit } from '../../common/ui/plan-fit';
+import { counted, testName, weekdayDate } from '../../common/ui/words';
+import type { PlanDay } from '../../models/plan/plan-outline';
 import { MINUTES_PER_DAY } from '../../models/settings';
+import type { TestId } from '../../models/theory-test';
 
-const DAYS_AT_A_TIME = 30;
+const DAYS_SHOWN = { atFirst: 7, more: 30 } as const;
 
 const PHASES: Readonly<Record<PlanDay['phase'], string>> = {
   cover: 'Ver todo el temario',
@@ -19,40 +22,47 @@ const PHASES: Readonly<Record<PlanDay['phase'], string>> = {
   exam: 'El día del examen',
 };
 
-const FIT = { enough: 'Llegas a tiempo', tight: 'Vas con lo justo', short: 'Falta tiempo' } as const;
-
-function describe({ fresh, reviews, mockExam }: PlanDay): string {
-  const parts = [fresh && counted(fresh, 'nueva'), reviews && counted(reviews, 'repaso'), mockExam && 'simulacro'];
-  return parts.filter(Boolean).join(' · ') || 'Descanso';
-}
-
 @Component({
   selector: 'app-plan-page',
-  imports: [EmptyState, ExamDateField, NumberField, Page],
+  imports: [EmptyState, ExamDates, NumberField, Page, PlanFit],
   templateUrl: './plan-page.html',
 })
 export default class PlanPage {
   protected readonly store = inject(Store);
   protected readonly figures = inject(Figures);
+  protected readonly outline = inject(PassOutlook).outline;
 
   protected readonly calendarIcon = mdiCalendar;
   protected readonly limits = MINUTES_PER_DAY;
-  protected readonly words = { counted, describe, fit: FIT };
-  protected readonly outline = computed(() => planOutline(this.figures.planInput()));
-  protected readonly daysShown = signal(DAYS_AT_A_TIME);
+  protected readonly daysShown = signal<number>(DAYS_SHOWN.atFirst);
 
   /** Every phase is listed however far away the exam is; a long one is cut short until the learner asks for more. */
-  protected readonly phases = computed(() =>
-    Object.entries(PHASES)
-      .map(([phase, title]) => ({ title, days: this.outline()?.days.filter((day) => day.phase === phase) ?? [] }))
-      .filter(({ days }) => days.length > 0),
-  );
+  protected readonly phases = computed(() => {
+    const phases: { title: string; days: PlanDay[] }[] = [];
+    for (const day of this.outline()?.days ?? []) {
+      const title = PHASES[day.phase] + this.ofTests(day.exams, ':');
+      if (phases.at(-1)?.title !== title) phases.push({ title, days: [] });
+      phases.at(-1)?.days.push(day);
+    }
+    return phases;
+  });
 
+  /** By the study day, as on Home: at 01:00, yesterday's work is still "Hoy". */
   protected dayName({ day }: PlanDay): string {
-    return day === this.figures.calendarDay() ? 'Hoy' : weekdayDate(day);
+    return day === this.figures.today() ? 'Hoy' : weekdayDate(day);
+  }
+
+  protected describe({ fresh, reviews, mockExams }: PlanDay): string {
+    const mock = mockExams.length ? `, con simulacro${this.ofTests(mockExams, ' del')}` : '';
+    const parts = [reviews && counted(reviews, 'repaso') + mock, fresh && counted(fresh, 'nueva')];
+    return parts.filter(Boolean).join(' · ') || 'Hecho';
   }
 
   protected showMore(): void {
-    this.daysShown.update((count) => count + DAYS_AT_A_TIME);
+    this.daysShown.update((count) => count + DAYS_SHOWN.more);
+  }
+
+  private ofTests(tests: readonly TestId[], lead: string): string {
+    return tests.length && this.figures.sittings().length > 1 ? `${lead} ${tests.map(testName).join(' y ')}` : '';
   }
 }

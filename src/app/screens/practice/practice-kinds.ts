@@ -1,9 +1,14 @@
 import type { PracticeMode } from '../../models/answer';
+import type { WordedBank } from '../../models/bank';
 import { dueCards } from '../../models/card-state';
 import { type ExamAttempt, missedIds } from '../../models/exam';
-import { type Desk, mistakesAmong, nextEndless, nextSmart, topicQueue } from '../../models/practice-queue';
-import type { Question } from '../../models/question';
+import { type Desk, mistakesAmong, nextEndless, nextSmart, topicQueue, unseenAmong } from '../../models/practice-queue';
+import type { Question, QuestionEntry } from '../../models/question';
 import type { Random } from '../../models/random';
+import { historiesOf } from '../../models/recall/question-history';
+import type { Recall } from '../../models/recall/recall';
+import { studyDay } from '../../models/study-day';
+import { shakiestFirst } from '../../models/plan/plan-order';
 import { nextRound, type TodaysPlan } from '../../models/plan/study-plan';
 
 /** What a session starts from. */
@@ -12,6 +17,7 @@ export interface Opening extends Desk {
   readonly scope: readonly Question[];
   readonly attempt?: ExamAttempt;
   readonly plan: () => TodaysPlan | null;
+  readonly recall: Recall;
   readonly random: Random;
 }
 
@@ -33,6 +39,9 @@ const inOrder = (questions: readonly Question[]): QuestionSource => ({
   next: ({ asked }) => questions[asked.length],
   remaining: ({ asked }) => questions.length - asked.length,
 });
+
+const worded = (entries: readonly QuestionEntry[], bank: WordedBank): Question[] =>
+  entries.flatMap(({ id }) => bank.byId.get(id) ?? []);
 
 const UP_TO_DATE = { heading: 'Todo al día', text: 'No te quedan repasos ni preguntas nuevas por hoy.' };
 const NO_MISTAKES = {
@@ -56,7 +65,22 @@ export const PRACTICE_KINDS = {
     heading: 'Plan de hoy',
     mode: 'smart',
     nothing: { ...UP_TO_DATE, text: 'El plan no tiene más preguntas para hoy.' },
-    open: ({ plan, bank }) => inOrder(nextRound(plan()?.queue.filter(({ id }) => bank.byId.has(id)) ?? [])),
+    open: ({ plan, bank }) => inOrder(nextRound(worded(plan()?.queue ?? [], bank))),
+  },
+  unseen: {
+    heading: 'Preguntas nuevas',
+    mode: 'smart',
+    nothing: { heading: 'Ya las has visto todas', text: 'No te queda ninguna pregunta nueva.' },
+    open: ({ scope, deck }) => inOrder(nextRound(unseenAmong(scope, deck))),
+  },
+  shaky: {
+    heading: 'Repaso',
+    mode: 'smart',
+    nothing: { heading: 'Nada que repasar', text: 'Aún no has visto ninguna pregunta.' },
+    open: ({ scope, bank, recall, now }): QuestionSource => {
+      const shakiest = shakiestFirst(historiesOf(scope, recall, studyDay(now))).map(({ question }) => question);
+      return inOrder(nextRound(worded(shakiest, bank)));
+    },
   },
   mistakes: {
     heading: 'Repasar errores',

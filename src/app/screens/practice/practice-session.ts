@@ -4,11 +4,12 @@ import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
 import { preloadPicture } from '../../common/ui/content-image';
-import { bankWithout } from '../../models/bank';
-import { isMastered } from '../../models/card-state';
+import { bankWithout, joinBanks } from '../../models/bank';
+import { deckOf, isMastered } from '../../models/card-state';
 import type { Desk } from '../../models/practice-queue';
 import { runningExam } from '../../models/profile/profile';
 import type { OptionIndex, Question } from '../../models/question';
+import type { TestId } from '../../models/theory-test';
 import { PRACTICE_KINDS, type PracticeKindName, type QuestionSource } from './practice-kinds';
 
 /** The feedback has been painted by then. */
@@ -28,20 +29,22 @@ export interface Summary {
 export class PracticeSession {
   private readonly store = inject(Store);
   private readonly figures = inject(Figures);
+  private readonly content = inject(QuestionBank);
+  private readonly route = inject(ActivatedRoute).snapshot;
   /** Without the questions of an exam that was left running, whose answers practice would give away. */
   private readonly bank = bankWithout(
-    inject(QuestionBank).bank(),
+    joinBanks(this.tests().map((test) => this.content.questions(test))),
     runningExam(this.store.profile())?.questionIds ?? [],
   );
-  private readonly route = inject(ActivatedRoute).snapshot;
+  private readonly deck = computed(() => deckOf(this.store.profile().cardStates, this.bank));
   private readonly kindName = this.route.data['kind'] as PracticeKindName;
-  private readonly deckAtStart = this.figures.deck();
+  private readonly deckAtStart = this.deck();
   private readonly given = signal<readonly { question: Question; chosen: OptionIndex }[]>([]);
   private readonly desk = computed<Desk>(() => ({
     bank: this.bank,
-    deck: new Map([...this.figures.deck()].filter(([id]) => this.bank.byId.has(id))),
+    deck: this.deck(),
     now: this.figures.now(),
-    allowance: this.figures.allowance(),
+    allowance: this.figures.smartWork().fresh,
     asked: this.given().map(({ question }) => question.id),
   }));
 
@@ -77,7 +80,7 @@ export class PracticeSession {
   summary(): Summary {
     const given = this.given();
     const wrong = given.filter(({ question, chosen }) => chosen !== question.correctIndex);
-    const deck = this.figures.deck();
+    const deck = this.deck();
     return {
       kind: this.kindName,
       answered: given.length,
@@ -100,6 +103,16 @@ export class PracticeSession {
     return this.upcoming.question;
   }
 
+  /** The test that the URL names, by itself or by a topic or an exam, or else those being studied. */
+  private tests(): TestId[] {
+    const { paramMap } = this.route;
+    const named =
+      this.content.tests().find((test) => test === paramMap.get('test')) ??
+      this.content.topic(paramMap.get('topic'))?.test ??
+      this.store.profile().examAttempts.findLast(({ id }) => id === paramMap.get('exam'))?.test;
+    return named ? [named] : this.figures.studied().map(({ test }) => test.id);
+  }
+
   private openSource(): QuestionSource {
     const topicId = this.route.paramMap.get('topic');
     const examId = this.route.paramMap.get('exam');
@@ -109,6 +122,7 @@ export class PracticeSession {
       // A running exam has no mistakes yet, and must not give its answers away.
       attempt: this.store.profile().examAttempts.find(({ id, marks }) => id === examId && marks),
       plan: this.figures.plan,
+      recall: this.store.profile().totals.recall,
       random: this.store.random,
     });
   }

@@ -57,7 +57,9 @@
     @if (today?.queue?.length) {
       <button class="button main" (click)="navigation.replace('/practice/plan')">Otra ronda</button>
     } @else if (goesOn) {
-      <button class="button main" (click)="sitExam()">Hacer el simulacro</button>
+      <button class="button main" (click)="navigation.replace('/start-exam/' + today?.mockExams?.[0])">
+        Hacer el simulacro
+      </button>
     }
   </footer>
 </app-page>

@@ -1,5 +1,4 @@
 import { Component, computed, inject, Injectable } from '@angular/core';
-import { ExamRunner } from '../../common/state/exam-runner';
 import { Figures } from '../../common/state/figures';
 import { AnswerReview } from '../../common/ui/answer-review';
 import { gradually } from '../../common/ui/gradually';
@@ -23,16 +22,10 @@ export class LastSummary {
 })
 export class SummaryPage {
   private readonly figures = inject(Figures);
-  private readonly exams = inject(ExamRunner);
   protected readonly navigation = inject(Navigation);
   protected readonly summary = inject(LastSummary).summary;
 
   protected readonly words = { counted, percent };
   protected readonly plan = computed(() => (this.summary?.kind === 'plan' ? this.figures.plan() : null));
   protected readonly rendered = gradually(1, () => this.summary?.missed.length ?? 0);
-
-  protected sitExam(): void {
-    this.exams.start();
-    this.navigation.replace('/exam');
-  }
 }

@@ -1,13 +1,13 @@
 import { Component, inject } from '@angular/core';
 import { version } from '../../../../package.json';
 import { QuestionBank } from '../../common/state/question-bank';
-import { CommonTestNotice } from '../../common/ui/common-test-notice';
 import { Page } from '../../common/ui/page';
 import { Sheet } from '../../common/ui/sheet';
+import { testName } from '../../common/ui/words';
 
 @Component({
   selector: 'app-about-page',
-  imports: [CommonTestNotice, Page, Sheet],
+  imports: [Page, Sheet],
   templateUrl: './about.html',
   styles: `
     iframe {
@@ -18,6 +18,7 @@ import { Sheet } from '../../common/ui/sheet';
   `,
 })
 export default class AboutPage {
-  protected readonly bank = inject(QuestionBank).bank();
+  protected readonly syllabuses = inject(QuestionBank).syllabuses;
+  protected readonly testName = testName;
   protected readonly version = version;
 }

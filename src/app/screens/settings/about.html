@@ -1,10 +1,16 @@
 <app-page heading="Acerca de" leave="back">
   <section class="board">
-    <h2 class="headline" data-testid="question-count">{{ bank.questions.length }} preguntas</h2>
-    <p>En {{ bank.byTopic.size }} temas, para el test específico de los permisos A1 y A2.</p>
+    @for (syllabus of syllabuses(); track syllabus.test.id) {
+      <h2 class="headline" [attr.data-testid]="$first ? 'question-count' : 'question-count-common'">
+        {{ syllabus.questions.length }} preguntas
+      </h2>
+      <p>
+        En {{ syllabus.topics.length }} temas, para el {{ testName(syllabus.test.id) }} de los permisos A1 y A2.
+        {{ $first ? '' : 'Algunas caen en los dos test, y solo las estudias una vez.' }}
+      </p>
+    }
     <p class="muted small">Teórica Moto {{ version }}</p>
   </section>
-  <app-common-test-notice />
 
   <section class="panel">
     <h2>De dónde salen las preguntas</h2>

@@ -49,44 +49,6 @@ import type { ReminderStatus } from '../../models/reminder-status';
     }
   `,
   host: { class: 'stack' },
-  styles: `
-    :host {
-      container-type: inline-size;
-    }
-    /* With the largest text, "Recordatorio" needs the bell's room. */
-    @container (width < 12em) {
-      app-icon {
-        display: none;
-      }
-    }
-    .switch {
-      width: 50px;
-      height: 28px;
-      flex: none;
-      padding: 3px;
-      border: 2px solid var(--muted);
-      transform: skewX(-10deg);
-    }
-    .switch::before {
-      display: block;
-      width: 18px;
-      height: 100%;
-      background: var(--muted);
-      content: '';
-      transition: translate 120ms;
-    }
-    [aria-checked='true'] .switch {
-      border-color: var(--on-lime);
-      background: var(--lime);
-    }
-    [aria-checked='true'] .switch::before {
-      background: var(--on-lime);
-      translate: 22px;
-    }
-    :disabled .switch {
-      opacity: 0.4;
-    }
-  `,
 })
 export class ReminderSettings {
   protected readonly store = inject(Store);

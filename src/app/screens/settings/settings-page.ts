@@ -1,36 +1,23 @@
 import { Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { mdiChevronRight, mdiInformationOutline } from '@mdi/js';
-import { Figures } from '../../common/state/figures';
 import { Store } from '../../common/state/store';
-import { ExamDateField } from '../../common/ui/exam-date-field';
 import { Icon } from '../../common/ui/icon';
-import { LicenceField } from '../../common/ui/licence-field';
 import { NumberField } from '../../common/ui/number-field';
 import { Page } from '../../common/ui/page';
 import { NEW_PER_DAY } from '../../models/settings';
 import { DataSettings } from './data-settings';
 import { ReminderSettings } from './reminder-settings';
+import { TestSettings } from './test-settings';
 import { TextSizeSettings } from './text-size-settings';
 
 @Component({
   selector: 'app-settings-page',
-  imports: [
-    DataSettings,
-    ExamDateField,
-    Icon,
-    LicenceField,
-    NumberField,
-    Page,
-    ReminderSettings,
-    RouterLink,
-    TextSizeSettings,
-  ],
+  imports: [DataSettings, Icon, NumberField, Page, ReminderSettings, RouterLink, TestSettings, TextSizeSettings],
   templateUrl: './settings-page.html',
 })
 export default class SettingsPage {
   protected readonly store = inject(Store);
-  protected readonly figures = inject(Figures);
 
   protected readonly newPerDay = NEW_PER_DAY;
   protected readonly icons = { about: mdiInformationOutline, more: mdiChevronRight };

@@ -1,4 +1,4 @@
-@let overall = figures.overall();
+@let overall = figures.standingIn(test());
 <app-page heading="Progreso">
   @if (!hasData()) {
     <app-empty-state [icon]="icons.empty" heading="Aún no hay datos">
@@ -6,6 +6,7 @@
       <a class="button main" routerLink="/practice/smart">Empezar a practicar</a>
     </app-empty-state>
   } @else {
+    <app-test-tabs name="stats-test" [tests]="tests()" [(chosen)]="test" />
     <section class="board">
       <div class="spread">
         <h2>Preparación</h2>
@@ -31,7 +32,7 @@
         <dd class="display">{{ overall.mastered }}</dd>
       </div>
     </dl>
-    <app-estimate-card [estimate]="estimate()" [topics]="figures.topics()" />
+    <app-verdict-card heading="¿Aprobarías hoy?" [estimate]="outlook.estimates[test()]()" [topics]="topics()" />
 
     <section class="panel">
       <h2>Aciertos en los últimos {{ spans.accuracy }} días</h2>
@@ -83,7 +84,7 @@
       <p class="key muted small" aria-hidden="true">
         <span><i></i> Preparación</span> <span><i></i> Dominado</span>
       </p>
-      <div [style.height.px]="30 + 44 * figures.topics().length">
+      <div [style.height.px]="30 + 44 * topics().length">
         @defer (when chartsShown() > 2) {
           <app-chart [spec]="topicChart()" />
         }

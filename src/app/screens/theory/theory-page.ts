@@ -1,14 +1,18 @@
-import { Component, inject } from '@angular/core';
+import { Component, computed, inject, linkedSignal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { Figures } from '../../common/state/figures';
+import { QuestionBank } from '../../common/state/question-bank';
 import { Meter } from '../../common/ui/meter';
 import { Page } from '../../common/ui/page';
+import { TestTabs } from '../../common/ui/test-tabs';
+import type { TestId } from '../../models/theory-test';
 
 @Component({
   selector: 'app-theory-page',
-  imports: [Meter, Page, RouterLink],
+  imports: [Meter, Page, RouterLink, TestTabs],
   template: `
     <app-page heading="Teoría">
+      <app-test-tabs name="theory-test" [tests]="tests()" [(chosen)]="test" />
       <ol class="rows">
         @for (topic of topics(); track topic.id) {
           <li>
@@ -56,5 +60,8 @@ import { Page } from '../../common/ui/page';
   `,
 })
 export default class TheoryPage {
-  protected readonly topics = inject(Figures).topics;
+  private readonly figures = inject(Figures);
+  protected readonly tests = inject(QuestionBank).tests;
+  protected readonly test = linkedSignal<TestId>(() => this.figures.studied()[0]?.test.id ?? 'specific');
+  protected readonly topics = computed(() => this.figures.topicsOf(this.test()));
 }

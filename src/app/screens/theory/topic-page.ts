@@ -26,10 +26,17 @@ export default class TopicPage {
   readonly section = input<string>();
 
   protected readonly counted = counted;
-  protected readonly topic = computed(() => this.figures.topics().find(({ id }) => id === this.id()));
+  private readonly test = computed(() => this.content.topic(this.id())?.test ?? 'specific');
+  protected readonly topic = computed(() => this.figures.topicsOf(this.test()).find(({ id }) => id === this.id()));
   protected readonly wantsWhole = signal(false);
   /** The introduction, and then each `##` heading with its text. */
-  private readonly sections = computed(() => this.content.topic(this.id())?.lessonMarkdown.split(/^(?=## )/m) ?? []);
+  private readonly sections = computed(
+    () =>
+      this.content
+        .lessons(this.test())
+        .find(({ id }) => id === this.id())
+        ?.lessonMarkdown.split(/^(?=## )/m) ?? [],
+  );
   private readonly rendered = gradually(2, () => this.sections().length);
   protected readonly excerpt = computed(() =>
     this.wantsWhole() ? undefined : this.sections().find((text) => text.startsWith(`## ${this.section()}\n`)),

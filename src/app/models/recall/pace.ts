@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Answer } from './answer';
+import type { Answer } from '../answer';
 
 /** Seconds for a question and its explanation, until the learner's own answers say otherwise. */
 const USUAL_SECONDS = 15;
@@ -10,7 +10,7 @@ const WEIGHT = 0.02;
 
 const Seconds = v.pipe(v.number(), v.minValue(1), v.maxValue(GAP_SECONDS.max));
 
-/** Seconds per practice answer. It is folded, as the answers at hand may be archived in the middle of a day. */
+/** Seconds per practice answer. It is kept up as answers arrive, because older answers are not at hand to read. */
 export const Pace = v.object({
   seconds: Seconds,
   /** `seconds` as it stood before the answers of `day`, the study day of the last answer. */

@@ -1,0 +1,46 @@
+import { joinBanks } from '../bank';
+import { type Day, daysBetween } from '../day';
+import { historiesOf, type QuestionHistory } from '../recall/question-history';
+import { isUnseen } from '../recall/trace';
+import { sittingsAhead, sittingsOf } from '../sitting';
+import { studyDay } from '../study-day';
+import type { DayStart, Goal } from './plan-day';
+import type { PlanInput } from './plan-input';
+import { answersToLearn } from './risk';
+
+/** How things stood as the study day began. Today's answers change none of it but the histories' `today`. */
+export interface PlanStart extends Omit<DayStart, 'minutes'> {
+  readonly today: Day;
+  /** Of each goal's questions. */
+  readonly histories: ReadonlyMap<Goal, readonly QuestionHistory[]>;
+}
+
+export const hasExamOn = ({ profile }: PlanInput, day: Day): boolean =>
+  sittingsOf(profile.settings).some(({ date }) => date === day);
+
+/** Null when there is no exam ahead. */
+export function planStart(input: PlanInput): PlanStart | null {
+  const { syllabuses, profile, now } = input;
+  const today = studyDay(now);
+  const { recall } = profile.totals;
+  const histories = new Map<Goal, QuestionHistory[]>();
+  const nearer: (typeof syllabuses)[number][] = [];
+  for (const { test, date } of sittingsAhead(profile.settings, now)) {
+    const syllabus = syllabuses.find((candidate) => candidate.test.id === test.id);
+    if (!syllabus) continue;
+    const taken = joinBanks(nearer).byId;
+    nearer.push(syllabus);
+    const own = historiesOf(
+      syllabus.questions.filter(({ id }) => !taken.has(id)),
+      recall,
+      today,
+    );
+    const pasts = own.map(({ atDawn }) => atDawn);
+    const unseen = pasts.filter(isUnseen).length;
+    const daysLeft = daysBetween(today, date);
+    histories.set({ test, daysLeft, seen: own.length - unseen, unseen, answersNeeded: answersToLearn(pasts) }, own);
+  }
+  if (!histories.size) return null;
+  const secondsPerAnswer = recall.pace.day === today ? recall.pace.secondsBefore : recall.pace.seconds;
+  return { today, goals: [...histories.keys()], histories, secondsPerAnswer, isExamDay: hasExamOn(input, today) };
+}

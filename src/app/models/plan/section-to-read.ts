@@ -1,0 +1,22 @@
+import { type Deck, isMistake } from '../card-state';
+import { groupedBy } from '../ordering';
+import type { QuestionEntry } from '../question';
+
+/** Fewer mistakes than this are cleared sooner by answering them again. */
+const CLUSTER = 3;
+
+export interface SectionToRead {
+  readonly topicId: string;
+  readonly section: string;
+  readonly mistakes: number;
+}
+
+/** The lesson section behind the most pending mistakes among `questions`, if they cluster in one. */
+export function sectionToRead(questions: readonly QuestionEntry[], deck: Deck): SectionToRead | null {
+  const missed = questions.filter(({ id }) => isMistake(deck.get(id)));
+  const clusters = groupedBy(missed, ({ topicId, lessonSection }) => `${topicId} ${lessonSection}`);
+  const [largest = []] = [...clusters.values()].sort((a, b) => b.length - a.length);
+  const [first] = largest;
+  if (!first || largest.length < CLUSTER) return null;
+  return { topicId: first.topicId, section: first.lessonSection, mistakes: largest.length };
+}

@@ -1,0 +1,78 @@
+import { Component, computed, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { mdiBookOpenVariant, mdiChevronRight } from '@mdi/js';
+import { Figures } from '../../common/state/figures';
+import { PassOutlook } from '../../common/state/pass-outlook';
+import { QuestionBank } from '../../common/state/question-bank';
+import { Store } from '../../common/state/store';
+import { Icon } from '../../common/ui/icon';
+import { PlanFit } from '../../common/ui/plan-fit';
+import { VerdictCard } from '../../common/ui/verdict-card';
+import { countdownWords, testTitle } from '../../common/ui/words';
+import { countdown } from '../../models/countdown';
+import { sectionToRead } from '../../models/plan/section-to-read';
+import { nextSittings, type Sitting } from '../../models/sitting';
+
+/** "Am I ready?", and what to do if not. It loads just after the rest of Home has shown. */
+@Component({
+  selector: 'app-home-outlook',
+  imports: [Icon, PlanFit, RouterLink, VerdictCard],
+  template: `
+    <div class="rows">
+      @for (sitting of pending(); track sitting.test.id) {
+        <app-verdict-card
+          data-testid="pass-verdict"
+          [heading]="heading(sitting)"
+          [estimate]="outlook.estimates[sitting.test.id]()"
+          [topics]="content.syllabus(sitting.test.id).topics"
+        />
+      }
+    </div>
+    @if (shortage(); as shortage) {
+      <app-plan-fit
+        class="notice"
+        [outline]="shortage.outline"
+        [minutesPerDay]="shortage.minutesPerDay"
+        (minutesChange)="store.changeSettings({ minutesPerDay: $event })"
+      />
+    }
+    @if (reading(); as reading) {
+      <a
+        class="row"
+        data-testid="read-section"
+        [routerLink]="['/topic', reading.topicId, { section: reading.section }]"
+      >
+        <app-icon [path]="icons.read" />
+        <span class="text"
+          >Lee «{{ reading.section }}» <small>Explica {{ reading.mistakes }} de tus errores pendientes</small></span
+        >
+        <app-icon [path]="icons.more" />
+      </a>
+    }
+  `,
+  host: { class: 'stack' },
+})
+export class HomeOutlook {
+  private readonly figures = inject(Figures);
+  protected readonly store = inject(Store);
+  protected readonly content = inject(QuestionBank);
+  protected readonly outlook = inject(PassOutlook);
+
+  protected readonly icons = { read: mdiBookOpenVariant, more: mdiChevronRight };
+  protected readonly pending = computed(() => this.figures.sittings().filter(({ outcome }) => outcome !== 'passed'));
+  protected readonly reading = computed(() => sectionToRead(this.figures.bank().questions, this.figures.deck()));
+  /** On the day of an exam there is no time left to find. */
+  protected readonly shortage = computed(() => {
+    const [plan, outline] = [this.figures.plan(), this.outlook.outline()];
+    if (!plan || !outline || outline.fit === 'enough' || plan.start.isExamDay) return null;
+    return { outline, minutesPerDay: plan.minutesPerDay };
+  });
+
+  /** The test that the board above does not count down to has its countdown here. */
+  protected heading({ test, date }: Sitting): string {
+    if (this.figures.sittings().length === 1) return '¿Aprobarías hoy?';
+    const now = this.figures.now();
+    const isNext = nextSittings(this.store.settings(), now).some((next) => next.test.id === test.id);
+    return [testTitle(test.id), !isNext && countdownWords(countdown(date, now))].filter(Boolean).join(' · ');
+  }
+}

@@ -1,0 +1,51 @@
+@let plan = figures.plan();
+@let work = figures.work();
+@if (next(); as next) {
+  <div class="date">
+    <div class="spread">
+      <p class="muted small">{{ next.title }}</p>
+      <a class="link small" routerLink="/plan">{{ plan ? 'Ver plan' : 'Poner fecha' }}</a>
+    </div>
+    <p class="display countdown" data-testid="countdown">{{ next.countdown }}</p>
+  </div>
+}
+
+<div class="work">
+  <p class="display headline" data-testid="for-today">{{ left() }}</p>
+  <div>
+    <h2>{{ left() ? 'Para hoy' : plan ? 'Hecho por hoy' : 'Todo al día' }}</h2>
+    <p class="muted small">
+      <span data-testid="due">{{ words.counted(work.reviews, 'repaso') }}</span> ·
+      <span data-testid="new">{{ words.counted(work.fresh, 'nueva') }}</span>
+      @if (plan?.minutesLeft; as minutes) {
+        · <span class="minutes">{{ minutes }} min</span>
+      }
+    </p>
+  </div>
+</div>
+@if (plan) {
+  <app-meter [value]="plan.done" [of]="plan.total" />
+  <p class="muted small">
+    <span data-testid="plan-progress">Llevas {{ plan.done }} de {{ plan.total }}</span
+    >{{ plan.mockExams.length && plan.queue.length ? '. Acabas con un simulacro.' : '' }}
+  </p>
+}
+
+@if (exams.attempt()) {
+  <p><b>Tienes un simulacro a medias.</b> Quedan {{ words.clockTime(exams.remainingMs()) }}.</p>
+  <a class="button main" routerLink="/exam">Volver al simulacro</a>
+} @else if (plan) {
+  @if (plan.queue.length) {
+    <a class="button main" routerLink="/practice/plan" data-testid="start-plan">
+      {{ plan.done ? 'Seguir con el plan' : 'Empezar el plan' }}
+    </a>
+  } @else if (plan.mockExams[0]; as test) {
+    <a class="button main" [routerLink]="['/start-exam', test]" data-testid="start-plan">
+      {{ sitsBoth() ? 'Simulacro del ' + words.testName(test) : 'Hacer el simulacro' }}
+    </a>
+  }
+} @else if (left()) {
+  <a class="button main" routerLink="/practice/smart" data-testid="start-smart">Práctica inteligente</a>
+} @else {
+  <a class="button main" routerLink="/practice/endless">Practicar sin fin</a>
+}
