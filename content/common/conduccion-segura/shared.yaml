@@ -1,19 +1,16 @@
-- { id: condiciones-adversas-010, section: Resumen }
-- { id: condiciones-adversas-016, section: Resumen }
-- { id: condiciones-adversas-017, section: Resumen }
-- { id: condiciones-adversas-020, section: Resumen }
-- { id: condiciones-adversas-022, section: Resumen }
-- { id: condiciones-adversas-026, section: Resumen }
-- { id: condiciones-adversas-027, section: Resumen }
-- { id: condiciones-adversas-035, section: Resumen }
-- { id: condiciones-adversas-036, section: Resumen }
-- { id: frenada-curvas-021, section: Resumen }
-- { id: mandos-postura-011, section: Resumen }
-- { id: mandos-postura-042, section: Resumen }
-- { id: mandos-postura-043, section: Resumen }
-- { id: mandos-postura-044, section: Resumen }
-- { id: mandos-postura-047, section: Resumen }
-- { id: mecanica-021, section: Resumen }
-- { id: mecanica-023, section: Resumen }
-- { id: mecanica-025, section: Resumen }
-- { id: prioridad-023, section: Resumen }
+- { id: condiciones-adversas-016, section: Lluvia y granizo, frequent: true }
+- { id: condiciones-adversas-020, section: Charcos y aquaplaning, frequent: true }
+- { id: condiciones-adversas-022, section: Charcos y aquaplaning }
+- { id: condiciones-adversas-026, section: "Niebla, polvo y humo", frequent: true }
+- { id: condiciones-adversas-035, section: Viento, frequent: true }
+- { id: condiciones-adversas-036, section: Viento }
+- { id: frenada-curvas-021, section: "Curvas, bajadas y derrapes" }
+- { id: mandos-postura-011, section: Conducción eficiente }
+- { id: mandos-postura-042, section: Conducción eficiente, frequent: true }
+- { id: mandos-postura-043, section: Conducción eficiente }
+- { id: mandos-postura-044, section: Conducción eficiente }
+- { id: mandos-postura-047, section: Conducción eficiente }
+- { id: mecanica-021, section: "Ruido, humos y residuos" }
+- { id: mecanica-023, section: "Ruido, humos y residuos", frequent: true }
+- { id: mecanica-025, section: "Ruido, humos y residuos" }
+- { id: prioridad-023, section: Conducción preventiva, frequent: true }

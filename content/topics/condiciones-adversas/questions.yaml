@@ -1,17 +1,15 @@
-- id: condiciones-adversas-001
-  section: Pintura, metal y raíles
-  text: Llueve y se acerca con su motocicleta a la flecha de la imagen. ¿Por dónde conviene pasar?
-  picture:
-    name: road-wet-arrow
-    alt: Una calle bajo la lluvia. Delante de la moto hay una flecha blanca pintada en el centro del carril, con asfalto libre a ambos lados.
+- id: condiciones-adversas-016
+  section: Lluvia y charcos
+  text: Después de varias semanas sin llover, ¿cuándo estará más resbaladiza la calzada?
   options:
-    - right: Por un lado de la flecha, sin salir del carril.
-    - wrong: Por encima de la flecha, que es más lisa.
-    - wrong: Por la línea central, lejos del bordillo.
+    - wrong: Tras varias horas de lluvia continua.
+    - right: Al caer las primeras gotas.
+    - wrong: Cuando deje de llover y empiece a secarse.
   explanation: >-
-    La pintura mojada agarra mucho menos que el asfalto, precisamente por ser más lisa. Si queda
-    sitio dentro del carril, lo mejor es no pisarla. La línea que separa los sentidos también es
-    pintura y, además, acerca la moto a quien viene de frente.
+    Las primeras gotas se mezclan con el polvo y la grasa acumulados y forman una película muy
+    deslizante. Si sigue lloviendo, el agua la arrastra: el suelo mojado agarra menos que el seco,
+    pero más que en esos primeros minutos.
+  frequent: true
 
 - id: condiciones-adversas-002
   section: Pintura, metal y raíles
@@ -24,18 +22,48 @@
     Sobre pintura mojada queda muy poco agarre, y tanto inclinar como frenar lo consumen. La
     velocidad se reduce antes, sobre el asfalto, y el paso se cruza con la moto derecha, sin cambiar
     de dirección ni de ritmo.
+  frequent: true
+
+- id: condiciones-adversas-035
+  section: Viento
+  text: El viento que más compromete la estabilidad de una motocicleta es el que sopla...
+  options:
+    - wrong: de frente y con fuerza constante.
+    - wrong: por detrás y a ráfagas.
+    - right: de costado y a ráfagas.
+  explanation: >-
+    El viento lateral empuja la moto fuera de su trayectoria y, si es racheado, cambia de fuerza sin
+    dar tiempo a compensarlo. El que sopla de frente o por detrás altera sobre todo la velocidad, y
+    mucho menos el equilibrio.
+  frequent: true
+
+- id: condiciones-adversas-001
+  section: Pintura, metal y raíles
+  text: Llueve y se acerca con su motocicleta a la flecha de la imagen. ¿Por dónde conviene pasar?
+  picture:
+    name: road-wet-arrow
+    alt: Una calle bajo la lluvia. Delante de la moto hay una flecha blanca pintada en el centro del carril, con asfalto libre a ambos lados.
+  options:
+    - right: Por un lado de la flecha, sin salir del carril.
+    - wrong: Por encima de la flecha, frenando con suavidad.
+    - wrong: Por la línea central, lejos del bordillo.
+  explanation: >-
+    La pintura mojada agarra mucho menos que el asfalto, y frenar sobre ella lo empeora. Si queda sitio
+    dentro del carril, lo mejor es no pisarla. La línea que separa los sentidos también es pintura y,
+    además, acerca la moto a quien viene de frente.
 
 - id: condiciones-adversas-003
   section: Pintura, metal y raíles
   text: ¿Agarran los neumáticos de una motocicleta sobre las marcas viales igual que sobre el asfalto?
   options:
     - right: No; agarran menos, sobre todo si están mojadas.
-    - wrong: Sí, si llevan la presión correcta.
-    - wrong: No; agarran más, salvo que estén heladas.
+    - wrong: Sí, porque la pintura vial es antideslizante.
+    - wrong: No; agarran menos en seco e igual en mojado.
   explanation: >-
-    La pintura tapa la rugosidad del asfalto y deja una superficie más lisa, que con agua resbala
-    mucho. Llevar bien la presión no lo compensa: sobre líneas, flechas y letras hay que evitar
-    frenar, acelerar o inclinar la moto.
+    La pintura tapa la rugosidad del asfalto y deja una superficie más lisa, que con agua resbala mucho
+    más. Por buena que sea, sobre líneas, flechas y letras hay que evitar frenar, acelerar o inclinar la
+    moto.
+  frequent: true
 
 - id: condiciones-adversas-004
   section: Pintura, metal y raíles
@@ -57,24 +85,12 @@
   text: Circula en motocicleta por una calle con raíles de tranvía en su mismo sentido. ¿Es seguro rodar pegado a uno de ellos?
   options:
     - right: No; la rueda puede encajarse en la ranura.
-    - wrong: Sí, mientras el raíl esté seco.
+    - wrong: No; es más seguro rodar por encima del raíl.
     - wrong: Sí, si lleva la moto vertical y no frena.
   explanation: >-
     La rueda de una moto es estrecha: puede resbalar sobre el raíl o quedar guiada por su ranura, y
-    entonces ya no obedece al manillar. Ocurre también en seco y sin frenar. Conviene circular
-    separado de los raíles y cruzarlos con un ángulo amplio.
-
-- id: condiciones-adversas-006
-  section: Pintura, metal y raíles
-  text: En un día de lluvia, ¿cuál de estas superficies ofrece menos adherencia a una motocicleta?
-  options:
-    - wrong: Un tramo de asfalto rugoso.
-    - right: Una tapa metálica de alcantarilla.
-    - wrong: Un pavimento de hormigón estriado.
-  explanation: >-
-    El metal mojado apenas agarra, aunque tenga relieve. El asfalto rugoso y el hormigón estriado
-    dejan escapar el agua y conservan más adherencia. Tapas, rejillas y planchas de obra se evitan o
-    se pisan con la moto vertical.
+    entonces ya no obedece al manillar. Ocurre también en seco y sin frenar. Conviene circular separado
+    de los raíles y cruzarlos con un ángulo lo más recto posible.
 
 - id: condiciones-adversas-007
   section: Aceite, gravilla y hojas
@@ -90,30 +106,7 @@
     Sobre el aceite casi no hay agarre, y cualquier fuerza que se pida a las ruedas las hace
     patinar, también la del freno trasero. Se frena antes, en asfalto limpio, y se deja pasar la
     moto despacio, vertical y en línea recta.
-
-- id: condiciones-adversas-008
-  section: Aceite, gravilla y hojas
-  text: Al llegar a un peaje o a un semáforo, la parte del carril que suele resbalar más es...
-  options:
-    - wrong: la rodada derecha de los turismos.
-    - wrong: la rodada izquierda de los turismos.
-    - right: el centro, entre las dos rodadas.
-  explanation: >-
-    Donde los vehículos se detienen, el aceite y otros líquidos caen entre sus ruedas y se acumulan
-    en el centro del carril. Las rodadas suelen estar más limpias, así que son mejor sitio para
-    frenar y para apoyar la moto.
-
-- id: condiciones-adversas-010
-  section: Aceite, gravilla y hojas
-  text: En otoño, una capa de hojas mojadas cubre parte de una curva. ¿Puede hacer derrapar a una motocicleta?
-  options:
-    - right: Sí, incluso a poca velocidad.
-    - wrong: No, salvo que haya helado.
-    - wrong: No, porque las hojas absorben el agua del asfalto.
-  explanation: >-
-    Las hojas mojadas se deslizan unas sobre otras y separan el neumático del suelo, igual que el
-    barro, sin necesidad de que hiele. Hay que reducir antes y evitarlas o, si no se puede, pasar
-    con la moto lo más vertical posible.
+  frequent: true
 
 - id: condiciones-adversas-011
   section: Aceite, gravilla y hojas
@@ -142,6 +135,7 @@
     Al frenar, la horquilla se hunde y se queda sin recorrido para absorber el golpe. Por eso se
     reduce antes, se sueltan los frenos y se toma el bache de frente, con la moto derecha. Acelerar
     solo hace más violento el impacto.
+  frequent: true
 
 - id: condiciones-adversas-013
   section: Baches y escalones
@@ -160,70 +154,34 @@
   text: En una carretera seca pero muy bacheada, ¿basta con dejar la misma distancia de seguridad que con buen firme?
   options:
     - right: No; debe aumentarla, porque se frena peor.
-    - wrong: Sí, mientras no llueva.
-    - wrong: Sí, si la motocicleta lleva ABS.
+    - wrong: No; debe disminuirla, para seguir la trazada del de delante.
+    - wrong: Sí, si la motocicleta está provista de ABS.
   explanation: >-
     Sobre un firme roto las ruedas rebotan y pierden contacto con el suelo, de modo que la frenada
     se alarga aunque esté seco. Ir más despacio y más separado permite, además, ver a tiempo los
     baches que tapa el vehículo de delante.
   sources: [RGC art. 54.1]
-
-- id: condiciones-adversas-015
-  section: Baches y escalones
-  text: Por unas obras, el carril al que debe pasar está unos centímetros más alto que el suyo. ¿Cómo conviene subir ese escalón?
-  options:
-    - wrong: Con la moto inclinada y tocando el freno.
-    - right: Despacio y con un ángulo amplio.
-    - wrong: Poco a poco, casi en paralelo al borde.
-  explanation: >-
-    Si el neumático roza el escalón casi en paralelo, resbala por el borde en vez de subirlo y la
-    moto se desequilibra. Hay que reducir la velocidad y abordarlo con un ángulo claro, con la moto
-    vertical y sin frenar en ese momento.
-
-- id: condiciones-adversas-016
-  section: Lluvia y charcos
-  text: Después de varias semanas sin llover, ¿cuándo estará más resbaladiza la calzada?
-  options:
-    - wrong: Tras varias horas de lluvia continua.
-    - right: Al caer las primeras gotas.
-    - wrong: Cuando deje de llover y empiece a secarse.
-  explanation: >-
-    Las primeras gotas se mezclan con el polvo y la grasa acumulados y forman una película muy
-    deslizante. Si sigue lloviendo, el agua la arrastra: el suelo mojado agarra menos que el seco,
-    pero más que en esos primeros minutos.
-
-- id: condiciones-adversas-017
-  section: Lluvia y charcos
-  text: Con lluvia intensa, ¿es obligatorio moderar la velocidad aunque ninguna señal lo indique?
-  options:
-    - wrong: No; es aconsejable, pero basta con respetar el límite.
-    - wrong: Sí, pero solo en las vías fuera de poblado.
-    - right: Sí, e incluso detenerse si es preciso.
-  explanation: >-
-    No es un simple consejo: con lluvia intensa la norma obliga, en cualquier vía, a circular a
-    velocidad moderada y a detenerse si las circunstancias lo exigen. Respetar el límite no basta
-    cuando se ve poco y el suelo resbala.
-  sources: [RGC art. 46.1.k]
+  frequent: true
 
 - id: condiciones-adversas-018
   section: Lluvia y charcos
-  text: Un charco ocupa parte de su carril. Si parece poco profundo, ¿conviene atravesarlo sin reducir la velocidad?
+  text: Un charco ocupa parte de su carril. Si parece poco profundo, ¿conviene atravesarlo sin aminorar la marcha?
   options:
-    - wrong: Sí; la velocidad ayuda a cortar el agua.
+    - wrong: No; debe frenar con fuerza mientras lo cruza.
     - right: No; debe reducir siempre y, si es seguro, esquivarlo.
     - wrong: Sí, si sujeta el manillar con firmeza.
   explanation: >-
-    Desde la moto no se sabe cuánto cubre un charco ni si esconde un bache, y el agua puede hacer
-    flotar la rueda. Se reduce antes de llegar y se evita si no hay peligro. Sujetar fuerte el
-    manillar no evita ninguno de los dos riesgos.
+    Desde la moto no se sabe cuánto cubre un charco ni si esconde un bache, y el agua puede hacer flotar
+    la rueda. Se reduce antes de llegar, no dentro, y se evita si no hay peligro. Sujetar fuerte el
+    manillar no elimina ninguno de los dos riesgos.
 
 - id: condiciones-adversas-019
   section: Lluvia y charcos
   text: Va a pasar por un tramo encharcado junto a una acera con peatones. ¿Qué le exige la norma?
   options:
     - right: Moderar la velocidad para no salpicarlos.
-    - wrong: Avisarles con el claxon para que se aparten a tiempo.
-    - wrong: Nada, mientras respete el límite de velocidad.
+    - wrong: Advertirles con señales acústicas antes de pasar.
+    - wrong: Solo respetar el límite, porque están fuera de la calzada.
   explanation: >-
     Es obligatorio circular a velocidad moderada cuando se pueda salpicar o proyectar agua, gravilla
     u otras materias a los demás usuarios, y los peatones de la acera lo son. Tocar el claxon no
@@ -241,6 +199,7 @@
     El agua entre las pastillas y el disco reduce el rozamiento. Unas frenadas ligeras y repetidas
     la eliminan y secan el conjunto. Un frenazo puede bloquear la rueda, y esperar a que se sequen
     solos deja la moto sin buenos frenos mientras tanto.
+  frequent: true
 
 - id: condiciones-adversas-021
   section: Lluvia y charcos
@@ -277,17 +236,19 @@
     Un neumático estrecho y con buen dibujo evacua mejor el agua, pero tiene un límite. Con
     suficiente velocidad y agua acumulada, cualquier moto puede perder el contacto con el asfalto,
     aunque acabe de estrenar neumáticos.
+  frequent: true
 
 - id: condiciones-adversas-024
   section: El aquaplaning
   text: Llueve mucho y el agua se acumula en la calzada. ¿Qué medida previene mejor el aquaplaning?
   options:
-    - wrong: Llevar una motocicleta con ABS.
+    - wrong: Circular en una marcha más larga.
     - right: Circular más despacio.
-    - wrong: Bajar la presión de los neumáticos.
+    - wrong: Disminuir la presión de inflado.
   explanation: >-
     A menos velocidad, el dibujo tiene más tiempo para desalojar el agua. Un neumático desinflado la
-    evacua peor, y el ABS evita el bloqueo al frenar, pero no impide que la rueda flote.
+    evacua peor, y la marcha que se lleve no impide que la rueda flote si se sigue yendo deprisa.
+  frequent: true
 
 - id: condiciones-adversas-025
   section: El aquaplaning
@@ -307,24 +268,12 @@
   options:
     - wrong: Sí; la niebla solo afecta a la visibilidad.
     - right: No, porque la niebla moja el pavimento.
-    - wrong: Sí, salvo que la temperatura baje de cero.
+    - wrong: No, porque la niebla baja la presión de inflado.
   explanation: >-
     La niebla está formada por gotas diminutas que se depositan en el asfalto y lo dejan
     resbaladizo, sin necesidad de que llueva o hiele. Se ve menos y se frena peor a la vez, por lo
     que hay que reducir la velocidad y dejar más distancia.
-
-- id: condiciones-adversas-027
-  section: Niebla
-  text: Con niebla densa, ¿es aconsejable acercarse al vehículo de delante para guiarse por sus luces?
-  options:
-    - wrong: No; es preferible adelantarlo para tener la vía despejada.
-    - right: No; hay que dejar más distancia de la habitual.
-    - wrong: Sí, porque así se ve antes el trazado.
-  explanation: >-
-    Seguir de cerca unas luces da una falsa seguridad: si ese vehículo frena, no queda espacio para
-    parar sobre un suelo húmedo. Adelantar sin visibilidad es aún peor. Lo correcto es separarse más
-    y guiarse por las líneas de la calzada.
-  sources: [RGC art. 54.1]
+  frequent: true
 
 - id: condiciones-adversas-028
   section: Niebla
@@ -345,18 +294,19 @@
   options:
     - wrong: la marcha más corta, con el motor muy revolucionado.
     - right: la marcha más larga que admita el motor.
-    - wrong: punto muerto siempre que se pueda.
+    - wrong: una marcha corta, con el embrague a medio apretar.
   explanation: >-
-    Una marcha larga transmite menos fuerza a la rueda trasera y hace más difícil que patine. En una
-    marcha corta, cualquier movimiento del acelerador llega de golpe al suelo. Además, todos los
-    mandos deben manejarse con mucha suavidad.
+    En llano y cuesta arriba, una marcha larga transmite menos fuerza a la rueda trasera y hace más
+    difícil que patine. En una corta, cualquier golpe de gas llega al suelo. Cuesta abajo es al revés:
+    se usa una más corta para que retenga el motor.
+  frequent: true
 
 - id: condiciones-adversas-030
   section: Nieve y hielo
   text: Le sorprende una nevada y otros vehículos han dejado rodadas que no están heladas. ¿Conviene circular por ellas?
   options:
     - right: Sí, despacio y sin movimientos bruscos.
-    - wrong: No; es mejor ir por el arcén.
+    - wrong: Sí, deprisa, para no perder el impulso.
     - wrong: No; es mejor ir por la nieve acumulada entre ellas.
   explanation: >-
     En las rodadas hay menos nieve y el neumático queda más cerca del asfalto. La nieve amontonada
@@ -410,32 +360,6 @@
   sources: [RGC art. 32.2]
   reform: true
 
-- id: condiciones-adversas-034
-  section: Nieve y hielo
-  text: Cuando la nieve dificulta la circulación en una autovía de dos carriles por sentido, el paso para las quitanieves se deja...
-  options:
-    - right: en el carril izquierdo.
-    - wrong: en el carril derecho, junto al arcén.
-    - wrong: en el centro, entre los dos carriles.
-  explanation: >-
-    Con nieve, todos circulan por el carril derecho y el izquierdo queda libre para quitanieves y
-    vehículos de emergencia. El pasillo entre los dos carriles es otra regla: la del carril de
-    emergencia que se abre en las retenciones.
-  sources: [RGC art. 32.2, RGC art. 32.1]
-  reform: true
-
-- id: condiciones-adversas-035
-  section: Viento
-  text: El viento que más compromete la estabilidad de una motocicleta es el que sopla...
-  options:
-    - wrong: de frente y con fuerza constante.
-    - wrong: por detrás y a ráfagas.
-    - right: de costado y a ráfagas.
-  explanation: >-
-    El viento lateral empuja la moto fuera de su trayectoria y, si es racheado, cambia de fuerza sin
-    dar tiempo a compensarlo. El que sopla de frente o por detrás altera sobre todo la velocidad, y
-    mucho menos el equilibrio.
-
 - id: condiciones-adversas-036
   section: Viento
   text: Sopla viento fuerte desde su derecha y está adelantando a este camión. ¿Qué debe esperar al rebasar la cabina?
@@ -450,6 +374,7 @@
     Durante el adelantamiento el camión hace de pantalla. Al rebasarlo, el viento vuelve de golpe y,
     como viene de la derecha, desplaza la moto hacia la izquierda. Hay que preverlo y dejar margen.
     La calma se nota junto al camión, no después.
+  frequent: true
 
 - id: condiciones-adversas-037
   section: Viento
@@ -467,60 +392,36 @@
     para corregir si una racha desvía la moto.
   sources: [Señal P-29]
 
-- id: condiciones-adversas-038
-  section: Viento
-  text: En un día de fuerte viento lateral, ¿exige una precaución especial la salida de un túnel?
-  options:
-    - right: Sí, porque el viento vuelve a empujar de golpe.
-    - wrong: No, si se sale acelerando con decisión.
-    - wrong: No; el viento es más peligroso dentro del túnel.
-  explanation: >-
-    Dentro del túnel la moto va resguardada del viento lateral y el conductor deja de compensarlo. A
-    la salida lo recibe de repente y puede desviarse. Conviene llegar más despacio, con margen a
-    ambos lados y el manillar bien sujeto.
-
 - id: condiciones-adversas-039
   section: Frío y calor
   text: Conducir una motocicleta con mucho frío y sin ropa adecuada...
   options:
     - right: entumece las manos y alarga el tiempo de reacción.
-    - wrong: resulta incómodo, pero no afecta a la conducción.
-    - wrong: mantiene despierto y mejora los reflejos.
+    - wrong: cansa antes, sin alterar el tiempo de reacción.
+    - wrong: mantiene despierto y disminuye el tiempo de reacción.
   explanation: >-
-    El aire de la marcha enfría el cuerpo muy deprisa. Los músculos se agarrotan, se pierde tacto en
-    el freno y el embrague y se reacciona más tarde. El frío no despeja ni es una simple molestia:
-    reduce la capacidad para conducir.
+    El aire de la marcha enfría el cuerpo muy deprisa. Los músculos se agarrotan, se pierde tacto en los
+    mandos y se reacciona más tarde. Que el tiempo de reacción «disminuya» sería una mejora, y con frío
+    ocurre lo contrario.
+  frequent: true
 
 - id: condiciones-adversas-040
   section: Frío y calor
-  text: Lleva una hora en la motocicleta y empieza a tiritar. ¿Se soluciona tomando una bebida estimulante?
+  text: Lleva una hora en la motocicleta y empieza a tiritar. ¿Se soluciona ingiriendo una bebida estimulante?
   options:
     - wrong: Sí, porque la cafeína compensa los efectos del frío.
-    - wrong: No; lo eficaz es una bebida con algo de alcohol.
+    - wrong: No; debe aumentar el ritmo para acortar el viaje.
     - right: No; debe parar, entrar en calor y abrigarse mejor.
   explanation: >-
-    Un estimulante no devuelve el calor al cuerpo ni el tacto a las manos, y el alcohol hace perder
-    calor más deprisa, además de empeorar la conducción. El remedio es detenerse en un lugar
-    resguardado y seguir con ropa adecuada.
-
-- id: condiciones-adversas-041
-  section: Frío y calor
-  text: En un día de mucho calor, los parches y las juntas de alquitrán de la calzada...
-  options:
-    - wrong: agarran igual que el resto del asfalto.
-    - wrong: se vuelven pegajosos y agarran más.
-    - right: pueden ablandarse y resbalar.
-  explanation: >-
-    El calor reblandece el alquitrán, que cede bajo el neumático y puede hacer deslizar la moto,
-    sobre todo si va inclinada. Que el suelo esté seco no garantiza un buen agarre: esas bandas
-    negras y brillantes se tratan como la pintura.
+    Un estimulante no devuelve el calor al cuerpo ni el tacto a las manos, y cuanto más deprisa se va,
+    más enfría el aire. El remedio es detenerse en un lugar resguardado y seguir con ropa adecuada.
 
 - id: condiciones-adversas-042
   section: De noche
   text: ¿Cómo cambia la visión de un motorista cuando conduce de noche?
   options:
-    - wrong: No cambia, si el faro está bien regulado.
-    - wrong: Pierde agudeza, pero calcula igual de bien las distancias.
+    - wrong: Ve igual de nítido y se le estrecha el campo visual.
+    - wrong: Pierde agudeza y aprecia mejor las velocidades.
     - right: Pierde agudeza y calcula peor las distancias.
   explanation: >-
     Con poca luz se distinguen peor los detalles y faltan referencias para calcular distancias y
@@ -543,7 +444,7 @@
   section: De noche
   text: El conductor de una motocicleta suele ir sentado más alto que el de un turismo. ¿Pueden deslumbrarlo los vehículos que vienen de frente?
   options:
-    - wrong: No, mientras lleve bajada la pantalla del casco.
+    - wrong: No, mientras lleve bajada la visera del casco de protección.
     - wrong: Sí, pero solo los camiones y los autobuses.
     - right: Sí, sobre todo si lleva la pantalla sucia o rayada.
   explanation: >-
@@ -572,9 +473,59 @@
   options:
     - wrong: apartarse al arcén y seguir por él a la misma velocidad.
     - right: reducir la velocidad, incluso hasta detenerse.
-    - wrong: encender la luz de carretera para ver mejor.
+    - wrong: encender la luz de largo alcance para ver mejor.
   explanation: >-
     Quien queda deslumbrado debe reducir la velocidad lo necesario, incluso hasta parar, para no
     alcanzar a otros vehículos o peatones. Desviarse a ciegas al arcén puede causar un atropello, y
     responder con la luz de carretera deslumbra también al otro.
   sources: [RGC art. 102.3]
+  frequent: true
+
+- id: condiciones-adversas-006
+  section: Pintura, metal y raíles
+  text: En un día de lluvia, ¿cuál de estas superficies ofrece menos adherencia a una motocicleta?
+  options:
+    - wrong: Un parche de asfalto rugoso.
+    - right: Una tapa metálica de alcantarilla.
+    - wrong: Un pavimento de hormigón estriado.
+  explanation: >-
+    El metal mojado apenas agarra, aunque tenga relieve. El asfalto rugoso y el hormigón estriado dejan
+    escapar el agua y conservan más adherencia. Tapas, rejillas y planchas de obra se evitan o se pisan
+    con la moto vertical.
+
+- id: condiciones-adversas-101
+  section: Nieve y hielo
+  text: Con la calzada nevada, ¿conviene llevar siempre la motocicleta en una relación de marchas alta?
+  options:
+    - wrong: Sí, sobre todo en los descensos.
+    - right: Sí, salvo en los descensos, donde se usa una más baja.
+    - wrong: No, conviene la más baja, también en llano.
+  explanation: >-
+    Una marcha alta, o larga, evita que la rueda patine al acelerar en llano o en subida. Cuesta abajo
+    dejaría correr la moto y obligaría a frenar sobre la nieve: se baja muy despacio, con una marcha más
+    corta puesta de antemano para que retenga el motor.
+
+- id: condiciones-adversas-102
+  section: Pintura, metal y raíles
+  text: Si tiene que atravesar con su motocicleta unos raíles o una línea pintada, debe hacerlo con un ángulo...
+  options:
+    - wrong: lo más abierto posible, en diagonal.
+    - wrong: lo más cerrado posible, casi en paralelo.
+    - right: lo más recto posible.
+  explanation: >-
+    Cuanto más se acerque el cruce a los 90 grados, menos tiempo pisa el neumático la superficie
+    resbaladiza y menos tiende a irse de lado. En diagonal o casi en paralelo, la rueda desliza a lo
+    largo de la pintura o se mete en la ranura del raíl.
+  frequent: true
+
+- id: condiciones-adversas-103
+  section: Lluvia y charcos
+  text: Llueve y la calzada está mojada. ¿Puede seguir utilizando el freno delantero de su motocicleta?
+  options:
+    - right: Sí, pero con más suavidad y empezando a frenar antes.
+    - wrong: No, en mojado debe utilizar únicamente el trasero.
+    - wrong: Sí, con más fuerza, para compensar el agua de los discos.
+  explanation: >-
+    En mojado se siguen usando los dos frenos, con más tacto y más anticipación, porque las ruedas se
+    bloquean antes. Solo con el trasero, la frenada sería muy larga. Para tener ese margen hay que ir
+    más despacio y dejar más distancia.

@@ -1,3 +1,46 @@
+- id: frenada-curvas-002
+  section: El peso y los dos frenos
+  text: Sobre asfalto seco y en línea recta, ¿cuál de los frenos de una motocicleta tiene mayor capacidad para detenerla?
+  options:
+    - right: El delantero, porque su rueda recibe más carga.
+    - wrong: El trasero, porque actúa sobre la rueda motriz.
+    - wrong: Los dos por igual, porque el peso se reparte entre ambos.
+  explanation: >-
+    La frenada traslada el peso a la rueda delantera, que se aprieta contra el suelo y admite mucha más
+    fuerza sin patinar. Que la trasera sea la rueda motriz no la ayuda a frenar: queda descargada y
+    agarra menos.
+  frequent: true
+
+- id: frenada-curvas-025
+  section: Antes de la curva
+  text: Circula con su motocicleta y ve esta señal. Si necesita reducir la velocidad, ¿cuándo debe frenar?
+  picture:
+    name: sign-p-13a
+    alt: Señal triangular de borde rojo con una flecha negra que se curva hacia la derecha.
+  options:
+    - wrong: Al empezar a inclinar la moto hacia la derecha.
+    - wrong: En el centro de la curva, cuando ya vea la salida.
+    - right: Antes de la curva, con la moto vertical.
+  explanation: >-
+    La señal avisa de una curva peligrosa hacia la derecha. Con la moto vertical, todo el agarre de los
+    neumáticos está disponible para frenar; una vez inclinada, buena parte se emplea en girar y es más
+    fácil que deslicen.
+  sources: [Señal P-13a]
+  frequent: true
+
+- id: frenada-curvas-007
+  section: Cómo frenar
+  text: Como norma general, ¿qué frenos deben accionarse para aminorar la marcha de una motocicleta?
+  options:
+    - wrong: Uno u otro, indistintamente.
+    - wrong: El trasero, reservando el delantero para las emergencias.
+    - right: Los dos, aumentando la presión poco a poco.
+  explanation: >-
+    Se usan los dos, con una presión progresiva que da tiempo a que el peso cargue la rueda delantera y
+    esta gane agarre. No son intercambiables: el delantero detiene más y el trasero estabiliza. Ninguno
+    se reserva para las emergencias.
+  frequent: true
+
 - id: frenada-curvas-001
   section: El peso y los dos frenos
   text: Las flechas muestran cómo cambia la carga sobre las ruedas de esta motocicleta. ¿Cuándo ocurre esto?
@@ -12,22 +55,11 @@
     Al frenar, la inercia lleva el peso hacia delante: la horquilla se hunde, la rueda delantera se
     carga y la trasera se aligera. Al acelerar o al subir una cuesta sucede lo contrario, y es la
     trasera la que recibe más carga.
-
-- id: frenada-curvas-002
-  section: El peso y los dos frenos
-  text: Sobre asfalto seco y en línea recta, ¿cuál de los frenos de una motocicleta tiene mayor capacidad para detenerla?
-  options:
-    - right: El delantero, porque su rueda recibe más carga.
-    - wrong: El trasero, porque actúa sobre la rueda motriz.
-    - wrong: Los dos por igual, porque el peso se reparte entre ambos.
-  explanation: >-
-    La frenada traslada el peso a la rueda delantera, que se aprieta contra el suelo y admite mucha más
-    fuerza sin patinar. Que la trasera sea la rueda motriz no la ayuda a frenar: queda descargada y
-    agarra menos.
+  frequent: true
 
 - id: frenada-curvas-003
   section: El peso y los dos frenos
-  text: En una frenada correcta, sin pasajero y con el firme seco, el esfuerzo se reparte aproximadamente en...
+  text: En una frenada correcta, sin acompañante y con el firme seco, el esfuerzo se reparte aproximadamente en...
   options:
     - wrong: un 30 % delante y un 70 % detrás.
     - wrong: un 50 % delante y un 50 % detrás.
@@ -36,18 +68,19 @@
     El freno delantero aporta entre el 60 y el 70 % de la frenada, y el trasero, el resto. Un reparto a
     partes iguales desaprovecharía el agarre de la rueda delantera y pediría a la trasera más del que
     tiene.
+  frequent: true
 
 - id: frenada-curvas-004
   section: El peso y los dos frenos
-  text: En una frenada fuerte sobre asfalto seco, sin ABS, ¿se bloquea la rueda trasera con más facilidad que la delantera?
+  text: En un frenado brusco sobre asfalto seco, sin ABS, ¿se bloquea la rueda posterior con más facilidad que la anterior?
   options:
     - wrong: No, porque soporta la mayor parte del peso.
     - right: Sí, porque se queda con menos carga.
-    - wrong: No, salvo que se lleve pasajero.
+    - wrong: Sí, porque el peso se desplaza hacia ella.
   explanation: >-
-    El peso se va hacia delante y el neumático trasero apenas se apoya, así que basta poca presión en el
-    pedal para bloquearlo. Un pasajero tiene el efecto opuesto: carga esa rueda y hace más difícil el
-    bloqueo.
+    El peso se va hacia delante y el neumático trasero (el posterior) apenas se apoya, así que basta
+    poca presión en el pedal para bloquearlo. La rueda delantera, más cargada, admite mucha más fuerza
+    antes de patinar.
 
 - id: frenada-curvas-005
   section: El peso y los dos frenos
@@ -55,7 +88,7 @@
   options:
     - wrong: Se desplaza hacia la rueda delantera.
     - right: Se desplaza hacia la rueda trasera.
-    - wrong: Sigue igual, salvo que se circule cuesta arriba.
+    - wrong: Se reparte por igual entre las dos ruedas.
   explanation: >-
     La aceleración carga la rueda trasera y aligera la delantera, también en llano; por eso la dirección
     se nota más ligera. El peso se va hacia delante en el caso contrario: al frenar o al cortar gas.
@@ -66,27 +99,15 @@
   options:
     - right: No, la frenada sería mucho más larga.
     - wrong: Sí, porque así se evita que la moto derrape.
-    - wrong: Sí, si no se lleva pasajero.
+    - wrong: No, debe utilizarse únicamente el delantero.
   explanation: >-
     El freno trasero aporta la parte menor de la frenada y, si se le exige todo el trabajo, bloquea la
     rueda y la moto derrapa. Para parar en poco espacio hacen falta los dos frenos, sobre todo el
     delantero.
 
-- id: frenada-curvas-007
-  section: Cómo frenar
-  text: Como norma general, ¿cómo deben accionarse los frenos de una motocicleta?
-  options:
-    - wrong: Los dos a fondo desde el primer instante.
-    - wrong: El trasero, reservando el delantero para las emergencias.
-    - right: Los dos, aumentando la presión poco a poco.
-  explanation: >-
-    La presión progresiva da tiempo a que el peso cargue la rueda delantera y esta gane agarre. Un
-    apretón repentino puede bloquearla. El freno delantero se usa en las frenadas de cada día, no solo
-    en las de emergencia.
-
 - id: frenada-curvas-008
   section: Cómo frenar
-  text: En una frenada fuerte en línea recta, para que su cuerpo no se deslice hacia delante debe...
+  text: Al efectuar una frenada brusca en línea recta, para que su cuerpo no se deslice hacia delante debe...
   options:
     - right: apretar el depósito con las rodillas.
     - wrong: estirar los brazos y bloquear los codos.
@@ -95,30 +116,20 @@
     Las rodillas sujetan el cuerpo a la moto y dejan los brazos libres para dirigir y dosificar el
     freno. Con los codos rígidos todo el peso cae sobre el manillar y se pierde tacto; de pie, el cuerpo
     queda aún menos sujeto.
-
-- id: frenada-curvas-009
-  section: Cómo frenar
-  text: Va a detenerse con normalidad ante un semáforo en rojo. ¿Debe apretar el embrague desde que empieza a frenar?
-  options:
-    - wrong: Sí, porque así la moto se detiene antes.
-    - right: No, solo al final, para que el motor no se cale.
-    - wrong: No, debe esperar a estar completamente parado.
-  explanation: >-
-    Mientras no se aprieta el embrague, el motor retiene y ayuda a los frenos. Se desembraga poco antes
-    de parar: hacerlo al principio deja la moto suelta, y esperar a estar detenido hace que el motor dé
-    tirones y se cale.
+  frequent: true
 
 - id: frenada-curvas-010
   section: Cómo frenar
-  text: Tiene que detenerse sobre un firme deslizante. En comparación con una frenada en seco, conviene frenar...
+  text: Sobre un pavimento deslizante, ¿cómo debe repartir la frenada de su motocicleta, en comparación con una frenada en seco?
   options:
-    - wrong: más tarde, y solo con el freno delantero.
-    - right: antes y con más suavidad, sobre todo delante.
-    - wrong: con más fuerza, para compensar la falta de agarre.
+    - wrong: Más freno delantero y algo menos de trasero.
+    - right: Menos freno delantero y algo más de trasero.
+    - wrong: Igual que en seco, apretando los dos con más fuerza.
   explanation: >-
-    Con poco agarre las ruedas se bloquean con menos presión, y el bloqueo de la delantera suele acabar en
-    caída. Por eso se empieza antes y se usan los dos frenos con tacto. Apretar más no crea adherencia: solo
-    hace patinar la rueda.
+    Con poco agarre pasa menos peso a la rueda delantera, y bloquearla suele acabar en caída. Por eso se
+    le pide menos que en seco y se da algo más de trabajo al freno trasero. Se siguen usando los dos,
+    antes y con mucha suavidad.
+  frequent: true
 
 - id: frenada-curvas-011
   section: Bloqueo y ABS
@@ -143,6 +154,7 @@
     El ABS detecta que una rueda va a dejar de girar y alivia un instante su freno, con lo que se
     conservan la estabilidad y la dirección. No iguala los dos frenos, y evitar que la rueda patine al
     acelerar es tarea del control de tracción.
+  frequent: true
 
 - id: frenada-curvas-013
   section: Bloqueo y ABS
@@ -161,7 +173,7 @@
   options:
     - wrong: Sí, porque aumenta el agarre de los neumáticos.
     - right: No, sobre grava puede incluso alargarla.
-    - wrong: Sí, salvo que el asfalto esté seco.
+    - wrong: Sí, siempre que los neumáticos estén en buen estado.
   explanation: >-
     El ABS aprovecha el agarre que hay, pero no lo aumenta. Su ventaja es conservar el control de la
     moto; sobre terreno suelto la frenada puede resultar más larga. No es motivo para ir más deprisa ni
@@ -181,6 +193,7 @@
     La distancia de detención es todo lo recorrido desde que se percibe el peligro hasta que la moto
     queda parada. Suma la de reacción, en la que aún no se frena, y la de frenado, que empieza al
     accionar los frenos.
+  frequent: true
 
 - id: frenada-curvas-016
   section: Reacción, frenado y detención
@@ -220,6 +233,7 @@
     Lo que depende únicamente del conductor es el tiempo de reacción. La distancia es lo que avanza la
     moto durante ese tiempo, y crece con la velocidad. Los frenos no intervienen en ella, porque todavía
     no se han accionado.
+  frequent: true
 
 - id: frenada-curvas-019
   section: Reacción, frenado y detención
@@ -237,7 +251,7 @@
   text: A igual velocidad, ¿puede la distancia de frenado en mojado llegar a ser el doble que en seco?
   options:
     - right: Sí, porque hay menos adherencia.
-    - wrong: No, salvo que los neumáticos estén gastados.
+    - wrong: Sí, porque aumenta el tiempo de reacción.
     - wrong: No, la que se duplica es la de reacción.
   explanation: >-
     El agua reduce el agarre incluso de unos neumáticos nuevos, y la frenada puede necesitar el doble de
@@ -258,6 +272,7 @@
     frenos se mantienen fríos para cuando se necesiten. Llevar un freno pisado lo recalienta, y
     desembragar anula la retención.
   sources: [Señal P-16a]
+  frequent: true
 
 - id: frenada-curvas-022
   section: Bajadas prolongadas
@@ -270,6 +285,7 @@
     Al frenar mucho tiempo seguido, como en un puerto de montaña, los frenos se recalientan y responden
     cada vez menos; los de tambor lo acusan más que los de disco. El agua y el desgaste también restan
     eficacia, pero no son fading.
+  frequent: true
 
 - id: frenada-curvas-023
   section: Bajadas prolongadas
@@ -283,34 +299,6 @@
     lugar seguro. Llevarlos apretados los calienta más, y el agua fría sobre un disco muy caliente puede
     deformarlo.
 
-- id: frenada-curvas-024
-  section: Bajadas prolongadas
-  text: En un descenso, con el acelerador cerrado, ¿retiene más el motor en segunda que en quinta?
-  options:
-    - right: Sí, retiene más cuanto más corta es la marcha.
-    - wrong: No, retiene más cuanto más larga es la marcha.
-    - wrong: Sí, pero únicamente con el embrague apretado.
-  explanation: >-
-    En una marcha corta la rueda obliga al motor a girar más deprisa, y su resistencia frena más la
-    moto. En una larga apenas retiene, y con el embrague apretado no lo hace en absoluto, porque queda
-    desconectado de la rueda.
-
-- id: frenada-curvas-025
-  section: Antes de la curva
-  text: Circula con su motocicleta y ve esta señal. Si necesita reducir la velocidad, ¿cuándo debe frenar?
-  picture:
-    name: sign-p-13a
-    alt: Señal triangular de borde rojo con una flecha negra que se curva hacia la derecha.
-  options:
-    - wrong: Al empezar a inclinar la moto hacia la derecha.
-    - wrong: En el centro de la curva, cuando ya vea la salida.
-    - right: Antes de la curva, con la moto vertical.
-  explanation: >-
-    La señal avisa de una curva peligrosa hacia la derecha. Con la moto vertical, todo el agarre de los
-    neumáticos está disponible para frenar; una vez inclinada, buena parte se emplea en girar y es más
-    fácil que deslicen.
-  sources: [Señal P-13a]
-
 - id: frenada-curvas-026
   section: Antes de la curva
   text: Se aproxima deprisa a una curva cerrada con una motocicleta de cambio manual. Lo correcto es...
@@ -322,6 +310,7 @@
     Primero se pierde velocidad con los frenos y luego se elige la marcha adecuada para ella, todo en la
     recta. Reducir yendo aún deprisa sube el motor de vueltas y puede hacer derrapar la rueda trasera;
     una marcha larga deja la moto sin empuje.
+  frequent: true
 
 - id: frenada-curvas-027
   section: Antes de la curva
@@ -382,23 +371,24 @@
   options:
     - wrong: Sí, porque es el freno más eficaz.
     - right: No, la rueda puede deslizar y causar una caída.
-    - wrong: Sí, si se aprieta el embrague a la vez.
+    - wrong: No, la frenada fuerte debe hacerse con el trasero.
   explanation: >-
-    El neumático inclinado ya emplea gran parte de su agarre en girar. Una frenada fuerte puede hacerlo
-    deslizar, o levantar la moto y sacarla del carril. El freno delantero rinde al máximo con la moto
-    vertical, y el embrague no cambia eso.
+    El neumático inclinado ya emplea gran parte de su agarre en girar, y una frenada fuerte, delante o
+    detrás, puede hacerlo deslizar. Si no queda más remedio que frenar en la curva, se usan los dos
+    frenos con suavidad, y menos el delantero.
+  frequent: true
 
 - id: frenada-curvas-032
   section: Dentro de la curva y a la salida
   text: Ya inclinado, descubre que la curva es algo más cerrada de lo que esperaba. ¿Qué debe hacer?
   options:
     - right: Seguir inclinado, mirar a la salida y evitar brusquedades.
-    - wrong: Apretar de golpe el freno delantero para perder velocidad.
-    - wrong: Bajar dos marchas de golpe para que retenga el motor.
+    - wrong: Enderezar la moto y frenar a fondo con el delantero.
+    - wrong: Apretar el embrague y reducir dos marchas.
   explanation: >-
-    La moto sigue girando mientras va inclinada y tiende a ir adonde se mira. Si sobra velocidad, se deja de
-    acelerar con suavidad. Un frenazo puede hacer deslizar la rueda delantera, y una reducción brusca, la
-    trasera.
+    La moto sigue girando mientras va inclinada y tiende a ir adonde se mira; enderezada, se sale del
+    carril. Si sobra velocidad, se corta gas y, si no basta, se usan los dos frenos con suavidad, menos
+    el delantero. Una reducción brusca hace derrapar la rueda trasera.
 
 - id: frenada-curvas-033
   section: Dentro de la curva y a la salida
@@ -426,6 +416,7 @@
     La fuerza centrífuga empuja hacia el exterior de la curva, y es mayor cuanto mayores son la
     velocidad y la masa. Hacia el interior es hacia donde se inclina el motorista, precisamente para
     compensarla.
+  frequent: true
 
 - id: frenada-curvas-035
   section: La inclinación
@@ -461,21 +452,9 @@
     - right: No, es preferible hacerlo con el trasero.
     - wrong: No, es preferible apoyar un pie en el suelo.
   explanation: >-
-    Con el manillar girado, el freno delantero detiene la moto de golpe y la hace caer hacia el
-    interior. El trasero permite ajustar la velocidad sin afectar a la dirección. Arrastrar un pie resta
-    control y puede causar una lesión.
-
-- id: frenada-curvas-038
-  section: La inclinación
-  text: En una curva, el borde exterior de la calzada está más bajo que el interior. ¿Favorece eso el paso de la motocicleta?
-  options:
-    - wrong: Sí, porque compensa parte de la fuerza centrífuga.
-    - wrong: Sí, salvo que el asfalto esté mojado.
-    - right: No, hace más fácil que derrape.
-  explanation: >-
-    Es una curva con contraperalte: la caída del firme empuja la moto hacia fuera, igual que la fuerza
-    centrífuga, y hay que entrar más despacio. El peralte que ayuda es el contrario, con el borde
-    exterior más alto.
+    Con el manillar girado y casi parada, el freno delantero hace caer la moto hacia el interior; el
+    trasero no afecta a la dirección. Arrastrar un pie resta control. En una curva de carretera es
+    distinto: si hay que frenar, se usan los dos con suavidad.
 
 - id: frenada-curvas-039
   section: La trazada
@@ -495,14 +474,14 @@
 
 - id: frenada-curvas-040
   section: La trazada
-  text: Para tomar con su motocicleta esta curva a la derecha, debe seguir la trayectoria...
+  text: ¿Qué trayectoria debe seguir con su motocicleta para tomar esta curva a la derecha?
   picture:
     name: road-bend-right-lines
     alt: Curva a la derecha con línea continua. La trayectoria 1 cruza la línea central; la 2 sigue por el carril derecho; la 3 pasa por el arcén.
   options:
-    - wrong: 1, que da más visibilidad.
-    - right: 2, sin salir del carril.
-    - wrong: 3, que se aleja del tráfico contrario.
+    - wrong: La 1.
+    - right: La 2.
+    - wrong: La 3.
   explanation: >-
     La curva se traza dentro del carril propio, por su parte derecha. Abrirse sobre la línea continua
     expone a un choque frontal, y el arcén no sirve para acortar: suele acumular gravilla y puede haber
@@ -529,11 +508,110 @@
   section: La trazada
   text: En una curva de visibilidad reducida de una vía de doble sentido sin líneas pintadas, ¿puede ir por el centro de la calzada para suavizar la trazada?
   options:
-    - wrong: Sí, si avisa antes con el claxon.
+    - wrong: Sí, si advierte su presencia con señales acústicas.
     - right: No, debe dejar libre la mitad del sentido contrario.
-    - wrong: No, salvo que circule a velocidad moderada.
+    - wrong: No, debe circular por el arcén hasta salir de la curva.
   explanation: >-
     Aunque no haya marcas que separen los sentidos, en las curvas de visibilidad reducida hay que dejar
-    completamente libre la mitad de la calzada de quienes puedan venir de frente. Ni el claxon ni ir
-    despacio autorizan a ocuparla.
+    completamente libre la mitad de la calzada de quienes puedan venir de frente. El claxon no autoriza
+    a ocuparla, y el sitio de la moto sigue siendo la calzada, no el arcén.
   sources: [RGC art. 29.1]
+
+- id: frenada-curvas-101
+  section: Dentro de la curva y a la salida
+  text: Un imprevisto le obliga a frenar en plena curva, con la motocicleta inclinada. ¿Cómo debe hacerlo?
+  options:
+    - wrong: Con los dos frenos, cargando más el delantero, como en una recta.
+    - right: Con los dos frenos, suavemente y con menos presión en el delantero.
+    - wrong: Solo con el freno trasero, a fondo y desembragando.
+  explanation: >-
+    Lo ideal es llegar con la frenada hecha. Si no ha sido posible, se reparte el esfuerzo entre las dos
+    ruedas, con mucho tacto y menos delante, porque si esa rueda desliza la caída es casi segura. El
+    trasero a fondo se bloquea y cruza la moto.
+  frequent: true
+
+- id: frenada-curvas-102
+  section: La trazada
+  text: Al inclinarse para tomar una curva, la anchura de calzada que precisa una motocicleta con su conductor...
+  options:
+    - wrong: disminuye, porque se apoya en el borde del neumático.
+    - wrong: es la misma que en línea recta.
+    - right: aumenta respecto a la que ocupa en línea recta.
+  explanation: >-
+    Las ruedas siguen una línea estrecha, pero el manillar, los hombros y la cabeza se desplazan hacia
+    el interior de la curva. A más inclinación, más espacio ocupa el conjunto, y hay que contar con él
+    para no asomar al otro carril.
+  frequent: true
+
+- id: frenada-curvas-103
+  section: La inclinación
+  text: Toma la misma curva a la misma velocidad, ahora con acompañante y equipaje. ¿Cambia la fuerza que empuja la motocicleta hacia el exterior?
+  options:
+    - right: Sí, aumenta, porque la masa es mayor.
+    - wrong: Sí, disminuye, porque el peso la sujeta al suelo.
+    - wrong: No, solo depende de la velocidad y del radio.
+  explanation: >-
+    La fuerza centrífuga depende de tres cosas: la velocidad, lo cerrada que sea la curva y la masa. Con
+    más kilos encima, la moto tiende con más fuerza a irse hacia fuera, así que conviene entrar más
+    despacio.
+
+- id: frenada-curvas-104
+  section: La inclinación
+  text: ¿Qué consigue el motorista al desplazar el cuerpo hacia el interior de una curva?
+  options:
+    - wrong: Anular la fuerza centrífuga, sea cual sea la velocidad.
+    - right: Variar el centro de gravedad del conjunto.
+    - wrong: Disminuir la anchura que ocupa en el carril.
+  explanation: >-
+    Moto y conductor forman un conjunto, y su centro de gravedad se mueve con el cuerpo. Al llevarlo
+    hacia dentro, la moto necesita tumbarse menos. La fuerza centrífuga se compensa, pero no desaparece,
+    y el conjunto no ocupa menos sitio.
+
+- id: frenada-curvas-105
+  section: Reacción, frenado y detención
+  text: El espacio que recorre una motocicleta desde que su conductor percibe un obstáculo hasta que acciona los frenos es la distancia de...
+  options:
+    - right: reacción.
+    - wrong: frenado.
+    - wrong: detención.
+  explanation: >-
+    En ese tramo la moto aún no pierde velocidad: el conductor está viendo, decidiendo y llevando la
+    mano a la maneta. La distancia de frenado empieza justo después, y la de detención es la suma de
+    ambas.
+  frequent: true
+
+- id: frenada-curvas-106
+  section: Reacción, frenado y detención
+  text: ¿De qué depende el tiempo de reacción de un motorista?
+  options:
+    - wrong: Del estado de los frenos y de los neumáticos.
+    - wrong: De la adherencia del pavimento y de la carga.
+    - right: De su atención y de su estado físico y psíquico.
+  explanation: >-
+    El tiempo de reacción es cosa de la persona: lo alargan el cansancio, el alcohol, el frío o una
+    distracción. Frenos, neumáticos, carga y pavimento solo cuentan cuando ya se está frenando, y
+    cambian la distancia de frenado.
+
+- id: frenada-curvas-107
+  section: Bloqueo y ABS
+  text: Si al frenar en línea recta se bloquea la rueda posterior de una motocicleta, lo más probable es que...
+  options:
+    - right: derrape de atrás y tienda a cruzarse.
+    - wrong: se detenga en menos metros y sin desviarse.
+    - wrong: se levante del suelo la rueda anterior.
+  explanation: >-
+    Una rueda que no gira resbala: frena peor y deja de guiar, así que la parte trasera se va de lado.
+    Se corrige aflojando con suavidad ese freno. La rueda delantera se aligera al acelerar, no al
+    frenar.
+
+- id: frenada-curvas-108
+  section: Bajadas prolongadas
+  text: Desciende un puerto de montaña reteniendo la motocicleta con una marcha corta. ¿Debe utilizar además el freno de servicio?
+  options:
+    - wrong: Sí, de forma continua durante todo el descenso.
+    - wrong: No, porque no debe combinarse con el freno motor.
+    - right: Sí, si el freno motor no basta, y solo lo necesario.
+  explanation: >-
+    El freno de servicio son los frenos normales, los de maneta y pedal. En una bajada larga el trabajo
+    principal es del motor, y ellos se suman cuando hace falta, por ejemplo antes de una curva. Usados
+    sin descanso, se recalientan y fallan.
