@@ -86,7 +86,7 @@ h3 {
   color: var(--wrong);
 }
 
-.unseen {
+.screen-reader-only {
   position: absolute;
   overflow: hidden;
   width: 1px;

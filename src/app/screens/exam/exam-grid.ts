@@ -17,7 +17,7 @@ import { blankCount, type ExamAttempt } from '../../models/exam';
           [attr.aria-current]="$index === position()"
           (click)="jump.emit($index)"
         >
-          <span class="unseen">{{ cell.label }}</span>
+          <span class="screen-reader-only">{{ cell.label }}</span>
           <span class="display" aria-hidden="true">{{ $index + 1 }}</span>
           <small aria-hidden="true">{{ cell.letter ?? '–' }}</small>
           @if (cell.isDoubtful) {

@@ -10,7 +10,7 @@
       [class.late]="isNearlyOver()"
       >{{ timer() }}</span
     >
-    <span class="unseen" role="alert">{{ isNearlyOver() ? 'Quedan menos de dos minutos.' : '' }}</span>
+    <span class="screen-reader-only" role="alert">{{ isNearlyOver() ? 'Quedan menos de dos minutos.' : '' }}</span>
     @if (!isLast()) {
       <button class="link" (click)="submit()">Corregir</button>
     }

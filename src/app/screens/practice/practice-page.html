@@ -37,7 +37,7 @@
             {{ isRight() ? 'Correcto' : 'Incorrecto' }}
           </span>
           @if (!isRight()) {
-            <span class="unseen">La respuesta correcta es: {{ question.options[question.correctIndex] }}</span>
+            <span class="screen-reader-only">La respuesta correcta es: {{ question.options[question.correctIndex] }}</span>
           }
         }
       </p>

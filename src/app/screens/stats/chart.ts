@@ -45,7 +45,7 @@ export interface ChartSpec {
   selector: 'app-chart',
   template: `
     <div><canvas #canvas aria-hidden="true"></canvas></div>
-    <ul class="unseen">
+    <ul class="screen-reader-only">
       @for (reading of spec().readings; track $index) {
         <li>{{ reading }}</li>
       }
