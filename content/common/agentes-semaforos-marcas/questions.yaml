@@ -1,53 +1,824 @@
-- id: maniobras-016
-  section: Resumen
-  text: Está adelantando con su motocicleta y encuentra estas flechas pintadas en la calzada. ¿Qué le indican?
+- id: agentes-semaforos-marcas-001
+  section: Semáforos circulares
+  text: ¿Está permitido rebasar un semáforo que muestra esta luz fija?
   picture:
-    name: mark-return-arrows
-    alt: Una motocicleta adelanta a un turismo en una carretera de doble sentido. Sobre la línea central hay dos flechas blancas curvadas hacia la derecha.
+    name: light-amber
+    alt: Un semáforo con la luz amarilla encendida, sin parpadear.
   options:
-    - wrong: Que se acerca a una curva peligrosa a la derecha.
-    - wrong: Que debe tomar la próxima salida.
-    - right: Que debe regresar lo antes posible al carril derecho.
+    - right: No, salvo que ya no pueda detenerse con seguridad.
+    - wrong: No, en ningún caso.
+    - wrong: Sí, mientras no se haya encendido la luz roja.
   explanation: >-
-    Son flechas de retorno y anuncian una línea continua, por cuya izquierda no se puede circular.
-    Quien ya está adelantando debe terminar lo antes posible, y quien no ha empezado debe renunciar.
-    No informan de curvas ni de salidas.
-  sources: [RGC anexo I]
+    La luz amarilla fija manda detenerse, como la roja. La única excepción es estar tan cerca, cuando
+    se enciende, que frenar resulte peligroso. No es un margen para apurar el paso antes del rojo.
+  sources: [RGC anexo I.4.2.c]
+  frequent: true
 
-- id: maniobras-034
-  section: Resumen
-  text: Con estas marcas viales, ¿puede utilizar el carril contrario para adelantar al turismo?
+- id: agentes-semaforos-marcas-002
+  section: Señales de los agentes
+  text: El agente situado en el centro del cruce mantiene los brazos extendidos horizontalmente. ¿Qué turismos deben detenerse?
   picture:
-    name: mark-continuous-own-side
-    alt: "Una motocicleta sigue a un turismo. En el centro de la calzada hay dos líneas juntas: la más cercana a la moto es continua y la otra, discontinua."
+    name: officer-junction-numbered
+    alt: Cruce visto desde arriba. El agente mira hacia el turismo 2 y da la espalda al 3. El turismo 1 llega por un costado, en la línea de sus brazos.
   options:
-    - wrong: Sí, porque una de las líneas es discontinua.
-    - right: No, porque la línea de su lado es continua.
-    - wrong: Sí, si no viene nadie de frente.
+    - wrong: Solo el 2.
+    - wrong: El 1, el 2 y el 3.
+    - right: El 2 y el 3.
   explanation: >-
-    Cuando hay una línea continua junto a otra discontinua, cada conductor atiende solo a la de su
-    lado. Aquí la moto tiene la continua y no puede cruzarla para adelantar a un turismo; la
-    discontinua sirve a quienes vienen de frente.
-  sources: [RGC anexo I]
+    Los brazos funcionan como una barrera: detienen a quienes llegan de frente y también por la
+    espalda del agente. El turismo 1 avanza en la dirección de los brazos y puede pasar. Para detener
+    a todos, el agente levantaría un brazo.
+  sources: [RGC anexo I.1.1.b]
+  frequent: true
+
+- id: agentes-semaforos-marcas-003
+  section: Marcas amarillas
+  text: Junto a esta línea amarilla, ¿puede efectuar una parada para que baje un acompañante?
+  picture:
+    name: mark-yellow-broken
+    alt: Calle con una línea amarilla discontinua junto al bordillo derecho.
+  options:
+    - wrong: Sí, y también puede estacionar.
+    - right: Sí, pero no puede estacionar.
+    - wrong: No, prohíbe parar y estacionar.
+  explanation: >-
+    La línea amarilla discontinua prohíbe únicamente el estacionamiento en ese lado de la calzada. Una
+    parada breve, sin que el conductor deje el vehículo, está permitida. La que prohíbe las dos cosas
+    es la continua.
+  sources: [RGC anexo I.M-7.7]
+  frequent: true
+
+- id: agentes-semaforos-marcas-004
+  section: Qué señal manda
+  text: En el orden de preferencia entre señales, ¿cuáles prevalecen sobre los semáforos?
+  options:
+    - wrong: Únicamente las de los agentes.
+    - right: Las de los agentes y las de balizamiento.
+    - wrong: Las de los agentes y las verticales de prohibición.
+  explanation: >-
+    Por encima de los semáforos hay dos escalones: las órdenes de los agentes y, después, la
+    señalización circunstancial y de balizamiento, como los conos. Las señales verticales y las marcas
+    viales quedan por debajo.
+  sources: [RGC art. 133.1]
+  frequent: true
+
+- id: agentes-semaforos-marcas-005
+  section: Qué señal manda
+  text: Al llegar a esta intersección, la señal vertical y la marca vial no coinciden. ¿Qué debe hacer?
+  picture:
+    name: mark-give-way-with-stop-sign
+    alt: Acceso a un cruce con un triángulo pintado en el carril y, al lado, una señal de stop.
+  options:
+    - right: Detenerse siempre y ceder el paso.
+    - wrong: Ceder el paso, deteniéndose solo si es preciso.
+    - wrong: Obedecer cualquiera de las dos, indistintamente.
+  explanation: >-
+    Las señales verticales prevalecen sobre las marcas viales, que ocupan el último puesto. Manda el
+    stop, que exige detenerse aunque no venga nadie; el triángulo pintado, por sí solo, obligaría
+    únicamente a ceder el paso.
+  sources: [RGC art. 133.1, Señal R-2]
+
+- id: agentes-semaforos-marcas-006
+  section: Qué señal manda
+  text: En un cruce con esta señal, el agente que regula el tráfico le ordena girar a la derecha. ¿Qué debe hacer?
+  picture:
+    name: sign-r-302
+    alt: Señal redonda de borde rojo con una flecha que gira a la derecha, tachada.
+  options:
+    - wrong: Seguir de frente, porque prevalece la indicación más restrictiva.
+    - wrong: Girar o seguir de frente, a su elección.
+    - right: Girar a la derecha.
+  explanation: >-
+    Las órdenes de los agentes se obedecen de inmediato y están por encima de cualquier señal,
+    incluida la de giro prohibido. La regla de la más restrictiva se usa únicamente entre señales del
+    mismo tipo.
+  sources: [RGC art. 133.1.a, RGC art. 141.1, Señal R-302]
+
+- id: agentes-semaforos-marcas-007
+  section: Qué señal manda
+  text: Si una señal parece contradecir una norma general de circulación, ¿debe obedecer la señal?
+  options:
+    - wrong: Sí, pero solo cuando sea más restrictiva que la norma.
+    - wrong: No, las normas generales prevalecen sobre las señales.
+    - right: Sí, salvo circunstancias especiales que lo justifiquen.
+  explanation: >-
+    La señal adapta la norma general a un lugar concreto, y por eso se obedece aunque parezcan
+    contradecirse, sea más estricta o más permisiva. Únicamente unas circunstancias especiales
+    justifican no hacerlo.
+  sources: [RGC art. 132.2]
+
+- id: agentes-semaforos-marcas-008
+  section: Qué señal manda
+  text: ¿Puede un particular trasladar u ocultar una señal de tráfico sin permiso del titular de la vía o de la autoridad competente?
+  options:
+    - wrong: Sí, si se trata de una señal provisional de obras.
+    - right: No, salvo por causa justificada.
+    - wrong: Sí, si lo comunica después al ayuntamiento.
+  explanation: >-
+    Salvo por causa justificada, nadie debe instalar, retirar, trasladar, ocultar ni modificar una
+    señal sin permiso. La regla protege también las señales provisionales, y avisar después no
+    sustituye al permiso.
+  sources: [RGC art. 140.2]
+
+- id: agentes-semaforos-marcas-009
+  section: Señales de los agentes
+  text: Ya ha entrado en una intersección cuando el agente hace esta señal. ¿Está obligado a detenerse?
+  picture:
+    name: officer-arm-raised
+    alt: Un agente, de frente, con un brazo levantado verticalmente.
+  options:
+    - right: No, puede terminar de atravesarla.
+    - wrong: Sí, en el punto en el que se encuentre.
+    - wrong: Sí, si ve al agente de frente.
+  explanation: >-
+    El brazo levantado detiene a todos los que se acercan, lleguen por donde lleguen, pero no a
+    quienes ya han entrado en la intersección, que la dejarían bloqueada. Tampoco obliga a quien no
+    puede parar con seguridad.
+  sources: [RGC anexo I.1.1.a]
+  frequent: true
+
+- id: agentes-semaforos-marcas-010
+  section: Señales de los agentes
+  text: De noche, un agente balancea una luz hacia usted, como en la imagen. ¿A qué le obliga?
+  picture:
+    name: officer-swinging-lamp
+    alt: Un agente mueve de un lado a otro una linterna de luz roja.
+  options:
+    - right: A detenerse.
+    - wrong: A disminuir la velocidad.
+    - wrong: A cambiar de carril.
+  explanation: >-
+    El balanceo de una luz, sea roja o amarilla, obliga a detenerse a los usuarios hacia los que se
+    dirige. Para pedir solo menos velocidad, el agente mueve de arriba abajo el brazo extendido.
+  sources: [RGC anexo I.1.1.c]
+  frequent: true
+
+- id: agentes-semaforos-marcas-011
+  section: Señales de los agentes
+  text: Con un toque largo de silbato, el agente ordena...
+  options:
+    - wrong: detener los vehículos.
+    - wrong: aminorar la velocidad.
+    - right: reanudar la marcha.
+  explanation: >-
+    Un único toque largo significa que la marcha se reanuda. La detención se ordena con una serie de
+    toques cortos y frecuentes, y no hay ningún toque establecido para pedir menos velocidad.
+  sources: [RGC anexo I.1.1.e]
+
+- id: agentes-semaforos-marcas-012
+  section: Señales desde un vehículo
+  text: ¿Qué indica la bandera que muestra este vehículo policial?
+  picture:
+    name: officer-flag-red
+    alt: Desde un coche de policía, un agente muestra una bandera roja.
+  options:
+    - wrong: Que hay un peligro próximo, aunque la calzada sigue abierta.
+    - right: Que, a partir de su paso, la calzada queda temporalmente cerrada.
+    - wrong: Que la calzada queda cerrada solo a los vehículos de motor.
+  explanation: >-
+    La bandera roja cierra la calzada a todos los vehículos y usuarios, salvo a los que van escoltados
+    por los agentes, hasta que pase la verde. La que avisa de un peligro sin cortar el tráfico es la
+    amarilla.
+  sources: [RGC anexo I.1.2.a]
+  frequent: true
+
+- id: agentes-semaforos-marcas-013
+  section: Señales desde un vehículo
+  text: Si se encuentra con un vehículo que lleva esta bandera, debe...
+  picture:
+    name: officer-flag-yellow
+    alt: Desde un coche de policía, un agente muestra una bandera amarilla.
+  options:
+    - wrong: detenerse hasta que pase la bandera verde.
+    - right: extremar la atención ante un posible peligro.
+    - wrong: seguirlo, porque indica un desvío obligatorio.
+  explanation: >-
+    La bandera amarilla pide extremar la atención o avisa de la proximidad de un peligro, por ejemplo
+    una marcha ciclista. No cierra la calzada: esperar a la bandera verde es lo que corresponde tras
+    la roja.
+  sources: [RGC anexo I.1.2.c]
+
+- id: agentes-semaforos-marcas-014
+  section: Señales desde un vehículo
+  text: Desde el vehículo que le precede, un agente le dirige esta señal sin mover el brazo. ¿Qué le ordena?
+  picture:
+    name: officer-arm-slanting
+    alt: Un agente saca por la ventanilla el brazo extendido, inclinado hacia abajo.
+  options:
+    - right: Detenerse en el lado derecho.
+    - wrong: Disminuir la velocidad y continuar.
+    - wrong: Adelantar al vehículo policial.
+  explanation: >-
+    El brazo extendido hacia abajo, inclinado y fijo, obliga a detenerse en el lado derecho. La orden
+    de disminuir la velocidad se distingue porque el brazo se mueve de arriba abajo.
+  sources: [RGC anexo I.1.2.d]
+
+- id: agentes-semaforos-marcas-015
+  section: Señales desde un vehículo
+  text: Ha detenido su turismo porque se lo ha ordenado, con la luz roja intermitente, el vehículo policial que le seguía. ¿Debe bajarse?
+  options:
+    - wrong: Sí, para acercarse al vehículo policial con la documentación.
+    - wrong: Sí, y esperar fuera de la calzada con el chaleco puesto.
+    - right: No, salvo que se lo indique el agente.
+  explanation: >-
+    Tras detenerse a la derecha, delante del vehículo policial, el conductor permanece en el interior
+    y sigue las instrucciones del agente. Salir y buscar un lugar seguro es lo propio de una avería,
+    no de esta orden.
+  sources: [RGC art. 69]
+
+- id: agentes-semaforos-marcas-016
+  section: Obras y balizamiento
+  text: En un tramo en obras, el operario que regula el paso le muestra esta paleta. ¿Es obligatorio detenerse?
+  picture:
+    name: officer-roadworker-paddle
+    alt: Un operario con casco y chaleco sostiene una paleta con la señal de stop.
+  options:
+    - wrong: No, basta con ceder el paso al que venga de frente.
+    - wrong: No, su indicación es solo un consejo.
+    - right: Sí, aunque no sea agente de la autoridad.
+  explanation: >-
+    El personal de obras puede regular el paso con señales colocadas en una paleta, y es obligatorio
+    seguir sus indicaciones. No hace falta que haya un agente ni que se vea venir a nadie.
+  sources: [RGC art. 60.5, RGC art. 141.4]
+  frequent: true
+
+- id: agentes-semaforos-marcas-017
+  section: Obras y balizamiento
+  text: Durante una prueba deportiva autorizada, ¿puede el personal de la organización impedirle el acceso al itinerario?
+  options:
+    - wrong: No, eso corresponde siempre a los agentes.
+    - right: Sí, si lo ha habilitado la autoridad de tráfico.
+    - wrong: No, solo puede aconsejarle otro recorrido.
+  explanation: >-
+    La autoridad responsable del tráfico puede habilitar al personal de la organización o de
+    protección civil para impedir el acceso de vehículos y peatones. Entonces su indicación no es un
+    consejo, y hay que respetarla.
+  sources: [RGC art. 141.4]
+
+- id: agentes-semaforos-marcas-018
+  section: Obras y balizamiento
+  text: Este panel, colocado de forma provisional sobre la calzada...
+  picture:
+    name: mark-temporary-chevrons
+    alt: Panel con puntas de flecha rojas y blancas hacia la izquierda, apoyado en caballetes.
+  options:
+    - right: prohíbe el paso e informa del sentido de la circulación.
+    - wrong: señala una curva cerrada, sin prohibir el paso.
+    - wrong: aconseja un itinerario alternativo por la izquierda.
+  explanation: >-
+    El panel direccional provisional hace dos cosas: cierra la parte de la vía que queda detrás y
+    muestra hacia dónde hay que seguir. El que se limita a marcar el trazado de una curva es el
+    permanente.
+  sources: [RGC anexo I.3.1.1.3]
+  frequent: true
+
+- id: agentes-semaforos-marcas-019
+  section: Obras y balizamiento
+  text: De noche encuentra estas luces en su carril. ¿Puede pasar entre dos de ellas?
+  picture:
+    name: mark-amber-lamps
+    alt: Una hilera de luces amarillas atraviesa en diagonal el carril derecho, delante de un turismo.
+  options:
+    - right: No, tanto si son fijas como si son intermitentes.
+    - wrong: Sí, si son intermitentes, extremando la precaución.
+    - wrong: Sí, porque solo las luces rojas prohíben el paso.
+  explanation: >-
+    Las luces amarillas de balizamiento, fijas o intermitentes, prohíben cruzar la línea imaginaria
+    que las une, igual que los conos. No hay que confundirlas con el amarillo intermitente de un
+    semáforo, que deja pasar con precaución.
+  sources: [RGC anexo I.3.1.1.6]
+
+- id: agentes-semaforos-marcas-020
+  section: Obras y balizamiento
+  text: Como elemento de balizamiento, una luz roja fija indica que...
+  options:
+    - wrong: está cerrado únicamente el carril derecho.
+    - wrong: hay que detenerse y continuar si no viene nadie.
+    - right: la calzada está totalmente cerrada al tránsito.
+  explanation: >-
+    La luz roja fija cierra toda la calzada, de modo que no se puede seguir ni después de detenerse.
+    Para cerrar solo una parte se usan conos o luces amarillas, cuya línea no se debe cruzar.
+  sources: [RGC anexo I.3.1.1.5]
+
+- id: agentes-semaforos-marcas-021
+  section: Obras y balizamiento
+  text: En una autovía señalizada a 120 km/h, un panel de mensaje variable muestra esta indicación. ¿Es obligatoria?
+  picture:
+    name: light-variable-panel
+    alt: Panel luminoso sobre la calzada con el número 80 dentro de un aro rojo y la palabra «retención».
+  options:
+    - wrong: No, estos paneles solo informan o aconsejan.
+    - right: Sí, no debe rebasar los 80 km/h.
+    - wrong: No, prevalece la señal fija de 120 km/h.
+  explanation: >-
+    Los paneles pueden informar, advertir, recomendar y también dar órdenes. El aro rojo es una
+    prohibición, y la señalización circunstancial prevalece sobre las señales fijas hasta que ella
+    misma la levante o desaparezca su causa.
+  sources: [RGC art. 142.1, RGC art. 133.1.b]
+
+- id: agentes-semaforos-marcas-022
+  section: Semáforos circulares
+  text: Con los semáforos como en la imagen, ¿qué conductores pueden continuar?
+  picture:
+    name: light-left-green-right-red
+    alt: A la izquierda de la calzada, un semáforo en verde. A la derecha, otro en rojo.
+  options:
+    - wrong: Solo los que giran a la izquierda.
+    - right: Los que siguen de frente y los que giran a la izquierda.
+    - wrong: Ninguno, porque prevalece el semáforo más restrictivo.
+  explanation: >-
+    Cuando los semáforos de uno y otro lado dan indicaciones distintas, quienes siguen de frente o
+    giran a la izquierda obedecen solo el de la izquierda. El de la derecha detiene aquí a quienes
+    giran a la derecha.
+  sources: [RGC art. 132.3]
+  frequent: true
+
+- id: agentes-semaforos-marcas-023
+  section: Semáforos circulares
+  text: Estas dos luces, que se encienden alternativamente, obligan a...
+  picture:
+    name: light-two-amber-flashing
+    alt: Dos luces amarillas, una junto a otra, que parpadean por turnos.
+  options:
+    - right: extremar la precaución y, en su caso, ceder el paso.
+    - wrong: detenerse, salvo que no pueda hacerse con seguridad.
+    - wrong: detenerse siempre, como ante una señal de stop.
+  explanation: >-
+    Una o dos luces amarillas intermitentes permiten pasar, pero sin dar prioridad: hay que ir con
+    mucho cuidado y ceder el paso cuando corresponda. La que obliga a detenerse si se puede hacer con
+    seguridad es la amarilla fija.
+  sources: [RGC anexo I.4.2.d]
+  frequent: true
+
+- id: agentes-semaforos-marcas-024
+  section: Semáforos circulares
+  text: El semáforo que le afecta está en rojo al otro lado de la intersección y no hay línea de detención. ¿Dónde debe esperar?
+  picture:
+    name: light-far-side-red
+    alt: Un turismo llega a un cruce. El punto 1 está antes del cruce; el 2, en su centro; el 3, pasado el cruce, junto al semáforo.
+  options:
+    - wrong: En el punto 2.
+    - wrong: En el punto 3.
+    - right: En el punto 1.
+  explanation: >-
+    Lo normal es esperar ante la línea de detención o, si no la hay, antes del semáforo. Pero cuando
+    este se encuentra dentro de la intersección o al lado opuesto, no se debe entrar en ella: se
+    espera antes del cruce.
+  sources: [RGC anexo I.4.2.a]
+
+- id: agentes-semaforos-marcas-025
+  section: Semáforos circulares
+  text: Ante un paso a nivel se encienden alternativamente estas luces, con las barreras aún levantadas. ¿Puede pasar?
+  picture:
+    name: light-two-red-flashing
+    alt: Dos luces rojas, una junto a otra, que parpadean por turnos.
+  options:
+    - wrong: Sí, hasta que las barreras empiecen a bajar.
+    - wrong: Sí, después de detenerse y comprobar que no viene el tren.
+    - right: No, prohíben temporalmente el paso.
+  explanation: >-
+    Una o dos luces rojas intermitentes prohíben el paso mientras funcionan, estén como estén las
+    barreras. No equivalen a un stop. Se usan en pasos a nivel, puentes móviles y salidas de bomberos.
+  sources: [RGC anexo I.4.2.b]
+  frequent: true
+
+- id: agentes-semaforos-marcas-026
+  section: Semáforos circulares
+  text: ¿Qué significa la flecha negra de este semáforo?
+  picture:
+    name: light-black-arrow
+    alt: Una luz roja con una flecha negra hacia la izquierda. Al lado, otro semáforo en verde.
+  options:
+    - wrong: Que se puede girar a la izquierda con precaución, pese a la luz roja.
+    - right: Que la luz roja afecta solo a quienes van a girar a la izquierda.
+    - wrong: Que será obligatorio girar a la izquierda al apagarse la luz roja.
+  explanation: >-
+    La flecha negra no cambia el significado de la luz, sino que lo limita al movimiento que señala:
+    quien gira a la izquierda espera y los demás pasan. La que permite girar pese al rojo es la flecha
+    verde sobre fondo negro.
+  sources: [RGC anexo I.4.2.f]
+
+- id: agentes-semaforos-marcas-027
+  section: Semáforos circulares
+  text: Espera en un carril reservado para girar a la derecha, aunque quería seguir de frente, y el semáforo se pone así. ¿Qué debe hacer?
+  picture:
+    name: light-red-green-arrow
+    alt: Un semáforo en rojo y, a su lado, una flecha verde hacia la derecha sobre fondo negro.
+  options:
+    - right: Girar a la derecha con precaución.
+    - wrong: Esperar a la luz verde circular y seguir de frente.
+    - wrong: Seguir de frente, cediendo el paso.
+  explanation: >-
+    Quien ocupa el carril reservado al movimiento de la flecha verde está obligado a avanzar en esa
+    dirección; si esperase, bloquearía a los de atrás. Seguir de frente sería saltarse la luz roja.
+  sources: [RGC anexo I.4.2.g]
+
+- id: agentes-semaforos-marcas-028
+  section: Semáforos circulares
+  text: En un paso con semáforo para peatones, ¿puede coincidir su luz verde fija con la amarilla intermitente para los vehículos?
+  options:
+    - right: No, como norma general.
+    - wrong: Sí, en cualquier paso situado en poblado.
+    - wrong: Sí, si la vía está limitada a 30 km/h.
+  explanation: >-
+    Desde octubre de 2026, como norma general, esas dos luces no pueden coincidir, sea cual sea el
+    límite de la calle. Antes era habitual, sobre todo en los giros. Ante un amarillo intermitente hay
+    que seguir cediendo el paso a quien cruce.
+  sources: [RGC anexo I.4.2.d]
+  reform: true
+
+- id: agentes-semaforos-marcas-029
+  section: Semáforos de carril y especiales
+  text: El semáforo situado sobre el carril 1 obliga a quienes van por él a...
+  picture:
+    name: light-lane-signals
+    alt: "Tres semáforos cuadrados: un aspa roja sobre el carril 1, una flecha amarilla oblicua sobre el 2 y una flecha verde hacia abajo sobre el 3."
+  options:
+    - wrong: detenerse debajo hasta que se apague.
+    - wrong: aminorar la marcha, sin necesidad de dejarlo.
+    - right: abandonarlo lo antes posible.
+  explanation: >-
+    El aspa roja prohíbe ocupar el carril sobre el que está, y hay que dejarlo en el tiempo más breve
+    posible. No es una luz roja circular: no ordena detenerse, ni afecta a los otros carriles.
+  sources: [RGC anexo I.4.3.a]
+  frequent: true
+
+- id: agentes-semaforos-marcas-030
+  section: Semáforos de carril y especiales
+  text: Sobre su carril está encendida esta flecha. ¿Debe detenerse ante la señal de stop?
+  picture:
+    name: light-lane-green-with-stop
+    alt: Un semáforo cuadrado con una flecha verde hacia abajo y, a la derecha, una señal de stop.
+  options:
+    - wrong: No, los semáforos prevalecen siempre sobre las señales.
+    - right: Sí, la flecha solo permite utilizar el carril.
+    - wrong: No, basta con ceder el paso.
+  explanation: >-
+    La flecha verde de carril dice que el carril está abierto, y nada más. Como excepción al orden
+    entre señales, no libra de obedecer un stop, un ceda el paso o una luz roja circular, ni de las
+    normas de prioridad.
+  sources: [RGC anexo I.4.3.b]
+
+- id: agentes-semaforos-marcas-031
+  section: Semáforos de carril y especiales
+  text: A los vehículos a los que se dirige, este semáforo les...
+  picture:
+    name: light-bar-level
+    alt: Una franja blanca horizontal iluminada sobre un círculo negro.
+  options:
+    - wrong: permite seguir de frente.
+    - right: prohíbe el paso.
+    - wrong: permite girar a ambos lados.
+  explanation: >-
+    La franja horizontal equivale a la luz roja, como una barrera bajada. La vertical permite seguir
+    de frente, y la oblicua, girar hacia el lado al que se inclina.
+  sources: [RGC anexo I.4.4.2.a]
+  frequent: true
+
+- id: agentes-semaforos-marcas-032
+  section: Semáforos de carril y especiales
+  text: En una calle sin carriles reservados, ¿a quiénes se dirige este semáforo?
+  picture:
+    name: light-bar-upright
+    alt: Una franja blanca vertical iluminada sobre un círculo negro.
+  options:
+    - right: A los tranvías y a los autobuses de líneas regulares.
+    - wrong: A los tranvías, a todos los autobuses y a los taxis.
+    - wrong: A todos los vehículos que vayan a seguir de frente.
+  explanation: >-
+    Los semáforos de franja blanca son para tranvías y autobuses de líneas regulares. Únicamente donde
+    hay un carril reservado se dirigen a quienes circulan por él, taxis incluidos. Los demás
+    conductores obedecen el semáforo de colores.
+  sources: [RGC anexo I.4.4.2]
+
+- id: agentes-semaforos-marcas-033
+  section: Semáforos de carril y especiales
+  text: La franja de este semáforo se ilumina de forma intermitente. ¿Debe detenerse el autobús al que afecta?
+  picture:
+    name: light-bar-flashing
+    alt: Una franja blanca vertical que parpadea sobre un círculo negro.
+  options:
+    - wrong: No, le basta con extremar la precaución.
+    - wrong: No, el parpadeo le da prioridad.
+    - right: Sí, salvo que no pueda hacerlo con seguridad.
+  explanation: >-
+    La franja intermitente, vertical u oblicua, vale lo mismo que la luz amarilla fija: hay que
+    detenerse si aún es posible hacerlo con seguridad. Aunque parpadee, no equivale al amarillo
+    intermitente.
+  sources: [RGC anexo I.4.4.2.d]
+
+- id: agentes-semaforos-marcas-034
+  section: Líneas longitudinales
+  text: ¿Qué significan las dos líneas del centro de esta calzada?
+  picture:
+    name: mark-double-continuous
+    alt: Un turismo sigue a un camión por una carretera con dos líneas continuas juntas en el centro.
+  options:
+    - wrong: Que no pueden cruzarse ni para adelantar a un ciclista.
+    - wrong: Que el carril contiguo es reversible.
+    - right: Lo mismo que una sola línea continua.
+  explanation: >-
+    La doble continua no prohíbe más que la sencilla: no se debe atravesar ni circular sobre ella, y
+    admite las mismas excepciones, como adelantar sin peligro a un ciclista. Los carriles reversibles
+    llevan líneas dobles discontinuas.
+  sources: [RGC anexo I.M-2.3]
+  frequent: true
+
+- id: agentes-semaforos-marcas-035
+  section: Líneas longitudinales
+  text: ¿Puede un turismo atravesar la línea señalada con el interrogante?
+  picture:
+    name: mark-edge-line
+    alt: Un interrogante señala la línea blanca continua que separa el carril del arcén.
+  options:
+    - wrong: Sí, para facilitar que otro turismo lo adelante.
+    - right: Sí, pero de forma ocasional, como en una emergencia.
+    - wrong: No, ninguna línea continua puede atravesarse.
+  explanation: >-
+    Es una línea de borde: marca dónde acaba la calzada y puede cruzarse cuando una emergencia obliga
+    a usar el arcén. No autoriza a un turismo a circular por él para dejarse adelantar.
+  sources: [RGC anexo I.M-2.6]
+
+- id: agentes-semaforos-marcas-036
+  section: Líneas longitudinales
+  text: Sin estar cambiando de carril, ¿está permitido circular como este turismo?
+  picture:
+    name: mark-straddling-broken
+    alt: Un turismo avanza con las ruedas a ambos lados de la línea discontinua que separa dos carriles.
+  options:
+    - right: No, salvo que la anchura del carril lo haga necesario y sea seguro.
+    - wrong: No, ni siquiera cuando el vehículo no quepa en el carril.
+    - wrong: Sí, porque las líneas discontinuas son solo una orientación.
+  explanation: >-
+    La línea discontinua puede cruzarse para maniobrar, pero no se debe circular sobre ella. La
+    excepción se da cuando el carril es demasiado estrecho para el vehículo y la seguridad lo permite.
+  sources: [RGC anexo I.M-1.1]
+
+- id: agentes-semaforos-marcas-037
+  section: Líneas longitudinales
+  text: El turismo azul empezó a adelantar con la línea discontinua de su lado. ¿Puede atravesar ahora la continua para volver a su carril?
+  picture:
+    name: mark-mixed-line-return
+    alt: El turismo azul, en el carril contrario, ya ha rebasado a uno amarillo. Entre ambos carriles hay una línea continua adosada a otra discontinua.
+  options:
+    - right: Sí, tanto al terminar el adelantamiento como al desistir de él.
+    - wrong: No, a menos que se aproxime un vehículo de frente.
+    - wrong: No, debe seguir por la izquierda hasta que acabe la continua.
+  explanation: >-
+    Con líneas adosadas cuenta la del lado desde el que se inicia la maniobra. Quien salió a adelantar
+    por la discontinua puede cruzar la continua para regresar, venga alguien o no.
+  sources: [RGC anexo I.M-3.2]
+
+- id: agentes-semaforos-marcas-038
+  section: Líneas longitudinales
+  text: En este tramo, las marcas blancas y las amarillas no coinciden. ¿Cuáles debe seguir?
+  picture:
+    name: mark-yellow-roadworks
+    alt: Dos líneas amarillas desvían el carril hacia la izquierda, por encima de las líneas blancas, que siguen rectas.
+  options:
+    - wrong: Las blancas; las amarillas guían a los vehículos de la obra.
+    - wrong: Las amarillas solo mientras haya operarios trabajando.
+    - right: Las amarillas, que son las propias de las obras.
+  explanation: >-
+    Las marcas nuevas de un tramo en obras se pintan de amarillo y se dirigen a todos los conductores,
+    haya o no alguien trabajando. Las blancas valen únicamente en lo que las amarillas no cambien.
+  sources: [RGC anexo I.5, RGC art. 133.1.b]
+  frequent: true
+
+- id: agentes-semaforos-marcas-039
+  section: Líneas longitudinales
+  text: Además de delimitar los carriles, una línea longitudinal discontinua de preaviso puede anunciar...
+  options:
+    - wrong: el final de la prohibición de adelantar.
+    - right: una línea continua o un tramo con un riesgo especial.
+    - wrong: una zona en la que se permite estacionar.
+  explanation: >-
+    La discontinua de preaviso, con los trazos más juntos de lo habitual, avisa de que se acerca una
+    línea continua o un lugar de riesgo. Anuncia que empieza una prohibición, no que termina.
+  sources: [RGC anexo I.M-1.9]
+
+- id: agentes-semaforos-marcas-040
+  section: Marcas transversales
+  text: Con el semáforo en verde y el cruce despejado, ¿debe detenerse ante la línea que atraviesa su carril?
+  picture:
+    name: mark-stop-line
+    alt: Un turismo se acerca a una línea blanca continua pintada a lo ancho de su carril, junto a un semáforo en verde.
+  options:
+    - wrong: Sí, porque equivale a una señal de stop.
+    - right: No, solo marca dónde hacerlo cuando algo lo exige.
+    - wrong: No, pero le obliga a ceder el paso.
+  explanation: >-
+    La línea transversal continua no ordena nada por sí misma. Señala el punto que no se debe rebasar
+    cuando obligan a detenerse un semáforo, un stop, un agente, un paso para peatones o un paso a
+    nivel.
+  sources: [RGC anexo I.M-4.1]
+
+- id: agentes-semaforos-marcas-041
+  section: Marcas transversales
+  text: Ante estas marcas viales, ¿es obligatorio detenerse?
+  picture:
+    name: mark-give-way
+    alt: Un triángulo pintado en el carril y, tras él, una línea transversal discontinua a la entrada de un cruce.
+  options:
+    - right: Solo si es preciso para ceder el paso.
+    - wrong: Sí, siempre, ante la línea discontinua.
+    - wrong: Solo si llega un vehículo por la derecha.
+  explanation: >-
+    El triángulo es un ceda el paso, y la línea discontinua marca dónde esperar. Hay que dejar pasar a
+    los vehículos de ambos lados, pero, si no viene ninguno, se puede seguir sin detenerse.
+  sources: [RGC anexo I.M-6.5, RGC anexo I.M-4.2]
+  frequent: true
+
+- id: agentes-semaforos-marcas-042
+  section: Marcas transversales
+  text: ¿Qué indican las dos filas de cuadrados blancos que cruzan esta calzada?
+  picture:
+    name: mark-cyclist-crossing
+    alt: Dos filas de cuadrados blancos cruzan la calle y unen dos tramos de pavimento rojo. Por uno de ellos llega un ciclista.
+  options:
+    - wrong: Un paso para ciclistas, en el que estos deben ceder el paso.
+    - wrong: Un paso que los ciclistas solo pueden cruzar a pie.
+    - right: Un paso para ciclistas, en el que estos tienen prioridad.
+  explanation: >-
+    Dos líneas transversales discontinuas y paralelas forman un paso para ciclistas. Pueden cruzarlo
+    montados, y los vehículos que van por la calzada deben dejarles pasar.
+  sources: [RGC anexo I.M-4.4, RGC art. 64.2.a]
+
+- id: agentes-semaforos-marcas-043
+  section: Flechas y señales pintadas
+  text: ¿A cuál de estos turismos obliga a detenerse la marca pintada en la calzada?
+  picture:
+    name: mark-stop-one-lane
+    alt: Dos carriles del mismo sentido separados por una línea. En el del turismo 2 están pintadas la palabra STOP y una línea transversal; en el del 1, nada.
+  options:
+    - wrong: A los dos.
+    - wrong: A ninguno, si no hay señal vertical.
+    - right: Solo al 2.
+  explanation: >-
+    El STOP pintado vale tanto como la señal vertical, sin necesidad de que esta lo acompañe. Pero,
+    cuando está en un carril delimitado por líneas, obliga exclusivamente a quienes circulan por ese
+    carril.
+  sources: [RGC art. 147.2.e, RGC anexo I.M-6.4]
+  frequent: true
+
+- id: agentes-semaforos-marcas-044
+  section: Flechas y señales pintadas
+  text: Según estas marcas viales, el turismo 1...
+  picture:
+    name: mark-speed-one-lane
+    alt: Dos carriles del mismo sentido. En el del turismo 1 está pintado el número 50; en el del 2, el 30.
+  options:
+    - wrong: no debe rebasar los 30 km/h.
+    - right: no debe rebasar los 50 km/h.
+    - wrong: debe circular al menos a 50 km/h.
+  explanation: >-
+    Una cifra pintada es una velocidad máxima, no una mínima, y afecta únicamente al carril en el que
+    está. Las dos marcas no se contradicen, así que no se aplica a todos la más restrictiva.
+  sources: [RGC art. 147.2.e, RGC anexo I.M-6.7]
+
+- id: agentes-semaforos-marcas-045
+  section: Flechas y señales pintadas
+  text: ¿Qué le indican las flechas pintadas en su carril?
+  picture:
+    name: mark-lane-end-arrows
+    alt: En el carril derecho de una calzada de sentido único hay dos flechas oblicuas que apuntan al carril izquierdo.
+  options:
+    - right: Que termina pronto y debe dejarlo, cediendo el paso.
+    - wrong: Que termina pronto y tiene prioridad para dejarlo.
+    - wrong: Que a partir de ahí se permite adelantar.
+  explanation: >-
+    Son flechas de fin de carril: hay que pasar al que señalan. Que el carril propio se acabe no da
+    ninguna preferencia, y se debe respetar la de quienes ya circulan por el otro.
+  sources: [RGC anexo I.M-5.4]
+
+- id: agentes-semaforos-marcas-046
+  section: Marcas amarillas
+  text: Por sí sola, esta marca vial prohíbe...
+  picture:
+    name: mark-yellow-zigzag
+    alt: Una línea amarilla en zigzag pintada junto al bordillo.
+  options:
+    - right: estacionar, pero no parar.
+    - wrong: parar y estacionar.
+    - wrong: circular sobre ella.
+  explanation: >-
+    El zigzag reserva ese espacio para un uso breve, como la carga y descarga, y prohíbe el
+    estacionamiento a los vehículos en general. La marca que prohíbe también la parada es la línea
+    amarilla continua.
+  sources: [RGC anexo I.M-7.9]
+  frequent: true
+
+- id: agentes-semaforos-marcas-047
+  section: Marcas amarillas
+  text: ¿Qué recuerda a los conductores la marca amarilla de esta intersección?
+  picture:
+    name: mark-yellow-box
+    alt: Una cuadrícula amarilla cubre el centro de un cruce.
+  options:
+    - wrong: Que deben ceder el paso a los vehículos de ambos lados.
+    - wrong: Que no deben efectuar ningún giro dentro de ella.
+    - right: Que no deben entrar si pueden quedar detenidos obstruyéndola.
+  explanation: >-
+    La cuadrícula recuerda que el cruce ha de quedar libre para el tráfico transversal. No cambia la
+    prioridad ni prohíbe girar: se puede pasar sobre ella siempre que haya sitio para salir.
+  sources: [RGC anexo I.M-7.10, RGC art. 59.1]
+
+- id: agentes-semaforos-marcas-048
+  section: Otras marcas
+  text: En una bajada prolongada, ¿puede parar un momento sobre esta marca para consultar un mapa?
+  picture:
+    name: mark-escape-chequers
+    alt: Junto a la carretera, un damero de cuadrados rojos y blancos da acceso a una superficie de grava.
+  options:
+    - wrong: Sí, si no abandona el vehículo.
+    - right: No, es el acceso a una zona de frenado de emergencia.
+    - wrong: No, es un apartadero reservado a los vehículos lentos.
+  explanation: >-
+    El damero rojo y blanco señala la entrada a un lecho de frenado, donde se detienen los vehículos
+    que se quedan sin frenos. Debe estar siempre libre: no se puede parar, estacionar ni usarlo para
+    otra cosa.
+  sources: [RGC anexo I.M-7.11]
+
+- id: agentes-semaforos-marcas-049
+  section: Otras marcas
+  text: ¿Puede algún conductor entrar en un cebreado, la zona de franjas oblicuas enmarcada por una línea continua?
+  options:
+    - wrong: Sí, los que esperan para girar a la izquierda.
+    - right: Sí, los que están obligados a circular por el arcén.
+    - wrong: No, ninguno, sea cual sea su vehículo.
+  explanation: >-
+    El cebreado está cerrado a los vehículos, con una excepción: los obligados a ir por el arcén, como
+    bicicletas y ciclomotores, pueden atravesarlo para seguir su camino. No es una zona de espera para
+    girar.
+  sources: [RGC art. 147.2.d, RGC anexo I.M-7.2]
+
+- id: agentes-semaforos-marcas-050
+  section: Otras marcas
+  text: ¿De qué advierten estas marcas viales?
+  picture:
+    name: mark-dragons-teeth
+    alt: Dos hileras de triángulos blancos, a ambos lados del carril, apuntan hacia su interior.
+  options:
+    - right: De una travesía o vía urbana, donde hay que aminorar.
+    - wrong: De una intersección en la que hay que ceder el paso.
+    - wrong: De la distancia que hay que guardar con el de delante.
+  explanation: >-
+    Son los dientes de dragón, del catálogo de 2025. Hacen que el carril parezca más estrecho y
+    anuncian la llegada a una población, donde hay que reducir bastante la velocidad. El ceda el paso
+    es un solo triángulo grande.
+  sources: [RGC anexo I.M-8.1]
+  reform: true
+
+- id: agentes-semaforos-marcas-051
+  section: Otras marcas
+  text: Las líneas blancas quebradas que bordean este carril anuncian...
+  picture:
+    name: mark-jagged-edges
+    alt: Dos líneas blancas en zigzag, una a cada lado del carril.
+  options:
+    - wrong: una zona de carga y descarga.
+    - wrong: una sucesión de curvas peligrosas.
+    - right: un paso para peatones o para ciclistas.
+  explanation: >-
+    Las líneas de borde quebradas, recogidas en el catálogo de 2025, piden disminuir la velocidad y
+    aumentar la atención porque se acerca un paso. El zigzag de las zonas de carga y descarga es
+    amarillo y va junto al bordillo.
+  sources: [RGC anexo I.M-8.2]
+  reform: true
+
+- id: agentes-semaforos-marcas-052
+  section: Otras marcas
+  text: Poco antes de una glorieta o de un peaje encuentra en su carril un damero blanco que hace vibrar el vehículo. ¿Qué le indica?
+  options:
+    - wrong: Que empieza una zona de frenado de emergencia.
+    - wrong: Que debe detenerse antes de pisarlo.
+    - right: Que debe reducir la velocidad y extremar la atención.
+  explanation: >-
+    Es el damero para la reducción de la velocidad, del catálogo de 2025: avisa de un tramo con más
+    riesgo del que aparenta y se pasa por encima, aminorando. El de las zonas de frenado de emergencia
+    es rojo y blanco.
+  sources: [RGC anexo I.M-8.3]
+  reform: true
 
 - id: senales-005
-  section: Resumen
+  section: Señales de los agentes
   text: Se ha detenido frente a un agente que hace esta señal. Si baja los brazos sin cambiar de posición, ¿debe seguir detenido?
   picture:
     name: officer-arms-level
     alt: Un agente, de frente, con los dos brazos extendidos horizontalmente.
   options:
     - wrong: No, al bajarlos autoriza el paso.
-    - wrong: No, salvo que estén cruzando peatones.
+    - wrong: No, puede avanzar si no cruzan peatones.
     - right: Sí, la orden sigue en vigor.
   explanation: >-
-    Los brazos horizontales detienen a quienes llegan de frente o por la espalda del agente. Bajarlos no
-    da paso: la orden se mantiene hasta que el agente cambie de posición o haga otra señal.
+    Los brazos horizontales detienen a quienes llegan de frente o por la espalda del agente. Bajarlos
+    no da paso: la orden se mantiene hasta que el agente cambie de posición o haga otra señal.
   sources: [RGC anexo I.1.1.b]
+  frequent: true
 
 - id: senales-006
-  section: Resumen
-  text: Un agente mueve el brazo de esta forma hacia el lado por el que usted se acerca. Le ordena...
+  section: Señales de los agentes
+  text: Se acerca de frente a un agente que mueve así el brazo del lado por el que usted circula. Le ordena...
   picture:
     name: officer-arm-waving
     alt: Un agente mueve alternativamente de arriba abajo un brazo extendido.
@@ -57,12 +828,13 @@
     - wrong: cambiar de carril.
   explanation: >-
     El brazo extendido que sube y baja obliga a reducir la velocidad, no a detenerse. Para ordenar la
-    detención en el lado derecho desde un vehículo, el agente mantiene el brazo inclinado hacia abajo y
-    fijo.
+    detención en el lado derecho desde un vehículo, el agente mantiene el brazo inclinado hacia abajo
+    y fijo.
   sources: [RGC anexo I.1.1.d, RGC anexo I.1.2.d]
+  frequent: true
 
 - id: senales-007
-  section: Resumen
+  section: Señales de los agentes
   text: Un agente que regula el tráfico da una serie de toques de silbato cortos y frecuentes. ¿Qué ordena?
   options:
     - wrong: Reanudar la marcha.
@@ -72,21 +844,26 @@
     Los toques cortos y repetidos ordenan la detención de los vehículos. La marcha se reanuda con un
     toque largo, y para pedir menos velocidad el agente mueve el brazo de arriba abajo.
   sources: [RGC anexo I.1.1.e, RGC anexo I.1.1.d]
+  frequent: true
 
 - id: senales-008
-  section: Resumen
-  text: Durante una carrera ciclista pasa la motocicleta de un agente con una bandera verde. A partir de su paso, la calzada...
+  section: Señales desde un vehículo
+  text: Durante una carrera ciclista pasa este vehículo con una bandera verde. A partir de su paso, la calzada...
+  picture:
+    name: officer-flag-green
+    alt: Desde un coche de policía, un agente muestra una bandera verde.
   options:
     - right: queda de nuevo abierta al tráfico.
     - wrong: queda reservada a los participantes.
     - wrong: puede usarse solo en el sentido de la carrera.
   explanation: >-
     La bandera verde pone fin al corte y devuelve la calzada al tráfico normal. La que la cierra
-    temporalmente es la roja, mientras que la amarilla pide extremar la atención o avisa de un peligro.
-  sources: [RGC anexo I.1.2]
+    temporalmente es la roja, mientras que la amarilla pide extremar la atención o avisa de un
+    peligro.
+  sources: [RGC anexo I.1.2.b]
 
 - id: senales-011
-  section: Resumen
+  section: Semáforos circulares
   text: En un cruce hay una señal de stop y el semáforo muestra esta luz intermitente. ¿Tiene que detenerse?
   picture:
     name: light-amber-flashing
@@ -96,13 +873,14 @@
     - wrong: Solo si llega un vehículo por la derecha.
     - right: Sí, siempre, aunque no se acerque nadie.
   explanation: >-
-    La luz amarilla intermitente obliga a extremar la precaución, pero no libra de cumplir otras señales
-    que manden detenerse. A diferencia de lo que ocurre con la luz verde, el stop conserva todo su
-    valor.
+    La luz amarilla intermitente obliga a extremar la precaución, pero no libra de cumplir otras
+    señales que manden detenerse. A diferencia de lo que ocurre con la luz verde, el stop conserva
+    todo su valor.
   sources: [RGC anexo I.4.2.d, Señal R-2]
+  frequent: true
 
 - id: senales-014
-  section: Resumen
+  section: Semáforos circulares
   text: Con el semáforo como en la imagen, ¿puede girar a la derecha?
   picture:
     name: light-red-green-arrow
@@ -117,23 +895,41 @@
     quien cruza.
   sources: [RGC anexo I.4.2.g]
 
-- id: senales-048
-  section: Resumen
-  text: ¿Qué prohíbe a su motocicleta la línea amarilla pintada junto al bordillo?
+- id: maniobras-034
+  section: Líneas longitudinales
+  text: Con estas marcas viales, ¿puede utilizar el carril contrario para adelantar al turismo?
   picture:
-    name: mark-yellow-continuous
-    alt: Una moto circula por una calle con una línea amarilla continua junto al bordillo derecho.
+    name: mark-continuous-own-side
+    alt: "Una motocicleta sigue a un turismo. En el centro de la calzada hay dos líneas juntas: la más cercana a la moto es continua y la otra, discontinua."
   options:
-    - wrong: Estacionar, pero puede parar.
-    - wrong: Estacionar, salvo para cargar o descargar.
-    - right: Parar y estacionar a lo largo de toda la línea.
+    - wrong: Sí, porque una de las líneas es discontinua.
+    - right: No, porque la línea de su lado es continua.
+    - wrong: Sí, si no viene nadie de frente.
   explanation: >-
-    La línea amarilla continua prohíbe parar y estacionar en ese lado y en toda su longitud, por breve
-    que sea la parada. La que prohíbe únicamente estacionar es la amarilla discontinua.
-  sources: [RGC anexo I]
+    Cuando hay una línea continua junto a otra discontinua, cada conductor atiende solo a la de su
+    lado. Aquí la moto tiene la continua y no puede cruzarla para adelantar a un turismo; la
+    discontinua sirve a quienes vienen de frente.
+  sources: [RGC anexo I.M-3.2]
+  frequent: true
+
+- id: maniobras-016
+  section: Flechas y señales pintadas
+  text: Está adelantando con su motocicleta y encuentra estas flechas pintadas en la calzada. ¿Qué le indican?
+  picture:
+    name: mark-return-arrows
+    alt: Una motocicleta adelanta a un turismo en una carretera de doble sentido. Sobre la línea central hay dos flechas blancas curvadas hacia la derecha.
+  options:
+    - wrong: Que se acerca a una curva peligrosa a la derecha.
+    - wrong: Que debe tomar la próxima salida.
+    - right: Que debe regresar lo antes posible al carril derecho.
+  explanation: >-
+    Son flechas de retorno y anuncian una línea continua, por cuya izquierda no se puede circular.
+    Quien ya está adelantando debe terminar lo antes posible, y quien no ha empezado debe renunciar.
+    No informan de curvas ni de salidas.
+  sources: [RGC anexo I.M-5.5]
 
 - id: uso-via-029
-  section: Resumen
+  section: Flechas y señales pintadas
   text: Llega a este cruce por el carril 1, pero quería seguir de frente. ¿Qué debe hacer?
   picture:
     name: mark-lane-arrows
@@ -143,7 +939,23 @@
     - right: Girar a la izquierda, como indica su flecha.
     - wrong: Seguir de frente desde el carril 1, con cuidado.
   explanation: >-
-    La flecha pintada indica el movimiento que deben hacer los vehículos de ese carril, y la línea continua
-    ya no permite pasar a otro, ni siquiera con el intermitente. Hay que girar y recuperar la ruta más
-    adelante.
-  sources: [RGC anexo I]
+    La flecha pintada indica el movimiento que deben hacer los vehículos de ese carril, y la línea
+    continua ya no permite pasar a otro, ni siquiera con el intermitente. Hay que girar y recuperar la
+    ruta más adelante.
+  sources: [RGC anexo I.M-5.2, RGC anexo I.M-2.1]
+
+- id: senales-048
+  section: Marcas amarillas
+  text: ¿Qué prohíbe a su motocicleta la línea amarilla pintada junto al bordillo?
+  picture:
+    name: mark-yellow-continuous
+    alt: Una moto circula por una calle con una línea amarilla continua junto al bordillo derecho.
+  options:
+    - wrong: Estacionar, pero puede parar.
+    - wrong: Estacionar durante más de dos minutos.
+    - right: Parar y estacionar a lo largo de toda la línea.
+  explanation: >-
+    La línea amarilla continua prohíbe parar y estacionar en ese lado y en toda su longitud, por breve
+    que sea la parada. La que prohíbe únicamente estacionar es la amarilla discontinua.
+  sources: [RGC anexo I.M-7.8]
+  frequent: true

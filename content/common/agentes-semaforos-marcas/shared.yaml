@@ -1,12 +1,12 @@
-- { id: frenada-curvas-028, section: Resumen }
-- { id: maniobras-043, section: Resumen }
-- { id: prioridad-032, section: Resumen }
-- { id: senales-001, section: Resumen }
-- { id: senales-002, section: Resumen }
-- { id: senales-003, section: Resumen }
-- { id: senales-004, section: Resumen }
-- { id: senales-010, section: Resumen }
-- { id: senales-013, section: Resumen }
-- { id: senales-015, section: Resumen }
-- { id: senales-047, section: Resumen }
-- { id: senales-049, section: Resumen }
+- { id: senales-002, section: Qué señal manda, frequent: true }
+- { id: senales-001, section: Qué señal manda }
+- { id: senales-003, section: Qué señal manda, frequent: true }
+- { id: prioridad-032, section: Señales desde un vehículo, frequent: true }
+- { id: senales-004, section: Obras y balizamiento }
+- { id: frenada-curvas-028, section: Obras y balizamiento }
+- { id: senales-010, section: Semáforos circulares }
+- { id: senales-013, section: Semáforos de carril y especiales }
+- { id: senales-015, section: Semáforos de carril y especiales }
+- { id: senales-047, section: Marcas transversales }
+- { id: maniobras-043, section: Otras marcas }
+- { id: senales-049, section: Otras marcas }

@@ -1,5 +1,148 @@
+- id: preferencia-paso-001
+  section: Cruces sin señales
+  text: Los dos turismos y el ciclista llegan a la vez a este cruce sin señalizar y siguen de frente. ¿Cuál es el orden de paso?
+  picture:
+    name: road-crossroads-cyclist-three
+    alt: Cruce visto desde arriba. El turismo 1 llega por la derecha de la imagen, el turismo 2 por abajo y el ciclista 3 por arriba.
+  options:
+    - wrong: Turismo 1, turismo 2 y ciclista 3.
+    - right: Ciclista 3, turismo 1 y turismo 2.
+    - wrong: Turismo 2, turismo 1 y ciclista 3.
+  explanation: >-
+    El ciclista es el único que tiene libre su derecha, y pasa primero. Le sigue el turismo 1, y el 2
+    espera porque lo tiene a su derecha. La regla vale para todos los vehículos: una bicicleta no
+    pierde su turno por carecer de motor.
+  sources: [RGC art. 57.1, RGC art. 64.2]
+  frequent: true
+
+- id: prioridad-011
+  section: Cruces sin señales
+  text: La motocicleta 1 va a entrar en esta glorieta. La preferencia de paso corresponde...
+  picture:
+    name: road-roundabout-entry
+    alt: La moto 1 está ante la línea discontinua de entrada a una glorieta. El turismo 2 se acerca por el anillo, desde su izquierda.
+  options:
+    - wrong: a la motocicleta, por estar a la derecha del turismo.
+    - right: al turismo, por hallarse dentro de la vía circular.
+    - wrong: al primero que llegue al punto de encuentro.
+  explanation: >-
+    En las glorietas tienen preferencia los que ya circulan por el anillo sobre los que quieren
+    entrar. La regla de la derecha no se aplica: quien accede debe ceder el paso precisamente a los
+    vehículos que le llegan por la izquierda.
+  sources: [RGC art. 57.1.c]
+  frequent: true
+
+- id: prioridad-018
+  section: Peatones y animales
+  text: Va a girar a la derecha y unos peatones están cruzando la calle en la que entra, sin paso señalizado. ¿Debe cederles el paso?
+  picture:
+    name: road-turn-pedestrians
+    alt: Una moto con el intermitente derecho encendido va a entrar en una calle lateral que atraviesan dos peatones.
+  options:
+    - wrong: No, porque cruzan fuera de un paso para peatones.
+    - right: Sí, aunque no exista paso para peatones.
+    - wrong: No, porque usted ha señalizado el giro.
+  explanation: >-
+    Quien gira para entrar en otra vía debe dejar pasar a los peatones que la estén cruzando, y
+    detenerse si es necesario. No hace falta que haya un paso pintado, y señalizar el giro no da
+    prioridad.
+  sources: [RGC art. 65.1.b, RGC art. 64.1]
+  frequent: true
+
+- id: prioridad-031
+  section: Vehículos prioritarios y autobuses
+  text: Por una calle de doble sentido se le acerca por detrás una ambulancia con las luces de prioritario y la sirena. Como norma general, debe...
+  options:
+    - wrong: detenerse de inmediato en el centro de su carril.
+    - right: apartarse a su derecha y, si es preciso, detenerse.
+    - wrong: acercarse al eje de la calzada para dejarle libre la derecha.
+  explanation: >-
+    A un vehículo prioritario se le facilita el paso en cuanto se perciben sus señales, normalmente
+    apartándose a la derecha y parando si hace falta. Frenar en mitad del carril o irse hacia el eje
+    le cierra el camino.
+  sources: [RGC art. 69, RGC art. 68.2]
+  frequent: true
+
+- id: preferencia-paso-002
+  section: Cruces sin señales
+  text: En esta intersección sin señalizar, el turismo 1 sigue de frente y el 2 va a girar a su izquierda. ¿Cuál debe ceder el paso?
+  picture:
+    name: road-crossroads-right-turning
+    alt: El turismo 1 llega por abajo. El turismo 2 llega por la derecha de la imagen y gira cortando su trayectoria.
+  options:
+    - right: El 1, porque el 2 se aproxima por su derecha.
+    - wrong: El 2, porque quien gira cede a quien sigue de frente.
+    - wrong: El que llegue más tarde al centro del cruce.
+  explanation: >-
+    Sin señales se cede el paso a quien llega por la derecha, siga de frente o gire. Quien gira a la
+    izquierda debe dejar pasar a los que vienen en sentido contrario, pero el turismo 1 no le llega de
+    frente, sino por su izquierda.
+  sources: [RGC art. 57.1]
+
+- id: preferencia-paso-003
+  section: Cruces sin señales
+  text: Los semáforos de este cruce están apagados y no hay otras señales ni agentes. ¿Qué turismo tiene preferencia?
+  picture:
+    name: road-crossroads-lights-out
+    alt: El turismo 1 llega por la izquierda de la imagen y el 2 por abajo. Los dos siguen de frente y sus semáforos no tienen ninguna luz.
+  options:
+    - right: El 2, que está a la derecha del 1.
+    - wrong: El 1, que está a la izquierda del 2.
+    - wrong: El que se haya detenido antes en el cruce.
+  explanation: >-
+    Un semáforo apagado no regula nada. Si tampoco hay señales, el cruce se trata como cualquier otro
+    sin señalizar: el turismo 1 cede el paso al 2, que le llega por la derecha. No cuenta quién se
+    detuvo antes.
+  sources: [RGC art. 57.1]
+
+- id: preferencia-paso-004
+  section: Cruces con señales
+  text: En esta intersección, el turismo 3 va a girar a su izquierda y los otros siguen de frente. ¿En qué orden pasan?
+  picture:
+    name: road-crossroads-yield-three
+    alt: El turismo 1 llega por abajo, ante una señal triangular con el vértice hacia abajo. El 2 llega por la izquierda de la imagen y el 3, frente a él, por la derecha.
+  options:
+    - wrong: Primero el 3, luego el 1 y por último el 2.
+    - wrong: Primero el 3, luego el 2 y por último el 1.
+    - right: Primero el 2, luego el 3 y por último el 1.
+  explanation: >-
+    El ceda el paso deja al turismo 1 para el final, vengan los otros por donde vengan. Entre los dos
+    de la vía preferente, el 3 debe esperar, porque al girar a la izquierda corta el paso al 2, que
+    viene en sentido contrario.
+  sources: [RGC art. 56.5, RGC art. 74.1, Señal R-1]
+  frequent: true
+
+- id: preferencia-paso-005
+  section: Cruces con señales
+  text: Cuando debe ceder el paso a otro vehículo, ¿puede continuar la marcha antes de que este haya pasado?
+  options:
+    - wrong: Sí, si le advierte con señales acústicas o luminosas para que frene.
+    - right: Sí, si no le fuerza a modificar bruscamente su velocidad ni su trayectoria.
+    - wrong: No, debe detenerse siempre que lo tenga a la vista, por lejos que esté.
+  explanation: >-
+    Ceder el paso no es esperar a que la vía quede vacía, sino no obligar al otro a frenar ni a
+    desviarse bruscamente. Si no hay margen, se reduce poco a poco la velocidad para que vea que se le
+    va a ceder. Avisar no da prioridad.
+  sources: [RGC art. 58.1]
+
+- id: prioridad-002
+  section: Cruces con señales
+  text: Se ha detenido en la línea de detención ante esta señal, pero un seto le impide ver la otra vía. ¿Qué debe hacer?
+  picture:
+    name: sign-r-2
+    alt: Señal octogonal roja con la palabra STOP en blanco.
+  options:
+    - wrong: Cruzar despacio, pues ya ha cumplido con la detención.
+    - wrong: Cruzar haciendo señales acústicas, sin volver a parar.
+    - right: Avanzar hasta donde vea y detenerse de nuevo.
+  explanation: >-
+    Si desde la línea no hay visibilidad suficiente, el stop exige una segunda detención en el punto
+    desde el que se vea, sin poner a nadie en peligro. Haber parado una vez no basta, y el claxon no
+    sustituye a la obligación de ceder el paso.
+  sources: [Señal R-2, RGC art. 56.5]
+
 - id: prioridad-006
-  section: Resumen
+  section: Cruces con señales
   text: Su semáforo está en verde, pero es previsible que la retención le deje detenido en mitad del cruce. ¿Puede entrar en él?
   picture:
     name: road-box-junction
@@ -12,10 +155,23 @@
     Ni la prioridad ni la luz verde permiten entrar en un cruce cuando se puede quedar detenido
     obstruyendo la circulación transversal. La cuadrícula amarilla recuerda esa prohibición, que vale
     también para las motocicletas.
-  sources: [RGC art. 59.1, RGC anexo I]
+  sources: [RGC art. 59.1, RGC anexo I.M-7.10]
+  frequent: true
+
+- id: preferencia-paso-006
+  section: Cruces con señales
+  text: Ha quedado detenido dentro de un cruce con semáforos y obstaculiza la circulación. ¿Debe salir sin esperar a que se abra el paso en la dirección que quería tomar?
+  options:
+    - wrong: Sí, y los demás vehículos están obligados a cederle el paso.
+    - right: Sí, pero sin entorpecer a quienes avanzan en el sentido permitido.
+    - wrong: No, debe permanecer inmóvil hasta la siguiente luz verde.
+  explanation: >-
+    Quien se queda estorbando en una intersección con semáforos debe despejarla sin aguardar su turno.
+    Eso no le da prioridad: ha de salir sin entorpecer a los usuarios que en ese momento tienen paso.
+  sources: [RGC art. 59.2]
 
 - id: prioridad-009
-  section: Resumen
+  section: Cruces sin señales
   text: En este cruce sin señalizar, ¿debe la motocicleta ceder el paso al tractor?
   picture:
     name: road-dirt-track
@@ -29,9 +185,10 @@
     este llegue por la derecha. La dificultad de maniobra sirve para resolver dudas en los
     estrechamientos, no en los cruces.
   sources: [RGC art. 57.1.a]
+  frequent: true
 
 - id: prioridad-010
-  section: Resumen
+  section: Cruces sin señales
   text: En un cruce sin señalizar, un tranvía se aproxima por su izquierda. ¿Tiene usted prioridad sobre él?
   picture:
     name: road-tram-crossing
@@ -39,31 +196,61 @@
   options:
     - wrong: Sí, porque usted llega por su derecha.
     - right: No, los vehículos sobre raíles pasan primero.
-    - wrong: Sí, salvo que el tranvía lleve viajeros.
+    - wrong: No, porque en los cruces pasa primero el vehículo más pesado.
   explanation: >-
     Los vehículos que circulan por raíles tienen prioridad sobre los demás usuarios, lleguen por donde
-    lleguen y lleven o no viajeros. Es una excepción a la regla de la derecha: un tranvía no puede
-    esquivar y tarda mucho en frenar.
+    lleguen. Es una excepción a la regla de la derecha, y se debe a los raíles, no al peso: un camión
+    no la tendría.
   sources: [RGC art. 57.1.b]
 
-- id: prioridad-011
-  section: Resumen
-  text: La motocicleta 1 va a entrar en esta glorieta. La preferencia de paso corresponde...
+- id: prioridad-015
+  section: Estrechamientos y pendientes
+  text: La motocicleta y el camión llegan a la vez a este puente estrecho, llano y sin señalizar. ¿Cuál tiene preferencia?
   picture:
-    name: road-roundabout-entry
-    alt: La moto 1 está ante la línea discontinua de entrada a una glorieta. El turismo 2 se acerca por el anillo, desde su izquierda.
+    name: road-narrowing-lorry
+    alt: La moto 1 y el camión 2 llegan por extremos opuestos a un puente en el que cabe un único vehículo.
   options:
-    - wrong: a la motocicleta, por estar a la derecha del turismo.
-    - right: al turismo, por hallarse dentro de la vía circular.
-    - wrong: al primero que llegue al punto de encuentro.
+    - wrong: La motocicleta, por carecer de marcha atrás.
+    - right: El camión, por su mayor dificultad de maniobra.
+    - wrong: La motocicleta, por tardar menos en cruzarlo.
   explanation: >-
-    En las glorietas tienen preferencia los que ya circulan por el anillo sobre los que quieren entrar.
-    La regla de la derecha no se aplica: quien accede debe ceder el paso precisamente a los vehículos
-    que le llegan por la izquierda.
-  sources: [RGC art. 57.1.c]
+    Si ninguno ha entrado antes, pasa el vehículo al que más le cuesta maniobrar. En ese orden las
+    motocicletas de dos ruedas ocupan el último lugar, por detrás de autobuses, camiones y turismos.
+    No tener marcha atrás no les da preferencia.
+  sources: [RGC art. 60.1, RGC art. 61.2, RGC art. 62.1]
+
+- id: preferencia-paso-007
+  section: Estrechamientos y pendientes
+  text: Un turismo con remolque ligero y un autobús llegan a la vez a este paso estrecho, llano y sin señalizar. ¿Cuál pasa primero?
+  picture:
+    name: road-narrowing-trailer-bus
+    alt: El turismo 1, que arrastra un remolque pequeño, y el autobús 2 llegan por extremos opuestos a un puente de un solo carril.
+  options:
+    - right: El turismo con remolque.
+    - wrong: El autobús, por llevar viajeros.
+    - wrong: El autobús, por su mayor masa.
+  explanation: >-
+    Si ninguno ha entrado antes, pasa el que maniobra peor, y dar marcha atrás con un remolque es muy
+    difícil. El turismo con remolque ligero, el de hasta 750 kg, va por delante de autobuses y
+    camiones; sin remolque iría por detrás.
+  sources: [RGC art. 60.1, RGC art. 62.1]
+  frequent: true
+
+- id: preferencia-paso-008
+  section: Estrechamientos y pendientes
+  text: Dos turismos se encuentran en un estrechamiento llano y sin señalizar, y no se sabe cuál entró primero. Tiene preferencia el que...
+  options:
+    - wrong: tendría que dar marcha atrás menos distancia.
+    - wrong: lleve más vehículos esperando detrás.
+    - right: tendría que dar marcha atrás más distancia.
+  explanation: >-
+    Entre vehículos del mismo tipo pasa el que tendría que retroceder más, y da marcha atrás el otro.
+    Si la distancia es igual, la preferencia es del más ancho, más largo o de mayor masa máxima
+    autorizada.
+  sources: [RGC art. 62.1]
 
 - id: prioridad-017
-  section: Resumen
+  section: Estrechamientos y pendientes
   text: En un tramo estrecho sin señalizar, con una pendiente del 9 %, tiene preferencia de paso, como norma general, el vehículo...
   options:
     - right: que circula cuesta arriba.
@@ -71,28 +258,68 @@
     - wrong: que circula cuesta abajo.
   explanation: >-
     En los tramos estrechos de gran pendiente, del 7 % en adelante, pasa el que sube, salvo que pueda
-    llegar antes a un apartadero. Reanudar la marcha cuesta arriba es más difícil. Ni bajar ni pesar más
-    da la preferencia.
+    llegar antes a un apartadero. Reanudar la marcha cuesta arriba es más difícil. Ni bajar ni pesar
+    más da la preferencia.
+  sources: [RGC art. 63.1]
+  frequent: true
+
+- id: preferencia-paso-009
+  section: Estrechamientos y pendientes
+  text: En este tramo estrecho y sin señales de prioridad, el turismo 1 sube y el 2 baja. ¿Tiene preferencia el que sube?
+  picture:
+    name: road-slope-passing-place
+    alt: Carretera de un solo carril con una pendiente del 10 %. El turismo 1 tiene un apartadero justo delante; al 2 le queda más lejos.
+  options:
+    - wrong: Sí, el que sube la tiene en todos los casos.
+    - wrong: No, con esa pendiente la tiene siempre el que baja.
+    - right: No, porque puede llegar antes al apartadero.
+  explanation: >-
+    En las pendientes del 7 % o más pasa el que sube, salvo que pueda llegar antes que el otro a un
+    apartadero, un ensanche hecho para dejar paso. Es lo que ocurre aquí: el turismo 1 se aparta y
+    espera.
   sources: [RGC art. 63.1]
 
-- id: prioridad-018
-  section: Resumen
-  text: Va a girar a la derecha y unos peatones están cruzando la calle en la que entra, sin paso señalizado. ¿Debe cederles el paso?
-  picture:
-    name: road-turn-pedestrians
-    alt: Una moto con el intermitente derecho encendido va a entrar en una calle lateral que atraviesan dos peatones.
+- id: prioridad-008
+  section: Peatones y animales
+  text: Unos viajeros han bajado de un autobús en una parada señalizada y cruzan el carril que los separa de la acera. ¿Debe dejarlos pasar?
   options:
-    - wrong: No, porque cruzan fuera de un paso para peatones.
-    - right: Sí, aunque no exista paso para peatones.
-    - wrong: No, salvo que sean niños o ancianos.
+    - right: Sí, aunque no haya paso para peatones.
+    - wrong: No, aunque es aconsejable hacerlo.
+    - wrong: No, basta con moderar la velocidad.
   explanation: >-
-    Quien gira para entrar en otra vía debe dejar pasar a los peatones que la estén cruzando, tengan la
-    edad que tengan, y detenerse si es necesario. Es uno de los casos en que el peatón tiene prioridad
-    sin que haya un paso pintado.
-  sources: [RGC art. 65.1.b, RGC art. 64.1]
+    En una parada señalizada, quienes suben o bajan de un transporte colectivo tienen prioridad entre
+    el vehículo y la acera o el refugio más próximo, sea o no escolar. Ir despacio no basta: hay que
+    detenerse si es necesario.
+  sources: [RGC art. 65.1.d, RGC art. 64.1]
+
+- id: prioridad-020
+  section: Peatones y animales
+  text: En un tramo sin pasos para peatones ni cruces, ¿quién tiene prioridad sobre los vehículos al atravesar la calzada?
+  options:
+    - wrong: Un peatón que avisa con el brazo.
+    - wrong: Un peatón que empuja una bicicleta.
+    - right: Un grupo de alumnos en fila escolar.
+  explanation: >-
+    Las filas escolares, las comitivas organizadas y las unidades militares a pie tienen prioridad
+    aunque no haya paso. Un peatón no la gana por hacer un gesto ni por empujar una bicicleta, si bien
+    hay que moderar la velocidad y evitar el atropello.
+  sources: [RGC art. 65.1.e, RGC art. 64.1, RGC art. 46.1.a]
+
+- id: preferencia-paso-010
+  section: Peatones y animales
+  text: Fuera de una cañada señalizada, ¿tienen los animales prioridad de paso sobre un vehículo en algún caso?
+  options:
+    - wrong: Sí, siempre que vayan en rebaño y con un pastor.
+    - right: Sí, si están cruzando la vía en la que el vehículo entra al girar.
+    - wrong: No, fuera de las cañadas la prioridad es siempre del vehículo.
+  explanation: >-
+    Además de en las cañadas, los animales pasan primero cuando cruzan la vía a la que se gira y
+    cuando van, a falta de cañada, por un arcén que el vehículo atraviesa. Ir en rebaño o con pastor
+    no les da prioridad.
+  sources: [RGC art. 66.1.b]
 
 - id: prioridad-024
-  section: Resumen
+  section: Ciclistas
   text: La motocicleta 1 va a girar a la derecha y el ciclista 2 sigue de frente por el carril bici. ¿Quién debe ceder el paso?
   picture:
     name: road-turn-cycle-lane
@@ -108,36 +335,135 @@
   sources: [RGC art. 64.2.a, RGC art. 64.2.b]
 
 - id: prioridad-025
-  section: Resumen
+  section: Ciclistas
   text: Circula por una glorieta en la que ya ha entrado el primer ciclista de un grupo. ¿Debe ceder el paso a los que le siguen?
   picture:
     name: road-roundabout-cyclists
     alt: Una moto circula por una glorieta hacia un acceso por el que entran tres ciclistas en fila. El primero ya está dentro.
   options:
     - wrong: No, porque usted ya circula por el anillo.
-    - wrong: No, salvo que participen en una prueba deportiva.
+    - wrong: No, cada ciclista debe ceder el paso al entrar.
     - right: Sí, a todos los ciclistas del grupo.
   explanation: >-
-    Un grupo de ciclistas cuenta como una unidad: cuando el primero ha entrado en la glorieta, los demás
-    tienen prioridad para seguirlo, aunque no se trate de una carrera. Es una excepción a la preferencia
-    de quien ya va por el anillo.
+    Un grupo de ciclistas cuenta como una unidad: cuando el primero ha entrado en la glorieta, los
+    demás tienen prioridad para seguirlo, aunque no se trate de una carrera. Es una excepción a la
+    preferencia de quien ya va por el anillo.
   sources: [RGC art. 64.2.c, LSV art. 25.4.c]
+  frequent: true
 
-- id: prioridad-031
-  section: Resumen
-  text: Por una calle de doble sentido se le acerca por detrás una ambulancia con las luces de prioritario y la sirena. Como norma general, debe...
+- id: preferencia-paso-011
+  section: Ciclistas
+  text: En un paso para ciclistas debidamente señalizado, las bicicletas tienen prioridad...
   options:
-    - wrong: detenerse de inmediato en el centro de su carril.
-    - right: apartarse a su derecha y, si es preciso, detenerse.
-    - wrong: acercarse al eje de la calzada para dejarle libre la derecha.
+    - right: sobre los demás vehículos, tengan motor o no.
+    - wrong: solo sobre los vehículos de motor.
+    - wrong: solo sobre los vehículos que les lleguen por la izquierda.
   explanation: >-
-    A un vehículo prioritario se le facilita el paso en cuanto se perciben sus señales, normalmente
-    apartándose a la derecha y parando si hace falta. Frenar en mitad del carril o irse hacia el eje le
-    cierra el camino.
-  sources: [RGC art. 69, RGC art. 68.2]
+    Desde octubre de 2026, el reglamento da esa prioridad frente a los otros vehículos en general, y
+    no solo frente a los de motor, como decía antes. Ceden también un ciclomotor o un carro, lleguen
+    por el lado que lleguen.
+  sources: [RGC art. 64.2.a]
+  reform: true
+
+- id: preferencia-paso-012
+  section: Pasos a nivel y puentes móviles
+  text: El tren ya ha pasado y la barrera se está levantando. ¿Puede entrar en el paso a nivel?
+  picture:
+    name: road-barrier-rising
+    alt: Una barrera roja y blanca a medio subir, delante de unas vías.
+  options:
+    - right: No, mientras siga en movimiento.
+    - wrong: Sí, en cuanto el vehículo quepa por debajo.
+    - wrong: Sí, si comprueba que no se acerca otro tren.
+  explanation: >-
+    No se puede entrar con la barrera bajada ni en movimiento, suba o baje. Se espera en el propio
+    carril, un vehículo tras otro, hasta tener paso libre, y entonces se cruza sin demora si hay sitio
+    al otro lado.
+  sources: [RGC art. 95.2, RGC art. 96.1]
+  frequent: true
+
+- id: preferencia-paso-013
+  section: Pasos a nivel y puentes móviles
+  text: Su turismo se avería sobre las vías de un paso a nivel, con varios ocupantes dentro. ¿Qué debe hacer en primer lugar?
+  options:
+    - wrong: Ir por la vía a advertir al maquinista.
+    - wrong: Señalizar el vehículo y llamar a la grúa.
+    - right: Hacer que salgan todos del vehículo.
+  explanation: >-
+    Lo primero es desalojar a los ocupantes; después, intentar dejar libre el paso cuanto antes. Si no
+    se consigue, hay que advertir por todos los medios a los maquinistas y a los demás conductores.
+  sources: [RGC art. 97.1]
+
+- id: preferencia-paso-014
+  section: Vehículos prioritarios y autobuses
+  text: Una ambulancia en servicio urgente lleva encendidas las luces azules, pero no la sirena. ¿Puede tener prioridad de paso?
+  options:
+    - wrong: Sí, pero solo cuando pertenece a un servicio público.
+    - right: Sí, si omitir la sirena no supone peligro para los demás.
+    - wrong: No, precisa siempre las dos señales a la vez.
+  explanation: >-
+    Un vehículo de urgencia, público o privado, advierte de su presencia con luces y sirena, pero debe
+    usar solo las luces cuando eso no entrañe peligro. Sin servicio urgente o sin señales, es un
+    vehículo más.
+  sources: [RGC art. 68.2]
+  frequent: true
+
+- id: preferencia-paso-015
+  section: Vehículos prioritarios y autobuses
+  text: El conductor de un vehículo prioritario en servicio urgente debe respetar en todo caso...
+  options:
+    - wrong: los semáforos en rojo.
+    - right: las órdenes de los agentes.
+    - wrong: los límites de velocidad en poblado.
+  explanation: >-
+    Bajo su responsabilidad y sin poner a nadie en peligro, puede rebasar los límites de velocidad o
+    pasar un semáforo en rojo tras extremar las precauciones. Las órdenes y señales de los agentes, en
+    cambio, le obligan siempre.
+  sources: [RGC art. 68.1]
+
+- id: preferencia-paso-016
+  section: Vehículos prioritarios y autobuses
+  text: En una autopista, ¿puede un vehículo prioritario en servicio urgente circular en sentido contrario?
+  options:
+    - right: Sí, pero solo por el arcén y de forma excepcional.
+    - wrong: Sí, por el carril situado más a la izquierda.
+    - wrong: No, en ningún caso.
+  explanation: >-
+    Si no compromete la seguridad de nadie, puede ir en sentido contrario, siempre que lo haga por el
+    arcén y no por los carriles. También puede, de forma excepcional, dar media vuelta o marcha atrás
+    y entrar en la mediana.
+  sources: [RGC art. 68.1]
+
+- id: preferencia-paso-017
+  section: Vehículos prioritarios y autobuses
+  text: ¿Convierte a este vehículo en prioritario la luz que lleva sobre el techo?
+  picture:
+    name: road-amber-beacon
+    alt: Un vehículo con una luz amarilla destellante en el techo.
+  options:
+    - wrong: Sí, mientras la lleve encendida.
+    - wrong: No, salvo que acuda a auxiliar a un vehículo averiado.
+    - right: No, advierte de un vehículo lento o que trabaja en la vía.
+  explanation: >-
+    La luz de los vehículos prioritarios es azul. La amarilla señala un posible obstáculo, como una
+    grúa, un tractor o un vehículo de conservación: pide precaución, pero no da prioridad de paso.
+  sources: [RGC art. 68.2, RGVeh anexo XI]
+
+- id: preferencia-paso-018
+  section: Vehículos prioritarios y autobuses
+  text: Sin otro medio disponible, traslada en su turismo a un herido grave, avisando con la bocina y la luz de emergencia. ¿Debe respetar las normas de circulación?
+  options:
+    - wrong: Sí, salvo los límites de velocidad.
+    - wrong: No, pasa a ser un vehículo prioritario.
+    - right: Sí, sobre todo en las intersecciones.
+  explanation: >-
+    Un vehículo particular en servicio de urgencia no se vuelve prioritario: debe cumplir las normas,
+    incluidas las de velocidad. Avisa con la bocina intermitente y la luz de emergencia para que los
+    demás le faciliten el paso.
+  sources: [RGC art. 70.1, RGC art. 70.2]
 
 - id: prioridad-033
-  section: Resumen
+  section: Vehículos prioritarios y autobuses
   text: En poblado, un autobús indica que va a salir de su parada señalizada. ¿Está usted obligado a facilitarle la maniobra?
   picture:
     name: road-bus-leaving-stop
@@ -147,7 +473,7 @@
     - wrong: No, es aconsejable, pero no obligatorio.
     - wrong: Solo si es un autobús de transporte escolar.
   explanation: >-
-    En poblado es obligatorio facilitar la salida de cualquier autobús desde una parada señalizada: hay
-    que desplazarse a un lado si es posible o reducir la velocidad, y detenerse si es preciso. Su
+    En poblado es obligatorio facilitar la salida de cualquier autobús desde una parada señalizada:
+    hay que desplazarse a un lado si es posible o reducir la velocidad, y detenerse si es preciso. Su
     conductor, por su parte, debe salir con precaución.
   sources: [RGC art. 73.2, RGC art. 73.3]

@@ -1,6 +1,5 @@
-- { id: prioridad-002, section: Resumen }
-- { id: prioridad-007, section: Resumen }
-- { id: prioridad-014, section: Resumen }
-- { id: prioridad-015, section: Resumen }
-- { id: prioridad-019, section: Resumen }
-- { id: prioridad-021, section: Resumen }
+- { id: prioridad-007, section: Cruces sin señales }
+- { id: prioridad-014, section: Estrechamientos y pendientes, frequent: true }
+- { id: prioridad-019, section: Peatones y animales }
+- { id: prioridad-021, section: Peatones y animales, frequent: true }
+- { id: prioridad-103, section: Peatones y animales }

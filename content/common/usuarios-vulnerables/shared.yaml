@@ -1,11 +1,11 @@
-- { id: accidentes-006, section: Resumen }
-- { id: accidentes-009, section: Resumen }
-- { id: accidentes-010, section: Resumen }
-- { id: condiciones-adversas-019, section: Resumen }
-- { id: equipamiento-006, section: Resumen }
-- { id: prioridad-022, section: Resumen }
-- { id: prioridad-026, section: Resumen }
-- { id: prioridad-027, section: Resumen }
-- { id: prioridad-028, section: Resumen }
-- { id: prioridad-030, section: Resumen }
-- { id: uso-via-014, section: Resumen }
+- { id: prioridad-022, section: Niños y personas mayores, frequent: true }
+- { id: prioridad-104, section: Niños y personas mayores }
+- { id: accidentes-006, section: Atropellos, frequent: true }
+- { id: condiciones-adversas-019, section: Atropellos }
+- { id: prioridad-026, section: Bicicletas y patinetes en ciudad, frequent: true }
+- { id: prioridad-027, section: Bicicletas y patinetes en ciudad }
+- { id: prioridad-028, section: Bicicletas y patinetes en ciudad }
+- { id: uso-via-014, section: Vehículos de movilidad personal }
+- { id: accidentes-009, section: Motos y ciclomotores }
+- { id: accidentes-010, section: Motos y ciclomotores }
+- { id: equipamiento-006, section: Motos y ciclomotores }

@@ -1,18 +1,148 @@
-- id: prioridad-002
-  section: Cruces con señales
-  text: Se ha detenido en la línea de detención ante esta señal, pero un seto le impide ver la otra vía. ¿Qué debe hacer?
+- id: prioridad-007
+  section: Cruces sin señales
+  text: En esta intersección sin señalizar, los tres vehículos siguen de frente. ¿En qué orden deben pasar?
   picture:
-    name: sign-r-2
-    alt: Señal octogonal roja con la palabra STOP en blanco.
+    name: road-crossroads-three-a
+    alt: Cruce visto desde arriba. El turismo amarillo 1 llega por la izquierda, la moto 2 por abajo y el turismo azul 3 por la derecha.
   options:
-    - wrong: Cruzar despacio, pues ya ha cumplido con la detención.
-    - wrong: Tocar el claxon y cruzar con precaución.
-    - right: Avanzar hasta donde vea y detenerse de nuevo.
+    - wrong: Turismo 1, motocicleta 2 y turismo 3.
+    - wrong: Turismo 3, turismo 1 y motocicleta 2.
+    - right: Turismo 3, motocicleta 2 y turismo 1.
   explanation: >-
-    Si desde la línea no hay visibilidad suficiente, el stop exige una segunda detención en el punto
-    desde el que se vea, sin poner a nadie en peligro. Haber parado una vez no basta, y el claxon no
-    sustituye a la obligación de ceder el paso.
-  sources: [Señal R-2, RGC art. 56.5]
+    Cada uno cede el paso a quien tiene a su derecha. El turismo azul la tiene libre y sale primero;
+    después pasa la motocicleta y, por último, el amarillo, que la tenía a su derecha. Ser el vehículo
+    más pequeño no deja a la moto para el final.
+  sources: [RGC art. 57.1]
+  frequent: true
+
+- id: prioridad-022
+  section: Niños y zonas de incertidumbre
+  text: Unos niños juegan en la acera, junto al bordillo de la calle por la que usted circula. ¿Debe moderar la velocidad?
+  options:
+    - wrong: No, basta con advertirles con señales acústicas.
+    - wrong: No, mientras no bajen a la calzada.
+    - right: Sí, y detenerse si llega a ser preciso.
+  explanation: >-
+    Hay que ir despacio en cuanto sea previsible que un peatón irrumpa en la calzada, sobre todo si es
+    un niño: actúa por impulso y, por su estatura, ve peor el tráfico. El claxon no garantiza que se
+    quede quieto ni acorta la frenada.
+  sources: [RGC art. 46.1.a]
+  frequent: true
+
+- id: prioridad-101
+  section: Estrechamientos y pendientes
+  text: Llega en motocicleta a este estrechamiento, llano y sin señalizar, al mismo tiempo que un turismo. ¿Debe dejarlo pasar?
+  picture:
+    name: road-narrowing-car
+    alt: La moto 1 y el turismo 2 están a la misma distancia de un puente de un solo carril, cada uno en un extremo.
+  options:
+    - wrong: Sí, salvo que la motocicleta vaya provista de sidecar.
+    - wrong: No, la moto carece de marcha atrás.
+    - right: Sí, el turismo tiene preferencia sobre la motocicleta.
+  explanation: >-
+    Cuando ninguno ha entrado primero, decide el tipo de vehículo, y el turismo va por delante de la
+    motocicleta, lleve o no sidecar. Se considera que la moto es la que maniobra con más facilidad,
+    aunque no tenga marcha atrás.
+  sources: [RGC art. 60.1, RGC art. 62.1.g, RGC art. 62.1.j]
+  frequent: true
+
+- id: prioridad-014
+  section: Estrechamientos y pendientes
+  text: Ya ha entrado con su motocicleta en un estrechamiento llano y sin señalizar cuando llega un turismo de frente. ¿Tiene usted preferencia?
+  options:
+    - right: Sí, por haber entrado primero.
+    - wrong: No, debe retroceder.
+    - wrong: Sí, pero solo si la motocicleta lleva sidecar.
+  explanation: >-
+    En un estrechamiento sin señales pasa el que haya entrado primero, sea cual sea su vehículo. El
+    turismo iría por delante de la motocicleta, con sidecar o sin él, únicamente si hubiera duda sobre
+    quién entró antes.
+  sources: [RGC art. 60.1, RGC art. 62.1]
+  frequent: true
+
+- id: prioridad-102
+  section: Niños y zonas de incertidumbre
+  text: Al acercarse con su motocicleta a un centro docente, o a un anciano que parece ir a bajar de la acera, está obligado a...
+  options:
+    - wrong: efectuar señales acústicas y mantener la velocidad.
+    - right: aminorar la marcha y, si fuera preciso, detenerse.
+    - wrong: aminorar la marcha solo si hay un paso para peatones.
+  explanation: >-
+    Cerca de colegios y mercados, y siempre que sea previsible que un niño, un anciano o una persona
+    con discapacidad entre en la calzada, se circula a velocidad moderada, haya paso o no. La bocina
+    no sustituye a esa obligación.
+  sources: [RGC art. 46.1.a, RGC art. 46.1.b]
+  frequent: true
+
+- id: prioridad-103
+  section: Peatones y animales
+  text: Para entrar en una finca debe cruzar el arcén, por el que camina un peatón. ¿Tiene él prioridad de paso?
+  picture:
+    name: road-shoulder-pedestrian
+    alt: Una moto va a girar a la derecha atravesando un arcén por el que se acerca un peatón.
+  options:
+    - wrong: Sí, pero solo si va en su mismo sentido.
+    - right: Sí, si no dispone de zona peatonal.
+    - wrong: No, porque no hay paso pintado.
+  explanation: >-
+    Cuando un vehículo cruza un arcén por el que van peatones que no tienen acera ni otra zona
+    peatonal, debe dejarlos pasar, caminen en un sentido o en el otro. No hace falta que haya un paso
+    pintado.
+  sources: [RGC art. 65.1.c]
+
+- id: prioridad-104
+  section: Niños y zonas de incertidumbre
+  text: Debido a su baja estatura, un niño que va a cruzar entre vehículos estacionados...
+  options:
+    - right: ve menos parte de la vía, y a él se le ve peor.
+    - wrong: ve la vía igual que un adulto, pero a él se le ve peor.
+    - wrong: ve menos parte de la vía, pero a él se le ve igual.
+  explanation: >-
+    Los coches aparcados quedan por encima de sus ojos: le tapan el tráfico y lo ocultan a los
+    conductores. Puede salir sin haber visto a nadie, así que conviene separarse de ellos y circular
+    despacio.
+
+- id: prioridad-105
+  section: Niños y zonas de incertidumbre
+  text: En ciudad, ¿qué actitud debe adoptar un motorista ante las zonas de incertidumbre que rodean a peatones y vehículos?
+  options:
+    - wrong: Atravesarlas deprisa para estar en ellas menos tiempo.
+    - wrong: Tocar la bocina en cada una de ellas.
+    - right: Anticiparse en todo momento a lo que puedan hacer.
+  explanation: >-
+    Una puerta puede abrirse o un peatón bajar de la acera sin aviso. La defensa es observar sin
+    cesar, prever esos movimientos y dejar margen. Acelerar quita tiempo para reaccionar, y pitar por
+    sistema está prohibido.
+  frequent: true
+
+- id: prioridad-021
+  section: Peatones y animales
+  text: Un rebaño va a cruzar la carretera por la que usted sigue de frente. Los animales tienen prioridad de paso si...
+  options:
+    - wrong: hay una señal de animales domésticos, aun sin panel.
+    - right: lo hacen por una cañada señalizada como tal.
+    - wrong: van guiados por un pastor.
+  explanation: >-
+    El ganado tiene prioridad en las cañadas, que se indican con un panel con la palabra «cañada» bajo
+    la señal de animales domésticos. La señal sin panel advierte del peligro, pero no da preferencia,
+    como tampoco la da ir con un pastor.
+  sources: [RGC art. 66.1.a, RGC art. 66.2]
+  frequent: true
+
+- id: prioridad-032
+  section: Emergencias y autobuses
+  text: Un vehículo policial, con sus señales de prioritario, se sitúa detrás de usted y enciende además una luz roja intermitente hacia delante. ¿Qué debe hacer?
+  options:
+    - wrong: Dejarlo pasar y detenerse a la derecha, detrás de él.
+    - wrong: Apartarse a la derecha y continuar la marcha.
+    - right: Detenerse en el lado derecho, delante de él.
+  explanation: >-
+    La luz roja intermitente hacia delante no pide paso: ordena detenerse. Hay que parar con
+    precaución a la derecha, delante del vehículo policial, y seguir las instrucciones del agente.
+    Antes esa luz podía ser roja o amarilla; ahora es solo roja.
+  sources: [RGC art. 69]
+  reform: true
+  frequent: true
 
 - id: prioridad-004
   section: Cruces con señales
@@ -25,9 +155,9 @@
     - wrong: está obligado a seguir de frente.
     - right: tiene prioridad sobre los vehículos de ambos lados.
   explanation: >-
-    La flecha gruesa representa la vía propia, y el trazo fino, otra cuyos usuarios deben ceder el paso,
-    vengan de un lado o del otro. No impone ninguna dirección. El cruce con prioridad de la derecha se
-    anuncia con un aspa.
+    La flecha gruesa representa la vía propia, y el trazo fino, otra cuyos usuarios deben ceder el
+    paso, vengan de un lado o del otro. No impone ninguna dirección. El cruce con prioridad de la
+    derecha se anuncia con un aspa.
   sources: [Señal P-1, RGC art. 56.4, Señal P-2]
 
 - id: prioridad-005
@@ -46,35 +176,6 @@
     vehículos de ambos lados.
   sources: [Señal P-2, RGC art. 57.1]
 
-- id: prioridad-007
-  section: Cruces sin señales
-  text: En esta intersección sin señalizar, los tres vehículos siguen de frente. ¿En qué orden deben pasar?
-  picture:
-    name: road-crossroads-three-a
-    alt: Cruce visto desde arriba. El turismo amarillo 1 llega por la izquierda, la moto 2 por abajo y el turismo azul 3 por la derecha.
-  options:
-    - wrong: Turismo 1, motocicleta 2 y turismo 3.
-    - wrong: Turismo 3, turismo 1 y motocicleta 2.
-    - right: Turismo 3, motocicleta 2 y turismo 1.
-  explanation: >-
-    Cada uno cede el paso a quien tiene a su derecha. El turismo azul la tiene libre y sale primero;
-    después pasa la motocicleta y, por último, el amarillo, que la tenía a su derecha. Ser el vehículo
-    más pequeño no deja a la moto para el final.
-  sources: [RGC art. 57.1]
-
-- id: prioridad-008
-  section: Peatones y animales
-  text: Unos viajeros han bajado de un autobús en una parada señalizada y cruzan el carril que los separa de la acera. ¿Debe dejarlos pasar?
-  options:
-    - right: Sí, aunque no haya paso para peatones.
-    - wrong: No, salvo que el autobús sea de transporte escolar.
-    - wrong: No, basta con moderar la velocidad.
-  explanation: >-
-    En una parada señalizada, quienes suben o bajan de un transporte colectivo tienen prioridad entre el
-    vehículo y la acera o el refugio más próximo, sea o no escolar. Ir despacio no basta: hay que detenerse
-    si es necesario.
-  sources: [RGC art. 65.1.d, RGC art. 64.1]
-
 - id: prioridad-012
   section: Estrechamientos y pendientes
   text: Ante un paso estrecho con esta señal, ¿puede entrar si con ello obliga a detenerse a un turismo que viene de frente?
@@ -86,8 +187,8 @@
     - wrong: Sí, si usted llega antes al estrechamiento.
     - wrong: Sí, porque el turismo debe cederle el paso.
   explanation: >-
-    La señal prohíbe entrar en el paso estrecho mientras no se pueda atravesar sin obligar a detenerse a
-    quien viene de frente. La flecha roja representa el sentido propio. Haber entrado primero decide
+    La señal prohíbe entrar en el paso estrecho mientras no se pueda atravesar sin obligar a detenerse
+    a quien viene de frente. La flecha roja representa el sentido propio. Haber entrado primero decide
     únicamente donde no hay señales.
   sources: [Señal R-5, RGC art. 60.1]
 
@@ -107,35 +208,6 @@
     señalizar.
   sources: [Señal R-6, RGC art. 60.1]
 
-- id: prioridad-014
-  section: Estrechamientos y pendientes
-  text: Ya ha entrado con su motocicleta en un estrechamiento llano y sin señalizar cuando llega un turismo de frente. ¿Tiene usted preferencia?
-  options:
-    - right: Sí, por haber entrado primero.
-    - wrong: No, los turismos pasan antes que las motocicletas.
-    - wrong: No, salvo que lleve sidecar.
-  explanation: >-
-    En un estrechamiento sin señales pasa el que haya entrado primero, sea cual sea su vehículo. El
-    turismo iría por delante de la motocicleta, con sidecar o sin él, únicamente si hubiera duda sobre
-    quién entró antes.
-  sources: [RGC art. 60.1, RGC art. 62.1]
-
-- id: prioridad-015
-  section: Estrechamientos y pendientes
-  text: La motocicleta y el camión llegan a la vez a este puente estrecho, llano y sin señalizar. ¿Cuál tiene preferencia?
-  picture:
-    name: road-narrowing-lorry
-    alt: La moto 1 y el camión 2 llegan por extremos opuestos a un puente en el que cabe un único vehículo.
-  options:
-    - wrong: La motocicleta, por carecer de marcha atrás.
-    - right: El camión, por su mayor dificultad de maniobra.
-    - wrong: La motocicleta, por tardar menos en cruzarlo.
-  explanation: >-
-    Si ninguno ha entrado antes, pasa el vehículo al que más le cuesta maniobrar. En ese orden las
-    motocicletas de dos ruedas ocupan el último lugar, por detrás de autobuses, camiones y turismos. No
-    tener marcha atrás no les da preferencia.
-  sources: [RGC art. 60.1, RGC art. 61.2, RGC art. 62.1]
-
 - id: prioridad-016
   section: Estrechamientos y pendientes
   text: En un estrechamiento llano y sin señalizar, si se duda de quién entró primero, una motocicleta con sidecar tiene preferencia sobre...
@@ -144,9 +216,9 @@
     - wrong: un turismo sin remolque.
     - wrong: un tractor agrícola.
   explanation: >-
-    El sidecar hace más difícil maniobrar y sube a la motocicleta un puesto en el orden de preferencia:
-    pasa antes que motocicletas y ciclomotores de dos ruedas y que las bicicletas. Sigue por detrás de
-    los turismos y de los tractores.
+    El sidecar hace más difícil maniobrar y sube a la motocicleta un puesto en el orden de
+    preferencia: pasa antes que motocicletas y ciclomotores de dos ruedas y que las bicicletas. Sigue
+    por detrás de los turismos y de los tractores.
   sources: [RGC art. 60.1, RGC art. 62.1]
 
 - id: prioridad-019
@@ -157,50 +229,11 @@
     - wrong: Los peatones, solo si hay un paso pintado.
     - right: Los peatones, en todo caso.
   explanation: >-
-    La prioridad del peatón abarca ahora, de forma expresa, las aceras y las demás zonas peatonales, sin
-    necesidad de marcas. El vado permite atravesar la acera, pero ni el vado ni el intermitente dan
-    preferencia sobre quien camina por ella.
+    La prioridad del peatón abarca ahora, de forma expresa, las aceras y las demás zonas peatonales,
+    sin necesidad de marcas. El vado permite atravesar la acera, pero ni el vado ni el intermitente
+    dan preferencia sobre quien camina por ella.
   sources: [RGC art. 65.1.a, RGC art. 65.2, LSV art. 25.1.a]
   reform: true
-
-- id: prioridad-020
-  section: Peatones y animales
-  text: En un tramo sin pasos para peatones ni cruces, ¿quién tiene prioridad sobre su motocicleta al atravesar la calzada?
-  options:
-    - wrong: Un peatón que avisa con el brazo.
-    - wrong: Un peatón que empuja una bicicleta.
-    - right: Un grupo de alumnos en fila escolar.
-  explanation: >-
-    Las filas escolares, las comitivas organizadas y las unidades militares a pie tienen prioridad
-    aunque no haya paso. Un peatón no la gana por hacer un gesto ni por empujar una bicicleta, si bien
-    hay que moderar la velocidad y evitar el atropello.
-  sources: [RGC art. 65.1.e, RGC art. 64.1, RGC art. 46.1.a]
-
-- id: prioridad-021
-  section: Peatones y animales
-  text: Un rebaño va a cruzar la carretera por la que usted sigue de frente. Los animales tienen prioridad de paso si...
-  options:
-    - wrong: hay una señal de animales domésticos, aun sin panel.
-    - right: lo hacen por una cañada señalizada como tal.
-    - wrong: van guiados por un pastor.
-  explanation: >-
-    El ganado tiene prioridad en las cañadas, que se indican con un panel con la palabra «cañada» bajo
-    la señal de animales domésticos. La señal sin panel advierte del peligro, pero no da preferencia,
-    como tampoco la da ir con un pastor.
-  sources: [RGC art. 66.1.a, RGC art. 66.2]
-
-- id: prioridad-022
-  section: Niños y zonas de incertidumbre
-  text: Unos niños juegan en la acera, junto al bordillo de la calle por la que usted circula. ¿Debe moderar la velocidad?
-  options:
-    - wrong: No, basta con advertirles con el claxon.
-    - wrong: No, mientras no bajen a la calzada.
-    - right: Sí, y detenerse si llega a ser preciso.
-  explanation: >-
-    Hay que ir despacio en cuanto sea previsible que un peatón irrumpa en la calzada, sobre todo si es
-    un niño: actúa por impulso y, por su estatura, ve peor el tráfico. El claxon no garantiza que se
-    quede quieto ni acorta la frenada.
-  sources: [RGC art. 46.1.a]
 
 - id: prioridad-023
   section: Niños y zonas de incertidumbre
@@ -236,12 +269,12 @@
   text: En una calle sin carril bici, el ciclista que va delante de usted circula por el centro del carril. ¿Es correcto?
   options:
     - wrong: No, debe ir lo más cerca posible del borde derecho.
-    - wrong: No, salvo que vaya a girar a la izquierda.
+    - wrong: No, aunque puede hacerlo para girar a la izquierda.
     - right: Sí, es la posición que debe ocupar con preferencia.
   explanation: >-
     En ciudad los ciclistas circulan preferentemente por el centro del carril, en la medida en que la
-    seguridad lo permita: así se les ve mejor y se alejan de las puertas de los coches. Ya no tienen que
-    ir pegados al borde derecho.
+    seguridad lo permita: así se les ve mejor y se alejan de las puertas de los coches. Ya no tienen
+    que ir pegados al borde derecho.
   sources: [RGC art. 153.3]
   reform: true
 
@@ -257,46 +290,4 @@
     carril bici. Por eso hay que mirar los dos retrovisores antes de girar o de desplazarse, y no solo
     el izquierdo.
   sources: [RGC art. 153.5]
-  reform: true
-
-- id: prioridad-029
-  section: Ciclistas y patinetes
-  text: Circula en el sentido propio de una calle de un carril, señalizada para bicicletas en ambos sentidos. Viene una de frente y no caben los dos. ¿Quién tiene prioridad?
-  options:
-    - wrong: La bicicleta, por ser el vehículo más vulnerable.
-    - right: Usted, por el sentido en que circula.
-    - wrong: El que haya entrado primero en la calle.
-  explanation: >-
-    En estas calles, limitadas a 30 km/h o menos, ambos deben arrimarse a su derecha para cruzarse. Si
-    aun así no caben, tiene prioridad quien va en el sentido propio de la vía. Esta regla especial
-    desplaza a la de quién entró primero.
-  sources: [RGC art. 153.6]
-  reform: true
-
-- id: prioridad-030
-  section: Ciclistas y patinetes
-  text: Para conducir por ciudad un vehículo de movilidad personal, como un patinete eléctrico, se exige tener al menos...
-  options:
-    - right: 15 años y llevar siempre casco.
-    - wrong: 16 años y llevar siempre casco.
-    - wrong: 15 años, y el casco es opcional.
-  explanation: >-
-    Desde octubre de 2026, los menores de 15 años no pueden conducir vehículos de movilidad personal, y
-    el casco, bien abrochado, es obligatorio para todos sus conductores. Los 16 años marcan otra cosa:
-    hasta esa edad, los ciclistas deben llevar casco también en ciudad.
-  sources: [RGC art. 155.3, RGC art. 118.3, RGC art. 118.2]
-  reform: true
-
-- id: prioridad-032
-  section: Emergencias y autobuses
-  text: Un vehículo policial, con sus señales de prioritario, se sitúa detrás de usted y enciende además una luz roja intermitente hacia delante. ¿Qué debe hacer?
-  options:
-    - wrong: Dejarlo pasar y detenerse a la derecha, detrás de él.
-    - wrong: Apartarse a la derecha y continuar la marcha.
-    - right: Detenerse en el lado derecho, delante de él.
-  explanation: >-
-    La luz roja intermitente hacia delante, que antes era amarilla, no pide paso: ordena detenerse. Hay
-    que parar con precaución a la derecha, delante del vehículo policial, donde no se cree peligro, y
-    seguir las instrucciones del agente.
-  sources: [RGC art. 69]
   reform: true
