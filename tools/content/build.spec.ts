@@ -5,8 +5,9 @@ import { dirname, join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { stringify } from 'yaml';
+import { unpackSyllabus } from '../../src/app/models/syllabus';
 import { drawingBuilder } from './drawings';
-import { readBank } from './read-bank';
+import { questionsAsked, questionsWritten, readContent, topicsOf } from './read-content';
 
 const QUESTIONS = 'topics/casco/questions.yaml';
 const LESSON = 'topics/casco/lesson.md';
@@ -74,7 +75,7 @@ describe('the content build', () => {
 
   it.each([0, 1, 2])('keeps the options in order, with the key on the one marked right at %i', (key) => {
     const options = [yes, no, maybe].map((text, index) => ({ [index === key ? 'right' : 'wrong']: text }));
-    const [question] = readBank(aContentFolder(withQuestions(written({ options })))).questions;
+    const [question] = questionsWritten(readContent(aContentFolder(withQuestions(written({ options })))).topics);
     expect(question).toMatchObject({ options: [yes, no, maybe], correctIndex: key });
   });
 
@@ -91,13 +92,13 @@ describe('the content build', () => {
     ['a section that the lesson lacks', { section: 'Los guantes' }, 'no section "Los guantes"'],
   ])('names the file and the question that has %s', (_, changes, problem) => {
     const root = aContentFolder(withQuestions(written(), written({ id: 'casco-002', ...changes })));
-    expect(() => readBank(root)).toThrow(`${join(root, QUESTIONS)}, question casco-002: `);
-    expect(() => readBank(root)).toThrow(problem);
+    expect(() => readContent(root)).toThrow(`${join(root, QUESTIONS)}, question casco-002: `);
+    expect(() => readContent(root)).toThrow(problem);
   });
 
   it('names a question with no id by its number', () => {
     const root = aContentFolder(withQuestions(written(), written({ id: undefined })));
-    expect(() => readBank(root)).toThrow(`${join(root, QUESTIONS)}, question 2: `);
+    expect(() => readContent(root)).toThrow(`${join(root, QUESTIONS)}, question 2: `);
   });
 
   it('refuses an id that another topic has used', () => {
@@ -107,7 +108,7 @@ describe('the content build', () => {
       'topics/otro/questions.yaml': stringify([written()]),
     });
     const place = `${join(root, 'topics/otro/questions.yaml')}, question casco-001`;
-    expect(() => readBank(root)).toThrow(`${place}: this id is already in use`);
+    expect(() => readContent(root)).toThrow(`${place}: this id is already in use`);
   });
 
   it.each([
@@ -123,8 +124,55 @@ describe('the content build', () => {
     ['a picture from elsewhere', DRAWING, svg('<image href="foto.png"/>'), 'stands alone'],
   ])('names the file that has %s', (_, file, text, problem) => {
     const root = aContentFolder({ [file]: text });
-    const readAndDraw = () => [...readBank(root).pictures].map(drawingBuilder(root));
+    const readAndDraw = () => [...readContent(root).pictures].map(drawingBuilder(root));
     expect(readAndDraw).toThrow(`${join(root, file)}: `);
     expect(readAndDraw).toThrow(problem);
   });
+});
+
+describe('a topic of the common test', () => {
+  const SHARED = 'common/normas/shared.yaml';
+  const withCommon = (changes = {}) =>
+    aContentFolder({
+      [LESSON]: '## El casco\n\nAbróchalo.\n\n## Otra cosa\n\nNada.',
+      'common/normas/topic.yaml': 'title: Normas\norder: 1',
+      'common/normas/lesson.md': '## Protección\n\n@include casco: El casco',
+      'common/normas/questions.yaml': stringify([written({ id: 'normas-001', section: 'Protección' })]),
+      [SHARED]: stringify([{ id: 'casco-001', section: 'Protección', frequent: true }]),
+      ...changes,
+    });
+
+  it('gives a shared question a place of its own, and includes a specific section', () => {
+    const [source] = topicsOf(readContent(withCommon()), 'common');
+    expect(questionsAsked([source])[0]).toMatchObject({ id: 'casco-001', topicId: 'normas', frequent: true });
+    expect(source.topic.lessonMarkdown).toBe('## Protección\n\nAbróchalo.');
+  });
+
+  it('is built with a shared question listed but not written again', () => {
+    const { out } = build(withCommon());
+    const built = (name) => JSON.parse(readFileSync(join(out, name), 'utf8'));
+    expect(built('common/questions.json').map(({ id }) => id)).toEqual(['normas-001']);
+    expect(built('common/topics.json')[0].questionIds).toEqual(['casco-001', 'normas-001']);
+    expect(unpackSyllabus('common', built('syllabus.json').common).questions[0]).toEqual({
+      ...built('common/shared.json')[0],
+      correctIndex: 1,
+      key: built('questions.json')[0].key,
+    });
+  });
+
+  it.each([
+    [SHARED, '- { id: casco-009, section: Protección }', 'the specific test has no such question'],
+    [SHARED, '- { id: casco-001, section: El casco }', 'no section "El casco"'],
+    ['common/normas/lesson.md', '## Protección\n\n@include casco: Guantes', 'no such section'],
+    ['common/normas/questions.yaml', stringify([written({ section: 'Protección' })]), 'already in use'],
+  ])('names %s when it holds %j', (file, text, problem) => {
+    const root = withCommon({ [file]: text });
+    expect(() => readContent(root)).toThrow(join(root, file));
+    expect(() => readContent(root)).toThrow(problem);
+  });
+});
+
+it('a drawing can show another, whole', () => {
+  const root = aContentFolder({ 'drawings/escena.svg': svg('<use href="#casco"/>') });
+  expect(drawingBuilder(root)('escena')).toContain('r="47"');
 });

@@ -3,9 +3,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { aQuestion } from '../../src/testing/builders';
-import { bankFaults } from './faults';
-import { guessingScores, nearRepeats } from './giveaways';
-import { misspellings } from './spelling';
+import { contentFaults } from './faults';
+import { falseTricks, guessingScores, nearRepeats } from './giveaways';
+import { misspellings, topicProse } from './spelling';
 
 const COLOURS = ['Rojo.', 'Azul.', 'Gris.'];
 /** Three questions that give nothing away, each changed by `plant`. */
@@ -19,10 +19,14 @@ const questionsWith = (plant = (_index) => ({})) =>
       ...plant(index),
     }),
   );
-const bankOf = (questions, lessonMarkdown = '## Los colores') => ({
-  topics: [{ id: 'topic-0', title: 'Colores', order: 1, lessonMarkdown }],
-  questions,
+const sourceOf = (own, lessonMarkdown = '## Los colores', folder = 'topic-0') => ({
+  test: 'specific',
+  folder,
+  topic: { id: 'topic-0', title: 'Colores', order: 1, lessonMarkdown },
+  own,
+  shared: [],
 });
+const bankOf = (questions, lesson) => ({ topics: [sourceOf(questions, lesson)], signs: [] });
 
 describe('the guessing check', () => {
   const worded = (right, wrong) => (key) => ({
@@ -34,9 +38,6 @@ describe('the guessing check', () => {
   });
 
   it.each([
-    ['first', () => ({ correctIndex: 0 })],
-    ['second', () => ({ correctIndex: 1 })],
-    ['third', () => ({ correctIndex: 2 })],
     ['longest', worded('Amarillo claro.')],
     ['shortest', worded('No.')],
     ['without absolutes', worded('Verde.', 'Únicamente rojo.')],
@@ -44,6 +45,29 @@ describe('the guessing check', () => {
     ['echoing the question', worded('Es el rojo.')],
   ])('catches a bank that "%s" always wins', (name, plant) => {
     expect(guessingScores(questionsWith(plant))).toContainEqual([name, 1]);
+  });
+});
+
+describe('the check for false tricks', () => {
+  const withOption = (option, timesRight) =>
+    Array.from({ length: 40 }, (_, index) =>
+      aQuestion(`q${index}`, {
+        options: [option, `A${index}.`, `B${index}.`],
+        correctIndex: index < timesRight ? 0 : 1,
+      }),
+    );
+
+  it('names a word and an opening that are nearly always wrong', () => {
+    expect(falseTricks(withOption('No, salvo de noche.', 4))).toEqual(
+      expect.arrayContaining([
+        'the opening "no salvo" is right 4 times in 40',
+        'the word "salvo" is right 4 times in 40',
+      ]),
+    );
+  });
+
+  it("lets them pass once they are sometimes the key, and lets off the exam's own absolutes", () => {
+    expect(falseTricks([...withOption('No, salvo de noche.', 5), ...withOption('Únicamente.', 0)])).toEqual([]);
   });
 });
 
@@ -74,24 +98,30 @@ describe('the spelling check', () => {
       explanation: 'Aquaplaning en la calsada.',
       imageAlt: 'Un semaforo.',
     });
-    expect(misspellings(bankOf([question], 'La belocidad. ![Moto](img/xyzw.svg)'), root)).toEqual(
-      ['belocidad', 'vehiculo', 'kasco', 'calsada', 'semaforo'].map((word) => `topic-0: ${word}`),
-    );
+    expect(
+      misspellings([
+        topicProse(sourceOf([question], 'La belocidad. ![Moto](img/xyzw.svg)', join(root, 'topics/topic-0'))),
+      ]),
+    ).toEqual(['belocidad', 'vehiculo', 'kasco', 'calsada', 'semaforo'].map((word) => `topic-0: ${word}`));
   });
 });
 
 describe("a bank's faults", () => {
   it('are none in a fair bank', () => {
-    expect(bankFaults(bankOf(questionsWith()))).toEqual([]);
+    expect(contentFaults(bankOf(questionsWith()))).toEqual([]);
   });
 
   it('include each kind that is planted', () => {
     const explanations = ['Es la opción B.', 'Vale la primera respuesta.', 'Vea www.example.com.'];
-    const questions = questionsWith((index) => ({ correctIndex: 0, explanation: explanations[index] }));
-    expect(bankFaults(bankOf([...questions, { ...questions[0], id: 'q3' }], 'El kasco.'))).toEqual(
+    const questions = questionsWith((index) => ({
+      options: ['Rojo oscuro.', 'Azul.', 'Gris.'],
+      correctIndex: 0,
+      explanation: explanations[index],
+    }));
+    expect(contentFaults(bankOf([...questions, { ...questions[0], id: 'q3' }], 'El kasco.'))).toEqual(
       expect.arrayContaining([
         'q3 repeats q0',
-        'guessing "first" scores 100%',
+        'guessing "longest" scores 100%',
         "q0 refers to an option's letter or position",
         "q1 refers to an option's letter or position",
         'q2 has a web address',
