@@ -1,21 +1,21 @@
-- { id: frenada-curvas-015, section: Resumen }
-- { id: frenada-curvas-017, section: Resumen }
-- { id: frenada-curvas-018, section: Resumen }
-- { id: frenada-curvas-019, section: Resumen }
-- { id: luces-advertencias-056, section: Resumen }
-- { id: velocidad-001, section: Resumen }
-- { id: velocidad-003, section: Resumen }
-- { id: velocidad-007, section: Resumen }
-- { id: velocidad-010, section: Resumen }
-- { id: velocidad-016, section: Resumen }
-- { id: velocidad-017, section: Resumen }
-- { id: velocidad-018, section: Resumen }
-- { id: velocidad-021, section: Resumen }
-- { id: velocidad-022, section: Resumen }
-- { id: velocidad-029, section: Resumen }
-- { id: velocidad-031, section: Resumen }
-- { id: velocidad-032, section: Resumen }
-- { id: velocidad-035, section: Resumen }
-- { id: velocidad-039, section: Resumen }
-- { id: velocidad-040, section: Resumen }
-- { id: velocidad-042, section: Resumen }
+- { id: velocidad-017, section: Límites en poblado, frequent: true }
+- { id: velocidad-035, section: Distancia de seguridad, frequent: true }
+- { id: velocidad-031, section: Velocidad mínima, frequent: true }
+- { id: velocidad-001, section: La velocidad adecuada, frequent: true }
+- { id: velocidad-021, section: Límites en poblado, frequent: true }
+- { id: velocidad-032, section: Velocidad mínima, frequent: true }
+- { id: velocidad-003, section: La velocidad adecuada, frequent: true }
+- { id: velocidad-042, section: Distancia en túneles, frequent: true }
+- { id: frenada-curvas-015, section: "Reacción, frenado y detención", frequent: true }
+- { id: frenada-curvas-017, section: "Reacción, frenado y detención" }
+- { id: frenada-curvas-018, section: "Reacción, frenado y detención" }
+- { id: frenada-curvas-019, section: "Reacción, frenado y detención" }
+- { id: luces-advertencias-056, section: Velocidad mínima }
+- { id: velocidad-007, section: Límites fuera de poblado }
+- { id: velocidad-010, section: Límites fuera de poblado }
+- { id: velocidad-012, section: Límites fuera de poblado }
+- { id: velocidad-016, section: Límites en poblado }
+- { id: velocidad-018, section: Límites en poblado }
+- { id: velocidad-029, section: Vehículos con límite propio }
+- { id: velocidad-039, section: Hueco para quien adelanta }
+- { id: velocidad-040, section: Distancia de seguridad }

@@ -13,32 +13,21 @@
     los vehículos lentos. Con la vía despejada no hay motivo para quedarse en el central, ni siquiera yendo
     a la velocidad máxima.
   sources: [RGC art. 31.1]
+  frequent: true
 
-- id: uso-via-003
-  section: Qué carril usar
-  text: En una autopista interurbana con tres carriles para su sentido, ¿puede una motocicleta de 125 cm³ utilizar el carril izquierdo?
+- id: uso-via-027
+  section: El arcén y la acera
+  text: Conduce una motocicleta de 125 centímetros cúbicos por una carretera con arcén transitable y suficiente. Como norma general, debe circular por...
   options:
-    - wrong: No; como norma general, debe limitarse al derecho y al central.
-    - wrong: Sí, cuando quiera, si no supera la velocidad máxima.
-    - right: Sí, si el tráfico lo aconseja y no entorpece a quien la sigue.
+    - wrong: el arcén, igual que un ciclomotor.
+    - wrong: el arcén, cuando le siga otro vehículo.
+    - right: la calzada, igual que un turismo.
   explanation: >-
-    Cualquier motocicleta puede usar todos los carriles de su sentido cuando el tráfico o la vía lo
-    aconsejan, sin entorpecer al que viene detrás. El límite a los dos de la derecha es para camiones
-    pesados, vehículos especiales y conjuntos de más de siete metros.
-  sources: [RGC art. 31.1, RGC art. 31.2]
-
-- id: uso-via-004
-  section: Qué carril usar
-  text: Va por el carril derecho de una autovía y un turismo quiere incorporarse. Si el carril izquierdo está libre, ¿puede pasarse a él para dejarle sitio?
-  options:
-    - wrong: No; el carril izquierdo se reserva para adelantar.
-    - wrong: Sí, y puede seguir en él mientras esté libre.
-    - right: Sí, y después debe volver al derecho.
-  explanation: >-
-    Hay que facilitar la incorporación en lo posible, y esa circunstancia del tráfico justifica usar el
-    carril izquierdo, que no sirve únicamente para adelantar. Cuando desaparece el motivo, se regresa al
-    derecho.
-  sources: [RGC art. 31.1, RGC art. 73.1]
+    Toda motocicleta es un automóvil y circula por la calzada, sea cual sea su cilindrada o la anchura del
+    arcén. Ir por el arcén es la regla de ciclomotores y bicicletas; que venga detrás un vehículo más rápido
+    no es una emergencia.
+  sources: [RGC art. 30.1, RGC art. 36.1]
+  frequent: true
 
 - id: uso-via-005
   section: Qué carril usar
@@ -55,45 +44,190 @@
     el destino, sin estorbar a los demás. Volver al derecho es la regla de carretera; y elegir carril no
     permite ir saltando de uno a otro.
   sources: [RGC art. 33]
+  frequent: true
 
-- id: uso-via-006
-  section: Qué carril usar
-  text: En una avenida urbana con tres carriles señalizados para su sentido, una vez elegido uno, únicamente debe abandonarlo para...
+- id: uso-via-028
+  section: El arcén y la acera
+  text: Una avería le obliga a ir tan despacio que perturba gravemente la circulación. ¿Debe circular por el arcén con su motocicleta?
   options:
-    - wrong: girar, ya que en poblado no se puede adelantar.
-    - right: preparar un giro, adelantar, parar o estacionar.
-    - wrong: volver al carril derecho en cuanto quede libre.
+    - right: Sí, por el derecho, si es transitable y suficiente.
+    - wrong: No, salvo en los tramos señalizados para motocicletas.
+    - wrong: No; debe seguir por el centro de su carril.
   explanation: >-
-    En poblado se escoge carril según el destino y se permanece en él, salvo para preparar un cambio de
-    dirección, adelantar, parar o estacionar. No hay obligación de regresar al derecho, como ocurre fuera de
-    poblado.
-  sources: [RGC art. 33]
+    Quien por una emergencia circula a velocidad anormalmente reducida y perturba gravemente el tráfico debe
+    ir por el arcén derecho o, si no sirve, por la parte imprescindible de la calzada. Los tramos
+    señalizados son para los atascos, no para las averías.
+  sources: [RGC art. 36.1, LSV art. 17.1]
+  frequent: true
+
+- id: uso-via-003
+  section: Qué carril usar
+  text: En una autopista interurbana con tres carriles para su sentido, ¿puede una motocicleta de 125 centímetros cúbicos utilizar el carril izquierdo?
+  options:
+    - wrong: No; como norma general, debe limitarse al derecho y al central.
+    - wrong: Sí, cuando quiera, si no supera la velocidad máxima.
+    - right: Sí, si el tráfico lo aconseja y no entorpece a quien la sigue.
+  explanation: >-
+    Cualquier motocicleta puede usar todos los carriles de su sentido cuando el tráfico o la vía lo
+    aconsejan, sin entorpecer al que viene detrás. El límite a los dos de la derecha es para camiones
+    pesados, vehículos especiales y conjuntos de más de siete metros.
+  sources: [RGC art. 31.1, RGC art. 31.2]
+  frequent: true
+
+- id: uso-via-022
+  section: Carriles reversibles y con conos
+  text: Para dar fluidez al tráfico se abre un carril en sentido contrario al habitual. ¿Qué vehículos pueden utilizarlo?
+  options:
+    - wrong: Los turismos y los autobuses, pero no las motocicletas.
+    - wrong: Todos los que puedan circular por esa vía.
+    - right: Solo las motocicletas y los turismos sin remolque.
+  explanation: >-
+    Cuando el carril se abre por fluidez queda limitado a motocicletas y turismos, y se prohíbe al resto,
+    incluidos los turismos con remolque. Se admite a todos los vehículos de la vía únicamente cuando se abre
+    por obras.
+  sources: [RGC art. 41.1]
+  frequent: true
+
+- id: uso-via-023
+  section: Carriles reversibles y con conos
+  text: Circula por este carril, habilitado en sentido contrario al habitual en una autovía. Si no hay otros límites señalizados, debe ir a...
+  picture:
+    name: road-contraflow-cones
+    alt: Vía de dos calzadas. La motocicleta circula por un carril de la calzada opuesta, separado por conos del carril por el que viene un turismo.
+  options:
+    - right: entre 60 y 80 km/h.
+    - wrong: entre 60 y 120 km/h.
+    - wrong: entre 45 y 90 km/h.
+  explanation: >-
+    En estos carriles la velocidad máxima es de 80 km/h y la mínima de 60, salvo que se establezcan otras
+    inferiores. No rige el límite general de la autovía, porque del tráfico que viene de frente apenas
+    separa una fila de conos.
+  sources: [RGC art. 41.1]
+  frequent: true
+
+- id: uso-via-020
+  section: Carriles reservados
+  text: Si se cumplen las condiciones fijadas para el tramo, el carril para vehículos con alta ocupación (VAO) puede ser utilizado por...
+  options:
+    - wrong: los ciclomotores ocupados por dos personas.
+    - right: las motocicletas de cualquier cilindrada.
+    - wrong: los turismos que arrastren un remolque ligero.
+  explanation: >-
+    La motocicleta es uno de los tipos de vehículo admitidos en el carril VAO, sin cilindrada mínima. Los
+    ciclomotores lo tienen prohibido aunque lleven pasajero, igual que los turismos con remolque,
+    por ligero que sea.
+  sources: [RGC art. 35.2.a]
+  frequent: true
+
+- id: uso-via-017
+  section: Carriles reservados
+  text: El tráfico está retenido y el carril de la derecha se reserva a los autobuses. ¿Puede utilizarlo con su motocicleta para avanzar?
+  picture:
+    name: road-bus-lane
+    alt: Calle con un carril marcado «BUS» tras una línea ancha continua. La motocicleta está en el otro carril, detrás de dos turismos.
+  options:
+    - wrong: No para circular; sí para efectuar un adelantamiento.
+    - wrong: Sí, mientras el otro carril esté detenido.
+    - right: No; debe seguir en su carril.
+  explanation: >-
+    Un carril reservado es para los vehículos que indica su señalización, y la línea continua prohíbe
+    entrar en él. Ni la retención ni el poco espacio que ocupa una moto crean una excepción, y tampoco
+    sirve para adelantar.
+  sources: [RGC art. 35.1, RGC anexo I.M-2.4, Señal S-51a]
+  frequent: true
+
+- id: uso-via-030
+  section: El arcén y la acera
+  text: Se queda sin carburante en una calle y empuja a pie su motocicleta. ¿Qué consideración tiene usted?
+  options:
+    - wrong: La de peatón, por lo que debe ir por la acera.
+    - wrong: La de peatón, si la motocicleta no supera los 125 cm³.
+    - right: La de conductor, por lo que no puede ir por la acera.
+  explanation: >-
+    Se considera peatón a quien lleva a pie una bicicleta o un ciclomotor de dos ruedas, pero no a quien
+    empuja una motocicleta. Este sigue siendo conductor, sea cual sea la cilindrada, y la acera está
+    reservada a los peatones.
+  sources: [LSV anexo I.1, LSV anexo I.4, RGC art. 152.1]
+  frequent: true
+
+- id: uso-via-015
+  section: Isletas y medianas
+  text: En esta calle de doble sentido, sin señales, ¿qué trayectoria debe seguir al llegar a la isleta?
+  picture:
+    name: road-central-island
+    alt: Calle de doble sentido con una isleta central. La trayectoria 1 la rodea por el lado izquierdo de la calle, y la 2, por el derecho.
+  options:
+    - wrong: La 1, dejando la isleta a su derecha.
+    - right: La 2, dejando la isleta a su izquierda.
+    - wrong: Cualquiera de las dos, si nadie viene de frente.
+  explanation: >-
+    En una vía de doble sentido se pasa por la parte de la calzada que queda a la derecha de la isleta, de
+    modo que esta queda a la izquierda del conductor. Rodearla por el otro lado es circular en sentido
+    contrario, aunque no venga nadie.
+  sources: [RGC art. 43.1, RGC art. 43.3]
+  frequent: true
+
+- id: uso-via-032
+  section: El arcén en un atasco
+  text: El tráfico de esta autovía está detenido y no hay señales ni marcas sobre el uso del arcén. ¿Puede avanzar por él con su motocicleta?
+  picture:
+    name: road-jam-shoulder
+    alt: Autovía con los dos carriles llenos de turismos. Una motocicleta avanza por el arcén derecho.
+  options:
+    - wrong: Sí, si no supera los 30 km/h.
+    - right: No, porque el tramo no está habilitado.
+    - wrong: No; las motocicletas deben avanzar por el arcén izquierdo.
+  explanation: >-
+    La reforma de 2026 no abrió todos los arcenes a las motocicletas, sino los tramos del arcén derecho
+    habilitados con señales verticales fijas y marcas viales. En los demás, un atasco no permite usar
+    ningún arcén, ni siquiera despacio.
+  sources: [RGC art. 36.3, RGC art. 31.1]
+  reform: true
+  frequent: true
+
+- id: uso-via-038
+  section: El carril de emergencia
+  text: El tráfico se ha detenido en esta autovía de dos carriles. ¿Dónde debe dejarse el espacio libre para la ambulancia?
+  picture:
+    name: road-corridor-two-lanes
+    alt: "Atasco en dos carriles, con una ambulancia detrás. Hay tres pasos marcados: el 1 por el borde izquierdo, el 2 entre las dos filas y el 3 por el arcén derecho."
+  options:
+    - wrong: En la posición 3, por el arcén derecho.
+    - wrong: En la posición 1, junto a la mediana.
+    - right: En la posición 2, entre ambos carriles.
+  explanation: >-
+    Con dos carriles en el mismo sentido, el carril de emergencia se forma en el centro: los vehículos del
+    izquierdo se orillan a la izquierda y los del derecho, a la derecha. No basta con confiar en que la
+    ambulancia pase por el arcén.
+  sources: [RGC art. 32.1]
+  reform: true
+  frequent: true
+
+- id: uso-via-004
+  section: Qué carril usar
+  text: Va por el carril derecho de una autovía y un turismo quiere incorporarse. Si el carril izquierdo está libre, ¿puede pasarse a él para dejarle sitio?
+  options:
+    - wrong: No; el carril izquierdo se reserva para adelantar.
+    - wrong: Sí, y puede seguir en él mientras esté libre.
+    - right: Sí, y después debe volver al derecho.
+  explanation: >-
+    Hay que facilitar la incorporación en lo posible, y esa circunstancia del tráfico justifica usar el
+    carril izquierdo, que no sirve únicamente para adelantar. Cuando desaparece el motivo, se regresa al
+    derecho.
+  sources: [RGC art. 31.1, RGC art. 73.1]
 
 - id: uso-via-007
   section: Qué carril usar
   text: Una calle ancha de doble sentido no tiene carriles pintados. ¿Puede circular por la zona de su mitad que más convenga a su destino?
   options:
     - wrong: Sí, como en cualquier calle ancha.
-    - wrong: Sí, si en su mitad caben dos filas de turismos.
+    - wrong: No; debe circular cerca del eje de la calzada.
     - right: No; debe circular cerca del borde derecho.
   explanation: >-
     La libre elección en poblado exige al menos dos carriles para el mismo sentido delimitados por marcas
     viales. Sin ellas, por ancha que sea la calle, rige la norma general: por la derecha y lo más cerca
     posible del borde de la calzada.
   sources: [RGC art. 29.1, RGC art. 33]
-
-- id: uso-via-008
-  section: Qué carril usar
-  text: Una calle tiene, para su sentido, dos carriles de uso general y un carril bus. Al aplicar las normas de utilización de carriles, se cuentan...
-  options:
-    - wrong: tres, porque todos están en la calzada.
-    - right: dos, porque el reservado no cuenta.
-    - wrong: tres si la línea del carril bus es discontinua.
-  explanation: >-
-    En el cómputo no entran los carriles reservados a determinados vehículos o maniobras, sea cual sea la
-    línea que los separe. El carril bus está en la calzada, pero a estos efectos la calle tiene dos carriles
-    en ese sentido.
-  sources: [RGC art. 34]
 
 - id: uso-via-009
   section: Qué carril usar
@@ -111,19 +245,6 @@
     esté vacío.
   sources: [RGC art. 30.1.b]
 
-- id: uso-via-010
-  section: Qué carril usar
-  text: En una calzada de doble sentido con tres carriles separados por líneas discontinuas, ¿puede adelantar por el situado más a su izquierda?
-  options:
-    - right: No, en ningún caso.
-    - wrong: Sí, para adelantar si el central está ocupado.
-    - wrong: Sí, si hay visibilidad y nadie viene de frente.
-  explanation: >-
-    Ese carril pertenece por completo al sentido contrario y no se utiliza aunque parezca despejado. Se
-    adelanta por el central y, si está ocupado, se espera. Circular en sentido contrario al estipulado es
-    una infracción muy grave.
-  sources: [RGC art. 30.1.b, RGC art. 30.2]
-
 - id: uso-via-011
   section: Tu sitio dentro del carril
   text: En esta autovía, con carriles de anchura normal, ¿está permitido circular sobre la línea discontinua, como la motocicleta 1?
@@ -133,35 +254,35 @@
   options:
     - wrong: Sí, porque la línea no es continua.
     - right: No, debe circular dentro de un carril.
-    - wrong: Sí, salvo que el tráfico sea denso.
+    - wrong: Sí, cuando la vía está saturada.
   explanation: >-
     La línea discontinua se puede cruzar para cambiar de carril, pero no se circula sobre ella, haya mucho o
     poco tráfico. Quien va entre dos carriles deja a los demás sin saber cuál ocupa y los invita a pasar muy
     cerca.
-  sources: [RGC anexo I]
+  sources: [RGC anexo I.M-1.1]
 
 - id: uso-via-012
   section: Qué carril usar
   text: Una autovía de tres carriles por sentido atraviesa un poblado. En ese tramo, ¿qué carril debe utilizar normalmente con su motocicleta?
   options:
-    - wrong: El que prefiera, por estar dentro de poblado.
+    - wrong: Cualquiera, indistintamente, por estar dentro de poblado.
     - right: El derecho, igual que fuera de poblado.
     - wrong: El central, para dejar libres las entradas.
   explanation: >-
     La libre elección de carril en poblado no se aplica a las autopistas ni a las autovías. En ellas se sigue
     circulando normalmente por la derecha, y los demás carriles se usan cuando el tráfico o la vía lo
     aconsejan.
-  sources: [RGC art. 33, RGC art. 29.1]
+  sources: [RGC art. 33, RGC art. 31.1, RGC art. 29.1]
 
 - id: uso-via-013
   section: Tu sitio dentro del carril
-  text: Los turismos de esta calle están detenidos. ¿Es correcto avanzar en zigzag con la motocicleta, como indica la flecha?
+  text: Esta vía está saturada y los turismos, detenidos. ¿Es correcto avanzar en zigzag con la motocicleta, como indica la flecha?
   picture:
     name: road-between-queues
     alt: Calle con dos filas de turismos en el mismo sentido. Una flecha ondulada sale de la motocicleta y pasa de un carril a otro entre los coches.
   options:
-    - wrong: Sí, si señaliza cada cambio con el intermitente.
-    - wrong: Sí, si no supera los 30 km/h y extrema la precaución.
+    - wrong: Sí, advirtiendo cada cambio con el indicador de dirección.
+    - wrong: Sí, sin sobrepasar los 30 km/h y extremando la precaución.
     - right: No; debe mantenerse en su carril y esperar con la fila.
   explanation: >-
     Cuando el tráfico ocupa toda la calzada, no se puede cambiar de carril para adelantar. Además, cualquier
@@ -175,27 +296,12 @@
   options:
     - right: No, tienen prohibidas las travesías.
     - wrong: Sí, porque está dentro de poblado.
-    - wrong: Sí, si su conductor lleva casco y chaleco.
+    - wrong: No, tienen prohibidas todas las vías del poblado.
   explanation: >-
-    Los vehículos de movilidad personal no pueden circular por travesías, autopistas ni autovías, lleve lo
-    que lleve su conductor. Estar en poblado no basta: la travesía sigue siendo un tramo de carretera.
+    Los vehículos de movilidad personal no pueden circular por travesías, autopistas ni autovías. Estar en
+    poblado no basta, porque la travesía sigue siendo un tramo de carretera. Por las calles del pueblo sí
+    pueden ir.
   sources: [RGC art. 38.4]
-
-- id: uso-via-015
-  section: Isletas y medianas
-  text: En esta calle de doble sentido, sin señales, ¿qué trayectoria debe seguir al llegar a la isleta?
-  picture:
-    name: road-central-island
-    alt: Calle de doble sentido con una isleta central. La trayectoria 1 la rodea por el lado izquierdo de la calle, y la 2, por el derecho.
-  options:
-    - wrong: La 1, dejando la isleta a su derecha.
-    - right: La 2, dejando la isleta a su izquierda.
-    - wrong: Cualquiera de las dos, si nadie viene de frente.
-  explanation: >-
-    En una vía de doble sentido se pasa por la parte de la calzada que queda a la derecha de la isleta, de
-    modo que esta queda a la izquierda del conductor. Rodearla por el otro lado es circular en sentido
-    contrario, aunque no venga nadie.
-  sources: [RGC art. 43.1, RGC art. 43.3]
 
 - id: uso-via-016
   section: Isletas y medianas
@@ -213,45 +319,16 @@
     sentidos opuestos.
   sources: [RGC art. 43.1]
 
-- id: uso-via-017
-  section: Carriles reservados
-  text: El tráfico está retenido y el carril de la derecha se reserva a los autobuses. ¿Puede utilizarlo con su motocicleta para avanzar?
-  picture:
-    name: road-bus-lane
-    alt: Calle con un carril marcado «BUS» tras una línea ancha continua. La motocicleta está en el otro carril, detrás de dos turismos.
-  options:
-    - wrong: Sí, si no entorpece la marcha del autobús.
-    - wrong: Sí, mientras el otro carril esté detenido.
-    - right: No; debe seguir en su carril.
-  explanation: >-
-    Un carril reservado es para los vehículos que indica su señalización, y la línea continua prohíbe entrar
-    en él. Ni la retención ni el poco espacio que ocupa una moto crean una excepción, aunque no se moleste
-    al autobús.
-  sources: [RGC art. 35.1, RGC anexo I, Señal S-51a]
-
-- id: uso-via-018
-  section: Carriles reservados
-  text: Con su motocicleta puede entrar en este carril, reservado a los autobuses, para...
-  picture:
-    name: road-bus-lane-broken
-    alt: Calle con un carril marcado «BUS» tras una línea ancha discontinua y una bocacalle a la derecha. La motocicleta sigue a un turismo por el otro carril.
-  options:
-    - right: girar a la derecha, dando preferencia a los autobuses.
-    - wrong: adelantar al turismo, si no viene ningún autobús.
-    - wrong: hacer una parada breve, sin bajarse del vehículo.
-  explanation: >-
-    Si la línea es discontinua, los demás vehículos pueden usar el carril reservado para una maniobra como
-    el giro, respetando la preferencia de los autorizados. Quedan excluidos el adelantamiento, la parada, el
-    estacionamiento y el cambio de sentido.
-  sources: [Señal S-51a, RGC anexo I]
-
 - id: uso-via-019
   section: Carriles reservados
-  text: La señal de un carril reservado muestra un autobús y una motocicleta. ¿Puede circular por él con su motocicleta?
+  text: Un carril está reservado con esta señal. ¿Puede circular por él con su motocicleta?
+  picture:
+    name: sign-s-51a
+    alt: Señal azul con un autobús, una motocicleta y la palabra «TAXI».
   options:
     - wrong: No, salvo para girar en la siguiente calle.
     - right: Sí, con normalidad.
-    - wrong: Sí, pero solo durante las retenciones.
+    - wrong: Sí, mientras los demás carriles estén detenidos.
   explanation: >-
     La señal de carril reservado muestra los tipos de vehículo que pueden utilizarlo, y desde el catálogo de
     2025 prevé expresamente las motocicletas. Si figuran en ella, circulan por el carril sin necesidad de
@@ -259,155 +336,31 @@
   sources: [Señal S-51a, RGC art. 35.1]
   reform: true
 
-- id: uso-via-020
-  section: Carriles reservados
-  text: Si se cumplen las condiciones fijadas para el tramo, el carril para vehículos con alta ocupación (VAO) puede ser utilizado por...
-  options:
-    - wrong: los ciclomotores ocupados por dos personas.
-    - right: las motocicletas de cualquier cilindrada.
-    - wrong: los turismos que arrastren un remolque ligero.
-  explanation: >-
-    La motocicleta es uno de los tipos de vehículo admitidos en el carril VAO, sin cilindrada mínima. Los
-    ciclomotores lo tienen prohibido aunque lleven pasajero, igual que los turismos con remolque,
-    por ligero que sea.
-  sources: [RGC art. 35.2.a]
-
-- id: uso-via-022
-  section: Carriles reversibles y con conos
-  text: Para dar fluidez al tráfico se abre un carril en sentido contrario al habitual. ¿Qué vehículos pueden utilizarlo?
-  options:
-    - wrong: Los turismos y los autobuses, pero no las motocicletas.
-    - wrong: Todos los que puedan circular por esa vía.
-    - right: Solo las motocicletas y los turismos sin remolque.
-  explanation: >-
-    Cuando el carril se abre por fluidez queda limitado a motocicletas y turismos, y se prohíbe al resto,
-    incluidos los turismos con remolque. Se admite a todos los vehículos de la vía únicamente cuando se abre
-    por obras.
-  sources: [RGC art. 41.1]
-
-- id: uso-via-023
-  section: Carriles reversibles y con conos
-  text: Circula por este carril, habilitado en sentido contrario al habitual en una autovía. Si no hay otros límites señalizados, debe ir a...
-  picture:
-    name: road-contraflow-cones
-    alt: Vía de dos calzadas. La motocicleta circula por un carril de la calzada opuesta, separado por conos del carril por el que viene un turismo.
-  options:
-    - right: entre 60 y 80 km/h.
-    - wrong: entre 60 y 120 km/h.
-    - wrong: entre 45 y 90 km/h.
-  explanation: >-
-    En estos carriles la velocidad máxima es de 80 km/h y la mínima de 60, salvo que se establezcan otras
-    inferiores. No rige el límite general de la autovía, porque del tráfico que viene de frente apenas
-    separa una fila de conos.
-  sources: [RGC art. 41.1]
-
 - id: uso-via-024
   section: Carriles reversibles y con conos
   text: Circula por un carril en sentido contrario al habitual, detrás de un turismo lento. ¿Puede pasar entre los conos para adelantarlo?
   options:
-    - wrong: Sí, si tiene visibilidad y no desplaza los conos.
+    - wrong: No de noche; de día y con visibilidad, sí.
     - right: No, aunque el carril contiguo esté libre.
-    - wrong: No, salvo que el turismo vaya a menos de 60 km/h.
+    - wrong: Sí, cuando el turismo no alcanza los 60 km/h.
   explanation: >-
     Quien usa este carril no puede invadir los del sentido normal, ni siquiera para adelantar a un vehículo
     que no llega a la velocidad mínima. La prohibición es igual desde el otro lado de los conos, por fácil
     que sea pasar con una moto.
   sources: [RGC art. 41.1]
 
-- id: uso-via-025
-  section: Carriles reversibles y con conos
-  text: Un carril en sentido contrario al habitual se ha abierto por obras. ¿Puede usarlo una motocicleta que arrastra un remolque?
-  options:
-    - right: Sí, salvo prohibición expresa.
-    - wrong: No; con remolque está prohibido usarlo.
-    - wrong: No; por obras se reserva a los turismos.
-  explanation: >-
-    Si el motivo son las obras, pueden usar el carril todos los vehículos autorizados a circular por esa
-    vía, a menos que se prohíba expresamente. La limitación a motocicletas y turismos sin remolque es para
-    el carril que se abre por fluidez del tráfico.
-  sources: [RGC art. 41.1]
-
-- id: uso-via-026
-  section: Carriles reversibles y con conos
-  text: En una carretera de doble sentido se ha montado con conos un carril adicional circunstancial. ¿Se utilizan los arcenes para circular?
-  options:
-    - wrong: No; quedan libres para los vehículos prioritarios.
-    - wrong: Sí, pero solo las motocicletas, a 30 km/h.
-    - right: Sí, los dos, con un límite máximo de 80 km/h.
-  explanation: >-
-    El carril adicional se consigue aprovechando ambos arcenes: quedan dos carriles en un sentido y uno en
-    el otro. Por él y por los arcenes se va a entre 60 y 80 km/h, salvo límites inferiores, y con luz de
-    cruce. Los 30 km/h son del arcén habilitado en atascos.
-  sources: [RGC art. 42.1]
-
-- id: uso-via-027
-  section: El arcén y la acera
-  text: Conduce una motocicleta de 125 cm³ por una carretera con arcén transitable y suficiente. Como norma general, debe circular por...
-  options:
-    - wrong: el arcén, igual que un ciclomotor.
-    - wrong: el arcén, cuando le siga otro vehículo.
-    - right: la calzada, igual que un turismo.
-  explanation: >-
-    Toda motocicleta es un automóvil y circula por la calzada, sea cual sea su cilindrada o la anchura del
-    arcén. Ir por el arcén es la regla de ciclomotores y bicicletas; que venga detrás un vehículo más rápido
-    no es una emergencia.
-  sources: [RGC art. 30.1, RGC art. 36.1]
-
-- id: uso-via-028
-  section: El arcén y la acera
-  text: Una avería le obliga a ir tan despacio que perturba gravemente la circulación. ¿Debe circular por el arcén con su motocicleta?
-  options:
-    - right: Sí, por el derecho, si es transitable y suficiente.
-    - wrong: No, salvo en los tramos señalizados para motocicletas.
-    - wrong: No; debe seguir por el centro de su carril.
-  explanation: >-
-    Quien por una emergencia circula a velocidad anormalmente reducida y perturba gravemente el tráfico debe
-    ir por el arcén derecho o, si no sirve, por la parte imprescindible de la calzada. Los tramos
-    señalizados son para los atascos, no para las averías.
-  sources: [RGC art. 36.1, LSV art. 17.1]
-
-- id: uso-via-030
-  section: El arcén y la acera
-  text: Se queda sin gasolina en una calle y empuja a pie su motocicleta. ¿Qué consideración tiene usted?
-  options:
-    - wrong: La de peatón, por lo que debe ir por la acera.
-    - wrong: La de peatón, si la motocicleta no supera los 125 cm³.
-    - right: La de conductor, por lo que no puede ir por la acera.
-  explanation: >-
-    Se considera peatón a quien lleva a pie una bicicleta o un ciclomotor de dos ruedas, pero no a quien
-    empuja una motocicleta. Este sigue siendo conductor, sea cual sea la cilindrada, y la acera está
-    reservada a los peatones.
-  sources: [LSV anexo I.1, LSV anexo I.4, RGC art. 152.1]
-
 - id: uso-via-031
   section: El arcén y la acera
   text: Dos ciclomotores circulan por el arcén de una carretera convencional. ¿Cómo deben colocarse?
   options:
-    - wrong: En paralelo, si el arcén es lo bastante ancho.
-    - wrong: En fila, salvo en tramos rectos con visibilidad.
-    - right: Siempre uno detrás de otro.
+    - wrong: En fila o en paralelo, indistintamente.
+    - wrong: En fila, salvo que el arcén sea lo bastante ancho.
+    - right: En fila, salvo mientras uno adelanta al otro.
   explanation: >-
-    Los ciclomotores no pueden circular en paralelo. La excepción que lo permitía en el arcén desapareció en
-    octubre de 2026, así que ya no importan la anchura ni la visibilidad. Ir en columna de a dos queda para
-    las bicicletas.
-  sources: [RGC art. 36.2]
-  reform: true
-
-- id: uso-via-032
-  section: El arcén en un atasco
-  text: El tráfico de esta autovía está detenido y no hay señales ni marcas sobre el uso del arcén. ¿Puede avanzar por él con su motocicleta?
-  picture:
-    name: road-jam-shoulder
-    alt: Autovía con los dos carriles llenos de turismos. Una motocicleta avanza por el arcén derecho.
-  options:
-    - wrong: Sí, si no supera los 30 km/h.
-    - right: No, porque el tramo no está habilitado.
-    - wrong: Sí, si va a tomar la primera salida.
-  explanation: >-
-    La reforma de 2026 no abrió todos los arcenes a las motocicletas, sino los tramos habilitados y
-    señalizados para ello. En los demás, un atasco no permite usar el arcén, ni despacio ni para llegar a
-    una salida.
-  sources: [RGC art. 36.3, RGC art. 31.1]
+    Los ciclomotores no pueden circular en paralelo: la excepción del arcén ancho desapareció en octubre
+    de 2026. Solo quedan uno junto a otro al adelantarse, y no más de 15 segundos ni de 200 metros. Ir en
+    columna de a dos queda para las bicicletas.
+  sources: [RGC art. 36.2, RGC art. 36.5]
   reform: true
 
 - id: uso-via-033
@@ -437,20 +390,6 @@
   sources: [RGC art. 36.3]
   reform: true
 
-- id: uso-via-035
-  section: El arcén en un atasco
-  text: ¿Cómo se reconoce un tramo en el que las motocicletas pueden usar el arcén durante un atasco?
-  options:
-    - wrong: Por la línea de borde, que pasa a ser discontinua.
-    - wrong: Por una fila de conos colocada durante el atasco.
-    - right: Por sus señales verticales fijas y sus marcas viales.
-  explanation: >-
-    Estos tramos los acuerdan el titular de la vía y la autoridad de tráfico, y se indican con señalización
-    vertical fija y con marcas viales. Una línea de borde discontinua o unos conos no conceden ese permiso a
-    las motocicletas.
-  sources: [RGC art. 36.3]
-  reform: true
-
 - id: uso-via-036
   section: El arcén en un atasco
   text: En un atasco, varias motocicletas avanzan por un tramo habilitado para que usen el arcén. Deben circular...
@@ -464,91 +403,106 @@
   sources: [RGC art. 36.3, RGC art. 36.2]
   reform: true
 
-- id: uso-via-037
-  section: El arcén en un atasco
-  text: Avanza por un arcén habilitado para motocicletas y alcanza a un ciclista. Si seguir por él lo pone en riesgo, ¿debe usted abandonar el arcén?
-  options:
-    - right: Sí, porque él está obligado a circular por ahí.
-    - wrong: No; es el ciclista quien debe abandonar el arcén.
-    - wrong: No; basta con advertirle y rebasarlo despacio.
-  explanation: >-
-    Para la motocicleta el arcén es un uso extraordinario; para el ciclista, su sitio obligado. Es el
-    motorista quien debe asegurarse de no ponerlo en riesgo y salir del arcén si es preciso: la habilitación
-    del tramo no le da preferencia.
-  sources: [RGC art. 36.3, RGC art. 36.1]
-  reform: true
-
-- id: uso-via-038
-  section: El carril de emergencia
-  text: El tráfico se ha detenido en esta autovía de dos carriles. ¿Dónde debe dejarse el espacio libre para la ambulancia?
-  picture:
-    name: road-corridor-two-lanes
-    alt: "Atasco en dos carriles, con una ambulancia detrás. Hay tres pasos marcados: el 1 por el borde izquierdo, el 2 entre las dos filas y el 3 por el arcén derecho."
-  options:
-    - wrong: En la posición 3, por el arcén derecho.
-    - wrong: En la posición 1, junto a la mediana.
-    - right: En la posición 2, entre ambos carriles.
-  explanation: >-
-    Con dos carriles en el mismo sentido, el carril de emergencia se forma en el centro: los vehículos del
-    izquierdo se orillan a la izquierda y los del derecho, a la derecha. No basta con confiar en que la
-    ambulancia pase por el arcén.
-  sources: [RGC art. 32.1]
-  reform: true
-
-- id: uso-via-039
-  section: El carril de emergencia
-  text: En esta retención en una autopista de tres carriles, el carril de emergencia debe formarse en...
-  picture:
-    name: road-corridor-three-lanes
-    alt: "Atasco en tres carriles, con una ambulancia detrás. Pasos marcados: el 1 entre las filas izquierda y central, el 2 entre la central y la derecha y el 3 por el arcén derecho."
-  options:
-    - right: la posición 1, entre el carril izquierdo y el central.
-    - wrong: la posición 2, entre el carril central y el derecho.
-    - wrong: la posición 3, a lo largo del arcén derecho.
-  explanation: >-
-    Con tres o más carriles, el pasillo se abre entre el situado más a la izquierda y el contiguo. Los
-    vehículos del izquierdo se pegan a la izquierda y todos los demás, a la derecha. Pese a su nombre, el
-    carril de emergencia no es el arcén.
-  sources: [RGC art. 32.1]
-  reform: true
-
-- id: uso-via-040
-  section: El carril de emergencia
-  text: Está detenido con su motocicleta en el carril central de una autopista de tres carriles. Para formar el carril de emergencia debe...
-  options:
-    - right: orillarse todo lo posible a la derecha.
-    - wrong: orillarse todo lo posible a la izquierda.
-    - wrong: quedarse en el centro, pues ocupa poco espacio.
-  explanation: >-
-    Hacia la izquierda se mueven únicamente los vehículos del carril izquierdo; los de todos los demás,
-    motocicletas incluidas, lo hacen hacia la derecha. Desplazarse a la izquierda desde el central cerraría
-    justo el pasillo que hay que abrir.
-  sources: [RGC art. 32.1]
-  reform: true
-
-- id: uso-via-041
-  section: El carril de emergencia
-  text: ¿En qué situación deben orillarse los conductores para formar un carril de emergencia?
-  options:
-    - wrong: En cualquier vía interurbana, cuando el tráfico sea denso.
-    - right: En autopistas y autovías, al detenerse o ir a paso de peatón.
-    - wrong: En autopistas y autovías, al circular a menos de 60 km/h.
-  explanation: >-
-    El carril de emergencia se forma en autopistas y autovías cuando una retención obliga a detenerse o a
-    avanzar a paso de peatón. No basta con que el tráfico sea denso o baje de la velocidad mínima.
-  sources: [RGC art. 32.1]
-  reform: true
-
 - id: uso-via-042
   section: El carril de emergencia
   text: En un atasco en una autovía se ha formado el carril de emergencia. ¿Puede avanzar por él con su motocicleta?
   options:
     - right: No; es para los vehículos prioritarios.
     - wrong: Sí, en columna de a uno y a 30 km/h como máximo.
-    - wrong: Sí, si se aparta en cuanto oiga una sirena.
+    - wrong: Sí, apartándose en cuanto oiga una sirena.
   explanation: >-
     Ese espacio debe quedar libre para ambulancias, bomberos y policía, y las motocicletas se orillan como
     los demás, se oiga o no una sirena. La columna de a uno a 30 km/h corresponde a los tramos de arcén
     habilitados.
   sources: [RGC art. 32.1]
   reform: true
+
+- id: uso-via-101
+  section: Carril para tráfico lento
+  text: Al contar los carriles de una calzada para saber cuál debe utilizar, ¿se tiene en cuenta el destinado al tráfico lento?
+  options:
+    - wrong: No; queda fuera del cómputo, igual que el carril bus.
+    - right: Sí, pero no los reservados a ciertos vehículos o maniobras.
+    - wrong: Sí, y también el carril bus y el de aceleración.
+  explanation: >-
+    Del cómputo se excluyen los carriles reservados a determinados vehículos, como el carril bus, o a
+    ciertas maniobras, como el de aceleración. El de tráfico lento puede usarlo cualquiera, así que cuenta
+    como uno más.
+  sources: [RGC art. 34, RGC art. 35.1]
+
+- id: uso-via-102
+  section: Carriles reversibles y con conos
+  text: Circula en el sentido normal y, a su izquierda, hay un carril habilitado para el sentido contrario. Si está vacío, ¿puede invadirlo con su motocicleta?
+  picture:
+    name: road-beside-contraflow
+    alt: La motocicleta sigue a un turismo por el carril derecho de una autovía. Una fila de conos lo separa del izquierdo, donde una flecha señala el sentido opuesto.
+  options:
+    - wrong: Sí, el tiempo preciso para adelantar al turismo.
+    - wrong: Sí, con la luz de corto alcance y a 80 km/h como máximo.
+    - right: No; la prohibición de cruzar rige desde los dos lados.
+  explanation: >-
+    Mientras está habilitado, ese carril pertenece a quienes vienen de frente, y los que van por el
+    contiguo no pueden invadirlo ni para adelantar. La luz de cruce también es obligatoria en este lado de
+    los conos, pero no da permiso para cruzarlos.
+  sources: [RGC art. 41.1]
+
+- id: uso-via-103
+  section: El arcén y la acera
+  text: Empuja a pie su motocicleta, con el motor parado. ¿Puede efectuar un cambio de sentido en un paso para peatones?
+  options:
+    - right: No; le obligan las mismas prohibiciones que a cualquier conductor.
+    - wrong: Sí; mientras va a pie tiene la consideración de peatón.
+    - wrong: No con una de gran cilindrada; hasta 125 centímetros cúbicos, sí.
+  explanation: >-
+    Quien empuja una motocicleta sigue siendo conductor, sea cual sea su cilindrada. El cambio de sentido
+    está prohibido donde lo está adelantar, como en los pasos para peatones. Peatón es quien empuja una
+    bicicleta o un ciclomotor de dos ruedas.
+  sources: [LSV anexo I.4, RGC art. 79.1, RGC art. 87.1.b]
+
+- id: uso-via-104
+  section: Carril para tráfico lento
+  text: En una subida encuentra esta señal. Si va a 80 km/h con su motocicleta, ¿puede circular por el carril de la derecha?
+  picture:
+    name: sign-s-50a
+    alt: Señal azul con una flecha hacia abajo y dos hacia arriba. La izquierda de estas dos lleva un círculo con el número 70.
+  options:
+    - wrong: No; está reservado a los camiones y otros vehículos pesados.
+    - wrong: No, porque circula a más de 70 km/h.
+    - right: Sí, y debe hacerlo si las circunstancias lo permiten.
+  explanation: >-
+    El 70 sobre fondo azul es la velocidad mínima del carril izquierdo, no la máxima del derecho. Por el
+    derecho puede ir cualquier vehículo, también una moto, y es el que debe usarse mientras las
+    circunstancias lo permitan.
+  sources: [Señal S-50a, RGC art. 35.1]
+
+- id: uso-via-105
+  section: Isletas y medianas
+  text: Llega a esta plaza y quiere salir por la calle de su izquierda. Si ninguna señal indica otra cosa, ¿qué trayectoria debe seguir?
+  picture:
+    name: road-square-paths
+    alt: Plaza con un jardín central. La motocicleta llega desde abajo. La trayectoria 1 va directa a la calle de la izquierda; la 2 rodea el jardín por la derecha.
+  options:
+    - wrong: La 1, dejando el centro de la plaza a su derecha.
+    - right: La 2, dejando el centro de la plaza a su izquierda.
+    - wrong: Cualquiera de las dos, indistintamente.
+  explanation: >-
+    En plazas, glorietas y encuentros de vías se circula dejando el centro a la izquierda, aunque el
+    camino sea más largo. Atajar por el otro lado es ir en sentido contrario. Elegir lado vale para las
+    isletas de una calle de sentido único.
+  sources: [RGC art. 43.2, RGC art. 43.3]
+
+- id: uso-via-106
+  section: Tu sitio dentro del carril
+  text: En esta carretera, con un carril para cada sentido, ¿qué posición debe adoptar normalmente con su motocicleta?
+  picture:
+    name: road-lane-positions
+    alt: "Carretera de doble sentido con tres motocicletas: la 1 sobre la línea central, la 2 dentro del carril y hacia su derecha y la 3 en el arcén."
+  options:
+    - wrong: La 1, para ver mejor y poder adelantar.
+    - wrong: La 3, para no entorpecer a los turismos.
+    - right: La 2, para cruzarse con seguridad.
+  explanation: >-
+    Con un carril por sentido se va dentro de él y hacia la derecha, lo que deja separación con quien
+    viene de frente. Sobre la línea central no se circula, y el arcén no es para motocicletas. El centro
+    del carril se aconseja cuando hay varios en el mismo sentido.
+  sources: [RGC art. 29.1, RGC art. 30.1]

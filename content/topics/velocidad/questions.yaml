@@ -1,10 +1,248 @@
+- id: velocidad-007
+  section: Límites fuera de poblado
+  text: Fuera de poblado, entra con su motocicleta en la vía que indica esta señal. ¿Cuál es su velocidad máxima genérica?
+  picture:
+    name: sign-s-1
+    alt: Señal rectangular azul con dos calzadas blancas que pasan bajo un puente.
+  options:
+    - wrong: 90 km/h.
+    - wrong: 100 km/h.
+    - right: 120 km/h.
+  explanation: >-
+    La señal indica el principio de una autopista, donde las motocicletas tienen el mismo límite que los
+    turismos: 120 km/h. En esa vía, los 100 km/h corresponden a los autobuses, y los 90 km/h, a los
+    camiones y las furgonetas.
+  sources: [RGC art. 48.1.a, Señal S-1]
+  frequent: true
+
+- id: velocidad-010
+  section: Límites fuera de poblado
+  text: Circula en motocicleta por esta carretera convencional, con arcén pavimentado de 1,50 metros. ¿Cuál es su límite genérico?
+  picture:
+    name: road-wide-shoulder
+    alt: Una motocicleta en una carretera con un carril para cada sentido, línea discontinua y arcenes anchos.
+  options:
+    - wrong: 100 km/h.
+    - right: 90 km/h.
+    - wrong: 80 km/h.
+  explanation: >-
+    En una carretera convencional el límite genérico de las motocicletas es de 90 km/h, sea cual sea la
+    anchura del arcén. Hasta enero de 2019 un arcén ancho permitía ir a 100 km/h, pero esa regla
+    desapareció. Los 80 km/h son para camiones y furgonetas.
+  sources: [RGC art. 48.1.a]
+  reform: true
+  frequent: true
+
+- id: velocidad-017
+  section: Límites en poblado
+  text: Circula por esta vía urbana, con aceras elevadas y sin señales de velocidad. ¿A qué velocidad máxima puede ir?
+  picture:
+    name: road-street-one-lane
+    alt: Una motocicleta en una calle con aceras y dos carriles, cuyas flechas apuntan en sentidos opuestos.
+  options:
+    - right: A 30 km/h.
+    - wrong: A 50 km/h.
+    - wrong: A 20 km/h.
+  explanation: >-
+    La calle tiene dos carriles en total, pero solo uno para cada sentido, así que el límite es de 30
+    km/h. Desde mayo de 2021, los 50 km/h genéricos exigen al menos dos carriles por sentido. Los 20
+    km/h son para las calles de plataforma única.
+  sources: [RGC art. 50.1]
+  reform: true
+  frequent: true
+
+- id: velocidad-035
+  section: Distancia de seguridad
+  text: Circula con su motocicleta detrás de un turismo, como en la imagen. ¿Qué separación debe dejar con él?
+  picture:
+    name: road-following-gap
+    alt: Una motocicleta sigue a un turismo por una carretera. El espacio entre ambos está marcado con un interrogante.
+  options:
+    - wrong: Al menos 50 metros, cualquiera que sea la velocidad.
+    - wrong: La necesaria para esquivarlo por un lado si frena.
+    - right: La que le permita detenerse sin chocar si frena de golpe.
+  explanation: >-
+    La distancia de seguridad es la que permite parar sin colisionar ante un frenazo, y cambia con la
+    velocidad, la adherencia y los frenos. No basta con confiar en esquivar. Los 50 metros se exigen en
+    ciertos casos a los vehículos pesados o muy largos.
+  sources: [RGC art. 54.1, RGC art. 54.2]
+  frequent: true
+
+- id: velocidad-024
+  section: Otros vehículos y adelantamientos
+  text: En una carretera convencional, ¿puede una motocicleta rebasar en 20 km/h el límite genérico para adelantar?
+  options:
+    - wrong: Sí, si el otro vehículo circula por debajo del límite.
+    - wrong: No; el margen para efectuar el adelantamiento es de 10 km/h.
+    - right: No, el límite tampoco puede superarse mientras se adelanta.
+  explanation: >-
+    El margen de 20 km/h que tenían turismos y motocicletas en las carreteras convencionales se suprimió
+    en marzo de 2022. Hoy el límite rige también durante el adelantamiento; si no basta para completarlo
+    con seguridad, no se adelanta.
+  sources: [LSV art. 21.1, RGC art. 48.1.a]
+  reform: true
+  frequent: true
+
+- id: velocidad-031
+  section: Velocidad mínima
+  text: En la vía que anuncia esta señal, ¿cuál es, como norma general, la velocidad mínima de una motocicleta?
+  picture:
+    name: sign-s-1a
+    alt: Señal rectangular azul con la palabra «Autovía» sobre dos calzadas de dos carriles.
+  options:
+    - wrong: 45 km/h.
+    - wrong: 80 km/h.
+    - right: 60 km/h.
+  explanation: >-
+    La señal anuncia una autovía. En ella, igual que en una autopista, los vehículos a motor no deben
+    circular a menos de 60 km/h sin causa justificada, sea cual sea su cilindrada. Los 45 km/h son la
+    mínima de una motocicleta en carretera convencional.
+  sources: [RGC art. 49.1, Señal S-1a]
+  frequent: true
+
+- id: velocidad-032
+  section: Velocidad mínima
+  text: En una carretera convencional, una motocicleta va a velocidad anormalmente reducida si, sin motivo, circula a menos de...
+  options:
+    - wrong: 50 km/h.
+    - right: 45 km/h.
+    - wrong: 60 km/h.
+  explanation: >-
+    Fuera de autopistas y autovías, la velocidad mínima es la mitad de la genérica de cada vehículo.
+    Como la motocicleta tiene 90 km/h en carretera convencional, su mínima es de 45 km/h. Los 60 km/h
+    son la mínima de autopistas y autovías.
+  sources: [RGC art. 49.1, RGC art. 48.1.a]
+  frequent: true
+
+- id: velocidad-018
+  section: Límites en poblado
+  text: En una vía urbana como la de la imagen, sin señales de velocidad, su motocicleta puede circular como máximo a...
+  picture:
+    name: road-street-two-lanes
+    alt: Una motocicleta en una calle de cuatro carriles, dos en cada sentido, con una doble línea continua en el centro.
+  options:
+    - wrong: 30 km/h por cualquiera de los carriles.
+    - right: 50 km/h por cualquiera de los carriles.
+    - wrong: 30 km/h por el carril derecho y 50 km/h por el izquierdo.
+  explanation: >-
+    Con dos o más carriles de uso general por sentido, el límite genérico urbano es de 50 km/h en todos
+    ellos. La bajada a 30 km/h afecta a las calles de un carril por sentido; aquí haría falta
+    señalizarla para imponerla en un carril o en toda la vía.
+  sources: [RGC art. 50.1.c, RGC art. 50.2]
+  reform: true
+  frequent: true
+
+- id: velocidad-026
+  section: Otros vehículos y adelantamientos
+  text: En una autovía interurbana, un camión circula a 90 km/h, su velocidad máxima. ¿Puede adelantarlo con su motocicleta?
+  options:
+    - wrong: No, porque ya circula a la velocidad máxima.
+    - right: Sí, sin pasar de 120 km/h.
+    - wrong: Sí, sin pasar de 110 km/h.
+  explanation: >-
+    Cada vehículo responde de su propio límite. El camión no puede pasar de 90 km/h en autovía, pero la
+    motocicleta puede llegar a 120 km/h, así que tiene margen para adelantarlo. Su tope no se calcula
+    sumando 20 km/h a la velocidad del camión.
+  sources: [RGC art. 48.1.a]
+  frequent: true
+
+- id: velocidad-021
+  section: Límites en poblado
+  text: En una travesía con un carril para cada sentido y sin señales de velocidad, el límite es de...
+  options:
+    - right: 50 km/h, igual que si tuviera dos carriles para cada sentido.
+    - wrong: 30 km/h, como en las calles de un carril por sentido.
+    - wrong: 90 km/h, como en el resto de la carretera.
+  explanation: >-
+    Una travesía es el tramo de carretera que atraviesa un poblado y tiene un límite genérico propio de
+    50 km/h, que puede rebajarse con señales. La regla de los 30 km/h por tener un solo carril por
+    sentido es de las vías urbanas, no de las travesías.
+  sources: [RGC art. 50.5, LSV anexo I.71]
+  frequent: true
+
+- id: velocidad-025
+  section: Otros vehículos y adelantamientos
+  text: En una autopista, el turismo que le precede circula a 120 km/h. ¿Le está permitido adelantarlo con su motocicleta?
+  options:
+    - right: No, porque tendría que superar la velocidad máxima.
+    - wrong: Sí, sin sobrepasar los 140 km/h durante la maniobra.
+    - wrong: Sí; el límite no rige mientras se efectúa un adelantamiento.
+  explanation: >-
+    Para adelantar hay que ir más deprisa que el otro vehículo, y ese turismo ya circula al máximo
+    permitido a una motocicleta. El límite de 120 km/h rige también durante la maniobra: no existe ningún
+    margen para adelantar.
+  sources: [RGC art. 48.1.a, LSV art. 21.1]
+  frequent: true
+
+- id: velocidad-016
+  section: Límites en poblado
+  text: En esta calle la calzada y la acera están al mismo nivel, en una plataforma única. ¿Cuál es el límite genérico de velocidad?
+  picture:
+    name: road-street-single-platform
+    alt: Una motocicleta y tres peatones en una calle enlosada de fachada a fachada, sin bordillos.
+  options:
+    - wrong: 10 km/h.
+    - wrong: 30 km/h.
+    - right: 20 km/h.
+  explanation: >-
+    Donde la calzada y la acera forman una plataforma única, los peatones quedan muy cerca y sin
+    bordillo que los proteja, y el límite genérico es de 20 km/h. Los 30 km/h corresponden a las calles
+    con la acera a distinto nivel y un carril por sentido.
+  sources: [RGC art. 50.1.a, RGC art. 50.1.b]
+  reform: true
+  frequent: true
+
+- id: velocidad-003
+  section: La velocidad adecuada
+  text: ¿Qué le ocurre al campo visual útil del motorista a medida que aumenta la velocidad?
+  options:
+    - wrong: Se ensancha, porque la mirada se dirige más lejos.
+    - wrong: De día no varía; de noche disminuye.
+    - right: Se estrecha hacia el centro de la vía.
+  explanation: >-
+    Es el efecto túnel: cuanto más deprisa se circula, más se limita la visión nítida al centro de la
+    vía. Mirar lejos no lo compensa, y también ocurre de día. Por eso es fácil no ver a un peatón o a un
+    vehículo que se acerca por un lado.
+  frequent: true
+
+- id: velocidad-042
+  section: Distancia en túneles
+  text: Circula con su motocicleta por este túnel y no pretende adelantar. ¿Qué separación mínima debe guardar con el vehículo de delante?
+  picture:
+    name: road-tunnel
+    alt: Una motocicleta sigue a un turismo dentro de un túnel. El espacio entre ambos está marcado con un interrogante.
+  options:
+    - right: 100 metros o 4 segundos.
+    - wrong: 150 metros o 6 segundos.
+    - wrong: 50 metros o 2 segundos.
+  explanation: >-
+    En túneles y pasos inferiores, quien no va a adelantar debe mantener al menos 100 metros o un
+    intervalo de cuatro segundos. Los 150 metros o seis segundos se exigen a los vehículos de más de
+    3.500 kg de masa máxima autorizada.
+  sources: [RGC art. 95.6]
+  frequent: true
+
+- id: velocidad-008
+  section: Límites fuera de poblado
+  text: Con el permiso de la clase A1 recién obtenido y una motocicleta de 125 centímetros cúbicos, ¿tiene en autovía interurbana un límite inferior al de otros motoristas?
+  options:
+    - right: No, su límite genérico es de 120 km/h.
+    - wrong: Sí, durante el primer año su límite es de 80 km/h.
+    - wrong: No, todas las motocicletas tienen un límite de 100 km/h.
+  explanation: >-
+    El límite genérico depende de la clase de vehículo y de la vía. Para cualquier motocicleta es de 120
+    km/h en una autovía fuera de poblado: no baja por tener poca cilindrada, y hoy tampoco hay un límite
+    especial para los conductores noveles.
+  sources: [RGC art. 48.1.a]
+  frequent: true
+
 - id: velocidad-001
   section: La velocidad adecuada
-  text: Circula con su motocicleta sin superar el límite de la vía. ¿Puede ser inadecuada su velocidad?
+  text: Circula con su motocicleta sin sobrepasar el límite de la vía. ¿Puede ser inadecuada su velocidad?
   options:
     - wrong: No; solo es inadecuada la que rebasa el límite.
     - right: Sí, si no se adapta a las circunstancias.
-    - wrong: No, salvo que circule por debajo de la velocidad mínima.
+    - wrong: Sí; lo es toda la que queda por debajo del límite.
   explanation: >-
     El límite es un techo, no una garantía. Con lluvia, gravilla, tráfico denso o cansancio, una
     velocidad inferior a la máxima puede ser demasiado alta para controlar la moto. Rebasar el límite es
@@ -24,34 +262,9 @@
     copiar el ritmo de los demás.
   sources: [RGC art. 45]
 
-- id: velocidad-003
-  section: La velocidad adecuada
-  text: ¿Qué le ocurre al campo visual útil del motorista a medida que aumenta la velocidad?
-  options:
-    - wrong: Se ensancha, porque la mirada se dirige más lejos.
-    - wrong: Se mantiene igual, salvo que sea de noche.
-    - right: Se estrecha hacia el centro de la vía.
-  explanation: >-
-    Es el efecto túnel: cuanto más deprisa se circula, más se limita la visión nítida al centro de la
-    vía. Mirar lejos no lo compensa, y también ocurre de día. Por eso es fácil no ver a un peatón o a un
-    vehículo que se acerca por un lado.
-
-- id: velocidad-005
-  section: La velocidad adecuada
-  text: Va a reducir considerablemente la velocidad sin que exista un peligro inminente. ¿Qué debe hacer?
-  options:
-    - right: Comprobar que no hay riesgo, avisar y frenar con suavidad.
-    - wrong: Frenar sin avisar, pues el de atrás guarda la distancia.
-    - wrong: Apartarse al arcén y frenar allí de forma progresiva.
-  explanation: >-
-    Antes de perder mucha velocidad hay que cerciorarse de que no hay riesgo, advertirlo con la luz de
-    freno o con el brazo y evitar la brusquedad. Que el de atrás deba guardar la distancia no libra de
-    avisar, y el arcén no es una zona de frenado.
-  sources: [RGC art. 53.1, RGC art. 109.2.c]
-
 - id: velocidad-006
   section: La velocidad adecuada
-  text: Se acerca a un estrechamiento de la calzada y no hay señal de limitación. ¿Está obligado a moderar la velocidad?
+  text: Se acerca a un estrechamiento de la calzada y no hay señal de limitación. ¿Está obligado a aminorar la marcha hasta una velocidad moderada?
   picture:
     name: sign-p-17
     alt: Señal triangular de borde rojo con dos franjas negras que se acercan entre sí.
@@ -65,38 +278,9 @@
     consejo ni depende de que haya una señal o venga alguien de frente.
   sources: [RGC art. 46.1.h, Señal P-17]
 
-- id: velocidad-007
-  section: Límites fuera de poblado
-  text: Fuera de poblado, entra con su motocicleta en la vía que indica esta señal. ¿Cuál es su velocidad máxima genérica?
-  picture:
-    name: sign-s-1
-    alt: Señal rectangular azul con dos calzadas blancas que pasan bajo un puente.
-  options:
-    - wrong: 90 km/h.
-    - wrong: 100 km/h.
-    - right: 120 km/h.
-  explanation: >-
-    La señal indica el principio de una autopista, donde las motocicletas tienen el mismo límite que los
-    turismos: 120 km/h. En esa vía, los 100 km/h corresponden a los autobuses, y los 90 km/h, a los
-    camiones y las furgonetas.
-  sources: [RGC art. 48.1.a, Señal S-1]
-
-- id: velocidad-008
-  section: Límites fuera de poblado
-  text: Con el permiso A1 recién obtenido y una motocicleta de 125 cm³, ¿tiene en autovía interurbana un límite inferior al de otros motoristas?
-  options:
-    - right: No, su límite genérico es de 120 km/h.
-    - wrong: Sí, durante el primer año su límite es de 80 km/h.
-    - wrong: Sí, con esa cilindrada su límite es de 100 km/h.
-  explanation: >-
-    El límite genérico depende de la clase de vehículo y de la vía. Para cualquier motocicleta es de 120
-    km/h en una autovía fuera de poblado: no baja por tener poca cilindrada, y hoy tampoco hay un límite
-    especial para los conductores noveles.
-  sources: [RGC art. 48.1.a]
-
 - id: velocidad-009
   section: Límites fuera de poblado
-  text: En una autopista fuera de poblado, una motocicleta con sidecar tiene un límite genérico de...
+  text: En una autopista fuera de poblado, una motocicleta provista de sidecar tiene un límite genérico de...
   options:
     - wrong: 70 km/h, como los cuadriciclos.
     - right: 120 km/h, como si no lo llevara.
@@ -107,40 +291,23 @@
     límite de los cuadriciclos.
   sources: [RGC art. 48.1.a, LSV anexo I.14.b, RGC art. 12.3.b]
 
-- id: velocidad-010
-  section: Límites fuera de poblado
-  text: Circula en motocicleta por esta carretera convencional, con arcén pavimentado de 1,50 metros. ¿Cuál es su límite genérico?
-  picture:
-    name: road-wide-shoulder
-    alt: Una motocicleta en una carretera con un carril para cada sentido, línea discontinua y arcenes anchos.
-  options:
-    - wrong: 100 km/h.
-    - right: 90 km/h.
-    - wrong: 80 km/h.
-  explanation: >-
-    En una carretera convencional el límite genérico de las motocicletas es de 90 km/h, sea cual sea la
-    anchura del arcén. Hasta enero de 2019 un arcén ancho permitía ir a 100 km/h, pero esa regla
-    desapareció. Los 80 km/h son para camiones y furgonetas.
-  sources: [RGC art. 48.1.a]
-  reform: true
-
 - id: velocidad-011
   section: Límites fuera de poblado
   text: ¿En qué carreteras convencionales puede llegar a estar permitido que una motocicleta circule a 100 km/h?
   options:
     - wrong: En las que tienen más de un carril para alguno de los sentidos.
-    - wrong: En ninguna, salvo durante un adelantamiento.
+    - wrong: En las que están dotadas de un arcén pavimentado de 1,50 metros.
     - right: En las de sentidos separados físicamente, si está señalizado.
   explanation: >-
     El titular de la vía puede fijar 100 km/h cuando los dos sentidos están separados físicamente, y
     debe señalizarlo. Sin señal siguen rigiendo los 90 km/h. Tener más carriles ya no eleva el límite, y
-    adelantar tampoco.
+    un arcén ancho tampoco.
   sources: [RGC art. 48.1.a, RGC art. 47]
   reform: true
 
 - id: velocidad-012
   section: Límites fuera de poblado
-  text: Fuera de poblado, en un camino de tierra sin señales de velocidad, una motocicleta no debe superar los...
+  text: Fuera de poblado, en una vía sin pavimentar y sin señales de velocidad, una motocicleta no debe rebasar los...
   options:
     - right: 30 km/h.
     - wrong: 45 km/h.
@@ -156,13 +323,14 @@
   section: Límites fuera de poblado
   text: Cuando una motocicleta arrastra un remolque fuera de poblado, su velocidad máxima genérica...
   options:
-    - wrong: se mantiene, si el remolque es ligero.
+    - wrong: disminuye en 10 km/h.
     - wrong: se reduce en un 25 %.
     - right: se reduce en un 10 %.
   explanation: >-
-    Con remolque, la motocicleta debe rebajar un 10 % la velocidad genérica que le corresponde en cada vía.
-    La rebaja se aplica por poco que pese el remolque, porque el conjunto frena peor y es menos estable.
-  sources: [RGC art. 12.3.b]
+    Con remolque, la motocicleta rebaja un 10 % su velocidad genérica: 108 km/h en autopista y autovía y
+    81 en carretera convencional. Es un porcentaje; los 10 km/h menos son para el transporte escolar y el
+    de mercancías peligrosas.
+  sources: [RGC art. 12.3.b, RGC art. 48.1.b]
 
 - id: velocidad-014
   section: Límites fuera de poblado
@@ -170,7 +338,7 @@
   options:
     - wrong: No, su velocidad máxima es de 70 km/h.
     - right: Sí, tiene los límites de las motos de dos ruedas.
-    - wrong: No, su velocidad máxima es de 80 km/h.
+    - wrong: Sí, y a 100 km/h cuando el arcén es ancho.
   explanation: >-
     Desde 2019, los vehículos de tres ruedas asimilados a las motocicletas comparten sus límites: 90
     km/h en carretera convencional y 120 km/h en autopista y autovía. El tope de 70 km/h queda para los
@@ -193,57 +361,6 @@
     falta de otra señal vuelve a aplicarse el límite genérico, que para una motocicleta en carretera
     convencional es de 90 km/h y no de 100.
   sources: [Señal R-501, RGC art. 47, RGC art. 48.1.a]
-
-- id: velocidad-016
-  section: Límites en poblado
-  text: En esta calle la calzada y la acera están al mismo nivel, en una plataforma única. ¿Cuál es el límite genérico de velocidad?
-  picture:
-    name: road-street-single-platform
-    alt: Una motocicleta y tres peatones en una calle enlosada de fachada a fachada, sin bordillos.
-  options:
-    - wrong: 10 km/h.
-    - wrong: 30 km/h.
-    - right: 20 km/h.
-  explanation: >-
-    Donde la calzada y la acera forman una plataforma única, los peatones quedan muy cerca y sin
-    bordillo que los proteja, y el límite genérico es de 20 km/h. Los 30 km/h corresponden a las calles
-    con la acera a distinto nivel y un carril por sentido.
-  sources: [RGC art. 50.1.a, RGC art. 50.1.b]
-  reform: true
-
-- id: velocidad-017
-  section: Límites en poblado
-  text: Circula por esta vía urbana, con aceras elevadas y sin señales de velocidad. ¿A qué velocidad máxima puede ir?
-  picture:
-    name: road-street-one-lane
-    alt: Una motocicleta en una calle con aceras y dos carriles, cuyas flechas apuntan en sentidos opuestos.
-  options:
-    - right: A 30 km/h.
-    - wrong: A 50 km/h.
-    - wrong: A 20 km/h.
-  explanation: >-
-    La calle tiene dos carriles en total, pero solo uno para cada sentido, así que el límite es de 30
-    km/h. Desde mayo de 2021, los 50 km/h genéricos exigen al menos dos carriles por sentido. Los 20
-    km/h son para las calles de plataforma única.
-  sources: [RGC art. 50.1]
-  reform: true
-
-- id: velocidad-018
-  section: Límites en poblado
-  text: En una vía urbana como la de la imagen, sin señales de velocidad, su motocicleta puede circular como máximo a...
-  picture:
-    name: road-street-two-lanes
-    alt: Una motocicleta en una calle de cuatro carriles, dos en cada sentido, con una doble línea continua en el centro.
-  options:
-    - wrong: 30 km/h por cualquiera de los carriles.
-    - right: 50 km/h por cualquiera de los carriles.
-    - wrong: 30 km/h por el carril derecho y 50 km/h por el izquierdo.
-  explanation: >-
-    Con dos o más carriles de uso general por sentido, el límite genérico urbano es de 50 km/h en todos
-    ellos. La bajada a 30 km/h afecta a las calles de un carril por sentido; aquí haría falta
-    señalizarla para imponerla en un carril o en toda la vía.
-  sources: [RGC art. 50.1.c, RGC art. 50.2]
-  reform: true
 
 - id: velocidad-019
   section: Límites en poblado
@@ -276,72 +393,6 @@
   sources: [RGC art. 50.3, RGC art. 50.1.b]
   reform: true
 
-- id: velocidad-021
-  section: Límites en poblado
-  text: En una travesía con un carril para cada sentido y sin señales de velocidad, el límite es de...
-  options:
-    - right: 50 km/h, igual que si tuviera dos carriles para cada sentido.
-    - wrong: 30 km/h, como en las calles de un carril por sentido.
-    - wrong: 90 km/h, como en el resto de la carretera.
-  explanation: >-
-    Una travesía es el tramo de carretera que atraviesa un poblado y tiene un límite genérico propio de
-    50 km/h, que puede rebajarse con señales. La regla de los 30 km/h por tener un solo carril por
-    sentido es de las vías urbanas, no de las travesías.
-  sources: [RGC art. 50.5, LSV anexo I.71]
-
-- id: velocidad-022
-  section: Límites en poblado
-  text: Una autovía discurre por dentro de un poblado. Si ninguna señal indica otra cosa, ¿cuál es la velocidad máxima de su motocicleta?
-  options:
-    - wrong: 50 km/h.
-    - right: 80 km/h.
-    - wrong: 120 km/h.
-  explanation: >-
-    Las autopistas y autovías tienen un límite genérico de 80 km/h mientras transcurren dentro de
-    poblado. Puede ampliarse con señales, sin pasar de los 120 km/h que rigen fuera. Los 50 km/h son
-    para travesías y calles de varios carriles por sentido.
-  sources: [RGC art. 50.6]
-
-- id: velocidad-024
-  section: Otros vehículos y adelantamientos
-  text: En una carretera convencional, ¿puede una motocicleta rebasar en 20 km/h el límite genérico para adelantar?
-  options:
-    - wrong: Sí, si el otro vehículo circula por debajo del límite.
-    - wrong: Sí, pero solo durante el tiempo que dure la maniobra.
-    - right: No, el límite tampoco puede superarse mientras se adelanta.
-  explanation: >-
-    El margen de 20 km/h que tenían turismos y motocicletas en las carreteras convencionales se suprimió
-    en marzo de 2022. Hoy el límite rige también durante el adelantamiento; si no basta para completarlo
-    con seguridad, no se adelanta.
-  sources: [LSV art. 21.1, RGC art. 48.1.a]
-  reform: true
-
-- id: velocidad-025
-  section: Otros vehículos y adelantamientos
-  text: En una autopista, el turismo que le precede circula a 120 km/h. ¿Le está permitido adelantarlo con su motocicleta?
-  options:
-    - right: No, porque tendría que superar la velocidad máxima.
-    - wrong: Sí, si no pasa de 140 km/h durante la maniobra.
-    - wrong: Sí, si el carril izquierdo está libre y lo señaliza con antelación.
-  explanation: >-
-    Para adelantar hay que ir más deprisa que el otro vehículo, y ese turismo ya circula al máximo
-    permitido a una motocicleta. Ni señalizar ni tener el carril libre autoriza a pasar de 120 km/h: no
-    existe ningún margen para adelantar.
-  sources: [RGC art. 48.1.a, LSV art. 21.1]
-
-- id: velocidad-026
-  section: Otros vehículos y adelantamientos
-  text: En una autovía interurbana, un camión circula a 90 km/h, su velocidad máxima. ¿Puede adelantarlo con su motocicleta?
-  options:
-    - wrong: No, porque ya circula a la velocidad máxima.
-    - right: Sí, sin pasar de 120 km/h.
-    - wrong: Sí, sin pasar de 110 km/h.
-  explanation: >-
-    Cada vehículo responde de su propio límite. El camión no puede pasar de 90 km/h en autovía, pero la
-    motocicleta puede llegar a 120 km/h, así que tiene margen para adelantarlo. Su tope no se calcula
-    sumando 20 km/h a la velocidad del camión.
-  sources: [RGC art. 48.1.a]
-
 - id: velocidad-027
   section: Otros vehículos y adelantamientos
   text: Quiere adelantar en autopista a un autobús. Como norma general, ese vehículo tiene un límite genérico de...
@@ -371,10 +422,10 @@
 
 - id: velocidad-029
   section: Otros vehículos y adelantamientos
-  text: Tiene el permiso A2 y conduce un ciclomotor por una carretera convencional. ¿Puede circular a 60 km/h?
+  text: Tiene el permiso de la clase A2 y conduce un ciclomotor por una carretera convencional. ¿Puede circular a 60 km/h?
   options:
     - wrong: Sí, porque su permiso le autoriza a conducir motocicletas.
-    - wrong: Sí, salvo que circule por el arcén.
+    - wrong: No, su velocidad máxima en carretera es de 50 km/h.
     - right: No, un ciclomotor nunca debe superar los 45 km/h.
   explanation: >-
     El límite de 45 km/h va unido al vehículo y no al permiso de quien lo conduce. Un ciclomotor no
@@ -382,55 +433,13 @@
     admita 90 km/h para las motocicletas.
   sources: [RGC art. 48.1.e]
 
-- id: velocidad-030
-  section: Otros vehículos y adelantamientos
-  text: Un cuadriciclo que no es ligero circula por una carretera convencional. Su velocidad máxima es de...
-  options:
-    - right: 70 km/h.
-    - wrong: 45 km/h.
-    - wrong: 90 km/h.
-  explanation: >-
-    Los cuadriciclos, igual que los vehículos de tres ruedas no asimilados a motocicletas, no pueden
-    pasar de 70 km/h en ninguna vía por la que tengan permitido circular. Los 45 km/h son para los
-    cuadriciclos ligeros, y los 90 km/h, para las motocicletas.
-  sources: [RGC art. 48.1.h, RGC art. 48.1.e]
-
-- id: velocidad-031
-  section: Velocidad mínima
-  text: En la vía que anuncia esta señal, ¿cuál es, como norma general, la velocidad mínima de una motocicleta?
-  picture:
-    name: sign-s-1a
-    alt: Señal rectangular azul con la palabra «Autovía» sobre dos calzadas de dos carriles.
-  options:
-    - wrong: 45 km/h.
-    - wrong: 80 km/h.
-    - right: 60 km/h.
-  explanation: >-
-    La señal anuncia una autovía. En ella, igual que en una autopista, los vehículos a motor no deben
-    circular a menos de 60 km/h sin causa justificada, sea cual sea su cilindrada. Los 45 km/h son la
-    mínima de una motocicleta en carretera convencional.
-  sources: [RGC art. 49.1, Señal S-1a]
-
-- id: velocidad-032
-  section: Velocidad mínima
-  text: En una carretera convencional, una motocicleta va a velocidad anormalmente reducida si, sin motivo, circula a menos de...
-  options:
-    - wrong: 50 km/h.
-    - right: 45 km/h.
-    - wrong: 60 km/h.
-  explanation: >-
-    Fuera de autopistas y autovías, la velocidad mínima es la mitad de la genérica de cada vehículo.
-    Como la motocicleta tiene 90 km/h en carretera convencional, su mínima es de 45 km/h. Los 60 km/h
-    son la mínima de autopistas y autovías.
-  sources: [RGC art. 49.1, RGC art. 48.1.a]
-
 - id: velocidad-033
   section: Velocidad mínima
   text: No hay más vehículos en la autovía y quiere disfrutar del paisaje. ¿Puede circular a 50 km/h con su motocicleta?
   options:
     - right: No, aunque no entorpezca a otros vehículos.
-    - wrong: Sí, si se mantiene en el carril derecho.
-    - wrong: Sí, si enciende la señal de emergencia.
+    - wrong: Sí; la velocidad mínima obliga cuando hay tráfico.
+    - wrong: Sí, con la señal de emergencia encendida.
   explanation: >-
     Circular por una autovía a menos de 60 km/h sin causa justificada está prohibido aunque no haya
     otros vehículos. La señal de emergencia sirve para avisar cuando no se puede alcanzar la mínima; no
@@ -439,7 +448,7 @@
 
 - id: velocidad-034
   section: Velocidad mínima
-  text: En una autopista encuentra una retención y el tráfico avanza muy despacio. ¿Está permitido circular por debajo de la velocidad mínima?
+  text: En una autopista encuentra la vía saturada y el tráfico avanza muy despacio. ¿Está permitido circular por debajo de la velocidad mínima?
   options:
     - wrong: No, debe abandonarla por la primera salida.
     - right: Sí, porque ir más deprisa supondría un riesgo.
@@ -450,29 +459,13 @@
     quien va muy despacio por una emergencia, como una avería.
   sources: [RGC art. 49.2, RGC art. 38.2]
 
-- id: velocidad-035
-  section: Distancia de seguridad
-  text: Circula con su motocicleta detrás de un turismo, como en la imagen. ¿Qué separación debe dejar con él?
-  picture:
-    name: road-following-gap
-    alt: Una motocicleta sigue a un turismo por una carretera. El espacio entre ambos está marcado con un interrogante.
-  options:
-    - wrong: Al menos 50 metros, cualquiera que sea la velocidad.
-    - wrong: La necesaria para esquivarlo por un lado si frena.
-    - right: La que le permita detenerse sin chocar si frena de golpe.
-  explanation: >-
-    La distancia de seguridad es la que permite parar sin colisionar ante un frenazo, y cambia con la
-    velocidad, la adherencia y los frenos. No basta con confiar en esquivar. Los 50 metros se exigen en
-    ciertos casos a los vehículos pesados o muy largos.
-  sources: [RGC art. 54.1, RGC art. 54.2]
-
 - id: velocidad-036
   section: Distancia de seguridad
   text: En poblado, ¿es obligatorio dejar con el vehículo de delante espacio suficiente para detenerse si frena bruscamente?
   options:
     - right: Sí, siempre, igual que cuando circula fuera de poblado.
     - wrong: No, en poblado es solo una recomendación.
-    - wrong: Sí, salvo que la calle esté limitada a 30 km/h.
+    - wrong: Sí en las travesías; en las demás calles, no.
   explanation: >-
     El espacio para detenerse sin chocar es obligatorio en todas las vías y a cualquier velocidad. Lo
     que no se exige en poblado es otra cosa: el hueco adicional para que quien viene detrás pueda
@@ -487,13 +480,13 @@
     alt: Una motocicleta circula detrás de un camión por una carretera de doble sentido. Un turismo viene de frente.
   options:
     - wrong: Sí, porque un camión tarda más en detenerse.
-    - wrong: Sí, si se coloca donde su conductor pueda verle.
+    - wrong: No, porque detrás de un camión debe dejar 50 metros.
     - right: No, porque le tapa la vía y puede frenar de repente.
   explanation: >-
-    De cerca, un camión oculta lo que ocurre delante, de modo que sus frenazos y los baches llegan por
-    sorpresa. Hay que poder detenerse sin alcanzarlo, y conviene quedarse aún más atrás para ver mejor,
-    sin contar con que tardará en parar.
-  sources: [RGC art. 54.1]
+    De cerca, un camión oculta lo que ocurre delante, y sus frenazos y los baches llegan por sorpresa. Hay
+    que poder detenerse sin alcanzarlo, sin contar con que tardará en parar. Los 50 metros obligan en
+    ciertos casos a quien conduce un camión, no a la moto que lo sigue.
+  sources: [RGC art. 54.1, RGC art. 54.2]
 
 - id: velocidad-038
   section: Distancia de seguridad
@@ -523,15 +516,15 @@
 
 - id: velocidad-040
   section: Distancia de seguridad
-  text: Fuera de los túneles y con el firme seco, se aconseja mantener con el vehículo de delante un intervalo de al menos...
+  text: Fuera de los túneles y con el firme seco, la regla general aconseja mantener con el vehículo de delante un intervalo de al menos...
   options:
     - wrong: 0,75 segundos, el tiempo de reacción.
     - right: 2 segundos, a cualquier velocidad.
     - wrong: 1 segundo, porque la moto pesa poco.
   explanation: >-
     Se elige un punto fijo y se cuenta desde que pasa el otro vehículo: deben transcurrir al menos dos
-    segundos. La regla vale a cualquier velocidad, porque los metros crecen con ella. Un segundo o menos
-    se consume casi entero en reaccionar.
+    segundos, y en carretera es mejor dejar tres. La regla vale a cualquier velocidad, porque los metros
+    crecen con ella. Un segundo o menos se consume casi entero en reaccionar.
 
 - id: velocidad-041
   section: Distancia de seguridad
@@ -546,71 +539,16 @@
     reacción depende del conductor, no del firme.
   sources: [RGC art. 54.1]
 
-- id: velocidad-042
-  section: Distancia en túneles
-  text: Circula con su motocicleta por este túnel y no pretende adelantar. ¿Qué separación mínima debe guardar con el vehículo de delante?
-  picture:
-    name: road-tunnel
-    alt: Una motocicleta sigue a un turismo dentro de un túnel. El espacio entre ambos está marcado con un interrogante.
+- id: velocidad-101
+  section: Límites fuera de poblado
+  text: Una carretera convencional tiene dos carriles para cada sentido, separados por una doble línea continua. ¿Qué velocidad no debe sobrepasar su motocicleta?
   options:
-    - right: 100 metros o 4 segundos.
-    - wrong: 150 metros o 6 segundos.
-    - wrong: 50 metros o 2 segundos.
+    - wrong: 100 km/h, por cualquiera de los carriles.
+    - right: 90 km/h, por cualquiera de los carriles.
+    - wrong: 90 km/h por el derecho y 100 km/h por el izquierdo.
   explanation: >-
-    En túneles y pasos inferiores, quien no va a adelantar debe mantener al menos 100 metros o un
-    intervalo de cuatro segundos. Los 150 metros o seis segundos se exigen a los vehículos de más de
-    3.500 kg de masa máxima autorizada.
-  sources: [RGC art. 95.6]
-
-- id: velocidad-043
-  section: Sanciones
-  text: ¿Está permitido llevar en la motocicleta un detector de radares, si va apagado?
-  options:
-    - wrong: Sí, lo que se prohíbe es utilizarlo.
-    - right: No, está prohibido incluso llevarlo.
-    - wrong: Sí, mientras no interfiera en el radar.
-  explanation: >-
-    Desde marzo de 2022 basta con llevar un detector en el vehículo para cometer la infracción, que resta 3
-    puntos, aunque no se use ni interfiera en el radar. Sí se permiten los avisadores, que solo informan de
-    dónde están los radares.
-  sources: [RGC art. 18.3, LSV art. 13.6, LSV anexo II.21]
+    El límite en carretera convencional es de 90 km/h, tenga los carriles que tenga. Hasta 2019 un segundo
+    carril lo subía a 100. Hoy para eso hacen falta una señal y una separación física entre los sentidos,
+    y una línea pintada no lo es.
+  sources: [RGC art. 48.1.a]
   reform: true
-
-- id: velocidad-044
-  section: Sanciones
-  text: No mantener la distancia de seguridad con el vehículo que le precede, ¿supone la pérdida de puntos?
-  options:
-    - wrong: No, se sanciona solo con una multa.
-    - wrong: Sí, de 2 puntos.
-    - right: Sí, de 4 puntos.
-  explanation: >-
-    Circular demasiado cerca del vehículo de delante es una infracción grave que, además de la multa de
-    200 euros, resta 4 puntos. No hace falta que llegue a producirse un alcance: basta con no guardar la
-    distancia.
-  sources: [LSV anexo II.14, RGC art. 54.4, LSV art. 80.1]
-
-- id: velocidad-045
-  section: Sanciones
-  text: En una vía urbana, el exceso de velocidad empieza a ser delito por sí solo al superar el límite en más de...
-  options:
-    - right: 60 km/h.
-    - wrong: 80 km/h.
-    - wrong: 40 km/h.
-  explanation: >-
-    Es delito superar la velocidad permitida en más de 60 km/h en vía urbana, aunque no haya accidente:
-    por ejemplo, ir a 95 km/h por una calle limitada a 30. El umbral de más de 80 km/h de exceso es el
-    de las vías interurbanas.
-  sources: [CP art. 379.1]
-
-- id: velocidad-046
-  section: Sanciones
-  text: Un motorista circula a 180 km/h por una carretera convencional limitada a 90 km/h, sin causar ningún accidente. ¿Comete un delito?
-  options:
-    - wrong: No, es una infracción muy grave, pues no ha habido daños.
-    - right: Sí, porque rebasa el límite en más de 80 km/h.
-    - wrong: No, para ello tendría que superar los 200 km/h.
-  explanation: >-
-    En vía interurbana es delito exceder el límite en más de 80 km/h, y aquí el exceso es de 90. No se
-    necesita que haya daños. Los 200 km/h son el umbral donde el límite es de 120. La condena incluye
-    siempre la privación del derecho a conducir.
-  sources: [CP art. 379.1]
