@@ -158,6 +158,19 @@ test.describe('when storage fails', () => {
       await expectNothingLost(app, 301);
     });
 
+  test('a hanging write is reported within seconds, and lands once storage answers', async ({ app, page }) => {
+    const setFaults = await openWithFaults(app, {});
+    await app.startPractice('start-endless');
+    await setFaults({ write: 'hangs' });
+    await app.choose();
+    await page.clock.runFor(3500);
+    await expect(warning(app)).toContainText(/No se han podido guardar los últimos cambios\..*no cierres la app/);
+
+    await setFaults({});
+    await page.clock.fastForward(20_000);
+    await expectNothingLost(app, 301);
+  });
+
   test('a database that will not open is not swapped for an empty localStorage', async ({ app, page }) => {
     const setFaults = await openWithFaults(app, { open: 'fails' });
     await practise(app, [true, false]);

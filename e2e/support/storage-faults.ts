@@ -2,12 +2,19 @@
 
 function installFaults() {
   const faults = () => JSON.parse(sessionStorage.getItem('faults') ?? '{}');
+  /** The request never reports, and its transaction, if it has one, stays open until it is aborted. */
+  const hang = (request) => {
+    request.addEventListener('success', (event) => event.stopImmediatePropagation());
+    const keepOpen = () => (request.source.count().onsuccess = keepOpen);
+    if (request.source) keepOpen();
+    return request;
+  };
   const intercept = (owner, method, kind, errorName) => {
     const real = owner.prototype[method];
     owner.prototype[method] = function (...args) {
       const fault = faults()[kind];
       if (!fault) return real.apply(this, args);
-      if (fault === 'hangs') return {};
+      if (fault === 'hangs') return hang(real.apply(this, args));
       if (fault === 'fails once') sessionStorage.setItem('faults', JSON.stringify({ ...faults(), [kind]: null }));
       throw new DOMException('A fault set by the test', errorName);
     };

@@ -3,7 +3,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 import { aBank, anAnswer } from '../../../testing/builders';
 import { aStudiedProfile, storedValuesOf } from '../../../testing/history';
 import { Device } from '../../../testing/device';
-import { failingDatabase, failingWrites, openTab, recordsOf, recordsOn } from '../../../testing/tab';
+import { failingDatabase, failingWrites, openTab, recordsOn } from '../../../testing/tab';
 import { scheduleAll } from '../../models/card-state';
 import { choose, createAttempt } from '../../models/exam';
 import { gradeExam, resetProgress, startExam, updateExam } from '../../models/profile/profile';

@@ -33,6 +33,7 @@ export const refusal = (cause: string): Outcome => ({ text: `${cause} No se ha c
   styles: `
     :host {
       display: block;
+      overflow-wrap: anywhere;
     }
     .done {
       border-color: var(--right);

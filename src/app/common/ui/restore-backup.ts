@@ -71,7 +71,8 @@ export class RestoreBackup {
   private async restore(file: File): Promise<Outcome | null> {
     const reading = await readBackup(file).catch(() => null);
     if (!reading) return refusal('No se ha podido abrir el archivo.');
-    if ('fault' in reading) return refusal(FAULTS[reading.fault]);
+    if ('fault' in reading)
+      return refusal(`${FAULTS[reading.fault]}${reading.at ? ` El primer error está en «${reading.at}».` : ''}`);
     const question = {
       header: '¿Restaurar esta copia?',
       message: this.describe(reading.backup),

@@ -7,12 +7,17 @@ import { upgrade } from './upgrades';
 const APP = 'teorica-moto';
 export const MAX_BACKUP_MB = 100;
 
-const Envelope = v.looseObject({ app: v.literal(APP), format: Count });
+const Envelope = v.looseObject({ app: v.literal(APP) });
 const Backup = v.object({ exportedAt: Instant, ...Records.entries });
 export type Backup = v.InferOutput<typeof Backup>;
 
 export type BackupFault = 'empty' | 'too-large' | 'cut' | 'foreign' | 'newer' | 'damaged';
-export type BackupReading = { readonly backup: Backup } | { readonly fault: BackupFault };
+export interface BackupRefusal {
+  readonly fault: BackupFault;
+  /** In a damaged file, the path of the first invalid value, such as `answers.12.correct`. */
+  readonly at?: string;
+}
+export type BackupReading = { readonly backup: Backup } | BackupRefusal;
 
 export const backupFileName = (now: Date): string => `${APP}-${localDay(now)}.json`;
 
@@ -29,9 +34,11 @@ function parseBackup(text: string): BackupReading {
     return { fault: text.slice(0, 200).includes(`"${APP}"`) ? 'cut' : 'foreign' };
   }
   if (!v.is(Envelope, json)) return { fault: 'foreign' };
-  if (json.format > FORMAT_VERSION) return { fault: 'newer' };
-  const { success, output } = v.safeParse(Backup, upgrade(json, json.format), { abortEarly: true });
-  return success ? { backup: output } : { fault: 'damaged' };
+  const { format } = json;
+  if (!v.is(Count, format)) return { fault: 'damaged', at: 'format' };
+  if (format > FORMAT_VERSION) return { fault: 'newer' };
+  const { success, output, issues } = v.safeParse(Backup, upgrade(json, format), { abortEarly: true });
+  return success ? { backup: output } : { fault: 'damaged', at: v.getDotPath(issues[0]) ?? undefined };
 }
 
 /** `Blob.text()` decodes UTF-8 and drops a byte order mark. */
