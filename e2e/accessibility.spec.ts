@@ -157,7 +157,10 @@ async function englishNames(page) {
 const overflowing = (page) =>
   page.evaluate(() =>
     [...document.querySelectorAll('html, body *')]
-      .filter((element) => element.checkVisibility() && !element.closest('.table, .frame, .unseen, svg, app-meter'))
+      .filter(
+        (element) =>
+          element.checkVisibility() && !element.closest('.table, .frame, .screen-reader-only, svg, app-meter'),
+      )
       .filter((element) => {
         const { left, right } = element.getBoundingClientRect();
         const clips = element.matches('html, main, dialog, header, .board, .button, .alert-wrapper, .alert-button');
@@ -282,7 +285,7 @@ test.describe('by keyboard alone', () => {
     await press(page, app.id('start-exam'));
     await app.expectScreen('Simulacro');
     await expectFocusOnShow(page);
-    await press(page, app.id('option').nth((await app.question()).correctIndex));
+    await press(page, app.option((await app.question()).correctIndex));
     for (const button of ['Siguiente', 'Pregunta anterior']) {
       await press(page, app.control(button));
       await expect(app.id('question-text')).toBeFocused();

@@ -27,7 +27,7 @@ test('an answer gets its verdict and explanation at once, and cannot be changed'
   await expect(app.id('option')).toHaveCount(3);
   await expect(app.id('explanation').or(app.id('next'))).toHaveCount(0);
   const question = await app.choose(false);
-  const rightOption = app.id('option').nth(question.correctIndex);
+  const rightOption = app.option(question.correctIndex);
   await expect(app.id('verdict')).toContainText('Incorrecto');
   await expect(rightOption).toContainText('Respuesta correcta');
   await expect(app.text('Tu respuesta: incorrecta')).toBeVisible();
@@ -179,7 +179,7 @@ test.describe('with a picture missing', () => {
     await page.route(`**/${pictured.imageAsset}`, (route) => route.fulfill({ status: 404 }));
     await app.openWith(missed(pictured), '/practice/mistakes');
     await expect(app.text('Imagen no disponible')).toBeVisible();
-    await app.tap(app.id('option').nth(pictured.correctIndex));
+    await app.tap(app.option(pictured.correctIndex));
     await expect(app.id('verdict')).toHaveText('Correcto');
   });
 });

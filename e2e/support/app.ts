@@ -173,20 +173,19 @@ export class App {
 
   /** The bank's record of the question on show. */
   async question() {
-    const text = (await this.id('question-text').textContent()).trim();
-    const shown = await this.id('option').allTextContents();
-    const alike = allQuestions.questions.filter(
-      (q) => q.text === text && q.options.every((option, index) => shown[index].includes(option)),
-    );
-    if (alike.length < 2) return alike[0];
-    const card = await this.page.locator('app-question-card').filter({ visible: true }).innerHTML();
-    return alike.find((q) => card.includes(q.imageAsset)) ?? alike[0];
+    const card = this.page.locator('app-question-card').filter({ visible: true });
+    return allQuestions.byId.get(await card.getAttribute('data-question'));
+  }
+
+  /** The option on show that has this index in the bank, wherever it was shuffled to. */
+  option(index) {
+    return this.id('option').and(this.page.locator(`[data-option="${index}"]`));
   }
 
   /** Picks the right option, or a wrong one, in practice or in an exam. Returns the question. */
   async choose(right = true) {
     const question = await this.question();
-    const option = this.id('option').nth((question.correctIndex + Number(!right)) % 3);
+    const option = this.option((question.correctIndex + Number(!right)) % 3);
     await this.tap(option);
     await expect(option).toHaveAttribute('aria-pressed', 'true');
     return question;
@@ -218,7 +217,7 @@ export class App {
   async answerQuickly(results) {
     await expect(this.id('option')).toHaveCount(3);
     const run = async ([json, results]) => {
-      const questions = JSON.parse(json);
+      const keys = JSON.parse(json);
       const shown = (id) =>
         [...document.querySelectorAll(`[data-testid=${id}]`)].filter((element) => element.checkVisibility());
       const place = () => location.hash + shown('position')[0]?.textContent.split('/')[0];
@@ -228,25 +227,20 @@ export class App {
       const [route, ids] = [location.hash, []];
       for (const right of results) {
         if (location.hash !== route) break;
-        const [[stem], options] = [shown('question-text'), shown('option')];
-        const picture = stem.parentElement.querySelector('img')?.src ?? '';
-        const question = questions.find(
-          (q) =>
-            q.text === stem.textContent.trim() &&
-            picture.endsWith(q.imageAsset ?? '') &&
-            q.options.every((option, index) => options[index].textContent.includes(option)),
-        );
-        const option = options[(question.correctIndex + Number(!right)) % 3];
+        const card = shown('question-text')[0].closest('app-question-card');
+        const id = card.dataset.question;
+        const option = card.querySelector(`[data-option="${(keys[id] + Number(!right)) % 3}"]`);
         option.click();
         await until(() => option.ariaPressed === 'true');
-        ids.push(question.id);
+        ids.push(id);
         const [before, [next]] = [place(), shown('next')];
         next?.click();
         await until(() => !next || place() !== before);
       }
       return ids;
     };
-    const ids = await this.page.evaluate(run, [JSON.stringify(allQuestions.questions), results]);
+    const keys = Object.fromEntries(allQuestions.questions.map(({ id, correctIndex }) => [id, correctIndex]));
+    const ids = await this.page.evaluate(run, [JSON.stringify(keys), results]);
     return ids.map((id) => allQuestions.byId.get(id));
   }
 

@@ -57,16 +57,10 @@ class Learner {
   }
 
   async choose(right) {
-    const text = await this.sees(id('question-text'));
-    const shown = await this.texts(id('option'));
-    const picture = await this.run(`${VISIBLE} return visible.at(-1)?.src ?? '';`, 'app-question-card img');
-    const { correctIndex } = bank.questions.find(
-      (q) =>
-        q.text === text &&
-        picture.endsWith(q.imageAsset ?? '') &&
-        q.options.every((option, index) => shown[index].includes(option)),
-    );
-    await this.tap(`${id('option')}:nth-child(${((correctIndex + Number(!right)) % 3) + 1})`);
+    await this.sees(id('question-text'));
+    const questionId = await this.run(`${VISIBLE} return visible.at(-1).dataset.question;`, 'app-question-card');
+    const { correctIndex } = bank.byId.get(questionId);
+    await this.tap(`[data-option="${(correctIndex + Number(!right)) % 3}"]`);
     await this.sees(`${id('option')}[aria-pressed=true]`);
   }
 

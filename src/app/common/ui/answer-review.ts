@@ -9,7 +9,7 @@ import { QuestionCard } from './question-card';
   imports: [Explanation, QuestionCard],
   template: `
     <ng-content />
-    <app-question-card [question]="question()" [chosen]="chosen()" [revealed]="true" />
+    <app-question-card [question]="question()" [seed]="seed()" [chosen]="chosen()" [revealed]="true" />
     <app-explanation [question]="question()" />
   `,
   host: { class: 'stack', 'data-testid': 'review' },
@@ -25,5 +25,7 @@ import { QuestionCard } from './question-card';
 })
 export class AnswerReview {
   readonly question = input.required<Question>();
+  /** The seed that it was asked with, so that the options are where they were. */
+  readonly seed = input.required<string>();
   readonly chosen = input.required<OptionIndex | null>();
 }

@@ -1,12 +1,12 @@
 :host {
   /* On a short screen the picture gives way, so that the options stay in view. */
-  --picture-width: min(480px, 42vh);
+  --picture-width: min(480px, 38vh);
   display: flex;
   flex-direction: column;
   gap: 10px;
 }
 
-/* It takes the height that the screen has to spare, which puts the options under the thumb. */
+/* It takes any height that the screen gives the card, which brings the options towards the thumb. */
 .stem {
   display: flex;
   flex: 1 0 auto;
@@ -19,6 +19,7 @@
 
 h2 {
   font: 600 1.25rem/1.3 var(--ion-font-family);
+  scroll-margin-top: 12px;
   text-transform: none;
 }
 
@@ -31,6 +32,7 @@ h2 {
 button {
   display: flex;
   min-height: 56px;
+  scroll-margin-block: 4px;
   border: 2px solid var(--line);
   background: var(--panel);
 }
@@ -63,31 +65,31 @@ button[aria-disabled='false']:active {
 }
 
 button[aria-pressed='true'] {
-  --mark: var(--ink);
+  --highlight: var(--ink);
 }
 
 button.right {
-  --mark: var(--right);
+  --highlight: var(--right);
   background: var(--right-ground);
 }
 
 button.wrong {
-  --mark: var(--wrong);
+  --highlight: var(--wrong);
   background: var(--wrong-ground);
 }
 
 button:is([aria-pressed='true'], .right) {
-  border-color: var(--mark);
+  border-color: var(--highlight);
 }
 
 button:is([aria-pressed='true'], .right) .letter {
-  background: var(--mark);
+  background: var(--highlight);
   color: var(--panel);
 }
 
 small {
   display: block;
-  color: var(--mark);
+  color: var(--highlight);
   font-size: 0.8125rem;
   font-weight: 700;
 }

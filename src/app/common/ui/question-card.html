@@ -5,27 +5,28 @@
     <app-content-image [asset]="asset" [alt]="question().imageAlt ?? ''" />
   }
 </div>
-<ng-content />
 <div class="options" role="group" aria-label="Respuestas">
-  @for (option of options(); track option.index) {
+  @for (option of options(); track option.letter) {
     <button
+      #button
       data-testid="option"
-      [class]="option.mark?.kind"
+      [attr.data-option]="option.index"
+      [class]="option.feedback?.kind"
       [attr.aria-pressed]="option.isChosen"
       [attr.aria-disabled]="revealed()"
       (click)="revealed() || choose.emit(option.index)"
     >
       <span class="letter display">
-        @if (option.mark) {
-          <app-icon [path]="option.mark.icon" />
+        @if (option.feedback) {
+          <app-icon [path]="option.feedback.icon" />
         } @else {
           {{ option.letter }}
         }
       </span>
       <span class="wording">
         {{ option.text }}
-        @if (option.mark) {
-          <small>{{ option.mark.words }}</small>
+        @if (option.feedback) {
+          <small>{{ option.feedback.words }}</small>
         }
       </span>
     </button>

@@ -3,6 +3,8 @@ import { mdiFlag } from '@mdi/js';
 import { Icon } from '../../common/ui/icon';
 import { counted, optionLetter } from '../../common/ui/words';
 import { blankCount, type ExamAttempt } from '../../models/exam';
+import { optionOrder } from '../../models/option-order';
+import type { Question } from '../../models/question';
 
 /** Every question of a running exam, with its choice and its doubt flag, to jump to. */
 @Component({
@@ -73,6 +75,7 @@ import { blankCount, type ExamAttempt } from '../../models/exam';
 })
 export class ExamGrid {
   readonly attempt = input.required<ExamAttempt>();
+  readonly questions = input.required<readonly (Question | undefined)[]>();
   readonly position = input.required<number>();
   readonly jump = output<number>();
 
@@ -81,7 +84,9 @@ export class ExamGrid {
   protected readonly blanks = computed(() => blankCount(this.attempt()));
   protected readonly cells = computed(() =>
     this.attempt().choices.map((choice, position) => {
-      const letter = choice === null ? null : optionLetter(choice);
+      const question = this.questions()[position];
+      const letter =
+        question && choice !== null ? optionLetter(optionOrder(question, this.attempt().id).indexOf(choice)) : null;
       const isDoubtful = this.attempt().doubts.includes(position);
       const state = letter ? `respuesta ${letter}` : 'sin responder';
       return { letter, isDoubtful, label: `Pregunta ${position + 1}, ${state}${isDoubtful ? ', dudosa' : ''}` };

@@ -34,6 +34,7 @@
   @if (question) {
     <app-question-card
       [question]="question"
+      [seed]="id"
       [chosen]="current?.choices?.[position()] ?? null"
       (choose)="exams.choose(position(), $event)"
     />
@@ -63,6 +64,11 @@
 
 <app-sheet #grid heading="Preguntas">
   @if (current && grid.isOpen()) {
-    <app-exam-grid [attempt]="current" [position]="position()" (jump)="position.set($event); grid.close()" />
+    <app-exam-grid
+      [attempt]="current"
+      [questions]="questions"
+      [position]="position()"
+      (jump)="position.set($event); grid.close()"
+    />
   }
 </app-sheet>

@@ -30,7 +30,7 @@ export default class ExamPage {
   protected readonly exams = inject(ExamRunner);
 
   private readonly bank = inject(QuestionBank).questions(this.exams.attempt()?.test ?? 'specific');
-  private readonly id = this.exams.attempt()?.id;
+  protected readonly id = this.exams.attempt()?.id ?? '';
   /** It stays on show after grading, until the result has slid in. */
   protected readonly attempt = computed(() => this.store.profile().examAttempts.findLast(({ id }) => id === this.id));
   protected readonly questions = this.attempt()?.questionIds.map((id) => this.bank.byId.get(id)) ?? [];

@@ -42,7 +42,7 @@
 
     @for (item of items().slice(0, rendered()); track item.number) {
       @if (item.question) {
-        <app-answer-review [question]="item.question" [chosen]="item.chosen">
+        <app-answer-review [question]="item.question" [seed]="attempt.id" [chosen]="item.chosen">
           <p class="spread small">
             <span class="mark" [class]="item.scored ? 'right' : 'wrong'">
               <app-icon [path]="item.scored ? icons.right : icons.wrong" />

@@ -13,8 +13,13 @@ app-meter {
   font-weight: 600;
 }
 
+/* Low enough for the thumb, with room left for the explanation, so that nothing moves when it appears. */
 app-question-card {
-  flex-grow: 1;
+  min-height: 58%;
+}
+
+app-explanation {
+  margin-top: -6px;
 }
 
 footer {

@@ -13,14 +13,14 @@
     <p class="muted topic">{{ content.topic(question.topicId)?.title }}</p>
     <app-question-card
       [question]="question"
+      [seed]="session.seed()"
       [chosen]="session.chosen()"
       [revealed]="isAnswered()"
       (choose)="session.answer($event)"
-    >
-      @if (isAnswered()) {
-        <app-explanation [question]="question" />
-      }
-    </app-question-card>
+    />
+    @if (isAnswered()) {
+      <app-explanation [question]="question" />
+    }
   } @else {
     <app-empty-state [icon]="icons.done" [heading]="session.kind.nothing.heading">
       <p>{{ session.kind.nothing.text }}</p>
@@ -37,7 +37,9 @@
             {{ isRight() ? 'Correcto' : 'Incorrecto' }}
           </span>
           @if (!isRight()) {
-            <span class="screen-reader-only">La respuesta correcta es: {{ question.options[question.correctIndex] }}</span>
+            <span class="screen-reader-only"
+              >La respuesta correcta es: {{ question.options[question.correctIndex] }}</span
+            >
           }
         }
       </p>

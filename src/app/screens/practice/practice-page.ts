@@ -45,8 +45,9 @@ export class PracticePage {
     afterRenderEffect(() => {
       const explanation = this.explanation()?.nativeElement as HTMLElement | undefined;
       if (explanation) {
-        // The page usually ends first, which leaves the options where they were.
-        explanation.scrollIntoView({ block: 'start' });
+        // As much of the explanation as leaves the question and its answer in view.
+        explanation.scrollIntoView({ block: 'nearest' });
+        this.card()?.showAnswer();
       } else {
         this.page().scrollToTop();
         this.card()?.announce();

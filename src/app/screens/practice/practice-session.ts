@@ -21,7 +21,7 @@ export interface Summary {
   readonly correct: number;
   readonly newlyMastered: readonly Question[];
   /** The last wrong choice for each question that was missed. */
-  readonly missed: readonly { readonly question: Question; readonly chosen: OptionIndex }[];
+  readonly missed: readonly { readonly question: Question; readonly chosen: OptionIndex; readonly seed: string }[];
 }
 
 /** One sitting of practice, of the kind that the URL names. Every answer is saved as it is given. */
@@ -39,7 +39,7 @@ export class PracticeSession {
   private readonly deck = computed(() => deckOf(this.store.profile().cardStates, this.bank));
   private readonly kindName = this.route.data['kind'] as PracticeKindName;
   private readonly deckAtStart = this.deck();
-  private readonly given = signal<readonly { question: Question; chosen: OptionIndex }[]>([]);
+  private readonly given = signal<readonly { question: Question; chosen: OptionIndex; seed: string }[]>([]);
   private readonly desk = computed<Desk>(() => ({
     bank: this.bank,
     deck: this.deck(),
@@ -53,6 +53,8 @@ export class PracticeSession {
   private upcoming?: { question: Question | undefined; picture: HTMLImageElement | undefined };
 
   readonly question = signal(this.source.next(this.desk()));
+  /** New at each showing, for the order of the options. */
+  readonly seed = signal(String(this.store.random()));
   readonly chosen = signal<OptionIndex | null>(null);
   readonly answered = computed(() => this.given().length);
   /** The questions answered plus those to come, or null with no end. A miss can add one. */
@@ -63,7 +65,7 @@ export class PracticeSession {
     if (!question || this.chosen() !== null) return;
     this.chosen.set(chosen);
     this.upcoming = undefined;
-    this.given.update((given) => [...given, { question, chosen }]);
+    this.given.update((given) => [...given, { question, chosen, seed: this.seed() }]);
     this.store.answer(question, chosen, this.kind.mode);
     setTimeout(() => this.pickUpcoming(), FEEDBACK_MS);
   }
@@ -73,6 +75,7 @@ export class PracticeSession {
     const next = this.pickUpcoming();
     if (!next) return false;
     this.question.set(next);
+    this.seed.set(String(this.store.random()));
     this.chosen.set(null);
     return true;
   }

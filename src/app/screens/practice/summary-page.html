@@ -45,7 +45,7 @@
     @if (summary.missed.length) {
       <h2>{{ words.counted(summary.missed.length, 'fallo') }} para repasar</h2>
       @for (miss of summary.missed.slice(0, rendered()); track miss.question.id) {
-        <app-answer-review [question]="miss.question" [chosen]="miss.chosen" />
+        <app-answer-review [question]="miss.question" [seed]="miss.seed" [chosen]="miss.chosen" />
       }
     }
   }
