@@ -1,15 +1,27 @@
 import { marked, type MarkedToken } from 'marked';
 
+interface Picture {
+  readonly asset: string;
+  readonly alt: string;
+}
+
 export type LessonBlock =
-  | { readonly kind: 'picture'; readonly asset: string; readonly alt: string }
+  | ({ readonly kind: 'picture' } & Picture)
+  | { readonly kind: 'gallery'; readonly pictures: readonly Picture[]; readonly isSquare: boolean }
   | { readonly kind: 'prose' | 'table'; readonly html: string };
 
 /** A figure and its unit stay on one line. */
 const UNIT = /(\d) (?=(?:km|m|cm|mm|kW|kg|mg|g)\b|[%€])/g;
 
+/** Danger and regulatory signs stand in the middle of their drawings, whose empty sides can be cut off. */
+const NARROW_SIGN = /\bsign-[pr]-/;
+
 function toBlock(token: MarkedToken): LessonBlock {
-  const [first] = token.type === 'paragraph' ? (token.tokens as MarkedToken[]) : [];
-  if (first?.type === 'image') return { kind: 'picture', asset: first.href, alt: first.text };
+  const inline = token.type === 'paragraph' ? (token.tokens as MarkedToken[]) : [];
+  const pictures = inline.flatMap((part) => (part.type === 'image' ? { asset: part.href, alt: part.text } : []));
+  if (pictures.length > 1)
+    return { kind: 'gallery', pictures, isSquare: pictures.every(({ asset }) => NARROW_SIGN.test(asset)) };
+  if (pictures[0]) return { kind: 'picture', ...pictures[0] };
   return { kind: token.type === 'table' ? 'table' : 'prose', html: marked.parser([token]).replace(UNIT, '$1&nbsp;') };
 }
 

@@ -11,6 +11,16 @@ import { lessonBlocks } from './lesson-blocks';
         @case ('picture') {
           <app-content-image [asset]="block.asset" [alt]="block.alt" />
         }
+        @case ('gallery') {
+          <div class="gallery" [class.square]="block.isSquare">
+            @for (picture of block.pictures; track picture) {
+              <figure>
+                <app-content-image [asset]="picture.asset" [alt]="picture.alt" />
+                <figcaption aria-hidden="true">{{ picture.alt }}</figcaption>
+              </figure>
+            }
+          </div>
+        }
         @case ('table') {
           <div class="table" tabindex="0" role="group" aria-label="Tabla" [innerHTML]="block.html"></div>
         }

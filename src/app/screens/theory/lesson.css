@@ -29,6 +29,29 @@
   background: var(--doubt-ground);
 }
 
+/* Two pictures to a row on a small phone, or three signs, and fewer as the text grows. */
+.lesson .gallery {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(max(var(--cell, 140px), 5.5rem), 1fr));
+  gap: 10px 6px;
+  font-size: 0.8125rem;
+  line-height: 1.2;
+  text-align: center;
+}
+
+.lesson .gallery.square {
+  --cell: 96px;
+}
+
+.lesson .square .picture {
+  aspect-ratio: 1;
+  object-fit: cover;
+}
+
+.lesson figcaption {
+  margin-top: 4px;
+}
+
 /* With large text a table scrolls inside its own box, not the page. */
 .lesson .table {
   overflow-x: auto;
