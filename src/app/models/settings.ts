@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { Count, Day } from './day';
+import { LessonProgress } from './lesson-progress';
 import { TEXT_SIZES } from './text-size';
 
 export const NEW_PER_DAY = { min: 5, max: 50 } as const;
@@ -29,6 +30,10 @@ export const Settings = v.object({
   minutesPerDay: v.nullable(wholeNumberIn(MINUTES_PER_DAY)),
   /** With null, the text follows the system's font scale. */
   textSize: v.nullable(v.picklist(TEXT_SIZES)),
+  /** Whether questions and explanations are read aloud without a tap. */
+  readAloud: v.boolean(),
+  /** Of each lesson that has been started. */
+  lessons: v.array(LessonProgress),
 });
 export type Settings = Readonly<v.InferOutput<typeof Settings>>;
 
@@ -46,9 +51,14 @@ export const DEFAULT_SETTINGS: Settings = {
   bestStreak: 0,
   minutesPerDay: null,
   textSize: null,
+  readAloud: false,
+  lessons: [],
 };
 
 export const isValidExamDate = (day: Day | null, today: Day): boolean => v.is(Day, day) && day >= today;
+
+export const sameButForLessons = (a: Settings, b: Settings): boolean =>
+  (Object.keys(a) as (keyof Settings)[]).every((name) => name === 'lessons' || a[name] === b[name]);
 
 /** An invalid change is not made. */
 export function changeSettings(settings: Settings, change: Partial<Settings>): Settings {

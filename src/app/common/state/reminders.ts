@@ -3,6 +3,7 @@ import { merge } from 'rxjs';
 import { isPostExamPrompt, planReminders, type Reminder } from '../../models/reminder-plan';
 import { isSwitchedOn, type Permission, reminderStatus } from '../../models/reminder-status';
 import { rescheduling } from '../../models/rescheduling';
+import { sameButForLessons } from '../../models/settings';
 import { Clock } from '../device/clock';
 import { IS_PHONE_APP } from '../device/platform';
 import { Figures } from './figures';
@@ -39,8 +40,9 @@ export class Reminders {
 
   constructor() {
     const examsGraded = computed(() => this.store.profile().examAttempts.filter(({ marks }) => marks).length);
+    const settings = computed(this.store.settings, { equal: sameButForLessons });
     effect(() => {
-      this.store.settings();
+      settings();
       this.store.isComplete();
       examsGraded();
       untracked(() => this.refresh());

@@ -1,5 +1,6 @@
 import { Answer } from '../answer';
 import { ExamAttempt, isRunning } from '../exam';
+import { withProgress } from '../lesson-progress';
 import { Settings } from '../settings';
 import { type Profile, recordAnswers } from './profile';
 import { type Fields, FORMAT_VERSION, hasFields } from './records';
@@ -40,10 +41,11 @@ function withExam(attempts: readonly ExamAttempt[], changed: ExamAttempt): reado
 /** Lays what `describeChanges` gave over a profile. Doing so twice adds nothing. */
 export function takeInChanges(profile: Profile, changes: Fields): Profile {
   const logged = new Set(profile.answers.map(({ id }) => id));
+  const settings = salvageFields(Settings, [changes['settings'], profile.settings], profile.settings).value;
   return recordAnswers(
     {
       ...profile,
-      settings: salvageFields(Settings, [changes['settings'], profile.settings], profile.settings).value,
+      settings: { ...settings, lessons: settings.lessons.reduce(withProgress, profile.settings.lessons) },
       examAttempts: validRecords(ExamAttempt, changes['examAttempts']).reduce(withExam, profile.examAttempts),
     },
     validRecords(Answer, changes['answers']).filter(({ id }) => !logged.has(id)),

@@ -1,0 +1,21 @@
+import * as v from 'valibot';
+
+/** How far a learner has got in one lesson. Sections go by their headings, so a rewritten lesson keeps what it can. */
+export const LessonProgress = v.object({
+  topicId: v.string(),
+  /** The section that was last on show. Null at the top. */
+  place: v.nullable(v.string()),
+  read: v.array(v.string()),
+});
+export type LessonProgress = v.InferOutput<typeof LessonProgress>;
+
+export const progressIn = (all: readonly LessonProgress[], topicId: string): LessonProgress =>
+  all.find((lesson) => lesson.topicId === topicId) ?? { topicId, place: null, read: [] };
+
+/** Moves a lesson's place, and adds to what was read. Returns `all` itself if that changes nothing. */
+export function withProgress(all: LessonProgress[], { topicId, place, read }: LessonProgress): LessonProgress[] {
+  const before = progressIn(all, topicId);
+  const after = { topicId, place, read: [...new Set([...before.read, ...read])] };
+  if (place === before.place && after.read.length === before.read.length) return all;
+  return [...all.filter((lesson) => lesson !== before), after];
+}
