@@ -1,8 +1,282 @@
+- id: adelantamiento-001
+  section: Antes de adelantar
+  text: Antes de iniciar un adelantamiento, mira por el retrovisor y ve que el turismo que le sigue ya ha empezado a adelantarle. ¿Qué debe hacer?
+  options:
+    - wrong: Señalizar y salir, pues tiene preferencia quien va delante.
+    - right: Esperar a que termine y comprobar de nuevo.
+    - wrong: Acelerar para adelantar los dos a la vez.
+  explanation: >-
+    Antes de salir hay que asegurarse de que nadie que venga detrás ha iniciado ya el
+    adelantamiento. Si lo ha hecho, se le deja terminar sin acelerar. El de delante solo tiene
+    preferencia cuando avisa antes de que el otro empiece.
+  sources: [RGC art. 84.3, RGC art. 86.2]
+  frequent: true
+
+- id: adelantamiento-002
+  section: Durante el adelantamiento
+  text: Después de adelantar en una carretera de doble sentido, debe regresar a su carril...
+  options:
+    - wrong: de inmediato, aunque el adelantado tenga que aminorar.
+    - wrong: al ver venir a alguien de frente.
+    - right: tan pronto como sea posible y de modo gradual.
+  explanation: >-
+    Se vuelve a la derecha cuanto antes, con el intermitente y sin brusquedad. El adelantado no debe
+    verse obligado a frenar ni a desviarse, y tampoco se puede seguir por el carril contrario porque
+    esté libre.
+  sources: [RGC art. 85.3]
+  frequent: true
+
+- id: adelantamiento-003
+  section: Antes de adelantar
+  text: El conductor del turismo 1 quiere adelantar, pero el turismo 2 ya ha encendido este indicador de dirección. ¿Quién tiene preferencia?
+  picture:
+    name: road-overtake-signal-ahead
+    alt: Tres turismos en fila en una carretera de doble sentido. El 2, en medio, lleva encendido el intermitente izquierdo. El 1 va el último.
+  options:
+    - right: El turismo 2.
+    - wrong: El turismo 1, si circula más deprisa.
+    - wrong: El que ocupe antes el carril izquierdo.
+  explanation: >-
+    Si el vehículo de delante ya ha indicado que va a desplazarse hacia el mismo lado, la
+    preferencia es suya. Solo si pasa un tiempo prudencial y no sale se le puede adelantar,
+    avisándole antes con el claxon o con luces.
+  sources: [RGC art. 84.2]
+  frequent: true
+
+- id: adelantamiento-004
+  section: Antes de adelantar
+  text: ¿Está permitido adelantar a varios vehículos en una sola maniobra en una carretera de doble sentido?
+  options:
+    - right: Sí, si tiene total seguridad de poder volver a la derecha sin peligro.
+    - wrong: No, hay que regresar al carril derecho después de cada uno.
+    - wrong: Sí, a dos como máximo.
+  explanation: >-
+    No hay un número máximo. La condición es estar completamente seguro de que, si aparece alguien
+    de frente, se podrá volver a la derecha sin perjudicar a ninguno de los adelantados.
+  sources: [RGC art. 84.1]
+
+- id: adelantamiento-005
+  section: Antes de adelantar
+  text: En esta calzada de doble sentido, ¿puede el turismo 1 iniciar ahora el adelantamiento al turismo 2?
+  picture:
+    name: road-overtake-three-lanes
+    alt: Calzada con tres carriles separados por líneas discontinuas. Los turismos 1 y 2 van por el derecho. De frente, el turismo 3 adelanta a otro por el central.
+  options:
+    - wrong: Sí, porque el turismo 3 está obligado a volver a su derecha.
+    - wrong: No, porque el carril central es solo para el sentido contrario.
+    - right: No, porque el turismo 3 ya ocupa el carril central.
+  explanation: >-
+    El carril central sirve para adelantar en los dos sentidos, pero solo cuando está libre. Si
+    alguien que viene de frente ya lo ha ocupado, hay que esperar a que termine.
+  sources: [RGC art. 84.1, RGC art. 30.1.b]
+
+- id: adelantamiento-006
+  section: Por la izquierda o por la derecha
+  text: En esta calle de doble sentido, el tranvía marcha por la zona central y hay espacio suficiente. ¿Cómo debe adelantarlo el turismo?
+  picture:
+    name: road-overtake-tram
+    alt: Un tranvía circula por el centro de una calle de doble sentido. La trayectoria 1 del turismo lo pasa por la izquierda y la 2, por la derecha.
+  options:
+    - wrong: Con la trayectoria 1.
+    - right: Con la trayectoria 2.
+    - wrong: Con cualquiera de las dos, indistintamente.
+  explanation: >-
+    Al tranvía que va por el centro de una vía de doble sentido se le adelanta por la derecha, con
+    la máxima precaución. Es una excepción a la regla general: por la izquierda habría que meterse
+    de lleno en el sentido contrario.
+  sources: [RGC art. 82.2]
+
+- id: adelantamiento-007
+  section: Por la izquierda o por la derecha
+  text: En una autovía saturada, con todos los carriles ocupados, la fila de la derecha avanza más deprisa que la de la izquierda. ¿Se considera adelantamiento?
+  options:
+    - right: No, y no se debe cambiar de carril para ganar puestos.
+    - wrong: Sí, y está prohibido por hacerse por la derecha.
+    - wrong: No, y se puede cambiar de fila para avanzar más.
+  explanation: >-
+    Cuando el tráfico llena la calzada y cada uno va al ritmo del de delante, que una fila corra más
+    no es adelantar. En esa situación solo se cambia de carril para girar, salir de la calzada o
+    tomar una dirección.
+  sources: [RGC art. 83.2]
+  frequent: true
+
+- id: adelantamiento-008
+  section: Por la izquierda o por la derecha
+  text: Circula por un carril de deceleración y avanza más deprisa que un camión que sigue por la autopista. ¿Comete una infracción por ello?
+  options:
+    - wrong: Sí, porque lo adelanta por la derecha fuera de poblado.
+    - right: No, porque no se considera adelantamiento.
+    - wrong: Sí, por tratarse de una autopista.
+  explanation: >-
+    Ir más deprisa por un carril de aceleración, de deceleración o reservado que por los normales, o
+    al revés, no es un adelantamiento. Por eso, tampoco en autopista se aplica la prohibición de
+    pasar por la derecha.
+  sources: [RGC art. 83.3]
+
+- id: adelantamiento-009
+  section: Durante el adelantamiento
+  text: El vehículo que le precede circula a la velocidad máxima permitida en la vía. ¿Puede adelantarlo con su turismo?
+  options:
+    - wrong: Sí, rebasando el límite en 20 km/h como máximo.
+    - wrong: No, salvo que se trate de una carretera convencional.
+    - right: No, porque tendría que superar el límite.
+  explanation: >-
+    Para adelantar hay que ir a una velocidad notoriamente superior a la del otro, y el límite no
+    puede superarse en ninguna vía. El margen de 20 km/h de las carreteras convencionales
+    desapareció en 2022.
+  sources: [RGC art. 85.1, LSV art. 21]
+  reform: true
+  frequent: true
+
+- id: adelantamiento-010
+  section: Durante el adelantamiento
+  text: Los vehículos obligados a circular por el arcén, salvo las bicicletas, no pueden adelantar si la marcha en paralelo excede de...
+  options:
+    - right: 15 segundos o de 200 metros.
+    - wrong: 20 segundos o de 150 metros.
+    - wrong: 30 segundos o de 300 metros.
+  explanation: >-
+    Ciclomotores, carros y demás usuarios del arcén son lentos, y un adelantamiento largo entre
+    ellos tapona la vía. Por eso no pueden ir emparejados más de 15 segundos ni más de 200 metros. A
+    las bicicletas no se les aplica.
+  sources: [RGC art. 36.5]
+
+- id: adelantamiento-011
+  section: Separación lateral
+  text: Fuera de poblado, al adelantar con su turismo a un camión, ¿qué separación lateral debe dejar?
+  options:
+    - wrong: 1,5 metros como mínimo.
+    - wrong: 1 metro como mínimo.
+    - right: La suficiente para hacerlo con seguridad.
+  explanation: >-
+    Entre vehículos de cuatro o más ruedas no hay una cifra: el margen debe ser suficiente, mayor
+    cuanto más deprisa se vaya. Los 1,5 metros se exigen con ciclistas, peatones y similares, o
+    cuando quien adelanta va sobre dos ruedas.
+  sources: [RGC art. 85.1, RGC art. 85.5]
+  frequent: true
+
+- id: adelantamiento-012
+  section: Cuando te adelantan
+  text: Le están adelantando y aparece un vehículo de frente. Quien le adelanta sigue acelerando para terminar. ¿Qué debe hacer usted?
+  options:
+    - wrong: Mantener exactamente la misma velocidad.
+    - right: Disminuir la velocidad.
+    - wrong: Acelerar para dejarle hueco detrás.
+  explanation: >-
+    Si durante el adelantamiento surge un peligro, el adelantado está obligado a reducir para que el
+    otro termine antes. Solo deja de estarlo si ve claramente que el otro desiste; entonces le
+    facilita la vuelta a su carril.
+  sources: [RGC art. 86.2]
+  frequent: true
+
+- id: adelantamiento-013
+  section: Cuando te adelantan
+  text: Sigue a un camión lento por una carretera estrecha. Su conductor enciende el intermitente derecho sin frenar ni desviarse, y no hay cruces ni lugar donde parar. ¿Qué puede estar indicándole?
+  options:
+    - wrong: Que viene un vehículo de frente.
+    - right: Que puede adelantarlo.
+    - wrong: Que debe aumentar la distancia de seguridad.
+  explanation: >-
+    El conductor de un vehículo pesado o lento que no puede arrimarse del todo indica que se le
+    puede adelantar con el intermitente derecho o moviendo el brazo de atrás adelante. Aun así,
+    quien adelanta debe comprobarlo.
+  sources: [RGC art. 86.1]
+
+- id: adelantamiento-014
+  section: Cuando te adelantan
+  text: El tráfico en sentido contrario impide adelantar con facilidad a un vehículo pesado y se forma una cola tras él. Su conductor debe...
+  options:
+    - right: aminorar la marcha o apartarse al arcén, si es practicable.
+    - wrong: mantener su velocidad, sin pisar en ningún caso el arcén.
+    - wrong: encender la señal de emergencia y continuar por su carril.
+  explanation: >-
+    Los vehículos pesados, muy grandes o con un límite de velocidad propio deben dejar paso cuando
+    no se les puede adelantar sin peligro: reducen o se apartan al arcén. A los demás les basta con
+    ceñirse al borde derecho.
+  sources: [RGC art. 86.3]
+
+- id: adelantamiento-015
+  section: Dónde no se puede adelantar
+  text: El camión está adelantando y tapa la vista de la carretera. ¿Puede el turismo naranja adelantar detrás de él?
+  picture:
+    name: road-overtake-behind-lorry
+    alt: Un camión adelanta a un turismo blanco por el carril contrario. Una flecha lleva al turismo naranja a colocarse detrás del camión.
+  options:
+    - wrong: Sí, guardando la distancia de seguridad.
+    - wrong: Sí, porque el camión le protege.
+    - right: No, porque no ve la parte delantera de la vía.
+  explanation: >-
+    Está prohibido adelantar detrás de otro vehículo que, por su tamaño, impide ver hacia delante.
+    Cuando el camión vuelva a su carril puede aparecer alguien de frente, y ya no habría tiempo de
+    desistir.
+  sources: [RGC art. 87.1.a]
+  frequent: true
+
+- id: adelantamiento-016
+  section: Dónde no se puede adelantar
+  text: ¿Puede adelantar a un turismo en la intersección que anuncia esta señal?
+  picture:
+    name: sign-p-1
+    alt: Señal triangular de borde rojo con una flecha gruesa vertical atravesada por un trazo horizontal más fino.
+  options:
+    - right: Sí, porque su calzada tiene prioridad señalizada.
+    - wrong: No, allí solo puede adelantar a vehículos de dos ruedas.
+    - wrong: No, solo se permite en las glorietas.
+  explanation: >-
+    En las intersecciones no se adelanta, pero hay excepciones. Una es que la calzada tenga
+    prioridad y una señal lo indique, como hace esta. En ese caso se puede adelantar a cualquier
+    vehículo, si nada más lo impide.
+  sources: [RGC art. 87.1.c, Señal P-1]
+  frequent: true
+
+- id: adelantamiento-017
+  section: Dónde no se puede adelantar
+  text: Se acerca con su turismo a un cruce de dos carreteras, sin señales y con buena visibilidad. ¿Puede adelantar allí al vehículo que le precede y sigue recto?
+  options:
+    - wrong: Sí, porque hay buena visibilidad.
+    - right: No, salvo que sea un vehículo de dos ruedas.
+    - wrong: No, sea cual sea ese vehículo.
+  explanation: >-
+    En las intersecciones y sus proximidades está prohibido adelantar, aunque se vea que no viene
+    nadie. Se exceptúa el adelantamiento a bicicletas, ciclomotores y motocicletas de dos ruedas,
+    que apenas tapan la vista.
+  sources: [RGC art. 87.1.c]
+
+- id: adelantamiento-018
+  section: Dónde no se puede adelantar
+  text: En las proximidades de una intersección con una vía para ciclistas, ¿está permitido adelantar?
+  options:
+    - wrong: Sí, a una velocidad que permita detenerse a tiempo.
+    - wrong: No, salvo a vehículos de dos ruedas.
+    - right: No, está prohibido.
+  explanation: >-
+    Los cruces con vías ciclistas se tratan como los pasos para peatones y los pasos a nivel: ni en
+    ellos ni cerca se adelanta, sin excepciones. La de los vehículos de dos ruedas vale solo para
+    las demás intersecciones.
+  sources: [RGC art. 87.1.b]
+
+- id: adelantamiento-019
+  section: Rebasar con línea continua
+  text: Los dos turismos de delante esperan ante el semáforo. Si no viene nadie de frente, ¿puede el turismo naranja rebasarlos como indica la flecha?
+  picture:
+    name: road-overtake-queue
+    alt: Dos turismos esperan ante un semáforo en rojo en una calle con línea continua. Una flecha lleva al turismo naranja por el carril contrario.
+  options:
+    - wrong: Sí, porque rebasar a vehículos inmovilizados no es adelantar.
+    - wrong: Sí, dejando 1,5 metros de separación.
+    - right: No, porque están inmovilizados por necesidades del tráfico.
+  explanation: >-
+    Donde está prohibido adelantar se puede invadir el sentido contrario para pasar un obstáculo o
+    un vehículo inmovilizado, por ejemplo averiado. La excepción no vale para los que están
+    detenidos por el tráfico: se espera tras ellos.
+  sources: [RGC art. 88.2]
+  frequent: true
+
 - id: maniobras-019
-  section: Resumen
+  section: Dónde no se puede adelantar
   text: En un túnel recto y bien iluminado, con un solo carril para cada sentido, ¿puede adelantar con su motocicleta a un turismo?
   options:
-    - wrong: Sí, si no viene ningún vehículo de frente.
+    - wrong: Sí, porque hay visibilidad suficiente.
     - wrong: Sí, si cabe sin invadir el sentido contrario.
     - right: No, aunque tenga buena visibilidad.
   explanation: >-
@@ -12,7 +286,7 @@
   sources: [RGC art. 87.1.d, RGC art. 95.6]
 
 - id: maniobras-032
-  section: Resumen
+  section: Dónde no se puede adelantar
   text: Como excepción, está permitido adelantar a un turismo en una intersección cuando...
   options:
     - wrong: hay buena visibilidad en todas las direcciones.
@@ -23,3 +297,16 @@
     derecha a quien gira a la izquierda o a vehículos de dos ruedas. Esta última excepción depende
     del vehículo adelantado: ir en moto no da ese derecho.
   sources: [RGC art. 87.1.c]
+
+- id: maniobras-015
+  section: Separación lateral
+  text: A la hora de adelantarlos, varios ciclistas que circulan en grupo se consideran...
+  options:
+    - wrong: vehículos independientes, que se pasan de uno en uno.
+    - right: una única unidad móvil, que se adelanta entera.
+    - wrong: una sola unidad, pero solo si compiten en una prueba.
+  explanation: >-
+    Los ciclistas en grupo cuentan como una única unidad móvil, vayan de paseo o compitiendo. Antes de salir
+    hay que comprobar que queda espacio para rebasarlos a todos con la separación obligatoria, sin contar
+    con meterse entre ellos.
+  sources: [RGC art. 85.4]

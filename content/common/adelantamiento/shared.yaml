@@ -1,16 +1,16 @@
-- { id: maniobras-011, section: Resumen }
-- { id: maniobras-012, section: Resumen }
-- { id: maniobras-014, section: Resumen }
-- { id: maniobras-017, section: Resumen }
-- { id: maniobras-018, section: Resumen }
-- { id: maniobras-021, section: Resumen }
-- { id: maniobras-022, section: Resumen }
-- { id: maniobras-023, section: Resumen }
-- { id: maniobras-025, section: Resumen }
-- { id: maniobras-027, section: Resumen }
-- { id: maniobras-029, section: Resumen }
-- { id: maniobras-030, section: Resumen }
-- { id: maniobras-031, section: Resumen }
-- { id: maniobras-033, section: Resumen }
-- { id: velocidad-024, section: Resumen }
-- { id: velocidad-028, section: Resumen }
+- { id: maniobras-011, section: Por la izquierda o por la derecha }
+- { id: maniobras-012, section: Por la izquierda o por la derecha, frequent: true }
+- { id: maniobras-014, section: Durante el adelantamiento }
+- { id: velocidad-024, section: Durante el adelantamiento }
+- { id: velocidad-028, section: Durante el adelantamiento }
+- { id: maniobras-017, section: Cuando te adelantan, frequent: true }
+- { id: maniobras-018, section: Separación lateral }
+- { id: maniobras-021, section: Separación lateral, frequent: true }
+- { id: maniobras-022, section: Separación lateral }
+- { id: maniobras-023, section: Separación lateral }
+- { id: maniobras-027, section: Separación lateral }
+- { id: maniobras-029, section: Dónde no se puede adelantar, frequent: true }
+- { id: maniobras-030, section: Dónde no se puede adelantar }
+- { id: maniobras-033, section: Dónde no se puede adelantar, frequent: true }
+- { id: maniobras-025, section: Rebasar con línea continua }
+- { id: maniobras-031, section: Rebasar con línea continua }

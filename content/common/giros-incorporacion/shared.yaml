@@ -1,11 +1,11 @@
-- { id: luces-advertencias-050, section: Resumen }
-- { id: luces-advertencias-051, section: Resumen }
-- { id: luces-advertencias-054, section: Resumen }
-- { id: luces-advertencias-055, section: Resumen }
-- { id: luces-advertencias-058, section: Resumen }
-- { id: maniobras-002, section: Resumen }
-- { id: maniobras-004, section: Resumen }
-- { id: maniobras-009, section: Resumen }
-- { id: maniobras-010, section: Resumen }
-- { id: maniobras-040, section: Resumen }
-- { id: uso-via-004, section: Resumen }
+- { id: luces-advertencias-050, section: Señales con el brazo }
+- { id: luces-advertencias-051, section: Señales con el brazo }
+- { id: luces-advertencias-054, section: Avisar de las maniobras }
+- { id: luces-advertencias-055, section: Avisar de las maniobras, frequent: true }
+- { id: maniobras-002, section: Avisar de las maniobras, frequent: true }
+- { id: luces-advertencias-058, section: Claxon y ráfagas }
+- { id: maniobras-004, section: Carriles de aceleración y deceleración }
+- { id: uso-via-004, section: Carriles de aceleración y deceleración }
+- { id: maniobras-009, section: Cambio de sentido }
+- { id: maniobras-010, section: Cambio de sentido, frequent: true }
+- { id: maniobras-040, section: Cambio de sentido }

@@ -2,7 +2,7 @@
   section: Antes de cualquier maniobra
   text: Va a cambiar de carril con su motocicleta. ¿En qué orden debe actuar?
   options:
-    - wrong: Señalizar, desplazarse y observar el tráfico.
+    - wrong: Señalizar, observar el tráfico y desplazarse.
     - right: Observar el tráfico, señalizar y desplazarse.
     - wrong: Observar el tráfico, desplazarse y señalizar.
   explanation: >-
@@ -10,10 +10,42 @@
     muerto; después se avisa con antelación y, por último, se ejecuta. Una señal hecha cuando la
     moto ya se ha movido no previene a nadie.
   sources: [RGC art. 74.2, RGC art. 109.1]
+  frequent: true
+
+- id: maniobras-013
+  section: Cómo se adelanta
+  text: Un camión circula despacio por una carretera con un arcén ancho y despejado. ¿Puede adelantarlo por el arcén con su motocicleta?
+  options:
+    - wrong: Sí, dejando 1,5 metros de separación.
+    - wrong: Sí, sin superar los 30 km/h.
+    - right: No, está prohibido.
+  explanation: >-
+    El arcén no es un carril de adelantamiento: al camión se le pasa por la izquierda, cuando se
+    pueda. Los 30 km/h corresponden a otro caso, el de los tramos habilitados y señalizados para
+    motos mientras el tráfico está detenido por un atasco.
+  sources: [RGC art. 82.1, RGC art. 30.1, RGC art. 36.3]
+  frequent: true
+
+- id: maniobras-018
+  section: Separación y velocidad al adelantar
+  text: Fuera de poblado adelanta a este turismo con su motocicleta de dos ruedas. ¿Qué separación lateral mínima debe dejar?
+  picture:
+    name: road-pass-car
+    alt: Una motocicleta adelanta a un turismo en una carretera de doble sentido. La separación lateral entre ambos está marcada con una interrogación.
+  options:
+    - right: 1,5 metros.
+    - wrong: 1 metro.
+    - wrong: Una proporcional a la velocidad.
+  explanation: >-
+    Fuera de poblado, un vehículo de dos ruedas deja al menos 1,5 metros al adelantar a cualquier
+    otro, contando con las partes más salientes. El margen suficiente, sin cifra, es lo que se pide
+    entre turismos, o a la moto que adelanta a un coche en poblado.
+  sources: [RGC art. 85.5]
+  frequent: true
 
 - id: maniobras-002
   section: Antes de cualquier maniobra
-  text: Al adelantar a una fila de camiones en una autovía, el intermitente izquierdo debe apagarse...
+  text: Al adelantar a una fila de camiones en una autovía, el indicador de dirección izquierdo debe apagarse...
   options:
     - wrong: al rebasar al último de los camiones.
     - wrong: en el momento de iniciar el regreso al carril derecho.
@@ -40,18 +72,57 @@
     intermitente no le quita la prioridad.
   sources: [RGC art. 72.1, RGC art. 72.4, RGC art. 73.1]
 
+- id: maniobras-103
+  section: Antes de cualquier maniobra
+  text: Para adelantar con su motocicleta le basta con desplazarse lateralmente dentro de su carril. ¿Debe utilizar el indicador de dirección?
+  options:
+    - wrong: No, solo se exige al cambiar de carril.
+    - right: Sí, todo desplazamiento lateral debe advertirse.
+    - wrong: Sí, pero únicamente fuera de poblado.
+  explanation: >-
+    Lo que se avisa es el desplazamiento lateral, se cruce o no una línea y en cualquier vía. Una
+    moto puede moverse más de un metro sin salir del carril, y quien viene detrás necesita saberlo.
+  sources: [RGC art. 109.1, RGC art. 82.4]
+  frequent: true
+
+- id: maniobras-104
+  section: Antes de cualquier maniobra
+  text: Para poder maniobrar con seguridad en motocicleta, la observación del tráfico debe ser...
+  options:
+    - right: continua, hacia delante, hacia atrás y a los lados.
+    - wrong: continua hacia delante, y hacia atrás solo antes de girar.
+    - wrong: fija en el vehículo que le precede.
+  explanation: >-
+    La situación cambia en segundos, y un imprevisto puede obligar a frenar o esquivar sin tiempo
+    para mirar. Por eso se vigila todo el entorno sin interrupción, con vistazos breves y frecuentes
+    a los retrovisores.
+
+- id: maniobras-108
+  section: Antes de cualquier maniobra
+  text: Va a cambiar de carril con su motocicleta y no ve a nadie en los retrovisores. ¿Es suficiente esa comprobación?
+  options:
+    - right: No, conviene además un vistazo por encima del hombro.
+    - wrong: Sí, con los espejos bien reglados.
+    - wrong: No, conviene además hacer una advertencia acústica.
+  explanation: >-
+    Hasta los espejos mejor ajustados dejan un ángulo muerto en el que cabe un coche. Un giro breve
+    de la cabeza lo cubre. Después se señaliza y se cambia poco a poco, contando con que quizá no
+    han visto la moto.
+  frequent: true
+
 - id: maniobras-009
   section: Giros y cambio de sentido
-  text: Como norma general, ¿puede cambiar de sentido con su motocicleta en un paso para peatones señalizado?
+  text: Como norma general, ¿puede efectuar un cambio de sentido en un paso para peatones señalizado?
   options:
-    - wrong: Sí, cuando no haya peatones cruzando.
+    - wrong: Sí, porque ahí solo se prohíbe adelantar.
     - right: No, ahí está prohibido.
-    - wrong: Sí, si lo hace a paso de persona y señalizando.
+    - wrong: Sí, a paso de persona y señalizando.
   explanation: >-
     El cambio de sentido está prohibido, salvo autorización expresa, allí donde lo está el
     adelantamiento, y eso incluye los pasos para peatones y sus proximidades. No importa que el paso
     esté vacío ni que se gire muy despacio.
   sources: [RGC art. 79.1, RGC art. 87.1.b]
+  frequent: true
 
 - id: maniobras-010
   section: Giros y cambio de sentido
@@ -65,6 +136,19 @@
     sea posible, hasta que el tráfico permita la maniobra. El intermitente avisa, pero no justifica
     tener el carril cortado.
   sources: [RGC art. 78.1]
+
+- id: maniobras-040
+  section: Giros y cambio de sentido
+  text: En un túnel de doble sentido, recto y bien iluminado, advierte que se ha equivocado de ruta. ¿Puede cambiar de sentido?
+  options:
+    - right: No, debe continuar hasta salir del túnel.
+    - wrong: Sí, porque hay buena visibilidad.
+    - wrong: No, debe salir de él marcha atrás.
+  explanation: >-
+    En los túneles y pasos inferiores está prohibido cambiar de sentido, igual que parar, estacionar o dar
+    marcha atrás. No importa que haya buena visibilidad ni que el vehículo gire en poco espacio: hay que salir y
+    buscar un lugar permitido.
+  sources: [RGC art. 79.1, RGC art. 95.6]
 
 - id: maniobras-011
   section: Cómo se adelanta
@@ -94,19 +178,7 @@
     delimitados por marcas; no basta con que sea de sentido único. Fuera de poblado no vale, aunque
     el otro ocupe indebidamente el carril izquierdo.
   sources: [RGC art. 82.1, RGC art. 82.3]
-
-- id: maniobras-013
-  section: Cómo se adelanta
-  text: Un camión circula despacio por una carretera con un arcén ancho y despejado. ¿Puede adelantarlo por el arcén con su motocicleta?
-  options:
-    - wrong: Sí, si deja 1,5 metros de separación.
-    - wrong: Sí, sin superar los 30 km/h.
-    - right: No, está prohibido.
-  explanation: >-
-    El arcén no es un carril de adelantamiento: al camión se le pasa por la izquierda, cuando se
-    pueda. Los 30 km/h corresponden a otro caso, el de los tramos habilitados y señalizados para
-    motos mientras el tráfico está detenido por un atasco.
-  sources: [RGC art. 82.1, RGC art. 30.1, RGC art. 36.3]
+  frequent: true
 
 - id: maniobras-014
   section: Cómo se adelanta
@@ -114,54 +186,25 @@
   options:
     - right: Sí, si no molesta a quienes le siguen más deprisa.
     - wrong: No, debe volver al derecho tras cada vehículo.
-    - wrong: Sí, con el intermitente izquierdo encendido.
+    - wrong: Sí, mientras mantenga encendido el indicador de dirección.
   explanation: >-
     Con dos o más carriles para el mismo sentido se pueden enlazar adelantamientos sin regresar a la
     derecha, siempre que no se estorbe a vehículos más rápidos. El intermitente no se deja puesto,
     porque solo anuncia desplazamientos.
   sources: [RGC art. 83.1, RGC art. 109.2.a]
 
-- id: maniobras-015
-  section: Separación y velocidad al adelantar
-  text: A la hora de adelantarlos, varios ciclistas que circulan en grupo se consideran...
-  options:
-    - wrong: vehículos independientes, que se pasan de uno en uno.
-    - right: una única unidad móvil, que se adelanta entera.
-    - wrong: una sola unidad, pero solo si compiten en una prueba.
-  explanation: >-
-    Los ciclistas en grupo cuentan como una única unidad móvil, vayan de paseo o compitiendo. Antes de salir
-    hay que comprobar que queda espacio para rebasarlos a todos con la separación obligatoria, sin contar
-    con meterse entre ellos.
-  sources: [RGC art. 85.4]
-
 - id: maniobras-017
   section: Cómo se adelanta
-  text: Circula en motocicleta por una carretera y advierte que un turismo se dispone a adelantarle. ¿A qué está obligado?
+  text: Circula por una carretera y advierte que un turismo se dispone a adelantarle. ¿A qué está obligado?
   options:
     - wrong: A salir al arcén, si es transitable, para dejarle sitio.
     - right: A ceñirse al borde derecho de la calzada y no acelerar.
-    - wrong: A frenar siempre, aunque no haya peligro.
+    - wrong: A aminorar la marcha hasta que el otro termine.
   explanation: >-
     Quien va a ser adelantado se ciñe al borde derecho de la calzada y no aumenta la velocidad ni
     dificulta la maniobra. Reducir solo es obligatorio si surge un peligro, y el arcén no forma
     parte de la calzada.
   sources: [RGC art. 86.1, RGC art. 86.2]
-
-- id: maniobras-018
-  section: Separación y velocidad al adelantar
-  text: Fuera de poblado adelanta a este turismo con su motocicleta de dos ruedas. ¿Qué separación lateral mínima debe dejar?
-  picture:
-    name: road-pass-car
-    alt: Una motocicleta adelanta a un turismo en una carretera de doble sentido. La separación lateral entre ambos está marcada con una interrogación.
-  options:
-    - right: 1,5 metros.
-    - wrong: 1 metro.
-    - wrong: La que considere suficiente.
-  explanation: >-
-    Fuera de poblado, un vehículo de dos ruedas deja al menos 1,5 metros al adelantar a cualquier
-    otro, contando con las partes más salientes. El margen suficiente, sin cifra, es lo que se pide
-    entre turismos, o a la moto que adelanta a un coche en poblado.
-  sources: [RGC art. 85.5]
 
 - id: maniobras-020
   section: Separación y velocidad al adelantar
@@ -175,6 +218,7 @@
     mayor cuanto más deprisa se circule. Los 1,5 metros se exigen a la moto fuera de poblado y, en
     toda vía, con ciclistas, peatones o ciclomotores.
   sources: [RGC art. 85.1, RGC art. 85.4, RGC art. 85.5]
+  frequent: true
 
 - id: maniobras-021
   section: Separación y velocidad al adelantar
@@ -192,6 +236,7 @@
     es 70 km/h.
   sources: [RGC art. 85.4]
   reform: true
+  frequent: true
 
 - id: maniobras-022
   section: Separación y velocidad al adelantar
@@ -201,8 +246,8 @@
     alt: Avenida con dos carriles por sentido y un ciclista en el derecho. La trayectoria 1 de la motocicleta lo pasa dentro de ese carril; la 2, por el carril izquierdo.
   options:
     - right: No, debe cambiar por completo de carril.
-    - wrong: Sí, si deja 1,5 metros de separación.
-    - wrong: Sí, por tratarse de una vía urbana.
+    - wrong: Sí, dejando 1,5 metros de separación.
+    - wrong: No, en poblado no se puede adelantar a ciclistas.
   explanation: >-
     Cuando la calzada tiene más de un carril por sentido es obligatorio el cambio completo de
     carril, también en ciudad y también para las motos. Dejar 1,5 metros ocupando parte del carril
@@ -221,20 +266,6 @@
     Con vehículos de tracción animal, animales, peatones, ciclomotores, patinetes y ciclistas se
     dejan 1,5 metros en todas las vías. Antes, a un carro se le podía adelantar en poblado con un
     margen sin cifra fija, pero ya no.
-  sources: [RGC art. 85.4]
-  reform: true
-
-- id: maniobras-024
-  section: Separación y velocidad al adelantar
-  text: Va a adelantar a un ciclomotor en un tramo interurbano limitado a 70 km/h. No debe pasar de...
-  options:
-    - right: 50 km/h, antes de la maniobra y durante toda ella.
-    - wrong: 50 km/h al acercarse, y de 70 km/h una vez a su altura.
-    - wrong: 70 km/h, pues la reducción es para los ciclistas.
-  explanation: >-
-    La reducción de al menos 20 km/h respecto al límite protege también a ciclomotores, peatones y
-    animales, no solo a los ciclistas. Se aplica antes de empezar y se mantiene hasta el final, sin
-    acelerar por encima al llegar a su altura.
   sources: [RGC art. 85.4]
   reform: true
 
@@ -274,14 +305,40 @@
   text: Para adelantar a unos ciclistas debe invadir el sentido contrario, y entorpecería a un ciclomotor que viene de frente por su arcén. ¿Puede adelantar?
   options:
     - wrong: Sí, porque el ciclomotor va fuera de la calzada.
-    - wrong: Sí, si antes le avisa con ráfagas.
+    - wrong: Sí, porque solo se protege a los ciclistas que vienen de frente.
     - right: No, debe esperar a que pase.
   explanation: >-
     Está prohibido adelantar poniendo en peligro o entorpeciendo a quien circula en sentido
     contrario, incluso si va por el arcén. Antes esa frase solo nombraba a los ciclistas; ahora
-    protege a cualquiera. Avisar no da derecho a pasar.
+    protege a cualquiera.
   sources: [RGC art. 85.4]
   reform: true
+
+- id: maniobras-105
+  section: Separación y velocidad al adelantar
+  text: En una autopista, fuera de poblado, adelanta a un autobús con su motocicleta de dos ruedas. ¿Le basta con una separación lateral proporcional a la velocidad?
+  options:
+    - wrong: Sí, porque cada uno circula por su carril.
+    - wrong: No, debe dejar al menos 2 metros.
+    - right: No, debe dejar al menos 1,50 metros.
+  explanation: >-
+    Fuera de poblado, quien adelanta sobre dos ruedas deja 1,50 metros como mínimo a cualquier
+    vehículo, también en autopista y aunque vayan por carriles distintos. El margen sin cifra solo
+    vale en poblado.
+  sources: [RGC art. 85.5]
+  frequent: true
+
+- id: maniobras-106
+  section: Separación y velocidad al adelantar
+  text: Al cruzarse en su motocicleta con un turismo que circula en sentido contrario, ¿qué separación lateral debe dejar?
+  options:
+    - wrong: 1,50 metros como mínimo, en toda vía.
+    - right: La suficiente para cruzarse con seguridad.
+    - wrong: 1,50 metros fuera de poblado y 1 metro dentro.
+  explanation: >-
+    Para cruzarse con otro vehículo no hay una cifra: se circula por la derecha y se deja el margen
+    necesario para pasar con seguridad. Los 1,50 metros son una regla del adelantamiento.
+  sources: [RGC art. 29.1]
 
 - id: maniobras-029
   section: Dónde no se puede adelantar
@@ -292,13 +349,14 @@
   options:
     - wrong: Sí, a una velocidad que le permita detenerse.
     - right: No, está prohibido aunque nadie cruce.
-    - wrong: Sí, si antes le avisa con el claxon o con ráfagas.
+    - wrong: Sí, porque la línea central es discontinua.
   explanation: >-
     No se puede adelantar en un paso para peatones señalizado ni en sus proximidades: el otro
     vehículo puede tapar a alguien que cruza. La antigua excepción de hacerlo tan despacio que diera
     tiempo a detenerse ha desaparecido.
   sources: [RGC art. 87.1.b]
   reform: true
+  frequent: true
 
 - id: maniobras-030
   section: Dónde no se puede adelantar
@@ -323,7 +381,7 @@
   options:
     - right: Sí, la norma lo permite con los vehículos agrícolas.
     - wrong: No, esa excepción no incluye a los tractores.
-    - wrong: No, salvo que el tractor se detenga.
+    - wrong: No, debe esperar a que el tractor se detenga.
   explanation: >-
     Los vehículos especiales agrícolas se han sumado, con los patinetes, a los usuarios lentos que
     se pueden adelantar en un tramo prohibido, como ciclistas o ciclomotores. No hace falta que se
@@ -356,6 +414,7 @@
     entrar en la tienda falla la segunda, así que es un estacionamiento. La detención la imponen el
     tráfico, una emergencia o una norma.
   sources: [LSV anexo I.80, LSV anexo I.81, LSV anexo I.82]
+  frequent: true
 
 - id: maniobras-036
   section: Parada y estacionamiento
@@ -369,19 +428,21 @@
     libre la parte transitable del arcén, que otros necesitan para circular. Arrimarse al borde de
     la calzada es la regla de las vías urbanas.
   sources: [RGC art. 90.1]
+  frequent: true
 
 - id: maniobras-037
   section: Parada y estacionamiento
-  text: En una calle de sentido único, sin señales que lo prohíban, ¿puede estacionar su motocicleta en el lado izquierdo?
+  text: En una calle de sentido único, sin señales que lo prohíban, ¿puede estacionar en el lado izquierdo?
   options:
     - right: Sí, puede hacerlo en cualquiera de los dos lados.
     - wrong: No, en ese lado solo se permite parar.
-    - wrong: No, salvo que el derecho esté completo.
+    - wrong: No, debe hacerlo en el derecho.
   explanation: >-
     En las vías urbanas se para y se estaciona junto al borde derecho, pero en las de sentido único
     vale también el izquierdo, haya o no sitio enfrente. En las de doble sentido hay que quedarse en
     el lado derecho.
   sources: [RGC art. 90.2]
+  frequent: true
 
 - id: maniobras-038
   section: Parada y estacionamiento
@@ -396,15 +457,28 @@
     concreto ni un tipo de soporte.
   sources: [RGC art. 92.3.a]
 
+- id: maniobras-107
+  section: Parada y estacionamiento
+  text: Estaciona cuesta arriba una motocicleta provista de caja de cambios. ¿Cómo debe dejar el cambio?
+  options:
+    - wrong: En punto muerto.
+    - right: Con la primera velocidad engranada.
+    - wrong: Con la relación de marchas más larga.
+  explanation: >-
+    En pendiente ascendente se deja puesta la primera, que con el motor parado bloquea la rueda
+    trasera. En punto muerto la moto puede rodar y caerse del caballete, y una marcha larga la
+    sujeta mucho menos.
+  sources: [RGC art. 92.3.c]
+
 - id: maniobras-039
   section: Dónde no parar ni estacionar
-  text: Junto a esta señal, ¿puede inmovilizar su motocicleta unos segundos para que se baje el pasajero?
+  text: Junto a esta señal, ¿puede inmovilizar su motocicleta unos segundos para que se baje el acompañante?
   picture:
     name: sign-r-308
     alt: Señal redonda de fondo azul y borde rojo, cruzada por una sola barra roja en diagonal.
   options:
     - wrong: No, prohíbe parar y estacionar.
-    - wrong: No, salvo que encienda la señal de emergencia.
+    - wrong: Sí, y también estacionarla hasta cinco minutos.
     - right: Sí, porque solo prohíbe estacionar.
   explanation: >-
     Con una sola barra, la señal prohíbe estacionar en ese lado de la calzada, pero permite la
@@ -412,31 +486,19 @@
     roja.
   sources: [Señal R-308, Señal R-307, LSV anexo I.81]
 
-- id: maniobras-040
-  section: Giros y cambio de sentido
-  text: En un túnel de doble sentido, recto y bien iluminado, advierte que se ha equivocado de ruta. ¿Puede cambiar de sentido?
-  options:
-    - right: No, debe continuar hasta salir del túnel.
-    - wrong: Sí, si no se acerca ningún vehículo.
-    - wrong: Sí, si puede hacerlo en un solo movimiento.
-  explanation: >-
-    En los túneles y pasos inferiores está prohibido cambiar de sentido, igual que parar, estacionar o dar
-    marcha atrás. No importa que haya buena visibilidad ni que la moto gire en poco espacio: hay que salir y
-    buscar un lugar permitido.
-  sources: [RGC art. 79.1, RGC art. 95.6]
-
 - id: maniobras-041
   section: Dónde no parar ni estacionar
   text: ¿Cuándo se puede estacionar una motocicleta de dos ruedas sobre la acera?
   options:
     - right: Cuando lo permita la ordenanza municipal y no estorbe a los peatones.
-    - wrong: Cuando no haya plazas libres en la calzada.
+    - wrong: Siempre que no haya plazas libres en la calzada.
     - wrong: Cuando la acera mida más de tres metros, en cualquier municipio.
   explanation: >-
     La regla general prohíbe estacionar en las aceras. Cada ayuntamiento puede permitirlo a los
     vehículos de dos ruedas mediante ordenanza, siempre que no se entorpezca a los peatones. Ni la
     anchura ni la falta de plazas lo autorizan por sí solas.
   sources: [RGC art. 94.2.e, RGC art. 156.2, LSV art. 40.2.e]
+  frequent: true
 
 - id: maniobras-042
   section: Dónde no parar ni estacionar
@@ -468,11 +530,11 @@
     Es un cebreado enmarcado por una línea continua, y una motocicleta no debe entrar en él ni para
     circular, ni para parar, ni para estacionar. Aunque parezca un espacio libre, sirve para separar
     y encauzar el tráfico.
-  sources: [RGC anexo I, RGC art. 91.2.e]
+  sources: [RGC anexo I.M-7.1, RGC art. 91.2.e]
 
 - id: maniobras-044
   section: Dónde no parar ni estacionar
-  text: En un viaje largo por autopista, para descansar unos minutos puede parar con su motocicleta...
+  text: En un viaje largo por autopista, para descansar unos minutos puede parar...
   options:
     - wrong: en el arcén, con el chaleco puesto.
     - right: solo en las zonas habilitadas para ello.
@@ -482,3 +544,30 @@
     las áreas de descanso o de servicio. El arcén queda para las emergencias, y ponerse el chaleco
     no convierte un descanso en una de ellas.
   sources: [RGC art. 94.1.g, RGC art. 94.2.a]
+
+- id: maniobras-101
+  section: Dónde no parar ni estacionar
+  text: En una vía urbana, ¿está permitido efectuar una parada en doble fila para que baje un acompañante?
+  options:
+    - wrong: No, en doble fila se prohíbe tanto parar como estacionar.
+    - wrong: Sí, hasta cinco minutos, con la señal de emergencia.
+    - right: Sí, si no obstaculiza la circulación ni crea peligro.
+  explanation: >-
+    Lo que se prohíbe en doble fila es estacionar. Una parada, de menos de dos minutos y sin
+    abandonar el vehículo, se permite mientras no estorbe ni suponga un riesgo. Las luces de
+    emergencia no alargan ese tiempo.
+  sources: [RGC art. 94.2.g, RGC art. 91.1, LSV anexo I.81]
+  frequent: true
+
+- id: maniobras-102
+  section: Dónde no parar ni estacionar
+  text: En poblado, según el Reglamento General de Circulación, ¿se puede parar en las proximidades de una intersección?
+  options:
+    - right: Sí, salvo que se dificulte el giro a otros vehículos.
+    - wrong: Sí, aunque dificulte el giro, durante menos de dos minutos.
+    - wrong: No, a menos de 25 metros de ella está prohibido.
+  explanation: >-
+    El Reglamento prohíbe parar y estacionar en los cruces y cerca de ellos cuando se dificulta el
+    giro a otros y, en vías interurbanas, también si se crea peligro por falta de visibilidad. No
+    fija ninguna distancia.
+  sources: [RGC art. 94.1.d, RGC art. 94.2.a]
