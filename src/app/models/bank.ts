@@ -25,5 +25,9 @@ export function joinBanks<Q extends QuestionEntry>(banks: readonly Bank<Q>[]): B
   return first && !others.length ? first : indexBank(banks.flatMap(listingOf));
 }
 
+/** The questions with these ids, once each and in this order. An id that the bank lacks is skipped. */
+export const questionsWithIds = <Q extends QuestionEntry>(bank: Bank<Q>, ids: readonly string[]): Q[] =>
+  [...new Set(ids)].flatMap((id) => bank.byId.get(id) ?? []);
+
 export const bankWithout = <Q extends QuestionEntry>(bank: Bank<Q>, ids: readonly string[]): Bank<Q> =>
   ids.length ? indexBank(listingOf(bank).filter(({ id }) => !ids.includes(id))) : bank;

@@ -5,7 +5,8 @@ import { seeded } from '../../testing/seeded';
 import { AFTER_LOGS, logs } from '../../testing/logs';
 import { deckOf, dueCards } from './card-state';
 import { newAllowance } from './day-totals';
-import { mistakesAmong, nextEndless, nextSmart, topicQueue } from './practice-queue';
+import { createAttempt, grade } from './exam';
+import { bankToPractise, mistakesAmong, nextEndless, nextSmart, topicQueue } from './practice-queue';
 import { recordAnswers } from './profile/profile';
 import { studyDay } from './study-day';
 
@@ -82,6 +83,21 @@ describe('Endless practice', () => {
 
   it.each([1, 2])('never runs out in a bank of %i', (size) => {
     expect(session(nextEndless, aBank(size), { most: 10 })).toHaveLength(10);
+  });
+});
+
+describe('the bank to practise', () => {
+  const bank = aBank(2, 2);
+  const graded = grade(createAttempt('old', 'specific', ['q0', 'q1'], NOW), bank, NOW).attempt;
+
+  it('is whole when no exam is running', () => {
+    expect(bankToPractise(bank, [graded])).toBe(bank);
+  });
+
+  it('lacks the questions of the running exam, in their topics too', () => {
+    const { byId, byTopic } = bankToPractise(bank, [graded, createAttempt('new', 'common', ['q1', 'q2'], NOW)]);
+    expect([...byId.keys()]).toEqual(['q0', 'q3']);
+    expect([...byTopic.values()].flat().map(({ id }) => id)).toEqual(['q0', 'q3']);
   });
 });
 

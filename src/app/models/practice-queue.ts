@@ -1,4 +1,5 @@
-import type { WordedBank } from './bank';
+import { bankWithout, type WordedBank } from './bank';
+import { type ExamAttempt, isRunning } from './exam';
 import { introductionOrder } from './introduction-order';
 import { type CardState, type Deck, dueCards, isDue, isMistake } from './card-state';
 import type { Question } from './question';
@@ -10,7 +11,7 @@ const RETRY_GAP = 10;
 const ENDLESS_GAP = 100;
 
 /** What a session knows when it picks its next question. */
-export interface Desk {
+export interface SessionState {
   readonly bank: WordedBank;
   readonly deck: Deck;
   readonly now: Date;
@@ -20,6 +21,13 @@ export interface Desk {
   readonly asked: readonly string[];
 }
 
+/** The ids of a running exam's questions. Practice and search leave them out, as they would give its answers away. */
+export const heldBackIds = (attempts: readonly ExamAttempt[]): readonly string[] =>
+  attempts.find(isRunning)?.questionIds ?? [];
+
+export const bankToPractise = (bank: WordedBank, attempts: readonly ExamAttempt[]): WordedBank =>
+  bankWithout(bank, heldBackIds(attempts));
+
 function longestOverdue(cards: readonly CardState[]): CardState[] {
   const times = cards.map(({ dueAt }) => Date.parse(dueAt));
   const earliest = Math.min(...times);
@@ -27,22 +35,22 @@ function longestOverdue(cards: readonly CardState[]): CardState[] {
 }
 
 /** Due cards, longest overdue first, and then new ones. A miss waits its turn, unless nothing else is left. */
-export function nextSmart(desk: Desk, random: Random): Question | undefined {
-  const { asked } = desk;
+export function nextSmart(state: SessionState, random: Random): Question | undefined {
+  const { asked } = state;
   const turn = ({ questionId }: CardState): number => asked.lastIndexOf(questionId);
-  const due = dueCards(desk.deck, desk.now);
+  const due = dueCards(state.deck, state.now);
   const [missed] = due.filter((card) => turn(card) >= 0).sort((a, b) => turn(a) - turn(b));
-  const question = (card: CardState | undefined): Question | undefined => card && desk.bank.byId.get(card.questionId);
+  const question = (card: CardState | undefined): Question | undefined => card && state.bank.byId.get(card.questionId);
 
   if (missed && asked.length - turn(missed) > RETRY_GAP) return question(missed);
   return (
     question(pickOne(longestOverdue(due.filter((card) => turn(card) < 0)), random)) ??
-    (desk.allowance > 0 ? unseenAmong(desk.bank.questions, desk.deck)[0] : undefined) ??
+    (state.allowance > 0 ? unseenAmong(state.bank.questions, state.deck)[0] : undefined) ??
     question(missed)
   );
 }
 
-export function nextEndless({ bank, asked }: Desk, random: Random): Question | undefined {
+export function nextEndless({ bank, asked }: SessionState, random: Random): Question | undefined {
   const gap = Math.min(ENDLESS_GAP, bank.questions.length - 1);
   const recent = new Set(asked.slice(Math.max(0, asked.length - gap)));
   return pickOne(

@@ -1,8 +1,15 @@
 import type { PracticeMode } from '../../models/answer';
-import type { WordedBank } from '../../models/bank';
+import { questionsWithIds, type WordedBank } from '../../models/bank';
 import { dueCards } from '../../models/card-state';
 import { type ExamAttempt, missedIds } from '../../models/exam';
-import { type Desk, mistakesAmong, nextEndless, nextSmart, topicQueue, unseenAmong } from '../../models/practice-queue';
+import {
+  mistakesAmong,
+  nextEndless,
+  nextSmart,
+  type SessionState,
+  topicQueue,
+  unseenAmong,
+} from '../../models/practice-queue';
 import type { Question, QuestionEntry } from '../../models/question';
 import type { Random } from '../../models/random';
 import { historiesOf } from '../../models/recall/question-history';
@@ -12,19 +19,22 @@ import { shakiestFirst } from '../../models/plan/plan-order';
 import { nextRound, type TodaysPlan } from '../../models/plan/study-plan';
 
 /** What a session starts from. */
-export interface Opening extends Desk {
-  /** The whole bank, or the topic named in the URL. */
+export interface SessionStart {
+  readonly bank: WordedBank;
+  /** The whole bank, or the topic or the ids named in the URL. */
   readonly scope: readonly Question[];
   readonly attempt?: ExamAttempt;
+  /** As it is at the time of asking. Its deck is as large as the bank, so a fixed list asks only once. */
+  readonly state: () => SessionState;
   readonly plan: () => TodaysPlan | null;
   readonly recall: Recall;
   readonly random: Random;
 }
 
 export interface QuestionSource {
-  next(desk: Desk): Question | undefined;
-  /** Null when there is no end. */
-  remaining(desk: Desk): number | null;
+  next(answered: number): Question | undefined;
+  /** Null when there is no total to show. */
+  remaining(answered: number): number | null;
 }
 
 interface PracticeKind {
@@ -32,18 +42,25 @@ interface PracticeKind {
   readonly mode: PracticeMode;
   /** What to say when there is nothing to ask. */
   readonly nothing: { readonly heading: string; readonly text: string };
-  open(opening: Opening): QuestionSource;
+  open(start: SessionStart): QuestionSource;
 }
 
 const inOrder = (questions: readonly Question[]): QuestionSource => ({
-  next: ({ asked }) => questions[asked.length],
-  remaining: ({ asked }) => questions.length - asked.length,
+  next: (answered) => questions[answered],
+  remaining: (answered) => questions.length - answered,
 });
 
-const worded = (entries: readonly QuestionEntry[], bank: WordedBank): Question[] =>
-  entries.flatMap(({ id }) => bank.byId.get(id) ?? []);
+const roundOf = (entries: readonly QuestionEntry[], bank: WordedBank): QuestionSource =>
+  inOrder(
+    nextRound(
+      questionsWithIds(
+        bank,
+        entries.map(({ id }) => id),
+      ),
+    ),
+  );
 
-const UP_TO_DATE = { heading: 'Todo al día', text: 'No te quedan repasos ni preguntas nuevas por hoy.' };
+export const UP_TO_DATE = { heading: 'Todo al día', text: 'No te quedan repasos ni preguntas nuevas por hoy.' };
 const NO_MISTAKES = {
   heading: 'Sin errores pendientes',
   text: 'Las preguntas que falles te esperarán aquí hasta que las aciertes.',
@@ -56,55 +73,65 @@ export const PRACTICE_KINDS = {
     heading: 'Práctica inteligente',
     mode: 'smart',
     nothing: UP_TO_DATE,
-    open: ({ random }): QuestionSource => ({
-      next: (desk) => nextSmart(desk, random),
-      remaining: ({ deck, now, allowance }) => dueCards(deck, now).length + allowance,
-    }),
+    open: ({ state, plan, random }): QuestionSource => {
+      // With a plan, "Para hoy" is the plan's, and a second total would contradict it.
+      const showsTotal = !plan();
+      return {
+        next: () => nextSmart(state(), random),
+        remaining: () => (showsTotal ? dueCards(state().deck, state().now).length + state().allowance : null),
+      };
+    },
   },
   plan: {
     heading: 'Plan de hoy',
     mode: 'smart',
     nothing: { ...UP_TO_DATE, text: 'El plan no tiene más preguntas para hoy.' },
-    open: ({ plan, bank }) => inOrder(nextRound(worded(plan()?.queue ?? [], bank))),
+    open: ({ plan, bank }) => roundOf(plan()?.queue ?? [], bank),
   },
   unseen: {
     heading: 'Preguntas nuevas',
     mode: 'smart',
     nothing: { heading: 'Ya las has visto todas', text: 'No te queda ninguna pregunta nueva.' },
-    open: ({ scope, deck }) => inOrder(nextRound(unseenAmong(scope, deck))),
+    open: ({ scope, state }) => inOrder(nextRound(unseenAmong(scope, state().deck))),
   },
   shaky: {
     heading: 'Repaso',
     mode: 'smart',
     nothing: { heading: 'Nada que repasar', text: 'Aún no has visto ninguna pregunta.' },
-    open: ({ scope, bank, recall, now }): QuestionSource => {
-      const shakiest = shakiestFirst(historiesOf(scope, recall, studyDay(now))).map(({ question }) => question);
-      return inOrder(nextRound(worded(shakiest, bank)));
+    open: ({ scope, bank, recall, state }): QuestionSource => {
+      const shakiest = shakiestFirst(historiesOf(scope, recall, studyDay(state().now))).map(({ question }) => question);
+      return roundOf(shakiest, bank);
     },
   },
   mistakes: {
     heading: 'Repasar errores',
     mode: 'mistakes',
     nothing: NO_MISTAKES,
-    open: ({ scope, deck, random }) => inOrder(mistakesAmong(scope, deck, random)),
+    open: ({ scope, state, random }) => inOrder(mistakesAmong(scope, state().deck, random)),
   },
   redo: {
     heading: 'Fallos del simulacro',
     mode: 'mistakes',
     nothing: NO_MISTAKES,
-    open: ({ attempt, bank }) => inOrder((attempt ? missedIds(attempt) : []).flatMap((id) => bank.byId.get(id) ?? [])),
+    open: ({ attempt, bank }) => inOrder(questionsWithIds(bank, attempt ? missedIds(attempt) : [])),
   },
   endless: {
     heading: 'Modo sin fin',
     mode: 'endless',
     nothing: NO_QUESTIONS,
-    open: ({ random }): QuestionSource => ({ next: (desk) => nextEndless(desk, random), remaining: () => null }),
+    open: ({ state, random }): QuestionSource => ({ next: () => nextEndless(state(), random), remaining: () => null }),
   },
   topic: {
     heading: 'Práctica del tema',
     mode: 'topic',
     nothing: NO_QUESTIONS,
-    open: ({ scope, deck, now, random }) => inOrder(topicQueue(scope, deck, now, random)),
+    open: ({ scope, state, random }) => inOrder(topicQueue(scope, state().deck, state().now, random)),
+  },
+  chosen: {
+    heading: 'Práctica',
+    mode: 'topic',
+    nothing: { ...NO_QUESTIONS, text: 'Estas preguntas no están en tu temario.' },
+    open: ({ scope }) => inOrder(scope),
   },
 } as const satisfies Record<string, PracticeKind>;
 

@@ -1,5 +1,5 @@
 @let question = session.question();
-<app-page [heading]="session.kind.heading" leave="close" leaveLabel="Terminar" (leaving)="finish()">
+<app-page [heading]="session.heading" leave="close" leaveLabel="Terminar" (leaving)="finish()">
   @if (question) {
     <span slot="end" class="display count" data-testid="position"
       >{{ position() }}{{ total() ? '/' + total() : '' }}</span

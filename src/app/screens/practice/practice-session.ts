@@ -4,10 +4,10 @@ import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
 import { preloadPicture } from '../../common/ui/content-image';
-import { bankWithout, joinBanks } from '../../models/bank';
+import { questionsWithIds, type WordedBank } from '../../models/bank';
 import { deckOf, isMastered } from '../../models/card-state';
-import type { Desk } from '../../models/practice-queue';
-import { runningExam } from '../../models/profile/profile';
+import { newAllowance } from '../../models/day-totals';
+import { bankToPractise, type SessionState } from '../../models/practice-queue';
 import type { OptionIndex, Question } from '../../models/question';
 import type { TestId } from '../../models/theory-test';
 import { PRACTICE_KINDS, type PracticeKindName, type QuestionSource } from './practice-kinds';
@@ -15,50 +15,54 @@ import { PRACTICE_KINDS, type PracticeKindName, type QuestionSource } from './pr
 /** The feedback has been painted by then. */
 const FEEDBACK_MS = 100;
 
+interface GivenAnswer {
+  readonly question: Question;
+  readonly chosen: OptionIndex;
+  /** Of the order in which the options were shown. */
+  readonly seed: string;
+}
+
 export interface Summary {
   readonly kind: PracticeKindName;
+  readonly bank: WordedBank;
   readonly answered: number;
   readonly correct: number;
   readonly newlyMastered: readonly Question[];
   /** The last wrong choice for each question that was missed. */
-  readonly missed: readonly { readonly question: Question; readonly chosen: OptionIndex; readonly seed: string }[];
+  readonly missed: readonly GivenAnswer[];
 }
 
-/** One sitting of practice, of the kind that the URL names. Every answer is saved as it is given. */
+/** One session of practice, of the kind that the URL names. Every answer is saved as it is given. */
 @Injectable()
 export class PracticeSession {
   private readonly store = inject(Store);
   private readonly figures = inject(Figures);
   private readonly content = inject(QuestionBank);
   private readonly route = inject(ActivatedRoute).snapshot;
-  /** Without the questions of an exam that was left running, whose answers practice would give away. */
-  private readonly bank = bankWithout(
-    joinBanks(this.tests().map((test) => this.content.questions(test))),
-    runningExam(this.store.profile())?.questionIds ?? [],
-  );
-  private readonly deck = computed(() => deckOf(this.store.profile().cardStates, this.bank));
   private readonly kindName = this.route.data['kind'] as PracticeKindName;
-  private readonly deckAtStart = this.deck();
-  private readonly given = signal<readonly { question: Question; chosen: OptionIndex; seed: string }[]>([]);
-  private readonly desk = computed<Desk>(() => ({
-    bank: this.bank,
-    deck: this.deck(),
-    now: this.figures.now(),
-    allowance: this.figures.smartWork().fresh,
-    asked: this.given().map(({ question }) => question.id),
-  }));
+  private readonly atStart = this.store.profile();
+  private readonly given = signal<readonly GivenAnswer[]>([]);
 
   readonly kind = PRACTICE_KINDS[this.kindName];
-  private readonly source = this.openSource();
+  readonly heading = this.route.paramMap.get('title') ?? this.kind.heading;
+  readonly tests = this.testsNamed();
+
+  private readonly wholeBank =
+    this.tests.length > 1 ? this.content.allQuestions() : this.content.questions(this.tests[0] ?? 'specific');
+  private readonly bank = bankToPractise(this.wholeBank, this.atStart.examAttempts);
+  private readonly source = this.openSource(this.bank);
   private upcoming?: { question: Question | undefined; picture: HTMLImageElement | undefined };
 
-  readonly question = signal(this.source.next(this.desk()));
+  readonly question = signal(this.source.next(0));
   /** New at each showing, for the order of the options. */
-  readonly seed = signal(String(this.store.random()));
+  readonly seed = signal(this.newSeed());
   readonly chosen = signal<OptionIndex | null>(null);
   readonly answered = computed(() => this.given().length);
-  /** The questions answered plus those to come, or null with no end. A miss can add one. */
-  readonly total = signal(this.source.remaining(this.desk()));
+  /** The questions answered plus those to come, or null if there is no total to show. A miss can add one. */
+  readonly total = signal(this.source.remaining(0));
+  /** How many fewer questions it asks because they are in an exam that was left running. */
+  readonly heldBack =
+    this.bank === this.wholeBank ? 0 : (this.openSource(this.wholeBank).remaining(0) ?? 0) - (this.total() ?? 0);
 
   answer(chosen: OptionIndex): void {
     const question = this.question();
@@ -75,7 +79,7 @@ export class PracticeSession {
     const next = this.pickUpcoming();
     if (!next) return false;
     this.question.set(next);
-    this.seed.set(String(this.store.random()));
+    this.seed.set(this.newSeed());
     this.chosen.set(null);
     return true;
   }
@@ -83,49 +87,76 @@ export class PracticeSession {
   summary(): Summary {
     const given = this.given();
     const wrong = given.filter(({ question, chosen }) => chosen !== question.correctIndex);
-    const deck = this.deck();
+    const [before, after] = [
+      deckOf(this.atStart.cardStates, this.bank),
+      deckOf(this.store.profile().cardStates, this.bank),
+    ];
     return {
       kind: this.kindName,
+      bank: this.bank,
       answered: given.length,
       correct: given.length - wrong.length,
       newlyMastered: [...new Set(given.map(({ question }) => question))].filter(
-        ({ id }) => isMastered(deck.get(id)) && !isMastered(this.deckAtStart.get(id)),
+        ({ id }) => isMastered(after.get(id)) && !isMastered(before.get(id)),
       ),
       missed: [...new Map(wrong.map((miss) => [miss.question, miss])).values()],
     };
   }
 
+  private newSeed(): string {
+    return String(this.store.random());
+  }
+
   /** Once per answer, after the feedback. Picking early lets the picture load while the explanation is read. */
   private pickUpcoming(): Question | undefined {
     if (!this.upcoming) {
-      const question = this.source.next(this.desk());
-      const remaining = this.source.remaining(this.desk());
+      const question = this.source.next(this.answered());
+      const remaining = this.source.remaining(this.answered());
       this.total.set(remaining === null ? null : this.answered() + remaining);
       this.upcoming = { question, picture: preloadPicture(question?.imageAsset) };
     }
     return this.upcoming.question;
   }
 
-  /** The test that the URL names, by itself or by a topic or an exam, or else those being studied. */
-  private tests(): TestId[] {
+  /** The test that the URL names, by itself or by a topic or an exam. Listed ids may be of any; else those studied. */
+  private testsNamed(): readonly TestId[] {
     const { paramMap } = this.route;
     const named =
       this.content.tests().find((test) => test === paramMap.get('test')) ??
       this.content.topic(paramMap.get('topic'))?.test ??
-      this.store.profile().examAttempts.findLast(({ id }) => id === paramMap.get('exam'))?.test;
-    return named ? [named] : this.figures.studied().map(({ test }) => test.id);
+      this.atStart.examAttempts.findLast(({ id }) => id === paramMap.get('exam'))?.test;
+    if (named) return [named];
+    return paramMap.has('ids') ? this.content.tests() : this.figures.studied().map(({ test }) => test.id);
   }
 
-  private openSource(): QuestionSource {
-    const topicId = this.route.paramMap.get('topic');
+  private scopeIn(bank: WordedBank): readonly Question[] {
+    const [ids, topicId] = [this.route.paramMap.get('ids'), this.route.paramMap.get('topic')];
+    if (ids !== null) return questionsWithIds(bank, ids.split(','));
+    return topicId ? (bank.byTopic.get(topicId) ?? []) : bank.questions;
+  }
+
+  private stateIn(bank: WordedBank): SessionState {
+    const { cardStates, totals, settings } = this.store.profile();
+    const deck = deckOf(cardStates, bank);
+    return {
+      bank,
+      deck,
+      now: this.figures.now(),
+      allowance: newAllowance(totals.days, this.figures.today(), settings.newPerDay, bank.questions.length - deck.size),
+      asked: this.given().map(({ question }) => question.id),
+    };
+  }
+
+  private openSource(bank: WordedBank): QuestionSource {
     const examId = this.route.paramMap.get('exam');
     return this.kind.open({
-      ...this.desk(),
-      scope: topicId ? (this.bank.byTopic.get(topicId) ?? []) : this.bank.questions,
+      bank,
+      scope: this.scopeIn(bank),
       // A running exam has no mistakes yet, and must not give its answers away.
-      attempt: this.store.profile().examAttempts.find(({ id, marks }) => id === examId && marks),
+      attempt: this.atStart.examAttempts.find(({ id, marks }) => id === examId && marks),
+      state: computed(() => this.stateIn(bank)),
       plan: this.figures.plan,
-      recall: this.store.profile().totals.recall,
+      recall: this.atStart.totals.recall,
       random: this.store.random,
     });
   }
