@@ -1,6 +1,7 @@
 import { counted, dateWording, weekdayDate } from '../../common/ui/words';
 import type { Day } from '../../models/day';
 import type { Standing } from '../../models/readiness';
+import type { TopicHeading } from '../../models/topic';
 import type { ChartSpec } from './chart';
 
 const shortDate = dateWording({ day: 'numeric', month: 'short' });
@@ -12,36 +13,29 @@ const PERCENT_AXIS = {
 };
 const DAY_AXIS = { grid: { display: false }, ticks: { maxRotation: 0, maxTicksLimit: 5 } };
 
-/** Each title sits above its bars: beside them it would leave a phone no room. */
-export const topicChart = (topics: readonly (Standing & { title: string })[]): ChartSpec => ({
-  readings: topics.map(({ title, readiness, mastery }) => `${title}: preparación ${readiness}%, dominado ${mastery}%`),
+/** Topics go by their number: at a large text size their titles would not fit a phone. */
+export const topicChart = (topics: readonly (Standing & TopicHeading)[]): ChartSpec => ({
+  readings: topics.map(({ title, readiness, mastery }) => `${title}: memoria ${readiness}%, dominadas ${mastery}%`),
   configure: ({ ink, accent, line }) => ({
     type: 'bar',
     data: {
-      labels: topics.map(({ title }) => title),
+      labels: topics.map(({ order }) => `Tema ${order}`),
       datasets: [
-        { label: 'Dominado', data: topics.map(({ mastery }) => mastery), backgroundColor: ink },
-        { label: 'Preparación', data: topics.map(({ readiness }) => readiness), backgroundColor: accent },
+        { label: 'Dominadas', data: topics.map(({ mastery }) => mastery), backgroundColor: ink },
+        { label: 'Memoria', data: topics.map(({ readiness }) => readiness), backgroundColor: accent },
         { data: topics.map(() => 100), backgroundColor: line },
       ].map((dataset) => ({ ...dataset, barThickness: 10, grouped: false })),
     },
     options: {
       indexAxis: 'y',
       interaction: { mode: 'index', axis: 'y', intersect: false },
-      plugins: { tooltip: { filter: ({ dataset }): boolean => !!dataset.label } },
+      plugins: { tooltip: { filter: ({ dataset }): boolean => !!dataset.label, callbacks: { title: ([item]): string => topics[item?.dataIndex ?? 0]?.title ?? '' } } },
       scales: {
-        x: { ...PERCENT_AXIS, grid: { display: false }, ticks: { ...PERCENT_AXIS.ticks, align: 'inner' } },
+        x: { ...PERCENT_AXIS, grid: { display: false }, ticks: { ...PERCENT_AXIS.ticks, align: 'inner', maxRotation: 0 } },
         y: {
           grid: { display: false },
           border: { display: false },
-          ticks: {
-            mirror: true,
-            autoSkip: false,
-            labelOffset: -15,
-            padding: 0,
-            color: ink,
-            font: ({ chart }): { size: number } => ({ size: Math.min(13, chart.width / 24) }),
-          },
+          ticks: { autoSkip: false },
         },
       },
     },
@@ -62,7 +56,6 @@ export const accuracyChart = (days: readonly { day: Day; accuracy: number | null
           data: days.map(({ accuracy }) => accuracy),
           borderColor: accent,
           backgroundColor: accent,
-          spanGaps: true,
           clip: false,
         },
       ],

@@ -32,6 +32,8 @@ Chart.register(
   Tooltip,
 );
 
+const LABEL_PX = 12;
+
 export type Palette = Readonly<Record<'ink' | 'muted' | 'line' | 'accent', string>>;
 
 export interface ChartSpec {
@@ -64,6 +66,8 @@ export class ChartView {
   private readonly canvas = viewChild.required<ElementRef<HTMLCanvasElement>>('canvas');
 
   readonly spec = input.required<ChartSpec>();
+  /** Percent of the normal size. */
+  readonly textSize = input.required<number>();
 
   constructor() {
     const scheme = matchMedia('(prefers-color-scheme: dark)');
@@ -85,6 +89,7 @@ export class ChartView {
         borderColor: palette.line,
       });
       Chart.defaults.font.family = style.fontFamily;
+      Chart.defaults.font.size = (LABEL_PX * this.textSize()) / 100;
       const chart = new Chart(canvas, this.spec().configure(palette));
       onCleanup(() => chart.destroy());
     });

@@ -1,23 +1,89 @@
-@let overall = figures.standingIn(test());
 <app-page heading="Progreso">
   @if (!hasData()) {
     <app-empty-state [icon]="icons.empty" heading="Aún no hay datos">
       <p>Responde tus primeras preguntas y aquí verás cómo avanzas en cada tema.</p>
-      <a class="button main" routerLink="/practice/smart">Empezar a practicar</a>
+      <a class="button main" [routerLink]="figures.plan() ? '/practice/plan' : '/practice/smart'"
+        >Empezar a practicar</a
+      >
     </app-empty-state>
   } @else {
-    <app-test-tabs name="stats-test" [tests]="tests()" [(chosen)]="test" />
-    <section class="board">
+    @let outlook = estimate();
+    <app-test-tabs name="stats-test" [tests]="content.tests()" [(chosen)]="test" />
+    <app-verdict-card
+      [heading]="sitsBoth() ? testTitle(test()) : '¿Aprobarías hoy?'"
+      [estimate]="outlook"
+      [topics]="topics()"
+    >
+      @if (outlook.kind === 'known') {
+        <div class="chance">
+          <p>
+            <span class="display" data-testid="estimate">{{ outlook.chance || 'Menos del 1' }}%</span> de probabilidad
+            de aprobar el examen real
+          </p>
+          <p class="muted small">
+            Es una estimación. Cuenta con que un {{ untaught }}% de sus preguntas te sean nuevas, y las nuevas las
+            aciertas el {{ outlook.firstSightAccuracy }}% de las veces.
+          </p>
+        </div>
+      }
+    </app-verdict-card>
+
+    @if (outlook.weakTopics.length) {
+      <section class="stack">
+        <h2>Donde más fallas</h2>
+        <div class="rows">
+          @for (weak of outlook.weakTopics; track weak.topicId) {
+            <a class="row" data-testid="weak-topic" [routerLink]="['/practice/topic', { topic: weak.topicId }]">
+              <span class="text">
+                {{ content.topic(weak.topicId)?.title }}
+                <small>Has fallado {{ weak.missed }} de {{ weak.answered }} últimamente</small>
+              </span>
+              <app-icon [path]="icons.more" />
+            </a>
+          }
+        </div>
+      </section>
+    }
+
+    <app-exam-history [exams]="exams()" />
+
+    @if (partsShown() > 0) {
+      <section class="stack">
+        <h2>Por temas</h2>
+        <div class="rows">
+          @for (topic of topics(); track topic.id) {
+            <a class="row" data-testid="topic-standing" [routerLink]="['/practice/topic', { topic: topic.id }]">
+              <span class="text">{{ topic.order }}. {{ topic.title }} <app-standing-bar [standing]="topic" /></span>
+              <app-icon [path]="icons.more" />
+            </a>
+          }
+        </div>
+      </section>
+    }
+
+    <section class="panel">
       <div class="spread">
-        <h2>Preparación</h2>
-        <p class="display headline" data-testid="stats-readiness">{{ overall.readiness }}%</p>
+        <h2>Memoria a largo plazo</h2>
+        <b data-testid="stats-readiness">{{ standing().readiness }}%</b>
       </div>
-      <app-meter [value]="overall.readiness" [of]="100" />
       <p class="muted small">
-        Vistas {{ overall.seen }} de {{ overall.total }}. Sube al acertar cada pregunta en días distintos; no es tu
-        probabilidad de aprobar.
+        Sube al acertar cada pregunta en días cada vez más separados, así que tarda semanas. No es tu nota: se puede
+        aprobar con un 20%. Dominas {{ standing().mastered }} de {{ standing().total }} preguntas: esas aguantan tres
+        semanas sin repaso.
       </p>
+      <p class="key muted small" aria-hidden="true">
+        <span><i></i> Memoria</span> <span><i></i> Dominadas</span>
+      </p>
+      <div class="by-topic" [style.--topics]="topics().length">
+        @defer (when partsShown() > 3) {
+          <app-chart [spec]="topicChart()" [textSize]="textSize()" />
+        }
+      </div>
     </section>
+
+    @if (sitsBoth()) {
+      <h2>En los dos test</h2>
+    }
     <dl class="figures">
       <div>
         <dt>Racha</dt>
@@ -27,68 +93,24 @@
         <dt>Mejor racha</dt>
         <dd class="display" data-testid="best-streak">{{ bestStreak() }}</dd>
       </div>
-      <div>
-        <dt>Dominadas</dt>
-        <dd class="display">{{ overall.mastered }}</dd>
-      </div>
     </dl>
-    <app-verdict-card heading="¿Aprobarías hoy?" [estimate]="outlook.estimates[test()]()" [topics]="topics()" />
-
     <section class="panel">
       <h2>Aciertos en los últimos {{ spans.accuracy }} días</h2>
       <div class="by-day">
-        @defer (when chartsShown() > 0) {
-          <app-chart [spec]="accuracyChart()" />
+        @defer (when partsShown() > 1) {
+          <app-chart [spec]="accuracyChart()" [textSize]="textSize()" />
         }
       </div>
     </section>
-    <section class="panel">
-      <h2>Repasos de los próximos {{ spans.forecast }} días</h2>
-      <div class="by-day">
-        @defer (when chartsShown() > 1) {
-          <app-chart [spec]="forecastChart()" />
-        }
-      </div>
-    </section>
-
-    <section class="stack">
-      <div class="spread">
-        <h2>Simulacros</h2>
-        @if (exams().length) {
-          <span class="muted small">Aprobados: {{ examsPassed() }} de {{ exams().length }}</span>
-        }
-      </div>
-      <ul class="rows">
-        @for (exam of exams().slice(0, examsShown()); track exam.id) {
-          <li>
-            <a class="row" data-testid="attempt" [routerLink]="['/result', exam.id]">
-              <app-icon [class]="exam.passed ? 'right' : 'wrong'" [path]="exam.passed ? icons.passed : icons.failed" />
-              <span class="text"
-                >{{ exam.passed ? 'Apto' : 'No apto' }} <small>{{ when(exam.startedAt) }}</small></span
-              >
-              <span class="display score">{{ exam.score }}/{{ exam.questionIds.length }}</span>
-              <app-icon [path]="icons.more" />
-            </a>
-          </li>
-        } @empty {
-          <li class="row muted">Aún no has hecho ninguno. Puedes empezar uno desde Inicio.</li>
-        }
-      </ul>
-      @if (exams().length > examsShown()) {
-        <button class="button" (click)="showMoreExams()">Ver más simulacros</button>
-      }
-    </section>
-
-    <section class="panel">
-      <h2>Por temas</h2>
-      <p class="key muted small" aria-hidden="true">
-        <span><i></i> Preparación</span> <span><i></i> Dominado</span>
-      </p>
-      <div [style.height.px]="30 + 44 * topics().length">
-        @defer (when chartsShown() > 2) {
-          <app-chart [spec]="topicChart()" />
-        }
-      </div>
-    </section>
+    @if (!figures.hasPassedAll()) {
+      <section class="panel" data-testid="forecast">
+        <h2>{{ figures.plan() ? 'Próximos repasos de tu plan' : 'Repasos de los próximos ' + spans.forecast + ' días' }}</h2>
+        <div class="by-day">
+          @defer (when partsShown() > 2) {
+            <app-chart [spec]="forecastChart()" [textSize]="textSize()" />
+          }
+        </div>
+      </section>
+    }
   }
 </app-page>

@@ -1,76 +1,65 @@
-import { Component, computed, inject, linkedSignal, signal } from '@angular/core';
+import { Component, computed, inject, linkedSignal } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { mdiChartBar, mdiCheckBold, mdiChevronRight, mdiCloseThick } from '@mdi/js';
+import { mdiChartBar, mdiChevronRight } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
 import { PassOutlook } from '../../common/state/pass-outlook';
+import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
+import { TextSizing } from '../../common/state/text-sizing';
 import { EmptyState } from '../../common/ui/empty-state';
 import { gradually } from '../../common/ui/gradually';
 import { Icon } from '../../common/ui/icon';
-import { Meter } from '../../common/ui/meter';
 import { Page } from '../../common/ui/page';
+import { StandingBar } from '../../common/ui/standing-bar';
 import { TestTabs } from '../../common/ui/test-tabs';
 import { VerdictCard } from '../../common/ui/verdict-card';
-import type { TestId } from '../../models/theory-test';
-import { QuestionBank } from '../../common/state/question-bank';
-import { dateAndTime } from '../../common/ui/words';
+import { testTitle } from '../../common/ui/words';
 import { ACCURACY_DAYS, accuracyByDay } from '../../models/accuracy';
+import { UNTAUGHT_SHARE } from '../../models/estimate/pass-estimate';
 import { isRunning } from '../../models/exam';
 import { forecast, FORECAST_DAYS } from '../../models/forecast';
+import { percent } from '../../models/readiness';
+import type { TestId } from '../../models/theory-test';
 import { ChartView } from './chart';
 import { accuracyChart, forecastChart, topicChart } from './chart-specs';
-
-const EXAMS_SHOWN = { atFirst: 5, more: 20 } as const;
+import { ExamHistory } from './exam-history';
 
 @Component({
   selector: 'app-stats-page',
-  imports: [ChartView, EmptyState, Icon, Meter, Page, RouterLink, TestTabs, VerdictCard],
+  imports: [ChartView, EmptyState, ExamHistory, Icon, Page, RouterLink, StandingBar, TestTabs, VerdictCard],
   templateUrl: './stats-page.html',
-  styles: `
-    .key {
-      display: flex;
-      flex-wrap: wrap;
-      gap: 0 16px;
-    }
-    .key i {
-      display: inline-block;
-      width: 10px;
-      height: 10px;
-      background: var(--ink);
-    }
-    .key :first-child > i {
-      background: var(--accent);
-    }
-    .by-day {
-      height: 180px;
-    }
-    .score {
-      font-size: min(1.5rem, 30px);
-    }
-  `,
+  styleUrl: './stats-page.css',
 })
 export default class StatsPage {
   private readonly profile = inject(Store).profile;
+  private readonly outlook = inject(PassOutlook);
+  protected readonly content = inject(QuestionBank);
   protected readonly figures = inject(Figures);
-  protected readonly outlook = inject(PassOutlook);
-  protected readonly tests = inject(QuestionBank).tests;
-  protected readonly test = linkedSignal<TestId>(() => this.figures.studied()[0]?.test.id ?? 'specific');
-  protected readonly topics = computed(() => this.figures.topicsOf(this.test()));
+  protected readonly textSize = inject(TextSizing).size;
 
+  protected readonly testTitle = testTitle;
+  protected readonly untaught = percent(UNTAUGHT_SHARE, 1);
   protected readonly spans = { accuracy: ACCURACY_DAYS, forecast: FORECAST_DAYS };
-  protected readonly icons = { empty: mdiChartBar, passed: mdiCheckBold, failed: mdiCloseThick, more: mdiChevronRight };
+  protected readonly icons = { empty: mdiChartBar, more: mdiChevronRight };
+  /** The topics, and then each chart, follow what is in view. */
+  protected readonly partsShown = gradually(0, () => 4);
+
+  protected readonly test = linkedSignal<TestId>(() => this.figures.studied()[0]?.test.id ?? 'specific');
+  protected readonly sitsBoth = computed(() => this.content.tests().length > 1);
+  protected readonly hasData = computed(() => {
+    const { totals, examAttempts } = this.profile();
+    return totals.answerCount + this.figures.deck().size > 0 || !examAttempts.every(isRunning);
+  });
+  protected readonly estimate = computed(() => this.outlook.estimates[this.test()]());
+  protected readonly standing = computed(() => this.figures.standingIn(this.test()));
+  protected readonly topics = computed(() => this.figures.topicsOf(this.test()));
   protected readonly exams = computed(() =>
     this.profile()
       .examAttempts.filter((attempt) => attempt.test === this.test() && !isRunning(attempt))
       .reverse(),
   );
   protected readonly bestStreak = computed(() => Math.max(this.profile().settings.bestStreak, this.figures.streak()));
-  protected readonly examsPassed = computed(() => this.exams().filter(({ passed }) => passed).length);
-  protected readonly examsShown = signal<number>(EXAMS_SHOWN.atFirst);
-  protected readonly hasData = computed(
-    () => this.profile().totals.answerCount + this.figures.deck().size + this.exams().length > 0,
-  );
-  protected readonly chartsShown = gradually(0, () => 3);
+
   protected readonly topicChart = computed(() => topicChart(this.topics()));
   protected readonly accuracyChart = computed(() =>
     accuracyChart(accuracyByDay(this.figures.days(), this.figures.today())),
@@ -78,12 +67,4 @@ export default class StatsPage {
   protected readonly forecastChart = computed(() =>
     forecastChart(forecast(this.figures.deck(), this.figures.today(), this.outlook.outline())),
   );
-
-  protected when(instant: string): string {
-    return dateAndTime(new Date(instant));
-  }
-
-  protected showMoreExams(): void {
-    this.examsShown.update((count) => count + EXAMS_SHOWN.more);
-  }
 }
