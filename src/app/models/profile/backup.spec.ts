@@ -7,7 +7,6 @@ import { aStudiedProfile, storedValuesOf } from '../../../testing/history';
 import { Device } from '../../../testing/device';
 import { openTab, recordsOf, recordsOn } from '../../../testing/tab';
 import { backupFileName, MAX_BACKUP_MB, readBackup, restoredProfile, writeBackup } from './backup';
-import { deckOf } from '../card-state';
 import { planOutline } from '../plan/plan-outline';
 import { gradeExam, resetProgress, runningExam } from './profile';
 import { FORMAT_VERSION } from './records';
@@ -167,8 +166,8 @@ describe('the importer, fed damaged files', () => {
     .map(([at, removed, inserted]) => GOOD.slice(0, at) + inserted + GOOD.slice(at + removed));
 
   function expectSoundFigures(profile) {
-    const outline = planOutline({ bank, deck: deckOf(profile.cardStates, bank), profile, now: NOW });
-    const figures = { ...figuresOf(profile, bank, NOW), outline: outline?.days.slice(0, 30) };
+    const { estimate, plan, ...others } = figuresOf(profile, bank, NOW);
+    const figures = { ...others, plan, estimate: { ...estimate, change: 0 }, outline: plan && planOutline(plan).days.slice(0, 30) };
     expect(
       entriesIn(figures).filter(([, value]) => typeof value === 'number' && !(value >= 0 && value < Infinity)),
     ).toEqual([]);

@@ -67,8 +67,7 @@
         <b data-testid="stats-readiness">{{ standing().readiness }}%</b>
       </div>
       <p class="muted small">
-        Sube al acertar cada pregunta en días cada vez más separados, así que tarda semanas. No es tu nota: se puede
-        aprobar con un 20%. Dominas {{ standing().mastered }} de {{ standing().total }} preguntas: esas aguantan tres
+        Sube al acertar cada pregunta en días cada vez más separados, así que tarda semanas. No es tu nota. Dominas {{ standing().mastered }} de {{ standing().total }} preguntas: esas aguantan tres
         semanas sin repaso.
       </p>
       <p class="key muted small" aria-hidden="true">
