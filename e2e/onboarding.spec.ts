@@ -42,17 +42,48 @@ test('a learner goes from onboarding to Stats, reloads, and finds everything the
   await expect(app.id('streak')).toHaveText('1');
 });
 
-test('onboarding warns of the common test, and keeps the choices when stepping back', async ({ app, page }) => {
+test('onboarding works out the tests from the licence held', async ({ app, page }) => {
   await app.open();
   await app.tap('Empezar');
-  await expect(app.text(/tendrás que aprobar el test común/)).toBeVisible();
+  for (const [held, heading] of [
+    ['Ninguno', 'Te tocan dos test'],
+    ['El AM, de ciclomotor', 'Te tocan dos test'],
+    ['El B, de coche', 'Te toca un solo test'],
+    [/aprobé el test común/, 'Te toca un solo test'],
+    ['El A1, de moto', 'No tienes examen teórico'],
+  ]) {
+    await page.getByRole('radio', { name: held, exact: true }).check();
+    await app.tap('Continuar');
+    await expect(app.id('tests-required')).toContainText(heading);
+    await app.tap('Volver');
+  }
   await page.getByRole('radio', { name: 'Permiso A1' }).check();
+  await expect(page.getByRole('radio', { name: 'Ninguno', exact: true })).toBeChecked();
+});
+
+test('onboarding says what the minutes will achieve, and keeps the choices when stepping back', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.tap('Empezar');
+  await page.getByRole('radio', { name: 'Permiso A1' }).check();
+  await page.getByRole('radio', { name: 'El B, de coche' }).check();
+  await app.tap('Continuar');
+  await app.tap(/^Fecha del examen/);
+  await app.tap('Guardar');
+  await expect(app.text('Elige un día de hoy en adelante.')).toBeVisible();
+  await app.tap(page.locator('.datetime-ready [data-day="20"][data-month="1"]'));
+  await expect(app.text('Elige un día de hoy en adelante.')).toHaveCount(0);
+  await app.tap('Cerrar');
   await app.pickExamDate('2027-02-10');
+  await expect(app.id('fit')).toHaveText('Llegas a tiempo');
+  await page.getByRole('textbox', { name: 'Minutos al día' }).fill('5');
+  await expect(app.id('fit')).toHaveText('Falta tiempo');
   await app.tap('Continuar');
   await expect(app.control(/^Hora del recordatorio/)).toContainText('19:00');
 
   await app.tap('Volver');
-  await expect(page.getByRole('radio', { name: 'Permiso A1' })).toBeChecked();
   await expect(app.control(/^Fecha del examen/)).toContainText('10 de febrero de 2027');
   await app.tap('Continuar');
   await app.tap('Ahora no');
@@ -60,6 +91,8 @@ test('onboarding warns of the common test, and keeps the choices when stepping b
   expect((await app.saved()).settings).toMatchObject({
     licenceClass: 'A1',
     examDate: '2027-02-10',
+    commonTest: false,
+    minutesPerDay: 5,
     remindersOn: false,
     onboardingDone: true,
   });
@@ -85,7 +118,8 @@ for (const { timezoneId, now, countdown, offersTheFifth } of [
     test('the pickers store the local day and time that were picked', async ({ app, page }) => {
       await app.open();
       await app.tap('Empezar');
-      await app.tap(/^Fecha del examen/);
+      await app.tap('Continuar');
+      await app.tap(/^Fecha del test específico/);
       const day = (date) => page.locator(`.datetime-ready [data-day="${date}"][data-month="1"]`);
       await expect(day(4)).toBeDisabled();
       await expect(day(5)).toBeEnabled({ enabled: offersTheFifth });

@@ -31,17 +31,20 @@ export const sittingsOf = (settings: Settings): Sitting[] =>
 export const testsPending = (settings: Settings): TestId[] =>
   sittingsOf(settings).flatMap(({ test, outcome }) => (outcome === 'passed' ? [] : test.id));
 
+/** Neither sat nor reported, whether or not it has a date. */
+export const isToCome = ({ date, outcome }: Sitting, now: Date): boolean => !outcome && !isExamOver(date, now);
+
 /** The sittings that the plan works towards, the nearest first. */
 export const sittingsAhead = (settings: Settings, now: Date): DatedSitting[] =>
   sittingsOf(settings)
-    .filter((sitting): sitting is DatedSitting => !!sitting.date && !sitting.outcome && !isExamOver(sitting.date, now))
+    .filter((sitting): sitting is DatedSitting => !!sitting.date && isToCome(sitting, now))
     .sort((a, b) => a.date.localeCompare(b.date));
 
 /** What Home counts down to: the nearest sittings ahead, or else those that have no date. */
 export function nextSittings(settings: Settings, now: Date): Sitting[] {
   const ahead = sittingsAhead(settings, now);
   if (ahead.length) return ahead.filter(({ date }) => date === ahead[0]?.date);
-  return sittingsOf(settings).filter(({ date, outcome }) => !date && !outcome);
+  return sittingsOf(settings).filter((sitting) => isToCome(sitting, now));
 }
 
 /**

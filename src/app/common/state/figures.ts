@@ -7,7 +7,7 @@ import { localDay } from '../../models/day';
 import type { PlanInput } from '../../models/plan/plan-input';
 import { todaysPlan, type Work } from '../../models/plan/study-plan';
 import { type Standing, standing } from '../../models/readiness';
-import { sittingsOf, testsPending } from '../../models/sitting';
+import { nextSittings, sittingsOf, testsPending } from '../../models/sitting';
 import { streak } from '../../models/streak';
 import { studyDay } from '../../models/study-day';
 import type { TestId } from '../../models/theory-test';
@@ -37,6 +37,8 @@ export class Figures {
   readonly streak = computed(() => streak(this.days(), this.now()));
 
   readonly sittings = computed(() => sittingsOf(this.store.settings()));
+  /** Empty while every test is passed, or has just been sat. The app then asks for no work. */
+  readonly nextSittings = computed(() => nextSittings(this.store.settings(), this.now()));
   readonly hasPassedAll = computed(() => testsPending(this.store.settings()).length === 0);
   /** The tests that practice draws on, their questions together, and the cards of those. */
   readonly studied = computed(() => syllabusesStudied(this.content.syllabuses(), this.store.settings()), {
@@ -54,7 +56,7 @@ export class Figures {
   readonly plan = computed(() => todaysPlan(this.planInput()));
   readonly smartWork = computed(() => smartWork(this.bank(), this.deck(), this.store.profile(), this.now()));
   /** "Para hoy": the one amount of work that the app asks for. */
-  readonly work = computed<Work>(() => (this.hasPassedAll() ? NO_WORK : (this.plan() ?? this.smartWork())));
+  readonly work = computed<Work>(() => (this.nextSittings().length ? (this.plan() ?? this.smartWork()) : NO_WORK));
 
   /** One test's cards, even if it has been passed. */
   deckOf(test: TestId): Deck {

@@ -39,7 +39,9 @@ function nextStep(advice: Advice, test: TestId, topics: readonly TopicHeading[])
     </div>
     @if (result.kind === 'known') {
       <p>
-        <b>Hoy sacarías {{ result.score }} de {{ result.test.questions }}.</b> Necesitas {{ result.test.passMark }}.
+        <b>Hoy sacarías {{ result.score }} de {{ result.test.questions }}.</b> Necesitas&nbsp;{{
+          result.test.passMark
+        }}.
         @if (result.verdict === 'nearly' && result.score >= result.test.passMark) {
           Aún vas sin margen.
         }
@@ -49,10 +51,7 @@ function nextStep(advice: Advice, test: TestId, topics: readonly TopicHeading[])
         <a class="link small" [routerLink]="step.link">Lo que más te ayuda: {{ step.text }}</a>
       }
     } @else {
-      <p>
-        Responde {{ counted(result.answersNeeded, 'pregunta distinta', 'preguntas distintas') }} más y te diremos qué
-        nota sacarías.
-      </p>
+      <p>Responde {{ counted(result.answersNeeded, 'pregunta') }} más, sin repetir, y te diremos qué nota sacarías.</p>
       <p class="muted small needs">Necesitas {{ result.test.passMark }} de {{ result.test.questions }}.</p>
     }
     <ng-content />

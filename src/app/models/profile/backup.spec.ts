@@ -167,7 +167,12 @@ describe('the importer, fed damaged files', () => {
 
   function expectSoundFigures(profile) {
     const { estimate, plan, ...others } = figuresOf(profile, bank, NOW);
-    const figures = { ...others, plan, estimate: { ...estimate, change: 0 }, outline: plan && planOutline(plan).days.slice(0, 30) };
+    const figures = {
+      ...others,
+      plan,
+      estimate: { ...estimate, change: 0 },
+      outline: plan && planOutline(plan).days.slice(0, 30),
+    };
     expect(
       entriesIn(figures).filter(([, value]) => typeof value === 'number' && !(value >= 0 && value < Infinity)),
     ).toEqual([]);

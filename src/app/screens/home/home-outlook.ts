@@ -11,7 +11,7 @@ import { VerdictCard } from '../../common/ui/verdict-card';
 import { countdownWords, testTitle } from '../../common/ui/words';
 import { countdown } from '../../models/countdown';
 import { sectionToRead } from '../../models/plan/section-to-read';
-import { nextSittings, type Sitting } from '../../models/sitting';
+import { isToCome, type Sitting } from '../../models/sitting';
 
 /** "Am I ready?", and what to do if not. It loads just after the rest of Home has shown. */
 @Component({
@@ -59,7 +59,9 @@ export class HomeOutlook {
   protected readonly outlook = inject(PassOutlook);
 
   protected readonly icons = { read: mdiBookOpenVariant, more: mdiChevronRight };
-  protected readonly pending = computed(() => this.figures.sittings().filter(({ outcome }) => outcome !== 'passed'));
+  protected readonly pending = computed(() =>
+    this.figures.sittings().filter((sitting) => isToCome(sitting, this.figures.now())),
+  );
   protected readonly reading = computed(() => sectionToRead(this.figures.bank().questions, this.figures.deck()));
   /** On the day of an exam there is no time left to find. */
   protected readonly shortage = computed(() => {
@@ -72,7 +74,7 @@ export class HomeOutlook {
   protected heading({ test, date }: Sitting): string {
     if (this.figures.sittings().length === 1) return '¿Aprobarías hoy?';
     const now = this.figures.now();
-    const isNext = nextSittings(this.store.settings(), now).some((next) => next.test.id === test.id);
+    const isNext = this.figures.nextSittings().some((next) => next.test.id === test.id);
     return [testTitle(test.id), !isNext && countdownWords(countdown(date, now))].filter(Boolean).join(' · ');
   }
 }

@@ -10,7 +10,7 @@
       <app-post-exam-card [sitting]="sitting" [leads]="true" />
     }
   }
-  @if (!figures.hasPassedAll()) {
+  @if (figures.nextSittings().length) {
     <app-today-board />
     @defer (on immediate) {
       <app-home-outlook />
@@ -64,7 +64,7 @@
     }
     <a class="row" routerLink="/practice/endless" data-testid="start-endless">
       <app-icon [path]="icons.endless" />
-      <span class="text">Modo sin fin <small>Preguntas al azar hasta que tú digas</small></span>
+      <span class="text">Modo sin fin <small>Al azar, hasta que tú digas</small></span>
       <app-icon [path]="icons.more" />
     </a>
   </nav>

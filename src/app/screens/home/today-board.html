@@ -17,17 +17,16 @@
     <p class="muted small">
       <span data-testid="due">{{ words.counted(work.reviews, 'repaso') }}</span> ·
       <span data-testid="new">{{ words.counted(work.fresh, 'nueva') }}</span>
-      @if (plan?.minutesLeft; as minutes) {
-        · <span class="minutes">{{ minutes }} min</span>
-      }
     </p>
   </div>
 </div>
 @if (plan) {
   <app-meter [value]="plan.done" [of]="plan.total" />
-  <p class="muted small">
-    <span data-testid="plan-progress">Llevas {{ plan.done }} de {{ plan.total }}</span
-    >{{ plan.mockExams.length && plan.queue.length ? '. Acabas con un simulacro.' : '' }}
+  <p class="spread muted small">
+    <span data-testid="plan-progress">Llevas {{ plan.done }} de {{ plan.total }}</span>
+    @if (plan.minutesLeft) {
+      <span>{{ plan.minutesLeft }} min{{ plan.mockExams.length ? ', con simulacro' : '' }}</span>
+    }
   </p>
 }
 

@@ -7,7 +7,6 @@ import { Meter } from '../../common/ui/meter';
 import { clockTime, countdownWords, counted, testName, testTitle } from '../../common/ui/words';
 import { countdown } from '../../models/countdown';
 import { amountOf } from '../../models/daily-work';
-import { nextSittings } from '../../models/sitting';
 
 /** The countdown, the day's one amount of work, and the button that starts it. */
 @Component({
@@ -26,7 +25,7 @@ export class TodayBoard {
   protected readonly left = computed(() => amountOf(this.figures.work()));
   protected readonly sitsBoth = computed(() => this.figures.sittings().length > 1);
   protected readonly next = computed(() => {
-    const [first, second] = nextSittings(this.settings(), this.figures.now());
+    const [first, second] = this.figures.nextSittings();
     if (!first) return null;
     const whole = `${second ? 'Los dos test' : 'Examen'} del ${this.settings().licenceClass}`;
     return {

@@ -29,9 +29,18 @@ export const topicChart = (topics: readonly (Standing & TopicHeading)[]): ChartS
     options: {
       indexAxis: 'y',
       interaction: { mode: 'index', axis: 'y', intersect: false },
-      plugins: { tooltip: { filter: ({ dataset }): boolean => !!dataset.label, callbacks: { title: ([item]): string => topics[item?.dataIndex ?? 0]?.title ?? '' } } },
+      plugins: {
+        tooltip: {
+          filter: ({ dataset }): boolean => !!dataset.label,
+          callbacks: { title: ([item]): string => topics[item?.dataIndex ?? 0]?.title ?? '' },
+        },
+      },
       scales: {
-        x: { ...PERCENT_AXIS, grid: { display: false }, ticks: { ...PERCENT_AXIS.ticks, align: 'inner', maxRotation: 0 } },
+        x: {
+          ...PERCENT_AXIS,
+          grid: { display: false },
+          ticks: { ...PERCENT_AXIS.ticks, align: 'inner', maxRotation: 0 },
+        },
         y: {
           grid: { display: false },
           border: { display: false },

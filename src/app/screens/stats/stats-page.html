@@ -67,8 +67,8 @@
         <b data-testid="stats-readiness">{{ standing().readiness }}%</b>
       </div>
       <p class="muted small">
-        Sube al acertar cada pregunta en días cada vez más separados, así que tarda semanas. No es tu nota. Dominas {{ standing().mastered }} de {{ standing().total }} preguntas: esas aguantan tres
-        semanas sin repaso.
+        Sube al acertar cada pregunta en días cada vez más separados, así que tarda semanas. No es tu nota. Dominas
+        {{ standing().mastered }} de {{ standing().total }} preguntas: esas aguantan tres semanas sin repaso.
       </p>
       <p class="key muted small" aria-hidden="true">
         <span><i></i> Memoria</span> <span><i></i> Dominadas</span>
@@ -101,9 +101,11 @@
         }
       </div>
     </section>
-    @if (!figures.hasPassedAll()) {
+    @if (figures.nextSittings().length) {
       <section class="panel" data-testid="forecast">
-        <h2>{{ figures.plan() ? 'Próximos repasos de tu plan' : 'Repasos de los próximos ' + spans.forecast + ' días' }}</h2>
+        <h2>
+          {{ figures.plan() ? 'Próximos repasos de tu plan' : 'Repasos de los próximos ' + spans.forecast + ' días' }}
+        </h2>
         <div class="by-day">
           @defer (when partsShown() > 2) {
             <app-chart [spec]="forecastChart()" [textSize]="textSize()" />
