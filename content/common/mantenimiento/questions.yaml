@@ -2,8 +2,8 @@
   section: Reventones y repuestos
   text: Si en marcha revienta un neumático de su turismo, debe...
   options:
-    - wrong: frenar a fondo para detenerse cuanto antes.
-    - wrong: pisar el embrague y tirar del freno de estacionamiento.
+    - wrong: sujetar con firmeza el volante y frenar a fondo.
+    - wrong: pisar el embrague y aminorar con el freno de estacionamiento.
     - right: sujetar con firmeza el volante y aminorar poco a poco.
   explanation: >-
     Con una rueda reventada el coche tira hacia un lado, y un frenazo o el freno de mano pueden hacerlo
@@ -17,7 +17,7 @@
   options:
     - wrong: Sí, debe disminuirla para que apoyen más.
     - right: No, debe mantener la que recomienda el fabricante.
-    - wrong: No, salvo en los traseros, donde debe disminuirla.
+    - wrong: Sí, debe disminuirla en las ruedas motrices y mantenerla en las otras.
   explanation: >-
     La presión correcta es la misma en seco y en mojado. Con menos aire el neumático se deforma, sus
     ranuras se cierran y evacua peor el agua, de modo que aumenta el riesgo de que flote sobre ella
@@ -45,7 +45,7 @@
   text: Un neumático con una presión de inflado inferior a la recomendada...
   options:
     - right: se calienta más, se desgasta antes y puede reventar.
-    - wrong: se calienta menos, por lo que dura más kilómetros.
+    - wrong: se calienta menos, agarra más y puede durar más kilómetros.
     - wrong: se desgasta sobre todo por el centro y ahorra carburante.
   explanation: >-
     Con poco aire, los costados del neumático se doblan en exceso a cada vuelta y generan calor, que
@@ -118,8 +118,8 @@
     - wrong: Sí, si la calzada está seca.
     - right: No, debe sustituirlo.
   explanation: >-
-    El mínimo de 1,6 mm rige para los turismos, los vehículos de mercancías de hasta 3.500 kg de masa
-    máxima autorizada (lo más que pueden pesar cargados) y los remolques ligeros. Con 1,2 mm no se puede
+    El mínimo de 1,6 mm rige para los turismos y para los vehículos de mercancías y los remolques de
+    hasta 3.500 kg de masa máxima autorizada (lo más que pueden pesar cargados). Con 1,2 mm no se puede
     circular, ni en seco ni en mojado.
   sources: [RGVeh anexo VII.2]
 
@@ -141,8 +141,8 @@
   text: Unos neumáticos con muchos años conservan todo su dibujo. ¿Conviene sustituirlos?
   options:
     - right: Sí, si la goma se ha endurecido o agrietado.
-    - wrong: Sí, pero solo los de las ruedas motrices.
-    - wrong: No, un neumático envejece únicamente con los kilómetros.
+    - wrong: Sí, los de las ruedas motrices; los otros no envejecen.
+    - wrong: No, mientras el dibujo supere la profundidad mínima.
   explanation: >-
     La goma se endurece con el tiempo aunque no ruede, y entonces agarra menos, en cualquier rueda. A
     partir de unos cinco años hay que vigilarla y suele aconsejarse el cambio. Con grietas, el neumático
@@ -153,13 +153,13 @@
   section: Estado de los neumáticos
   text: ¿Puede montar en su turismo neumáticos de verano con un código de velocidad distinto del previsto por el fabricante?
   options:
-    - wrong: Sí, si es inferior y no rebasa los 120 km/h.
+    - wrong: Sí, uno inferior, si no va a circular a más de 120 km/h.
     - right: Sí, si es superior al previsto.
-    - wrong: No, debe ser exactamente el mismo.
+    - wrong: No, debe coincidir con el previsto.
   explanation: >-
-    El código de velocidad es una letra que indica la velocidad máxima que soporta el neumático. Uno
-    superior se considera equivalente y puede montarse; uno inferior no, aunque se piense conducir
-    despacio.
+    El código de velocidad es una letra que indica la velocidad máxima que soporta el neumático. La
+    norma pide las características previstas por el fabricante o unas equivalentes, y en la práctica se
+    admite como equivalente un código superior. Uno inferior no, aunque se piense conducir despacio.
   sources: [RGVeh anexo VII.1]
 
 - id: mantenimiento-011
@@ -167,7 +167,7 @@
   text: Los dos neumáticos de un mismo eje de un turismo deben ser...
   options:
     - right: del mismo tipo y medida, y con un desgaste parecido.
-    - wrong: uno nuevo y otro usado, para no cambiarlos a la vez.
+    - wrong: de la misma marca, aunque su medida o su desgaste sean distintos.
     - wrong: de la misma medida, siendo indiferente el tipo.
   explanation: >-
     Un eje es la pareja de ruedas de delante o la de detrás. Si una agarra más que la otra, el coche se
@@ -180,7 +180,7 @@
   options:
     - wrong: No, basta con disminuir la presión de inflado.
     - right: Sí, aunque todavía no haya empezado a perder aire.
-    - wrong: No, salvo que esté montado en una de las ruedas delanteras.
+    - wrong: Sí, si va en una rueda delantera; detrás puede seguir usándose.
   explanation: >-
     Una ampolla revela que la estructura está dañada y que el neumático puede reventar. Ninguna de las
     ruedas puede presentar ampollas, deformaciones anormales, roturas, grietas ni cables al descubierto,
@@ -206,8 +206,8 @@
   text: Tras un pinchazo ha montado una rueda de uso temporal, más estrecha que las demás. ¿Puede circular con ella por autovía?
   options:
     - right: Sí, pero respetando las limitaciones que indique su fabricante.
-    - wrong: Sí, a la misma velocidad y sin más límites que con una rueda normal.
-    - wrong: No, solo puede utilizarse en vías urbanas.
+    - wrong: Sí, hasta el límite de la vía, igual que con una rueda normal.
+    - wrong: No, está prevista para vías urbanas y carreteras convencionales.
   explanation: >-
     La rueda de uso temporal sirve para llegar a un taller por cualquier vía, pero agarra menos y tiene
     sus propios límites, que hay que respetar. La velocidad máxima suele ir marcada en ella:
@@ -218,14 +218,14 @@
   section: Reventones y repuestos
   text: ¿Debe llevar extintor un turismo de uso particular?
   options:
-    - wrong: Sí, siempre que circule por vías interurbanas.
-    - wrong: Sí, en todo caso, igual que el chaleco reflectante.
+    - wrong: No, salvo que circule por autopistas o autovías.
+    - wrong: Sí, es parte de su dotación, como el chaleco.
     - right: No, salvo que forme un conjunto con un remolque.
   explanation: >-
-    El extintor se exige a los autobuses, a los vehículos de mercancías y mixtos de más de 3.500 kg de
-    masa máxima autorizada y a los conjuntos de vehículos. Un turismo solo no lo necesita; con un
-    remolque enganchado forma un conjunto.
-  sources: [RGVeh anexo XII.1, RGVeh anexo XII.2]
+    El Reglamento General de Vehículos exige extintor a los autobuses, a los vehículos de mercancías y
+    mixtos de más de 3.500 kg de masa máxima autorizada y a los conjuntos de vehículos no especiales. Un
+    turismo no lo necesita en ninguna vía, pero con un remolque enganchado forma un conjunto.
+  sources: [RGVeh anexo XII.1, RGVeh anexo XII.2, LSV anexo I.24]
 
 - id: mantenimiento-016
   section: Reventones y repuestos
@@ -257,7 +257,7 @@
   text: Si un turismo baja una pendiente con el motor apagado, ¿frena igual que con el motor en marcha?
   options:
     - wrong: Sí, el sistema de frenado no depende del motor.
-    - wrong: Sí, siempre que se mantenga el contacto puesto.
+    - wrong: Sí, si se mantiene el contacto puesto.
     - right: No, porque el servofreno deja de ayudar.
   explanation: >-
     El servofreno multiplica la fuerza del pie gracias al motor. Con el motor apagado su ayuda se agota
@@ -281,7 +281,7 @@
   options:
     - right: cada dos años, aproximadamente.
     - wrong: cada diez años, aproximadamente.
-    - wrong: únicamente cuando hay una fuga.
+    - wrong: cada seis años, aproximadamente.
   explanation: >-
     El líquido absorbe humedad y con el tiempo hierve con más facilidad, lo que puede dejar el coche sin
     frenos en una bajada. Se vigila su nivel a menudo y se cambia cuando diga el fabricante, por lo
@@ -305,7 +305,7 @@
   text: Durante una frenada a fondo con un turismo provisto de ABS, ¿puede girar el volante para esquivar un obstáculo?
   options:
     - wrong: No, el vehículo seguirá recto hasta que suelte el freno.
-    - wrong: No, salvo que antes levante el pie del freno.
+    - wrong: Sí, pero debe soltar antes el pedal del freno.
     - right: Sí, porque las ruedas siguen girando.
   explanation: >-
     Esa es la gran ventaja del ABS: al impedir que las ruedas se bloqueen, permite frenar y dirigir a la
@@ -355,7 +355,7 @@
   options:
     - right: Una baja o corta, como la segunda.
     - wrong: Una alta o larga, como la quinta.
-    - wrong: Cualquiera, indistintamente, porque el motor es el mismo.
+    - wrong: Una intermedia, como la cuarta.
   explanation: >-
     La caja de cambios intercambia fuerza por velocidad. Las marchas cortas dan mucha fuerza y poca
     velocidad, y sirven para salir, subir y retener. Las largas dan velocidad con poca fuerza, y son
@@ -389,15 +389,14 @@
 
 - id: mantenimiento-030
   section: Motor y niveles
-  text: La lluvia deja franjas en el parabrisas cada vez que pasa el limpiaparabrisas, aunque están limpios el cristal y las gomas. ¿Qué debe hacer?
+  text: El limpiaparabrisas deja franjas de agua en cada pasada, aunque el cristal y las gomas están limpios. ¿Qué debe hacer?
   options:
     - right: Sustituir las escobillas.
-    - wrong: Engrasar las escobillas.
-    - wrong: Echar anticongelante del motor en el lavaparabrisas.
+    - wrong: Engrasar las gomas para que deslicen mejor.
+    - wrong: Usarlo a su velocidad más alta.
   explanation: >-
-    La goma de las escobillas se reseca y se corta con el sol y el uso, y entonces barre mal: hay que
-    cambiarlas. La grasa emborrona el cristal. El depósito del lavaparabrisas se mantiene lleno, pero
-    con su propio líquido.
+    La goma de las escobillas se reseca y se corta con el sol y el uso, y entonces barre mal a cualquier
+    velocidad: hay que cambiarlas. Engrasarlas no las repara y emborrona el cristal.
 
 - id: mantenimiento-031
   section: Testigos y humos

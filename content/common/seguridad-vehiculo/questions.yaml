@@ -48,8 +48,8 @@
   text: ¿Deben utilizar el cinturón de seguridad los pasajeros de un autobús?
   options:
     - right: Sí, si su asiento lo tiene instalado.
-    - wrong: Sí, pero únicamente fuera de poblado.
-    - wrong: No, salvo que ocupen la primera fila.
+    - wrong: Sí en vías interurbanas; en las urbanas están exentos.
+    - wrong: No, en un autobús se exige al conductor y al guía.
   explanation: >-
     La obligación alcanza a los ocupantes de cualquier vehículo que tenga cinturones, también camiones y
     autobuses, y en estos hay que informar de ella a los pasajeros. No se exige donde no están
@@ -61,7 +61,7 @@
   text: En un choque frontal, un pasajero del asiento posterior que no lleva el cinturón...
   options:
     - wrong: queda protegido por el respaldo del asiento delantero.
-    - wrong: se pone en peligro él, sin afectar a los demás ocupantes.
+    - wrong: puede lesionarse él, pero no a los demás ocupantes.
     - right: puede golpear mortalmente a quien viaja delante.
   explanation: >-
     El cuerpo sigue avanzando a la velocidad que llevaba el coche y choca contra el asiento delantero
@@ -83,7 +83,7 @@
 
 - id: seguridad-vehiculo-005
   section: El cinturón de seguridad
-  text: ¿En qué tipo de accidente resulta más eficaz el cinturón de seguridad?
+  text: ¿En cuál de estos tipos de accidente resulta más eficaz el cinturón de seguridad?
   options:
     - wrong: En los golpes laterales.
     - right: En los choques frontales.
@@ -98,7 +98,7 @@
   text: En un choque a 50 km/h, ¿puede un conductor sin cinturón sujetarse con los brazos para no golpearse?
   options:
     - wrong: Sí, si ve venir el golpe y agarra con fuerza el volante.
-    - wrong: No, aunque a esa velocidad las lesiones son siempre leves.
+    - wrong: No, pero a esa velocidad el golpe no llega a ser grave.
     - right: No, y el golpe puede ser mortal.
   explanation: >-
     Chocar a 50 km/h equivale a caer desde un tercer piso, y no hay brazos capaces de frenar el cuerpo.
@@ -115,6 +115,19 @@
     No usar el cinturón, o usarlo mal, es una infracción grave que resta 4 puntos al conductor. Se
     sanciona igual que no llevar el casco o el sistema de retención infantil cuando son obligatorios.
   sources: [LSV art. 76.h, LSV anexo II.15]
+
+- id: seguridad-vehiculo-054
+  section: El cinturón de seguridad
+  text: Un pasajero mayor de edad viaja en un turismo con el cinturón desabrochado. ¿Sobre quién recae la responsabilidad por esa infracción?
+  options:
+    - wrong: Sobre el conductor.
+    - right: Sobre el propio pasajero.
+    - wrong: Sobre los dos, de forma solidaria.
+  explanation: >-
+    Como norma general responde quien comete la infracción, y abrocharse el cinturón es obligación de
+    cada ocupante. La ley hace responsable al conductor por el casco de su pasajero y por la silla
+    infantil, pero no por el cinturón de un adulto.
+  sources: [LSV art. 82, RGC art. 117.1]
 
 - id: seguridad-vehiculo-008
   section: Quién puede ir sin cinturón
@@ -134,7 +147,7 @@
   text: Una mujer embarazada, ¿puede viajar en un turismo sin el cinturón de seguridad?
   options:
     - wrong: Sí, a partir del sexto mes de embarazo.
-    - wrong: Sí, siempre que ocupe un asiento posterior.
+    - wrong: No, salvo que ocupe un asiento posterior y el trayecto transcurra por poblado.
     - right: No, salvo que tenga un certificado de exención por razones médicas graves.
   explanation: >-
     El embarazo no exime del cinturón, que protege a la madre y al feto. Como cualquier persona, solo
@@ -192,9 +205,9 @@
   section: Cómo se coloca el cinturón
   text: ¿Es aconsejable conducir sentado sobre un cojín o una toalla?
   options:
-    - wrong: Sí, porque el cinturón queda más ajustado.
+    - wrong: No, porque puede impedir que se dispare el airbag.
     - right: No, el cuerpo puede resbalar bajo el cinturón.
-    - wrong: Sí, siempre que así vea mejor por encima del volante.
+    - wrong: Sí, si así ve mejor por encima del volante.
   explanation: >-
     Los cojines, las toallas y las fundas sueltas resbalan sobre el asiento en un choque y facilitan el
     efecto submarino. No afectan al disparo del airbag. Para ir más alto se regula el asiento.
@@ -228,7 +241,7 @@
   options:
     - right: Hacerlos revisar con sus anclajes y sustituirlos.
     - wrong: Seguir usándolos mientras la hebilla cierre bien.
-    - wrong: Lavarlos y dejarlos estirados para que recuperen su forma.
+    - wrong: Sustituir las hebillas y conservar las cintas.
   explanation: >-
     Al retener un cuerpo, la cinta se estira y el mecanismo y los anclajes pueden dañarse sin que se
     vea. Podrían no resistir otro golpe, aunque abrochen con normalidad.
@@ -251,48 +264,37 @@
   text: ¿Qué separación debe quedar entre la cabeza y el reposacabezas?
   options:
     - wrong: Unos 10 centímetros.
-    - wrong: Como mínimo, 25 centímetros.
+    - wrong: Entre 15 y 20 centímetros.
     - right: Como máximo, 4 centímetros.
   explanation: >-
-    Cuanto menos recorrido tenga la cabeza hacia atrás, menos sufre el cuello: por eso no deben
-    superarse los 4 cm. Los 25 cm son la distancia que conviene guardar entre el pecho y el airbag del
-    volante.
+    Cuanto menos recorrido tenga la cabeza hacia atrás, menos sufre el cuello: por eso se aconseja no
+    superar los 4 cm. Con un hueco mayor, el cuello ya se ha doblado cuando el reposacabezas llega a
+    sujetarla.
 
 - id: seguridad-vehiculo-021
   section: El reposacabezas
   text: ¿Es necesario regular el reposacabezas de los asientos posteriores?
   options:
     - right: Sí, si van ocupados, según la estatura de cada pasajero.
-    - wrong: Sí, dejándolo siempre en su posición más baja.
-    - wrong: No, salvo que en ellos viajen niños.
+    - wrong: Sí, de modo que su centro quede a la altura del cuello.
+    - wrong: No, detrás conviene llevarlo bajado para ver mejor por el espejo.
   explanation: >-
-    El cuello corre el mismo riesgo detrás que delante, y un reposacabezas mal ajustado protege poco o
-    incluso agrava la lesión. Cada ocupante debe ponerlo a su altura antes de salir.
+    El cuello corre el mismo riesgo detrás que delante, y un reposacabezas bajo protege poco o incluso
+    agrava la lesión. Cada ocupante debe ponerlo antes de salir con el centro a la altura de sus ojos.
 
 - id: seguridad-vehiculo-022
   section: El airbag
   text: En un turismo provisto de airbag, ¿es necesario utilizar el cinturón de seguridad?
   options:
-    - wrong: No en poblado, donde el airbag basta para retener el cuerpo.
+    - wrong: Sí en carretera; en poblado basta con el airbag.
     - right: Sí, sin él el airbag puede causar lesiones.
-    - wrong: No, salvo en las plazas posteriores, que carecen de airbag frontal.
+    - wrong: No, si el asiento tiene airbag frontal y lateral.
   explanation: >-
     El airbag está calculado para recibir un cuerpo que el cinturón ya ha frenado. Sin cinturón, el
     ocupante choca con la bolsa mientras se infla a gran velocidad y puede sufrir lesiones graves. El
     cinturón sigue siendo obligatorio.
   sources: [RGC art. 117.1]
   frequent: true
-
-- id: seguridad-vehiculo-023
-  section: El airbag
-  text: Para que el airbag del volante proteja sin lesionar, el pecho del conductor debe quedar...
-  options:
-    - wrong: lo más cerca posible del volante, para que lo frene antes.
-    - wrong: a unos 10 centímetros del volante.
-    - right: a unos 25 centímetros del volante, como mínimo.
-  explanation: >-
-    La bolsa sale con mucha violencia y necesita espacio para inflarse del todo antes de recibir al
-    conductor. Quien conduce pegado al volante recibe el golpe del propio airbag.
 
 - id: seguridad-vehiculo-024
   section: El airbag
@@ -310,9 +312,9 @@
   section: El airbag
   text: Su acompañante quiere viajar con los pies sobre el salpicadero y el cinturón abrochado. ¿Es peligroso?
   options:
-    - wrong: No, el airbag amortiguaría el golpe en las piernas.
+    - wrong: No, el cinturón lo retiene igual en esa postura.
     - right: Sí, el airbag le lanzaría las piernas contra el cuerpo.
-    - wrong: No, salvo que lleve el respaldo del asiento muy reclinado.
+    - wrong: Sí, porque el airbag no llegaría a dispararse en un choque.
   explanation: >-
     El airbag del acompañante sale del salpicadero, el panel que hay bajo el parabrisas, y arrastra lo
     que encuentra. Además, en esa postura el cuerpo se cuela bajo el cinturón. El conductor debe cuidar
@@ -336,8 +338,8 @@
   section: Niños a bordo
   text: Un niño de 120 centímetros, con su sistema de retención, ¿puede ocupar el asiento delantero de un turismo de cinco plazas?
   options:
-    - wrong: Sí, siempre que el trayecto sea urbano.
-    - wrong: No, en ningún caso hasta que cumpla 12 años.
+    - wrong: Sí, si la silla está homologada, aunque queden libres los asientos posteriores.
+    - wrong: No, salvo que el trayecto sea urbano y se haya desactivado antes el airbag frontal del acompañante.
     - right: No, salvo que detrás vayan otros menores como él en todos los asientos o no quepan todas las sillas.
   explanation: >-
     Los menores de hasta 135 cm viajan detrás. Solo pueden ir delante, con su silla, si no hay asientos
@@ -352,7 +354,7 @@
   options:
     - right: Sí, si utiliza un sistema de retención homologado y adaptado a él.
     - wrong: Sí, sujeto con el cinturón de adulto, por no haber asientos posteriores.
-    - wrong: No, los menores de esa estatura nunca pueden ir delante.
+    - wrong: No, hasta superar los 135 centímetros debe viajar en un asiento posterior.
   explanation: >-
     Que el vehículo no tenga asientos traseros es una de las excepciones que permiten llevar delante a
     un menor de hasta 135 cm. La excepción afecta al lugar, no a la silla, que sigue siendo obligatoria.
@@ -365,9 +367,9 @@
     name: car-child-seat-front
     alt: Asiento delantero con una silla infantil orientada hacia atrás. Su respaldo queda junto al salpicadero, donde se lee «airbag».
   options:
-    - wrong: Sí, siempre que el airbag permanezca activado.
+    - wrong: Sí, con el airbag activado, si se retrasa el asiento.
     - right: Sí, únicamente si el airbag ha sido desactivado.
-    - wrong: No, delante la silla debe mirar siempre hacia el frente.
+    - wrong: No, delante la silla debe ir orientada hacia el frente.
   explanation: >-
     Al inflarse, el airbag golpearía el respaldo de la silla, justo donde va la cabeza del bebé. Por eso
     una silla orientada hacia atrás solo puede ir en el asiento delantero con el airbag frontal
@@ -420,8 +422,8 @@
   text: El sistema de retención infantil debe estar homologado y elegirse según...
   options:
     - right: la talla y el peso del niño.
-    - wrong: la edad del niño, únicamente.
-    - wrong: el tipo de vía por el que se va a circular.
+    - wrong: la edad que tenga el niño.
+    - wrong: la masa y la potencia del vehículo.
   explanation: >-
     Dos niños de la misma edad pueden tener cuerpos muy distintos, así que la silla debe adaptarse a su
     talla y a su peso. Se instala siguiendo las instrucciones de su fabricante, con el cinturón o con
@@ -434,7 +436,7 @@
   options:
     - wrong: Sí, por cualquier vía, si viaja detrás y en brazos de un adulto con cinturón.
     - right: Sí, si circula en tráfico urbano y el niño ocupa un asiento trasero.
-    - wrong: No, los taxis no tienen ninguna excepción.
+    - wrong: No, debe llevar una silla adecuada, igual que un turismo particular.
   explanation: >-
     En tráfico urbano o en áreas urbanas de grandes ciudades, los taxis pueden llevar sin silla a quien
     no alcance los 135 cm, siempre en un asiento trasero. Fuera de esas zonas la silla es obligatoria
@@ -470,7 +472,7 @@
   section: Seguridad activa y pasiva
   text: Para proteger a los ocupantes en un choque, la carrocería de un turismo se diseña de modo que...
   options:
-    - wrong: sea totalmente rígida y no se deforme por ninguna parte.
+    - wrong: se mantenga rígida por delante y por detrás, y rechace el golpe.
     - right: se deforme por delante y por detrás, y conserve el habitáculo.
     - wrong: se deforme sobre todo el habitáculo, para absorber el golpe.
   explanation: >-
@@ -497,7 +499,7 @@
   section: Ayudas a la conducción
   text: Su turismo tiene frenado automático de emergencia y asistente de mantenimiento de carril. ¿Puede prestar menos atención a la vía?
   options:
-    - wrong: Sí, en autopistas y autovías bien señalizadas.
+    - wrong: No, salvo en autopistas y autovías con las marcas viales en buen estado.
     - right: No, son ayudas y el control sigue correspondiendo al conductor.
     - wrong: Sí, de día y con buen tiempo, cuando los sensores funcionan mejor.
   explanation: >-
@@ -537,8 +539,8 @@
   text: ¿Deben utilizar casco de protección los ocupantes de un cuadriciclo?
   options:
     - right: Sí, salvo que tenga estructura de autoprotección y cinturones, y así conste en su documentación.
-    - wrong: Sí en vías interurbanas; en las urbanas es solo aconsejable.
-    - wrong: No, porque el casco se exige únicamente en los vehículos de dos ruedas.
+    - wrong: Sí, salvo que circulen por vías urbanas y el vehículo no pueda superar por construcción los 45 km/h.
+    - wrong: No, los vehículos de cuatro ruedas están exentos, lleven o no cinturones.
   explanation: >-
     El casco se exige en todas las vías en motos, ciclomotores, vehículos de tres ruedas, cuadriciclos y
     quads. Si la tarjeta de inspección técnica recoge una estructura de autoprotección y cinturones, se
@@ -549,13 +551,13 @@
   section: Casco y equipo del motorista
   text: Al elegir un casco de protección, conviene que tenga...
   options:
-    - wrong: color oscuro y ninguna abertura, para que no entre aire.
-    - wrong: una talla más de la necesaria, para que ventile mejor.
+    - wrong: cierre hermético y visera ahumada.
+    - wrong: algo de holgura, para que circule el aire.
     - right: orificios de ventilación y visera antivaho.
   explanation: >-
     La ventilación y una pantalla con tratamiento antivaho evitan que el aliento la empañe y quite
-    visión. El casco debe quedar ajustado, porque uno grande se mueve o se sale, y con un color claro se
-    ve mejor.
+    visión; un cierre hermético lo empeora, y una pantalla ahumada no sirve de noche. El casco debe
+    quedar ajustado, porque uno holgado se mueve o se sale.
 
 - id: equipamiento-003
   section: Casco y equipo del motorista
@@ -588,11 +590,12 @@
   text: ¿Es obligatorio el espejo retrovisor exterior derecho en un turismo?
   options:
     - wrong: Sí, en cuanto pueda superar los 100 km/h.
-    - wrong: Sí, siempre que vaya a circular por autopistas o por autovías.
+    - wrong: No, salvo que vaya a circular por autopistas o por autovías.
     - right: No, salvo que el interior no permita ver bien hacia atrás.
   explanation: >-
-    El derecho pasa a ser obligatorio cuando la carrocería, la carga o unas cortinillas impiden ver por
-    el interior. La regla de los 100 km/h es de las motocicletas, y el tipo de vía no influye.
+    El derecho pasa a ser obligatorio cuando la carrocería o la carga impiden ver por el interior, y
+    también si se ponen cortinillas o láminas en las ventanillas posteriores. La regla de los 100 km/h
+    es de las motocicletas, y el tipo de vía no influye.
   sources: [RGVeh anexo III.2, RGC art. 19.1]
 
 - id: seguridad-vehiculo-046
@@ -601,7 +604,7 @@
   options:
     - right: Sí, si el vehículo lleva dos espejos retrovisores exteriores.
     - wrong: Sí, si el vehículo lleva el espejo interior y el exterior izquierdo.
-    - wrong: No, están prohibidas en todas las ventanillas.
+    - wrong: No, porque disminuyen el campo de visión del conductor.
   explanation: >-
     Las cortinillas y las láminas contra el sol quitan visión hacia atrás, así que solo se admiten en
     las ventanillas posteriores y con un retrovisor exterior a cada lado. El interior no suple al
@@ -612,9 +615,9 @@
   section: Espejos y visibilidad
   text: ¿Pueden colocarse vidrios tintados o coloreados en un turismo?
   options:
-    - wrong: Sí, de cualquier tipo, llevando dos retrovisores exteriores.
+    - wrong: Sí, homologados o no, si lleva dos retrovisores exteriores.
     - right: Sí, pero únicamente si están homologados.
-    - wrong: No, en ningún caso.
+    - wrong: No, los vidrios deben ser incoloros.
   explanation: >-
     Los vidrios tintados no homologados están prohibidos siempre, se lleven los espejos que se lleven.
     Tampoco pueden ponerse láminas o adhesivos que impidan al conductor ver con claridad toda la vía.
@@ -650,7 +653,7 @@
   section: Espejos y visibilidad
   text: Durante la marcha, los espejos retrovisores deben consultarse...
   options:
-    - wrong: únicamente antes de efectuar una maniobra.
+    - wrong: con frecuencia y mediante miradas detenidas.
     - right: con frecuencia y mediante miradas breves.
     - wrong: pocas veces y mediante miradas detenidas.
   explanation: >-
@@ -690,7 +693,7 @@
 
 - id: seguridad-vehiculo-053
   section: El puesto de conducción
-  text: Para comprobar que el respaldo y el volante están a la distancia correcta, con la espalda apoyada y los brazos estirados deben llegar a lo alto del volante...
+  text: Con el asiento bien regulado, si el conductor apoya la espalda y estira los brazos, sobre la parte alta del volante deben quedar...
   options:
     - right: las muñecas.
     - wrong: las puntas de los dedos.

@@ -4,7 +4,7 @@
   options:
     - wrong: En las interurbanas; en las urbanas es aconsejable.
     - right: En todas, sean urbanas o interurbanas.
-    - wrong: Solo en las de límite superior a 30 km/h.
+    - wrong: En las de límite superior a 30 km/h, sean urbanas o interurbanas.
   explanation: >-
     El casco se exige en todo tipo de vías, sin que importen el límite de velocidad ni la duración del
     trayecto. En una calle tranquila también hay bordillos, cruces y coches contra los que golpearse la
@@ -16,8 +16,8 @@
   section: Cuidado del casco
   text: Su casco ha recibido un golpe fuerte en una caída, pero por fuera parece intacto. ¿Debe sustituirlo?
   options:
-    - wrong: No; solo se cambia si tiene grietas.
-    - wrong: No; basta con cambiar el acolchado.
+    - wrong: No; si la carcasa no tiene grietas, protege igual.
+    - wrong: No; puede repararse cambiando el acolchado.
     - right: Sí; puede tener daños internos que no se ven.
   explanation: >-
     El casco absorbe el golpe aplastando una capa interior que no recupera su forma. Aunque no se vean
@@ -108,9 +108,9 @@
     - wrong: homologado, solo en vías interurbanas.
     - right: homologado conforme al Reglamento UNECE R22.
   explanation: >-
-    Desde el 1 de octubre de 2026, la norma exige en moto un casco homologado conforme al Reglamento
-    UNECE R22. La fórmula anterior, «homologado o certificado», ya no vale para las motocicletas, y el
-    casco no se anota en ningún documento del vehículo.
+    Desde el 1 de octubre de 2026, la norma exige en moto, y en todas las vías, un casco homologado
+    conforme al Reglamento UNECE R22. La fórmula anterior, «homologado o certificado», ya no vale para
+    las motocicletas.
   sources: [RGC art. 118.1.a]
   reform: true
   frequent: true
@@ -263,7 +263,7 @@
   options:
     - right: No; hace más difícil ver peatones y obstáculos.
     - wrong: Sí, porque disminuye el deslumbramiento.
-    - wrong: Sí, en las vías con alumbrado público.
+    - wrong: No, salvo en las vías con alumbrado público.
   explanation: >-
     Una pantalla oscura quita parte de la poca luz que hay de noche, incluso en calles con farolas.
     Atenúa los faros, pero también oculta baches, peatones y animales. De noche se usa una pantalla
@@ -330,7 +330,7 @@
   text: Va a circular fuera de poblado con un acompañante en su motocicleta. ¿Tiene que llevar guantes también él?
   options:
     - wrong: No; se exigen a quien maneja los mandos.
-    - wrong: No; para él son un consejo.
+    - wrong: Sí, cuando sea menor de edad.
     - right: Sí, igual que el conductor.
   explanation: >-
     Fuera de poblado, los guantes de protección se exigen al conductor y al pasajero, tenga la edad que
@@ -344,7 +344,7 @@
   text: Circula en motocicleta por una vía urbana con casco y calzado cerrado, pero sin guantes. ¿Incumple el Reglamento General de Circulación?
   options:
     - wrong: Sí; se exigen en las mismas vías que el casco.
-    - wrong: Sí, con más de 125 cm³.
+    - wrong: Sí, si la motocicleta supera los 125 cm³.
     - right: No, aunque es aconsejable llevarlos.
   explanation: >-
     La obligación de llevar guantes se limita a las vías interurbanas y no depende de la cilindrada. En
@@ -357,7 +357,7 @@
   section: Guantes
   text: En pleno verano va a recorrer dos kilómetros de carretera entre dos pueblos. ¿Puede conducir su motocicleta sin guantes?
   options:
-    - wrong: Sí; son solo aconsejables.
+    - wrong: Sí, aunque es aconsejable llevarlos.
     - right: No; debe llevarlos aunque haga calor.
     - wrong: No, salvo que su motocicleta no pase de 125 cm³.
   explanation: >-
@@ -620,8 +620,8 @@
   text: ¿Está permitido conducir una motocicleta sin casco de protección?
   options:
     - right: No, salvo que tenga estructura de autoprotección y cinturón, y así conste en su tarjeta.
-    - wrong: No, en ningún caso, sean cuales sean las características del vehículo.
-    - wrong: Sí, cuando esté provista de sidecar o tenga tres ruedas y se circule por vías urbanas.
+    - wrong: No, la obligación no admite exenciones por las características del vehículo.
+    - wrong: No, salvo que esté provista de sidecar o tenga tres ruedas y se circule por vías urbanas.
   explanation: >-
     Existe una única exención: que el vehículo tenga estructura de autoprotección y cinturones, y que
     figuren en su tarjeta de inspección técnica. Un techo añadido como accesorio no basta, y tampoco

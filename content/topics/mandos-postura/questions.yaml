@@ -34,7 +34,7 @@
   text: Para consumir menos carburante en una carretera llana, lo mejor es circular...
   options:
     - wrong: en marchas cortas, con el motor alto de vueltas.
-    - wrong: en marchas largas, siempre a la velocidad máxima.
+    - wrong: en marchas largas, a la velocidad máxima de la vía.
     - right: en marchas largas, a ritmo moderado y constante.
   explanation: >-
     Con una marcha larga el motor da menos vueltas para recorrer la misma distancia, y a ritmo uniforme
@@ -154,7 +154,7 @@
   text: Si a velocidad elevada reduce de marcha y suelta el embrague de golpe, ¿puede averiarse la motocicleta?
   options:
     - wrong: No, el embrague absorbe todo el tirón.
-    - wrong: No, salvo que la transmisión sea por cadena.
+    - wrong: Sí, sobre todo los frenos.
     - right: Sí, sobre todo la transmisión.
   explanation: >-
     La rueda obliga al motor a subir de vueltas bruscamente y el tirón castiga la transmisión, sea de
@@ -369,7 +369,7 @@
 
 - id: mandos-postura-105
   section: La postura
-  text: A igual velocidad, ¿con cuál de estas dos posturas, la 1 o la 2, se consume más carburante en carretera?
+  text: Compare las posturas 1 y 2 de la imagen. A igual velocidad, ¿con cuál se consume más carburante en carretera?
   picture:
     name: rider-postures-numbered
     alt: Tres motoristas de perfil. El 1 va echado hacia atrás con los brazos estirados; el 2, algo inclinado hacia delante con los codos doblados; el 3, tumbado sobre el depósito.
@@ -488,8 +488,8 @@
   section: El carenado
   text: Si se modifica o se desmonta el carenado de una motocicleta, ¿puede variar su consumo de carburante?
   options:
-    - wrong: No, el consumo depende únicamente del motor.
-    - wrong: Sí, sin él siempre gasta menos, porque pesa menos.
+    - wrong: No, el consumo depende del motor y de la marcha elegida.
+    - wrong: Sí, sin él gasta menos en carretera, porque pesa menos.
     - right: Sí, porque cambia la resistencia al aire.
   explanation: >-
     El carenado está diseñado para que la moto atraviese el aire con poco esfuerzo. Al alterarlo cambia
@@ -525,7 +525,7 @@
   section: Mover y apoyar la moto
   text: Empuja su motocicleta con el manillar girado. ¿Hay riesgo si aprieta de golpe el freno delantero?
   options:
-    - wrong: No, salvo que el suelo esté mojado.
+    - wrong: Sí, puede levantarse la rueda delantera.
     - wrong: No, a paso de persona no hay riesgo.
     - right: Sí, puede desequilibrarse y caer de lado.
   explanation: >-
@@ -556,7 +556,7 @@
   options:
     - wrong: Sí, en cualquier terreno, porque tiene dos apoyos.
     - right: Sí, siempre que el suelo sea firme y llano.
-    - wrong: No, ese soporte sirve únicamente para las reparaciones.
+    - wrong: No, ese soporte está pensado para las reparaciones.
   explanation: >-
     El caballete central es un apoyo muy estable, pero necesita un suelo duro y horizontal, igual que la
     pata de cabra. En pendiente o sobre tierra blanda la moto puede bajarse de él o volcar.
@@ -567,7 +567,7 @@
   options:
     - wrong: Sí, porque el motor gira al ralentí.
     - right: No, y además se pierde el freno motor.
-    - wrong: Sí, aunque se desgastan más los frenos.
+    - wrong: No, se gasta lo mismo que con una marcha puesta y sin acelerar.
   explanation: >-
     Con una marcha puesta y el acelerador cerrado, la inyección se corta y el motor retiene sin
     consumir. En punto muerto necesita gasolina para mantener el ralentí, y todo el trabajo de contener

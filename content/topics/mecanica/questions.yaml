@@ -124,13 +124,13 @@
   section: El motor y su alimentación
   text: ¿Qué mantenimiento precisa el carburador de una motocicleta?
   options:
-    - wrong: Engrasarlo por dentro y tensar su correa.
-    - wrong: Rellenarlo periódicamente con agua destilada.
+    - wrong: Engrasar sus conductos en cada cambio de aceite.
+    - wrong: Purgar el aire y reponer su líquido cada dos años.
     - right: Limpiarlo periódicamente y reglar el ralentí.
   explanation: >-
     El carburador prepara la mezcla de aire y gasolina a través de conductos muy finos, que se obstruyen
-    con la suciedad. Se limpia y se ajusta el ralentí, que es el giro del motor sin acelerar. No lleva
-    correa, grasa ni agua.
+    con la suciedad o la grasa. Se limpia y se ajusta el ralentí, que es el giro del motor sin acelerar.
+    La purga y el cambio de líquido son cosa de los frenos.
 
 - id: mecanica-008
   section: Aceite y refrigeración
@@ -179,7 +179,7 @@
   text: Si repone aceite en su motor de cuatro tiempos cada vez que baja el nivel, ¿sigue siendo necesario cambiarlo?
   options:
     - wrong: No, basta con sustituir el filtro de vez en cuando.
-    - wrong: No, hasta que el escape empiece a echar humo azulado.
+    - wrong: Sí, pero no antes de que el escape eche humo azulado.
     - right: Sí, en los plazos que fije el fabricante.
   explanation: >-
     El aceite se ensucia y pierde propiedades con los kilómetros y el tiempo, y rellenar no retira el
@@ -230,9 +230,9 @@
   section: Aceite y refrigeración
   text: ¿Debe comprobarse con el motor frío el nivel de aceite de una motocicleta?
   options:
-    - wrong: No, debe hacerse con el motor en marcha y acelerado.
+    - wrong: No, debe hacerse con el motor al ralentí, para que el aceite circule.
     - right: Sí, salvo que el fabricante indique que se haga en caliente.
-    - wrong: No, la temperatura es indiferente en todos los modelos.
+    - wrong: Sí, incluso si el manual indica que se haga en caliente.
   explanation: >-
     La regla general es mirarlo con el motor parado y frío, cuando el aceite ha bajado al cárter.
     Algunos fabricantes piden calentar el motor, pararlo y esperar unos minutos: en ese caso manda el
@@ -409,8 +409,8 @@
     - wrong: Sí, porque así dura más.
   explanation: >-
     La cadena necesita algo de holgura para acompañar el movimiento de la suspensión trasera. Demasiado
-    tensa, se desgasta antes, fuerza los rodamientos y puede partirse en marcha, se viaje con pasajero o
-    sin él.
+    tensa, se desgasta antes, fuerza los rodamientos y puede partirse en marcha. Demasiado floja, puede
+    salirse.
   frequent: true
 
 - id: mecanica-031
@@ -603,7 +603,7 @@
   options:
     - wrong: No, basta con rellenarlo cuando baje.
     - right: Sí, porque absorbe humedad y pierde eficacia.
-    - wrong: No, porque el circuito es cerrado.
+    - wrong: Sí, porque se espesa y endurece la maneta.
   explanation: >-
     Con el tiempo el líquido absorbe humedad y hierve a menor temperatura, por lo que el freno puede
     fallar cuando más se le exige. Se sustituye en los plazos del fabricante: que el nivel sea correcto
@@ -710,8 +710,8 @@
     - wrong: Sí, porque recalientan el líquido de frenos.
   explanation: >-
     Un freno solo es eficaz si el neumático apoya bien. Con los amortiguadores gastados la rueda rebota
-    y pierde contacto con el suelo, con pasajero o sin él: la frenada se alarga y los neumáticos se
-    gastan antes.
+    y pierde contacto con el suelo: la frenada se alarga y los neumáticos se gastan antes. El líquido de
+    frenos no tiene nada que ver.
 
 - id: mecanica-052
   section: Suspensión y dirección
@@ -1042,9 +1042,9 @@
   section: Ayudas a la conducción
   text: El control de crucero adaptativo de una motocicleta mantiene la velocidad elegida y, además...
   options:
-    - wrong: la conserva centrada en el carril.
+    - wrong: mantiene la motocicleta centrada en el carril.
     - right: la ajusta para guardar la distancia con el vehículo de delante.
-    - wrong: la detiene ante los semáforos en rojo y las señales de stop.
+    - wrong: frena hasta detenerse ante los semáforos en rojo y las señales de stop.
   explanation: >-
     Un radar mide la separación con el vehículo que precede, y el sistema aminora o recupera velocidad
     para conservarla. No obedece señales ni maneja la dirección: eso sigue siendo cosa del conductor.
