@@ -15,20 +15,20 @@
   section: Medicamentos
   text: Si toma una cerveza mientras sigue un tratamiento con antihistamínicos para la alergia...
   options:
-    - wrong: los efectos de ambos se compensan.
+    - wrong: sus efectos pueden compensarse.
     - right: la somnolencia puede multiplicarse.
-    - wrong: el riesgo es el mismo que con la cerveza sola.
+    - wrong: la tasa de alcohol puede duplicarse.
   explanation: >-
     Muchos antihistamínicos ya dan sueño por sí solos, y el alcohol refuerza ese efecto en lugar de
-    contrarrestarlo. La mezcla puede impedir conducir con seguridad aunque la tasa de alcohol quede muy
-    por debajo del límite.
+    contrarrestarlo. La mezcla no sube la tasa, pero puede impedir conducir con seguridad aunque esta
+    quede muy por debajo del límite.
 
 - id: alcohol-drogas-002
   section: Efectos del alcohol
   text: El alcohol actúa sobre el sistema nervioso como...
   options:
-    - wrong: un estimulante, que retrasa el sueño y la fatiga.
-    - wrong: un estimulante en dosis bajas, y mejora entonces los reflejos.
+    - wrong: un estimulante, aunque al final cause sueño y fatiga.
+    - wrong: un alucinógeno, que altera la percepción desde la primera copa.
     - right: un depresor, aunque al principio cause euforia y agresividad.
   explanation: >-
     El alcohol frena el cerebro desde la primera copa. Lo primero que adormece es el autocontrol, y de
@@ -79,11 +79,11 @@
   text: ¿Puede un ciclista adulto circular después de haber bebido alcohol?
   options:
     - right: Sí, si no supera 0,25 mg/l en aire, aunque no es aconsejable.
-    - wrong: Sí, sin límite de tasa, al no precisar permiso.
-    - wrong: No; los ciclistas tienen tasa cero.
+    - wrong: Sí, si no supera 0,50 mg/l en aire, al no precisar permiso.
+    - wrong: No; los ciclistas tienen tasa cero, aunque sean adultos.
   explanation: >-
     Un ciclista es un conductor, y tiene la tasa general: 0,25 mg/l en aire o 0,5 g/l en sangre. Que no
-    necesite permiso no lo libra del límite. La tasa cero es la de los menores de edad, vayan en el
+    necesite permiso no le da un límite más alto. La tasa cero es la de los menores de edad, vayan en el
     vehículo que vayan.
   sources: [RGC art. 20, LSV art. 14.1]
 
@@ -104,9 +104,9 @@
   section: Cómo sube y baja la tasa
   text: Bebió mucho anoche y ha dormido cinco horas. ¿Puede dar positivo al conducir por la mañana?
   options:
-    - wrong: No; dormido se elimina más deprisa.
+    - wrong: No, salvo que se note mareado o con resaca.
     - right: Sí, dormir no acelera la eliminación.
-    - wrong: No; cinco horas bastan para eliminarlo.
+    - wrong: No; cinco horas de sueño suelen bastar para eliminarlo.
   explanation: >-
     Tras un consumo elevado, el cuerpo necesita muchas horas para eliminar el alcohol, y durmiendo lo
     hace incluso más despacio. Es posible levantarse despejado y con una tasa superior a la permitida.
@@ -129,7 +129,7 @@
   options:
     - wrong: Sí, conociendo su graduación y el propio peso.
     - right: No; varía de una persona a otra, e incluso de un día a otro.
-    - wrong: Sí; a igual cantidad de alcohol corresponde igual tasa.
+    - wrong: No; depende del tipo de bebida, y no de la cantidad de alcohol.
   explanation: >-
     Además de la cantidad, influyen el peso, el sexo, lo que se haya comido, la rapidez al beber y el
     estado de ese día. Las tablas dan solo una aproximación: la única forma de asegurarse de no dar
@@ -140,8 +140,8 @@
   section: Cómo sube y baja la tasa
   text: ¿A qué conductores suele afectar más una misma cantidad de alcohol?
   options:
-    - wrong: A los de entre 30 y 50 años, por su metabolismo.
-    - wrong: A todos por igual, ya que la edad no influye.
+    - wrong: A los adultos de entre 30 y 50 años.
+    - wrong: A los mayores de 65 años; los menores lo toleran mejor.
     - right: A los menores de 18 años y a los mayores de 65.
   explanation: >-
     Los más jóvenes y los mayores son más sensibles al alcohol. También afecta más a quien está cansado y
@@ -165,9 +165,9 @@
   section: Las pruebas
   text: ¿Está obligado un peatón a someterse a la prueba de alcoholemia?
   options:
-    - wrong: No, en ningún caso; la prueba es solo para conductores.
+    - wrong: No, salvo que presente síntomas evidentes de estar bajo los efectos del alcohol.
     - right: No, salvo que esté implicado en un accidente o haya cometido una infracción.
-    - wrong: Sí, en los controles preventivos, en las mismas condiciones que los conductores.
+    - wrong: Sí, si se lo piden en un control preventivo, igual que los conductores.
   explanation: >-
     Los controles preventivos son para los conductores. Los demás usuarios de la vía, como los peatones,
     deben hacer la prueba en dos casos: si están implicados en un accidente de tráfico o si han cometido
@@ -193,8 +193,8 @@
   text: Un conductor no alcanza la tasa máxima en la primera prueba de aire espirado. ¿Debe someterse a una segunda?
   options:
     - right: No, salvo que presente síntomas evidentes de estar bajo la influencia del alcohol.
-    - wrong: No; la segunda prueba se efectúa únicamente cuando la primera supera la tasa.
-    - wrong: Sí; se efectúan siempre dos pruebas, sea cual sea el resultado de la primera.
+    - wrong: No, salvo que sea conductor novel o profesional.
+    - wrong: Sí; se efectúan dos pruebas, con diez minutos entre ellas, para mayor garantía.
   explanation: >-
     La segunda prueba se practica en dos casos: cuando la primera supera el límite y cuando, sin
     alcanzarlo, la persona muestra síntomas evidentes de ir bebida. Con un resultado negativo y sin
@@ -207,7 +207,7 @@
   options:
     - right: Sí, y lo pagará usted si resulta positivo.
     - wrong: No; ese análisis tiene que ordenarlo un juez.
-    - wrong: Sí, y es gratuito en todo caso.
+    - wrong: Sí, y lo pagará la Administración aunque resulte positivo.
   explanation: >-
     El propio conductor puede solicitar la prueba de contraste, sin orden judicial. Debe depositar antes
     su importe, que se le devuelve si el análisis es negativo y se destina a pagarlo si confirma el
@@ -233,7 +233,7 @@
   options:
     - wrong: comete una infracción grave, con multa de 200 euros.
     - right: puede ser condenado por un delito.
-    - wrong: solo puede ser sancionado si tiene síntomas.
+    - wrong: puede ser multado, pero no comete delito.
   explanation: >-
     Negarse no libra de nada, haya síntomas o no: es un delito, con prisión de seis meses a un año y
     privación del derecho a conducir. Cuando no se castiga como delito, es una infracción muy grave, con
@@ -245,9 +245,9 @@
   section: Sanciones y delitos
   text: Si da positivo en las pruebas de alcoholemia, ¿pueden los agentes inmovilizar su vehículo?
   options:
-    - wrong: No; eso se reserva para quien se niega a soplar.
+    - wrong: Sí, y debe quedar inmovilizado 24 horas como mínimo.
     - right: Sí, salvo que se haga cargo otra persona habilitada.
-    - wrong: No, mientras la tasa no sea delito.
+    - wrong: No, salvo que la tasa sea constitutiva de delito.
   explanation: >-
     Un positivo basta para inmovilizar el vehículo, aunque no llegue a ser delito, y también la negativa
     a hacer la prueba. Se evita si puede llevárselo otra persona habilitada, y se levanta en cuanto
@@ -259,7 +259,7 @@
   section: Sanciones y delitos
   text: Su turismo ha sido inmovilizado por un positivo en alcohol, sin que intervenga un juez. ¿Cuándo se deja sin efecto la inmovilización?
   options:
-    - wrong: Únicamente cuando le sustituya otro conductor habilitado.
+    - wrong: Cuando pasen ocho horas o lo autorice la Jefatura de Tráfico.
     - wrong: Cuando pague la multa o, en su defecto, al cabo de 24 horas.
     - right: Cuando desaparezca la causa o le sustituya otro conductor habilitado.
   explanation: >-
@@ -273,7 +273,7 @@
   text: El delito de conducir un turismo bajo la influencia del alcohol o de las drogas, ¿puede castigarse con prisión?
   options:
     - right: Sí, de tres a seis meses, o bien con multa o trabajos comunitarios.
-    - wrong: Sí, solo tras causar un accidente con víctimas.
+    - wrong: Sí, de uno a cuatro años, o bien con multa o trabajos comunitarios.
     - wrong: No; se castiga con multa y con la privación del derecho a conducir.
   explanation: >-
     El juez elige entre prisión de tres a seis meses, multa o trabajos en beneficio de la comunidad,
@@ -287,7 +287,7 @@
   options:
     - wrong: 500 euros y 4 puntos.
     - right: 1.000 euros y 6 puntos.
-    - wrong: Ninguna, al no ir afectado.
+    - wrong: 1.000 euros, sin pérdida de puntos.
   explanation: >-
     La mera presencia de drogas es una infracción muy grave, con 1.000 euros y 6 puntos, sea cual sea la
     cantidad. Los 500 euros y 4 puntos son el tramo más bajo del alcohol. Si la droga influyera en la
@@ -298,13 +298,13 @@
   section: Drogas
   text: ¿Está permitido conducir con presencia en el organismo de una sustancia considerada droga?
   options:
-    - wrong: No, ni siquiera cuando se trate de un tratamiento recetado que no afecte a la conducción.
-    - wrong: Sí, llevando la receta médica, incluso si la sustancia produce somnolencia.
+    - wrong: No, aunque se trate de un tratamiento recetado y se esté en condiciones de conducir.
+    - wrong: Sí, si la cantidad es pequeña y no se aprecia influencia en la conducción.
     - right: No, salvo que se use por prescripción médica, como tratamiento, y se esté en condiciones.
   explanation: >-
-    La ley excluye de la prohibición las sustancias recetadas con fines terapéuticos, pero con una
-    condición: poder conducir con diligencia, precaución y sin distracción. Si el tratamiento adormece,
-    la receta no sirve de excusa.
+    No hay una cantidad permitida. La ley solo excluye de la prohibición las sustancias recetadas con
+    fines terapéuticos, pero con una condición: poder conducir con diligencia, precaución y sin
+    distracción. Si el tratamiento adormece, la receta no sirve de excusa.
   sources: [LSV art. 14.1]
 
 - id: alcohol-drogas-017
@@ -358,11 +358,11 @@
 
 - id: alcohol-drogas-018
   section: Drogas
-  text: Los efectos del LSD, incompatibles con la conducción, pueden durar...
+  text: La duración máxima de los efectos del LSD, incompatibles con la conducción, es de...
   options:
-    - wrong: una hora, como mucho.
-    - right: hasta unas doce horas.
-    - wrong: entre dos y tres horas.
+    - wrong: unas dos horas.
+    - right: unas doce horas.
+    - wrong: unas cuatro horas.
   explanation: >-
     El LSD es un alucinógeno de efecto muy largo: puede prolongarse unas doce horas, con alucinaciones,
     pérdida de coordinación y reacciones de pánico. Esperar un rato después de tomarlo no permite
@@ -372,8 +372,8 @@
   section: Drogas
   text: Si un conductor mezcla alcohol con una droga estimulante, como la cocaína, los efectos...
   options:
-    - wrong: se compensan entre sí.
-    - wrong: duran menos, porque el alcohol se elimina antes.
+    - wrong: se compensan, aunque la tasa no baja.
+    - wrong: se retrasan y resultan más suaves.
     - right: se potencian y resultan imprevisibles.
   explanation: >-
     Un estimulante puede tapar la sensación de embriaguez, pero no baja la tasa ni devuelve los reflejos.
@@ -389,7 +389,7 @@
   options:
     - right: Que puede afectar a la conducción y conviene leer el prospecto.
     - wrong: Que está prohibido conducir mientras dure el tratamiento.
-    - wrong: Que hay que llevar la receta en el vehículo al conducir.
+    - wrong: Que se puede conducir sin riesgo si se respeta la dosis.
   explanation: >-
     El triángulo rojo con un coche es un aviso, no una prohibición: el medicamento puede disminuir la
     capacidad para conducir. El prospecto explica de qué modo, y el médico o el farmacéutico dirán qué
@@ -399,9 +399,9 @@
   section: Medicamentos
   text: ¿Qué medicamentos pueden disminuir la capacidad para conducir?
   options:
-    - wrong: Todos, por lo que no se debe conducir durante ningún tratamiento.
+    - wrong: Los que se venden con receta; los de venta libre, como los antigripales, son seguros.
     - right: Algunos, como los somníferos, los antidepresivos o ciertos analgésicos.
-    - wrong: Únicamente los que actúan sobre el sistema nervioso y precisan receta.
+    - wrong: Los somníferos o los tranquilizantes; los analgésicos y los colirios no influyen.
   explanation: >-
     No todos los medicamentos afectan, pero sí muchos de uso corriente: somníferos, tranquilizantes,
     antidepresivos, antihistamínicos y analgésicos potentes. Algunos se venden sin receta, y hasta un
@@ -412,8 +412,8 @@
   section: Medicamentos
   text: Si un medicamento puede afectar a la conducción, ¿cuándo suele ser mayor el riesgo?
   options:
-    - wrong: Tras varias semanas tomando la misma dosis.
-    - wrong: En los últimos días del tratamiento.
+    - wrong: Tras varias semanas con la misma dosis.
+    - wrong: Al final del tratamiento o en la última toma.
     - right: Al empezar el tratamiento o al cambiar la dosis.
   explanation: >-
     Los primeros días el cuerpo aún no se ha adaptado y no se sabe cómo va a sentar el medicamento, y lo
@@ -436,9 +436,9 @@
   section: Medicamentos
   text: Le duele la espalda antes de un viaje y tiene en casa un relajante muscular que recetaron a un familiar. ¿Es prudente tomarlo y conducir?
   options:
-    - wrong: Sí; conducir sin dolor mejora la atención y los reflejos.
+    - wrong: Sí, si el prospecto indica que sirve para ese dolor.
     - right: No; automedicarse aumenta el riesgo de accidente.
-    - wrong: Sí, tomando solo media dosis.
+    - wrong: No, salvo que tome la mitad de la dosis.
   explanation: >-
     Los relajantes musculares suelen dar sueño y restar fuerza y reflejos, incluso en dosis bajas, y no
     sientan igual a todo el mundo. Tomar medicamentos por cuenta propia es una de las formas más comunes
@@ -448,10 +448,10 @@
   section: Medicamentos
   text: Un somnífero tomado al acostarse, ¿puede afectar a la conducción a la mañana siguiente?
   options:
-    - wrong: No; su efecto termina al despertarse.
-    - wrong: No, siempre que se haya dormido al menos seis horas.
-    - right: Sí, pero es posible que el conductor no lo note.
+    - wrong: No, salvo que se tome con alcohol o en dosis doble.
+    - wrong: No, si se ha dormido al menos seis horas.
+    - right: Sí, incluso sin que el conductor lo note.
   explanation: >-
     Muchas pastillas para dormir siguen actuando horas después de levantarse, y dejan somnolencia y
-    reflejos lentos de los que uno no siempre es consciente. Quien las toma debe preguntar al médico si
-    puede conducir por la mañana.
+    reflejos lentos de los que uno no siempre es consciente, aunque se tome la dosis normal. Quien las
+    toma debe preguntar al médico si puede conducir por la mañana.

@@ -2,7 +2,7 @@
   section: El teléfono móvil
   text: Está detenido ante un semáforo en rojo. ¿Puede coger el móvil para leer un mensaje?
   options:
-    - wrong: Sí, mientras el vehículo permanezca inmóvil.
+    - wrong: Sí, si lo deja antes de que el semáforo cambie a verde.
     - wrong: Sí, en punto muerto y con el freno de mano puesto.
     - right: No; durante esa detención sigue conduciendo.
   explanation: >-
@@ -18,18 +18,18 @@
   options:
     - right: Salir a un área de descanso y dormir un rato.
     - wrong: Detenerse en el arcén y dormir unos minutos.
-    - wrong: Bajar la ventanilla, poner la radio y aminorar.
+    - wrong: Parar a tomar un café y seguir con la ventanilla bajada.
   explanation: >-
     El sueño solo se quita durmiendo, y hay que hacerlo en un lugar seguro, fuera de la vía. El arcén no
-    es un sitio para descansar: otro vehículo puede embestir al que está parado. El aire y la música
-    despejan solo unos instantes.
+    es un sitio para descansar: otro vehículo puede embestir al que está parado. El café y el aire
+    fresco despejan solo unos instantes.
   frequent: true
 
 - id: fatiga-distracciones-003
   section: La fatiga y sus síntomas
   text: ¿Cuál de estos signos avisa de que un conductor está fatigado?
   options:
-    - wrong: Parpadea menos y oye con más claridad.
+    - wrong: Parpadea menos y mira más los espejos.
     - right: Parpadea más a menudo y ve borroso.
     - wrong: Cambia menos de postura en el asiento.
   explanation: >-
@@ -65,9 +65,9 @@
   section: Cómo evitar la fatiga
   text: La causa principal de la fatiga al volante es...
   options:
-    - wrong: circular con condiciones meteorológicas adversas.
+    - wrong: circular con lluvia, niebla o viento fuerte.
     - right: conducir mucho tiempo sin descansar lo suficiente.
-    - wrong: conducir por carreteras que no se conocen.
+    - wrong: conducir de noche o por una ruta desconocida.
   explanation: >-
     Lo que más cansa es acumular horas de conducción sin pausas, o con pausas demasiado cortas. El mal
     tiempo o una ruta desconocida adelantan la fatiga, pero esta llega igualmente en un día despejado y
@@ -79,7 +79,7 @@
   text: Mantener una velocidad elevada durante mucho tiempo...
   options:
     - wrong: retrasa la fatiga, porque obliga a estar alerta.
-    - wrong: no influye en la fatiga.
+    - wrong: favorece la agresividad, pero retrasa la fatiga.
     - right: favorece la fatiga y la agresividad.
   explanation: >-
     Cuanto más deprisa se circula, más información hay que atender por segundo y mayor es la tensión. Ese
@@ -102,7 +102,7 @@
   options:
     - wrong: bien caldeado, para relajar los músculos.
     - right: bien ventilado y a una temperatura moderada.
-    - wrong: cerrado y con el aire en recirculación todo el viaje.
+    - wrong: a una temperatura moderada y con el aire en recirculación.
   explanation: >-
     El habitáculo es el espacio donde van los ocupantes. Si el aire no se renueva o hace calor, la fatiga
     y el sueño llegan antes. La recirculación mueve siempre el mismo aire, y debe usarse solo a ratos.
@@ -112,7 +112,7 @@
   text: Llevar el asiento mal regulado, ¿influye en la aparición de la fatiga?
   options:
     - wrong: Sí; una postura algo incómoda la retrasa.
-    - wrong: No; la fatiga al volante es únicamente mental.
+    - wrong: No; la fatiga depende de las horas de viaje, no de la postura.
     - right: Sí; una postura forzada la adelanta.
   explanation: >-
     La fatiga es física además de mental. Ir demasiado lejos o demasiado cerca de los mandos mantiene los
@@ -124,8 +124,8 @@
   text: En un viaje largo, ¿cuánto conviene que dure cada descanso?
   options:
     - right: De 20 a 30 minutos, saliendo del vehículo.
-    - wrong: Unos 5 minutos, sin necesidad de bajarse.
-    - wrong: Al menos dos horas, con una comida abundante.
+    - wrong: Unos 5 minutos, estirando las piernas.
+    - wrong: Unas dos horas, aprovechando para comer bien.
   explanation: >-
     Para recuperarse hacen falta de 20 a 30 minutos, que se aprovechan para caminar, estirarse y beber
     agua. Una pausa muy breve apenas sirve, y una comida abundante da sueño. Las dos horas son el tiempo
@@ -135,9 +135,9 @@
   section: Cómo evitar la fatiga
   text: ¿Por qué fatiga más una carretera con el firme en mal estado?
   options:
-    - wrong: Porque resulta más monótona que una autopista.
+    - wrong: Porque es monótona y ofrece pocos estímulos.
     - right: Porque produce vibraciones y exige más atención.
-    - wrong: Porque disminuye el tiempo de reacción del conductor.
+    - wrong: Porque disminuye el tiempo de reacción y da sueño.
   explanation: >-
     Los baches sacuden el cuerpo y obligan a vigilar el suelo y a corregir sin parar, lo que cansa física
     y mentalmente. La monotonía es el problema contrario, propio de las vías rectas y en buen estado.
@@ -170,12 +170,13 @@
   section: El sueño
   text: ¿Es posible dormirse unos segundos mientras se conduce sin llegar a darse cuenta?
   options:
-    - wrong: No; al despertar se nota siempre un sobresalto.
+    - wrong: No; al despertar se nota un sobresalto que lo delata.
     - right: Sí, es lo que se llama un microsueño.
-    - wrong: No, habiendo tomado café.
+    - wrong: Sí, es lo que se llama apnea del sueño.
   explanation: >-
     Los microsueños duran unos segundos y suelen pasar inadvertidos, pero en ese tiempo el vehículo
-    recorre decenas de metros sin control. El café no los evita: solo disimula un rato la falta de sueño.
+    recorre decenas de metros sin control. La apnea es otra cosa: pausas en la respiración mientras se
+    duerme.
   frequent: true
 
 - id: estado-conductor-050
@@ -195,7 +196,7 @@
   text: Los accidentes relacionados con el sueño, ¿se producen únicamente de noche?
   options:
     - right: No; también de día, sobre todo a primera hora de la tarde.
-    - wrong: Sí; la luz del día impide que aparezca la somnolencia.
+    - wrong: Sí; de día, la luz mantiene despierto al conductor.
     - wrong: No; de día son frecuentes sobre todo a media mañana.
   explanation: >-
     La madrugada es el peor momento, pero hay un segundo bajón después de comer, y quien ha dormido mal
@@ -206,9 +207,9 @@
   section: El sueño
   text: Un conductor somnoliento, que todavía no se ha dormido, tiende a...
   options:
-    - wrong: decidir tarde, pero con más acierto.
+    - wrong: decidir tarde y extremar la prudencia.
     - right: decidir tarde y aceptar más riesgos.
-    - wrong: moverse con más rapidez y suavidad.
+    - wrong: decidir antes, aunque con más errores.
   explanation: >-
     Muchos accidentes por sueño ocurren antes de quedarse dormido. Con somnolencia, los movimientos son
     lentos y torpes, las decisiones llegan tarde y con más errores, y las ganas de llegar hacen aceptar
@@ -218,7 +219,7 @@
   section: El sueño
   text: Ha pasado ocho horas en la cama, pero despertándose muchas veces. ¿Puede tener somnolencia al conducir?
   options:
-    - wrong: No; lo que cuenta es el total de horas.
+    - wrong: No, salvo que haya tomado alcohol o un somnífero.
     - wrong: No, porque ha superado el mínimo de siete horas.
     - right: Sí; el sueño fragmentado no repara igual.
   explanation: >-
@@ -231,18 +232,18 @@
   options:
     - right: Sí, porque altera su horario habitual de sueño.
     - wrong: No, porque con poco tráfico se conduce más descansado.
-    - wrong: No, en viajes de menos de dos horas.
+    - wrong: Sí, pero se evita tomando un café antes de salir.
   explanation: >-
-    El cuerpo tiende a dormirse a sus horas de costumbre, también en un trayecto corto, y una vía vacía
+    El cuerpo tiende a dormirse a sus horas de costumbre, aunque se haya tomado café, y una vía vacía
     añade monotonía. Por lo mismo, quienes trabajan a turnos tienen más riesgo de dormirse al volante.
 
 - id: fatiga-distracciones-019
   section: El sueño
   text: ¿Sirve el café para combatir el sueño al volante?
   options:
-    - wrong: Lo elimina, siempre que se tome cada dos horas.
+    - wrong: Lo elimina, si se toma bien cargado o se repite la dosis.
     - right: Lo disimula un rato, pero luego puede volver de golpe.
-    - wrong: Equivale a una siesta corta y recupera los reflejos.
+    - wrong: Puede sustituir a una siesta, pero tarda en hacer efecto.
   explanation: >-
     El café y las bebidas energéticas despejan durante poco tiempo y no sustituyen al descanso. Al pasar
     su efecto se produce un rebote: el sueño acumulado reaparece de repente, quizá en plena marcha.
@@ -252,8 +253,8 @@
   section: El sueño
   text: La apnea del sueño es un riesgo para la conducción porque...
   options:
-    - wrong: provoca pérdidas de respiración mientras se conduce.
-    - wrong: disminuye la visión nocturna y facilita el deslumbramiento.
+    - wrong: puede cortar la respiración y marear al conducir.
+    - wrong: reduce la visión de noche y facilita el deslumbramiento.
     - right: impide descansar de noche y causa somnolencia de día.
   explanation: >-
     Quien tiene apnea deja de respirar unos instantes muchas veces mientras duerme, y se levanta sin
@@ -301,8 +302,8 @@
   text: Fumar mientras se conduce un turismo...
   options:
     - right: distrae, porque ocupa una mano y el humo irrita los ojos.
-    - wrong: ayuda a mantener la atención en los trayectos monótonos.
-    - wrong: distrae solo en el momento de encender el cigarrillo.
+    - wrong: ayuda a mantener la atención, aunque ocupa una mano.
+    - wrong: distrae al encender el cigarrillo; una vez encendido, ya no.
   explanation: >-
     Buscar el tabaco, encenderlo, sostenerlo y vigilar la ceniza quitan atención y una mano del volante
     durante minutos, y el humo molesta a la vista. Los manuales calculan que los fumadores sufren cerca
@@ -313,9 +314,9 @@
   section: Distracciones
   text: Entra una avispa en su turismo mientras circula por carretera. ¿Qué debe hacer?
   options:
-    - wrong: Detenerse de inmediato en el carril, con la señal de emergencia.
+    - wrong: Detenerse en el carril y abrir las puertas.
     - right: Parar en un lugar seguro y hacerla salir.
-    - wrong: Aminorar y espantarla con una mano, sin soltar la otra del volante.
+    - wrong: Aminorar y espantarla con una mano o con un papel.
   explanation: >-
     El peligro no es tanto la picadura como los manotazos y dejar de mirar la vía. Hay que mantener la
     calma y buscar un sitio donde parar sin riesgo. Quedarse en el carril puede provocar un choque por
@@ -350,9 +351,9 @@
   section: El teléfono móvil
   text: ¿Está permitido hablar por teléfono mientras se conduce un turismo?
   options:
-    - wrong: Sí, con un auricular que deje libre el otro oído.
+    - wrong: Sí, si se usa un auricular y el otro oído queda libre.
     - right: Sí, si no se emplean las manos ni auriculares.
-    - wrong: No, ni siquiera con un sistema de manos libres.
+    - wrong: No, ni con el altavoz ni con un manos libres.
   explanation: >-
     La prohibición tiene una excepción: que la comunicación se haga sin usar las manos y sin cascos ni
     auriculares, por ejemplo con el altavoz del manos libres del coche. Un auricular está prohibido
@@ -366,7 +367,7 @@
   options:
     - wrong: No, porque no obliga a apartar la vista ni las manos.
     - right: Sí, porque ocupa parte de su atención.
-    - wrong: No, una vez descolgada la llamada.
+    - wrong: No, salvo que la conversación sea larga o tensa.
   explanation: >-
     Que un sistema sea legal no significa que sea inofensivo. Al conversar, la mente se va de la vía
     aunque los ojos y las manos sigan en su sitio: se pasan por alto señales y se reacciona más tarde.
@@ -489,13 +490,13 @@
   section: Navegador y pantallas
   text: ¿Puede el conductor de un turismo mirar un monitor con el vehículo en movimiento?
   options:
-    - wrong: No, ni siquiera el de la cámara de maniobras traseras.
-    - wrong: Sí, cualquiera que venga instalado de fábrica, aunque reproduzca vídeo.
+    - wrong: No, ni el del GPS ni el de la cámara de maniobras traseras.
+    - wrong: Sí, incluso el de vídeo o televisión, si viene de fábrica y no lo toca.
     - right: No, salvo excepciones como el GPS o la cámara de maniobras traseras.
   explanation: >-
-    La televisión, el vídeo e internet son incompatibles con la atención permanente, vengan o no de
-    fábrica. Se exceptúan el GPS, la cámara que muestra lo que hay detrás al maniobrar y los monitores
-    para ver subir o bajar a los viajeros.
+    La televisión, el vídeo e internet son incompatibles con la atención permanente, aunque vengan de
+    fábrica o no se toquen. Se exceptúan el GPS, la cámara que muestra lo que hay detrás al maniobrar y
+    los monitores para ver subir o bajar a los viajeros.
   sources: [RGC art. 18.1]
 
 - id: fatiga-distracciones-035
@@ -503,8 +504,8 @@
   text: ¿Puede conducir una persona que padece una enfermedad crónica?
   options:
     - right: Sí, en muchos casos, si la tiene controlada y sigue el consejo médico.
-    - wrong: Sí, siempre que suspenda la medicación los días en que vaya a conducir.
-    - wrong: No; toda enfermedad crónica impide obtener o renovar el permiso.
+    - wrong: Sí, si suspende la medicación los días en que vaya a conducir.
+    - wrong: No, hasta que un médico certifique que se ha curado.
   explanation: >-
     Muchas enfermedades crónicas permiten conducir. Hay que conocer bien la dolencia y los efectos de su
     tratamiento, evitar lo que desencadena las crisis y hacer caso al médico. Dejar la medicación por
@@ -540,8 +541,8 @@
   text: ¿Está prohibido conducir con una dolencia leve, como un catarro o un dolor de cabeza?
   options:
     - right: No, salvo que impida controlar el vehículo con seguridad.
-    - wrong: No, y tampoco exige adoptar ninguna precaución especial.
-    - wrong: Sí, hasta que desaparezcan por completo los síntomas.
+    - wrong: No, porque una dolencia leve no altera la atención ni los reflejos.
+    - wrong: Sí, mientras duren los síntomas o se tome medicación.
   explanation: >-
     Una dolencia leve no prohíbe conducir, pero resta atención y pide más prudencia: trayectos cortos,
     más distancia y cuidado con los medicamentos. El límite es que el conductor debe estar siempre en
@@ -565,8 +566,8 @@
   section: Emociones y edad
   text: Un conductor sigue un tratamiento con antidepresivos. ¿Desaparece con ello el riesgo al volante?
   options:
-    - wrong: Sí; al mejorar el ánimo, devuelven los reflejos desde el primer día.
-    - wrong: No, y debe suspenderlos los días en que conduzca.
+    - wrong: Sí, si respeta la dosis que le ha indicado su especialista.
+    - wrong: No, y debe reducir o suspender la dosis si va a conducir.
     - right: No; pueden dar somnolencia, y debe consultar a su especialista.
   explanation: >-
     La depresión produce distracciones, inseguridad y sueño, y sus medicamentos pueden añadir somnolencia
@@ -578,8 +579,8 @@
   text: Tiene una cita importante y sabe que el tráfico le estresa. ¿Qué ayuda a conducir con más seguridad?
   options:
     - right: Salir con tiempo de sobra y aceptar un posible retraso.
-    - wrong: Fijarse una hora exacta de llegada y ajustar a ella la velocidad.
-    - wrong: Tomar un tranquilizante suave justo antes de salir.
+    - wrong: Fijarse una hora de llegada y cumplirla en lo posible.
+    - wrong: Tomar un café o un tranquilizante suave antes de salir.
   explanation: >-
     Las prisas son una de las grandes fuentes de estrés al volante, y una hora de llegada rígida empuja a
     correr y a arriesgar. Un tranquilizante no es la solución, porque adormece y retrasa las reacciones.

@@ -3,7 +3,7 @@
   text: Mientras llega la ambulancia, un herido consciente tiene frío y pide de beber. Lo correcto es...
   options:
     - wrong: abrigarlo y darle agua a pequeños sorbos.
-    - wrong: ayudarle a caminar para que entre en calor.
+    - wrong: abrigarlo y darle una bebida caliente, sin alcohol.
     - right: abrigarlo y no darle nada de beber.
   explanation: >-
     Un herido pierde calor deprisa, incluso en verano, y hay que taparlo sin moverlo. No se le da agua,
@@ -15,7 +15,7 @@
   section: Socorrer al herido
   text: Un herido ha quedado tendido junto a un vehículo que empieza a arder. Si puede hacerlo sin ponerse en peligro, ¿debe moverlo?
   options:
-    - wrong: No, a un herido nunca lo mueve quien no es sanitario.
+    - wrong: No, debe esperar a que lo muevan los sanitarios.
     - wrong: Sí, sentándolo primero para cargarlo al hombro.
     - right: Sí, con la cabeza, el cuello y el tronco alineados.
   explanation: >-
@@ -39,11 +39,11 @@
 
 - id: siniestros-auxilio-001
   section: Los factores de riesgo
-  text: En el tráfico, se considera factor de riesgo...
+  text: En el tráfico, un factor de riesgo se define como...
   options:
-    - wrong: únicamente la conducta que infringe una norma de circulación.
+    - wrong: todo lo que está prohibido por una norma de circulación.
     - right: todo lo que aumenta la probabilidad de sufrir un accidente.
-    - wrong: cada una de las consecuencias que deja un accidente.
+    - wrong: todo daño que puede quedar como consecuencia de un accidente.
   explanation: >-
     Un factor de riesgo hace más probable el accidente, y puede estar en la persona, en el vehículo o en
     la vía. No tiene por qué ser una infracción: una placa de hielo o un resfriado también lo son. Las
@@ -78,9 +78,9 @@
   section: Los factores de riesgo
   text: Un turismo está dotado de los sistemas de seguridad más modernos. ¿Disminuye con ello el riesgo de accidente?
   options:
-    - wrong: Sí, tanto que compensan circular más deprisa.
-    - right: Sí, si el conductor no se confía y asume más riesgos.
-    - wrong: No, esos sistemas solo actúan después del choque.
+    - wrong: Sí, tanto que puede circular más deprisa sin más riesgo.
+    - right: Sí, si el conductor no se confía ni asume más riesgos.
+    - wrong: No, su función es reducir las lesiones tras el choque.
   explanation: >-
     Muchos sistemas ayudan a evitar el accidente, por ejemplo impidiendo que las ruedas se bloqueen al
     frenar. Pero ninguno corrige un mal uso del vehículo: si el conductor corre más por sentirse
@@ -90,8 +90,8 @@
   section: Los factores de riesgo
   text: ¿Puede el conductor evitar los accidentes relacionados con el mal estado de la vía?
   options:
-    - wrong: No, evitarlos depende únicamente de quien conserva la vía.
-    - wrong: Sí, todos, con no rebasar la velocidad máxima permitida.
+    - wrong: No, evitarlos corresponde a quien conserva la vía.
+    - wrong: Sí, todos, si respeta la velocidad máxima y las señales.
     - right: Sí, muchos, si adapta la velocidad y la distancia.
   explanation: >-
     El conductor no puede arreglar un firme deteriorado, pero sí ir más despacio y dejar más espacio.
@@ -128,7 +128,7 @@
   text: Por el número de muertes y lesiones que causan, los accidentes de tráfico se consideran...
   options:
     - wrong: una consecuencia inevitable del aumento de vehículos.
-    - wrong: un problema limitado a los países con peores carreteras.
+    - wrong: un problema técnico que depende sobre todo de las carreteras.
     - right: un problema de salud pública que se puede prevenir.
   explanation: >-
     Causan tantas muertes y discapacidades como algunas grandes enfermedades, también en los países con
@@ -141,7 +141,7 @@
   options:
     - right: menor, aunque se circule más deprisa.
     - wrong: mayor, porque se circula más deprisa.
-    - wrong: mayor, porque soporta mucho más tráfico.
+    - wrong: parecido, aunque los accidentes sean de otro tipo.
   explanation: >-
     En una autopista los dos sentidos van separados y no hay cruces al mismo nivel, lo que elimina casi
     todos los choques frontales y laterales. Por eso es más segura que una carretera convencional, pese
@@ -164,11 +164,11 @@
   options:
     - wrong: disminuir, porque se siente responsable de ellos.
     - right: aumentar, porque tiende a exhibirse.
-    - wrong: disminuir, porque los demás le avisan de los peligros.
+    - wrong: aumentar, porque conduce con miedo e indecisión.
   explanation: >-
-    Delante del grupo es más fácil querer impresionar: correr, apurar un adelantamiento o aceptar un
-    reto. Los acompañantes, además, distraen. Es uno de los motivos de los accidentes de jóvenes en las
-    noches de fin de semana.
+    Delante del grupo no se conduce con más miedo ni más cuidado, sino con ganas de impresionar: correr,
+    apurar un adelantamiento o aceptar un reto. Los acompañantes, además, distraen. Es uno de los
+    motivos de los accidentes de jóvenes en las noches de fin de semana.
 
 - id: siniestros-auxilio-008
   section: Los jóvenes
@@ -187,9 +187,9 @@
   section: Qué te exige la ley
   text: No socorrer a un herido desamparado y en peligro manifiesto y grave, pudiendo hacerlo sin riesgo propio ni ajeno, es...
   options:
-    - wrong: una infracción administrativa, pero no un delito.
+    - wrong: una infracción administrativa, aunque se haya causado el accidente.
     - right: un delito, aunque no se haya causado el accidente.
-    - wrong: un delito únicamente para quien causó el accidente.
+    - wrong: un delito si se causó el accidente, y una infracción si no.
   explanation: >-
     Es el delito de omisión del deber de socorro, que puede cometer cualquier persona. Haber causado el
     accidente agrava la pena. Quien no pueda socorrer sin ponerse en peligro debe pedir ayuda con
@@ -202,12 +202,12 @@
   text: Al maniobrar daña un turismo estacionado cuyo dueño no está. ¿Qué está obligado a hacer?
   options:
     - wrong: Esperar allí hasta que vuelva el dueño.
-    - wrong: Nada, si los daños son de poca importancia.
+    - wrong: Llamar a los agentes y esperar a que lleguen.
     - right: Hacerle llegar cuanto antes su nombre y dirección.
   explanation: >-
     Cuando solo hay daños materiales y el afectado está ausente, hay que facilitarle el nombre y la
-    dirección, directamente o, si no es posible, a través de los agentes. No se exige esperarlo, pero un
-    daño pequeño no permite desentenderse.
+    dirección, directamente o, si no es posible, a través de los agentes. No se exige esperar al dueño
+    ni a los agentes, pero un daño pequeño no permite desentenderse.
   sources: [RGC art. 129.2.f]
 
 - id: accidentes-024
@@ -216,7 +216,7 @@
   options:
     - right: No, en ese caso no es necesario.
     - wrong: Sí, porque hay una persona herida.
-    - wrong: Sí, cuando ocurre en una vía interurbana.
+    - wrong: Sí, salvo que ocurra en una vía urbana.
   explanation: >-
     Como norma general, si hay heridos se avisa a los agentes y se les espera. La excepción, en
     cualquier vía, exige tres cosas a la vez: heridas claramente leves, seguridad de la circulación
@@ -228,8 +228,8 @@
   text: En un accidente con un herido grave, ¿se pueden mover los vehículos antes de que lleguen los agentes?
   options:
     - right: Solo si lo exige la seguridad de los heridos o del tráfico.
-    - wrong: Sí, siempre que antes se hagan fotografías de su posición.
-    - wrong: No, aunque pongan en peligro a los heridos.
+    - wrong: Sí, si antes se hacen fotografías de su posición.
+    - wrong: No, deben quedarse como están aunque supongan un peligro.
   explanation: >-
     Con muertos o heridos graves hay que conservar la posición de los vehículos y las huellas, que
     sirven para aclarar responsabilidades, y unas fotos no eximen de ello. Pero la seguridad de los
@@ -240,13 +240,13 @@
   section: Qué te exige la ley
   text: Se ve implicado en un choque sin heridos y el otro conductor le pide su identidad y los datos del vehículo. ¿Debe facilitárselos?
   options:
-    - wrong: No, mientras no se aclare quién tuvo la culpa.
+    - wrong: No, salvo que sea el culpable o se lo ordene un agente.
     - right: Sí, tenga o no la culpa del choque.
-    - wrong: No, solo puede exigírselos un agente de la autoridad.
+    - wrong: No, es suficiente con darle el nombre de su aseguradora.
   explanation: >-
     Todo implicado debe detenerse y dar su identidad y los datos del vehículo a los demás implicados que
     se los pidan, aunque solo haya daños materiales. Darlos no supone reconocer la culpa, y no hace
-    falta que intervenga un agente.
+    falta que intervenga un agente ni basta con nombrar la aseguradora.
   sources: [RGC art. 129.2.a, RGC art. 129.2.f, RGC art. 129.2.g]
   frequent: true
 
@@ -268,8 +268,8 @@
   text: Un conductor causa un accidente en el que muere una persona y, sin correr ningún peligro, huye del lugar. Esa huida es...
   options:
     - right: un delito, aunque ya no pudiera ayudar a la víctima.
-    - wrong: un delito únicamente si conducía bebido o drogado.
-    - wrong: una infracción grave, sancionada con multa.
+    - wrong: un delito si iba bebido o drogado, y una infracción si no.
+    - wrong: una infracción muy grave, porque ya no podía socorrerla.
   explanation: >-
     Quien causa un accidente con fallecidos o con lesiones importantes y se marcha voluntariamente
     comete el delito de abandono del lugar. No importa que la víctima haya muerto en el acto o que otros
@@ -280,7 +280,7 @@
   section: Proteger y avisar
   text: Para que un turismo accidentado no cause nuevos peligros, conviene...
   options:
-    - wrong: dejar el motor en marcha y encender todo el alumbrado.
+    - wrong: dejar el motor en marcha y accionar el freno de estacionamiento.
     - right: quitar el contacto y accionar el freno de estacionamiento.
     - wrong: quitar el contacto y dejarlo sin frenar, para poder empujarlo.
   explanation: >-
@@ -292,13 +292,13 @@
   section: Proteger y avisar
   text: Tras un accidente, empieza a arder un pequeño charco de carburante y nadie tiene extintor. Si puede acercarse sin peligro, lo indicado es...
   options:
-    - wrong: echar agua sobre las llamas.
-    - wrong: abanicar las llamas con una prenda.
+    - wrong: apagar el fuego con agua abundante.
+    - wrong: esparcir el carburante con una rama o una pala.
     - right: sofocar el fuego con tierra o arena.
   explanation: >-
     La tierra o la arena dejan el fuego sin aire. El agua no sirve, porque el combustible flota sobre
-    ella y se extiende ardiendo, y abanicarlo lo aviva. Si el fuego crece, hay que alejarse y esperar a
-    los bomberos.
+    ella y se extiende ardiendo, y esparcirlo agranda el incendio. Si el fuego crece, hay que alejarse y
+    esperar a los bomberos.
 
 - id: siniestros-auxilio-018
   section: Proteger y avisar
@@ -317,24 +317,24 @@
   text: Ya ha protegido el lugar del accidente y avisado al 112. Al acercarse a un herido, ¿qué debe comprobar primero?
   options:
     - wrong: Si tiene fracturas en brazos o piernas.
-    - wrong: Si puede ponerse de pie.
+    - wrong: Si puede mover el cuello y las piernas.
     - right: Si está consciente y si respira.
   explanation: >-
     Primero se comprueba lo que puede matar en minutos: se le habla para ver si responde y se observa si
-    respira con normalidad. Las fracturas pueden esperar, y pedirle que se levante podría agravar una
+    respira con normalidad. Las fracturas pueden esperar, y pedirle que se mueva podría agravar una
     lesión de columna.
 
 - id: siniestros-auxilio-022
   section: Socorrer al herido
   text: Un herido consciente está muy nervioso y la ambulancia tardará unos minutos. Entretanto, lo más adecuado es...
   options:
-    - wrong: dejarlo a solas y en silencio, para que descanse.
+    - wrong: sentarlo donde esté cómodo y darle agua o una tila.
     - right: quedarse a su lado, hablarle con calma y vigilarlo.
-    - wrong: ayudarle a pasear un poco, para que se serene.
+    - wrong: ayudarle a caminar despacio, sin dejarlo solo.
   explanation: >-
     Acompañar al herido lo tranquiliza, evita que se mueva y permite notar enseguida si pierde la
-    consciencia o deja de respirar. No se le deja solo ni se le hace caminar, porque puede tener
-    lesiones que todavía no siente.
+    consciencia o deja de respirar. No se le sienta, no se le hace caminar ni se le da de beber, porque
+    puede tener lesiones que todavía no siente.
 
 - id: accidentes-036
   section: Si no respira
@@ -367,8 +367,8 @@
   text: ¿Cómo debe enfriarse la quemadura que un herido tiene en el brazo?
   options:
     - right: Con agua corriente, durante unos 20 minutos.
-    - wrong: Con agua corriente, durante un minuto como máximo.
-    - wrong: Con hielo sobre la piel, hasta que deje de doler.
+    - wrong: Con agua corriente, durante unos 2 minutos.
+    - wrong: Con hielo sobre la piel, durante unos 20 minutos.
   explanation: >-
     El calor sigue dañando los tejidos un buen rato, y un chorro breve no basta: hacen falta unos 20
     minutos de agua fresca, con el resto del cuerpo abrigado. El hielo lesiona más la piel. Después se

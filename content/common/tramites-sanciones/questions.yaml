@@ -86,13 +86,13 @@
   section: El permiso B
   text: ¿Autoriza el permiso de la clase B a conducir un camión?
   options:
-    - wrong: Sí, si circula vacío, sea cual sea su masa máxima autorizada.
-    - wrong: No, solo autoriza a conducir turismos y furgonetas.
+    - wrong: Sí, si su masa en vacío no excede de 3.500 kg.
+    - wrong: No, para un camión se precisa al menos el permiso C1.
     - right: Sí, si su masa máxima autorizada no excede de 3.500 kg.
   explanation: >-
     El B no depende del nombre del vehículo, sino de su masa máxima autorizada (MMA), que es lo más que
-    puede pesar cargado. Hasta 3.500 kg sirve para turismos, furgonetas y camiones ligeros. Ir vacío no
-    cambia la MMA.
+    puede pesar cargado. Hasta 3.500 kg sirve para turismos, furgonetas y camiones ligeros. Lo que pese
+    vacío no cuenta.
   sources: [RGCond art. 4.2, LSV anexo I.37]
   frequent: true
 
@@ -113,7 +113,7 @@
   section: El permiso B
   text: Un tractor agrícola es un vehículo especial. ¿Se puede conducir con el permiso de la clase B?
   options:
-    - wrong: No, se precisa siempre una licencia agrícola.
+    - wrong: No, se precisa una licencia de vehículos agrícolas.
     - wrong: No, salvo que su masa no exceda de 3.500 kg.
     - right: Sí, ese permiso es suficiente.
   explanation: >-
@@ -180,8 +180,8 @@
   text: ¿Puede un conductor perder más de ocho puntos por las infracciones cometidas en un solo día?
   options:
     - right: No, salvo que cometa determinadas infracciones muy graves.
-    - wrong: No, ese tope se aplica sean cuales sean las infracciones.
-    - wrong: Sí, siempre se suman los puntos de todas las infracciones.
+    - wrong: No, aunque cometa varias infracciones muy graves de cualquier tipo.
+    - wrong: Sí, si comete tres o más infracciones graves.
   explanation: >-
     Como norma general, en un día se pierden ocho puntos como máximo. El tope desaparece con ciertas
     infracciones muy graves, como conducir con alcohol o drogas, de forma temeraria o en sentido
@@ -192,9 +192,9 @@
   section: Recuperar los puntos
   text: Le han notificado que su permiso ha perdido la vigencia por agotar todos los puntos. Si sigue conduciendo, comete...
   options:
-    - wrong: una infracción grave, sancionada con multa.
+    - wrong: una infracción muy grave, aunque cause un accidente.
     - right: un delito, aunque no cause un accidente.
-    - wrong: un delito, pero solo si causa un accidente.
+    - wrong: un delito si causa un accidente, y una infracción si no.
   explanation: >-
     Conducir con un permiso que ha perdido su vigencia por la pérdida total de los puntos es un delito,
     que puede castigarse con prisión. No se queda en una multa de tráfico, y no hace falta que haya un
@@ -232,7 +232,7 @@
   section: Multas y responsables
   text: Un radar capta una infracción y Tráfico pide al titular del vehículo que identifique a quien conducía. ¿Está obligado a hacerlo?
   options:
-    - wrong: No, averiguarlo es tarea de los agentes.
+    - wrong: Sí, y negarse es una infracción leve.
     - right: Sí, y negarse es una infracción muy grave.
     - wrong: No, puede optar por no contestar y pagar él la multa.
   explanation: >-
@@ -245,8 +245,8 @@
   section: Multas y responsables
   text: Un conductor de 16 años comete una infracción con el ciclomotor de un amigo. ¿Quién responde del pago de la multa?
   options:
-    - wrong: Únicamente sus padres o tutores, por ser menor.
-    - wrong: Su amigo, por ser el titular del ciclomotor.
+    - wrong: Sus padres o tutores en lugar de él, por ser menor.
+    - wrong: Él mismo y, solidariamente, el titular del ciclomotor.
     - right: Él mismo y, solidariamente, sus padres o tutores.
   explanation: >-
     De una infracción responde su autor, aunque sea menor y el vehículo no sea suyo. Si no ha cumplido
@@ -286,7 +286,7 @@
   options:
     - wrong: tener un permiso de circulación y una placa de matrícula de ciclomotor.
     - right: estar inscrito en el registro de vehículos y exhibir su etiqueta identificativa.
-    - wrong: llevar únicamente el marcado del fabricante, sin inscribirse en ningún registro.
+    - wrong: llevar el marcado del fabricante, sin necesidad de inscribirse en un registro.
   explanation: >-
     Los vehículos de movilidad personal necesitan ahora un certificado de circulación, estar inscritos
     en el Registro Nacional de Vehículos y mostrar su etiqueta identificativa, además de un seguro. No
@@ -324,7 +324,7 @@
   section: El seguro obligatorio
   text: En un choque entre dos turismos resultan heridos ambos conductores, y solo uno es culpable. El seguro obligatorio del culpable indemniza...
   options:
-    - wrong: a los dos conductores por igual.
+    - wrong: al otro conductor y también al culpable.
     - right: al otro conductor, pero no al culpable.
     - wrong: al culpable, pero no al otro conductor.
   explanation: >-

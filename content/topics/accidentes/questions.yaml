@@ -57,12 +57,12 @@
   text: ¿Podría evitarse la mayoría de los accidentes de tráfico?
   options:
     - wrong: No, porque son sucesos fortuitos que no se pueden prever.
-    - wrong: No, porque casi todos se deben a defectos de la vía o del vehículo.
+    - wrong: Sí, porque sus principales causas son los fallos mecánicos.
     - right: Sí, porque sus principales causas dependen de quien conduce.
   explanation: >-
     Un accidente rara vez es cuestión de mala suerte: detrás suele haber velocidad, alcohol, cansancio o
-    una distracción, riesgos que cada conductor puede eliminar. Mejorar las carreteras ayuda, pero la
-    vía pesa mucho menos que la conducta.
+    una distracción, riesgos que cada conductor puede eliminar. La vía y los fallos mecánicos pesan
+    mucho menos que la conducta.
   frequent: true
 
 - id: accidentes-003
@@ -180,9 +180,9 @@
   section: Dónde, cuándo y a quién
   text: Los accidentes de tráfico son una de las principales causas de muerte entre los jóvenes. ¿Qué lo explica mejor?
   options:
-    - wrong: Su mayor tiempo de reacción cuando surge un imprevisto.
+    - wrong: Su tiempo de reacción y su falta de reflejos.
     - right: Su inexperiencia y su tendencia a asumir riesgos.
-    - wrong: La antigüedad y el mal estado de los vehículos que usan.
+    - wrong: La antigüedad o el mal estado de sus vehículos.
   explanation: >-
     Los jóvenes suelen tener buenos reflejos, pero les falta práctica para reconocer el peligro a tiempo
     y tienden a sobrestimar su habilidad. Pesa mucho más esa forma de conducir que el vehículo que
@@ -282,11 +282,11 @@
   text: ¿Puede ser un factor de riesgo la gran capacidad de aceleración de una motocicleta?
   options:
     - wrong: No, porque permite alejarse antes de los demás vehículos.
-    - wrong: No, mientras el pavimento esté seco y limpio.
+    - wrong: Sí, porque alarga el tiempo de reacción del motorista.
     - right: Sí, porque sorprende a los demás conductores.
   explanation: >-
     Una moto que acelera con fuerza aparece en un instante donde otro conductor acababa de mirar sin ver
-    a nadie. Ese riesgo existe también con el asfalto seco, así que conviene acelerar de forma
+    a nadie. El tiempo de reacción no cambia, porque depende de la persona. Conviene acelerar de forma
     progresiva y previsible.
 
 - id: accidentes-013
@@ -353,13 +353,13 @@
   section: La obligación de ayudar
   text: Presencia un accidente con heridos en el que no está implicado y al que aún no ha llegado nadie. ¿Está obligado a ayudar?
   options:
-    - wrong: No, esa obligación es de los implicados.
+    - wrong: No, salvo que sea sanitario o sepa primeros auxilios.
     - right: Sí, debe auxiliar a las víctimas o pedir auxilio.
-    - wrong: Sí, pero solo si sabe primeros auxilios.
+    - wrong: Sí, debe trasladar a los heridos al hospital más próximo.
   explanation: >-
     El deber de auxilio alcanza a quien se ve implicado en un accidente, a quien lo presencia y a quien
     tiene conocimiento de él. No hace falta formación sanitaria: proteger el lugar y llamar al 112 ya es
-    ayudar.
+    ayudar. El traslado se deja a los sanitarios.
   sources: [LSV art. 51.1, RGC art. 129.1]
   frequent: true
 
@@ -369,11 +369,11 @@
   options:
     - right: No, debe seguir sin entorpecer.
     - wrong: Sí, para preguntar si necesitan su colaboración.
-    - wrong: Sí, siempre que vea que hay heridos.
+    - wrong: No, pero debe llamar al 112.
   explanation: >-
-    Quien no está implicado no tiene que detenerse si los agentes ya han llegado o si es evidente que su
-    ayuda no hace falta. Pararse, o frenar para mirar, estorba a los equipos de emergencia y puede
-    causar otro accidente.
+    Quien no está implicado no tiene que detenerse ni dar aviso si los agentes ya han llegado o si es
+    evidente que su ayuda no hace falta. Pararse, o frenar para mirar, estorba a los equipos de
+    emergencia y puede causar otro accidente.
   sources: [RGC art. 129.3]
   frequent: true
 
@@ -381,9 +381,9 @@
   section: Proteger y avisar
   text: Se detiene para ayudar en un accidente ocurrido en carretera. ¿Dónde debe dejar su vehículo?
   options:
-    - wrong: Atravesado en el carril, para cortar el paso al resto del tráfico.
+    - wrong: Cruzado en el carril, como barrera que proteja a los heridos.
     - right: Donde no cree un nuevo peligro, a ser posible fuera de la calzada.
-    - wrong: En la calzada, lo más cerca posible de los heridos.
+    - wrong: Lo más cerca posible de los heridos, en la calzada o en el arcén.
   explanation: >-
     Quien se detiene a ayudar debe hacerlo sin añadir otro peligro. Un vehículo cruzado en el carril o
     pegado a las víctimas es un obstáculo más: si recibe un golpe, puede salir lanzado contra los
@@ -407,7 +407,7 @@
   section: Socorrer al herido
   text: ¿En cuál de estos casos está justificado quitar el casco a un motorista accidentado antes de que lleguen los sanitarios?
   options:
-    - wrong: Siempre que esté inconsciente, aunque respire bien.
+    - wrong: Cuando está inconsciente, aunque respire bien.
     - wrong: Cuando se queja de un fuerte dolor en el cuello.
     - right: Cuando no respira y hay que reanimarlo.
   explanation: >-
@@ -433,7 +433,7 @@
   text: Un motorista herido ha quedado tendido en el arcén y respira con normalidad. ¿Conviene cambiarlo de sitio mientras llega la ambulancia?
   options:
     - wrong: Sí, para acostarlo en una superficie más blanda.
-    - wrong: Sí, llevándolo entre dos por los brazos y las piernas.
+    - wrong: No, salvo que lo pida él mismo.
     - right: No, salvo que allí corra un peligro inmediato.
   explanation: >-
     Tras una caída de moto hay que contar con una lesión de columna, que cualquier movimiento puede
@@ -446,8 +446,8 @@
   text: Tras una caída, su acompañante está consciente y tiene fuertes dolores. ¿Puede darle un analgésico mientras llega la ambulancia?
   options:
     - right: No, no debe ingerir medicamentos ni bebidas.
-    - wrong: Sí, si es de los que se venden sin receta.
-    - wrong: Sí, con poca agua y sin incorporarlo.
+    - wrong: Sí, si se vende sin receta.
+    - wrong: No, pero sí puede darle agua o una bebida caliente.
   explanation: >-
     A un accidentado no se le da nada por la boca. Puede tener lesiones internas, vomitar o necesitar
     una operación, y un calmante oculta síntomas que los sanitarios deben valorar. Lo que sí ayuda es
@@ -521,7 +521,7 @@
   text: Mientras reanima a un herido, le traen un desfibrilador automático. ¿Puede utilizarlo sin ser sanitario?
   options:
     - wrong: No, debe reservarlo para el personal de la ambulancia.
-    - wrong: No, debe continuar con las compresiones sin interrumpirlas.
+    - wrong: Sí, después de diez minutos de compresiones sin resultado.
     - right: Sí, siguiendo las instrucciones del aparato y del 112.
   explanation: >-
     El desfibrilador se enciende en cuanto llega, porque su eficacia cae con cada minuto. Explica con
@@ -532,8 +532,8 @@
   section: Hemorragias, heridas y quemaduras
   text: Un herido sangra de forma abundante por un corte en el antebrazo. ¿Qué debe hacer en primer lugar?
   options:
-    - wrong: Colocar un torniquete por encima del codo.
-    - wrong: Lavar la herida con agua y desinfectarla con alcohol.
+    - wrong: Hacer un torniquete con una venda o un pañuelo.
+    - wrong: Lavar la herida con agua o con un desinfectante.
     - right: Presionar sobre la herida con gasas o un paño limpio.
   explanation: >-
     La presión directa, firme y continua detiene la mayoría de las hemorragias, y lavar no corta el
@@ -557,9 +557,9 @@
   section: Hemorragias, heridas y quemaduras
   text: Tras un fuerte golpe en la cabeza, un motorista sangra por la nariz y por un oído. ¿Conviene taponar esas hemorragias?
   options:
-    - wrong: Sí, con gasas, para que no pierda más sangre.
+    - wrong: Sí, con gasas o un paño limpio.
     - right: No, hay que dejar que la sangre salga.
-    - wrong: Sí, y además echarle la cabeza hacia atrás.
+    - wrong: No, hay que echarle la cabeza hacia atrás.
   explanation: >-
     Ese sangrado puede indicar una fractura de cráneo, y taponarlo retendría la sangre dentro. Se deja
     que salga, sin moverle la cabeza, y se informa al 112. Echarla hacia atrás pondría además en riesgo
@@ -596,9 +596,9 @@
   section: Hemorragias, heridas y quemaduras
   text: Ante una hemorragia en un brazo o en una pierna, ¿se debe hacer un torniquete?
   options:
-    - wrong: Sí, siempre que la sangre empape la primera gasa.
+    - wrong: Sí, en cuanto la sangre empape la primera gasa.
     - right: No, salvo que sea muy grave y la presión no la detenga.
-    - wrong: No, en ningún caso, porque se perdería la extremidad.
+    - wrong: No, aunque sea muy grave, porque se perdería la extremidad.
   explanation: >-
     Casi todas las hemorragias ceden con presión directa, y sobre una gasa empapada se pone otra. El
     torniquete es el último recurso, pero si la presión falla o hay una amputación se coloca sin
@@ -609,7 +609,7 @@
   text: Tras un golpe sin heridos en una carretera, ¿está permitido rellenar el parte de accidente en el arcén?
   options:
     - wrong: Sí, si los conductores llevan el chaleco reflectante.
-    - wrong: Sí, siempre que los vehículos no invadan la calzada.
+    - wrong: No, debe hacerse en la calzada, antes de mover los vehículos.
     - right: No, debe hacerse en un lugar seguro fuera de la vía.
   explanation: >-
     Está prohibido rellenar el parte en la plataforma de circulación, que incluye los carriles y los

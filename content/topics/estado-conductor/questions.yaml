@@ -16,12 +16,12 @@
   text: ¿Puede el alcohol empeorar la conducción aunque no se supere la tasa permitida?
   options:
     - right: Sí, la única tasa segura es cero.
-    - wrong: No; afecta a partir de esa tasa.
-    - wrong: Sí, solo a los conductores noveles.
+    - wrong: No, hasta esa tasa es seguro.
+    - wrong: No, salvo que se mezcle con medicamentos o drogas.
   explanation: >-
     El límite legal marca cuándo se sanciona, no cuándo empieza el peligro. Con cantidades pequeñas,
-    también de cerveza o de vino, ya empeoran los reflejos y el cálculo de las distancias, por mucha
-    experiencia o costumbre que se tenga.
+    también de cerveza o de vino, y sin otras sustancias, ya empeoran los reflejos y el cálculo de las
+    distancias, por mucha experiencia o costumbre que se tenga.
   frequent: true
 
 - id: estado-conductor-035
@@ -29,12 +29,12 @@
   text: ¿Puede afectar a la conducción un antigripal o un producto de herbolario que se vende sin receta?
   options:
     - right: Sí, algunos dan sueño o restan reflejos.
-    - wrong: No, a la dosis que indica el prospecto.
-    - wrong: No; los que afectan precisan receta.
+    - wrong: No, a la dosis del prospecto.
+    - wrong: No, salvo que se tome con alcohol o con otro fármaco.
   explanation: >-
     Que un producto se venda sin receta o sea de origen natural no lo hace inofensivo. Algunos
-    antigripales, analgésicos y plantas relajantes adormecen incluso en la dosis normal, por lo que
-    conviene leer el prospecto y preguntar en la farmacia.
+    antigripales, analgésicos y plantas relajantes adormecen por sí solos, incluso en la dosis normal,
+    por lo que conviene leer el prospecto y preguntar en la farmacia.
   frequent: true
 
 - id: estado-conductor-001
@@ -98,8 +98,8 @@
   text: La tasa cero de alcohol de los conductores menores de edad se aplica...
   options:
     - right: a cualquier vehículo, incluida la bicicleta.
-    - wrong: a los vehículos a motor y a los ciclomotores.
-    - wrong: solo durante su primer año de permiso.
+    - wrong: a los vehículos con motor, pero no a la bicicleta.
+    - wrong: al primer año de permiso, y después sube a 0,15 mg/l.
   explanation: >-
     La tasa cero depende de la edad, no del vehículo ni de la antigüedad del permiso. Hasta cumplir los
     18 años no se puede circular con alcohol en motocicleta, en ciclomotor, en patinete ni en bicicleta.
@@ -150,9 +150,9 @@
   section: Cómo actúa el alcohol
   text: Bajo los efectos del alcohol, el campo visual del conductor...
   options:
-    - wrong: conserva su amplitud y pierde nitidez.
+    - wrong: conserva su amplitud, con menos nitidez.
     - right: se estrecha y capta peor los laterales.
-    - wrong: se reduce por el centro.
+    - wrong: se ensancha y pierde detalle.
   explanation: >-
     El alcohol produce el llamado efecto túnel: se percibe lo que hay delante, pero se pierde información
     de los lados. Así es fácil no ver a un peatón o a un vehículo que se acerca a un cruce. No se trata
@@ -174,8 +174,8 @@
   section: Cómo actúa el alcohol
   text: Tras un par de copas, un motorista se nota más seguro y hábil que de costumbre. ¿A qué se debe?
   options:
-    - wrong: A que una dosis pequeña agiliza los reflejos.
-    - wrong: A que el alcohol es un estimulante.
+    - wrong: A que una dosis pequeña puede agilizar los reflejos.
+    - wrong: A que el alcohol estimula el sistema nervioso.
     - right: A una falsa confianza causada por el alcohol.
   explanation: >-
     El alcohol no es un estimulante, sino un depresor: desinhibe y hace que uno sobrevalore su capacidad
@@ -218,12 +218,12 @@
   text: Ha bebido durante una cena. ¿Bajará antes su tasa de alcohol si toma café, bebe agua o hace ejercicio?
   options:
     - wrong: Sí; el ejercicio y el agua ayudan a expulsarlo por el sudor y la orina.
-    - wrong: Sí, con el café, que es estimulante.
+    - wrong: No, hay que dormir para que baje.
     - right: No, solo baja con el paso del tiempo.
   explanation: >-
-    Casi todo el alcohol lo elimina el hígado, a un ritmo que estos trucos no aceleran; por el sudor y la
-    orina sale muy poco. El café puede hacer que uno se note más despejado, pero la tasa sigue siendo la
-    misma.
+    Casi todo el alcohol lo elimina el hígado, a un ritmo que no aceleran estos trucos ni el sueño; por
+    el sudor y la orina sale muy poco. El café puede hacer que uno se note más despejado, pero la tasa
+    sigue siendo la misma.
   frequent: true
 
 - id: estado-conductor-016
@@ -243,12 +243,12 @@
   text: Un conductor bebe habitualmente antes de conducir y apenas nota los efectos. ¿Le protege esa costumbre de los accidentes?
   options:
     - right: No, repetirlo hace más probable acabar sufriendo uno.
-    - wrong: Sí; la tolerancia conserva sus reflejos.
-    - wrong: Sí; su riesgo es el de quien no bebe.
+    - wrong: Sí, en parte, porque la tolerancia conserva sus reflejos.
+    - wrong: Sí, si es un trayecto corto o conocido.
   explanation: >-
     El bebedor habitual nota menos los síntomas, pero su capacidad para conducir también empeora. Cada
-    viaje con alcohol es una nueva ocasión de accidente, y quien lo repite tiene muchas probabilidades de
-    sufrirlo tarde o temprano.
+    viaje con alcohol, aunque sea corto, es una nueva ocasión de accidente, y quien lo repite tiene
+    muchas probabilidades de sufrirlo tarde o temprano.
 
 - id: estado-conductor-019
   section: Controles y sanciones
@@ -281,7 +281,7 @@
   text: Un motorista circula en zigzag, claramente afectado por la bebida, y da 0,50 mg/l en aire. ¿Puede haber cometido un delito?
   options:
     - wrong: No, porque no supera los 0,60 mg/l.
-    - wrong: Sí, porque todo positivo es un delito.
+    - wrong: Sí, porque basta con superar los 0,25 mg/l.
     - right: Sí, por conducir bajo la influencia del alcohol.
   explanation: >-
     Hay dos formas de cometer este delito: superar 0,60 mg/l o conducir influido por el alcohol o las
@@ -295,8 +295,8 @@
   text: En un control preventivo, las pruebas de detección de drogas son obligatorias para...
   options:
     - right: todo conductor requerido, tenga o no síntomas.
-    - wrong: quien presente síntomas, exclusivamente.
-    - wrong: quien dé positivo en alcohol, exclusivamente.
+    - wrong: quien presente síntomas o haya infringido una norma, y nadie más.
+    - wrong: los conductores noveles o profesionales; el resto puede negarse.
   explanation: >-
     Las pruebas de drogas obligan en los mismos casos que las de alcohol, incluidos los controles
     preventivos. Son independientes entre sí: el agente puede pedirlas aunque el conductor parezca estar
@@ -322,8 +322,8 @@
   text: ¿Qué efecto tienen en común muchas drogas, sean depresoras, estimulantes o alucinógenas?
   options:
     - right: Alteran la percepción del tiempo y del espacio.
-    - wrong: Producen somnolencia desde el primer momento.
-    - wrong: Aumentan la percepción del riesgo.
+    - wrong: Producen somnolencia y relajación de los músculos.
+    - wrong: Aumentan la percepción del riesgo y la prudencia.
   explanation: >-
     Aunque unas adormecen y otras excitan, muchas hacen calcular mal tiempos, distancias y velocidades, y
     ninguna es segura para conducir. La percepción del riesgo no aumenta, sino que disminuye: se ve menos
@@ -346,7 +346,7 @@
   section: Drogas
   text: De noche, un conductor que ha tomado éxtasis...
   options:
-    - wrong: ve mejor, al dilatarse sus pupilas.
+    - wrong: ve mejor en la oscuridad, aunque calcula peor las distancias.
     - wrong: tolera mejor los faros y pierde visión lateral.
     - right: se deslumbra más y puede sufrir ilusiones ópticas.
   explanation: >-
@@ -371,19 +371,19 @@
   text: Va a empezar un tratamiento con un medicamento nuevo y usa la moto a diario. ¿Qué debe hacer?
   options:
     - right: Preguntar al médico si puede conducir.
-    - wrong: Tomar media dosis antes de conducir.
-    - wrong: Dejar de conducir, porque todo medicamento lo impide.
+    - wrong: Reducir o saltarse la dosis si va a conducir.
+    - wrong: Probar en un trayecto corto si puede conducir.
   explanation: >-
     El médico o el farmacéutico pueden indicar si el fármaco afecta a la conducción, y el prospecto
-    también lo advierte. Muchos no influyen, así que no hay que renunciar a la moto por sistema, y variar
-    la dosis por cuenta propia es peligroso.
+    también lo advierte. Probarlo conduciendo es peligroso, porque uno puede no notar sus efectos, y
+    también lo es variar la dosis por cuenta propia.
   frequent: true
 
 - id: estado-conductor-106
   section: Medicamentos, salud y emociones
   text: ¿Afecta un mismo medicamento, a igual dosis, del mismo modo a todos los conductores?
   options:
-    - wrong: Sí; su efecto depende solo de la dosis.
+    - wrong: Sí, si tienen un peso parecido o el mismo sexo.
     - wrong: Sí, a igualdad de peso corporal.
     - right: No; influyen la edad, la costumbre y el estado físico.
   explanation: >-
@@ -423,19 +423,19 @@
   options:
     - right: Sí, el malestar adormece y resta atención.
     - wrong: No; el riesgo del resfriado está en los medicamentos.
-    - wrong: No, a menos que tenga fiebre alta.
+    - wrong: Sí, el malestar disminuye el tiempo de reacción.
   explanation: >-
-    Una enfermedad leve también cuenta, haya fiebre o no. El resfriado produce somnolencia y dificulta la
-    concentración, y con cada estornudo se recorren bastantes metros sin ver la vía. Si el malestar es
-    fuerte, es mejor dejar la moto.
+    Una enfermedad leve también cuenta, haya fiebre o no. El resfriado produce somnolencia, aumenta el
+    tiempo de reacción y dificulta la concentración, y con cada estornudo se recorren bastantes metros
+    sin ver la vía. Si el malestar es fuerte, es mejor dejar la moto.
 
 - id: estado-conductor-109
   section: Medicamentos, salud y emociones
   text: ¿Qué riesgo supone para un conductor alérgico una serie de estornudos?
   options:
     - right: Pierde la concentración y deja de ver la vía unos segundos.
-    - wrong: Es mínimo, porque no llega a cerrar los ojos.
-    - wrong: Ninguno; el riesgo está en la medicación.
+    - wrong: Es pequeño, porque se estornuda sin llegar a cerrar los ojos.
+    - wrong: Pierde oído unos segundos, sin dejar de ver la vía.
   explanation: >-
     Al estornudar se cierran los ojos y se sacude el cuerpo, y con varios estornudos seguidos se recorren
     muchos metros sin atender a la vía. La alergia es un riesgo por sí misma, aparte del sueño que pueda
@@ -445,9 +445,9 @@
   section: Medicamentos, salud y emociones
   text: Si padece una enfermedad, ¿cuándo conviene preguntar al médico si puede conducir?
   options:
-    - wrong: Solo cuando precisa tratamiento.
+    - wrong: Si precisa medicación; en otro caso, no hace falta.
     - right: Tanto si es crónica como si es pasajera.
-    - wrong: Solo al renovar el permiso, en el reconocimiento.
+    - wrong: Si es crónica; las pasajeras no influyen.
   explanation: >-
     Una dolencia pasajera, como una gripe o un vértigo, puede restar tanta capacidad como una crónica,
     haya tratamiento o no. El médico dirá qué precauciones tomar; en la fase aguda, cuando los síntomas
@@ -457,9 +457,9 @@
   section: Medicamentos, salud y emociones
   text: ¿Cómo suele influir una depresión en la conducción?
   options:
-    - wrong: La vuelve más lenta y, por tanto, más segura.
+    - wrong: Aumenta la prudencia y suaviza las maniobras.
     - right: Reduce la atención y hace más lentas las decisiones.
-    - wrong: Influye solo a través de su medicación.
+    - wrong: Reduce el tiempo de reacción y mejora la concentración.
   explanation: >-
     Quien sufre una depresión tiende a quedarse absorto en sus pensamientos, pasa por alto señales o
     peligros y decide con más lentitud. Además, su tratamiento puede dar sueño, así que debe consultar al
@@ -483,12 +483,12 @@
   text: Acaba de tener una fuerte discusión y está muy alterado. ¿Es aconsejable ponerse a conducir?
   options:
     - right: No, es mejor calmarse antes.
-    - wrong: Sí; la tensión disminuye el tiempo de reacción.
-    - wrong: Sí; conducir ayuda a serenarse.
+    - wrong: Sí, si conoce la ruta.
+    - wrong: No, salvo que tome un tranquilizante.
   explanation: >-
-    El enfado ocupa la mente, empeora la concentración y empuja a una conducción más brusca e imprudente.
-    Ni mejora los reflejos ni se pasa conduciendo: si surge en marcha, lo correcto es parar hasta
-    recuperar la calma.
+    El enfado ocupa la mente, empeora la concentración y empuja a una conducción más brusca e
+    imprudente. No lo remedian una ruta fácil ni un tranquilizante, que además adormece. Si surge en
+    marcha, lo correcto es parar hasta recuperar la calma.
 
 - id: estado-conductor-042
   section: Fatiga
@@ -534,7 +534,7 @@
   text: En ruta, nota los ojos pesados, el cuello rígido y necesita cambiar de postura a cada rato. ¿Es motivo para hacer una parada?
   options:
     - wrong: No; basta con corregir la postura en marcha.
-    - wrong: No, hasta cumplir dos horas de conducción.
+    - wrong: Sí, pero puede esperar a cumplir las dos horas de conducción.
     - right: Sí, son avisos de que la fatiga ya ha aparecido.
   explanation: >-
     Los ojos cansados, la rigidez, los cambios continuos de postura y la irritabilidad son síntomas
@@ -547,7 +547,7 @@
   options:
     - right: más frecuentes, porque la fatiga llega antes.
     - wrong: menos frecuentes, porque se circula a menor velocidad.
-    - wrong: los de siempre, cada 200 kilómetros.
+    - wrong: igual de frecuentes, aunque algo más largos.
   explanation: >-
     El tráfico intenso, la lluvia o el viento exigen atención y esfuerzo continuos, y agotan antes; en
     esos casos hay que descansar más a menudo, aunque se vaya despacio y se hayan hecho pocos kilómetros.
@@ -556,9 +556,9 @@
   section: Fatiga
   text: ¿Cuál de estas circunstancias adelanta la aparición de la fatiga?
   options:
-    - wrong: Hacer comidas ligeras en vez de una abundante.
+    - wrong: Comer poco cada vez y beber agua o zumos.
     - right: Ingerir alcohol o estar en baja forma física.
-    - wrong: Interrumpir a menudo el viaje.
+    - wrong: Hacer paradas frecuentes o llevar ropa holgada.
   explanation: >-
     El alcohol, las comidas copiosas y la poca resistencia física hacen que el cansancio llegue antes y
     restan seguridad. Comer ligero, beber agua y parar a menudo son precisamente las formas de
@@ -583,7 +583,7 @@
   options:
     - right: aumenta, aunque no llegue a dormirse.
     - wrong: disminuye, igual que su atención.
-    - wrong: no varía mientras mantenga los ojos abiertos.
+    - wrong: no varía hasta que aparecen los microsueños.
   explanation: >-
     El sueño hace más lentas las respuestas mucho antes de cerrar los ojos. Que el tiempo de reacción
     aumente es malo: significa que se tarda más en frenar o en esquivar. Lo que disminuye es la capacidad
@@ -606,7 +606,7 @@
   section: Distracciones
   text: ¿Favorece las distracciones circular por un recorrido muy conocido?
   options:
-    - wrong: No; las favorecen los recorridos desconocidos.
+    - wrong: No; lo que distrae es un recorrido nuevo o mal señalizado.
     - wrong: No; conocer la vía deja más atención para el tráfico.
     - right: Sí, y también lo hace un tráfico demasiado complejo.
   explanation: >-
@@ -645,7 +645,7 @@
   text: ¿Está permitido oír las indicaciones del navegador por un dispositivo inalámbrico homologado e integrado en el casco?
   options:
     - wrong: No, se considera un auricular prohibido.
-    - wrong: No, fuera de las clases de la autoescuela.
+    - wrong: No, salvo en las clases de la autoescuela.
     - right: Sí, siempre que no afecte a la seguridad.
   explanation: >-
     Los dispositivos inalámbricos certificados u homologados e integrados en el casco son una excepción a

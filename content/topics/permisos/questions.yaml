@@ -49,7 +49,7 @@
   options:
     - right: un vehículo de motor y un automóvil.
     - wrong: un vehículo de motor, pero no un automóvil.
-    - wrong: un automóvil solo cuando lleva sidecar.
+    - wrong: un automóvil si lleva sidecar, pero no si tiene dos ruedas.
   explanation: >-
     La ley define la motocicleta, con o sin sidecar, como un automóvil, y todo automóvil es un vehículo
     de motor. Automóvil no significa lo mismo que turismo. El que queda fuera de las dos categorías es
@@ -254,7 +254,7 @@
   section: El permiso A1
   text: ¿Autoriza el permiso de la clase A1 a conducir ciclomotores?
   options:
-    - wrong: Sí, únicamente los de dos ruedas.
+    - wrong: Sí, si son de dos ruedas; los de tres exigen otro permiso.
     - wrong: No, salvo que se examine también de la clase AM.
     - right: Sí, de dos o de tres ruedas, indistintamente.
   explanation: >-
@@ -525,7 +525,7 @@
   options:
     - right: Sí, si su titular padece una enfermedad que puede agravarse.
     - wrong: Sí, si es el primer permiso que obtiene su titular.
-    - wrong: No, la vigencia depende únicamente de la edad.
+    - wrong: No, la vigencia es fija para cada tramo de edad.
   explanation: >-
     Los plazos de diez y de cinco años pueden acortarse cuando, al conceder o renovar el permiso, se
     detecta una enfermedad o deficiencia que de momento no impide conducir, pero puede empeorar. Ser
