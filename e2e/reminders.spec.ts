@@ -274,6 +274,7 @@ test.describe('tapping a notification', () => {
     await app.answer(Array(5).fill(true));
     await app.tap('Volver al inicio');
     await app.tap(app.id('start-smart'));
+    await app.expectScreen('Práctica inteligente');
     await expect(app.control('Practicar sin fin')).toBeVisible();
     await page.clock.fastForward('24:00:00');
     await phone.tapNotification(first(phone));
@@ -311,8 +312,8 @@ test.describe('tapping a notification', () => {
     await app.tap('Ajustes');
     await app.tap(/^Fecha del examen/);
     await app.tap('Quitar fecha');
-    await expect(toggle(app)).toContainText('Desactivado');
-    expect((await app.saved()).settings).toMatchObject({ examDate: null, remindersOn: false });
+    await expect(toggle(app)).toContainText('Sin avisos por delante');
+    expect((await app.saved()).settings).toMatchObject({ examDate: null, outcome: 'passed' });
     expect(times(phone)).toEqual([]);
   });
 
@@ -320,7 +321,7 @@ test.describe('tapping a notification', () => {
     phone.notifications.permission = 'granted';
     await app.openOnboarded({ ...ON, examDate: '2027-01-04' });
     await app.tap('He suspendido');
-    await app.pickExamDate('2027-01-06');
+    await app.pickExamDate('2027-01-06', /^Nueva fecha/);
     await expect.poll(() => times(phone)).toEqual(['2027-01-05 19:00', '2027-01-06 18:00']);
   });
 });
@@ -358,6 +359,7 @@ webTest.describe('on the web', () => {
     await page.addInitScript(() => Object.defineProperty(Notification, 'permission', { value: 'denied' }));
     await app.open();
     await app.tap('Empezar');
+    await app.tap('Continuar');
     await app.tap('Continuar');
     await expect(app.text(NOTE)).toBeVisible();
     await app.tap('Ahora no');

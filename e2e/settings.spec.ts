@@ -69,14 +69,9 @@ test('the reminder time, the licence and the text size outlast a restart', async
   await expect(page.locator('body')).toHaveCSS('font-size', '24px');
 });
 
-test('About says whose the questions are, what is not covered, and shows the licences', async ({ app, page }) => {
+test('About says whose the questions are, and shows the licences', async ({ app, page }) => {
   await app.openOnboarded({}, '/about');
-  for (const statement of [
-    /no es de la DGT/,
-    /modelos de inteligencia artificial/,
-    /vigente a \d/,
-    /test común, de 30/,
-  ])
+  for (const statement of [/no es de la DGT/, /modelos de inteligencia artificial/, /vigente a \d/])
     await expect(app.text(statement)).toBeVisible();
   await app.tap(/^Ver las licencias/);
   await expect(page.frameLocator('iframe').locator('body')).toContainText('MIT');

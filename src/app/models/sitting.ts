@@ -61,13 +61,16 @@ export function reportsOf(sittings: readonly Sitting[], now: Date): { leading: S
 
 export const withOutcome = (test: TestId, outcome: Outcome): Partial<Settings> => ({ [FIELDS[test].outcome]: outcome });
 
-/** A new date opens the question of how it went again. A test that has no date yet takes the other's. */
+/**
+ * A new date opens the question of how it went again; a pass outlasts only the clearing of its date. A test that has
+ * no date yet takes the other's.
+ */
 export function withExamDate(settings: Settings, test: TestId, date: Day | null): Partial<Settings> {
   const moved = sittingsOf(settings).filter((other) => other.test.id === test || (!other.date && !other.outcome));
   return Object.fromEntries(
-    moved.flatMap(({ test: { id } }) => [
+    moved.flatMap(({ test: { id }, outcome }) => [
       [FIELDS[id].date, date],
-      [FIELDS[id].outcome, null],
+      [FIELDS[id].outcome, !date && outcome === 'passed' ? outcome : null],
     ]),
   );
 }
