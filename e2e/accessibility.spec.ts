@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { createAttempt } from '../src/app/models/exam';
-import { answerTo, marks } from './support/app';
+import { answerTo, rightThenWrong } from './support/app';
 import { bank, topics } from './support/content';
 import { expect, test } from './support/test';
 
@@ -86,7 +86,7 @@ const TOURS = {
     await app.choose(false);
     await app.tap('Dudosa');
     await check('question', app.id('timer'));
-    await app.answerQuickly([false, ...marks(17)]);
+    await app.answerQuickly([false, ...rightThenWrong(17)]);
     await app.tap('Todas las preguntas');
     await check('grid', app.control(/^Pregunta 20/));
     await app.tap('Cerrar');

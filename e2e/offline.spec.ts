@@ -38,7 +38,7 @@ test('acceptance check 11: an exam, a practice and the theory work in airplane m
 
   await app.tap(app.id('start-exam'));
   await app.answer([true, true]);
-  await app.submitAnyway();
+  await app.submitExam();
   await expect(app.id('score')).toHaveText('2/20');
   await app.tap('Inicio');
   await practise(app, [true, false], 'start-smart');
@@ -105,7 +105,7 @@ test('a new build never interrupts an exam, which goes on after a reload', async
   expect(await pictureShown()).toBe('<svg/>');
   await expect.poll(() => page.evaluate(() => caches.keys())).toHaveLength(1);
   await expect(app.id('position')).toHaveText('Pregunta 4 de 20');
-  await app.submitAnyway();
+  await app.submitExam();
   await expect(app.id('score')).toHaveText('3/20');
 });
 

@@ -1,4 +1,4 @@
-import { marks } from './support/app';
+import { rightThenWrong } from './support/app';
 import { bank } from './support/content';
 import { expect, test } from './support/test';
 
@@ -22,12 +22,12 @@ test('a learner goes from onboarding to Stats, reloads, and finds everything the
   await app.open();
   await app.onboard({ examDate: '2027-01-26' });
   await app.startPractice('start-smart');
-  await app.answer(marks(2, 1));
+  await app.answer(rightThenWrong(2, 1));
   await app.finishPractice();
 
   await app.startExam();
-  await app.answerQuickly(marks(19, 1));
-  await app.tap('Corregir');
+  await app.answerQuickly(rightThenWrong(19, 1));
+  await app.submitExam();
   await app.expectScreen('Resultado');
   await app.tap('Inicio');
   await app.tab('Progreso');

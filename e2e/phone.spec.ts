@@ -134,7 +134,7 @@ test.describe("Android's back button", () => {
     await app.tap(/^Salir$/);
     await app.tap('Volver al simulacro');
 
-    await app.submitAnyway();
+    await app.submitExam();
     await app.expectScreen('Resultado');
     await phone.pressBack();
     await app.expectScreen(HOME);

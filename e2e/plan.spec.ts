@@ -1,4 +1,4 @@
-import { marks } from './support/app';
+import { rightThenWrong } from './support/app';
 import { bank } from './support/content';
 import { expect, test } from './support/phone';
 
@@ -21,7 +21,7 @@ async function followPlan(app) {
     await app.expectScreen(/^(Plan de hoy|Simulacro)$/);
     const isExam = await app.id('timer').count();
     answered += (await app.answerQuickly(FOUR_IN_FIVE.slice(0, isExam ? 20 : undefined))).length;
-    if (isExam) await app.submitAnyway();
+    if (isExam) await app.submitExam();
     await app.expectScreen(isExam ? 'Resultado' : 'Resumen');
     const more = app.control(/Otra ronda|Hacer el simulacro/);
     if ((await more.count()) === 0) break;
@@ -103,7 +103,7 @@ test('one learner follows the plan for three weeks, with missed days and a kill'
       const beforeKill = day === 10 ? 4 : 0;
       if (beforeKill) {
         await app.startPractice('start-plan');
-        await app.answerQuickly(marks(beforeKill));
+        await app.answerQuickly(rightThenWrong(beforeKill));
         await app.saved();
         await app.open();
         expect(await progress(app)).toEqual({ done: beforeKill, total });

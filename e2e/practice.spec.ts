@@ -1,5 +1,5 @@
-import { answerTo, marks } from './support/app';
-import { bank, topics } from './support/content';
+import { answerTo, rightThenWrong } from './support/app';
+import { bank, commonBank, topics } from './support/content';
 import { expect, test } from './support/test';
 
 const missed = (...questions) => ({ answers: questions.map((q) => answerTo(q, false, '2027-01-04T09:00')) });
@@ -7,15 +7,19 @@ const modes = async (app) => (await app.saved()).answers.map(({ mode }) => mode)
 const pictured = bank.questions.find(({ imageAsset }) => imageAsset);
 
 test('acceptance check 2: new answers never lower readiness, and one miss is one mistake', async ({ app }) => {
-  await app.openOnboarded();
-  let [before, last] = [0, null];
-  for (const right of marks(5, 1)) {
+  // Enough questions with long intervals for readiness to have room to fall. None is due, so Smart asks new ones.
+  const learnt = bank.questions.slice(0, 150);
+  const days = ['2026-12-19', '2026-12-20', '2026-12-23', '2026-12-31'];
+  await app.openWith({ answers: days.flatMap((day) => learnt.map((q) => answerTo(q, true, `${day}T09:00`))) });
+  const readiness = async () => parseInt(await app.id('readiness').textContent());
+  let [before, last] = [await readiness(), null];
+  expect(before).toBeGreaterThan(10);
+  for (const right of rightThenWrong(5, 1)) {
     await app.startPractice('start-smart');
     [last] = await app.answerQuickly([right]);
     await app.finishPractice();
-    const readiness = parseInt(await app.id('readiness').textContent());
-    expect(readiness).toBeGreaterThanOrEqual(before);
-    before = readiness;
+    expect(await readiness()).toBeGreaterThanOrEqual(before);
+    before = await readiness();
   }
   await app.startPractice('start-mistakes');
   await expect(app.id('position')).toHaveText('1/1');
@@ -45,7 +49,7 @@ test('Smart practice asks what is due, then the allowance, and then is "Todo al 
   const due = bank.questions.slice(0, 2);
   await app.openWith({ answers: due.map((q) => answerTo(q, true, '2027-01-04T09:00')), settings: { newPerDay: 5 } });
   await app.startPractice('start-smart');
-  const asked = await app.answerQuickly(marks(30));
+  const asked = await app.answerQuickly(rightThenWrong(30));
   expect(new Set(asked.slice(0, 2))).toEqual(new Set(due));
   expect(new Set(asked.slice(2).map(({ topicId }) => topicId)).size).toBe(5);
   await expect(app.id('answered')).toHaveText('7');
@@ -60,16 +64,115 @@ test('Smart practice asks what is due, then the allowance, and then is "Todo al 
   await expect(app.id('option')).toHaveCount(3);
 });
 
-test('a missed card returns about ten questions later, and the summary reviews it', async ({ app }) => {
+test('a missed card returns about ten questions later, and once right is not listed in the summary', async ({
+  app,
+}) => {
   await app.openOnboarded({}, '/practice/smart');
-  const asked = await app.answerQuickly([false, ...marks(30)]);
+  const asked = await app.answerQuickly([false, ...rightThenWrong(30)]);
   expect(asked).toHaveLength(21);
   expect(asked.lastIndexOf(asked[0])).toBeGreaterThanOrEqual(8);
   expect(asked.lastIndexOf(asked[0])).toBeLessThanOrEqual(13);
   await expect(app.id('accuracy')).toHaveText('95%');
-  await expect(app.id('review')).toHaveCount(1);
-  await expect(app.id('review')).toContainText(asked[0].explanation);
+  await expect(app.text('Ya has acertado todo lo que fallaste.')).toBeVisible();
+  await expect(app.id('review')).toHaveCount(0);
 });
+
+test('a summary agrees with Home, offers the section behind its misses, and goes straight to them', async ({ app }) => {
+  const sections = Map.groupBy(bank.questions, ({ topicId, lessonSection }) => topicId + lessonSection);
+  const section = [...sections.values()].find(({ length }) => length >= 4).slice(0, 4);
+  const route = `/practice/chosen;ids=${section.map(({ id }) => id)},gone;title=Mi%20lista`;
+  await app.openOnboarded({ examDate: '2027-01-26', minutesPerDay: 30 }, route);
+  await app.expectScreen('Mi lista');
+  await expect(app.id('test-name')).toHaveCount(0);
+  expect(await app.answerQuickly(rightThenWrong(1, 3))).toEqual(section);
+  await expect(app.id('review')).toContainText(section.slice(1).map(({ explanation }) => explanation));
+  await expect(app.id('read-section')).toContainText(section[0].lessonSection);
+
+  await app.tap('Practicar los 3 fallos');
+  await app.expectScreen('Repasar errores');
+  expect(new Set(await app.answerQuickly(rightThenWrong(4)))).toEqual(new Set(section.slice(1)));
+  await expect(app.text('3 de 3 bien')).toBeVisible();
+  const forToday = await app.id('day-progress').getByRole('heading').textContent();
+  await app.tap('Volver al inicio');
+  expect(forToday.trim()).toBe(`Para hoy: ${await app.id('for-today').textContent()}`);
+  await app.startPractice('start-smart');
+  await expect(app.id('position')).toHaveText('1');
+});
+
+test('practising the mistakes of a mock that expired over a summary ends on a summary of its own', async ({
+  app,
+  page,
+}) => {
+  await app.openOnboarded();
+  await app.startExam();
+  await app.answerQuickly(rightThenWrong(17));
+  await app.tap('Salir del simulacro');
+  await app.tap(/^Salir$/);
+  await app.startPractice('start-endless');
+  await app.answerQuickly(rightThenWrong(3, 4));
+  await app.tap('Terminar');
+  await expect(app.text('3 de 7 bien')).toBeVisible();
+  await page.clock.fastForward('20:00');
+  await app.tap('Practicar los 3 fallos');
+  await app.expectScreen('Fallos del simulacro');
+  await app.answerQuickly(rightThenWrong(3));
+  await expect(app.text('3 de 3 bien')).toBeVisible();
+});
+
+test("for a learner with both tests, practice keeps to the test in its URL and names each question's", async ({
+  app,
+}) => {
+  const commonOnly = commonBank.questions.filter(({ id }) => !bank.byId.has(id));
+  const shared = commonBank.questions.find(({ id }) => bank.byId.has(id));
+  const specificOnly = bank.questions.find(({ id }) => !commonBank.byId.has(id));
+  const seen = [commonOnly[0], shared, specificOnly];
+  await app.openWith({ ...missed(...seen), settings: { commonTest: true } }, '/practice/shaky;test=common');
+  const ids = (list) => new Set(list.map(({ id }) => id));
+  expect(ids(await app.answerQuickly(rightThenWrong(3)))).toEqual(ids(seen.slice(0, 2)));
+
+  await app.reopenAt('2027-01-05T11:00', '/practice/unseen;test=common');
+  const fresh = await app.answerQuickly(rightThenWrong(16));
+  expect(fresh.filter((question) => commonBank.byId.has(question.id) && !ids(seen).has(question.id))).toHaveLength(15);
+
+  await app.open(`/practice/chosen;ids=${[...ids(seen)]}`);
+  for (const name of ['Test común', 'Los dos test', 'Test específico']) {
+    await expect(app.id('test-name')).toHaveText(name);
+    await app.answerQuickly([true]);
+  }
+});
+
+for (const [width, height, textSize, withStem] of [
+  [360, 640, 100, true],
+  [360, 640, 150, false],
+  [640, 360, 100, false],
+]) {
+  test(`a miss leaves the right option in view at ${width}×${height} with text at ${textSize}%`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await app.openOnboarded({ textSize, commonTest: true }, '/practice/endless');
+    const isInView = (element) => {
+      const [box, frame] = [element, element.closest('main')].map((part) => part.getBoundingClientRect());
+      return box.top >= frame.top - 1 && box.bottom <= frame.bottom + 1;
+    };
+    let inView = 0;
+    for (let turn = 0; turn < 30; turn++) {
+      const { correctIndex } = await app.question();
+      await app.option((correctIndex + 1) % 3).dispatchEvent('click');
+      await expect(app.id('next')).toBeInViewport();
+      const parts = [app.option(correctIndex), ...(withStem ? [app.id('question-text')] : [])];
+      inView += Number((await Promise.all(parts.map((part) => part.evaluate(isInView)))).every(Boolean));
+      if (turn === 0) {
+        await app.control('Ver por qué').or(app.id('explanation')).last().click();
+        await expect(app.id('explanation')).toBeInViewport();
+      }
+      await app.id('next').dispatchEvent('click');
+      await expect(app.id('explanation')).toHaveCount(0);
+    }
+    expect(inView).toBeGreaterThanOrEqual(27);
+  });
+}
 
 test('the summary names the questions that this session mastered', async ({ app }) => {
   // Intervals of 1, 3, 8 and 20 days: one more right answer takes it past 21.
@@ -102,7 +205,7 @@ test('a mistake stays until it is answered right, and then none is pending', asy
 test('Endless goes past the allowance, updates the schedule, and survives a kill', async ({ app }) => {
   await app.openOnboarded({ newPerDay: 5 });
   await app.startPractice('start-endless');
-  await app.answerQuickly(marks(10, 2));
+  await app.answerQuickly(rightThenWrong(10, 2));
   await expect(app.id('position')).toHaveText('13');
   expect(await modes(app)).toEqual(Array(12).fill('endless'));
   await app.open();
@@ -116,7 +219,7 @@ test('topic practice asks each question of its topic once', async ({ app }) => {
   await app.tap('Practicar el tema');
   await app.expectScreen('Práctica del tema');
   const ids = (list) => list.map(({ id }) => id).sort();
-  expect(ids(await app.answerQuickly(marks(questions.length + 1)))).toEqual(ids(questions));
+  expect(ids(await app.answerQuickly(rightThenWrong(questions.length + 1)))).toEqual(ids(questions));
   await expect(app.id('answered')).toHaveText(String(questions.length));
   expect(new Set(await modes(app))).toEqual(new Set(['topic']));
 });
@@ -223,6 +326,7 @@ test('practice leaves out the questions of an exam that was left running', async
   await app.tap(app.id('topic').first());
   await app.tap('Practicar el tema');
   await expect(app.id('position')).toHaveText(`1/${others.length}`);
+  await expect(app.id('held-back')).toContainText(`${topic.length - others.length} pregunta`);
   expect(new Set(await app.answerQuickly(others.map(() => true)))).toEqual(new Set(others));
 });
 

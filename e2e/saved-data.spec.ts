@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { storedValuesOf } from '../src/testing/history';
-import { App, marks } from './support/app';
+import { App, rightThenWrong } from './support/app';
 import { bank } from './support/content';
 import { logOf } from './support/database';
 import { aLearner, homeFigures, practise, resetProgress } from './support/learner';
@@ -234,7 +234,7 @@ test.describe('in two tabs', () => {
     await app.openStudied({ answers: 390 }, '/practice/endless');
     const tabs = [app, await anotherTab(app, '/practice/endless')];
     const answerAndReturn = async (tab) => {
-      await tab.answerQuickly(marks(7, 3));
+      await tab.answerQuickly(rightThenWrong(7, 3));
       await tab.page.evaluate(() => (location.hash = '/tabs/home'));
     };
     await Promise.all(tabs.map(answerAndReturn));
@@ -260,7 +260,7 @@ test.describe('in two tabs', () => {
     await app.next();
     await expect(app.id('option').and(app.page.locator('[aria-pressed=true]'))).toHaveCount(1);
 
-    await app.submitAnyway();
+    await app.submitExam();
     for (const tab of [app, other]) await expect(tab.id('score')).toHaveText('2/20');
     const saved = await app.saved();
     expect(saved.examAttempts).toMatchObject([{ state: 'submitted', score: 2 }]);

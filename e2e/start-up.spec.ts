@@ -1,5 +1,5 @@
 import { readFileSync, statSync } from 'node:fs';
-import { marks } from './support/app';
+import { rightThenWrong } from './support/app';
 import { WWW } from './support/content';
 import { expect, test } from './support/test';
 
@@ -73,17 +73,17 @@ test.describe("the browser's back and forward", () => {
 
   test('keep the answers of a practice, and never reopen a graded exam', async ({ app, page }) => {
     await app.startPractice('start-smart');
-    await app.answerQuickly(marks(2));
+    await app.answerQuickly(rightThenWrong(2));
     await page.goBack();
     await expect(app.id('new')).toHaveText('18 nuevas');
 
     await app.startExam();
-    await app.answerQuickly(marks(1));
+    await app.answerQuickly(rightThenWrong(1));
     await page.goBack();
     await app.expectScreen('Teórica Moto');
     await page.goForward();
     await expect(app.id('position')).toHaveText('Pregunta 2 de 20');
-    await app.submitAnyway();
+    await app.submitExam();
     await page.goBack();
     await app.expectScreen('Teórica Moto');
     await page.goForward();

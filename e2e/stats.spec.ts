@@ -1,5 +1,5 @@
 import { createAttempt } from '../src/app/models/exam';
-import { answerTo, marks } from './support/app';
+import { answerTo, rightThenWrong } from './support/app';
 import { bank, topics } from './support/content';
 import { expect, test } from './support/test';
 
@@ -9,7 +9,7 @@ test('with no data Stats invites practice, and then shows it', async ({ app }) =
   await app.openOnboarded({}, '/tabs/stats');
   await expect(app.text('Aún no hay datos')).toBeVisible();
   await app.tap('Empezar a practicar');
-  await app.answerQuickly(marks(1));
+  await app.answerQuickly(rightThenWrong(1));
   await app.finishPractice();
   await app.tab('Progreso');
   await expect(app.id('stats-streak')).toHaveText('1');

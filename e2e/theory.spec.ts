@@ -1,4 +1,4 @@
-import { answerTo, marks } from './support/app';
+import { answerTo, rightThenWrong } from './support/app';
 import { bank, topics } from './support/content';
 import { expect, test } from './support/test';
 
@@ -22,7 +22,7 @@ test("a lesson offers its own topic's mistakes, and no others", async ({ app }) 
   await app.openWith({ answers: [own, other].map((q) => answerTo(q, false, '2027-01-04T09:00')) }, '/tabs/theory');
   await app.tap(app.id('topic').filter({ hasText: topics[0].title }));
   await app.tap('1 error');
-  expect(await app.answerQuickly(marks(2))).toEqual([own]);
+  expect(await app.answerQuickly(rightThenWrong(2))).toEqual([own]);
   await app.expectScreen('Resumen');
   await app.tap(/^Volver$/);
   await app.expectScreen(`Tema ${topics[0].order}`);

@@ -18,7 +18,7 @@ export const answerTo = (question, right, at) =>
   });
 
 /** Results for `answer`: so many right, then so many wrong. */
-export const marks = (right, wrong = 0) => [...Array(right).fill(true), ...Array(wrong).fill(false)];
+export const rightThenWrong = (right, wrong = 0) => [...Array(right).fill(true), ...Array(wrong).fill(false)];
 
 /** Uses the app as a learner would. Ionic keeps visited pages in the document, so only what is visible counts. */
 export class App {
@@ -265,8 +265,8 @@ export class App {
     await this.expectScreen('Teórica Moto');
   }
 
-  /** Hands in an exam that has blanks or doubts. */
-  async submitAnyway() {
+  /** Hands in the exam on show. */
+  async submitExam() {
     await this.tap('Corregir');
     await expect(this.page.getByRole('alertdialog')).toBeVisible();
     await this.tap('Corregir');

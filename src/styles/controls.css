@@ -145,8 +145,26 @@ ion-alert {
     border-radius: 0;
   }
 
+  .alert-title.alert-title {
+    font-size: min(1.25rem, 7.5vw);
+  }
+
+  /* Ionic's own limit cuts large text off well before the screen is full. */
+  .alert-message.alert-message {
+    max-height: none;
+    font-size: min(1rem, 6.5vw);
+  }
+
+  /* Always side by side: buttons that wrap are stacked by Ionic a frame later, in the opposite order. */
+  .alert-button-group.alert-button-group {
+    flex: none;
+    flex-flow: row nowrap;
+  }
+
   .alert-button.alert-button {
+    min-width: 0;
     min-height: 44px;
+    font-size: min(1rem, 6vw, 24px);
     font-weight: 600;
     text-transform: none;
   }

@@ -11,8 +11,10 @@ import {
   ExamAttempt,
   grade,
   missedIds,
-  observeClock,
+  noteTime,
+  passMargin,
   remainingMs,
+  resumePosition,
   setDoubt,
   timeUsedMs,
 } from './exam';
@@ -48,7 +50,7 @@ describe('the timer', () => {
   });
 
   it('adds no time when the clock is set back', () => {
-    const observed = observeClock(started, at('09:15'), 60 * MINUTE);
+    const observed = noteTime(started, at('09:15'), 60 * MINUTE);
     expect(remainingMs(observed, at('09:15'))).toBe(5 * MINUTE);
     expect(timeUsedMs(grade(observed, bank, at('09:16')).attempt)).toBe(16 * MINUTE);
   });
@@ -136,4 +138,27 @@ describe('the common test', () => {
   it('left with no answers earns no study day', () => {
     expect(afterExam(aLearner(), aCommonBank(60), at('10:00'), 0).totals.days).toEqual({});
   });
+});
+
+describe('resuming', () => {
+  it.each([
+    ['the question that was left, even if answered', { position: 1 }, 1],
+    ['the first blank, if no position was recorded', {}, 3],
+    ['the last question, if the position is beyond it', { position: 99 }, 19],
+  ])('opens on %s', (_, recorded, expected) => {
+    expect(resumePosition({ ...withChoices([0, 0, 0]), ...recorded })).toBe(expected);
+  });
+
+  it('leaves nothing on the graded attempt', () => {
+    expect(grade({ ...started, position: 4 }, bank, at('10:05')).attempt).not.toHaveProperty('position');
+  });
+});
+
+it.each([
+  ['specific', 18, 0],
+  ['specific', 15, -3],
+  ['common', 26, -1],
+  ['common', 30, 3],
+])('in the %s test, %i right is a margin of %i', (test, score, margin) => {
+  expect(passMargin({ ...started, test, score })).toBe(margin);
 });

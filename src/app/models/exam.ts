@@ -25,6 +25,8 @@ const AttemptFields = v.object({
   chosenAt: v.optional(v.array(v.nullable(Instant))),
   /** While running: the last time that the app saw on the clock. */
   seenAt: v.optional(Instant),
+  /** While running: the position of the question on show. */
+  position: v.optional(Count),
 });
 export const ExamAttempt = v.pipe(
   AttemptFields,
@@ -83,17 +85,12 @@ export function setDoubt(attempt: ExamAttempt, position: number, doubtful: boole
   return { ...attempt, doubts: doubtful ? [...others, position] : others };
 }
 
-/** Smaller steps back are the system's own corrections. */
-const CLOCK_TOLERANCE_MS = 2000;
-
-/** How far the clock has been set back, given the earliest that it can truly be. */
-export function clockSetBackMs(earliestMs: number, now: Date): number {
-  const behind = earliestMs - now.getTime();
-  return behind > CLOCK_TOLERANCE_MS ? behind : 0;
-}
+/** The question that was left on show. An attempt that has not recorded one resumes at its first blank. */
+export const resumePosition = ({ position, choices }: ExamAttempt): number =>
+  Math.min(choices.length - 1, position ?? Math.max(0, choices.indexOf(null)));
 
 /** Notes the time, and brings the deadline forward by as much as the clock was set back. */
-export function observeClock(attempt: ExamAttempt, now: Date, setBackMs: number): ExamAttempt {
+export function noteTime(attempt: ExamAttempt, now: Date, setBackMs: number): ExamAttempt {
   const deadlineAt = new Date(Date.parse(attempt.deadlineAt) - setBackMs).toISOString();
   return { ...attempt, deadlineAt, seenAt: now.toISOString() };
 }
@@ -103,7 +100,7 @@ export function observeClock(attempt: ExamAttempt, now: Date, setBackMs: number)
  * A question that left the bank during the exam is annulled: it scores, and is not logged.
  */
 export function grade(running: ExamAttempt, bank: Bank, now: Date): { attempt: ExamAttempt; answers: Answer[] } {
-  const { chosenAt, seenAt: _seenAt, ...attempt } = running;
+  const { chosenAt, seenAt: _seenAt, position: _position, ...attempt } = running;
   const answers = attempt.questionIds.map((questionId, position) => {
     const question = bank.byId.get(questionId);
     const at = new Date(chosenAt?.[position] ?? attempt.startedAt);
@@ -130,8 +127,11 @@ export function grade(running: ExamAttempt, bank: Bank, now: Date): { attempt: E
 export const missedIds = (attempt: ExamAttempt): string[] =>
   attempt.questionIds.filter((_, position) => !attempt.marks?.[position]);
 
+/** The right answers beyond those needed to pass. Negative for a fail. */
+export const passMargin = ({ test, score }: ExamAttempt): number => score - TESTS[test].passMark;
+
 export const blankCount = ({ choices }: ExamAttempt): number => choices.filter((choice) => choice === null).length;
 
-/** Whether today's key would mark this choice otherwise than the key of its day did. */
+/** Whether today's key would score this choice otherwise than the key of its day did. */
 export const hasKeyChanged = (question: Question, chosen: OptionIndex | null, scored: boolean): boolean =>
   chosen !== null && scored !== (chosen === question.correctIndex);

@@ -1,13 +1,6 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
-import {
-  choose,
-  clockSetBackMs,
-  createAttempt,
-  type ExamAttempt,
-  observeClock,
-  remainingMs,
-  setDoubt,
-} from '../../models/exam';
+import { choose, createAttempt, type ExamAttempt, noteTime, remainingMs, setDoubt } from '../../models/exam';
+import { clockAction, type ClockReading } from '../../models/exam-clock';
 import { drawExam } from '../../models/exam-draw';
 import { gradeExam, runningExam, startExam, updateExam } from '../../models/profile/profile';
 import type { OptionIndex } from '../../models/question';
@@ -18,9 +11,6 @@ import { lightTap } from '../device/haptics';
 import { QuestionBank } from './question-bank';
 import { Store } from './store';
 
-/** How often the time is noted on the attempt, which bounds what setting the clock back after a kill can gain. */
-const NOTE_TIME_MS = 30_000;
-
 /** The one running exam. It follows the clock whichever screen is on show. */
 @Injectable({ providedIn: 'root' })
 export class ExamRunner {
@@ -28,12 +18,7 @@ export class ExamRunner {
   private readonly store = inject(Store);
   private readonly content = inject(QuestionBank);
   private readonly checkedAt = signal(this.clock.now());
-  private lastLook?: {
-    readonly id: string;
-    readonly deadlineAt: string;
-    readonly wallMs: number;
-    readonly steadyMs: number;
-  };
+  private lastReading?: ClockReading;
 
   readonly attempt = computed(() => runningExam(this.store.profile()));
   readonly remainingMs = computed(() => {
@@ -45,18 +30,18 @@ export class ExamRunner {
 
   /** Call once the bank has loaded: an exam cannot be graded without it. */
   watchClock(): void {
-    this.look();
-    this.clock.seconds.subscribe(() => this.look());
-    this.clock.pauses.subscribe(() => this.update((attempt, now) => observeClock(attempt, now, 0)));
+    this.checkClock();
+    this.clock.seconds.subscribe(() => this.checkClock());
+    this.clock.pauses.subscribe(() => this.update((attempt, now) => noteTime(attempt, now, 0)));
   }
 
   /** Does nothing if an exam is running. */
   start(test: TestId): void {
-    if (this.look()) return;
+    if (this.checkClock()) return;
     const ids = drawExam(this.content.syllabus(test), this.store.profile().examAttempts, random);
     const attempt = createAttempt(newId(), test, ids, this.clock.now());
     this.store.apply((profile) => startExam(profile, attempt, (id) => this.content.syllabus(id)));
-    this.look();
+    this.checkClock();
   }
 
   choose(position: number, option: OptionIndex): void {
@@ -68,13 +53,18 @@ export class ExamRunner {
     this.update((attempt) => setDoubt(attempt, position, doubtful));
   }
 
+  /** Records which question is on show, so that the exam resumes there. */
+  moveTo(position: number): void {
+    this.update((attempt) => ({ ...attempt, position }));
+  }
+
   submit(): void {
-    const attempt = this.look();
+    const attempt = this.checkClock();
     if (attempt) this.grade(attempt);
   }
 
   private update(change: (attempt: ExamAttempt, now: Date) => ExamAttempt): void {
-    const id = this.look()?.id;
+    const id = this.checkClock()?.id;
     const now = this.clock.now();
     if (id) this.store.apply((profile) => updateExam(profile, id, (attempt) => change(attempt, now)));
   }
@@ -85,29 +75,23 @@ export class ExamRunner {
   }
 
   /** Brings the attempt up to the present, and returns it if it is still running. */
-  private look(): ExamAttempt | undefined {
+  private checkClock(): ExamAttempt | undefined {
     const attempt = this.attempt();
     if (!attempt) return undefined;
     const { id, deadlineAt } = attempt;
-    const [now, steadyMs] = [this.clock.now(), this.clock.steadyMs()];
-    const notedMs = Date.parse(attempt.seenAt ?? attempt.startedAt);
-    // Once the deadline has been moved, here or in another tab, an earlier look no longer applies.
-    const last = this.lastLook?.id === id && this.lastLook.deadlineAt === deadlineAt ? this.lastLook : undefined;
-    const setBackMs = clockSetBackMs(last ? last.wallMs + steadyMs - last.steadyMs : notedMs, now);
-    this.lastLook = { id, deadlineAt, wallMs: now.getTime(), steadyMs };
-    this.checkedAt.set(now);
+    const reading = { attempt, now: this.clock.now(), steadyMs: this.clock.steadyMs() };
+    const action = clockAction(reading, this.lastReading);
+    this.lastReading = reading;
+    this.checkedAt.set(reading.now);
 
-    if (setBackMs > 0) {
-      this.store.apply((profile) =>
-        updateExam(profile, id, (stored) =>
-          stored.deadlineAt === deadlineAt ? observeClock(stored, now, setBackMs) : stored,
-        ),
-      );
-    } else if (remainingMs(attempt, now) === 0) {
+    if (action.kind === 'expire') {
       this.grade(attempt);
       this.expired.set(id);
-    } else if (now.getTime() - notedMs >= NOTE_TIME_MS) {
-      this.store.apply((profile) => updateExam(profile, id, (stored) => observeClock(stored, now, 0)));
+    } else if (action.kind === 'note-time') {
+      // Another tab may have moved the deadline first.
+      const note = (stored: ExamAttempt): ExamAttempt =>
+        stored.deadlineAt === deadlineAt ? noteTime(stored, reading.now, action.setBackMs) : stored;
+      this.store.apply((profile) => updateExam(profile, id, note));
     }
     return this.attempt();
   }

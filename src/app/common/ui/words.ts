@@ -39,6 +39,23 @@ const TEST_ADJECTIVES: Readonly<Record<TestId, string>> = { specific: 'específi
 export const testName = (test: TestId): string => `test ${TEST_ADJECTIVES[test]}`;
 export const testTitle = (test: TestId): string => `Test ${TEST_ADJECTIVES[test]}`;
 
+/** Says which of the tests something belongs to. Empty for a learner who knows only of the specific one. */
+export function testLabel(tests: readonly TestId[], sat: readonly TestId[]): string {
+  const [first, second] = tests;
+  if (!first || ![...tests, ...sat].includes('common')) return '';
+  return second ? 'Los dos test' : testTitle(first);
+}
+
+/** "Practicar el fallo", "Practicar los 3 fallos". */
+export const practiseMisses = (count: number): string =>
+  count === 1 ? 'Practicar el fallo' : `Practicar los ${count} fallos`;
+
+/** Explains why a practice is shorter than the learner expects. */
+export const heldBackWords = (count: number): string =>
+  count === 1
+    ? '1 pregunta está en el simulacro que tienes a medias. Podrás practicarla al acabarlo.'
+    : `${count} preguntas están en el simulacro que tienes a medias. Podrás practicarlas al acabarlo.`;
+
 /** Empty once the day has gone. */
 export function countdownWords(countdown: Countdown): string {
   if (countdown.kind === 'days') return `Faltan ${countdown.days} días`;

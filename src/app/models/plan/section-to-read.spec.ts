@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { aQuestion } from '../../../testing/builders';
-import { sectionToRead } from './section-to-read';
+import { sectionBehind, sectionToRead } from './section-to-read';
 
 const questions = [...'AAAABBBB'].map((lessonSection, index) => aQuestion(`q${index}`, { lessonSection }));
 const missing = (...indices) => new Map(indices.map((index) => [`q${index}`, { lastResult: 'wrong' }]));
@@ -12,4 +12,12 @@ it('offers the section behind the most mistakes', () => {
 
 it('offers nothing for scattered mistakes', () => {
   expect(sectionToRead(questions, missing(0, 1, 4, 5))).toBeNull();
+});
+
+it('offers after a session only a section that it missed, counting earlier mistakes', () => {
+  expect(sectionBehind([questions[0]], questions, missing(0, 1, 2, 4, 5, 6, 7))).toMatchObject({
+    section: 'A',
+    mistakes: 3,
+  });
+  expect(sectionBehind([questions[0]], questions, missing(0, 4, 5, 6))).toBeNull();
 });

@@ -55,6 +55,11 @@
   font-weight: 600;
 }
 
+.test {
+  display: block;
+  line-height: 1.1;
+}
+
 .doubt {
   color: var(--muted);
 }

@@ -26,7 +26,12 @@
   </div>
 
   <div class="spread about">
-    <span class="muted" data-testid="position">Pregunta {{ position() + 1 }} de {{ questions.length }}</span>
+    <p>
+      @if (testLabel) {
+        <span class="test" data-testid="test-name">{{ testLabel }}</span>
+      }
+      <span class="muted" data-testid="position">Pregunta {{ position() + 1 }} de {{ questions.length }}</span>
+    </p>
     <button class="link doubt" [attr.aria-pressed]="isDoubtful()" (click)="exams.setDoubt(position(), !isDoubtful())">
       <app-icon [path]="isDoubtful() ? icons.doubt : icons.sure" /> Dudosa
     </button>
@@ -47,7 +52,7 @@
       class="button"
       aria-label="Pregunta anterior"
       [disabled]="position() === 0"
-      (click)="position.set(position() - 1)"
+      (click)="moveTo(position() - 1)"
     >
       <app-icon [path]="icons.previous" />
     </button>
@@ -57,7 +62,7 @@
     @if (isLast()) {
       <button class="button main" (click)="submit()">Corregir</button>
     } @else {
-      <button class="button main" data-testid="next" (click)="position.set(position() + 1)">Siguiente</button>
+      <button class="button main" data-testid="next" (click)="moveTo(position() + 1)">Siguiente</button>
     }
   </footer>
 </app-page>
@@ -68,7 +73,7 @@
       [attempt]="current"
       [questions]="questions"
       [position]="position()"
-      (jump)="position.set($event); grid.close()"
+      (jump)="moveTo($event); grid.close()"
     />
   }
 </app-sheet>

@@ -10,8 +10,8 @@ import { Navigation } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
 import { QuestionCard } from '../../common/ui/question-card';
 import { Sheet } from '../../common/ui/sheet';
-import { clockTime, counted } from '../../common/ui/words';
-import { blankCount, isRunning } from '../../models/exam';
+import { clockTime, counted, testLabel } from '../../common/ui/words';
+import { blankCount, isRunning, resumePosition } from '../../models/exam';
 import { ExamGrid } from './exam-grid';
 
 const LAST_MINUTES_MS = 2 * 60_000;
@@ -29,16 +29,19 @@ export default class ExamPage {
   private readonly card = viewChild(QuestionCard);
   protected readonly exams = inject(ExamRunner);
 
-  private readonly bank = inject(QuestionBank).questions(this.exams.attempt()?.test ?? 'specific');
-  protected readonly id = this.exams.attempt()?.id ?? '';
+  private readonly content = inject(QuestionBank);
+  private readonly atStart = this.exams.attempt();
+  private readonly test = this.atStart?.test ?? 'specific';
+  private readonly bank = this.content.questions(this.test);
+  protected readonly id = this.atStart?.id ?? '';
+  protected readonly testLabel = testLabel([this.test], this.content.tests());
   /** It stays on show after grading, until the result has slid in. */
   protected readonly attempt = computed(() => this.store.profile().examAttempts.findLast(({ id }) => id === this.id));
   protected readonly questions = this.attempt()?.questionIds.map((id) => this.bank.byId.get(id)) ?? [];
   /** Held so that they stay loaded. */
   protected readonly pictures = this.questions.map((question) => preloadPicture(question?.imageAsset));
 
-  /** Coming back to an exam resumes at its first blank. */
-  protected readonly position = signal(Math.max(0, this.attempt()?.choices.indexOf(null) ?? 0));
+  protected readonly position = signal(this.atStart ? resumePosition(this.atStart) : 0);
   protected readonly isLast = computed(() => this.position() === this.questions.length - 1);
   protected readonly isDoubtful = computed(() => this.attempt()?.doubts.includes(this.position()) ?? false);
   protected readonly timer = computed(() => clockTime(this.exams.remainingMs()));
@@ -68,6 +71,12 @@ export default class ExamPage {
     });
   }
 
+  protected moveTo(position: number): void {
+    this.position.set(position);
+    this.exams.moveTo(position);
+  }
+
+  /** It always asks, because "Corregir" takes the place of "Siguiente" on the last question. */
   protected async submit(): Promise<void> {
     const attempt = this.attempt();
     if (!attempt) return;
@@ -78,8 +87,9 @@ export default class ExamPage {
         `Tienes ${counted(blanks, 'pregunta')} sin responder, que ${blanks === 1 ? 'contará como fallo' : 'contarán como fallos'}.`,
       doubts.length && `Has marcado ${counted(doubts.length, 'pregunta dudosa', 'preguntas dudosas')}.`,
     ].filter(Boolean);
-    const question = { header: '¿Corregir ya?', message: warnings.join(' '), yes: 'Corregir', no: 'Seguir' };
-    if (warnings.length === 0 || (await this.confirm.ask(question))) this.exams.submit();
+    const message = warnings.join(' ') || 'Has respondido a todas. Después ya no podrás cambiar ninguna.';
+    if (await this.confirm.ask({ header: '¿Corregir ya?', message, yes: 'Corregir', no: 'Seguir' }))
+      this.exams.submit();
   }
 
   protected async leave(): Promise<void> {

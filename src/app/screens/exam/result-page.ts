@@ -1,6 +1,18 @@
-import { Component, computed, inject, input, signal } from '@angular/core';
+import {
+  afterNextRender,
+  Component,
+  computed,
+  type ElementRef,
+  inject,
+  Injector,
+  input,
+  linkedSignal,
+  signal,
+  viewChildren,
+} from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { mdiCheckBold, mdiCloseThick, mdiFlag } from '@mdi/js';
+import { ExamRunner } from '../../common/state/exam-runner';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
 import { AnswerReview } from '../../common/ui/answer-review';
@@ -8,19 +20,23 @@ import { gradually } from '../../common/ui/gradually';
 import { Icon } from '../../common/ui/icon';
 import { Navigation } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
-import { clockTime } from '../../common/ui/words';
-import { hasKeyChanged, missedIds, timeUsedMs } from '../../models/exam';
-import { TESTS } from '../../models/theory-test';
+import { counted, heldBackWords, practiseMisses, testLabel } from '../../common/ui/words';
+import { questionsWithIds } from '../../models/bank';
+import { hasKeyChanged, missedIds } from '../../models/exam';
+import { sortedBy } from '../../models/ordering';
+import { heldBackIds } from '../../models/practice-queue';
+import { ResultBoard } from './result-board';
+import { ResultGrid } from './result-grid';
 
 @Component({
   selector: 'app-result-page',
-  imports: [AnswerReview, Icon, Page, RouterLink],
+  imports: [AnswerReview, Icon, Page, ResultBoard, ResultGrid, RouterLink],
   templateUrl: './result-page.html',
   styles: `
-    .verdict {
-      font-size: min(3.6rem, 17vw, 76px);
+    a.main {
+      margin-top: 4px;
     }
-    .mark {
+    .tag {
       display: flex;
       align-items: center;
       gap: 4px;
@@ -32,41 +48,69 @@ import { TESTS } from '../../models/theory-test';
   `,
 })
 export default class ResultPage {
+  private readonly injector = inject(Injector);
   private readonly store = inject(Store);
   private readonly content = inject(QuestionBank);
+  private readonly places = viewChildren<ElementRef<HTMLElement>>('place');
   protected readonly navigation = inject(Navigation);
+  protected readonly exams = inject(ExamRunner);
 
   readonly id = input.required<string>();
 
-  protected readonly test = computed(() => TESTS[this.attempt()?.test ?? 'specific']);
-  protected readonly words = { clockTime, timeUsedMs };
+  protected readonly words = { counted, heldBackWords, practiseMisses };
   protected readonly icons = { right: mdiCheckBold, wrong: mdiCloseThick, doubt: mdiFlag };
-  protected readonly onlyMistakes = signal(false);
   protected readonly attempt = computed(() => this.store.profile().examAttempts.findLast(({ id }) => id === this.id()));
-  protected readonly mistakes = computed(() => {
+  protected readonly test = computed(() => this.attempt()?.test ?? 'specific');
+  protected readonly testLabel = computed(() => testLabel([this.test()], this.content.tests()));
+  protected readonly isSat = computed(() => this.content.tests().includes(this.test()));
+  private readonly bank = computed(() => this.content.questions(this.test()));
+
+  /** How many of the misses can be practised now, and how many are in an exam that is running. */
+  protected readonly misses = computed(() => {
     const attempt = this.attempt();
-    return attempt ? missedIds(attempt).filter((id) => this.content.questions(this.test().id).byId.has(id)).length : 0;
+    const missed = questionsWithIds(this.bank(), attempt ? missedIds(attempt) : []);
+    const held = heldBackIds(this.store.profile().examAttempts);
+    const heldBack = missed.filter(({ id }) => held.includes(id)).length;
+    return { free: missed.length - heldBack, heldBack };
   });
   protected readonly items = computed(() => {
     const { questionIds = [], choices = [], marks = [], doubts = [] } = this.attempt() ?? {};
-    return questionIds
-      .map((id, position) => {
-        const question = this.content.questions(this.test().id).byId.get(id);
-        const chosen = choices[position] ?? null;
-        const scored = marks[position] ?? false;
-        const keyChanged = !!question && hasKeyChanged(question, chosen, scored);
-        return { number: position + 1, question, chosen, scored, keyChanged, wasDoubtful: doubts.includes(position) };
-      })
-      .filter(({ scored }) => !scored || !this.onlyMistakes());
+    const mistakesFirst = sortedBy([...questionIds.keys()], (position) => Number(marks[position]));
+    return questionIds.map((id, position) => {
+      const question = this.bank().byId.get(id);
+      const chosen = choices[position] ?? null;
+      const scored = marks[position] ?? false;
+      return {
+        position,
+        question,
+        chosen,
+        scored,
+        outcome: scored ? 'Acierto' : chosen === null ? 'Sin responder' : 'Fallo',
+        keyChanged: !!question && hasKeyChanged(question, chosen, scored),
+        wasDoubtful: doubts.includes(position),
+        /** Its turn to be rendered. */
+        turn: mistakesFirst.indexOf(position),
+      };
+    });
   });
-
-  protected readonly rendered = gradually(2, () => this.items().length);
+  protected readonly hasMistakes = computed(() => this.items().some(({ scored }) => !scored));
+  protected readonly showsAll = linkedSignal(() => !this.hasMistakes());
+  protected readonly rendered = gradually(1, () => this.items().length);
+  /** A jump needs everything above its target in place. */
+  protected readonly hasJumped = signal(false);
 
   constructor() {
     this.navigation.homeWhen(() => !this.attempt());
   }
 
-  protected sitAnother(): void {
-    this.navigation.replace(`/start-exam/${this.test().id}`);
+  protected jumpTo(position: number): void {
+    this.hasJumped.set(true);
+    if (this.items()[position]?.scored) this.showsAll.set(true);
+    const show = (): void => {
+      const place = this.places()[position]?.nativeElement;
+      place?.scrollIntoView();
+      place?.focus({ preventScroll: true });
+    };
+    afterNextRender(show, { injector: this.injector });
   }
 }

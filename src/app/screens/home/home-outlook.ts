@@ -1,12 +1,10 @@
 import { Component, computed, inject } from '@angular/core';
-import { RouterLink } from '@angular/router';
-import { mdiBookOpenVariant, mdiChevronRight } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
 import { PassOutlook } from '../../common/state/pass-outlook';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
-import { Icon } from '../../common/ui/icon';
 import { PlanFit } from '../../common/ui/plan-fit';
+import { SectionLink } from '../../common/ui/section-link';
 import { VerdictCard } from '../../common/ui/verdict-card';
 import { countdownWords, testTitle } from '../../common/ui/words';
 import { countdown } from '../../models/countdown';
@@ -16,7 +14,7 @@ import { isToCome, type Sitting } from '../../models/sitting';
 /** "Am I ready?", and what to do if not. It loads just after the rest of Home has shown. */
 @Component({
   selector: 'app-home-outlook',
-  imports: [Icon, PlanFit, RouterLink, VerdictCard],
+  imports: [PlanFit, SectionLink, VerdictCard],
   template: `
     <div class="rows">
       @for (sitting of pending(); track sitting.test.id) {
@@ -37,17 +35,7 @@ import { isToCome, type Sitting } from '../../models/sitting';
       />
     }
     @if (reading(); as reading) {
-      <a
-        class="row"
-        data-testid="read-section"
-        [routerLink]="['/topic', reading.topicId, { section: reading.section }]"
-      >
-        <app-icon [path]="icons.read" />
-        <span class="text"
-          >Lee «{{ reading.section }}» <small>Explica {{ reading.mistakes }} de tus errores pendientes</small></span
-        >
-        <app-icon [path]="icons.more" />
-      </a>
+      <app-section-link [reading]="reading" />
     }
   `,
   host: { class: 'stack' },
@@ -58,7 +46,6 @@ export class HomeOutlook {
   protected readonly content = inject(QuestionBank);
   protected readonly outlook = inject(PassOutlook);
 
-  protected readonly icons = { read: mdiBookOpenVariant, more: mdiChevronRight };
   protected readonly pending = computed(() =>
     this.figures.sittings().filter((sitting) => isToCome(sitting, this.figures.now())),
   );

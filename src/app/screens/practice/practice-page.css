@@ -7,10 +7,14 @@ app-meter {
   margin: 0 var(--gutter) 10px;
 }
 
-.topic {
+.about {
   margin-bottom: -10px;
   font-size: 0.8125rem;
   font-weight: 600;
+}
+
+.about b {
+  color: var(--ink);
 }
 
 /* Low enough for the thumb, with room left for the explanation, so that nothing moves when it appears. */
@@ -27,11 +31,36 @@ footer {
   align-items: center;
 }
 
+.outcome {
+  position: relative;
+}
+
+.why {
+  display: flex;
+  height: 20px;
+  align-items: center;
+  margin-left: 28px;
+  color: var(--accent);
+  font-size: min(0.875rem, 16px);
+  font-weight: 600;
+}
+
+/* The verdict above it is part of the target. */
+.why::before {
+  position: absolute;
+  inset: 0;
+  content: '';
+}
+
+.why:active {
+  opacity: 0.55;
+}
+
 .verdict {
+  margin-right: 12px;
   display: flex;
   align-items: center;
   gap: 4px;
-  margin-right: 12px;
   font-size: min(1.4rem, 7vw);
 }
 
@@ -55,7 +84,7 @@ footer .button {
 
 /* A short screen needs the room for the options. */
 @media (max-height: 640px) {
-  .topic,
+  .about:not(.names-test),
   .hint {
     display: none;
   }

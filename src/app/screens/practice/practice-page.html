@@ -10,7 +10,15 @@
   }
 
   @if (question) {
-    <p class="muted topic">{{ content.topic(question.topicId)?.title }}</p>
+    @if (session.heldBack && position() === 1) {
+      <p class="notice small" data-testid="held-back">{{ heldBackWords(session.heldBack) }}</p>
+    }
+    <p class="muted about" [class.names-test]="testLabel()">
+      @if (testLabel()) {
+        <b data-testid="test-name">{{ testLabel() }}</b> ·
+      }
+      {{ content.topic(question.topicId)?.title }}
+    </p>
     <app-question-card
       [question]="question"
       [seed]="session.seed()"
@@ -22,27 +30,29 @@
       <app-explanation [question]="question" />
     }
   } @else {
-    <app-empty-state [icon]="icons.done" [heading]="session.kind.nothing.heading">
-      <p>{{ session.kind.nothing.text }}</p>
-      <button class="button main" (click)="navigation.replace('/practice/endless')">Practicar sin fin</button>
-    </app-empty-state>
+    <app-nothing-to-ask />
   }
 
   @if (question) {
     <footer [class.waiting]="!isAnswered()">
-      <p role="status" data-testid="verdict">
-        @if (isAnswered()) {
-          <span class="display verdict" [class]="isRight() ? 'right' : 'wrong'">
-            <app-icon [path]="isRight() ? icons.right : icons.wrong" />
-            {{ isRight() ? 'Correcto' : 'Incorrecto' }}
-          </span>
-          @if (!isRight()) {
-            <span class="screen-reader-only"
-              >La respuesta correcta es: {{ question.options[question.correctIndex] }}</span
-            >
+      <div class="outcome">
+        <p role="status" data-testid="verdict">
+          @if (isAnswered()) {
+            <span class="display verdict" [class]="isRight() ? 'right' : 'wrong'">
+              <app-icon [path]="isRight() ? icons.right : icons.wrong" />
+              {{ isRight() ? 'Correcto' : 'Incorrecto' }}
+            </span>
+            @if (!isRight()) {
+              <span class="screen-reader-only"
+                >La respuesta correcta es: {{ question.options[question.correctIndex] }}</span
+              >
+            }
           }
+        </p>
+        @if (isExplanationCut()) {
+          <button class="why" (click)="showExplanation()">Ver por qué <app-icon [path]="icons.down" /></button>
         }
-      </p>
+      </div>
       @if (isAnswered()) {
         <button class="button main" data-testid="next" (click)="next()">
           Siguiente <app-icon [path]="icons.next" />

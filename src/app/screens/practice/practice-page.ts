@@ -1,21 +1,34 @@
-import { afterRenderEffect, Component, computed, DestroyRef, ElementRef, inject, viewChild } from '@angular/core';
-import { mdiArrowRight, mdiCheckBold, mdiCloseThick, mdiFlagCheckered } from '@mdi/js';
+import {
+  afterRenderEffect,
+  Component,
+  computed,
+  DestroyRef,
+  ElementRef,
+  inject,
+  signal,
+  viewChild,
+} from '@angular/core';
+import { mdiArrowRight, mdiCheckBold, mdiChevronDown, mdiCloseThick } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Reminders } from '../../common/state/reminders';
-import { EmptyState } from '../../common/ui/empty-state';
 import { Explanation } from '../../common/ui/explanation';
 import { Icon } from '../../common/ui/icon';
 import { Meter } from '../../common/ui/meter';
 import { Navigation } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
 import { QuestionCard } from '../../common/ui/question-card';
+import { heldBackWords, testLabel } from '../../common/ui/words';
+import { NothingToAsk } from './nothing-to-ask';
 import { PracticeSession } from './practice-session';
 import { LastSummary } from './summary-page';
 
+/** The share of the explanation that holds its text. Its sources and its link come last. */
+const MOSTLY = 0.5;
+
 @Component({
   selector: 'app-practice-page',
-  imports: [EmptyState, Explanation, Icon, Meter, Page, QuestionCard],
+  imports: [Explanation, Icon, Meter, NothingToAsk, Page, QuestionCard],
   providers: [PracticeSession],
   templateUrl: './practice-page.html',
   styleUrl: './practice-page.css',
@@ -24,16 +37,24 @@ export class PracticePage {
   private readonly lastSummary = inject(LastSummary);
   private readonly page = viewChild.required(Page);
   private readonly card = viewChild(QuestionCard);
-  private readonly explanation = viewChild(Explanation, { read: ElementRef<HTMLElement> });
-  protected readonly navigation = inject(Navigation);
+  private readonly explanation = viewChild<Explanation, ElementRef<HTMLElement>>(Explanation, { read: ElementRef });
+  private readonly navigation = inject(Navigation);
   protected readonly content = inject(QuestionBank);
   protected readonly session = inject(PracticeSession);
 
-  protected readonly icons = { right: mdiCheckBold, wrong: mdiCloseThick, next: mdiArrowRight, done: mdiFlagCheckered };
+  protected readonly icons = { right: mdiCheckBold, wrong: mdiCloseThick, next: mdiArrowRight, down: mdiChevronDown };
   protected readonly isAnswered = computed(() => this.session.chosen() !== null);
   protected readonly isRight = computed(() => this.session.chosen() === this.session.question()?.correctIndex);
   protected readonly position = computed(() => this.session.answered() + Number(!this.isAnswered()));
   protected readonly total = this.session.total;
+  protected readonly heldBackWords = heldBackWords;
+  protected readonly testLabel = computed(() => {
+    const id = this.session.question()?.id ?? '';
+    const asking = this.session.tests.filter((test) => this.content.questions(test).byId.has(id));
+    return testLabel(asking, this.content.tests());
+  });
+  /** On a short screen the explanation may lie below the fold, where nothing else would point to it. */
+  protected readonly isExplanationCut = signal(false);
 
   constructor() {
     const reminders = inject(Reminders);
@@ -42,12 +63,18 @@ export class PracticePage {
     const openedOn = today();
     // "Nothing to ask" holds for one study day only.
     this.navigation.homeWhen(() => !this.session.question() && today() !== openedOn);
-    afterRenderEffect(() => {
-      const explanation = this.explanation()?.nativeElement as HTMLElement | undefined;
+    afterRenderEffect((onCleanup) => {
+      const explanation = this.explanation()?.nativeElement;
       if (explanation) {
         // As much of the explanation as leaves the question and its answer in view.
         explanation.scrollIntoView({ block: 'nearest' });
         this.card()?.showAnswer();
+        const observer = new IntersectionObserver(
+          (entries) => this.isExplanationCut.set((entries.at(-1)?.intersectionRatio ?? 1) < MOSTLY),
+          { threshold: MOSTLY },
+        );
+        observer.observe(explanation);
+        onCleanup(() => observer.disconnect());
       } else {
         this.page().scrollToTop();
         this.card()?.announce();
@@ -56,12 +83,17 @@ export class PracticePage {
   }
 
   protected next(): void {
-    if (this.isAnswered() && !this.session.advance()) this.finish();
+    if (!this.isAnswered()) return;
+    this.isExplanationCut.set(false);
+    if (!this.session.advance()) this.finish();
+  }
+
+  protected showExplanation(): void {
+    this.explanation()?.nativeElement.scrollIntoView({ block: 'nearest' });
   }
 
   protected finish(): void {
     if (this.session.answered() === 0) return this.page().goBack();
-    this.lastSummary.summary = this.session.summary();
-    this.navigation.replace('/practice/summary');
+    this.navigation.replace(this.lastSummary.keep(this.session.summary()));
   }
 }

@@ -1,23 +1,34 @@
-@let today = plan();
+@let plan = figures.plan();
+@let step = nextStep();
 <app-page heading="Resumen" leave="back">
   @if (summary) {
     <section class="board">
       <h2 class="headline">{{ summary.correct }} de {{ summary.answered }} bien</h2>
-      @if (today) {
-        <app-meter [value]="today.done" [of]="today.total" />
-        @if (today.done < today.total) {
-          <p>Llevas {{ today.done }} de las {{ today.total }} preguntas de hoy.</p>
-        } @else {
-          <p><b>Hecho por hoy.</b> Has cumplido el plan.</p>
-        }
+      <app-meter [value]="summary.correct" [of]="summary.answered" />
+      @if (pending().length) {
+        <button class="button" [class.main]="!step" (click)="practisePending()">
+          {{ words.practiseMisses(pending().length) }}
+        </button>
       } @else {
-        <p>
-          {{
-            summary.missed.length ? 'Lo que has fallado volverá a salir hasta que lo sepas.' : 'Ni un fallo. Sigue así.'
-          }}
-        </p>
+        <p>{{ summary.missed.length ? 'Ya has acertado todo lo que fallaste.' : 'Ni un fallo. Sigue así.' }}</p>
       }
     </section>
+    @if (!figures.hasPassedAll()) {
+      <section class="panel" data-testid="day-progress">
+        <div class="spread">
+          <h2>{{ day.left() ? 'Para hoy: ' + day.left() : plan ? 'Hecho por hoy' : 'Todo al día' }}</h2>
+          @if (plan) {
+            <p class="muted small">Llevas {{ plan.done }} de {{ plan.total }}</p>
+          }
+        </div>
+        @if (plan) {
+          <app-meter [value]="plan.done" [of]="plan.total" />
+        }
+      </section>
+    }
+    @if (reading(); as reading) {
+      <app-section-link [reading]="reading" />
+    }
     <dl class="figures">
       <div>
         <dt>Respondidas</dt>
@@ -42,24 +53,24 @@
         </ul>
       </section>
     }
-    @if (summary.missed.length) {
-      <h2>{{ words.counted(summary.missed.length, 'fallo') }} para repasar</h2>
-      @for (miss of summary.missed.slice(0, rendered()); track miss.question.id) {
+    @if (pending().length) {
+      <h2>{{ words.counted(pending().length, 'fallo') }} para repasar</h2>
+      @for (miss of pending().slice(0, rendered()); track miss.question.id) {
         <app-answer-review [question]="miss.question" [seed]="miss.seed" [chosen]="miss.chosen" />
       }
     }
   }
   <footer class="pair">
-    @let goesOn = today && today.done < today.total;
-    <button class="button" [class.main]="!goesOn" (click)="navigation.home()">
-      {{ goesOn ? 'Inicio' : 'Volver al inicio' }}
+    <button
+      class="button"
+      aria-label="Volver al inicio"
+      [class.main]="!step && !pending().length"
+      (click)="navigation.home()"
+    >
+      {{ step ? 'Inicio' : 'Volver al inicio' }}
     </button>
-    @if (today?.queue?.length) {
-      <button class="button main" (click)="navigation.replace('/practice/plan')">Otra ronda</button>
-    } @else if (goesOn) {
-      <button class="button main" (click)="navigation.replace('/start-exam/' + today?.mockExams?.[0])">
-        Hacer el simulacro
-      </button>
+    @if (step) {
+      <button class="button main" (click)="navigation.replace(step.url)">{{ step.label }}</button>
     }
   </footer>
 </app-page>

@@ -1,0 +1,67 @@
+import { Component, computed, input } from '@angular/core';
+import { clockTime, counted } from '../../common/ui/words';
+import { type ExamAttempt, passMargin, timeUsedMs } from '../../models/exam';
+import { TESTS } from '../../models/theory-test';
+
+/** The verdict of a graded exam. A pass gets the chequered flag. Its content goes at the bottom. */
+@Component({
+  selector: 'app-result-board',
+  template: `
+    @let graded = attempt();
+    @if (graded.passed) {
+      <div class="flag"></div>
+    }
+    @if (testLabel()) {
+      <p class="small" data-testid="test-name">
+        <b>{{ testLabel() }}</b>
+      </p>
+    }
+    <div class="spread">
+      <h2 class="verdict" data-testid="verdict" [class]="graded.passed ? 'right' : 'wrong'">
+        {{ graded.passed ? 'Apto' : 'No apto' }}
+      </h2>
+      <p class="display verdict" data-testid="score">{{ graded.score }}/{{ graded.questionIds.length }}</p>
+    </div>
+    <p data-testid="margin">
+      <b>{{ margin() }}</b>
+    </p>
+    <p class="spread muted small">
+      <span>Se aprueba con {{ passMark() }} aciertos</span>
+      <span
+        >Tiempo: <b data-testid="time-used">{{ timeUsed() }}</b></span
+      >
+    </p>
+    @if (graded.state === 'expired') {
+      <p class="small">Se agotó el tiempo. Las preguntas sin responder cuentan como fallos.</p>
+    }
+    <ng-content />
+  `,
+  host: { class: 'board' },
+  styles: `
+    :host {
+      gap: 6px;
+    }
+    .flag {
+      height: 24px;
+      margin: -16px -16px 6px;
+      background: repeating-conic-gradient(var(--ink) 0 25%, var(--board) 0 50%) 0 0 / 24px 24px;
+    }
+    .verdict {
+      font-size: min(3.6rem, 17vw, 76px);
+    }
+  `,
+})
+export class ResultBoard {
+  readonly attempt = input.required<ExamAttempt>();
+  readonly testLabel = input.required<string>();
+
+  protected readonly passMark = computed(() => TESTS[this.attempt().test].passMark);
+  protected readonly timeUsed = computed(() => clockTime(timeUsedMs(this.attempt())));
+  protected readonly margin = computed(() => {
+    const { score, questionIds } = this.attempt();
+    const margin = passMargin(this.attempt());
+    if (margin < 0) return `Te ${margin === -1 ? 'ha' : 'han'} faltado ${counted(-margin, 'acierto')}.`;
+    if (score === questionIds.length) return '¡Enhorabuena! Ni un solo fallo.';
+    return `¡Enhorabuena! Has aprobado ${margin ? `con ${counted(margin, 'acierto')} de sobra` : 'con lo justo'}.`;
+  });
+}
