@@ -121,7 +121,7 @@ describe("a bank's faults", () => {
     expect(contentFaults(bankOf([...questions, { ...questions[0], id: 'q3' }], 'El kasco.'))).toEqual(
       expect.arrayContaining([
         'q3 repeats q0',
-        'guessing "longest" scores 100%',
+        'specific test: guessing "longest" scores 100%',
         "q0 refers to an option's letter or position",
         "q1 refers to an option's letter or position",
         'q2 has a web address',
