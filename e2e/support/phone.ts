@@ -1,5 +1,6 @@
 import { Files, Notifications, ShareSheet } from './phone-plugins';
 import { SaveAs } from './save-file-plugin';
+import { Speech } from './speech-plugin';
 import { test as base, expect } from './test';
 
 /** Runs in the page, in place of Capacitor's native-bridge.js. The plugins' own JavaScript runs on top of it. */
@@ -50,6 +51,7 @@ class Phone {
     this.page = page;
     this.platform = platform;
     this.notifications = new Notifications(platform);
+    this.speech = new Speech(platform);
     const leave = () => void this.timesLeft++;
     const vibrate = () => {
       this.vibrations++;
@@ -61,6 +63,7 @@ class Phone {
       Share: this.shareSheet.methods,
       App: { minimizeApp: leave, exitApp: leave },
       Haptics: { impact: vibrate },
+      TextToSpeech: this.speech.methods,
       TextZoom: { getPreferred: () => ({ value: this.fontScale }) },
       ...(platform === 'android' && {
         SaveFile: this.saveAs.methods,
@@ -70,9 +73,9 @@ class Phone {
   }
 
   async install() {
-    await this.page.exposeFunction('callNative', (plugin, method, json, now) => {
+    await this.page.exposeFunction('callNative', async (plugin, method, json, now) => {
       try {
-        return { data: this.plugins[plugin][method](JSON.parse(json), now) };
+        return { data: await this.plugins[plugin][method](JSON.parse(json), now) };
       } catch (error) {
         return { error: error.message };
       }

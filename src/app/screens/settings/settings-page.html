@@ -20,6 +20,8 @@
 
   <app-text-size-settings />
 
+  <app-read-aloud-settings />
+
   <app-data-settings />
 
   <a class="row" routerLink="/about">

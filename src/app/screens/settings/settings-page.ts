@@ -7,13 +7,24 @@ import { NumberField } from '../../common/ui/number-field';
 import { Page } from '../../common/ui/page';
 import { NEW_PER_DAY } from '../../models/settings';
 import { DataSettings } from './data-settings';
+import { ReadAloudSettings } from './read-aloud-settings';
 import { ReminderSettings } from './reminder-settings';
 import { TestSettings } from './test-settings';
 import { TextSizeSettings } from './text-size-settings';
 
 @Component({
   selector: 'app-settings-page',
-  imports: [DataSettings, Icon, NumberField, Page, ReminderSettings, RouterLink, TestSettings, TextSizeSettings],
+  imports: [
+    DataSettings,
+    Icon,
+    NumberField,
+    Page,
+    ReadAloudSettings,
+    ReminderSettings,
+    RouterLink,
+    TestSettings,
+    TextSizeSettings,
+  ],
   templateUrl: './settings-page.html',
 })
 export default class SettingsPage {
