@@ -69,6 +69,20 @@ const SCREENS: Routes = [
     resolve: withLessons,
     loadComponent: () => import('./screens/theory/topic-page'),
   },
+  {
+    path: 'final-review/:id',
+    canActivate: [
+      unless(
+        (id) =>
+          !inject(QuestionBank)
+            .tests()
+            .some((test) => test === id),
+        '/tabs/theory',
+      ),
+    ],
+    resolve: { ...withLessons, ...withQuestions },
+    loadComponent: () => import('./screens/theory/final-review-page'),
+  },
   { path: 'plan', loadComponent: () => import('./screens/plan/plan-page') },
   { path: 'practice', resolve: withQuestions, loadChildren: () => import('./screens/practice/practice-routes') },
   { path: 'start-exam/:test', canActivate: [startExam], children: [] },

@@ -19,7 +19,7 @@ const questionsWith = (plant = (_index) => ({})) =>
       ...plant(index),
     }),
   );
-const sourceOf = (own, lessonMarkdown = '## Los colores', folder = 'topic-0') => ({
+const sourceOf = (own, lessonMarkdown = '## Trampas habituales', folder = 'topic-0') => ({
   test: 'specific',
   folder,
   topic: { id: 'topic-0', title: 'Colores', order: 1, lessonMarkdown },

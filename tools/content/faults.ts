@@ -1,5 +1,6 @@
 import { TEST_IDS } from '../../src/app/models/theory-test';
 import { falseTricks, guessingScores, nearRepeats } from './giveaways';
+import { lessonFaults } from './lesson-faults';
 import { type Content, questionsAsked, questionsWritten, type TopicSource } from './read-content';
 import { misspellings, signsProse, topicProse } from './spelling';
 
@@ -18,7 +19,7 @@ function giveaways(topics: readonly TopicSource[]): string[] {
   ];
 }
 
-/** What is wrong with some topics of well-formed content: repeats, giveaways, letters, addresses and spelling. */
+/** What is wrong with some topics of well-formed content: repeats, giveaways, letters, addresses, lessons and spelling. */
 export function contentFaults(content: Content, topics = content.topics): string[] {
   const questions = questionsWritten(topics);
   const matching = (pattern: RegExp): string[] =>
@@ -30,6 +31,7 @@ export function contentFaults(content: Content, topics = content.topics): string
     ),
     ...matching(POSITION).map((id) => `${id} refers to an option's letter or position`),
     ...matching(/https?:|www\./).map((id) => `${id} has a web address`),
+    ...topics.flatMap(({ topic }) => lessonFaults(topic)),
     ...misspellings([...topics.map(topicProse), signsProse(content)]).map((word) => `unknown word in ${word}`),
   ];
 }

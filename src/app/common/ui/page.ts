@@ -59,8 +59,13 @@ export class Page {
     else this.navigation.home();
   }
 
+  /** The element that scrolls. */
+  column(): HTMLElement {
+    return this.scroller().nativeElement;
+  }
+
   scrollToTop(): void {
-    this.scroller().nativeElement.scrollTop = 0;
+    this.column().scrollTop = 0;
   }
 
   /** For a screen that changes in place. Ionic does the same on arriving at another. */

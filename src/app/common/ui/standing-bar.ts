@@ -12,7 +12,13 @@ import { counted } from './words';
       <span class="missed" [style.flex-grow]="counts.mistakes"></span>
       <span [style.flex-grow]="counts.total - counts.seen"></span>
     </span>
-    <span class="words" data-testid="standing">{{ words() }}<ng-content /></span>
+    <span class="words" data-testid="standing">
+      @for (part of parts(); track $index) {
+        <span>{{ part }}{{ $last ? '' : ' ·' }}</span
+        >{{ ' ' }}
+      }
+      <ng-content />
+    </span>
   `,
   styles: `
     :host,
@@ -38,18 +44,21 @@ import { counted } from './words';
       font-size: 0.8125em;
       font-weight: 400;
     }
+    .words > span {
+      display: inline-block;
+    }
   `,
 })
 export class StandingBar {
   readonly standing = input.required<Standing>();
 
-  protected readonly words = computed(() => {
+  protected readonly parts = computed(() => {
     const { total, seen, known, mistakes } = this.standing();
     const parts = [
       known && counted(known, 'sabida'),
       mistakes && counted(mistakes, 'fallada'),
       total > seen && `${seen ? total - seen : counted(total, 'pregunta')} sin ver`,
     ];
-    return parts.filter(Boolean).join(' · ');
+    return parts.filter(Boolean);
   });
 }

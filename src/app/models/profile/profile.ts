@@ -4,6 +4,7 @@ import type { Bank } from '../bank';
 import { type CardStates, scheduleAll } from '../card-state';
 import { Count } from '../day';
 import { type ExamAttempt, grade, isRunning } from '../exam';
+import { type LessonProgress, withProgress } from '../lesson-progress';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
 import { longestStreak } from '../streak';
 import type { TestId } from '../theory-test';
@@ -77,6 +78,11 @@ export function recordAnswers(profile: Profile, answers: readonly Answer[]): Pro
     totals,
   };
 }
+
+export const recordLesson = (profile: Profile, progress: LessonProgress): Profile => ({
+  ...profile,
+  settings: { ...profile.settings, lessons: withProgress(profile.settings.lessons, progress) },
+});
 
 export const runningExam = (profile: Profile): ExamAttempt | undefined => profile.examAttempts.find(isRunning);
 

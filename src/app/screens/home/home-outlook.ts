@@ -1,20 +1,24 @@
 import { Component, computed, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { mdiChevronRight, mdiFlagCheckered } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
 import { PassOutlook } from '../../common/state/pass-outlook';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
+import { Icon } from '../../common/ui/icon';
 import { PlanFit } from '../../common/ui/plan-fit';
 import { SectionLink } from '../../common/ui/section-link';
 import { VerdictCard } from '../../common/ui/verdict-card';
 import { countdownWords, testTitle } from '../../common/ui/words';
 import { countdown } from '../../models/countdown';
+import { testToReview } from '../../models/final-review';
 import { sectionToRead } from '../../models/plan/section-to-read';
 import { isToCome, type Sitting } from '../../models/sitting';
 
 /** "Am I ready?", and what to do if not. It loads just after the rest of Home has shown. */
 @Component({
   selector: 'app-home-outlook',
-  imports: [PlanFit, SectionLink, VerdictCard],
+  imports: [Icon, PlanFit, RouterLink, SectionLink, VerdictCard],
   template: `
     <div class="rows">
       @for (sitting of pending(); track sitting.test.id) {
@@ -26,6 +30,13 @@ import { isToCome, type Sitting } from '../../models/sitting';
         />
       }
     </div>
+    @if (toReview(); as test) {
+      <a class="row" data-testid="final-review" [routerLink]="['/final-review', test]">
+        <app-icon [path]="icons.review" />
+        <span class="text">Repaso final <small>Cifras, trampas y lo que más fallas</small></span>
+        <app-icon [path]="icons.more" />
+      </a>
+    }
     @if (shortage(); as shortage) {
       <app-plan-fit
         class="notice"
@@ -46,10 +57,12 @@ export class HomeOutlook {
   protected readonly content = inject(QuestionBank);
   protected readonly outlook = inject(PassOutlook);
 
+  protected readonly icons = { review: mdiFlagCheckered, more: mdiChevronRight };
   protected readonly pending = computed(() =>
     this.figures.sittings().filter((sitting) => isToCome(sitting, this.figures.now())),
   );
   protected readonly reading = computed(() => sectionToRead(this.figures.bank().questions, this.figures.deck()));
+  protected readonly toReview = computed(() => testToReview(this.figures.plan()?.start.goals ?? []));
   /** On the day of an exam there is no time left to find. */
   protected readonly shortage = computed(() => {
     const [plan, outline] = [this.figures.plan(), this.outlook.outline()];

@@ -1,4 +1,5 @@
 import { marked, type MarkedToken } from 'marked';
+import { tableHtml, tableWidth } from './lesson-table';
 
 interface Picture {
   readonly asset: string;
@@ -7,11 +8,13 @@ interface Picture {
 
 export type LessonBlock =
   | ({ readonly kind: 'picture' } & Picture)
-  | { readonly kind: 'gallery'; readonly pictures: readonly Picture[]; readonly isSquare: boolean }
-  | { readonly kind: 'prose' | 'table'; readonly html: string };
+  | { readonly kind: 'gallery'; readonly pictures: readonly Picture[]; readonly isNarrow: boolean }
+  | { readonly kind: 'prose'; readonly html: string }
+  | { readonly kind: 'table'; readonly html: string; readonly width: number };
 
 /** A figure and its unit stay on one line. */
 const UNIT = /(\d) (?=(?:km|m|cm|mm|kW|kg|mg|g)\b|[%€])/g;
+const unbroken = (html: string): string => html.replace(UNIT, '$1&nbsp;');
 
 /** Danger and regulatory signs stand in the middle of their drawings, whose empty sides can be cut off. */
 const NARROW_SIGN = /\bsign-[pr]-/;
@@ -20,9 +23,10 @@ function toBlock(token: MarkedToken): LessonBlock {
   const inline = token.type === 'paragraph' ? (token.tokens as MarkedToken[]) : [];
   const pictures = inline.flatMap((part) => (part.type === 'image' ? { asset: part.href, alt: part.text } : []));
   if (pictures.length > 1)
-    return { kind: 'gallery', pictures, isSquare: pictures.every(({ asset }) => NARROW_SIGN.test(asset)) };
+    return { kind: 'gallery', pictures, isNarrow: pictures.every(({ asset }) => NARROW_SIGN.test(asset)) };
   if (pictures[0]) return { kind: 'picture', ...pictures[0] };
-  return { kind: token.type === 'table' ? 'table' : 'prose', html: marked.parser([token]).replace(UNIT, '$1&nbsp;') };
+  if (token.type === 'table') return { kind: 'table', html: unbroken(tableHtml(token)), width: tableWidth(token) };
+  return { kind: 'prose', html: unbroken(marked.parser([token])) };
 }
 
 /** Splits Markdown so that its pictures can be components. The rest is HTML, for Angular to sanitise. */

@@ -1,18 +1,27 @@
-import { Component, computed, input, ViewEncapsulation } from '@angular/core';
+import { Component, computed, inject, input, ViewEncapsulation } from '@angular/core';
+import { ReadAloud } from '../../common/state/read-aloud';
 import { ContentImage } from '../../common/ui/content-image';
+import { SpeakButton } from '../../common/ui/speak-button';
 import { lessonBlocks } from './lesson-blocks';
+import { lessonSpeech } from './lesson-speech';
 
 @Component({
   selector: 'app-lesson-section',
-  imports: [ContentImage],
+  imports: [ContentImage, SpeakButton],
   template: `
+    <app-speak-button
+      [speaker]="speaker"
+      [lines]="speech()"
+      [subject]="heading() ? '«' + heading() + '»' : 'la introducción'"
+      [automatic]="isAlone()"
+    />
     @for (block of blocks(); track block) {
       @switch (block.kind) {
         @case ('picture') {
           <app-content-image [asset]="block.asset" [alt]="block.alt" />
         }
         @case ('gallery') {
-          <div class="gallery" [class.square]="block.isSquare">
+          <div class="gallery" [class.narrow]="block.isNarrow">
             @for (picture of block.pictures; track picture) {
               <figure>
                 <app-content-image [asset]="picture.asset" [alt]="picture.alt" />
@@ -22,7 +31,7 @@ import { lessonBlocks } from './lesson-blocks';
           </div>
         }
         @case ('table') {
-          <div class="table" tabindex="0" role="group" aria-label="Tabla" [innerHTML]="block.html"></div>
+          <div class="table" [style.font-size.rem]="block.width / 10" [innerHTML]="block.html"></div>
         }
         @case ('prose') {
           <div [innerHTML]="block.html"></div>
@@ -36,7 +45,13 @@ import { lessonBlocks } from './lesson-blocks';
   encapsulation: ViewEncapsulation.None,
 })
 export class LessonSection {
+  protected readonly speaker = inject(ReadAloud);
+
   readonly markdown = input.required<string>();
+  readonly heading = input.required<string>();
+  /** A section that is opened by itself is read aloud at once, if the learner has asked for that. */
+  readonly isAlone = input(false);
 
   protected readonly blocks = computed(() => lessonBlocks(this.markdown()));
+  protected readonly speech = computed(() => lessonSpeech(this.markdown()));
 }

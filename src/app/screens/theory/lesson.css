@@ -1,12 +1,19 @@
 .lesson {
-  display: flex;
-  flex-direction: column;
-  gap: 12px;
-  padding-bottom: 14px;
+  display: flow-root;
+  padding-bottom: 2px;
   line-height: 1.5;
 }
 
-.lesson h2 {
+.lesson > * {
+  margin-bottom: 12px;
+}
+
+.lesson > app-speak-button {
+  float: right;
+  margin: 2px -8px 0 4px;
+}
+
+.lesson > div > h2 {
   padding-top: 12px;
   border-top: 2px solid var(--ink);
   font-size: min(1.45rem, 36px);
@@ -32,29 +39,35 @@
 /* Two pictures to a row on a small phone, or three signs, and fewer as the text grows. */
 .lesson .gallery {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(max(var(--cell, 140px), 5.5rem), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(clamp(var(--cell, 140px), 5.5rem, 156px), 1fr));
   gap: 10px 6px;
-  font-size: 0.8125rem;
+  font-size: min(0.8125rem, 20px);
+  hyphens: auto;
   line-height: 1.2;
   text-align: center;
 }
 
-.lesson .gallery.square {
+.lesson .gallery.narrow {
   --cell: 96px;
 }
 
-.lesson .square .picture {
-  aspect-ratio: 1;
+.lesson .narrow .picture {
+  aspect-ratio: 6 / 5;
   object-fit: cover;
+}
+
+/* On a picture this small, the magnifier would cover part of the sign. */
+.lesson .gallery button > app-icon {
+  display: none;
 }
 
 .lesson figcaption {
   margin-top: 4px;
 }
 
-/* With large text a table scrolls inside its own box, not the page. */
+/* Its font size is a tenth of the width that its columns need, so the query below can tell when they do not fit. */
 .lesson .table {
-  overflow-x: auto;
+  container: table / inline-size;
 }
 
 .lesson table {
@@ -75,4 +88,38 @@
 .lesson th {
   background: var(--board);
   color: #f6f8f1;
+}
+
+.lesson .column {
+  display: none;
+  color: var(--muted);
+}
+
+/* Each row becomes a card: its first cell is the title, and the others are named after their columns. */
+@container table (width < 10em) {
+  .lesson :is(table, tbody, tr, td) {
+    display: block;
+  }
+
+  .lesson thead {
+    display: none;
+  }
+
+  .lesson tr {
+    padding: 8px 12px;
+    border-bottom: 2px solid var(--ground);
+  }
+
+  .lesson td {
+    padding: 2px 0;
+    border: 0;
+  }
+
+  .lesson td:first-child {
+    font-weight: 700;
+  }
+
+  .lesson .column {
+    display: inline;
+  }
 }

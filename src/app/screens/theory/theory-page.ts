@@ -1,17 +1,25 @@
 import { Component, computed, inject, linkedSignal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { mdiAlertOutline, mdiBookAlphabet, mdiFlagCheckered, mdiMagnify, mdiPlay } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
-import { Meter } from '../../common/ui/meter';
+import { Icon } from '../../common/ui/icon';
 import { Page } from '../../common/ui/page';
+import { StandingBar } from '../../common/ui/standing-bar';
 import { TestTabs } from '../../common/ui/test-tabs';
 import type { TestId } from '../../models/theory-test';
 
 @Component({
   selector: 'app-theory-page',
-  imports: [Meter, Page, RouterLink, TestTabs],
+  imports: [Icon, Page, RouterLink, StandingBar, TestTabs],
   template: `
     <app-page heading="Teoría">
+      <a slot="end" class="link" routerLink="/search"><app-icon [path]="icons.search" /> Buscar</a>
+      <nav aria-label="Consultar y repasar">
+        <a routerLink="/signs"><app-icon [path]="icons.signs" /> Señales</a>
+        <a routerLink="/glossary"><app-icon [path]="icons.glossary" /> Glosario</a>
+        <a [routerLink]="['/final-review', test()]"><app-icon [path]="icons.review" /> Repaso final</a>
+      </nav>
       <app-test-tabs name="theory-test" [tests]="tests()" [(chosen)]="test" />
       <ol class="rows">
         @for (topic of topics(); track topic.id) {
@@ -20,47 +28,41 @@ import type { TestId } from '../../models/theory-test';
               <span class="display order">{{ topic.order }}</span>
               <span class="text">
                 {{ topic.title }}
-                <app-meter [value]="topic.mastery" [of]="100" />
-                <small class="spread">
-                  <span>Vistas {{ topic.seen }} de {{ topic.total }}</span>
-                  <span>{{ topic.mastery }}% dominado</span>
-                </small>
+                <app-standing-bar [standing]="topic">
+                  @if (topic.mastery) {
+                    · {{ topic.mastery }}% dominado
+                  }
+                </app-standing-bar>
               </span>
+            </a>
+            <a
+              class="icon-button"
+              data-testid="topic-practice"
+              [attr.aria-label]="'Practicar: ' + topic.title"
+              [routerLink]="['/practice/topic', { topic: topic.id }]"
+            >
+              <app-icon [path]="icons.practise" />
             </a>
           </li>
         }
       </ol>
       <p class="muted small">
-        Dominas una pregunta cuando la aciertas en varios días y ya no toca repasarla en tres semanas.
+        Una pregunta cuenta como sabida si la acertaste la última vez. La dominas cuando la aciertas en varios días y ya
+        no toca repasarla en tres semanas.
       </p>
     </app-page>
   `,
-  styles: `
-    .row {
-      padding: 12px 16px 10px 12px;
-    }
-    .order {
-      display: grid;
-      width: 44px;
-      height: 40px;
-      flex: none;
-      place-content: center;
-      background: var(--board);
-      clip-path: polygon(7px 0, 100% 0, calc(100% - 7px) 100%, 0 100%);
-      color: var(--lime);
-      font-size: 24px;
-    }
-    app-meter {
-      height: 4px;
-      margin: 7px 0 5px;
-    }
-    .row small {
-      display: flex;
-    }
-  `,
+  styleUrl: './theory-page.css',
 })
 export default class TheoryPage {
   private readonly figures = inject(Figures);
+  protected readonly icons = {
+    search: mdiMagnify,
+    signs: mdiAlertOutline,
+    glossary: mdiBookAlphabet,
+    review: mdiFlagCheckered,
+    practise: mdiPlay,
+  };
   protected readonly tests = inject(QuestionBank).tests;
   protected readonly test = linkedSignal<TestId>(() => this.figures.studied()[0]?.test.id ?? 'specific');
   protected readonly topics = computed(() => this.figures.topicsOf(this.test()));

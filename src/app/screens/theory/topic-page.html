@@ -1,24 +1,39 @@
 @let standing = topic();
+@let returnsToQuestion = cameFromQuestion && !!section();
 <app-page #page [heading]="'Tema ' + standing?.order" leave="back">
-  @if (standing) {
-    <section class="board">
+  <button slot="end" class="link" (click)="index.open()"><app-icon [path]="icons.index" /> Índice</button>
+  @if (testTitle(); as title) {
+    <p slot="below-header" class="muted" data-testid="lesson-test">{{ title }}</p>
+  }
+  @if (standing && showsBoard()) {
+    <div class="board">
       <h2 class="headline">{{ standing.title }}</h2>
-      <p class="spread muted small">
-        <span>Vistas {{ standing.seen }} de {{ standing.total }} preguntas</span>
-        <span>{{ standing.mastery }}% dominado</span>
-      </p>
-    </section>
+      <app-standing-bar [standing]="standing">
+        @if (standing.mastery) {
+          · {{ standing.mastery }}% dominado
+        }
+      </app-standing-bar>
+    </div>
   }
   <article class="stack">
-    @for (markdown of shown(); track markdown) {
-      <app-lesson-section [markdown]="markdown" />
+    @for (part of shown(); track part.markdown) {
+      <section tabindex="-1" [attr.data-heading]="part.heading">
+        <app-lesson-section [markdown]="part.markdown" [heading]="part.heading" [isAlone]="!!excerpt()" />
+        @let ids = questionIds().get(part.heading) ?? [];
+        @if (ids.length && !returnsToQuestion) {
+          <a class="row" data-testid="section-practice" [routerLink]="['/practice/chosen', { ids: ids.join() }]">
+            <span class="text">Ponte a prueba: {{ counted(ids.length, 'pregunta') }}</span>
+            <app-icon [path]="icons.more" />
+          </a>
+        }
+      </section>
     }
   </article>
   @if (excerpt()) {
-    <button class="button" (click)="wantsWhole.set(true); page.announce()">Leer el tema entero</button>
+    <button class="button" (click)="showWhole()">Leer el tema entero</button>
   }
   <footer class="pair">
-    @if (section() && page.canGoBack()) {
+    @if (returnsToQuestion) {
       <button class="button main" (click)="page.goBack()">Volver a la pregunta</button>
     } @else {
       @if (standing?.mistakes; as mistakes) {
@@ -33,3 +48,14 @@
     }
   </footer>
 </app-page>
+<app-sheet #index heading="Índice">
+  @if (index.isOpen()) {
+    <p class="muted small">{{ standing?.title }} · Has leído {{ read().length }} de {{ headings().length }}</p>
+    <app-lesson-index
+      [headings]="headings()"
+      [read]="read()"
+      [place]="visit().place"
+      (chosen)="index.close(); jumpTo($event)"
+    />
+  }
+</app-sheet>

@@ -1,48 +1,154 @@
-import { Component, computed, inject, input, signal } from '@angular/core';
-import { RouterLink } from '@angular/router';
+import {
+  afterRenderEffect,
+  Component,
+  computed,
+  DestroyRef,
+  inject,
+  input,
+  linkedSignal,
+  signal,
+  untracked,
+  viewChild,
+  viewChildren,
+} from '@angular/core';
+import { Router, RouterLink } from '@angular/router';
+import { mdiChevronRight, mdiFormatListChecks } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
+import { Store } from '../../common/state/store';
 import { gradually } from '../../common/ui/gradually';
+import { Icon } from '../../common/ui/icon';
+import { onLeavingScreen } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
-import { counted } from '../../common/ui/words';
+import { Sheet } from '../../common/ui/sheet';
+import { StandingBar } from '../../common/ui/standing-bar';
+import { counted, testTitle } from '../../common/ui/words';
+import { progressIn, withProgress } from '../../models/lesson-progress';
+import { sectionQuestionIds, sectionsOf } from '../../models/lesson-sections';
+import { afterLook, LOOK_MS, NEW_VISIT, sectionsRead } from '../../models/lesson-visit';
+import { recordLesson } from '../../models/profile/profile';
+import { LessonIndex } from './lesson-index';
+import { LessonScroll } from './lesson-scroll';
 import { LessonSection } from './lesson-section';
+
+const SHOWS_A_QUESTION = /^\/(practice|result)\b/;
 
 @Component({
   selector: 'app-topic-page',
-  imports: [LessonSection, Page, RouterLink],
+  imports: [Icon, LessonIndex, LessonSection, Page, RouterLink, Sheet, StandingBar],
   templateUrl: './topic-page.html',
   styles: `
     .headline {
       font-size: min(2rem, 11vw);
+    }
+    .board {
+      gap: 4px;
+    }
+    [slot='end'] {
+      align-self: center;
+      font-size: min(1rem, 20px);
+    }
+    [slot='below-header'] {
+      margin-top: -14px;
+      padding: 0 var(--gutter) 6px calc(var(--gutter) + 36px);
+      font-size: min(0.8125rem, 16px);
+      font-weight: 600;
+      pointer-events: none;
+    }
+    article .row {
+      min-height: 48px;
+      margin-bottom: 14px;
     }
   `,
 })
 export default class TopicPage {
   private readonly content = inject(QuestionBank);
   private readonly figures = inject(Figures);
+  private readonly store = inject(Store);
+  private readonly page = viewChild.required(Page);
+  private readonly onScreen = viewChildren(LessonSection);
+  private readonly scroll = computed(() => new LessonScroll(this.page().column()));
 
   readonly id = input.required<string>();
-  /** Set when the lesson is opened from an explanation: the heading of the section that teaches it. */
+  /** The heading of a section to show by itself, such as the one that teaches a question. */
   readonly section = input<string>();
 
   protected readonly counted = counted;
+  protected readonly icons = { index: mdiFormatListChecks, more: mdiChevronRight };
+  protected readonly cameFromQuestion = SHOWS_A_QUESTION.test(
+    String(inject(Router).currentNavigation()?.previousNavigation?.finalUrl),
+  );
   private readonly test = computed(() => this.content.topic(this.id())?.test ?? 'specific');
   protected readonly topic = computed(() => this.figures.topicsOf(this.test()).find(({ id }) => id === this.id()));
-  protected readonly wantsWhole = signal(false);
-  /** The introduction, and then each `##` heading with its text. */
-  private readonly sections = computed(
-    () =>
-      this.content
-        .lessons(this.test())
-        .find(({ id }) => id === this.id())
-        ?.lessonMarkdown.split(/^(?=## )/m) ?? [],
+  /** Named only for a learner who sits both. */
+  protected readonly testTitle = computed(() => this.content.tests().length > 1 && testTitle(this.test()));
+  private readonly sections = computed(() =>
+    sectionsOf(this.content.lessons(this.test()).find(({ id }) => id === this.id())?.lessonMarkdown ?? ''),
   );
-  private readonly rendered = gradually(2, () => this.sections().length);
+  protected readonly headings = computed(() => this.sections().flatMap(({ heading }) => heading || []));
+  private readonly progress = computed(() => progressIn(this.store.settings().lessons, this.id()));
+  protected readonly read = computed(() => this.headings().filter((heading) => this.progress().read.includes(heading)));
+  protected readonly visit = signal(NEW_VISIT);
+
+  /** Where the lesson was opened or last jumped to. It is a new object for each jump, even to the same place. */
+  private readonly target = linkedSignal(() => ({
+    heading: this.section() ? null : progressIn(untracked(this.store.settings).lessons, this.id()).place,
+  }));
+  private readonly wantsWhole = signal(false);
   protected readonly excerpt = computed(() =>
-    this.wantsWhole() ? undefined : this.sections().find((text) => text.startsWith(`## ${this.section()}\n`)),
+    this.wantsWhole() ? undefined : this.sections().find(({ heading }) => heading && heading === this.section()),
   );
+  private readonly reach = gradually(2, () => this.sections().length + 1);
+  /** The lesson is rendered outwards from the target, so that it opens as fast at its end as at its start. */
   protected readonly shown = computed(() => {
-    const excerpt = this.excerpt();
-    return excerpt ? [excerpt] : this.sections().slice(0, this.rendered());
+    const [excerpt, sections] = [this.excerpt(), this.sections()];
+    if (excerpt) return [excerpt];
+    const start = Math.max(
+      0,
+      sections.findIndex(({ heading }) => heading === this.target().heading),
+    );
+    return sections.slice(Math.max(0, start + 2 - this.reach()), start + this.reach());
   });
+  protected readonly showsBoard = computed(() => !!this.excerpt() || this.shown()[0] === this.sections()[0]);
+  protected readonly questionIds = computed(() => {
+    const questions = this.content.syllabus(this.test()).byTopic.get(this.id()) ?? [];
+    const deck = this.figures.deckOf(this.test());
+    return new Map(this.headings().map((heading) => [heading, sectionQuestionIds(questions, heading, deck)]));
+  });
+
+  constructor() {
+    afterRenderEffect(() => {
+      this.onScreen();
+      this.scroll().hold();
+    });
+    afterRenderEffect(() => {
+      const { heading } = this.target();
+      if (heading) this.scroll().jumpTo(heading);
+    });
+    const looks = setInterval(() => this.look(), LOOK_MS);
+    inject(DestroyRef).onDestroy(() => clearInterval(looks));
+    onLeavingScreen(() => this.look({ isLeaving: true }));
+  }
+
+  protected jumpTo(heading: string): void {
+    this.wantsWhole.set(true);
+    this.target.set({ heading });
+  }
+
+  protected showWhole(): void {
+    this.wantsWhole.set(true);
+    this.page().announce();
+  }
+
+  /** Saves only once the learner has stopped on a section or leaves, and only if there is something new. */
+  private look({ isLeaving = false } = {}): void {
+    if (!this.scroll().isOnShow()) return;
+    const visit = afterLook(this.visit(), this.scroll().spans(), this.headings().at(-1));
+    this.visit.set(visit);
+    if (!visit.isSettled && !isLeaving) return;
+    const place = this.excerpt() ? this.progress().place : visit.place;
+    const progress = { topicId: this.id(), place, read: sectionsRead(visit) };
+    const { lessons } = this.store.settings();
+    if (withProgress(lessons, progress) !== lessons) this.store.apply((profile) => recordLesson(profile, progress));
+  }
 }

@@ -1,0 +1,71 @@
+.link {
+  align-self: center;
+  font-size: min(1rem, 20px);
+}
+
+nav {
+  display: flex;
+  gap: 2px;
+  margin-bottom: -6px;
+
+  a {
+    display: flex;
+    flex: 1 1 auto;
+    flex-direction: column;
+    align-items: center;
+    padding: 7px 4px 6px;
+    background: var(--panel);
+    font-size: min(0.875rem, 18px);
+    font-weight: 600;
+    text-align: center;
+  }
+
+  a:active {
+    background: var(--pressed);
+  }
+}
+
+app-test-tabs {
+  margin-bottom: -6px;
+}
+
+li {
+  display: flex;
+  gap: 2px;
+}
+
+.row {
+  min-width: 0;
+  gap: 10px;
+  padding: 10px 10px 8px 8px;
+}
+
+.icon-button {
+  background: var(--panel);
+  color: var(--accent);
+}
+
+.order {
+  display: grid;
+  width: 38px;
+  height: 36px;
+  flex: none;
+  place-content: center;
+  background: var(--board);
+  clip-path: polygon(7px 0, 100% 0, calc(100% - 7px) 100%, 0 100%);
+  color: var(--lime);
+  font-size: 22px;
+}
+
+/* With the largest text, a long word of the title needs the number's room. */
+ol {
+  container-type: inline-size;
+}
+
+@container (width < 13em) {
+  .row {
+    flex-direction: column;
+    align-items: stretch;
+    gap: 4px;
+  }
+}
