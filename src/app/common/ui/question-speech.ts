@@ -16,3 +16,8 @@ export const answerSpeech = (
   chosen === correctIndex ? 'Correcto.' : `La respuesta correcta es: ${options[correctIndex]}`,
   explanation,
 ];
+
+export const reviewSpeech = (question: Question, seed: string, chosen: OptionIndex | null): string[] => [
+  ...questionSpeech(question, seed),
+  ...answerSpeech(question, chosen),
+];

@@ -60,6 +60,10 @@
   line-height: 1.1;
 }
 
+app-speak-button {
+  margin: 0 -12px 0 auto;
+}
+
 .doubt {
   color: var(--muted);
 }

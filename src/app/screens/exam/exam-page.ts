@@ -2,6 +2,7 @@ import { afterRenderEffect, Component, computed, effect, inject, signal, untrack
 import { mdiArrowLeft, mdiFlag, mdiFlagOutline, mdiViewGrid } from '@mdi/js';
 import { ExamRunner } from '../../common/state/exam-runner';
 import { QuestionBank } from '../../common/state/question-bank';
+import { ReadAloud } from '../../common/state/read-aloud';
 import { Store } from '../../common/state/store';
 import { Confirm } from '../../common/ui/confirm';
 import { preloadPicture } from '../../common/ui/content-image';
@@ -10,6 +11,8 @@ import { Navigation } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
 import { QuestionCard } from '../../common/ui/question-card';
 import { Sheet } from '../../common/ui/sheet';
+import { questionSpeech } from '../../common/ui/question-speech';
+import { SpeakButton } from '../../common/ui/speak-button';
 import { clockTime, counted, testLabel } from '../../common/ui/words';
 import { blankCount, isRunning, resumePosition } from '../../models/exam';
 import { ExamGrid } from './exam-grid';
@@ -18,7 +21,7 @@ const LAST_MINUTES_MS = 2 * 60_000;
 
 @Component({
   selector: 'app-exam-page',
-  imports: [ExamGrid, Icon, Page, QuestionCard, Sheet],
+  imports: [ExamGrid, Icon, Page, QuestionCard, Sheet, SpeakButton],
   templateUrl: './exam-page.html',
   styleUrl: './exam-page.css',
 })
@@ -28,6 +31,8 @@ export default class ExamPage {
   private readonly page = viewChild.required(Page);
   private readonly card = viewChild(QuestionCard);
   protected readonly exams = inject(ExamRunner);
+  protected readonly speaker = inject(ReadAloud);
+  protected readonly questionSpeech = questionSpeech;
 
   private readonly content = inject(QuestionBank);
   private readonly atStart = this.exams.attempt();

@@ -31,7 +31,7 @@
         @if (hasJumped() || item.turn < rendered()) {
           @if (item.question) {
             <app-answer-review [question]="item.question" [seed]="attempt.id" [chosen]="item.chosen">
-              <p class="spread small">
+              <div class="spread small">
                 <span class="tag" [class]="item.scored ? 'right' : 'wrong'">
                   <app-icon [path]="item.scored ? icons.right : icons.wrong" />
                   {{ item.position + 1 }}. {{ item.outcome }}
@@ -39,7 +39,12 @@
                 @if (item.wasDoubtful) {
                   <span class="tag doubt"><app-icon [path]="icons.doubt" /> Dudosa</span>
                 }
-              </p>
+                <app-speak-button
+                  [subject]="'la pregunta ' + (item.position + 1)"
+                  [speaker]="speaker"
+                  [lines]="reviewSpeech(item.question, attempt.id, item.chosen)"
+                />
+              </div>
               @if (item.keyChanged) {
                 <p class="notice small">
                   La respuesta correcta ha cambiado desde este simulacro. Aquí ves la de hoy; tu nota no varía.

@@ -14,12 +14,15 @@ import { RouterLink } from '@angular/router';
 import { mdiCheckBold, mdiCloseThick, mdiFlag } from '@mdi/js';
 import { ExamRunner } from '../../common/state/exam-runner';
 import { QuestionBank } from '../../common/state/question-bank';
+import { ReadAloud } from '../../common/state/read-aloud';
 import { Store } from '../../common/state/store';
 import { AnswerReview } from '../../common/ui/answer-review';
 import { gradually } from '../../common/ui/gradually';
 import { Icon } from '../../common/ui/icon';
 import { Navigation } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
+import { reviewSpeech } from '../../common/ui/question-speech';
+import { SpeakButton } from '../../common/ui/speak-button';
 import { counted, heldBackWords, practiseMisses, testLabel } from '../../common/ui/words';
 import { questionsWithIds } from '../../models/bank';
 import { hasKeyChanged, missedIds } from '../../models/exam';
@@ -30,11 +33,14 @@ import { ResultGrid } from './result-grid';
 
 @Component({
   selector: 'app-result-page',
-  imports: [AnswerReview, Icon, Page, ResultBoard, ResultGrid, RouterLink],
+  imports: [AnswerReview, Icon, Page, ResultBoard, ResultGrid, RouterLink, SpeakButton],
   templateUrl: './result-page.html',
   styles: `
     a.main {
       margin-top: 4px;
+    }
+    app-speak-button {
+      margin: -12px -8px -12px auto;
     }
     .tag {
       display: flex;
@@ -54,6 +60,8 @@ export default class ResultPage {
   private readonly places = viewChildren<ElementRef<HTMLElement>>('place');
   protected readonly navigation = inject(Navigation);
   protected readonly exams = inject(ExamRunner);
+  protected readonly speaker = inject(ReadAloud);
+  protected readonly reviewSpeech = reviewSpeech;
 
   readonly id = input.required<string>();
 

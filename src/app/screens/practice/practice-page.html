@@ -1,6 +1,15 @@
 @let question = session.question();
 <app-page [heading]="session.heading" leave="close" leaveLabel="Terminar" (leaving)="finish()">
   @if (question) {
+    <app-speak-button
+      slot="end"
+      [speaker]="speaker"
+      [lines]="speech()"
+      [subject]="isAnswered() ? 'la explicación' : 'la pregunta'"
+      [automatic]="true"
+    />
+  }
+  @if (question) {
     <span slot="end" class="display count" data-testid="position"
       >{{ position() }}{{ total() ? '/' + total() : '' }}</span
     >

@@ -11,6 +11,7 @@ import {
 import { mdiArrowRight, mdiCheckBold, mdiChevronDown, mdiCloseThick } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
+import { ReadAloud } from '../../common/state/read-aloud';
 import { Reminders } from '../../common/state/reminders';
 import { Explanation } from '../../common/ui/explanation';
 import { Icon } from '../../common/ui/icon';
@@ -18,6 +19,8 @@ import { Meter } from '../../common/ui/meter';
 import { Navigation } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
 import { QuestionCard } from '../../common/ui/question-card';
+import { answerSpeech, questionSpeech } from '../../common/ui/question-speech';
+import { SpeakButton } from '../../common/ui/speak-button';
 import { heldBackWords, testLabel } from '../../common/ui/words';
 import { NothingToAsk } from './nothing-to-ask';
 import { PracticeSession } from './practice-session';
@@ -28,7 +31,7 @@ const MOSTLY = 0.5;
 
 @Component({
   selector: 'app-practice-page',
-  imports: [Explanation, Icon, Meter, NothingToAsk, Page, QuestionCard],
+  imports: [Explanation, Icon, Meter, NothingToAsk, Page, QuestionCard, SpeakButton],
   providers: [PracticeSession],
   templateUrl: './practice-page.html',
   styleUrl: './practice-page.css',
@@ -41,11 +44,17 @@ export class PracticePage {
   private readonly navigation = inject(Navigation);
   protected readonly content = inject(QuestionBank);
   protected readonly session = inject(PracticeSession);
+  protected readonly speaker = inject(ReadAloud);
 
   protected readonly icons = { right: mdiCheckBold, wrong: mdiCloseThick, next: mdiArrowRight, down: mdiChevronDown };
   protected readonly isAnswered = computed(() => this.session.chosen() !== null);
   protected readonly isRight = computed(() => this.session.chosen() === this.session.question()?.correctIndex);
   protected readonly position = computed(() => this.session.answered() + Number(!this.isAnswered()));
+  protected readonly speech = computed(() => {
+    const [question, chosen] = [this.session.question(), this.session.chosen()];
+    if (!question) return [];
+    return chosen === null ? questionSpeech(question, this.session.seed()) : answerSpeech(question, chosen);
+  });
   protected readonly total = this.session.total;
   protected readonly heldBackWords = heldBackWords;
   protected readonly testLabel = computed(() => {
