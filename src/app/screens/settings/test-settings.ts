@@ -27,7 +27,7 @@ import { withCommonTest } from '../../models/sitting';
       <app-icon [path]="icon" />
       <span class="text">
         Preparar el test común
-        <small>Lo necesitas si no tienes el B ni el A1, salvo que lo aprobaras hace menos de dos años</small>
+        <small>Lo necesitas si no tienes ya el B o el A1</small>
       </span>
       <span class="switch"></span>
     </button>
