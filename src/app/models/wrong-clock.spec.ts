@@ -5,6 +5,7 @@ import { recordsOf } from '../../testing/tab';
 import { deckOf, dueCards } from './card-state';
 import { forecast } from './forecast';
 import { Records } from './profile/records';
+import { historiesOf } from './recall/question-history';
 import { streak } from './streak';
 import { storableTime } from './wrong-clock';
 
@@ -20,6 +21,11 @@ describe('30 cards are due, and 10 are answered with the clock in 2031', () => {
     expect(dueAt(profile, '2027-03-05T12:00')).toBe(30);
     expect(forecast(deckOf(profile.cardStates, bank), '2027-03-05')[0].due).toBe(30);
     expect(streak(profile.totals.days, new Date('2027-03-05T12:00'))).toBe(0);
+  });
+
+  it('the plan does not take them for just answered', () => {
+    const histories = historiesOf(bank.questions, profileWith(log).totals.recall, '2027-03-05');
+    expect([histories[0].now.daysSince, histories[29].now.daysSince]).toEqual([30, 60]);
   });
 
   it('answering them again gives them an ordinary schedule', () => {

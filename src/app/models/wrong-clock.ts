@@ -6,6 +6,10 @@ const DAY_MS = 86_400_000;
 /** A change of time zone moves a date by two days at most. An answer further ahead says nothing of when to review it. */
 export const isMisdated = (daysAhead: number): boolean => daysAhead > 2;
 
+/** How long ago an answer was, by day numbers. A misdated one is taken to be old, so that its question comes back. */
+export const daysSinceAnswer = (answerDay: number, today: number): number =>
+  isMisdated(answerDay - today) ? 30 : Math.max(0, today - answerDay);
+
 /** A streak is given more room, so that it outlasts a clock set back by a few weeks. */
 export const isMisdatedStreak = (daysAhead: number): boolean => daysAhead > 30;
 

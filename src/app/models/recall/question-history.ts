@@ -1,5 +1,6 @@
 import type { Day } from '../day';
 import type { QuestionEntry } from '../question';
+import { daysSinceAnswer } from '../wrong-clock';
 import { type Recall, traceAt } from './recall';
 import { dayNumber, NO_PAST, type Past, type Trace, traceForKey } from './trace';
 import type { TrackRecord } from './track-record';
@@ -26,8 +27,7 @@ export function traceFinder({ ids, traces }: Recall): (question: QuestionEntry) 
 export function historiesOf(questions: readonly QuestionEntry[], recall: Recall, day: Day): QuestionHistory[] {
   const traceOf = traceFinder(recall);
   const today = dayNumber(day);
-  // A last answer in the future means that the clock was set back.
-  const past = (record: TrackRecord, lastDay: number): Past => ({ record, daysSince: Math.max(0, today - lastDay) });
+  const past = (record: TrackRecord, lastDay: number): Past => ({ record, daysSince: daysSinceAnswer(lastDay, today) });
   return questions.map((question) => {
     const trace = traceOf(question);
     if (!trace) return { question, now: NO_PAST, atDawn: NO_PAST, today: null };

@@ -94,7 +94,7 @@ describe("a question's history", () => {
   it('notices an answer given after the clock was set back, but takes no evidence from it', () => {
     const recall = recallOf(anAnswer('q0', true, '2028-01-05T10:00'), anAnswer('q0', true, '2027-01-05T10:00'));
     expect(trialsOf(recall)).toHaveLength(1);
-    expect(historyOn('2027-01-05', recall)).toMatchObject({ atDawn: { daysSince: 0 }, today: 'practice' });
+    expect(historyOn('2027-01-05', recall)).toMatchObject({ atDawn: { daysSince: 30 }, today: 'practice' });
   });
 
   it('starts again from a miss when the right answer has been corrected', () => {
