@@ -2,11 +2,8 @@ import { provideBrowserGlobalErrorListeners } from '@angular/core';
 import { bootstrapApplication, REMOVE_STYLES_ON_COMPONENT_DESTROY } from '@angular/platform-browser';
 import { provideRouter, withComponentInputBinding, withHashLocation } from '@angular/router';
 import { App } from './app/app';
-import { database } from './app/common/device/database';
 import { provideIonic } from './app/provide-ionic';
 import { ROUTES } from './app/routes';
-
-database.readAhead();
 
 void bootstrapApplication(App, {
   providers: [

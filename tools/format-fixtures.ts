@@ -4,7 +4,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { readBackup, restoredProfile, writeBackup } from '../src/app/models/profile/backup';
 import { FORMAT_VERSION } from '../src/app/models/profile/records';
 import { repair } from '../src/app/models/profile/repair';
-import type { StoredValues } from '../src/app/models/profile/stored-format';
+import type { StoredValues } from '../src/app/models/profile/stored-keys';
 import { storedValuesOf } from '../src/testing/history';
 
 const pathOf = (name: string): string => `src/testing/fixtures/${name}.json`;

@@ -1,7 +1,8 @@
 // The browser's real IndexedDB, under Ionic Storage's default names. The page must be on the app's origin.
 import type { Page } from '@playwright/test';
 import type { Profile } from '../../src/app/models/profile/profile';
-import { archivedRecords, type StoredValues } from '../../src/app/models/profile/stored-format';
+import { archivedRecords } from '../../src/app/models/profile/stored-format';
+import type { StoredValues } from '../../src/app/models/profile/stored-keys';
 
 /** Values cross as one JSON text, which is far quicker than Playwright's own encoding of 50,000 answers. */
 const transact = (page: Page, json: string | null) =>

@@ -5,7 +5,8 @@ import { gradeExam, NEW_PROFILE, type Profile, recordAnswers, startExam } from '
 import type { OptionIndex, QuestionEntry } from '../app/models/question';
 import { pickOne } from '../app/models/random';
 import type { Settings } from '../app/models/settings';
-import { archived, headValues, type StoredValues } from '../app/models/profile/stored-format';
+import { archived, headValues } from '../app/models/profile/stored-format';
+import type { StoredValues } from '../app/models/profile/stored-keys';
 import type { Syllabus } from '../app/models/syllabus';
 import { seeded } from './seeded';
 

@@ -1,5 +1,5 @@
 import { type IDBPDatabase, type IDBPObjectStore, openDB } from 'idb';
-import { HEAD_KEYS, revisionsIn, type StoredValues } from '../../models/profile/stored-format';
+import { HEAD_KEYS, revisionsIn, type StoredValues } from '../../models/profile/stored-keys';
 
 /** Ionic Storage's names, under which release 1.0 saved. */
 const NAME = '_ionicstorage';
@@ -158,5 +158,7 @@ export class Database {
   }
 }
 
-/** The app's one database. It is not a service, because it is opened before there is an injector. */
-export const database = new Database();
+declare global {
+  /** The app's one database. `src/read-ahead.ts` makes it, and shares no module with the rest of the app. */
+  var appDatabase: Database;
+}

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { Profile } from '../../models/profile/profile';
-import { allPageKeys, headValues, type StoredValues } from '../../models/profile/stored-format';
+import { allPageKeys, headValues } from '../../models/profile/stored-format';
+import type { StoredValues } from '../../models/profile/stored-keys';
 import { type Folder, readJson, readNumbered } from './folder';
 import { inTurns } from './in-turns';
 

@@ -5,21 +5,21 @@ import {
   allPageKeys,
   archived,
   archivedRecords,
-  COPY_UNREAD_KEY,
   formatOf,
   headValues,
   isWholePage,
   openHead,
   PAGE_SIZE,
   pageKeys,
-  revisionsIn,
-  type StoredValues,
 } from '../../models/profile/stored-format';
+import { COPY_UNREAD_KEY, revisionsIn, type StoredValues } from '../../models/profile/stored-keys';
 import type { Database } from './database';
 import type { PrivateCopy } from './private-copy';
 
 /** Enough for a tab to find its own last write after a run of another tab's. */
 const REVISIONS_KEPT = 50;
+/** Few enough to be checked without holding up a tap. */
+const PAGES_AT_A_TIME = 10;
 
 /** The data was saved by a later release, and this one must not write over it. */
 export class NewerData extends Error {}
@@ -195,11 +195,17 @@ export class SavedData {
 
   /** Rejects unless each is whole, and the database still has this archive. */
   private async readPages(keys: readonly string[], archive: Archive): Promise<StoredValues> {
-    if (keys.length === 0) return {};
-    const { values } = await this.database.read([...keys, 'archive']);
-    const isSameArchive = (values['archive'] as Archive | undefined)?.id === archive.id;
-    if (isSameArchive && keys.every((key) => isWholePage(key, values[key]))) return values;
-    this.hasDamagedPage = true;
-    throw new DamagedPage();
+    const pages: Record<string, unknown> = {};
+    for (let start = 0; start < keys.length; start += PAGES_AT_A_TIME) {
+      const some = keys.slice(start, start + PAGES_AT_A_TIME);
+      const { archive: stored, ...values } = (await this.database.read([...some, 'archive'])).values;
+      const isSameArchive = (stored as Archive | undefined)?.id === archive.id;
+      if (!isSameArchive || !some.every((key) => isWholePage(key, values[key]))) {
+        this.hasDamagedPage = true;
+        throw new DamagedPage();
+      }
+      Object.assign(pages, values);
+    }
+    return pages;
   }
 }

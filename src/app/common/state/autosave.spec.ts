@@ -10,7 +10,7 @@ import { gradeExam, resetProgress, startExam, updateExam } from '../../models/pr
 import { FORMAT_VERSION } from '../../models/profile/records';
 import { SILENCE_MS } from '../device/database';
 import { changeSettings } from '../../models/settings';
-import { HEAD_KEYS } from '../../models/profile/stored-format';
+import { HEAD_KEYS } from '../../models/profile/stored-keys';
 import { totalsOf } from '../../models/profile/totals';
 
 const NOW = new Date('2027-01-05T10:00');

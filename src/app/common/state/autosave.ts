@@ -3,11 +3,14 @@ import { type Change, NEW_PROFILE, type Profile } from '../../models/profile/pro
 import type { Records } from '../../models/profile/records';
 import type { StorageProblem } from '../../models/profile/storage-problem';
 import { newId } from '../device/chance';
-import { type Database, SILENCE_MS } from '../device/database';
+import type { Database } from '../device/database';
 import { inTurns } from '../device/in-turns';
 import type { PrivateCopy } from '../device/private-copy';
 import { DamagedPage, NewerData, SavedData } from '../device/saved-data';
 import type { WaitingChange, WaitingFile } from '../device/waiting-file';
+
+/** How long start-up waits for the phone's files. */
+const FILES_PATIENCE_MS = 3000;
 
 export class StorageFailure extends Error {
   constructor(
@@ -151,7 +154,7 @@ export class Autosave {
   /** Takes in what an earlier run kept. Whatever cannot be read now stays in its file for the next start. */
   private async takeInKeptChanges(phoneFiles: PhoneFiles): Promise<void> {
     const reading = phoneFiles().then(({ waitingFile }) => waitingFile.read());
-    const kept = await firstValueFrom(from(reading).pipe(timeout(SILENCE_MS.warning))).catch(() => undefined);
+    const kept = await firstValueFrom(from(reading).pipe(timeout(FILES_PATIENCE_MS))).catch(() => undefined);
     this.waiting.unshift(...(kept ?? []));
     if (kept?.length) this.rebase(this.stored, 0);
   }

@@ -8,7 +8,6 @@ import type { Records } from '../../models/profile/records';
 import { changeSettings, type Settings } from '../../models/settings';
 import { newId, random } from '../device/chance';
 import { Clock } from '../device/clock';
-import { database } from '../device/database';
 import { lightTap } from '../device/haptics';
 import { IS_PHONE_APP } from '../device/platform';
 import { Autosave, type PhoneFiles } from './autosave';
@@ -22,7 +21,7 @@ const phoneFiles: PhoneFiles = () => import('../device/phone-files');
 @Injectable({ providedIn: 'root' })
 export class Store {
   private readonly clock = inject(Clock);
-  private readonly autosave = new Autosave(database, IS_PHONE_APP ? phoneFiles : undefined);
+  private readonly autosave = new Autosave(appDatabase, IS_PHONE_APP ? phoneFiles : undefined);
 
   readonly profile = toSignal(this.autosave.profile, { requireSync: true });
   readonly settings = computed(() => this.profile().settings);
@@ -42,7 +41,7 @@ export class Store {
     const { writes } = this.autosave;
     const otherTabs = new BroadcastChannel('saved-data');
     writes.subscribe(() => otherTabs.postMessage(null));
-    writes.pipe(take(1)).subscribe(() => void database.askToPersist());
+    writes.pipe(take(1)).subscribe(() => void appDatabase.askToPersist());
 
     const retries = interval(RETRY_MS).pipe(filter(() => this.problem() !== null));
     merge(fromEvent(otherTabs, 'message'), this.clock.resumes, retries).subscribe(() => this.retry());

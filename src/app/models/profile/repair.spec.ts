@@ -101,3 +101,7 @@ it('a setting that is an object is salvaged field by field', () => {
     lost: 1,
   });
 });
+
+it('a setting that is a list keeps its valid items', () => {
+  expect(salvageFields(v.array(v.number()), [[1, 'x', 3]], [])).toEqual({ value: [1, 3], lost: 1 });
+});

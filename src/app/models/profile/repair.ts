@@ -6,7 +6,8 @@ import { DEFAULT_SETTINGS, Settings } from '../settings';
 import { Losses, type Profile, profileOf } from './profile';
 import { hasFields } from './records';
 import { filledFrom, salvage, type Salvage, salvageFields } from './salvage';
-import { Counts, formatOf, revisionsIn, type StoredValues } from './stored-format';
+import { Counts, formatOf } from './stored-format';
+import { revisionsIn, type StoredValues } from './stored-keys';
 
 const NO_LOSSES: Losses = { answers: 0, exams: 0, settings: 0 };
 

@@ -3,7 +3,8 @@ import { Answer } from '../answer';
 import { CardState, type CardStates } from '../card-state';
 import { ExamAttempt } from '../exam';
 import { type Fields, hasFields } from './records';
-import { formatOf, type PagedList, type StoredValues } from './stored-format';
+import { formatOf, type PagedList } from './stored-format';
+import type { StoredValues } from './stored-keys';
 import { upgrade } from './upgrades';
 
 /** The valid records of a store, in the present format, and how many entries it had, valid or not. */
@@ -48,6 +49,7 @@ export function salvage(stored: StoredValues): Salvage {
 /**
  * The first of `candidates` that fits `schema`. An object is put together field by field, at any depth.
  * `lost` counts the fields for which no candidate had a valid value, and which are taken from `fallback`.
+ * A list among them keeps its valid items.
  */
 export function salvageFields<T>(
   schema: v.GenericSchema<unknown, T>,
@@ -63,7 +65,12 @@ export function salvageFields<T>(
     if (v.is(schema, joined)) return { value: joined as T, lost: fields.reduce((sum, { lost }) => sum + lost, 0) };
   }
   const valid = validRecords(schema, candidates);
-  return valid.length > 0 ? { value: valid[0] as T, lost: 0 } : { value: fallback, lost: 1 };
+  if (valid.length > 0) return { value: valid[0] as T, lost: 0 };
+  const validItems = 'item' in schema && validRecords(schema.item as v.GenericSchema, candidates.find(Array.isArray));
+  return {
+    value: validItems && validItems.length > 0 && v.is(schema, validItems) ? (validItems as T) : fallback,
+    lost: 1,
+  };
 }
 
 /** `records` with those that only `spare` has, each after the record that it follows there. */

@@ -5,16 +5,8 @@ import { isRunning } from '../exam';
 import { Settings } from '../settings';
 import { Archive, Losses, NEW_PROFILE, type Profile } from './profile';
 import { Answers, ExamAttempts, FORMAT_VERSION, type Records } from './records';
+import { HEAD_KEYS, PROFILE_KEYS, type StoredValues } from './stored-keys';
 import { openTotals, storedTotals } from './stored-totals';
-
-/** Stored values by key. Null stands for a key that is to be removed. */
-export type StoredValues = Readonly<Record<string, unknown>>;
-
-const PROFILE_KEYS = ['settings', 'answers', 'examAttempts', 'cardStates', 'archive', 'totals', 'losses'] as const;
-/** The keys that start-up reads. Their size does not grow with the number of answers or exams. */
-export const HEAD_KEYS = [...PROFILE_KEYS, 'counts', 'schemaVersion', 'revisions'] as const;
-/** Set by a repair that could not read the phone's private copy, so that the next start-up tries again. */
-export const COPY_UNREAD_KEY = 'copyUnread';
 
 /** Records to an archive page. Rewriting one long array on every tap would soon take tenths of a second. */
 export const PAGE_SIZE = { answers: 200, examAttempts: 25 } as const;
@@ -39,10 +31,6 @@ export const archivedRecords = <List extends PagedList>(
   archive: Archive,
   pages: StoredValues,
 ): Records[List] => pageKeys(list, archive).flatMap((key) => pages[key]) as Records[List];
-
-/** Ids of the latest changes that were written, newest first. */
-export const revisionsIn = (stored: StoredValues): string[] =>
-  v.parse(v.fallback(v.array(v.string()), []), stored['revisions']);
 
 /** How many records there should be, by which a key that has gone missing is noticed. */
 export const Counts = v.object({ answers: Count, exams: Count, cards: Count });
