@@ -4,6 +4,7 @@ import type { Bank } from './bank';
 import { Count, Instant } from './day';
 import type { OptionIndex, Question } from './question';
 import { TEST_IDS, TESTS, type TestId } from './theory-test';
+import { storableTime } from './wrong-clock';
 
 const AttemptFields = v.object({
   id: v.string(),
@@ -103,7 +104,7 @@ export function grade(running: ExamAttempt, bank: Bank, now: Date): { attempt: E
   const { chosenAt, seenAt: _seenAt, position: _position, ...attempt } = running;
   const answers = attempt.questionIds.map((questionId, position) => {
     const question = bank.byId.get(questionId);
-    const at = new Date(chosenAt?.[position] ?? attempt.startedAt);
+    const at = storableTime(Date.parse(chosenAt?.[position] ?? attempt.startedAt));
     const context = { id: `${attempt.id}-${position}`, mode: 'exam', examId: attempt.id, at } as const;
     return question && createAnswer(question, attempt.choices[position] ?? null, context);
   });

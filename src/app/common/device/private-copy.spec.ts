@@ -140,7 +140,7 @@ describe.each([
   ['writes', failingWrites],
 ])('what a phone does while its %s fail', (_, plan) => {
   const answers = [anAnswer('q0', true, NOW), anAnswer('q1', false, NOW)];
-  const exam = choose(createAttempt('open', ['q0', 'q1'], new Date(NOW)), 0, 2, new Date(NOW));
+  const exam = choose(createAttempt('open', 'specific', ['q0', 'q1'], new Date(NOW)), 0, 2, new Date(NOW));
 
   async function runAndKill(device, ...changes) {
     const tab = await openTab(device, { ...PHONE, plan });
@@ -157,7 +157,7 @@ describe.each([
       (tab) => tab.record(answers[1]),
       (tab) =>
         tab.autosave.apply((shown) =>
-          startExam({ ...shown, settings: { ...shown.settings, newPerDay: 7 } }, exam, aBank(2)),
+          startExam({ ...shown, settings: { ...shown.settings, newPerDay: 7 } }, exam, () => aBank(2)),
         ),
     );
     const leftOver = [...device.files].filter(([name]) => name.startsWith('waiting-'));

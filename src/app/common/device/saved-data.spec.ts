@@ -70,7 +70,7 @@ describe('a store of four keys and no version', () => {
     const values = unversioned(studied(50));
     const running = { ...values.examAttempts[0], id: 'open', state: 'running', submittedAt: null, score: 0 };
     const [attempt] = (await openTab(new Device({ ...values, examAttempts: [running] }))).profile.examAttempts;
-    expect(attempt).toEqual({ ...running, choices: Array(20).fill(null), doubts: [] });
+    expect(attempt).toEqual({ ...running, test: 'specific', choices: Array(20).fill(null), doubts: [] });
   });
 });
 
@@ -118,11 +118,7 @@ describe('a long history of exams', () => {
     examAttempts: Array.from({ length: count }, (_, index) => ({ ...graded, id: `e${index}` })),
   });
   const starting = (profile) =>
-    startExam(
-      profile,
-      { ...graded, ...createAttempt('new', graded.questionIds, new Date(NOW)), marks: undefined },
-      bank,
-    );
+    startExam(profile, createAttempt('new', 'specific', graded.questionIds, new Date(NOW)), () => bank);
   const choosing = (profile) => updateExam(profile, 'new', (attempt) => choose(attempt, 0, 1, new Date(NOW)));
 
   it.each([50, 2000])('of %i makes a choice write the same 26 exams, and no page', async (count) => {
