@@ -11,7 +11,7 @@ import { pictureAsset } from './schema';
 
 const { out } = parseArgs({ options: { out: { type: 'string', default: 'src/assets/content' } } }).values;
 const content = readContent();
-const { topics, signs, pictures } = content;
+const { topics, signs, glossary, pictures } = content;
 const questions = questionsWritten(topics);
 writeFileSync(OPTION_ORDER_FILE, checkOptionOrder(recordedOptionOrder(), questions));
 
@@ -31,6 +31,8 @@ const data = {
     questionIds: questionsAsked([source]).map(({ id }) => id),
   })),
   'signs.json': signs,
+  'glossary.json': glossary.terms,
+  'synonyms.json': glossary.synonyms,
 };
 const draw = drawingBuilder('content');
 const files = [

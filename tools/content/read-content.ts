@@ -1,11 +1,12 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import type { Question } from '../../src/app/models/question';
 import type { SignFamily } from '../../src/app/models/sign';
 import type { TestId } from '../../src/app/models/theory-test';
 import type { Topic } from '../../src/app/models/topic';
 import { ContentError } from './content-error';
-import { drawingNames } from './drawings';
+import { drawingNames, embeddedIn } from './drawings';
+import { type GlossarySource, readGlossary } from './read-glossary';
 import { readLesson, withIncludes } from './lesson';
 import { readQuestionList, readYaml } from './read-yaml';
 import { pictureAsset, toQuestion, WrittenPlacement, WrittenQuestion, WrittenSignFamily, WrittenTopic } from './schema';
@@ -24,6 +25,7 @@ export interface Content {
   /** The specific test's first, each test's in order. */
   readonly topics: readonly TopicSource[];
   readonly signs: readonly SignFamily[];
+  readonly glossary: GlossarySource;
   /** Ids of the questions on recent reforms. */
   readonly reforms: readonly string[];
   /** Names of the drawings that questions, lessons and the catalogue show. */
@@ -54,6 +56,9 @@ export function topicsNamed({ topics }: Content, ids: readonly string[]): readon
 export function readContent(root = 'content'): Content {
   const drawings = drawingNames(root);
   const pictures = new Set<string>();
+  const embedded = embeddedIn(root);
+  /** The drawings in each question's picture, by the question's id. */
+  const shownBy = new Map<string, ReadonlySet<string>>();
   const reforms: string[] = [];
   const topics: TopicSource[] = [];
   /** The ids that each test asks so far. A question of the common test may not take a specific one's id either. */
@@ -88,6 +93,7 @@ export function readContent(root = 'content'): Content {
     const own = readQuestionList(WrittenQuestion, join(folder, 'questions.yaml')).map(({ entry, place }) => {
       if (asked.specific.has(entry.id)) throw new ContentError(place, 'this id is already in use');
       if (entry.picture) usePicture(entry.picture.name, place);
+      if (entry.picture) shownBy.set(entry.id, embedded(entry.picture.name));
       if (entry.reform) reforms.push(entry.id);
       return ask(toQuestion(entry, id), place);
     });
@@ -105,11 +111,15 @@ export function readContent(root = 'content'): Content {
     const file = join(root, 'signs', name);
     const { signs, ...family } = readYaml(WrittenSignFamily, file);
     return {
+      id: basename(name, '.yaml'),
       ...family,
       signs: signs.map(({ new: isNew, ...sign }) => {
         const drawing = `sign-${sign.code.toLowerCase()}`;
         usePicture(drawing, `${file}, sign ${sign.code}`);
-        return { ...sign, isNew, imageAsset: pictureAsset(drawing) };
+        const questionIds = questionsWritten(topics)
+          .filter(({ id, sources }) => shownBy.get(id)?.has(drawing) || sources.includes(`Señal ${sign.code}`))
+          .map(({ id }) => id);
+        return { ...sign, isNew, imageAsset: pictureAsset(drawing), questionIds };
       }),
     };
   }
@@ -122,5 +132,5 @@ export function readContent(root = 'content'): Content {
     .filter((name) => name.endsWith('.yaml'))
     .map(readSignFamily)
     .sort((a, b) => a.order - b.order);
-  return { topics, signs, reforms, pictures };
+  return { topics, signs, glossary: readGlossary(root), reforms, pictures };
 }

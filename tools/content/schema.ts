@@ -5,6 +5,8 @@ import { SOURCE_PATTERN } from '../../src/app/models/source';
 const text = (min: number, max: number): v.GenericSchema<string> =>
   v.pipe(v.string(), v.trim(), v.minLength(min), v.maxLength(max));
 
+const Sources = v.optional(v.array(v.pipe(v.string(), v.regex(SOURCE_PATTERN, 'a source is misspelt'))), []);
+
 const WrittenOption = v.union(
   [v.strictObject({ right: text(1, 140) }), v.strictObject({ wrong: text(1, 140) })],
   'an option is "right: text" or "wrong: text", of at most 140 characters',
@@ -24,7 +26,7 @@ export const WrittenQuestion = v.strictObject({
     v.check((options) => new Set(options.map(wording)).size === 3, 'the three options must differ'),
   ),
   explanation: text(100, 480),
-  sources: v.optional(v.array(v.pipe(v.string(), v.regex(SOURCE_PATTERN, 'a source is misspelt'))), []),
+  sources: Sources,
   /** Teaches a rule that changed recently, which older study material gets wrong. */
   reform: v.optional(v.boolean(), false),
   frequent: v.optional(v.boolean(), false),
@@ -48,6 +50,20 @@ export const WrittenSignFamily = v.strictObject({
     }),
   ),
 });
+
+/** One entry of `glossary/terms.yaml`. */
+export const WrittenTerm = v.strictObject({
+  name: text(2, 50),
+  meaning: text(15, 220),
+  /** Left out when the name is the only wording to mark. */
+  marks: v.optional(v.array(text(2, 50))),
+  except: v.optional(v.array(text(2, 50)), []),
+  /** For whoever checks the meaning. They are not shipped. */
+  sources: Sources,
+});
+
+/** `glossary/synonyms.yaml`. */
+export const WrittenSynonyms = v.array(v.pipe(v.array(text(2, 50)), v.minLength(2)));
 
 /** A topic's `topic.yaml`. */
 export const WrittenTopic = v.strictObject({ title: text(3, 60), order: v.pipe(v.number(), v.integer()) });

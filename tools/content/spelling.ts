@@ -24,6 +24,11 @@ export const signsProse = ({ signs }: Content): Prose => ({
   texts: signs.flatMap((family) => [family.title, ...family.signs.flatMap(({ name, meaning }) => [name, meaning])]),
 });
 
+export const glossaryProse = ({ glossary: { terms, synonyms } }: Content): Prose => ({
+  folder: 'content/glossary',
+  texts: [...terms.flatMap(({ name, meaning, marks }) => [name, meaning, ...marks]), ...synonyms.flat()],
+});
+
 /** Words that neither the Spanish dictionary nor their folder's `words.txt` knows, as `folder: word`. */
 export function misspellings(folders: readonly Prose[]): string[] {
   const dictionary = nspell(Buffer.from(spanish.aff), Buffer.from(spanish.dic));

@@ -1,0 +1,63 @@
+import { groupedBy } from '../ordering';
+import type { Question } from '../question';
+import { PhraseBook } from './phrase-book';
+import { folded, wordsIn } from './stems';
+
+export interface Term {
+  readonly name: string;
+  readonly meaning: string;
+  /** The wordings that stand for it in a text, in the singular. Empty for a word too common to be worth marking. */
+  readonly marks: readonly string[];
+  /** Longer wordings in which one of those has another sense, as in "la parada del autobús". */
+  readonly except: readonly string[];
+}
+
+/** Where a text uses a term. */
+export interface Mention {
+  readonly term: Term;
+  readonly start: number;
+  readonly end: number;
+}
+
+/** More marks than this in a paragraph make it hard to read. */
+export const MARKS_IN_A_PARAGRAPH = 3;
+
+export class Glossary {
+  private readonly wordings: PhraseBook<Term | null>;
+
+  constructor(readonly terms: readonly Term[]) {
+    this.wordings = new PhraseBook(
+      terms.flatMap((term) => [
+        ...term.marks.map((wording) => [wording, term] as const),
+        ...term.except.map((wording) => [wording, null] as const),
+      ]),
+    );
+  }
+
+  named(name: string | undefined): Term | undefined {
+    return this.terms.find((term) => term.name === name);
+  }
+
+  /** The first mention of each term in a text. */
+  mentionsIn(text: string): Mention[] {
+    const words = wordsIn(text);
+    const mentions: Mention[] = [];
+    for (const { from, to, value: term } of this.wordings.split(words.map(({ stem }) => stem))) {
+      if (!term || mentions.some((earlier) => earlier.term === term)) continue;
+      mentions.push({ term, start: words[from]?.start ?? 0, end: words[to - 1]?.end ?? 0 });
+    }
+    return mentions;
+  }
+
+  /** Those of the stem first, and the rest by name, so that their order says nothing about the options. */
+  termsOf({ text, options }: Pick<Question, 'text' | 'options'>): Term[] {
+    const termsIn = (wording: string): Term[] => this.mentionsIn(wording).map(({ term }) => term);
+    const inOptions = new Set(options.flatMap(termsIn));
+    return [...new Set([...termsIn(text), ...this.terms.filter((term) => inOptions.has(term))])];
+  }
+
+  byInitial(): { readonly initial: string; readonly terms: readonly Term[] }[] {
+    const groups = groupedBy(this.terms, ({ name }) => folded(name).charAt(0).toUpperCase());
+    return [...groups].map(([initial, terms]) => ({ initial, terms }));
+  }
+}
