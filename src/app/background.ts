@@ -3,8 +3,10 @@ import { ExamRunner } from './common/state/exam-runner';
 import { Figures } from './common/state/figures';
 import { OfflineReadiness } from './common/state/offline-readiness';
 import { QuestionBank } from './common/state/question-bank';
+import { Reference } from './common/state/reference';
 import { Reminders } from './common/state/reminders';
 import { Store } from './common/state/store';
+import { KnownTerms } from './common/ui/known-terms';
 import { Navigation } from './common/ui/navigation';
 import { weekdayDate } from './common/ui/words';
 
@@ -44,6 +46,13 @@ function keepSuggestedMinutes(injector: Injector): void {
   );
 }
 
+/** Until the glossary has loaded, or if it cannot, texts are shown with no term marked. */
+function shareGlossary(injector: Injector): void {
+  const [{ glossary }, known] = [injector.get(Reference), injector.get(KnownTerms)];
+  effect(() => known.glossary.set(glossary.value()), { injector });
+  glossary.load().catch(() => undefined);
+}
+
 /** Starts what the first screen did not need. */
 export function startBackgroundWork(injector: Injector): void {
   keepSuggestedMinutes(injector);
@@ -54,6 +63,7 @@ export function startBackgroundWork(injector: Injector): void {
     const staysHome = kind === 'post-exam' || plan?.queue.length === 0;
     injector.get(Navigation).home(staysHome ? undefined : plan ? '/practice/plan' : '/practice/smart');
   });
+  shareGlossary(injector);
   injector.get(OfflineReadiness).prepare();
   void injector.get(Store).loadOlderExams();
   // Whatever fails here is loaded again, and reported, by the screen that needs it.

@@ -173,3 +173,16 @@ ion-alert {
     color: var(--wrong);
   }
 }
+
+/* A glossary term within a text. The padding widens its target without moving the lines. */
+.term-mark {
+  padding-block: 8px;
+  cursor: pointer;
+  outline-offset: -6px;
+  text-decoration: underline dotted var(--accent) 2px;
+  text-underline-offset: 3px;
+
+  &:active {
+    opacity: 0.55;
+  }
+}

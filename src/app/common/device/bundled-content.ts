@@ -1,4 +1,7 @@
+import type { Term } from '../../models/lookup/glossary';
+import type { Synonyms } from '../../models/lookup/search-index';
 import type { Placement, Question } from '../../models/question';
+import type { SignFamily } from '../../models/sign';
 import type { PackedSyllabuses } from '../../models/syllabus';
 import type { TestId } from '../../models/theory-test';
 import type { Topic } from '../../models/topic';
@@ -18,3 +21,7 @@ export const readQuestions = (test: TestId): Promise<Question[]> => bundled(`${F
 /** Where the common test puts the specific test's questions that it asks too. */
 export const readSharedPlacements = (): Promise<Placement[]> => bundled('common/shared');
 export const readTopics = (test: TestId): Promise<Topic[]> => bundled(`${FOLDERS[test]}topics`);
+export const readSigns = (): Promise<SignFamily[]> => bundled('signs');
+/** In alphabetical order. */
+export const readTerms = (): Promise<Term[]> => bundled('glossary');
+export const readSynonyms = (): Promise<Synonyms> => bundled('synonyms');

@@ -1,34 +1,20 @@
-import { signal } from '@angular/core';
 import type { TestId } from '../../models/theory-test';
+import { OnDemand } from './on-demand';
 
-/** Content that is read once for each test, when first asked for. A read that failed is tried again the next time. */
+/** Content that is read on demand for each test. */
 export class PerTest<T> {
-  private readonly loaded = signal<Partial<Record<TestId, T>>>({});
-  private readonly reads = new Map<TestId, Promise<T>>();
+  private readonly contents: Readonly<Record<TestId, OnDemand<T>>>;
 
-  constructor(
-    private readonly untilLoaded: T,
-    private readonly read: (test: TestId) => Promise<T>,
-  ) {}
+  constructor(untilLoaded: T, read: (test: TestId) => Promise<T>) {
+    const contentOf = (test: TestId): OnDemand<T> => new OnDemand(untilLoaded, () => read(test));
+    this.contents = { specific: contentOf('specific'), common: contentOf('common') };
+  }
 
   of(test: TestId): T {
-    return this.loaded()[test] ?? this.untilLoaded;
+    return this.contents[test].value();
   }
 
   load(test: TestId): Promise<T> {
-    const read = this.reads.get(test) ?? this.readAndKeep(test);
-    this.reads.set(test, read);
-    return read;
-  }
-
-  private async readAndKeep(test: TestId): Promise<T> {
-    try {
-      const value = await this.read(test);
-      this.loaded.update((loaded) => ({ ...loaded, [test]: value }));
-      return value;
-    } catch (error) {
-      this.reads.delete(test);
-      throw error;
-    }
+    return this.contents[test].load();
   }
 }

@@ -1,0 +1,92 @@
+import { inject, Injectable, signal } from '@angular/core';
+import { QuestionBank } from '../../common/state/question-bank';
+import { Reference } from '../../common/state/reference';
+import { Store } from '../../common/state/store';
+import {
+  questionEntries,
+  type SearchEntry,
+  sectionEntries,
+  signEntries,
+  termEntries,
+} from '../../models/lookup/search-entries';
+import { type Findings, SearchIndex } from '../../models/lookup/search-index';
+import { heldBackIds } from '../../models/practice-queue';
+import { signsOf } from '../../models/sign';
+import type { TestId } from '../../models/theory-test';
+
+/** How much text is indexed between two chances to handle a key: a few milliseconds on a slow phone. */
+const SLICE_CHARACTERS = 4000;
+
+const pause = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
+interface Progress {
+  readonly index: SearchIndex;
+  readonly stage: 'building' | 'ready' | 'failed';
+}
+
+/** Builds the index in slices when search is first opened, and keeps it. What is indexed so far can be searched. */
+@Injectable({ providedIn: 'root' })
+export class Searcher {
+  private readonly content = inject(QuestionBank);
+  private readonly reference = inject(Reference);
+  private readonly store = inject(Store);
+  private readonly progress = signal<Progress>({ index: new SearchIndex([]), stage: 'building' });
+  /** The tests of the latest build. An earlier build that is still going no longer reports. */
+  private tests?: readonly TestId[];
+
+  stage(): Progress['stage'] {
+    return this.progress().stage;
+  }
+
+  find(typed: string): Findings {
+    return this.progress().index.find(typed, heldBackIds(this.store.profile().examAttempts));
+  }
+
+  /** Does nothing if the index is already for the tests that the learner sits. */
+  prepare(): void {
+    const tests = this.content.tests();
+    if (tests === this.tests && this.stage() !== 'failed') return;
+    this.tests = tests;
+    const report = (change: Partial<Progress>): void => {
+      if (tests === this.tests) this.progress.update((progress) => ({ ...progress, ...change }));
+    };
+    report({ index: new SearchIndex([]), stage: 'building' });
+    this.build(tests, (index) => report({ index })).then(
+      () => report({ stage: 'ready' }),
+      () => report({ stage: 'failed' }),
+    );
+  }
+
+  private async build(tests: readonly TestId[], publish: (index: SearchIndex) => void): Promise<void> {
+    const { content, reference } = this;
+    const [synonyms, glossary, families] = await Promise.all([
+      reference.synonyms.load(),
+      reference.glossary.load(),
+      reference.signFamilies.load(),
+    ]);
+    const index = new SearchIndex(synonyms);
+    const addInSlices = async (entries: Iterable<SearchEntry>): Promise<void> => {
+      let characters = 0;
+      for (const entry of entries) {
+        if (characters > SLICE_CHARACTERS) {
+          characters = 0;
+          await pause();
+        }
+        index.add(entry);
+        characters += entry.title.length + entry.body.length;
+      }
+      publish(index);
+      await pause();
+    };
+    await addInSlices(termEntries(glossary.terms));
+    await addInSlices(signEntries(signsOf(families)));
+    await Promise.all([content.loadLessons(tests), content.loadQuestions(tests)]);
+    const contents = tests.map((test) => ({
+      test,
+      lessons: content.lessons(test),
+      questions: content.questions(test).questions,
+    }));
+    await addInSlices(sectionEntries(contents));
+    await addInSlices(questionEntries(contents));
+  }
+}
