@@ -4,13 +4,14 @@ import { mdiBookOpenVariant } from '@mdi/js';
 import type { Question } from '../../models/question';
 import { citations } from '../../models/source';
 import { Icon } from './icon';
+import { MarkedTerms } from './marked-terms';
 
 /** Why the answer is what it is, the provisions behind it, and the way to its lesson. */
 @Component({
   selector: 'app-explanation',
-  imports: [Icon, RouterLink],
+  imports: [Icon, MarkedTerms, RouterLink],
   template: `
-    <p data-testid="explanation">{{ question().explanation }}</p>
+    <p data-testid="explanation" [textContent]="question().explanation" [appMarkedTerms]="question()"></p>
     @if (citations().length) {
       <ul class="muted" aria-label="Base legal" data-testid="sources">
         @for (citation of citations(); track citation.norm) {

@@ -11,20 +11,28 @@ import { TermList } from './term-list';
   selector: 'app-question-terms',
   imports: [Icon, Sheet, TermList],
   template: `
-    @if (terms().length) {
-      <button class="link small" data-testid="question-terms" (click)="sheet.open()">
-        <app-icon [path]="icon" /> Vocabulario
-      </button>
-      <app-sheet #sheet heading="Vocabulario">
-        @if (sheet.isOpen()) {
-          <app-term-list [terms]="terms()" />
-        }
-      </app-sheet>
-    }
+    <button
+      class="icon-button"
+      aria-label="Vocabulario de la pregunta"
+      [disabled]="!terms().length"
+      (click)="sheet.open()"
+    >
+      <app-icon [path]="icon" />
+    </button>
+    <app-sheet #sheet heading="Vocabulario">
+      @if (sheet.isOpen()) {
+        <app-term-list [terms]="terms()" />
+      }
+    </app-sheet>
   `,
   styles: `
     :host {
-      display: contents;
+      display: flex;
+      margin-inline: -8px;
+    }
+    /* It keeps its room, so that the heading stays put from one question to the next. */
+    button:disabled {
+      visibility: hidden;
     }
   `,
 })

@@ -1,3 +1,4 @@
+import { sectionsOf } from '../lesson-sections';
 import { groupedBy } from '../ordering';
 import type { Question } from '../question';
 import type { Sign } from '../sign';
@@ -73,22 +74,19 @@ const plainText = (markdown: string): string =>
     .replace(/\s+/g, ' ')
     .trim();
 
-interface Section {
+interface TestSection {
   readonly test: TestId;
   readonly topic: Topic;
   readonly title: string;
+  /** Without its heading. */
   readonly markdown: string;
 }
 
-const sectionsOf = ({ test, lessons }: TestContent): Section[] =>
+const sectionsIn = ({ test, lessons }: TestContent): TestSection[] =>
   lessons.flatMap((topic) =>
-    topic.lessonMarkdown
-      .split(/^## /m)
-      .slice(1)
-      .map((section) => {
-        const title = section.slice(0, section.indexOf('\n'));
-        return { test, topic, title, markdown: section.slice(title.length).trim() };
-      }),
+    sectionsOf(topic.lessonMarkdown)
+      .filter(({ heading }) => heading)
+      .map(({ heading, markdown }) => ({ test, topic, title: heading, markdown: markdown.replace(/.*/, '').trim() })),
   );
 
 /**
@@ -96,10 +94,10 @@ const sectionsOf = ({ test, lessons }: TestContent): Section[] =>
  * perhaps with a paragraph more: the section that includes another stands for both.
  */
 export function* sectionEntries(contents: readonly TestContent[]): Generator<SearchEntry> {
-  const sections = contents.flatMap(sectionsOf);
+  const sections = contents.flatMap(sectionsIn);
   const specific = sections.filter(({ test }) => test === 'specific');
   const byOpening = groupedBy(specific, ({ markdown }) => markdown.split('\n\n', 1)[0]);
-  const includedIn = ({ test, markdown }: Section): Section[] =>
+  const includedIn = ({ test, markdown }: TestSection): TestSection[] =>
     (test === 'common' ? markdown.split('\n\n') : [])
       .flatMap((paragraph) => byOpening.get(paragraph) ?? [])
       .filter((other) => markdown.includes(other.markdown));

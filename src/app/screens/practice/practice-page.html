@@ -1,6 +1,9 @@
 @let question = session.question();
 <app-page [heading]="session.heading" leave="close" leaveLabel="Terminar" (leaving)="finish()">
   @if (question) {
+    <app-question-terms slot="end" [question]="question" />
+  }
+  @if (question) {
     <app-speak-button
       slot="end"
       [speaker]="speaker"

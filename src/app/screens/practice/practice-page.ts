@@ -19,6 +19,7 @@ import { Meter } from '../../common/ui/meter';
 import { Navigation } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
 import { QuestionCard } from '../../common/ui/question-card';
+import { QuestionTerms } from '../../common/ui/question-terms';
 import { answerSpeech, questionSpeech } from '../../common/ui/question-speech';
 import { SpeakButton } from '../../common/ui/speak-button';
 import { heldBackWords, testLabel } from '../../common/ui/words';
@@ -31,7 +32,7 @@ const MOSTLY = 0.5;
 
 @Component({
   selector: 'app-practice-page',
-  imports: [Explanation, Icon, Meter, NothingToAsk, Page, QuestionCard, SpeakButton],
+  imports: [Explanation, Icon, Meter, NothingToAsk, Page, QuestionCard, QuestionTerms, SpeakButton],
   providers: [PracticeSession],
   templateUrl: './practice-page.html',
   styleUrl: './practice-page.css',

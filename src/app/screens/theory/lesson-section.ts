@@ -1,6 +1,7 @@
 import { Component, computed, inject, input, ViewEncapsulation } from '@angular/core';
 import { ReadAloud } from '../../common/state/read-aloud';
 import { ContentImage } from '../../common/ui/content-image';
+import { MarkedTerms } from '../../common/ui/marked-terms';
 import { SpeakButton } from '../../common/ui/speak-button';
 import { lessonBlocks } from './lesson-blocks';
 import { lessonSpeech } from './lesson-speech';
@@ -40,6 +41,7 @@ import { lessonSpeech } from './lesson-speech';
     }
   `,
   host: { class: 'lesson' },
+  hostDirectives: [{ directive: MarkedTerms, inputs: ['appMarkedTerms: markdown'] }],
   styleUrl: './lesson.css',
   // The lesson's HTML is not made by the template, so scoped styles would miss it.
   encapsulation: ViewEncapsulation.None,

@@ -31,7 +31,7 @@ import { LessonIndex } from './lesson-index';
 import { LessonScroll } from './lesson-scroll';
 import { LessonSection } from './lesson-section';
 
-const SHOWS_A_QUESTION = /^\/(practice|result)\b/;
+const SHOWS_A_QUESTION = /^\/(practice|result|search\/question)\b/;
 
 @Component({
   selector: 'app-topic-page',
