@@ -4,7 +4,7 @@
   options:
     - wrong: Señalizar y salir, pues tiene preferencia quien va delante.
     - right: Esperar a que termine y comprobar de nuevo.
-    - wrong: Acelerar para adelantar los dos a la vez.
+    - wrong: Acelerar y salir, si es posible, antes de que llegue a su altura.
   explanation: >-
     Antes de salir hay que asegurarse de que nadie que venga detrás ha iniciado ya el
     adelantamiento. Si lo ha hecho, se le deja terminar sin acelerar. El de delante solo tiene
@@ -16,8 +16,8 @@
   section: Durante el adelantamiento
   text: Después de adelantar en una carretera de doble sentido, debe regresar a su carril...
   options:
-    - wrong: de inmediato, aunque el adelantado tenga que aminorar.
-    - wrong: al ver venir a alguien de frente.
+    - wrong: de inmediato y con un desplazamiento rápido.
+    - wrong: lo más tarde posible, si no viene nadie de frente.
     - right: tan pronto como sea posible y de modo gradual.
   explanation: >-
     Se vuelve a la derecha cuanto antes, con el intermitente y sin brusquedad. El adelantado no debe
@@ -149,10 +149,10 @@
     - wrong: 1 metro como mínimo.
     - right: La suficiente para hacerlo con seguridad.
   explanation: >-
-    Entre vehículos de cuatro o más ruedas no hay una cifra: el margen debe ser suficiente, mayor
-    cuanto más deprisa se vaya. Los 1,5 metros se exigen con ciclistas, peatones y similares, o
-    cuando quien adelanta va sobre dos ruedas.
-  sources: [RGC art. 85.1, RGC art. 85.5]
+    Para que un turismo adelante a un camión no hay una cifra: el margen debe ser suficiente, mayor
+    cuanto más deprisa se vaya. Los 1,5 metros se exigen con ciclistas, peatones y similares, o cuando
+    quien adelanta fuera de poblado va sobre dos ruedas.
+  sources: [RGC art. 85.1, RGC art. 85.4, RGC art. 85.5]
   frequent: true
 
 - id: adelantamiento-012
@@ -171,7 +171,7 @@
 
 - id: adelantamiento-013
   section: Cuando te adelantan
-  text: Sigue a un camión lento por una carretera estrecha. Su conductor enciende el intermitente derecho sin frenar ni desviarse, y no hay cruces ni lugar donde parar. ¿Qué puede estar indicándole?
+  text: Se acerca a un camión que no puede ceñirse por completo al borde derecho. Su conductor, que no va a girar ni a parar, enciende el intermitente derecho. ¿Qué le indica?
   options:
     - wrong: Que viene un vehículo de frente.
     - right: Que puede adelantarlo.
@@ -180,7 +180,7 @@
     El conductor de un vehículo pesado o lento que no puede arrimarse del todo indica que se le
     puede adelantar con el intermitente derecho o moviendo el brazo de atrás adelante. Aun así,
     quien adelanta debe comprobarlo.
-  sources: [RGC art. 86.1]
+  sources: [RGC art. 86.1, RGC art. 86.3]
 
 - id: adelantamiento-014
   section: Cuando te adelantan
@@ -203,7 +203,7 @@
     alt: Un camión adelanta a un turismo blanco por el carril contrario. Una flecha lleva al turismo naranja a colocarse detrás del camión.
   options:
     - wrong: Sí, guardando la distancia de seguridad.
-    - wrong: Sí, porque el camión le protege.
+    - wrong: Sí, porque la línea central es discontinua.
     - right: No, porque no ve la parte delantera de la vía.
   explanation: >-
     Está prohibido adelantar detrás de otro vehículo que, por su tamaño, impide ver hacia delante.

@@ -17,8 +17,8 @@
   text: Como norma general, ¿está permitido circular marcha atrás?
   options:
     - right: No, salvo que no haya otra salida o lo exija otra maniobra.
-    - wrong: Sí, en cualquier calle, si no se recorren más de 15 metros.
-    - wrong: Sí, en las vías de sentido único.
+    - wrong: Sí, si se hace con precaución y no se recorren más de 15 metros.
+    - wrong: No, salvo que la vía sea urbana y de sentido único.
   explanation: >-
     Circular hacia atrás está prohibido. Solo se admite cuando no se puede avanzar, girar ni dar la
     vuelta, o como parte de otra maniobra, por ejemplo aparcar. Los 15 metros son un tope para esas
@@ -30,7 +30,7 @@
   section: Girar a la derecha o a la izquierda
   text: Para efectuar un cambio de dirección a la derecha, como norma general, debe situar su turismo...
   options:
-    - wrong: en el arcén derecho, si es transitable.
+    - wrong: en el arcén derecho, siempre que sea posible.
     - right: lo más cerca posible del borde derecho de la calzada.
     - wrong: junto al eje de la calzada, para abrir el giro.
   explanation: >-
@@ -45,7 +45,7 @@
   text: Al salir a una vía de uso público por un camino exclusivamente privado, ¿a qué velocidad debe hacerlo?
   options:
     - wrong: A una parecida a la de los vehículos que circulan por ella.
-    - wrong: A 30 km/h como máximo, sin más condiciones.
+    - wrong: A la mitad del límite genérico de esa vía.
     - right: A una que le permita detenerse en el acto.
   explanation: >-
     Desde un camino privado se sale tan despacio que se pueda frenar al instante, porque nadie
@@ -274,9 +274,9 @@
   section: Girar a la derecha o a la izquierda
   text: Quiere tomar un camino situado a su izquierda, pero un cambio de rasante le impide ver si viene alguien de frente. ¿Puede girar?
   options:
-    - wrong: Sí, tocando el claxon.
+    - wrong: Sí, si lo advierte con señales acústicas.
     - right: No, debe abstenerse de hacerlo.
-    - wrong: Sí, con línea discontinua.
+    - wrong: No, salvo que la línea central sea discontinua.
   explanation: >-
     Sin visibilidad suficiente no se gira a la izquierda, porque hay que atravesar el carril
     contrario sin saber si está libre. Ni el claxon ni una línea discontinua lo arreglan: se sigue
@@ -353,14 +353,14 @@
   section: Cambio de sentido
   text: Para efectuar un cambio de sentido debe elegir un lugar en el que...
   options:
-    - wrong: haya un paso para peatones, donde los demás aminoran.
-    - wrong: la vía haga una curva cerrada, para girar menos el volante.
+    - wrong: los demás circulen despacio, como un paso para peatones.
+    - wrong: esté prohibido adelantar, para hacerlo sin riesgo.
     - right: se intercepte la vía el menor tiempo posible.
   explanation: >-
     Mientras se da la vuelta, el vehículo queda atravesado. Por eso se busca un sitio ancho y con
-    visibilidad, donde baste un solo giro. En pasos para peatones y curvas sin visibilidad la
-    maniobra está prohibida.
-  sources: [RGC art. 78.1, RGC art. 79.1]
+    visibilidad, donde baste un solo giro. Donde no se puede adelantar, como en un paso para peatones,
+    tampoco se puede cambiar de sentido.
+  sources: [RGC art. 78.1, RGC art. 79.1, RGC art. 87.1.b]
 
 - id: giros-incorporacion-026
   section: Cambio de sentido
@@ -368,11 +368,11 @@
   options:
     - right: El cambio de sentido.
     - wrong: El cambio de dirección a la derecha.
-    - wrong: La incorporación a la circulación.
+    - wrong: El cambio a otro carril del mismo sentido.
   explanation: >-
-    Para dar la vuelta hay que comprobar que no se pone a nadie en peligro, y tras una cuesta que
-    tapa la vista no es posible. Girar a la derecha o incorporarse exigen allí mucho cuidado, pero
-    no están prohibidos.
+    Para dar la vuelta hay que comprobar que no se pone a nadie en peligro, y junto a una cuesta que
+    tapa la vista no es posible. Girar a la derecha o pasar a otro carril del mismo sentido no obligan a
+    cruzar el contrario, y no están prohibidos.
   sources: [RGC art. 79.1, RGC art. 78.1]
 
 - id: giros-incorporacion-027
@@ -412,7 +412,7 @@
     alt: Un turismo circula por el carril derecho de una autopista, poco después de una salida.
   options:
     - wrong: Retroceder por el arcén, pues son menos de 15 metros.
-    - wrong: Retroceder despacio, con la señal de emergencia.
+    - wrong: Retroceder lo indispensable y con la señal de emergencia.
     - right: Continuar hasta la salida siguiente.
   explanation: >-
     En autopistas y autovías la marcha atrás está prohibida, también por el arcén y por corta que
@@ -488,7 +488,7 @@
 
 - id: maniobras-003
   section: Girar a la derecha o a la izquierda
-  text: Conduce la motocicleta 1 y va a girar a la izquierda en este cruce sin señalizar. ¿Debe dejar pasar al turismo 2?
+  text: En este cruce sin señales, conduce la motocicleta 1 y va a girar a la izquierda. ¿Debe dejar pasar al turismo 2?
   picture:
     name: road-left-turn-oncoming
     alt: Cruce sin señales. La moto 1 indica un giro a la izquierda. El turismo 2, ya junto al cruce, viene en sentido contrario y sigue recto.

@@ -6,7 +6,7 @@
     alt: Un turismo con los cuatro intermitentes encendidos está junto al bordillo, sobre unas bandas blancas anchas que van de acera a acera.
   options:
     - wrong: Sí, mientras no haya peatones cruzando.
-    - wrong: No, ahí solo pueden parar los taxis.
+    - wrong: No, salvo que encienda la señal de emergencia.
     - right: No, ahí no se puede parar ni estacionar.
   explanation: >-
     En los pasos para peatones, igual que en los de ciclistas y en los pasos a nivel, está prohibida
@@ -20,11 +20,11 @@
   text: Ha estacionado y va a salir del turismo naranja por el lado de la calzada. En esta situación, ¿qué debe hacer?
   picture:
     name: road-door-cyclist
-    alt: Un turismo naranja está aparcado junto a la acera. Un ciclista se acerca por detrás, por el lado de la calzada.
+    alt: Un turismo naranja está aparcado junto a la acera, con el arco que recorrería su puerta marcado a trazos. Un ciclista se acerca por detrás, por el lado de la calzada.
   options:
-    - wrong: Entreabrir la puerta para advertir al ciclista.
+    - wrong: Entreabrir la puerta como aviso y esperar a que el ciclista se aparte.
     - right: Esperar a que pase el ciclista antes de abrir.
-    - wrong: Abrir despacio, para que pueda esquivarla.
+    - wrong: Abrir con precaución, pues el ciclista debe guardar la separación lateral.
   explanation: >-
     Está prohibido abrir una puerta o bajarse sin comprobar que no se pone en peligro ni se estorba
     a nadie, sobre todo a los ciclistas. Una puerta entreabierta no es un aviso: basta para tirarlo
@@ -37,8 +37,8 @@
   text: Nota que se ha pinchado una rueda de su turismo en una carretera. ¿Dónde debe inmovilizarlo?
   options:
     - right: Fuera de la calzada, siempre que sea factible.
-    - wrong: En el propio carril, para no dañar más la rueda.
-    - wrong: En el lado de la calzada en que esté la rueda pinchada.
+    - wrong: En el propio carril, lo antes posible, para no dañar la rueda.
+    - wrong: En la calzada, junto al borde derecho y sin ocupar el arcén.
   explanation: >-
     Un vehículo averiado debe salir de la calzada cuanto antes y quedar, si se puede, bien
     estacionado a la derecha. Estropear un neumático importa mucho menos que quedarse quieto en un
@@ -160,8 +160,8 @@
     name: sign-s-19
     alt: Señal rectangular azul con un autobús negro sobre un recuadro blanco.
   options:
-    - wrong: Sí, mientras no se acerque ningún autobús.
-    - wrong: Sí, ahí solo tiene prohibido estacionar.
+    - wrong: Sí, para recoger o dejar viajeros y sin bajarse.
+    - wrong: No, si se acerca un autobús; en otro caso, sí.
     - right: No, ni parar ni estacionar.
   explanation: >-
     La señal marca una parada de autobuses. En las zonas de uso exclusivo del transporte público
@@ -214,9 +214,9 @@
   section: Dónde no parar ni estacionar
   text: ¿Está permitido parar junto a los raíles de un tranvía, sin pisarlos?
   options:
-    - wrong: Sí, a cualquier distancia, mientras las ruedas no los toquen.
+    - wrong: Sí, a cualquier distancia, si las ruedas no los tocan.
     - right: Sí, salvo que quede tan cerca que pueda entorpecer su paso.
-    - wrong: No, en las calles con tranvía no se puede parar.
+    - wrong: No, ni en ningún otro punto de una calle con tranvía.
   explanation: >-
     Lo prohibido es parar sobre los raíles o tan cerca que se pueda estorbar al tranvía, que es más
     ancho que sus vías y no puede esquivar nada. A suficiente distancia, la parada sigue las reglas
@@ -270,11 +270,11 @@
 
 - id: inmovilizaciones-020
   section: Dónde solo se prohíbe estacionar
-  text: En una zona señalizada para carga y descarga, durante sus horas de utilización, un turismo particular tiene prohibido...
+  text: En una zona señalizada para carga y descarga, durante sus horas de utilización, ¿puede estacionar un turismo particular?
   options:
-    - wrong: estacionar sin encender la señal de emergencia.
-    - right: estacionar, aunque el conductor permanezca dentro.
-    - wrong: estacionar más de quince minutos.
+    - wrong: No, salvo que deje encendida la señal de emergencia.
+    - right: No, aunque el conductor permanezca dentro.
+    - wrong: Sí, si no supera los quince minutos.
   explanation: >-
     En las zonas de carga y descarga no se estaciona, con o sin luces de emergencia, y hacerlo en su
     horario es infracción grave. Quedarse al volante no lo evita: a partir de dos minutos ya es un
@@ -301,7 +301,7 @@
   options:
     - right: Sí, aunque no obstaculice la circulación.
     - wrong: No, solo pueden denunciarle.
-    - wrong: Sí, pasadas veinticuatro horas.
+    - wrong: Sí, pero no antes de veinticuatro horas.
   explanation: >-
     En las zonas de estacionamiento limitado, el vehículo puede ser retirado si no tiene tique o si
     rebasa el triple del tiempo pagado, aunque no estorbe. También se retira el que crea un peligro
@@ -469,13 +469,13 @@
 
 - id: inmovilizaciones-034
   section: Avería o accidente
-  text: Un amigo se ofrece a remolcar con su turismo, hasta el taller, el de usted, que se ha averiado en la carretera. ¿Está permitido?
+  text: Su turismo se ha averiado en la carretera y un amigo se ofrece a remolcarlo con el suyo hasta el taller. ¿Está permitido?
   options:
     - right: No, debe retirarlo un vehículo de auxilio en vías públicas.
     - wrong: Sí, si emplean una barra rígida y la señal de emergencia.
     - wrong: Sí, hasta la población más próxima.
   explanation: >-
-    Un vehículo averiado o accidentado solo puede retirarlo y trasladarlo otro destinado a ese
+    A un turismo averiado o accidentado solo puede retirarlo y trasladarlo un vehículo destinado a ese
     servicio e inscrito en su registro, es decir, una grúa. No importan la distancia ni el tipo de
     enganche.
   sources: [V16 art. 8.4]

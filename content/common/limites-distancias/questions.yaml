@@ -197,9 +197,9 @@
   section: Vehículos con límite propio
   text: Fuera de poblado, ¿puede el conductor de una bicicleta superar los 45 km/h?
   options:
-    - wrong: No; tiene ese tope en todo caso, como los ciclomotores.
+    - wrong: No, ni siquiera en los descensos prolongados.
     - right: Sí, si las circunstancias de la vía lo permiten.
-    - wrong: Sí, únicamente cuando circula en grupo.
+    - wrong: Sí, si circula en grupo y por el arcén.
   explanation: >-
     Ciclos, ciclomotores y cuadriciclos ligeros tienen un límite de 45 km/h, pero la bicicleta puede
     superarlo en los tramos donde la vía lo permita, como una bajada. Lo decide la vía, no el ir en grupo.
@@ -211,8 +211,8 @@
   text: ¿Está permitido que un turismo circule por debajo de la velocidad mínima de la vía?
   options:
     - right: No, salvo que el tráfico, la vía o el vehículo impidan ir más deprisa sin riesgo.
-    - wrong: No; el único motivo que lo justifica es una avería del propio vehículo.
-    - wrong: Sí, por el carril derecho y mientras no haya otros vehículos a los que entorpecer.
+    - wrong: No, ni siquiera por el estado de la vía; solo lo justifica una avería.
+    - wrong: Sí, si circula por el carril derecho y no entorpece a los vehículos que le siguen.
   explanation: >-
     Ir por debajo de la mínima sin causa justificada está prohibido incluso con la vía vacía. Una avería
     es una causa, pero no la única: también lo son un atasco, el hielo o ir acompañando a un transporte
@@ -289,13 +289,13 @@
   text: Fuera de poblado, se acerca con su turismo a un vehículo inmovilizado en la calzada. ¿Es obligatorio moderar la velocidad?
   options:
     - right: Sí, e incluso detenerse si las circunstancias lo exigen.
-    - wrong: Sí de noche; de día es suficiente con separarse de él.
-    - wrong: No, mientras no haya personas fuera del vehículo.
+    - wrong: Sí de noche o con mala visibilidad; de día es opcional.
+    - wrong: No, si está señalizado y es posible rebasarlo con seguridad.
   explanation: >-
-    Junto a un vehículo parado puede aparecer alguien de pronto, así que hay que ir a velocidad moderada y
-    detenerse si hace falta, de día y de noche, se vea o no a sus ocupantes. Lo mismo vale ante una grúa
-    trabajando o un autobús en su parada.
-  sources: [RGC art. 46.1.f, RGC art. 46.1.e]
+    Junto a un vehículo parado puede aparecer alguien de pronto, así que hay que ir a velocidad moderada
+    y detenerse si hace falta, de día y de noche, esté o no señalizado. Si está averiado en el propio
+    carril, se le rebasa además al menos 20 km/h por debajo del límite.
+  sources: [RGC art. 46.1.f, RGC art. 88.1]
 
 - id: limites-distancias-022
   section: Distancia de seguridad

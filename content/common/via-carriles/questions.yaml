@@ -14,13 +14,13 @@
 
 - id: via-carriles-018
   section: Por la derecha
-  text: El turismo se acerca a este cambio de rasante en una carretera de doble sentido sin marcas viales. ¿Por dónde debe circular?
+  text: El turismo azul se acerca a este cambio de rasante en una carretera de doble sentido sin marcas viales. ¿Por dónde debe circular?
   picture:
     name: road-crest
-    alt: Una loma vista de lado. Un turismo sube por una ladera y otro por la opuesta; la cima impide que se vean.
+    alt: Una loma vista de lado. Un turismo azul sube por una ladera y otro por la opuesta; la cima impide que se vean.
   options:
     - wrong: Cerca del eje de la calzada, para ver antes a quien venga.
-    - wrong: Por el arcén, hasta que recupere la visibilidad.
+    - wrong: Por el arcén derecho, si es posible, hasta recuperar la visibilidad.
     - right: Por la derecha, lo más cerca posible del borde de la calzada.
   explanation: >-
     Un cambio de rasante es el punto donde cambia la pendiente; en lo alto de una cuesta oculta a quien
@@ -95,7 +95,7 @@
   section: Carriles reversibles y con conos
   text: En un día soleado, ¿precisa llevar algún alumbrado un turismo que circula por un carril reversible?
   options:
-    - wrong: Sí; basta con el de posición.
+    - wrong: Sí; el de posición, sin necesidad de otro.
     - wrong: No; de día se exige únicamente en los carriles con conos.
     - right: Sí; al menos el de corto alcance.
   explanation: >-
@@ -281,7 +281,7 @@
   section: Quién puede ir por autopistas y autovías
   text: Un vehículo especial que no excede las masas ni las dimensiones permitidas, ¿puede circular por una autovía?
   options:
-    - wrong: Sí, por el arcén, cualquiera que sea su velocidad.
+    - wrong: Sí, si puede superar los 40 km/h en llano y circula por el arcén.
     - right: Sí, si puede superar los 60 km/h en llano y cumple las demás condiciones.
     - wrong: No; los vehículos especiales tienen prohibidas las autovías en todo caso.
   explanation: >-

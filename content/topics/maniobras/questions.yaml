@@ -91,7 +91,7 @@
   options:
     - right: continua, hacia delante, hacia atrás y a los lados.
     - wrong: continua hacia delante, y hacia atrás solo antes de girar.
-    - wrong: fija en el vehículo que le precede.
+    - wrong: continua hacia delante y a los lados, sin atender a quienes le siguen.
   explanation: >-
     La situación cambia en segundos, y un imprevisto puede obligar a frenar o esquivar sin tiempo
     para mirar. Por eso se vigila todo el entorno sin interrupción, con vistazos breves y frecuentes
@@ -143,7 +143,7 @@
   options:
     - right: No, debe continuar hasta salir del túnel.
     - wrong: Sí, porque hay buena visibilidad.
-    - wrong: No, debe salir de él marcha atrás.
+    - wrong: No, salvo que la línea central sea discontinua.
   explanation: >-
     En los túneles y pasos inferiores está prohibido cambiar de sentido, igual que parar, estacionar o dar
     marcha atrás. No importa que haya buena visibilidad ni que el vehículo gire en poco espacio: hay que salir y
@@ -247,7 +247,7 @@
   options:
     - right: No, debe cambiar por completo de carril.
     - wrong: Sí, dejando 1,5 metros de separación.
-    - wrong: No, en poblado no se puede adelantar a ciclistas.
+    - wrong: No, salvo que circule 20 km/h por debajo del límite.
   explanation: >-
     Cuando la calzada tiene más de un carril por sentido es obligatorio el cambio completo de
     carril, también en ciudad y también para las motos. Dejar 1,5 metros ocupando parte del carril
@@ -305,7 +305,7 @@
   text: Para adelantar a unos ciclistas debe invadir el sentido contrario, y entorpecería a un ciclomotor que viene de frente por su arcén. ¿Puede adelantar?
   options:
     - wrong: Sí, porque el ciclomotor va fuera de la calzada.
-    - wrong: Sí, porque solo se protege a los ciclistas que vienen de frente.
+    - wrong: Sí, si se lo advierte con señales acústicas o luminosas.
     - right: No, debe esperar a que pase.
   explanation: >-
     Está prohibido adelantar poniendo en peligro o entorpeciendo a quien circula en sentido
@@ -549,8 +549,8 @@
   section: Dónde no parar ni estacionar
   text: En una vía urbana, ¿está permitido efectuar una parada en doble fila para que baje un acompañante?
   options:
-    - wrong: No, en doble fila se prohíbe tanto parar como estacionar.
-    - wrong: Sí, hasta cinco minutos, con la señal de emergencia.
+    - wrong: No, ni siquiera si el conductor sigue en su puesto.
+    - wrong: Sí, si no pasa de cinco minutos y enciende la señal de emergencia.
     - right: Sí, si no obstaculiza la circulación ni crea peligro.
   explanation: >-
     Lo que se prohíbe en doble fila es estacionar. Una parada, de menos de dos minutos y sin
@@ -561,13 +561,13 @@
 
 - id: maniobras-102
   section: Dónde no parar ni estacionar
-  text: En poblado, según el Reglamento General de Circulación, ¿se puede parar en las proximidades de una intersección?
+  text: En poblado, ¿en qué caso prohíbe expresamente el Reglamento General de Circulación parar en las proximidades de una intersección?
   options:
-    - right: Sí, salvo que se dificulte el giro a otros vehículos.
-    - wrong: Sí, aunque dificulte el giro, durante menos de dos minutos.
-    - wrong: No, a menos de 25 metros de ella está prohibido.
+    - right: Cuando se dificulta el giro a otros vehículos.
+    - wrong: Cuando la circulación está regulada por semáforos.
+    - wrong: Cuando el vehículo queda a menos de 25 metros de ella.
   explanation: >-
-    El Reglamento prohíbe parar y estacionar en los cruces y cerca de ellos cuando se dificulta el
-    giro a otros y, en vías interurbanas, también si se crea peligro por falta de visibilidad. No
-    fija ninguna distancia.
-  sources: [RGC art. 94.1.d, RGC art. 94.2.a]
+    El Reglamento lo prohíbe si se dificulta el giro y, en vías interurbanas, si se crea peligro por
+    falta de visibilidad. No habla de metros ni de semáforos. La Ley de Tráfico prohíbe parar en los
+    cruces y cerca de ellos sin poner condiciones: lo prudente es no hacerlo.
+  sources: [RGC art. 94.1.d, LSV art. 40.1.d]

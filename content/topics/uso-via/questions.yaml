@@ -281,14 +281,14 @@
     name: road-between-queues
     alt: Calle con dos filas de turismos en el mismo sentido. Una flecha ondulada sale de la motocicleta y pasa de un carril a otro entre los coches.
   options:
-    - wrong: Sí, advirtiendo cada cambio con el indicador de dirección.
+    - wrong: No; debe avanzar en línea recta, sobre la marca discontinua.
     - wrong: Sí, sin sobrepasar los 30 km/h y extremando la precaución.
     - right: No; debe mantenerse en su carril y esperar con la fila.
   explanation: >-
-    Cuando el tráfico ocupa toda la calzada, no se puede cambiar de carril para adelantar. Además, cualquier
-    coche puede moverse o abrir una puerta sin haber visto la moto. El intermitente no lo arregla, y los
-    30 km/h son el límite de los arcenes habilitados.
-  sources: [RGC art. 83.2, RGC art. 36.3]
+    Cuando el tráfico ocupa toda la calzada, no se puede cambiar de carril para adelantar, y tampoco se
+    circula sobre la línea. Cualquier coche puede moverse o abrir una puerta sin haber visto la moto.
+    Los 30 km/h son el límite de los arcenes habilitados.
+  sources: [RGC art. 83.2, RGC anexo I.M-1.1, RGC art. 36.3]
 
 - id: uso-via-014
   section: El arcén y la acera
@@ -328,7 +328,7 @@
   options:
     - wrong: No, salvo para girar en la siguiente calle.
     - right: Sí, con normalidad.
-    - wrong: Sí, mientras los demás carriles estén detenidos.
+    - wrong: Sí, pero solo con los demás carriles detenidos.
   explanation: >-
     La señal de carril reservado muestra los tipos de vehículo que pueden utilizarlo, y desde el catálogo de
     2025 prevé expresamente las motocicletas. Si figuran en ella, circulan por el carril sin necesidad de
@@ -417,17 +417,17 @@
   sources: [RGC art. 32.1]
   reform: true
 
-- id: uso-via-101
+- id: uso-via-107
   section: Carril para tráfico lento
-  text: Al contar los carriles de una calzada para saber cuál debe utilizar, ¿se tiene en cuenta el destinado al tráfico lento?
+  text: Al contar los carriles de una autovía para saber cuál debe utilizar con su motocicleta, ¿cuál queda fuera del cómputo?
   options:
-    - wrong: No; queda fuera del cómputo, igual que el carril bus.
-    - right: Sí, pero no los reservados a ciertos vehículos o maniobras.
-    - wrong: Sí, y también el carril bus y el de aceleración.
+    - wrong: El situado más a la izquierda, que se usa para adelantar.
+    - right: El de aceleración, que se usa para incorporarse.
+    - wrong: El situado más a la derecha, cuando circulan camiones por él.
   explanation: >-
-    Del cómputo se excluyen los carriles reservados a determinados vehículos, como el carril bus, o a
-    ciertas maniobras, como el de aceleración. El de tráfico lento puede usarlo cualquiera, así que cuenta
-    como uno más.
+    No se cuentan los carriles reservados a ciertas maniobras, como el de aceleración, ni a determinados
+    vehículos, como el carril bus. El derecho y el izquierdo son de uso general y cuentan, aunque por
+    uno vayan camiones y por el otro se adelante.
   sources: [RGC art. 34, RGC art. 35.1]
 
 - id: uso-via-102
@@ -437,9 +437,9 @@
     name: road-beside-contraflow
     alt: La motocicleta sigue a un turismo por el carril derecho de una autovía. Una fila de conos lo separa del izquierdo, donde una flecha señala el sentido opuesto.
   options:
-    - wrong: Sí, el tiempo preciso para adelantar al turismo.
+    - wrong: No, salvo el tiempo preciso para adelantar al turismo.
     - wrong: Sí, con la luz de corto alcance y a 80 km/h como máximo.
-    - right: No; la prohibición de cruzar rige desde los dos lados.
+    - right: No, ni siquiera para adelantar al turismo.
   explanation: >-
     Mientras está habilitado, ese carril pertenece a quienes vienen de frente, y los que van por el
     contiguo no pueden invadirlo ni para adelantar. La luz de cruce también es obligatoria en este lado de
@@ -448,7 +448,7 @@
 
 - id: uso-via-103
   section: El arcén y la acera
-  text: Empuja a pie su motocicleta, con el motor parado. ¿Puede efectuar un cambio de sentido en un paso para peatones?
+  text: Empuja a pie su motocicleta, con el motor parado. ¿Puede efectuar un cambio de sentido en un paso para peatones señalizado?
   options:
     - right: No; le obligan las mismas prohibiciones que a cualquier conductor.
     - wrong: Sí; mientras va a pie tiene la consideración de peatón.
@@ -457,7 +457,7 @@
     Quien empuja una motocicleta sigue siendo conductor, sea cual sea su cilindrada. El cambio de sentido
     está prohibido donde lo está adelantar, como en los pasos para peatones. Peatón es quien empuja una
     bicicleta o un ciclomotor de dos ruedas.
-  sources: [LSV anexo I.4, RGC art. 79.1, RGC art. 87.1.b]
+  sources: [LSV anexo I.1, LSV anexo I.4, RGC art. 79.1, RGC art. 87.1.b]
 
 - id: uso-via-104
   section: Carril para tráfico lento
@@ -467,7 +467,7 @@
     alt: Señal azul con una flecha hacia abajo y dos hacia arriba. La izquierda de estas dos lleva un círculo con el número 70.
   options:
     - wrong: No; está reservado a los camiones y otros vehículos pesados.
-    - wrong: No, porque circula a más de 70 km/h.
+    - wrong: Sí, pero debe reducir la velocidad a 70 km/h o menos.
     - right: Sí, y debe hacerlo si las circunstancias lo permiten.
   explanation: >-
     El 70 sobre fondo azul es la velocidad mínima del carril izquierdo, no la máxima del derecho. Por el

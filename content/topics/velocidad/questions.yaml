@@ -254,8 +254,8 @@
   text: En una carretera con curvas y cambios de rasante, su velocidad debe permitirle...
   options:
     - right: detenerse siempre dentro del tramo que ve.
-    - wrong: detenerse en un máximo de 50 metros.
-    - wrong: seguir el ritmo de los vehículos que le preceden.
+    - wrong: detenerse siempre en un máximo de 50 metros.
+    - wrong: seguir el ritmo de la circulación y no entorpecerla.
   explanation: >-
     Tras una curva o un cambio de rasante puede haber un obstáculo, así que hay que poder parar dentro
     del campo de visión. No sirve una cifra fija de metros, porque a veces se ve mucho menos, ni tampoco
@@ -264,18 +264,18 @@
 
 - id: velocidad-006
   section: La velocidad adecuada
-  text: Se acerca a un estrechamiento de la calzada y no hay señal de limitación. ¿Está obligado a aminorar la marcha hasta una velocidad moderada?
+  text: Se acerca a un estrechamiento de la calzada y no hay señal de velocidad máxima. ¿Está obligado a aminorar la marcha hasta una velocidad moderada?
   picture:
     name: sign-p-17
     alt: Señal triangular de borde rojo con dos franjas negras que se acercan entre sí.
   options:
-    - wrong: No, aunque es aconsejable hacerlo.
-    - wrong: Solo si se acerca otro vehículo de frente.
+    - wrong: No, si tiene prioridad y espacio suficiente.
+    - wrong: Sí, pero solo si se acerca otro vehículo de frente.
     - right: Sí, y a detenerse si fuera preciso.
   explanation: >-
     Los estrechamientos están entre los lugares donde es obligatorio circular a velocidad moderada,
-    igual que las glorietas, los pasos a nivel y los puntos con poca visibilidad. No es un simple
-    consejo ni depende de que haya una señal o venga alguien de frente.
+    igual que las glorietas, los pasos a nivel y los puntos con poca visibilidad. No depende de que haya
+    una señal, de quién tenga prioridad ni de que venga alguien de frente.
   sources: [RGC art. 46.1.h, Señal P-17]
 
 - id: velocidad-009
@@ -541,7 +541,7 @@
 
 - id: velocidad-101
   section: Límites fuera de poblado
-  text: Una carretera convencional tiene dos carriles para cada sentido, separados por una doble línea continua. ¿Qué velocidad no debe sobrepasar su motocicleta?
+  text: Una carretera convencional tiene dos carriles para cada sentido y una doble línea continua en el centro. ¿Qué velocidad no debe sobrepasar su motocicleta?
   options:
     - wrong: 100 km/h, por cualquiera de los carriles.
     - right: 90 km/h, por cualquiera de los carriles.
