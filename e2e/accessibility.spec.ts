@@ -169,6 +169,22 @@ const overflowing = (page) =>
       .map((element) => `${element.localName}.${element.className}: ${element.textContent.slice(0, 40)}`),
   );
 
+/** Words of titles and controls that are split over two lines. A question's longest words are hyphenated instead. */
+const brokenWords = (page) =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('h1, .button, .row > .text, .alert-wrapper *')]
+      .filter((element) => element.checkVisibility())
+      .flatMap((element) => [...element.childNodes].filter((node) => node instanceof Text))
+      .flatMap((node) =>
+        [...node.data.matchAll(/\p{L}+/gu)].flatMap(({ 0: word, index }) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return range.getClientRects().length > 1 ? word : [];
+        }),
+      ),
+  );
+
 for (const [name, tour] of Object.entries(TOURS)) {
   test(`${name}: axe finds nothing in either theme, and no name is in English`, async ({ app, page }) => {
     test.slow();
@@ -187,11 +203,24 @@ test.describe('at 320×568 with text at 200%', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
   for (const [name, tour] of Object.entries(TOURS)) {
-    test(`${name}: nothing scrolls sideways`, async ({ app, page }) => {
-      const check = atEachStop(app, async (stop) => expect.soft(await overflowing(page), stop).toEqual([]));
+    test(`${name}: nothing scrolls sideways, and no word breaks`, async ({ app, page }) => {
+      const check = atEachStop(app, async (stop) => {
+        expect.soft(await overflowing(page), stop).toEqual([]);
+        expect.soft(await brokenWords(page), stop).toEqual([]);
+      });
       await tour(app, { textSize: 200 }, check);
     });
   }
+
+  test('a dialog shows its whole text, with its buttons side by side', async ({ app, page }) => {
+    await app.openOnboarded({ textSize: 200 }, '/settings');
+    await app.tap(/^Borrar el progreso/);
+    const hiddenHeight = (message) => message.scrollHeight - message.clientHeight;
+    expect(await page.locator('.alert-message').evaluate(hiddenHeight)).toBe(0);
+    const [no, yes] = [await app.control('Cancelar').boundingBox(), await app.control('Borrar').boundingBox()];
+    expect(no.y).toBe(yes.y);
+    expect(no.x).toBeLessThan(yes.x);
+  });
 
   test('no lesson scrolls sideways', async ({ app, page }) => {
     await app.openOnboarded({ textSize: 200 });

@@ -242,6 +242,9 @@ test('a result opens on the mistakes, jumps to any question, and has them practi
     ['Pregunta 12: Acierto', '12. Acierto'],
   ]) {
     await app.tap(cell);
+    await expect
+      .poll(async () => (await app.text(heading).boundingBox())?.y)
+      .toBeLessThan(page.viewportSize().height / 4);
     await expect(app.text(heading)).toBeInViewport();
   }
   await page.getByRole('radio', { name: 'Solo fallos' }).check();

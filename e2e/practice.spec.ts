@@ -58,6 +58,7 @@ test('Smart practice asks what is due, then the allowance, and then is "Todo al 
   await app.tap('Volver al inicio');
   await expect(app.id('for-today')).toHaveText('0');
   await app.tap(app.id('start-smart'));
+  await app.expectScreen('Práctica inteligente');
   await expect(app.page.getByRole('heading', { name: 'Todo al día' })).toBeVisible();
   await app.tap('Practicar sin fin');
   await app.expectScreen('Modo sin fin');

@@ -4,6 +4,7 @@
   display: flex;
   flex-direction: column;
   gap: 10px;
+  container-type: inline-size;
 }
 
 /* It takes any height that the screen gives the card, which brings the options towards the thumb. */
@@ -92,6 +93,14 @@ small {
   color: var(--highlight);
   font-size: 0.8125rem;
   font-weight: 700;
+}
+
+/* With the largest text, a long word may not fit on a line. */
+@container (width < 12em) {
+  h2,
+  .wording {
+    hyphens: auto;
+  }
 }
 
 @media (max-height: 640px) {

@@ -1,8 +1,9 @@
+/* Narrow enough to leave the title whole at the largest text size. */
 .end {
   display: flex;
   align-items: center;
-  gap: 12px;
-  font-size: min(1rem, 5vw);
+  gap: 8px;
+  font-size: min(1rem, 4.4vw);
 }
 
 .timer {
@@ -11,7 +12,7 @@
   background: var(--board);
   clip-path: polygon(6px 0, 100% 0, calc(100% - 6px) 100%, 0 100%);
   color: var(--lime);
-  font-size: min(1.5rem, 7.5vw, 32px);
+  font-size: min(1.5rem, 6.5vw, 32px);
   font-variant-numeric: tabular-nums;
   text-align: center;
 }
@@ -57,6 +58,7 @@
 
 .test {
   display: block;
+  margin-top: 4px;
   line-height: 1.1;
 }
 

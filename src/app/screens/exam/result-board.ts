@@ -22,7 +22,7 @@ import { TESTS } from '../../models/theory-test';
       </h2>
       <p class="display verdict" data-testid="score">{{ graded.score }}/{{ graded.questionIds.length }}</p>
     </div>
-    <p data-testid="margin">
+    <p class="margin" data-testid="margin">
       <b>{{ margin() }}</b>
     </p>
     <p class="spread muted small">
@@ -45,6 +45,9 @@ import { TESTS } from '../../models/theory-test';
       height: 24px;
       margin: -16px -16px 6px;
       background: repeating-conic-gradient(var(--ink) 0 25%, var(--board) 0 50%) 0 0 / 24px 24px;
+    }
+    .margin {
+      font-size: min(1rem, 8vw);
     }
     .verdict {
       font-size: min(3.6rem, 17vw, 76px);

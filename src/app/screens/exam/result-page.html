@@ -27,7 +27,7 @@
     }
 
     @for (item of items(); track item.position) {
-      <div #place tabindex="-1" [hidden]="item.scored && !showsAll()">
+      <div #place tabindex="-1" [class.measured]="hasJumped()" [hidden]="item.scored && !showsAll()">
         @if (hasJumped() || item.turn < rendered()) {
           @if (item.question) {
             <app-answer-review [question]="item.question" [seed]="attempt.id" [chosen]="item.chosen">

@@ -42,6 +42,9 @@ import { ResultGrid } from './result-grid';
     app-speak-button {
       margin: -12px -8px -12px auto;
     }
+    .measured app-answer-review {
+      content-visibility: visible;
+    }
     .tag {
       display: flex;
       align-items: center;
@@ -104,7 +107,7 @@ export default class ResultPage {
   protected readonly hasMistakes = computed(() => this.items().some(({ scored }) => !scored));
   protected readonly showsAll = linkedSignal(() => !this.hasMistakes());
   protected readonly rendered = gradually(1, () => this.items().length);
-  /** A jump needs everything above its target in place. */
+  /** A jump lands on its target only if every question is rendered, at its true height. */
   protected readonly hasJumped = signal(false);
 
   constructor() {

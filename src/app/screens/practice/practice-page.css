@@ -31,25 +31,17 @@ footer {
   align-items: center;
 }
 
-.outcome {
-  position: relative;
-}
-
+/* It reaches up over the verdict, to be large enough for a thumb. */
 .why {
+  position: relative;
   display: flex;
-  height: 20px;
-  align-items: center;
-  margin-left: 28px;
+  height: 44px;
+  align-items: flex-end;
+  margin-top: -24px;
+  padding-left: 28px;
   color: var(--accent);
   font-size: min(0.875rem, 16px);
   font-weight: 600;
-}
-
-/* The verdict above it is part of the target. */
-.why::before {
-  position: absolute;
-  inset: 0;
-  content: '';
 }
 
 .why:active {

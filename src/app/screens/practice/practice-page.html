@@ -47,7 +47,7 @@
 
   @if (question) {
     <footer [class.waiting]="!isAnswered()">
-      <div class="outcome">
+      <div>
         <p role="status" data-testid="verdict">
           @if (isAnswered()) {
             <span class="display verdict" [class]="isRight() ? 'right' : 'wrong'">
