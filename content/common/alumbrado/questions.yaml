@@ -16,8 +16,8 @@
   section: Deslumbramiento
   text: Circula con la luz de largo alcance y aparece un vehículo en sentido contrario. ¿Cuándo debe sustituirla por la de corto alcance?
   options:
-    - wrong: Cuando el otro conductor haya sustituido la suya.
-    - wrong: Cuando los separen menos de 50 metros.
+    - wrong: Tan pronto como el otro conductor sustituya la suya.
+    - wrong: Cuando calcule que los separan 50 metros.
     - right: Tan pronto como aprecie que puede deslumbrarlo.
   explanation: >-
     No hay una distancia fija ni se espera al otro: se cambia en cuanto exista la posibilidad de deslumbrar,
@@ -31,7 +31,7 @@
   options:
     - wrong: No, hasta que deje de distinguirse un vehículo a 50 metros.
     - right: Sí, es obligatorio desde el ocaso hasta la salida del sol.
-    - wrong: Sí, pero mientras haya claridad basta con el de posición.
+    - wrong: Sí, el de posición; el de cruce, desde que oscurezca.
   explanation: >-
     La obligación la marca el sol, no la luz que quede: empieza con el ocaso y termina cuando vuelve a
     salir. Desde ese momento se llevan las luces de posición y, además, la de cruce o la de carretera, según
@@ -56,7 +56,7 @@
   text: Su vehículo queda inmovilizado de noche en el arcén de una carretera. ¿Debe dejar encendida alguna luz?
   options:
     - wrong: Sí, la de largo alcance.
-    - wrong: No, basta con los catadióptricos.
+    - wrong: No, si los catadióptricos quedan bien visibles.
     - right: Sí, las de posición.
   explanation: >-
     Todo vehículo inmovilizado de noche en la calzada o en el arcén debe tener encendidas las luces de
@@ -69,8 +69,8 @@
   text: A mediodía, va a atravesar con su turismo un paso inferior corto y bien iluminado. ¿Es obligatorio encender el alumbrado?
   options:
     - right: Sí, el de posición y el de corto alcance.
-    - wrong: No, solo es obligatorio en los de más de 200 metros.
-    - wrong: Sí, únicamente el de posición.
+    - wrong: No, se exige en los de más de 200 metros.
+    - wrong: Sí, el de posición, y el de cruce es opcional.
   explanation: >-
     En los pasos inferiores, que cruzan por debajo de otra vía, se encienden las luces a cualquier hora,
     igual que en los túneles y midan lo que midan. Si están bien iluminados, corresponden las de posición y
@@ -82,8 +82,8 @@
   text: Circula de noche a 50 km/h por una travesía insuficientemente iluminada. Además de la de posición, ¿qué luz debe llevar encendida?
   options:
     - right: La de corto alcance o cruce.
-    - wrong: La de largo alcance.
-    - wrong: La de corto o la de largo alcance, indistintamente.
+    - wrong: La de largo alcance o carretera.
+    - wrong: La de corto o la de largo alcance, a su elección.
   explanation: >-
     Una travesía es el tramo de carretera que pasa por un poblado, y en poblado se circula con la luz de
     cruce aunque falte iluminación. La regla de la luz de carretera a más de 40 km/h vale solo fuera de
@@ -133,7 +133,7 @@
   section: Cruce o carretera
   text: Aunque no deslumbre a nadie, está prohibido tener encendido el alumbrado de largo alcance cuando el vehículo...
   options:
-    - wrong: circula por una autovía de madrugada.
+    - wrong: circula por una autopista o autovía.
     - right: se encuentra parado o estacionado.
     - wrong: lleva encendida la luz antiniebla delantera.
   explanation: >-
@@ -252,7 +252,7 @@
   section: Vehículo inmovilizado
   text: Estaciona de noche su turismo, en línea, en la calzada de una travesía insuficientemente iluminada. ¿Puede sustituir las luces de posición por otras?
   options:
-    - wrong: Sí, por las dos de posición del lado de la acera.
+    - wrong: Sí, por las de emergencia o las dos de posición del lado de la acera.
     - wrong: No, deben quedar encendidas las cuatro de posición.
     - right: Sí, por las de estacionamiento o las dos de posición del lado de la calzada.
   explanation: >-
@@ -267,11 +267,12 @@
   text: ¿Puede dejar un turismo estacionado de noche, con todas las luces apagadas, en la calzada de una vía urbana que no es travesía?
   options:
     - right: Sí, si la iluminación permite distinguirlo a suficiente distancia.
-    - wrong: Sí, esté o no iluminada la calle.
-    - wrong: No, debe dejar al menos las luces de estacionamiento.
+    - wrong: Sí, aunque la calle esté a oscuras, si tiene catadióptricos.
+    - wrong: No, en cualquier calle debe dejar al menos las de estacionamiento.
   explanation: >-
     En una calle con alumbrado suficiente, el vehículo aparcado ya se ve y no necesita luces. La excepción
-    depende de esa iluminación: en una calzada a oscuras hay que dejarlo señalizado, aunque sea en poblado.
+    depende de esa iluminación: en una calzada a oscuras deben quedar encendidas las de posición, aunque sea
+    en poblado; los catadióptricos no las sustituyen.
   sources: [RGC art. 105.3, RGC art. 105.1]
 
 - id: alumbrado-020
@@ -318,20 +319,20 @@
   section: Reglaje y averías
   text: En comparación con los faros halógenos convencionales, los de xenón...
   options:
-    - wrong: iluminan más, a costa de una mayor fatiga visual.
+    - wrong: iluminan más y aumentan la fatiga visual.
     - right: iluminan más y disminuyen la fatiga visual.
-    - wrong: iluminan menos y consumen menos.
+    - wrong: iluminan menos y aumentan la fatiga visual.
   explanation: >-
     Los faros de xenón dan una luz más intensa y blanca, parecida a la del día. El conductor ve antes los
     obstáculos y fuerza menos la vista, de modo que se cansa menos, no más.
 
 - id: alumbrado-024
   section: Reglaje y averías
-  text: ¿Cuándo debe comprobarse el funcionamiento y el reglaje del alumbrado de un vehículo?
+  text: Si no ha notado ningún fallo, ¿debe comprobar el funcionamiento y el reglaje del alumbrado de su vehículo?
   options:
-    - wrong: Solo antes de pasar la inspección técnica.
-    - wrong: Solo después de sustituir una lámpara.
-    - right: Periódicamente, aunque no se haya notado ningún fallo.
+    - wrong: No, esa comprobación corresponde a la inspección técnica.
+    - wrong: Sí, el funcionamiento; el reglaje de fábrica no se altera.
+    - right: Sí, las dos cosas, de forma periódica.
   explanation: >-
     Los faros se desajustan con el uso, las lámparas pierden intensidad y una luz trasera fundida no se ve
     desde el asiento. Por eso se revisan cada cierto tiempo: un alumbrado deficiente reduce lo que se ve y
@@ -358,13 +359,13 @@
     name: car-lorry-clearance-lamps
     alt: Camión visto por detrás. Dos flechas señalan sendas luces rojas en las esquinas superiores de la caja.
   options:
-    - wrong: Solo cuando transporte una carga que sobresalga.
+    - wrong: Siempre que circule, incluso de día y con buena visibilidad.
     - right: Siempre que deba llevar las de posición.
     - wrong: Solo de noche y fuera de poblado.
   explanation: >-
     Son las luces de gálibo, blancas delante y rojas detrás. Acompañan a las de posición: entre el ocaso y
-    la salida del sol, en túneles y pasos inferiores y con mala visibilidad, en cualquier vía y con carga o
-    sin ella.
+    la salida del sol, en túneles y pasos inferiores y con mala visibilidad, en cualquier vía. A pleno día
+    no se exigen.
   sources: [RGC art. 99.1, RGVeh anexo X.2]
 
 - id: alumbrado-027
@@ -374,12 +375,12 @@
     name: car-tractor-beacon
     alt: Tractor visto de lado, con una luz amarilla que destella sobre el techo.
   options:
-    - wrong: Solo entre el ocaso y la salida del sol.
-    - wrong: Solo cuando arrastre un remolque.
+    - wrong: Solo de noche o con mala visibilidad.
+    - wrong: Cuando trabaje en la vía, pero no al desplazarse.
     - right: Tanto de día como de noche.
   explanation: >-
     Es la señal V-2, que avisa de un vehículo lento. Los vehículos especiales, como los tractores, la llevan
-    encendida a cualquier hora, con remolque o sin él, cuando circulan por vías de uso público sin superar
+    encendida a cualquier hora, aunque no estén trabajando, cuando circulan por vías de uso público sin superar
     los 40 km/h.
   sources: [RGC art. 71.3, RGC art. 113]
   frequent: true
@@ -408,7 +409,7 @@
     La luz amarilla V-2 señala a un vehículo que trabaja en la vía, parado o a no más de 40 km/h. Pide
     precaución, pero no le da prioridad ni prohíbe adelantarlo. Los vehículos prioritarios llevan luces
     azules.
-  sources: [RGC art. 71.2, RGVeh anexo XI]
+  sources: [RGC art. 71.2, RGVeh anexo XI.V-2]
 
 - id: alumbrado-030
   section: Las luces de un vehículo
@@ -486,7 +487,7 @@
   options:
     - wrong: Sí, porque disminuye el deslumbramiento que causan otros vehículos.
     - right: No, porque produce reflejos y se ve peor el exterior.
-    - wrong: Sí, porque retrasa la fatiga visual.
+    - wrong: No, salvo en vías sin iluminar, donde descansa la vista.
   explanation: >-
     Con luz dentro del coche, los ojos se adaptan a ella y distinguen peor lo que hay en la oscuridad;
     además, el interior se refleja en los cristales. No protege del deslumbramiento ni descansa la vista.
@@ -495,7 +496,7 @@
   section: Reglaje y averías
   text: Por una avería irreparable en ruta, su turismo alumbra de noche menos de lo normal. ¿Puede continuar la marcha?
   options:
-    - wrong: Sí, si enciende la señal de emergencia, sin necesidad de aminorar.
+    - wrong: Sí, a la velocidad de la vía, si enciende la señal de emergencia.
     - wrong: No, debe inmovilizarlo hasta que salga el sol.
     - right: Sí, si aminora hasta poder detenerse dentro de la zona iluminada.
   explanation: >-

@@ -34,13 +34,12 @@
     name: car-load-panel
     alt: Panel cuadrado con franjas diagonales rojas y blancas.
   options:
-    - wrong: Solo cuando sobresalga por detrás más de un metro.
+    - wrong: Siempre que vaya sobre el techo, sobresalga o no.
     - right: Siempre que sobresalga por detrás.
     - wrong: Solo cuando sobresalga por detrás y sea de noche.
   explanation: >-
     Es la señal V-20. Va en el extremo de cualquier carga que sobresalga por detrás de un turismo o de un
-    vehículo de mercancías, por poco que sea y a cualquier hora. No autoriza a superar los límites de
-    longitud.
+    vehículo de mercancías, por poco que sea y a cualquier hora. Si no sobresale, no hace falta.
   sources: [RGC art. 15.6]
   frequent: true
 
@@ -151,8 +150,8 @@
   section: Carga y descarga
   text: ¿Está permitido efectuar operaciones de carga y descarga en la vía?
   options:
-    - wrong: Sí, es el lugar en que deben hacerse como norma general.
-    - wrong: No, en ningún caso.
+    - wrong: Sí, como norma general, salvo que la calzada sea estrecha o haya mucho tráfico.
+    - wrong: No, ni siquiera cuando no haya otro lugar donde hacerlas.
     - right: No, salvo que sea inexcusable y no cause peligro ni perturbación grave.
   explanation: >-
     La regla es cargar y descargar fuera de la vía. Por excepción, cuando no hay más remedio, se hace en
@@ -178,9 +177,9 @@
   section: Cómo se coloca la carga
   text: Un camión transporta arena, que puede producir polvo o caer. ¿Debe llevarla cubierta?
   options:
-    - wrong: Sí, pero solo al circular por poblado.
+    - wrong: Sí, en las vías interurbanas, y en poblado es opcional.
     - right: Sí, y de forma total y eficaz en cualquier vía.
-    - wrong: No, basta con que no rebase el borde de la caja.
+    - wrong: No, si va bien repartida y no rebasa el borde de la caja.
   explanation: >-
     Las materias que producen polvo o pueden caer se transportan siempre cubiertas de forma total y eficaz,
     por ejemplo con una lona. Aunque no lleguen al borde de la caja, el aire las levanta, en ciudad y en

@@ -69,9 +69,9 @@
   section: Lluvia y granizo
   text: Le sorprende una granizada que cubre la calzada. ¿Cómo debe aminorar la marcha?
   options:
-    - wrong: Frenando con fuerza, antes de que se acumule más granizo.
+    - wrong: Frenando con firmeza y sin esperar a que retenga el motor.
     - right: Dejando de acelerar y usando el freno lo menos posible.
-    - wrong: Pasando a punto muerto y frenando a golpes cortos.
+    - wrong: Pasando a punto muerto y dejando que el vehículo ruede.
   explanation: >-
     El granizo forma una capa de bolas de hielo sobre la que un frenazo hace derrapar. Se pierde
     velocidad poco a poco, dejando que retenga el motor, cosa que no hace en punto muerto, y se aumenta
@@ -94,8 +94,8 @@
   section: Charcos y aquaplaning
   text: Su turismo entra en una balsa de agua y deja de obedecer al volante. ¿Debe pisar el freno?
   options:
-    - wrong: Sí, a fondo, para que las ruedas vuelvan a tocar el asfalto.
-    - wrong: No, debe acelerar para salir cuanto antes del agua.
+    - wrong: Sí, con firmeza, y girar el volante hacia donde haya menos agua.
+    - wrong: No, debe sujetar el volante y acelerar un poco para recuperar el agarre.
     - right: No, debe sujetar el volante y soltar el acelerador con suavidad.
   explanation: >-
     Es aquaplaning: las ruedas flotan, y ni el freno ni la dirección actúan. Al perder velocidad vuelven
@@ -132,8 +132,8 @@
   section: Nieve y hielo
   text: Al pasar por una zona de sombra, su turismo pisa una placa de hielo. ¿Qué debe hacer?
   options:
-    - wrong: Frenar con firmeza hasta salir de la placa.
-    - wrong: Reducir a una marcha corta y soltar rápido el embrague.
+    - wrong: Frenar de forma continua y sujetar el volante con firmeza.
+    - wrong: Reducir a una marcha corta y acelerar un poco para ganar tracción.
     - right: No frenar ni acelerar y mover el volante lo mínimo.
   explanation: >-
     Sobre hielo casi no hay agarre, y cualquier brusquedad hace patinar las ruedas: un frenazo, un
@@ -184,8 +184,8 @@
   section: Cadenas y neumáticos de invierno
   text: Los neumáticos de invierno, marcados M+S, ¿ofrecen alguna ventaja cuando no hay nieve?
   options:
-    - wrong: No, solo agarran más sobre la nieve.
-    - wrong: Sí, duran más que los normales cuando hace calor.
+    - wrong: No, sobre asfalto agarran menos a cualquier temperatura.
+    - wrong: Sí, si la temperatura pasa de unos 25 °C.
     - right: Sí, si la temperatura baja de unos 7 °C.
   explanation: >-
     Su goma sigue flexible con frío, cuando la de un neumático normal se endurece, y por eso agarran
@@ -221,13 +221,14 @@
   section: Niebla, polvo y humo
   text: El humo de una quema de rastrojos cubre la carretera. ¿A qué velocidad debe atravesar ese tramo?
   options:
-    - wrong: A la máxima permitida, para salir pronto del humo.
+    - wrong: A una que no baje de la mínima fijada para esa vía.
     - wrong: A la mitad de la máxima permitida en esa vía.
     - right: A una que le permita detenerse en el espacio que ve.
   explanation: >-
     Las nubes de humo o polvo obligan a moderar la velocidad, igual que la niebla densa, e incluso a
-    detenerse si es preciso. No hay una cifra fija: cuanto menos se ve, más despacio hay que ir.
-  sources: [RGC art. 45, RGC art. 46.1.k]
+    detenerse si es preciso. No hay una cifra fija: cuanto menos se ve, más despacio hay que ir, también por
+    debajo de la velocidad mínima.
+  sources: [RGC art. 45, RGC art. 46.1.k, RGC art. 49.2]
 
 - id: conduccion-segura-018
   section: Curvas, bajadas y derrapes
@@ -274,7 +275,7 @@
   options:
     - wrong: Acelerar a fondo en primera hasta que agarren.
     - right: Poner ramas o piedras bajo las ruedas motrices y salir con suavidad.
-    - wrong: Poner ramas o piedras bajo las ruedas no motrices y acelerar con fuerza.
+    - wrong: Poner ramas o piedras bajo las ruedas no motrices y salir con suavidad.
   explanation: >-
     Las que necesitan agarre son las ruedas motrices, las que mueve el motor. Con algo firme debajo y
     muy poco acelerador pueden avanzar. Si se hacen girar deprisa, cavan en el barro y el coche se hunde
@@ -302,31 +303,30 @@
   options:
     - right: Soltar el acelerador y preparar el pie sobre el freno.
     - wrong: Mantener la velocidad y efectuar una señal acústica.
-    - wrong: Acelerar para dejar atrás el camión cuanto antes.
+    - wrong: Arrimarse al camión y vigilar el sentido contrario.
   explanation: >-
-    De un hueco que no se ve puede salir un peatón. Con el pie ya sobre el pedal, sin llegar a pisarlo,
-    se gana parte del tiempo de reacción. El claxon no garantiza que nadie salga, y acelerar alarga la
-    frenada.
+    De un hueco que no se ve puede salir un peatón. Con el pie ya sobre el pedal, sin llegar a pisarlo, se
+    gana parte del tiempo de reacción. El claxon no garantiza que nadie salga, y arrimarse al camión quita
+    visión y margen.
 
 - id: conduccion-segura-025
   section: Conducción preventiva
   text: Llega a una retención y su vehículo queda el último de la fila. ¿Cómo conviene detenerse?
   options:
     - wrong: Lo más cerca posible del de delante, para acortar la fila.
-    - wrong: A dos o tres metros del de delante, con las luces apagadas.
+    - wrong: En el arcén, junto al de delante, vigilando el retrovisor.
     - right: A dos o tres metros del de delante, vigilando el retrovisor.
   explanation: >-
     El último de la fila es quien puede recibir un alcance. Ese hueco permite avanzar o apartarse si
-    alguien llega sin frenar, y evita ser lanzado contra el de delante. Las luces no se apagan: interesa
-    ser bien visto.
+    alguien llega sin frenar, y evita ser lanzado contra el de delante. El arcén no es un lugar para esperar.
 
 - id: conduccion-segura-026
   section: Conducción preventiva
   text: En una conducción preventiva, ¿hacia dónde debe dirigir la mirada?
   options:
     - right: A lo lejos, con vistazos frecuentes a los lados y a los espejos.
-    - wrong: A las luces de frenado del vehículo que le precede.
-    - wrong: A lo lejos, consultando los espejos solo antes de maniobrar.
+    - wrong: Al vehículo que le precede, con vistazos frecuentes a los espejos.
+    - wrong: A lo lejos y de forma fija, dejando los espejos para las maniobras.
   explanation: >-
     Mirar lejos descubre los problemas con tiempo, y los vistazos breves a los lados y a los
     retrovisores dicen quién hay alrededor, aunque no se vaya a maniobrar. Quien solo mira al de delante
@@ -348,12 +348,12 @@
   section: Conducción eficiente
   text: ¿Es aconsejable utilizar la cuarta o la quinta marcha de un turismo en vías urbanas?
   options:
-    - wrong: No, las marchas largas se reservan para la carretera.
-    - wrong: Sí, porque en ellas el motor gira a más revoluciones.
+    - wrong: No, en ciudad se consume menos en segunda o tercera.
+    - wrong: Sí, si se necesita más fuerza para acelerar.
     - right: Sí, si la velocidad y el tráfico lo permiten.
   explanation: >-
-    En una marcha larga el motor gira a menos revoluciones, gasta menos y hace menos ruido, también en
-    ciudad. Conviene subir de marcha pronto y evitar cambios innecesarios, siempre dentro del límite de
+    En una marcha larga el motor gira a menos revoluciones, empuja con menos fuerza y gasta menos, también
+    en ciudad. Conviene subir de marcha pronto y evitar cambios innecesarios, siempre dentro del límite de
     velocidad y sin que el motor dé tirones.
   frequent: true
 
@@ -373,12 +373,13 @@
   section: Conducción eficiente
   text: ¿Influye el aire acondicionado en el consumo de carburante de un turismo?
   options:
-    - wrong: No, porque funciona solo con la batería.
+    - wrong: No, toma la energía de la batería y no del motor.
     - right: Sí, lo aumenta, y conviene usarlo con moderación.
-    - wrong: Sí, lo disminuye, porque ayuda a enfriar el motor.
+    - wrong: Sí, lo aumenta en ciudad, y en carretera no influye.
   explanation: >-
-    La energía del aire acondicionado sale del motor, que gasta más. Basta con mantener unos 23 o 24 °C.
-    En carretera, bajar las ventanillas tampoco sale gratis, porque aumenta la resistencia del aire.
+    La energía del aire acondicionado sale del motor, que gasta más en cualquier vía. Basta con mantener
+    unos 23 o 24 °C. En carretera, bajar las ventanillas tampoco sale gratis, porque aumenta la resistencia
+    del aire.
 
 - id: conduccion-segura-031
   section: Ruido, humos y residuos
@@ -421,7 +422,7 @@
 
 - id: conduccion-segura-034
   section: Distintivos y zonas de bajas emisiones
-  text: De estos distintivos ambientales, ¿cuál corresponde a los vehículos que más contaminan?
+  text: De estos tres distintivos ambientales, ¿cuál corresponde a la categoría más contaminante?
   picture:
     name: doc-eco-labels-numbered
     alt: Tres distintivos redondos. El 1 es amarillo, con una B; el 2, verde y azul, con la palabra ECO; el 3, verde, con una C.
@@ -433,7 +434,7 @@
     De más a menos limpio, el orden es 0 emisiones (azul), ECO (verde y azul), C (verde) y B (amarillo).
     La C es mejor que la B, aunque vaya después en el alfabeto. Los vehículos aún más contaminantes no
     tienen distintivo.
-  sources: [RGVeh anexo XI.V-25]
+  sources: [RGVeh anexo XI.V-25, RGVeh anexo II.E]
 
 - id: conduccion-segura-035
   section: Distintivos y zonas de bajas emisiones
@@ -456,9 +457,9 @@
     name: road-low-emission-entry
     alt: Señal redonda de borde rojo con un coche que echa humo. Debajo, un panel dice «Excepto 0, ECO y C».
   options:
-    - wrong: Sí, porque la señal solo afecta a los vehículos sin distintivo.
-    - wrong: Sí, porque el amarillo es el distintivo C.
-    - right: No, su distintivo no figura entre los exceptuados.
+    - wrong: Sí, esa señal afecta a los vehículos sin distintivo y no a los demás.
+    - wrong: Sí, su distintivo es el C, que figura entre los exceptuados.
+    - right: No, su distintivo es el B, que no figura entre los exceptuados.
   explanation: >-
     La señal prohíbe entrar según criterios ambientales, y el panel dice quién queda libre: aquí, los
     distintivos 0, ECO y C. El amarillo es el B, así que no puede pasar. En otra zona el panel podría
@@ -470,13 +471,13 @@
   section: Lluvia y granizo
   text: Con lluvia intensa, ¿es obligatorio moderar la velocidad aunque ninguna señal lo indique?
   options:
-    - wrong: No; es aconsejable, pero basta con respetar el límite.
-    - wrong: Sí, pero solo en las vías fuera de poblado.
+    - wrong: No; es aconsejable, y lo obligatorio es respetar el límite.
+    - wrong: Sí, en 20 km/h respecto al límite de la vía.
     - right: Sí, e incluso detenerse si es preciso.
   explanation: >-
-    No es un simple consejo: con lluvia intensa la norma obliga, en cualquier vía, a circular a
-    velocidad moderada y a detenerse si las circunstancias lo exigen. Respetar el límite no basta
-    cuando se ve poco y el suelo resbala.
+    No es un simple consejo: con lluvia intensa la norma obliga, en cualquier vía, a circular a velocidad
+    moderada y a detenerse si las circunstancias lo exigen. No hay una rebaja fija: depende de lo que se vea
+    y de lo que resbale el suelo.
   sources: [RGC art. 46.1.k]
   frequent: true
 

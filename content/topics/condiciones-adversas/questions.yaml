@@ -306,12 +306,12 @@
   text: Le sorprende una nevada y otros vehículos han dejado rodadas que no están heladas. ¿Conviene circular por ellas?
   options:
     - right: Sí, despacio y sin movimientos bruscos.
-    - wrong: Sí, deprisa, para no perder el impulso.
+    - wrong: Sí, en primera y con el motor revolucionado.
     - wrong: No; es mejor ir por la nieve acumulada entre ellas.
   explanation: >-
     En las rodadas hay menos nieve y el neumático queda más cerca del asfalto. La nieve amontonada
     entre ellas o en el arcén desvía la rueda delantera y puede ocultar obstáculos. Aun así, el
-    agarre es escaso y exige mucha suavidad.
+    agarre es escaso y exige una marcha larga y mucha suavidad.
 
 - id: condiciones-adversas-031
   section: Nieve y hielo
@@ -471,7 +471,7 @@
   section: De noche
   text: Si un deslumbramiento le impide ver la carretera, debe...
   options:
-    - wrong: apartarse al arcén y seguir por él a la misma velocidad.
+    - wrong: apartarse al arcén y seguir por él hasta recuperar la visión.
     - right: reducir la velocidad, incluso hasta detenerse.
     - wrong: encender la luz de largo alcance para ver mejor.
   explanation: >-
@@ -495,7 +495,7 @@
 
 - id: condiciones-adversas-101
   section: Nieve y hielo
-  text: Con la calzada nevada, ¿conviene llevar siempre la motocicleta en una relación de marchas alta?
+  text: Con la calzada nevada, ¿conviene llevar la motocicleta en una relación de marchas alta?
   options:
     - wrong: Sí, sobre todo en los descensos.
     - right: Sí, salvo en los descensos, donde se usa una más baja.
@@ -511,7 +511,7 @@
   options:
     - wrong: lo más abierto posible, en diagonal.
     - wrong: lo más cerrado posible, casi en paralelo.
-    - right: lo más recto posible.
+    - right: lo más recto posible, casi en perpendicular.
   explanation: >-
     Cuanto más se acerque el cruce a los 90 grados, menos tiempo pisa el neumático la superficie
     resbaladiza y menos tiende a irse de lado. En diagonal o casi en paralelo, la rueda desliza a lo
@@ -523,8 +523,8 @@
   text: Llueve y la calzada está mojada. ¿Puede seguir utilizando el freno delantero de su motocicleta?
   options:
     - right: Sí, pero con más suavidad y empezando a frenar antes.
-    - wrong: No, en mojado debe utilizar únicamente el trasero.
-    - wrong: Sí, con más fuerza, para compensar el agua de los discos.
+    - wrong: No, debe frenar con el trasero, con suavidad y empezando antes.
+    - wrong: Sí, pero con más fuerza, porque los discos mojados frenan menos.
   explanation: >-
     En mojado se siguen usando los dos frenos, con más tacto y más anticipación, porque las ruedas se
     bloquean antes. Solo con el trasero, la frenada sería muy larga. Para tener ese margen hay que ir

@@ -369,7 +369,7 @@
   section: Dentro de la curva y a la salida
   text: Con la motocicleta muy inclinada en una curva, ¿es seguro frenar con fuerza con el freno delantero?
   options:
-    - wrong: Sí, porque es el freno más eficaz.
+    - wrong: Sí, la rueda gana carga y puede frenar más.
     - right: No, la rueda puede deslizar y causar una caída.
     - wrong: No, la frenada fuerte debe hacerse con el trasero.
   explanation: >-

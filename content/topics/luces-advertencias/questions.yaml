@@ -3,7 +3,7 @@
   text: A mediodía y con el cielo despejado, ¿en qué vías debe llevar encendida la luz de corto alcance o cruce una motocicleta?
   options:
     - right: En todas, urbanas e interurbanas.
-    - wrong: En las interurbanas únicamente.
+    - wrong: En las interurbanas, pero no en las urbanas.
     - wrong: En túneles y carriles reversibles únicamente.
   explanation: >-
     Las motocicletas llevan la luz de cruce durante el día en cualquier vía, también en ciudad y con sol, y
@@ -32,7 +32,7 @@
   section: No deslumbrar
   text: De noche, un turismo se acerca de frente y no quita la luz de largo alcance. ¿Debe usted sustituir la de su motocicleta por la de corto alcance?
   options:
-    - wrong: No, hasta que el turismo cambie de luz.
+    - wrong: No, debe alternar las dos luces hasta que él cambie.
     - wrong: Sí, pero solo después de que él cambie la suya.
     - right: Sí, aunque el otro conductor incumpla la norma.
   explanation: >-
@@ -224,7 +224,7 @@
     Las motocicletas, con sidecar o sin él, pueden llevar señal de emergencia, pero no están obligadas a
     tenerla, y la cilindrada no influye. Sí es obligatoria en los turismos, los vehículos de tres ruedas y
     los cuatriciclos no ligeros.
-  sources: [RGVeh art. 17.2, RGVeh anexo X.2, RGC art. 109.2.c]
+  sources: [RGVeh art. 17.2, RGVeh art. 17.3, RGVeh art. 16.1, RGVeh art. 16.4, RGVeh anexo X.2]
   frequent: true
 
 - id: luces-advertencias-015
@@ -438,6 +438,7 @@
     No está prohibida, pero su haz alto rebota en las gotas de agua y forma una pantalla blanca delante del
     vehículo. Se ve mejor con las luces que apuntan al suelo: la de cruce y, si se dispone de ella, la
     antiniebla delantera.
+  sources: [RGC art. 106.2]
 
 - id: luces-advertencias-040
   section: Niebla y lluvia
@@ -693,13 +694,13 @@
   section: Luces obligatorias
   text: ¿Qué motocicletas de fabricación actual deben estar provistas de luces indicadoras de dirección?
   options:
-    - wrong: Solo las que superan los 125 centímetros cúbicos.
+    - wrong: Las de más de 125 cm³, tengan dos ruedas o tres.
     - right: "Todas: de dos ruedas, con sidecar y de tres ruedas."
-    - wrong: Las de tres ruedas; en las demás son opcionales.
+    - wrong: Las de dos ruedas; con sidecar o tres ruedas son opcionales.
   explanation: >-
-    Los intermitentes son obligatorios desde noviembre de 1999 en las motos de dos ruedas, con sidecar y de
-    tres ruedas, sea cual sea la cilindrada. Lo opcional en las dos primeras es la señal de emergencia, que
-    los enciende todos a la vez.
+    Son obligatorios desde noviembre de 1999 en las motos de dos ruedas, con sidecar y de tres ruedas, con
+    cualquier cilindrada. Un artículo del reglamento aún los cita como opcionales en las dos primeras, pero
+    su anexo fija esa fecha, y así lo responden los test.
   sources: [RGVeh anexo X.2, RGVeh art. 16.4]
   frequent: true
 
@@ -745,14 +746,14 @@
 
 - id: luces-advertencias-105
   section: Con sidecar, tres o cuatro ruedas
-  text: Si se instala una luz antiniebla delantera en una motocicleta con sidecar, ¿qué color se admite?
+  text: Si se instala una luz antiniebla delantera en una motocicleta con sidecar, ¿qué color fija el reglamento para ese tipo de vehículo?
   options:
     - right: Únicamente el blanco.
     - wrong: El blanco o el amarillo selectivo, indistintamente.
     - wrong: Únicamente el amarillo selectivo.
   explanation: >-
-    Con sidecar, el reglamento admite un único color para la antiniebla delantera: el blanco. Poder elegir
-    entre blanco y amarillo selectivo es la regla de las motos de dos ruedas sin sidecar.
+    Con sidecar, la tabla de luces del reglamento da un único color para la antiniebla delantera: el blanco.
+    Poder elegir entre blanco y amarillo selectivo es la regla de las motos de dos ruedas sin sidecar.
   sources: [RGVeh anexo X.2]
 
 - id: luces-advertencias-106
@@ -772,14 +773,14 @@
   section: Con sidecar, tres o cuatro ruedas
   text: ¿Es obligatorio que un vehículo de tres ruedas de fabricación actual esté dotado de señal de emergencia?
   options:
-    - right: Sí, y también de indicadores de dirección.
+    - right: Sí, igual que un turismo.
     - wrong: No, es opcional, como en una motocicleta con sidecar.
-    - wrong: Sí, pero solo cuando tiene carrocería.
+    - wrong: Sí, cuando tiene carrocería; sin ella es opcional.
   explanation: >-
     Los vehículos de tres ruedas, con carrocería o sin ella, deben tener intermitentes con señal de
     emergencia, igual que los cuatriciclos no ligeros. Solo es opcional en las motos de dos ruedas y en las
     que llevan sidecar.
-  sources: [RGVeh art. 16.4, RGVeh art. 17.3]
+  sources: [RGVeh art. 16.4, RGVeh anexo X.2, RGVeh art. 17.3]
 
 - id: luces-advertencias-108
   section: Cruce y carretera
@@ -787,12 +788,12 @@
   options:
     - wrong: No, está prohibida siempre que el vehículo no se mueve.
     - right: Sí, salvo que pueda deslumbrar a otros usuarios.
-    - wrong: No, solo puede usarse a más de 40 km/h.
+    - wrong: No, hasta que vuelva a circular a más de 40 km/h.
   explanation: >-
     Detenerse para cumplir una señal es una detención, y la luz de carretera se prohíbe en las paradas y los
     estacionamientos. Puede seguir encendida mientras no deslumbre. Los 40 km/h marcan desde cuándo es
     obligatoria, no desde cuándo se permite.
-  sources: [RGC art. 100.2, RGC art. 101.2, RGC art. 102.1, LSV anexo I.80]
+  sources: [RGC art. 100.2, RGC art. 101.2, RGC art. 102.1, LSV anexo I.80, LSV anexo I.81]
 
 - id: luces-advertencias-109
   section: Luces obligatorias

@@ -556,9 +556,9 @@
   section: Circular en grupo
   text: Las conductas competitivas entre los motoristas de un grupo aumentan el riesgo de accidente...
   options:
-    - wrong: solo en las carreteras convencionales con curvas.
+    - wrong: en las carreteras con curvas, pero no en las autovías.
     - right: en cualquier vía, sea el grupo grande o pequeño.
-    - wrong: solo cuando el grupo es de más de cuatro motocicletas.
+    - wrong: en los grupos grandes, pero no entre dos motocicletas.
   explanation: >-
     Picarse lleva a correr más, acortar las distancias y adelantar sin margen. Para eso bastan dos motos, y
     ocurre igual en una autovía o en una avenida que en un puerto de montaña.
