@@ -27,8 +27,7 @@ signs:
     meaning: Aquí deja de obligarte la velocidad mínima que puso una señal anterior.
   - code: R-507
     name: Fin de calzada obligatoria para automóviles, excepto motocicletas de dos ruedas
-    meaning: Desde aquí, los automóviles ya no están obligados a ir por esta calzada. A las motos de dos ruedas no las
-      obligaba.
+    meaning: Desde aquí, los automóviles ya no están obligados a ir por esta calzada. No obligaba a las motos de dos ruedas ni a los vehículos de tres ruedas que cuentan como motos.
     new: true
   - code: R-508
     name: Fin de calzada obligatoria para motocicletas de dos ruedas

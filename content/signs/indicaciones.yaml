@@ -192,11 +192,11 @@ signs:
   - code: S-26b
     name: Panel de aproximación a salida (200 m)
     meaning: >-
-      En autopista o autovía, faltan unos 200 m para la próxima salida.
+      En autopista o autovía, faltan unos 200 m para la próxima salida. Si la salida es por la izquierda, el panel está a ese lado y sus franjas se inclinan al revés.
   - code: S-26c
     name: Panel de aproximación a salida (100 m)
     meaning: >-
-      En autopista o autovía, faltan unos 100 m para la próxima salida.
+      En autopista o autovía, faltan unos 100 m para la próxima salida. Si la salida es por la izquierda, el panel está a ese lado y sus franjas se inclinan al revés.
   - code: S-27
     name: Auxilio en carretera
     meaning: >-
@@ -206,7 +206,7 @@ signs:
     name: Zona de estancia y juego
     meaning: >-
       Los peatones tienen prioridad, pueden usar toda la calle y jugar en ella. No pases de 10 km/h, como recuerda
-      la señal que siempre la acompaña, y estaciona solo en los lugares señalizados.
+      la señal que siempre la acompaña, y estaciona solo en los lugares señalizados. Las bicis y, en su caso, los patinetes pueden ir en ambos sentidos, salvo que se disponga otra cosa.
   - code: S-29
     name: Fin de zona de estancia y juego
     meaning: >-
@@ -305,7 +305,7 @@ signs:
     name: Zona de coexistencia
     meaning: >-
       Vehículos, ciclistas y peatones comparten la calle; los peatones tienen prioridad y pueden usarla entera,
-      pero no jugar en ella. No pases de 20 km/h y estaciona solo en los lugares señalizados.
+      pero no jugar en ella. No pases de 20 km/h y estaciona solo en los lugares señalizados. Las bicis y, en su caso, los patinetes pueden ir en ambos sentidos, salvo que se disponga otra cosa.
     new: true
   - code: S-48
     name: Fin de zona de coexistencia

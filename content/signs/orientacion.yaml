@@ -18,8 +18,7 @@ signs:
   - code: S-500
     name: Entrada a poblado
     meaning: >-
-      Entras en la población de ese nombre, y desde aquí rigen las normas de poblado. El cartel de arriba te
-      recuerda que adaptes tu conducción a peatones, ciclistas y otras personas vulnerables.
+      Entras en la población de ese nombre, y desde aquí rigen las normas de poblado. El cartel de arriba te pide cuidado con peatones, ciclistas y otras personas vulnerables. Si incluye una velocidad máxima, es la de esa vía.
   - code: S-532
     name: Localización de túnel, con sus obligaciones
     meaning: >-

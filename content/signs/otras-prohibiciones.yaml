@@ -26,7 +26,7 @@ signs:
   - code: R-306
     name: Adelantamiento prohibido para camiones
     meaning: Los camiones de más de 3.500 kg de masa máxima autorizada no pueden adelantar a vehículos de motor, ni
-      siquiera sin invadir el sentido contrario. A ti, en moto, no te prohíbe adelantar.
+      siquiera sin invadir el sentido contrario. Vale hasta la señal de fin de esta prohibición o la de fin de prohibiciones.
   - code: R-307
     name: Parada y estacionamiento prohibido
     meaning: No puedes parar ni estacionar en este lado de la calzada. Si no se indica otra cosa, vale desde la señal
@@ -45,12 +45,10 @@ signs:
       señal hasta el próximo cruce.
   - code: R-308c
     name: Estacionamiento prohibido la primera quincena
-    meaning: No puedes estacionar en este lado de la calzada desde las 9:00 del día 1 hasta las 9:00 del día 16. Sí puedes
-      parar.
+    meaning: No puedes estacionar en este lado de la calzada desde las 9:00 del día 1 hasta las 9:00 del día 16, pero sí parar. Si no se indica otra cosa, vale desde la señal hasta el próximo cruce.
   - code: R-308d
     name: Estacionamiento prohibido la segunda quincena
-    meaning: No puedes estacionar en este lado de la calzada desde las 9:00 del día 16 hasta las 9:00 del día 1. Sí puedes
-      parar.
+    meaning: No puedes estacionar en este lado de la calzada desde las 9:00 del día 16 hasta las 9:00 del día 1, pero sí parar. Si no se indica otra cosa, vale desde la señal hasta el próximo cruce.
   - code: R-308e
     name: Estacionamiento prohibido en vado
     meaning: No puedes estacionar delante del vado, que es el paso por el que entran y salen los vehículos de un garaje o

@@ -6,8 +6,8 @@
     alt: Un semáforo con la luz amarilla encendida, sin parpadear.
   options:
     - right: No, salvo que ya no pueda detenerse con seguridad.
-    - wrong: No, en ningún caso.
-    - wrong: Sí, mientras no se haya encendido la luz roja.
+    - wrong: No, aunque esté tan cerca que frenar resulte peligroso.
+    - wrong: Sí, con precaución, si aún no se ha encendido la luz roja.
   explanation: >-
     La luz amarilla fija manda detenerse, como la roja. La única excepción es estar tan cerca, cuando
     se enciende, que frenar resulte peligroso. No es un margen para apurar el paso antes del rojo.
@@ -45,7 +45,7 @@
     La línea amarilla discontinua prohíbe únicamente el estacionamiento en ese lado de la calzada. Una
     parada breve, sin que el conductor deje el vehículo, está permitida. La que prohíbe las dos cosas
     es la continua.
-  sources: [RGC anexo I.M-7.7]
+  sources: [RGC anexo I.M-7.7, RGC anexo I.M-7.8]
   frequent: true
 
 - id: agentes-semaforos-marcas-004
@@ -71,7 +71,7 @@
   options:
     - right: Detenerse siempre y ceder el paso.
     - wrong: Ceder el paso, deteniéndose solo si es preciso.
-    - wrong: Obedecer cualquiera de las dos, indistintamente.
+    - wrong: Aplicar la prioridad de la derecha, pues las dos se anulan.
   explanation: >-
     Las señales verticales prevalecen sobre las marcas viales, que ocupan el último puesto. Manda el
     stop, que exige detenerse aunque no venga nadie; el triángulo pintado, por sí solo, obligaría
@@ -98,8 +98,8 @@
   section: Qué señal manda
   text: Si una señal parece contradecir una norma general de circulación, ¿debe obedecer la señal?
   options:
-    - wrong: Sí, pero solo cuando sea más restrictiva que la norma.
-    - wrong: No, las normas generales prevalecen sobre las señales.
+    - wrong: Sí, si es más restrictiva que la norma; en otro caso, no.
+    - wrong: No, salvo que un agente se lo indique expresamente.
     - right: Sí, salvo circunstancias especiales que lo justifiquen.
   explanation: >-
     La señal adapta la norma general a un lugar concreto, y por eso se obedece aunque parezcan
@@ -189,9 +189,9 @@
     name: officer-flag-yellow
     alt: Desde un coche de policía, un agente muestra una bandera amarilla.
   options:
-    - wrong: detenerse hasta que pase la bandera verde.
+    - wrong: detenerse en un lugar seguro hasta que pase la bandera verde.
     - right: extremar la atención ante un posible peligro.
-    - wrong: seguirlo, porque indica un desvío obligatorio.
+    - wrong: seguirlo con precaución por un desvío provisional.
   explanation: >-
     La bandera amarilla pide extremar la atención o avisa de la proximidad de un peligro, por ejemplo
     una marcha ciclista. No cierra la calzada: esperar a la bandera verde es lo que corresponde tras
@@ -233,8 +233,8 @@
     name: officer-roadworker-paddle
     alt: Un operario con casco y chaleco sostiene una paleta con la señal de stop.
   options:
-    - wrong: No, basta con ceder el paso al que venga de frente.
-    - wrong: No, su indicación es solo un consejo.
+    - wrong: No, si comprueba que nadie viene de frente y pasa despacio.
+    - wrong: Sí, si lo acompaña un agente; en otro caso, no.
     - right: Sí, aunque no sea agente de la autoridad.
   explanation: >-
     El personal de obras puede regular el paso con señales colocadas en una paleta, y es obligatorio
@@ -246,7 +246,7 @@
   section: Obras y balizamiento
   text: Durante una prueba deportiva autorizada, ¿puede el personal de la organización impedirle el acceso al itinerario?
   options:
-    - wrong: No, eso corresponde siempre a los agentes.
+    - wrong: No, salvo que un agente esté presente y lo confirme.
     - right: Sí, si lo ha habilitado la autoridad de tráfico.
     - wrong: No, solo puede aconsejarle otro recorrido.
   explanation: >-
@@ -280,8 +280,8 @@
     alt: Una hilera de luces amarillas atraviesa en diagonal el carril derecho, delante de un turismo.
   options:
     - right: No, tanto si son fijas como si son intermitentes.
-    - wrong: Sí, si son intermitentes, extremando la precaución.
-    - wrong: Sí, porque solo las luces rojas prohíben el paso.
+    - wrong: No, salvo que sean intermitentes y se extreme la precaución.
+    - wrong: Sí, extremando la precaución y cediendo el paso si es necesario.
   explanation: >-
     Las luces amarillas de balizamiento, fijas o intermitentes, prohíben cruzar la línea imaginaria
     que las une, igual que los conos. No hay que confundirlas con el amarillo intermitente de un
@@ -434,8 +434,8 @@
     name: light-lane-signals
     alt: "Tres semáforos cuadrados: un aspa roja sobre el carril 1, una flecha amarilla oblicua sobre el 2 y una flecha verde hacia abajo sobre el 3."
   options:
-    - wrong: detenerse debajo hasta que se apague.
-    - wrong: aminorar la marcha, sin necesidad de dejarlo.
+    - wrong: detenerse lo antes posible y esperar a que se apague.
+    - wrong: aminorar la marcha y seguir por él con precaución.
     - right: abandonarlo lo antes posible.
   explanation: >-
     El aspa roja prohíbe ocupar el carril sobre el que está, y hay que dejarlo en el tiempo más breve
@@ -498,8 +498,8 @@
     name: light-bar-flashing
     alt: Una franja blanca vertical que parpadea sobre un círculo negro.
   options:
-    - wrong: No, le basta con extremar la precaución.
-    - wrong: No, el parpadeo le da prioridad.
+    - wrong: No, puede seguir con precaución y, en su caso, cediendo el paso.
+    - wrong: No, puede pasar, incluso con prioridad sobre los demás.
     - right: Sí, salvo que no pueda hacerlo con seguridad.
   explanation: >-
     La franja intermitente, vertical u oblicua, vale lo mismo que la luz amarilla fija: hay que
@@ -521,7 +521,7 @@
     La doble continua no prohíbe más que la sencilla: no se debe atravesar ni circular sobre ella, y
     admite las mismas excepciones, como adelantar sin peligro a un ciclista. Los carriles reversibles
     llevan líneas dobles discontinuas.
-  sources: [RGC anexo I.M-2.3]
+  sources: [RGC anexo I.M-2.3, RGC art. 88.2]
   frequent: true
 
 - id: agentes-semaforos-marcas-035
@@ -547,8 +547,8 @@
     alt: Un turismo avanza con las ruedas a ambos lados de la línea discontinua que separa dos carriles.
   options:
     - right: No, salvo que la anchura del carril lo haga necesario y sea seguro.
-    - wrong: No, ni siquiera cuando el vehículo no quepa en el carril.
-    - wrong: Sí, porque las líneas discontinuas son solo una orientación.
+    - wrong: No, aunque el carril sea tan estrecho que el vehículo no quepa en él.
+    - wrong: Sí, si no hay otros vehículos cerca y es seguro hacerlo.
   explanation: >-
     La línea discontinua puede cruzarse para maniobrar, pero no se debe circular sobre ella. La
     excepción se da cuando el carril es demasiado estrecho para el vehículo y la seguridad lo permite.
@@ -577,7 +577,7 @@
     alt: Dos líneas amarillas desvían el carril hacia la izquierda, por encima de las líneas blancas, que siguen rectas.
   options:
     - wrong: Las blancas; las amarillas guían a los vehículos de la obra.
-    - wrong: Las amarillas solo mientras haya operarios trabajando.
+    - wrong: Las amarillas en horario de trabajo, y las blancas fuera de él.
     - right: Las amarillas, que son las propias de las obras.
   explanation: >-
     Las marcas nuevas de un tramo en obras se pintan de amarillo y se dirigen a todos los conductores,
@@ -870,7 +870,7 @@
     alt: Un semáforo con la luz amarilla parpadeando.
   options:
     - wrong: No, el semáforo anula la señal.
-    - wrong: Solo si llega un vehículo por la derecha.
+    - wrong: Sí, cuando sea necesario para ceder el paso; si no, puede seguir.
     - right: Sí, siempre, aunque no se acerque nadie.
   explanation: >-
     La luz amarilla intermitente obliga a extremar la precaución, pero no libra de cumplir otras
@@ -935,9 +935,9 @@
     name: mark-lane-arrows
     alt: Tres carriles separados por líneas continuas, con flechas pintadas hacia la izquierda en el 1, de frente en el 2 y hacia la derecha en el 3. La moto va por el 1.
   options:
-    - wrong: Pasar al carril 2, avisando con antelación.
+    - wrong: Pasar al carril 2, avisando y cediendo el paso.
     - right: Girar a la izquierda, como indica su flecha.
-    - wrong: Seguir de frente desde el carril 1, con cuidado.
+    - wrong: Seguir de frente, si puede hacerlo sin peligro.
   explanation: >-
     La flecha pintada indica el movimiento que deben hacer los vehículos de ese carril, y la línea
     continua ya no permite pasar a otro, ni siquiera con el intermitente. Hay que girar y recuperar la

@@ -39,7 +39,7 @@
     name: road-turn-pedestrians
     alt: Una moto con el intermitente derecho encendido va a entrar en una calle lateral que atraviesan dos peatones.
   options:
-    - wrong: No, porque cruzan fuera de un paso para peatones.
+    - wrong: No, salvo que sean niños, ancianos o personas con discapacidad.
     - right: Sí, aunque no exista paso para peatones.
     - wrong: No, porque usted ha señalizado el giro.
   explanation: >-
@@ -53,9 +53,9 @@
   section: Vehículos prioritarios y autobuses
   text: Por una calle de doble sentido se le acerca por detrás una ambulancia con las luces de prioritario y la sirena. Como norma general, debe...
   options:
-    - wrong: detenerse de inmediato en el centro de su carril.
+    - wrong: detenerse en el centro del carril y esperar a que pase.
     - right: apartarse a su derecha y, si es preciso, detenerse.
-    - wrong: acercarse al eje de la calzada para dejarle libre la derecha.
+    - wrong: acercarse lo más posible al eje de la calzada y aminorar.
   explanation: >-
     A un vehículo prioritario se le facilita el paso en cuanto se perciben sus señales, normalmente
     apartándose a la derecha y parando si hace falta. Frenar en mitad del carril o irse hacia el eje
@@ -116,9 +116,9 @@
   section: Cruces con señales
   text: Cuando debe ceder el paso a otro vehículo, ¿puede continuar la marcha antes de que este haya pasado?
   options:
-    - wrong: Sí, si le advierte con señales acústicas o luminosas para que frene.
+    - wrong: Sí, si le advierte con tiempo, mediante señales acústicas o luminosas, para que frene.
     - right: Sí, si no le fuerza a modificar bruscamente su velocidad ni su trayectoria.
-    - wrong: No, debe detenerse siempre que lo tenga a la vista, por lejos que esté.
+    - wrong: No, si lo tiene a la vista debe esperar, incluso cuando aún esté lejos.
   explanation: >-
     Ceder el paso no es esperar a que la vía quede vacía, sino no obligar al otro a frenar ni a
     desviarse bruscamente. Si no hay margen, se reduce poco a poco la velocidad para que vea que se le
@@ -285,7 +285,7 @@
   options:
     - right: Sí, aunque no haya paso para peatones.
     - wrong: No, aunque es aconsejable hacerlo.
-    - wrong: No, basta con moderar la velocidad.
+    - wrong: Sí, si es un autobús escolar; en otro caso, no.
   explanation: >-
     En una parada señalizada, quienes suben o bajan de un transporte colectivo tienen prioridad entre
     el vehículo y la acera o el refugio más próximo, sea o no escolar. Ir despacio no basta: hay que
@@ -309,14 +309,14 @@
   section: Peatones y animales
   text: Fuera de una cañada señalizada, ¿tienen los animales prioridad de paso sobre un vehículo en algún caso?
   options:
-    - wrong: Sí, siempre que vayan en rebaño y con un pastor.
+    - wrong: Sí, si van en rebaño y los conduce un pastor mayor de edad.
     - right: Sí, si están cruzando la vía en la que el vehículo entra al girar.
-    - wrong: No, fuera de las cañadas la prioridad es siempre del vehículo.
+    - wrong: No, fuera de ellas ceden el paso, incluso al vehículo que gira.
   explanation: >-
     Además de en las cañadas, los animales pasan primero cuando cruzan la vía a la que se gira y
     cuando van, a falta de cañada, por un arcén que el vehículo atraviesa. Ir en rebaño o con pastor
     no les da prioridad.
-  sources: [RGC art. 66.1.b]
+  sources: [RGC art. 66.1.b, RGC art. 66.1.c]
 
 - id: prioridad-024
   section: Ciclistas
@@ -356,8 +356,8 @@
   text: En un paso para ciclistas debidamente señalizado, las bicicletas tienen prioridad...
   options:
     - right: sobre los demás vehículos, tengan motor o no.
-    - wrong: solo sobre los vehículos de motor.
-    - wrong: solo sobre los vehículos que les lleguen por la izquierda.
+    - wrong: sobre los vehículos de motor, pero no sobre los ciclomotores.
+    - wrong: sobre los vehículos de su izquierda, y ceden a los de su derecha.
   explanation: >-
     Desde octubre de 2026, el reglamento da esa prioridad frente a los otros vehículos en general, y
     no solo frente a los de motor, como decía antes. Ceden también un ciclomotor o un carro, lleguen
@@ -400,7 +400,7 @@
   options:
     - wrong: Sí, pero solo cuando pertenece a un servicio público.
     - right: Sí, si omitir la sirena no supone peligro para los demás.
-    - wrong: No, precisa siempre las dos señales a la vez.
+    - wrong: No, precisa las dos señales a la vez, incluso de noche.
   explanation: >-
     Un vehículo de urgencia, público o privado, advierte de su presencia con luces y sirena, pero debe
     usar solo las luces cuando eso no entrañe peligro. Sin servicio urgente o sin señales, es un
@@ -427,7 +427,7 @@
   options:
     - right: Sí, pero solo por el arcén y de forma excepcional.
     - wrong: Sí, por el carril situado más a la izquierda.
-    - wrong: No, en ningún caso.
+    - wrong: No, aunque sí puede dar marcha atrás por el arcén.
   explanation: >-
     Si no compromete la seguridad de nadie, puede ir en sentido contrario, siempre que lo haga por el
     arcén y no por los carriles. También puede, de forma excepcional, dar media vuelta o marcha atrás

@@ -22,7 +22,7 @@
     alt: Señal octogonal roja con la palabra «STOP».
   options:
     - right: Sí, salvo que un agente o un semáforo le dé paso.
-    - wrong: No, basta con aminorar la marcha y ceder el paso.
+    - wrong: Sí, salvo que haya buena visibilidad y se pase muy despacio.
     - wrong: No, salvo que haya pintada una línea de detención.
   explanation: >-
     El stop exige detenerse aunque no venga nadie y aunque no haya línea. Solo deja de hacerse cuando lo
@@ -370,7 +370,7 @@
     alt: Señal triangular con borde rojo y un ciclista entre dos líneas discontinuas.
   options:
     - wrong: un tramo por el que circulan ciclistas con frecuencia.
-    - wrong: una vía reservada y obligatoria para los ciclos.
+    - wrong: uno o varios carriles reservados para ciclos.
     - right: uno o varios pasos para ciclistas.
   explanation: >-
     Las dos líneas discontinuas representan un paso por el que los ciclistas cruzan la calzada. El mismo
@@ -696,9 +696,9 @@
     name: sign-r-402
     alt: Señal circular azul con tres flechas blancas que forman un círculo.
   options:
-    - wrong: No, únicamente puede cambiar de dirección.
+    - wrong: No, puede girar o seguir de frente, pero no dar la vuelta.
     - right: Sí, si la rodea como marcan las flechas.
-    - wrong: Sí, por el lado de la isleta que le quede más cerca.
+    - wrong: Sí, rodeando la isleta por cualquiera de sus lados.
   explanation: >-
     La señal obliga a girar en la glorieta en el sentido de las flechas, dejando el centro a la izquierda.
     Respetándolo se puede tomar cualquier salida, también la que devuelve a la vía por la que se llegó.
@@ -711,7 +711,7 @@
     name: sign-r-403a
     alt: "Señal circular azul con una flecha que se divide en dos: una sigue recta y otra dobla a la derecha."
   options:
-    - wrong: Sí, las flechas son una simple recomendación.
+    - wrong: Sí, si cede el paso a los que vienen de frente.
     - wrong: No, le obliga a girar a la derecha.
     - right: No, debe seguir de frente o girar a la derecha.
   explanation: >-
@@ -775,12 +775,12 @@
     alt: Señal circular azul con un neumático envuelto en una malla.
   options:
     - right: Sí, si va provisto de neumáticos especiales de nieve.
-    - wrong: No, las cadenas no pueden sustituirse por nada.
+    - wrong: No, salvo que tenga tracción en las cuatro ruedas.
     - wrong: Sí, si circula a menos de 30 km/h y en una marcha corta.
   explanation: >-
     La señal impide seguir sin cadenas u otros dispositivos antideslizantes autorizados, puestos al menos
     en una rueda a cada lado de un eje motor. El catálogo de 2025 admite también los neumáticos especiales
-    de nieve. Ir despacio no basta.
+    de nieve. No basta ir despacio ni tener tracción total.
   sources: [Señal R-412]
   reform: true
   frequent: true
@@ -888,7 +888,7 @@
     name: sign-s-60b
     alt: "Señal rectangular azul con dos flechas: la izquierda es recta y la derecha se inclina hacia la derecha."
   options:
-    - wrong: Cualquiera de los dos, indistintamente.
+    - wrong: Cualquiera de los dos, porque ambos siguen de frente.
     - right: El izquierdo, porque el derecho se desvía.
     - wrong: El derecho, porque el izquierdo es para adelantar.
   explanation: >-

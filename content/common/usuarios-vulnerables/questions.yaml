@@ -5,9 +5,9 @@
     name: road-school-bus-stopped
     alt: Un turismo se acerca por detrás a un autobús parado junto a la acera, en la que hay varios niños.
   options:
-    - wrong: Detenerse siempre hasta que el autobús reanude la marcha.
+    - wrong: Detenerse detrás y esperar, pues está prohibido rebasarlo.
     - right: Moderar la velocidad y, si es preciso, detenerse.
-    - wrong: Rebasarlo cuanto antes, haciendo señales acústicas.
+    - wrong: Mantener la velocidad y separarse de él todo lo posible.
   explanation: >-
     Un niño puede cruzar de pronto por delante del autobús, que lo tapa. Por eso es obligatorio
     acercarse a velocidad moderada y detenerse si hace falta. No está prohibido rebasarlo, pero la
@@ -37,8 +37,8 @@
   text: Al acercarse a un ciclista que sube una cuesta o circula con viento lateral, debe prever sobre todo que...
   options:
     - right: oscile y se desvíe de su trayectoria.
-    - wrong: se detenga para cederle el paso.
-    - wrong: vaya más estable por circular despacio.
+    - wrong: se ciña al borde y mantenga mejor la línea recta.
+    - wrong: gane estabilidad al circular más despacio.
   explanation: >-
     Una bicicleta guarda peor el equilibrio cuanto más despacio va. Las cuestas, el viento, la lluvia
     o llevar a un pasajero la hacen oscilar, así que hay que aminorar y dejarle más espacio lateral.
@@ -51,8 +51,8 @@
     name: road-ball-between-cars
     alt: Una pelota rueda hacia el centro de la calle entre dos coches estacionados.
   options:
-    - wrong: Esquivarla sin variar la velocidad.
-    - wrong: Tocar la bocina y mantener la marcha.
+    - wrong: Desviarse lo necesario para esquivarla, sin frenar.
+    - wrong: Advertir con la bocina y seguir, atento a la acera.
     - right: Frenar, preparado para detenerse.
   explanation: >-
     Tras una pelota suele venir un niño, que actúa por impulso y queda oculto por los coches. Cuando
@@ -103,7 +103,7 @@
   options:
     - wrong: sola, porque así se distrae menos.
     - wrong: al anochecer, porque hay menos tráfico.
-    - right: acompañada o al cuidado de un niño.
+    - right: acompañada o cuidando de un niño.
   explanation: >-
     La mayoría de los mayores atropellados iban solos. Con compañía cuentan con otros ojos y oídos, y
     cuando cuidan de un niño se vuelven más prudentes. Con poca luz ven peor y son menos visibles.
@@ -125,9 +125,9 @@
   section: Atropellos
   text: Si un atropello se produce a 50 km/h en lugar de a 30 km/h, el riesgo de que el peatón muera...
   options:
-    - wrong: aumenta ligeramente.
+    - wrong: aumenta poco, salvo que el vehículo sea pesado.
     - right: se multiplica varias veces.
-    - wrong: solo aumenta si el vehículo es pesado.
+    - wrong: aumenta en la misma proporción que la velocidad.
   explanation: >-
     El riesgo crece mucho más deprisa que la velocidad, con cualquier vehículo: a 50 km/h el golpe
     tiene casi el triple de energía que a 30. Esa es la razón de los límites bajos en las calles.
@@ -141,7 +141,7 @@
     alt: Calle con dos carriles del mismo sentido. El turismo 1 está junto a un peatón que espera en la acera; el 2 se acerca por el otro carril.
   options:
     - right: No, podría confiarse y no ver al turismo 2.
-    - wrong: Sí, porque con su gesto el peatón adquiere prioridad.
+    - wrong: Sí, si se ha detenido por completo y el gesto es claro.
     - wrong: Sí, si conecta antes la luz de emergencia.
   explanation: >-
     Quien recibe la seña tiende a cruzar sin mirar, y el conductor del otro carril puede no verlo,
@@ -184,9 +184,9 @@
   section: Peatones en carretera
   text: En una carretera sin zona peatonal, ¿puede un peatón que va solo, a pie o en silla de ruedas, circular por el lado derecho?
   options:
-    - wrong: Sí, y en silla de ruedas es siempre obligatorio.
+    - wrong: Sí, y en silla de ruedas es obligatorio hacerlo.
     - right: Sí, si lo justifican razones de seguridad.
-    - wrong: No, debe ir por la izquierda en todos los casos.
+    - wrong: No, salvo que sea de día y lleve un elemento reflectante.
   explanation: >-
     La regla es ir por la izquierda, y la derecha se admite cuando resulta más segura. Desde octubre
     de 2026 eso vale también para quien va en silla de ruedas, que antes tenía que circular siempre
@@ -225,8 +225,8 @@
   section: Ciclistas en carretera
   text: ¿Es aconsejable tocar la bocina cuando ya se está muy cerca de un ciclista?
   options:
-    - wrong: Sí, para que se arrime al borde de la calzada.
-    - wrong: Sí, porque así basta con menos separación lateral.
+    - wrong: Sí, para que se arrime lo más posible al borde de la calzada.
+    - wrong: No, salvo que falte espacio para dejarle 1,5 metros.
     - right: No, puede sobresaltarse y perder el equilibrio.
   explanation: >-
     Un bocinazo a poca distancia puede hacer que gire la cabeza, se desvíe o caiga. Lo que lo protege
@@ -254,9 +254,9 @@
     name: road-cyclists-abreast
     alt: Dos ciclistas avanzan en paralelo junto al borde derecho de la calzada.
   options:
-    - wrong: Sí, también de noche, si los dos llevan encendido el alumbrado.
+    - wrong: Sí, de día o de noche, si llevan alumbrado y elementos reflectantes.
     - right: Sí, salvo de noche, sin visibilidad o si afectan a la fluidez del tráfico.
-    - wrong: No, sin arcén están obligados a circular siempre en hilera.
+    - wrong: No, en columna de a dos se puede ir por el arcén, pero no por la calzada.
   explanation: >-
     Las bicicletas pueden ir en columna de a dos. Por la calzada deben ponerse en hilera en tramos sin
     visibilidad, cuando afectan a la fluidez y, desde octubre de 2026, de noche o si el tiempo reduce
@@ -330,14 +330,14 @@
     Desde octubre de 2026 el límite depende del peso, 22 kg, y el niño debe ser capaz de sentarse
     solo. Los siete años eran el límite anterior. Como todo menor de 16 años, el pasajero debe llevar
     casco.
-  sources: [RGC art. 154.1, RGC art. 154.2]
+  sources: [RGC art. 154.1, RGC art. 154.2, RGC art. 118.2]
   reform: true
 
 - id: usuarios-vulnerables-025
   section: Bicicletas y patinetes en ciudad
   text: ¿Está permitido circular en bicicleta por la acera?
   options:
-    - right: No, salvo niños a cargo de un adulto a pie, si la ordenanza lo permite.
+    - right: No, salvo a los niños a cargo de un adulto a pie, si lo prevé la ordenanza.
     - wrong: No, salvo que la calle carezca de carril bici.
     - wrong: Sí, a paso de persona y respetando la prioridad de los peatones.
   explanation: >-
@@ -394,8 +394,8 @@
   section: Motos y ciclomotores
   text: En una vía saturada, ¿qué debe hacer el conductor de un turismo para no poner en peligro a motoristas y ciclomotoristas?
   options:
-    - wrong: Circular a su lado, en paralelo, para no perderlos de vista.
-    - wrong: Seguirlos más de cerca, porque ocupan menos espacio.
+    - wrong: Circular a su altura, para tenerlos a la vista en todo momento.
+    - wrong: Seguirlos de cerca, para que ningún otro vehículo se intercale.
     - right: Mirar a menudo los retrovisores, sobre todo antes de desplazarse.
   explanation: >-
     Un vehículo de dos ruedas es estrecho, aparece deprisa y cabe en el ángulo muerto. Hay que
@@ -409,7 +409,7 @@
   options:
     - wrong: Sí, si los tres retrovisores están bien reglados.
     - right: No, un niño puede quedar oculto detrás del vehículo.
-    - wrong: Sí, porque la luz de marcha atrás obliga a los peatones a apartarse.
+    - wrong: Sí, si además conecta la luz de emergencia y retrocede despacio.
   explanation: >-
     Justo detrás del coche queda una zona baja que ningún espejo muestra, y en ella cabe un niño. Hay
     que mirar también directamente, retroceder muy despacio y, si hay dudas, bajarse a comprobarlo o

@@ -19,8 +19,8 @@
   section: Niños y zonas de incertidumbre
   text: Unos niños juegan en la acera, junto al bordillo de la calle por la que usted circula. ¿Debe moderar la velocidad?
   options:
-    - wrong: No, basta con advertirles con señales acústicas.
-    - wrong: No, mientras no bajen a la calzada.
+    - wrong: No, si hace señales acústicas.
+    - wrong: No, salvo que alguno de ellos baje a la calzada.
     - right: Sí, y detenerse si llega a ser preciso.
   explanation: >-
     Hay que ir despacio en cuanto sea previsible que un peatón irrumpa en la calzada, sobre todo si es
@@ -64,9 +64,9 @@
   section: Niños y zonas de incertidumbre
   text: Al acercarse con su motocicleta a un centro docente, o a un anciano que parece ir a bajar de la acera, está obligado a...
   options:
-    - wrong: efectuar señales acústicas y mantener la velocidad.
+    - wrong: efectuar señales acústicas y, si fuera preciso, luminosas.
     - right: aminorar la marcha y, si fuera preciso, detenerse.
-    - wrong: aminorar la marcha solo si hay un paso para peatones.
+    - wrong: aminorar si hay un paso para peatones y, si no, mantener la marcha.
   explanation: >-
     Cerca de colegios y mercados, y siempre que sea previsible que un niño, un anciano o una persona
     con discapacidad entre en la calzada, se circula a velocidad moderada, haya paso o no. La bocina
@@ -106,8 +106,8 @@
   section: Niños y zonas de incertidumbre
   text: En ciudad, ¿qué actitud debe adoptar un motorista ante las zonas de incertidumbre que rodean a peatones y vehículos?
   options:
-    - wrong: Atravesarlas deprisa para estar en ellas menos tiempo.
-    - wrong: Tocar la bocina en cada una de ellas.
+    - wrong: Fijar la vista en la más próxima y atravesarla cuanto antes.
+    - wrong: Avisar con la bocina al llegar a cada una.
     - right: Anticiparse en todo momento a lo que puedan hacer.
   explanation: >-
     Una puerta puede abrirse o un peatón bajar de la acera sin aviso. La defensa es observar sin
@@ -284,7 +284,7 @@
   options:
     - right: por la derecha o por la izquierda, según le sea más seguro.
     - wrong: por la izquierda, pero nunca por la derecha.
-    - wrong: por la derecha únicamente si hay carril bici.
+    - wrong: por la derecha si hay carril bici y, si no, por la izquierda.
   explanation: >-
     En ciudad los ciclistas pueden adelantar por el lado que más convenga a su seguridad, haya o no
     carril bici. Por eso hay que mirar los dos retrovisores antes de girar o de desplazarse, y no solo

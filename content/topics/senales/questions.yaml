@@ -322,7 +322,7 @@
     name: sign-r-120
     alt: Señal circular blanca con borde rojo y un coche del que sale una nube de puntos.
   options:
-    - wrong: No, solo afecta a los vehículos de cuatro o más ruedas.
+    - wrong: No, se dirige a los vehículos de cuatro o más ruedas.
     - right: Sí, según su distintivo ambiental y lo que indique el panel.
     - wrong: No, advierte de un tramo con gravilla suelta.
   explanation: >-
@@ -595,9 +595,9 @@
   section: Tipos de vía y carteles
   text: En un cartel, un cajetín azul con la inscripción «A-4» identifica...
   options:
-    - wrong: una carretera convencional autonómica.
+    - wrong: una carretera convencional autonómica o comarcal.
     - right: una autopista o una autovía.
-    - wrong: la salida número 4 de la vía.
+    - wrong: la cuarta salida de la vía.
   explanation: >-
     El cajetín es el recuadro con el nombre de la carretera, y la letra A se reserva a autopistas y
     autovías. No significa «autonómica» ni numera una salida. Las autopistas de peaje tienen su propio
@@ -609,8 +609,8 @@
   text: En un tramo en obras encuentra un panel direccional provisional, con franjas rojas y blancas en forma de flecha. ¿Prohíbe el paso?
   options:
     - right: Sí, y además informa del sentido de la circulación.
-    - wrong: No, se limita a marcar el trazado de una curva.
-    - wrong: Sí, pero solo mientras haya operarios trabajando.
+    - wrong: No, marca el trazado de una curva y su sentido.
+    - wrong: Sí, si hay operarios trabajando; en otro caso, no.
   explanation: >-
     El panel provisional hace dos cosas: cierra el paso, haya o no operarios, e indica hacia dónde seguir.
     El que solo marca el trazado de una curva, sin prohibir nada, es el panel direccional permanente.
@@ -621,7 +621,7 @@
   section: Qué señal manda
   text: De noche, una hilera de luces amarillas colocadas sobre la calzada separa su carril del contiguo. ¿Puede pasar entre ellas con su motocicleta?
   options:
-    - wrong: Sí, extremando la precaución.
+    - wrong: Sí, con precaución y despacio.
     - wrong: No si son fijas; sí si son intermitentes.
     - right: No, sean fijas o intermitentes.
   explanation: >-
@@ -715,7 +715,8 @@
     - wrong: No, a partir de ella se prohíbe la entrada a las motocicletas.
     - wrong: Sí, pero desde ahí debe circular por el arcén.
   explanation: >-
-    Un círculo azul tachado en rojo pone fin a una obligación; este, nuevo en 2025, a la calzada
+    Un círculo azul tachado y sin borde rojo pone fin a una obligación;
+    este, nuevo en 2025, a la calzada
     obligatoria para motos de dos ruedas. No prohíbe nada: la entrada prohibida tiene fondo blanco y borde
     rojo.
   sources: [Señal R-508, Señal R-104]
@@ -796,8 +797,8 @@
   section: Marcas viales
   text: En una carretera, las marcas llamadas «dientes de dragón» le advierten de que se aproxima a...
   options:
-    - wrong: una curva de especial riesgo para las motocicletas.
-    - wrong: una zona de frenado de emergencia.
+    - wrong: una curva o un puente.
+    - wrong: un peaje o una zona de frenado de emergencia.
     - right: una travesía o una vía urbana.
   explanation: >-
     Los dientes de dragón avisan de que llega una travesía o una calle, donde hay que reducir mucho la
@@ -815,7 +816,7 @@
   options:
     - right: Que esa salida conduce hacia una autopista o autovía.
     - wrong: Que esa salida es obligatoria para los automóviles.
-    - wrong: Que por esa salida se sigue un desvío provisional.
+    - wrong: Que esa salida es un desvío provisional o de obras.
   explanation: >-
     En los carteles de orientación, el azul corresponde a autopistas y autovías, y el blanco, a las demás
     carreteras. No impone ninguna obligación. Los desvíos por obras se indican sobre fondo amarillo.
@@ -829,7 +830,7 @@
     name: sign-s-47
     alt: Señal cuadrada azul con un coche, un ciclista, un adulto con un niño y un límite de 20.
   options:
-    - wrong: Sí, pero solo en los pasos para peatones.
+    - wrong: Sí, en las aceras y en los pasos, pero no en el resto.
     - right: Sí, en toda la zona de circulación.
     - wrong: No, la tienen los ciclistas.
   explanation: >-
@@ -843,8 +844,8 @@
   section: Marcas viales
   text: Las líneas blancas de los bordes de su carril pasan a ser quebradas. Debe disminuir la velocidad porque se acerca a...
   options:
-    - wrong: un estrechamiento de la calzada.
-    - wrong: un paso a nivel sin barreras.
+    - wrong: un estrechamiento de la calzada o del arcén.
+    - wrong: un paso a nivel o un puente.
     - right: un paso para peatones o ciclistas.
   explanation: >-
     Las líneas de borde quebradas, recogidas en el catálogo de 2025, anuncian un paso para peatones o para
