@@ -66,6 +66,10 @@ test('after one visit to Home, every other screen and picture opens with no serv
   await app.tap(/^Acerca de/);
   await app.tap(/^Ver las licencias/);
   await expect(page.frameLocator('iframe').locator('body')).toContainText('MIT');
+  await app.open('/final-review/specific');
+  await app.tap(app.id('topic-review').first());
+  await app.tap(app.id('speak').first());
+  await expect(app.text(/^Falta una voz/)).toBeVisible();
   await app.open('/tabs/stats');
   await expect(page.locator('canvas')).toHaveCount(3);
   await app.tap(app.id('attempt').first());
