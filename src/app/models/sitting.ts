@@ -1,5 +1,5 @@
 import { isExamOver } from './countdown';
-import { type Day, localDay } from './day';
+import { type Day, daysBetween, localDay } from './day';
 import type { Outcome, Settings } from './settings';
 import { TESTS, type TestId, type TheoryTest } from './theory-test';
 
@@ -38,7 +38,7 @@ export const isToCome = ({ date, outcome }: Sitting, now: Date): boolean => !out
 export const sittingsAhead = (settings: Settings, now: Date): DatedSitting[] =>
   sittingsOf(settings)
     .filter((sitting): sitting is DatedSitting => !!sitting.date && isToCome(sitting, now))
-    .sort((a, b) => a.date.localeCompare(b.date));
+    .sort((a, b) => daysBetween(b.date, a.date));
 
 /** What Home counts down to: the nearest sittings ahead, or else those that have no date. */
 export function nextSittings(settings: Settings, now: Date): Sitting[] {

@@ -14,11 +14,11 @@ export function evidenceOf(recall: Recall, bank: Bank): Evidence[] {
   const topicIds = recall.ids.map((id) => bank.byId.get(id)?.topicId);
   let count = 0;
   const seenAmongFirst = [0, ...topicIds.map((topicId) => (count += Number(topicId !== undefined)))];
-  return trialsOf(recall)
-    .flatMap((trial) => {
-      const topicId = topicIds[trial.place];
-      const shareSeen = (seenAmongFirst[trial.seen] ?? 0) / bank.questions.length;
-      return topicId === undefined ? [] : { trial, topicId, shareSeen };
-    })
-    .slice(-TRIALS_KEPT.inAll);
+  const evidence: Evidence[] = [];
+  trialsOf(recall).forEach((trial) => {
+    const topicId = topicIds[trial.place];
+    const shareSeen = (seenAmongFirst[trial.seen] ?? 0) / bank.questions.length;
+    if (topicId !== undefined) evidence.push({ trial, topicId, shareSeen });
+  });
+  return evidence.slice(-TRIALS_KEPT.inAll);
 }

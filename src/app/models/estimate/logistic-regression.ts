@@ -1,5 +1,3 @@
-import { CholeskyDecomposition, Matrix } from 'ml-matrix';
-
 export interface Observation {
   readonly features: readonly number[];
   readonly success: boolean;
@@ -12,7 +10,8 @@ export interface Prior {
 }
 
 const MAX_STEPS = 25;
-const TOLERANCE = 0.01;
+/** Newton's method squares its error, so after a step this short the next would change no figure. */
+const TOLERANCE = 0.1;
 /** Far from the answer, a full Newton step can overshoot and never come back. */
 const LONGEST_STEP = 1;
 
@@ -26,36 +25,46 @@ export function dot(a: readonly number[], b: readonly number[]): number {
 
 /** Adds `scale` times `vector` to `sum`, in place. */
 function addScaled(sum: number[], vector: readonly number[], scale: number): void {
-  for (let index = 0; index < sum.length; index++) sum[index] = (sum[index] ?? 0) + scale * (vector[index] ?? 0);
+  for (let index = 0; index < vector.length; index++) sum[index] = (sum[index] ?? 0) + scale * (vector[index] ?? 0);
 }
 
-/** The gradient of the log posterior at `weights`, and its curvature, factored. */
-function slopeAt(
+/**
+ * Solves linear equations, each a row of coefficients and then its right-hand side, by Gauss-Jordan elimination in
+ * place. A curvature is positive definite, so it needs no pivoting.
+ */
+function solve(rows: readonly number[][]): number[] {
+  rows.forEach((pivot, column) => {
+    for (const row of rows) if (row !== pivot) addScaled(row, pivot, -(row[column] ?? 0) / (pivot[column] ?? 1));
+  });
+  return rows.map((row, column) => (row.at(-1) ?? 0) / (row[column] ?? 1));
+}
+
+/** The step to the peak of the parabola that matches the log posterior at `weights`. */
+function newtonStep(
   weights: readonly number[],
   observations: readonly Observation[],
   priors: readonly Prior[],
-): { gradient: number[]; curvature: CholeskyDecomposition } {
+): number[] {
   const gradient = priors.map(({ mean, deviation }, index) => (mean - (weights[index] ?? 0)) / deviation ** 2);
-  const rows = Matrix.diag(priors.map(({ deviation }) => deviation ** -2)).to2DArray();
-  for (const { features, success } of observations) {
+  const curvature = priors.map(({ deviation }, row) =>
+    priors.map((_, column) => Number(row === column) / deviation ** 2),
+  );
+  observations.forEach(({ features, success }) => {
     const chance = sigmoid(dot(features, weights));
     addScaled(gradient, features, Number(success) - chance);
-    rows.forEach((row, index) => {
+    for (let index = 0; index < features.length; index++) {
       const feature = features[index];
-      if (feature) addScaled(row, features, feature * chance * (1 - chance));
-    });
-  }
-  // Rounding leaves the two halves a hair apart, and the decomposition asks for exact symmetry.
-  const matrix = new Matrix(rows);
-  return { gradient, curvature: new CholeskyDecomposition(matrix.add(matrix.transpose()).div(2)) };
+      if (feature) addScaled(curvature[index] ?? [], features, feature * chance * (1 - chance));
+    }
+  });
+  return solve(curvature.map((row, index) => [...row, gradient[index] ?? 0]));
 }
 
 /** The most probable weights, by Newton's method. */
 export function fitLogistic(observations: readonly Observation[], priors: readonly Prior[]): number[] {
   const weights = priors.map(({ mean }) => mean);
   for (let steps = 1; ; steps++) {
-    const { gradient, curvature } = slopeAt(weights, observations, priors);
-    const step = curvature.solve(Matrix.columnVector(gradient)).to1DArray();
+    const step = newtonStep(weights, observations, priors);
     const length = Math.max(...step.map(Math.abs));
     addScaled(weights, step, Math.min(1, LONGEST_STEP / length));
     if (length < TOLERANCE || steps === MAX_STEPS) return weights;

@@ -17,8 +17,10 @@ function topicOffsets(
   const sums = new Map<string, { surprise: number; precision: number }>();
   for (const { topicId, features, success } of observations) {
     const chance = sigmoid(dot(features, weights));
-    const { surprise = 0, precision = TOPIC_DEVIATION ** -2 } = sums.get(topicId) ?? {};
-    sums.set(topicId, { surprise: surprise + Number(success) - chance, precision: precision + chance * (1 - chance) });
+    const sum = sums.get(topicId) ?? { surprise: 0, precision: TOPIC_DEVIATION ** -2 };
+    sum.surprise += Number(success) - chance;
+    sum.precision += chance * (1 - chance);
+    sums.set(topicId, sum);
   }
   return new Map([...sums].map(([topicId, { surprise, precision }]) => [topicId, surprise / precision]));
 }

@@ -1,9 +1,9 @@
-import { joinBanks } from '../bank';
 import { type Day, daysBetween } from '../day';
 import { historiesOf, type QuestionHistory } from '../recall/question-history';
 import { isUnseen } from '../recall/trace';
 import { sittingsAhead, sittingsOf } from '../sitting';
 import { studyDay } from '../study-day';
+import type { Syllabus } from '../syllabus';
 import type { DayStart, Goal } from './plan-day';
 import type { PlanInput } from './plan-input';
 import { answersToLearn } from './risk';
@@ -24,17 +24,13 @@ export function planStart(input: PlanInput): PlanStart | null {
   const today = studyDay(now);
   const { recall } = profile.totals;
   const histories = new Map<Goal, QuestionHistory[]>();
-  const nearer: (typeof syllabuses)[number][] = [];
+  const nearer: Syllabus[] = [];
   for (const { test, date } of sittingsAhead(profile.settings, now)) {
     const syllabus = syllabuses.find((candidate) => candidate.test.id === test.id);
     if (!syllabus) continue;
-    const taken = joinBanks(nearer).byId;
+    const questions = syllabus.questions.filter(({ id }) => !nearer.some(({ byId }) => byId.has(id)));
+    const own = historiesOf(questions, recall, today);
     nearer.push(syllabus);
-    const own = historiesOf(
-      syllabus.questions.filter(({ id }) => !taken.has(id)),
-      recall,
-      today,
-    );
     const pasts = own.map(({ atDawn }) => atDawn);
     const unseen = pasts.filter(isUnseen).length;
     const daysLeft = daysBetween(today, date);

@@ -1,9 +1,8 @@
-import { joinBanks } from '../bank';
 import type { Day } from '../day';
 import { type ExamAttempt, isRunning } from '../exam';
 import { interleaved } from '../ordering';
 import type { QuestionEntry } from '../question';
-import { historiesOf } from '../recall/question-history';
+import { practisedOn } from '../recall/question-history';
 import { isUnseen } from '../recall/trace';
 import { studyDay } from '../study-day';
 import type { TestId } from '../theory-test';
@@ -66,11 +65,13 @@ export function todaysPlan(input: PlanInput): TodaysPlan | null {
   const pending = mocks.filter(({ sat }) => !sat).map(({ load }) => load);
   const inOtherExams = sum(exams, ({ answered }) => answered) - sum(mocks, ({ sat }) => sat?.answered ?? 0);
   // Of every test: the morning's warm-up still counts once that exam is over.
-  const everything = historiesOf(joinBanks(input.syllabuses).questions, totals.recall, start.today);
-  const practised = everything.filter(({ today }) => today === 'practice').length;
+  const practised = practisedOn(totals.recall, start.today).filter((id) =>
+    input.syllabuses.some(({ byId }) => byId.has(id)),
+  ).length;
 
   const orders = loads.map((load) => planOrder(start.histories.get(load.goal) ?? [], load));
-  const waiting = [...interleaved(orders.map(({ planned }) => planned)), ...orders.flatMap(({ spare }) => spare)]
+  const waiting = interleaved(orders.map(({ planned }) => planned))
+    .concat(...orders.map(({ spare }) => spare))
     .filter(({ today }) => !today)
     .slice(0, Math.max(0, sum(loads, ({ fresh, reviews }) => fresh + reviews) - practised - inOtherExams));
   const fresh = waiting.filter(({ atDawn }) => isUnseen(atDawn)).length;

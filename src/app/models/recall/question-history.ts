@@ -1,7 +1,7 @@
 import type { Day } from '../day';
 import type { QuestionEntry } from '../question';
 import { daysSinceAnswer } from '../wrong-clock';
-import { type Recall, traceAt } from './recall';
+import { placesOf, type Recall, traceAt } from './recall';
 import { dayNumber, NO_PAST, type Past, type Trace, traceForKey } from './trace';
 import type { TrackRecord } from './track-record';
 
@@ -16,11 +16,20 @@ export interface QuestionHistory {
 
 /** Returns a function that finds a question's trace, as it stands under today's key. */
 export function traceFinder({ ids, traces }: Recall): (question: QuestionEntry) => Trace | undefined {
-  const places = new Map(ids.map((id, place) => [id, place]));
+  const places = placesOf(ids);
   return ({ id, key }) => {
     const place = places.get(id);
     return place === undefined ? undefined : traceForKey(traceAt(traces, place), key);
   };
+}
+
+/** The ids of the questions whose first answer of `day` was in practice. */
+export function practisedOn({ ids, traces }: Recall, day: Day): string[] {
+  const today = dayNumber(day);
+  return ids.filter((_, place) => {
+    const trace = traceAt(traces, place);
+    return trace.day === today && !trace.inExam;
+  });
 }
 
 /** One history for each of the questions, in their order. */

@@ -41,21 +41,24 @@ export type Recall = Readonly<v.InferOutput<typeof Recall>>;
 
 export const NO_RECALL: Recall = { ids: [], traces: [], trials: [], pace: USUAL_PACE };
 
-/** Returns a function that gives the numbers of `rows` one by one, from `start` on. */
-const reader = (rows: readonly number[], start: number) => (): number => rows[start++] ?? 0;
+export function placesOf(ids: readonly string[]): Map<string, number> {
+  const places = new Map<string, number>();
+  ids.forEach((id, place) => places.set(id, place));
+  return places;
+}
 
 export function traceAt(traces: Recall['traces'], place: number): Trace {
-  const next = reader(traces, place * TRACE_LENGTH);
+  let at = place * TRACE_LENGTH;
   return {
-    record: next(),
-    day: next(),
-    recordBefore: next(),
-    dayBefore: next(),
-    recentDays: next(),
-    inExam: next(),
-    rightAtFirstSight: next(),
-    minute: next(),
-    key: next(),
+    record: traces[at++] ?? 0,
+    day: traces[at++] ?? 0,
+    recordBefore: traces[at++] ?? 0,
+    dayBefore: traces[at++] ?? 0,
+    recentDays: traces[at++] ?? 0,
+    inExam: traces[at++] ?? 0,
+    rightAtFirstSight: traces[at++] ?? 0,
+    minute: traces[at++] ?? 0,
+    key: traces[at] ?? 0,
   };
 }
 
@@ -65,14 +68,17 @@ function traceRow(trace: Trace): number[] {
 }
 
 export function trialsOf({ trials }: Recall): Trial[] {
-  const next = reader(trials, 0);
-  return Array.from({ length: trials.length / TRIAL_LENGTH }, () => ({
-    place: next(),
-    record: next(),
-    daysSince: next(),
-    seen: next(),
-    correct: next() === 1,
-  }));
+  const read: Trial[] = [];
+  for (let at = 0; at < trials.length;) {
+    read.push({
+      place: trials[at++] ?? 0,
+      record: trials[at++] ?? 0,
+      daysSince: trials[at++] ?? 0,
+      seen: trials[at++] ?? 0,
+      correct: trials[at++] === 1,
+    });
+  }
+  return read;
 }
 
 const trialRow = ({ place, record, daysSince, seen, correct }: Trial): number[] => [
@@ -86,25 +92,28 @@ const trialRow = ({ place, record, daysSince, seen, correct }: Trial): number[] 
 /** An id is the topic in which its question was written, a hyphen and a number. */
 const topicOfId = (id: string): string => id.slice(0, id.lastIndexOf('-'));
 
-function keptTrials(trials: readonly number[], ids: readonly string[]): readonly number[] {
+/** Drops the trials beyond `TRIALS_KEPT`, in place. */
+function dropOldTrials(trials: number[], ids: readonly string[]): void {
   const firstOfLatest = trials.length - TRIALS_KEPT.inAll * TRIAL_LENGTH;
-  if (firstOfLatest <= 0) return trials;
-  const topics = ids.map(topicOfId);
-  const laterInTopic = new Map<string | undefined, number>();
-  const isKept: boolean[] = [];
+  if (firstOfLatest <= 0) return;
+  const topics = new Map<string, { trials: number }>();
+  const topicAt = ids.map((id) => {
+    const name = topicOfId(id);
+    return topics.get(name) ?? topics.set(name, { trials: 0 }).get(name);
+  });
+  // From the newest back, the old trials that stay close up against the latest.
+  let firstKept = firstOfLatest;
   for (let start = trials.length - TRIAL_LENGTH; start >= 0; start -= TRIAL_LENGTH) {
-    const topic = topics[trials[start] ?? 0];
-    const later = laterInTopic.get(topic) ?? 0;
-    laterInTopic.set(topic, later + 1);
-    isKept.push(start >= firstOfLatest || later < TRIALS_KEPT.perTopic);
+    const topic = topicAt[trials[start] ?? 0];
+    if (!topic || ++topic.trials > TRIALS_KEPT.perTopic || start >= firstOfLatest) continue;
+    for (let field = TRIAL_LENGTH - 1; field >= 0; field--) trials[--firstKept] = trials[start + field] ?? 0;
   }
-  isKept.reverse();
-  return trials.filter((_, index) => isKept[Math.floor(index / TRIAL_LENGTH)]);
+  trials.splice(0, firstKept);
 }
 
 export function addToRecall(recall: Recall, answers: readonly Answer[]): Recall {
   const ids = [...recall.ids];
-  const places = new Map(ids.map((id, place) => [id, place]));
+  const places = placesOf(ids);
   const traces = [...recall.traces];
   const trials = [...recall.trials];
   let { pace } = recall;
@@ -119,5 +128,6 @@ export function addToRecall(recall: Recall, answers: readonly Answer[]): Recall 
     if (tried) trials.push(...trialRow({ ...tried, place, seen, correct: answer.correct }));
     pace = addToPace(pace, answer);
   }
-  return { ids, traces, trials: keptTrials(trials, ids), pace };
+  dropOldTrials(trials, ids);
+  return { ids, traces, trials, pace };
 }
