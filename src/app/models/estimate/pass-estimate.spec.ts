@@ -4,6 +4,7 @@ import { aBank, aCommonBank, aQuestion, aSyllabus } from '../../../testing/build
 import { afterSitting, aLearner } from '../../../testing/plan-builders';
 import { seeded } from '../../../testing/seeded';
 import { daysFrom } from '../day';
+import { shuffled } from '../random';
 import { TESTS } from '../theory-test';
 import { passChance } from './pass-chance';
 import { estimatePass } from './pass-estimate';
@@ -123,6 +124,21 @@ describe('the weak topics', () => {
       { topicId: 'topic-3', missed: 15, answered: 30 },
       { topicId: 'topic-1', missed: 6, answered: 30 },
     ]);
+  });
+
+  it('name a small topic at 50% among others at 90%, nine times in ten, after a week of 40 answers a day', () => {
+    const whole = aBank(35, 50, 40, 50, 51, 47, 40, 55, 83, 66, 38, 39, 20, 54, 52, 52);
+    const isNamed = (_, seed) => {
+      const random = seeded(seed);
+      const isRight = ({ topicId }) => random() < (topicId === 'topic-0' ? 0.5 : 0.9);
+      const profile = daysFrom('2026-12-29', 7).reduce(
+        (before, day) =>
+          afterSitting(before, shuffled(whole.questions, random).slice(0, 40), `${day}T10:00`, { isRight }),
+        aLearner(),
+      );
+      return estimateOf(profile, TODAY, whole).weakTopics.some(({ topicId }) => topicId === 'topic-0');
+    };
+    expect(Array.from({ length: 30 }, isNamed).filter(Boolean).length).toBeGreaterThanOrEqual(27);
   });
 });
 

@@ -1,4 +1,5 @@
 import type { TheoryTest } from '../theory-test';
+import { UNDONE } from './answers-needed';
 
 /** Where a learner stands towards one test as a day begins. A question of both tests counts for the nearer. */
 export interface Goal {
@@ -28,11 +29,6 @@ export interface Load {
   readonly mockExam: boolean;
 }
 
-/**
- * Some questions are always half learnt, and a pass does not need them all. Leaving this many days' work undone
- * keeps the last misses from piling up on the eve.
- */
-export const SPARE_DAYS = 2.5;
 /** The day of an exam is short on purpose. */
 const EXAM_DAY_MINUTES = 30;
 /** The share of a day that goes to new questions while there are any. */
@@ -42,8 +38,10 @@ const MOCK_DAYS = [1, 4, 8, 14];
 const MOCK_EVERY = 28;
 /** A test's answers on its own day, once its questions have all been seen. */
 const WARM_UP = 30;
-/** In sharing out a day, a test that is fully learnt still counts for this much of each question, to stay fresh. */
-const UPKEEP = 0.2;
+/** In sharing out a day, at least this much of a test's answers needed counts, so that neither test is set aside. */
+const LEAST_SHARE = 0.25;
+/** Added to the days left, so that a test does not take the whole of its last days from the other. */
+const EASING_DAYS = 2.5;
 
 export const sum = <T>(items: readonly T[], amount: (item: T) => number): number =>
   items.reduce((total, item) => total + amount(item), 0);
@@ -68,9 +66,14 @@ function hasMockExam(goal: Goal, goals: readonly Goal[], budget: number): boolea
   return seen >= unseen || (daysBefore === 1 && budget >= 2 * test.questions);
 }
 
-/** The answers a day that a test calls for: more for a nearer one, and for a weaker one. */
-const urgency = ({ answersNeeded, seen, daysLeft }: Goal): number =>
-  Math.max(1, answersNeeded + UPKEEP * seen) / (daysLeft + SPARE_DAYS);
+/**
+ * The answers a day that a test calls for: more for a nearer one, and for a weaker one. `later` are the answers that
+ * it will have to itself once the other test is over.
+ */
+function urgency({ answersNeeded, seen, unseen, daysLeft }: Goal, later: number): number {
+  const pressing = answersNeeded - UNDONE.suggested * (seen + unseen) - later;
+  return Math.max(1, pressing, LEAST_SHARE * answersNeeded) / (daysLeft + EASING_DAYS);
+}
 
 /** The most that a test can be given: each question comes once a day. */
 function room({ test, daysLeft, seen, unseen }: Goal, mockExam: boolean): number {
@@ -83,11 +86,12 @@ export function dayLoads({ goals, minutes, secondsPerAnswer, isExamDay }: DaySta
   const planned = goals.map((goal) => {
     const mockExam = !isExamDay && hasMockExam(goal, goals, budget);
     if (mockExam) budget -= goal.test.questions;
-    return { goal, mockExam, most: room(goal, mockExam) };
+    const later = (goal.daysLeft - (goals[0]?.daysLeft ?? 0)) * answersFitting(minutes, secondsPerAnswer);
+    return { goal, mockExam, most: room(goal, mockExam), weight: urgency(goal, later) };
   });
-  return planned.map(({ goal, mockExam, most }, index) => {
+  return planned.map(({ goal, mockExam, most, weight }, index) => {
     const rest = planned.slice(index);
-    const share = Math.round((budget * urgency(goal)) / sum(rest, (other) => urgency(other.goal)));
+    const share = Math.round((budget * weight) / sum(rest, (other) => other.weight));
     const leftByOthers = budget - sum(rest.slice(1), (other) => other.most);
     const practice = Math.min(most, Math.max(share, leftByOthers));
     budget -= practice;

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aBank } from '../../../testing/builders';
+import { aBank, aCommonBank } from '../../../testing/builders';
 import { afterSitting, aLearner, planInput } from '../../../testing/plan-builders';
 import { amountOf } from '../daily-work';
 import { dayAfter, daysFrom } from '../day';
@@ -30,14 +30,14 @@ describe('the outline', () => {
 
   it.each([
     [1, 90, 'short'],
-    [14, 50, 'enough'],
+    [14, 55, 'enough'],
     [365, 10, 'enough'],
   ])('with %i days left, suggests %i minutes a day, which is %s', (days, minutesPerDay, fit) => {
     expect(outlineOf(examIn(days))).toMatchObject({ minutesPerDay, fit });
   });
 
   it("keeps to the learner's minutes, and says how they fit", () => {
-    expect(outlineOf(examIn(21, 25))).toMatchObject({ minutesPerDay: 25, minutesNeeded: 35, fit: 'tight' });
+    expect(outlineOf(examIn(21, 25))).toMatchObject({ minutesPerDay: 25, minutesNeeded: 40, fit: 'tight' });
     const { fit, unseenAtExam, days } = outlineOf(examIn(10, 5));
     expect(fit).toBe('short');
     expect(unseenAtExam).toBe(772 - days.reduce((sum, { fresh }) => sum + fresh, 0));
@@ -47,6 +47,39 @@ describe('the outline', () => {
     const { minutesNeeded } = outlineOf(examIn(10, 5));
     expect(outlineOf(examIn(10, minutesNeeded)).fit).toBe('enough');
     expect(outlineOf(examIn(1, 30)).minutesNeeded).toBeNull();
+  });
+
+  it('counts what has faded, so that eight weeks away are not as good as none', () => {
+    const studiedFrom = (first) =>
+      daysFrom(first, 3).reduce(
+        (profile, day, pass) =>
+          afterSitting(profile, bank.questions, `${day}T10:00`, { isRight: (_, index) => pass > 0 || index % 3 > 0 }),
+        examIn(3, 10),
+      );
+    expect(outlineOf(studiedFrom(dayAfter(TODAY, -3))).fit).toBe('enough');
+    expect(outlineOf(studiedFrom(dayAfter(TODAY, -59))).fit).toBe('short');
+  });
+
+  it('does not take one long eve for enough after a single poor pass through the bank', () => {
+    const isRight = (_, index) => index % 5 > 1;
+    expect(outlineOf(afterSitting(examIn(1, 150), bank.questions, '2027-03-10T10:00', { isRight })).fit).toBe('short');
+  });
+
+  it('offers only a rise, and one that is enough, whatever the dates of two tests', () => {
+    const banks = [bank, aCommonBank(700, bank.questions.slice(0, 250))];
+    const days = fc.integer({ min: 1, max: 60 });
+    fc.assert(
+      fc.property(days, days, fc.integer({ min: 5, max: 120 }), (specificIn, commonIn, minutes) => {
+        const dates = { examDate: dayAfter(TODAY, specificIn), commonExamDate: dayAfter(TODAY, commonIn) };
+        const outlineAt = (minutesPerDay) =>
+          planOutline(todaysPlan(planInput(banks, aLearner({ ...dates, commonTest: true, minutesPerDay }), NOW)));
+        const { fit, minutesNeeded } = outlineAt(minutes);
+        fc.pre(fit !== 'enough' && minutesNeeded !== null);
+        expect(minutesNeeded).toBeGreaterThan(minutes);
+        expect(outlineAt(minutesNeeded).fit).toBe('enough');
+      }),
+      { numRuns: 25 },
+    );
   });
 
   it('does not say that time is short to someone who would already pass', () => {

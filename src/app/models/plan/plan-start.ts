@@ -4,9 +4,9 @@ import { isUnseen } from '../recall/trace';
 import { sittingsAhead, sittingsOf } from '../sitting';
 import { studyDay } from '../study-day';
 import type { Syllabus } from '../syllabus';
+import { answersToLearn } from './answers-needed';
 import type { DayStart, Goal } from './plan-day';
 import type { PlanInput } from './plan-input';
-import { answersToLearn } from './risk';
 
 /** How things stood as the study day began. Today's answers change none of it but the histories' `today`. */
 export interface PlanStart extends Omit<DayStart, 'minutes'> {
@@ -34,7 +34,8 @@ export function planStart(input: PlanInput): PlanStart | null {
     const pasts = own.map(({ atDawn }) => atDawn);
     const unseen = pasts.filter(isUnseen).length;
     const daysLeft = daysBetween(today, date);
-    histories.set({ test, daysLeft, seen: own.length - unseen, unseen, answersNeeded: answersToLearn(pasts) }, own);
+    const answersNeeded = answersToLearn(pasts, daysLeft);
+    histories.set({ test, daysLeft, seen: own.length - unseen, unseen, answersNeeded }, own);
   }
   if (!histories.size) return null;
   const secondsPerAnswer = recall.pace.day === today ? recall.pace.secondsBefore : recall.pace.seconds;

@@ -3,10 +3,11 @@ import { describe, expect, it } from 'vitest';
 import { aBank, aCommonBank, aSyllabus } from '../../../testing/builders';
 import { seeded } from '../../../testing/seeded';
 import { afterExam as afterMock, afterSitting, aLearner, planInput } from '../../../testing/plan-builders';
-import { dayAfter } from '../day';
+import { dayAfter, daysFrom } from '../day';
 import { shuffled } from '../random';
 import { archived } from '../profile/stored-format';
 import { todaysPlan } from './study-plan';
+import { plannedWorkAhead } from './work-ahead';
 
 const bank = aBank(100, 60, 40);
 const TODAY = '2027-01-05';
@@ -160,6 +161,20 @@ describe('the plan for both tests', () => {
     const strong = afterSitting(sitting(20, 20), bank.questions, '2027-01-02T10:00');
     const both = afterSitting(strong, common.byTopic.get('own'), '2027-01-02T12:00', { isRight: (_, n) => n % 2 > 0 });
     expect(commonOnly(planOfBoth(both))).toBeGreaterThan(50);
+  });
+
+  it('leaves most of a distant test for after the nearer one, but never sets it aside', () => {
+    const forCommon = commonOnly(planOfBoth(sitting(10, 40)));
+    expect(forCommon).toBeGreaterThan(0);
+    expect(forCommon).toBeLessThan(12);
+  });
+
+  it('foretells for a later day what that day gives, also once the nearer exam is over', () => {
+    const profile = afterSitting(sitting(5, 12), bank.questions, '2027-01-02T10:00', { isRight: (_, n) => n % 3 > 0 });
+    const workAt = plannedWorkAhead(planInput([bank, common], profile, NOW));
+    for (const evening of daysFrom(TODAY, 12).map((day) => `${day}T19:00`)) {
+      expect(planOfBoth(profile, evening)).toMatchObject(workAt(new Date(evening)));
+    }
   });
 
   it('asks a shared question once', () => {

@@ -43,6 +43,21 @@ describe('the fold', () => {
     expect(trialsOf(recall).map(({ correct }) => correct)).toEqual(Array(TRIALS_KEPT.inAll).fill(true));
   });
 
+  it('keeps the latest trials of a topic that was left, in one batch as bit by bit', () => {
+    const trials = (topic, count, from) =>
+      Array.from({ length: count }, (_, index) =>
+        anAnswer(`${topic}-${index % 50}`, index % 7 > 0, START + (from + Math.floor(index / 50)) * 86_400_000),
+      );
+    const log = [...trials('left', 150, 0), ...trials('busy', TRIALS_KEPT.inAll + 100, 3)];
+    const whole = recallOf(...log);
+    const kept = [...log.slice(50, 150), ...log.slice(-TRIALS_KEPT.inAll)];
+    expect(trialsOf(whole).map(({ place, correct }) => [whole.ids[place], correct])).toEqual(
+      kept.map(({ questionId, correct }) => [questionId, correct]),
+    );
+    const last = log.splice(-120);
+    expect(last.reduce((recall, answer) => addToRecall(recall, [answer]), recallOf(...log))).toEqual(whole);
+  });
+
   it.each([
     ['a cut trace', ({ traces }) => ({ traces: traces.slice(1) })],
     ['a cut trial', ({ trials }) => ({ trials: trials.slice(1) })],
@@ -110,6 +125,13 @@ describe('the pace', () => {
 
   it("moves from the usual one to the learner's own", () => {
     expect(every(30).pace.seconds).toBeCloseTo(30, 0);
+  });
+
+  it('hardly moves with one slow round, once it is known', () => {
+    const round = (count, seconds, from) =>
+      Array.from({ length: count }, (_, step) => anAnswer(`q${step}`, true, from + step * seconds * 1000));
+    const { pace } = recallOf(...round(400, 15, START), ...round(15, 30, START + 86_400_000));
+    expect(pace.seconds).toBeLessThan(15 * 1.05);
   });
 
   it.each([

@@ -126,7 +126,7 @@ export function addToRecall(recall: Recall, answers: readonly Answer[]): Recall 
     ids[place] = answer.questionId;
     traceRow(trace).forEach((value, field) => (traces[place * TRACE_LENGTH + field] = value));
     if (tried) trials.push(...trialRow({ ...tried, place, seen, correct: answer.correct }));
-    pace = addToPace(pace, answer);
+    pace = addToPace(pace, answer, seen);
   }
   dropOldTrials(trials, ids);
   return { ids, traces, trials, pace };
