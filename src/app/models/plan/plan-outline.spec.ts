@@ -57,7 +57,7 @@ describe('the outline', () => {
         examIn(3, 10),
       );
     expect(outlineOf(studiedFrom(dayAfter(TODAY, -3))).fit).toBe('enough');
-    expect(outlineOf(studiedFrom(dayAfter(TODAY, -59))).fit).toBe('short');
+    expect(outlineOf(studiedFrom(dayAfter(TODAY, -59))).fit).toBe('tight');
   });
 
   it('does not take one long eve for enough after a single poor pass through the bank', () => {

@@ -6,7 +6,7 @@ import { addToDays, DayTotals } from '../day-totals';
 import { addToRecall, NO_RECALL, Recall } from '../recall/recall';
 
 /** Raise this whenever the shape or the meaning of anything in `Totals` changes. Stored totals are then rebuilt. */
-export const TOTALS_VERSION = 2;
+export const TOTALS_VERSION = 3;
 
 /** What the screens need from the answer log, kept up as answers arrive so that no screen reads the log. */
 export const Totals = v.object({ answerCount: Count, days: DayTotals, recall: Recall });
