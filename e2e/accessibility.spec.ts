@@ -72,6 +72,24 @@ const TOURS = {
     await check('no voice', app.text(/^Falta una voz/));
   },
 
+  async 'search, the signs and the glossary'(app, settings, check) {
+    await app.openOnboarded({ ...settings, commonTest: true }, '/search');
+    await check('empty search', app.control('rotonda'));
+    await app.tap('rotonda');
+    await check('results', app.text(/^\s*\d+ resultados/));
+    await app.tap(app.page.locator('[data-kind=question]').first());
+    await check('a question', app.id('explanation'));
+    await app.open('/glossary;term=Arcén');
+    await check('glossary', app.id('meaning'));
+    await app.open('/signs');
+    await check('families', app.id('sign-family').first());
+    await app.tap(/^Nuevas en 2025/);
+    await check('a family', app.id('sign').first());
+    await app.open('/signs/R-104');
+    await app.tap(app.page.locator('.term-mark').first());
+    await check('a sign, with a term open', app.control('Cerrar'));
+  },
+
   async practice(app, settings, check) {
     await app.openWith({ answers: missedLongest, settings }, '/practice/mistakes');
     await check('question', app.id('question-text'));

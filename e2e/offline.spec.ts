@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { bank, topics, WWW } from './support/content';
 import { practise } from './support/learner';
 import { test as phoneTest } from './support/phone';
-import { expectOfflineCopy, test } from './support/site';
+import { disconnect, expectOfflineCopy, test } from './support/site';
 import { expect, test as plainTest } from './support/test';
 
 /** The pictures, of those at these addresses, that the browser cannot draw. */
@@ -20,15 +20,6 @@ const undrawable = (page, urls) =>
     );
     return (await Promise.all(failures)).flat();
   }, urls);
-
-/** Lets the first visit finish, then takes away the server, the network and the browser's ordinary cache. */
-async function disconnect(app, server) {
-  await expectOfflineCopy(app.page, server);
-  await server.close();
-  const session = await app.page.context().newCDPSession(app.page);
-  await session.send('Network.clearBrowserCache');
-  await app.page.context().setOffline(true);
-}
 
 test('acceptance check 11: an exam, a practice and the theory work in airplane mode', async ({ app, page, server }) => {
   await app.open();

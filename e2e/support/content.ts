@@ -19,3 +19,4 @@ export const commonBank = syllabusOf('common', [
 export const allQuestions = joinBanks([bank, commonBank]);
 export const topics = built('topics');
 export const commonTopics = built('common/topics');
+export const signs = built('signs');

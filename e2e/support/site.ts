@@ -52,3 +52,12 @@ export async function expectOfflineCopy(page, server) {
   };
   await expect.poll(() => page.evaluate(isHeld, urls), { timeout: 60_000, intervals: [500] }).toBe(true);
 }
+
+/** Lets the first visit finish, then takes away the server, the network and the browser's ordinary cache. */
+export async function disconnect(app, server) {
+  await expectOfflineCopy(app.page, server);
+  await server.close();
+  const session = await app.page.context().newCDPSession(app.page);
+  await session.send('Network.clearBrowserCache');
+  await app.page.context().setOffline(true);
+}

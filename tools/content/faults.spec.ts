@@ -26,7 +26,11 @@ const sourceOf = (own, lessonMarkdown = '## Trampas habituales', folder = 'topic
   own,
   shared: [],
 });
-const bankOf = (questions, lesson) => ({ topics: [sourceOf(questions, lesson)], signs: [] });
+const bankOf = (questions, lesson) => ({
+  topics: [sourceOf(questions, lesson)],
+  signs: [],
+  glossary: { terms: [], synonyms: [] },
+});
 
 describe('the guessing check', () => {
   const worded = (right, wrong) => (key) => ({

@@ -24,6 +24,7 @@ import { Navigation } from './navigation';
     <main #scroller tabindex="0"><ng-content /></main>
     <ng-content select="footer" />
   `,
+  host: { '(focusin)': 'forgetReturnPoint($event)' },
   styleUrl: './page.css',
 })
 export class Page {
@@ -72,6 +73,14 @@ export class Page {
   announce(): void {
     this.scrollToTop();
     this.title().nativeElement.focus({ preventScroll: true });
+  }
+
+  /**
+   * Ionic marks the control that led to another screen, and returns to the first that has the mark, but never removes it.
+   * Back from a second result would scroll to the first.
+   */
+  protected forgetReturnPoint({ target }: Event): void {
+    (target as Element).removeAttribute('ion-last-focus');
   }
 
   protected pressLeave(): void {

@@ -13,13 +13,13 @@ import { TermList } from './term-list';
   template: `
     <button
       class="icon-button"
-      aria-label="Vocabulario de la pregunta"
+      aria-label="Glosario de la pregunta"
       [disabled]="!terms().length"
       (click)="sheet.open()"
     >
-      <app-icon [path]="icon" />
+      <app-icon [path]="icon" /> Glosario
     </button>
-    <app-sheet #sheet heading="Vocabulario">
+    <app-sheet #sheet heading="Glosario">
       @if (sheet.isOpen()) {
         <app-term-list [terms]="terms()" />
       }
@@ -28,7 +28,15 @@ import { TermList } from './term-list';
   styles: `
     :host {
       display: flex;
-      margin-inline: -8px;
+      margin-right: -4px;
+    }
+    button {
+      flex-direction: column;
+      gap: 0;
+      color: var(--accent);
+      font-size: 11px;
+      font-weight: 600;
+      line-height: 1.2;
     }
     /* It keeps its room, so that the heading stays put from one question to the next. */
     button:disabled {

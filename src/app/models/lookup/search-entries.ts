@@ -69,8 +69,9 @@ export function questionEntries(contents: readonly TestContent[]): SearchEntry[]
 const plainText = (markdown: string): string =>
   markdown
     .replace(/!\[([^\]]*)\]\([^)]*\)/g, '$1.')
-    .replace(/^[|\-: ]+$|^(?:[->]|#+|\d+\.) |\*/gm, '')
-    .replace(/\s*\|[\s|]*/g, ' · ')
+    .replace(/^[|\-: ]+$|^(?:[->|]|#+|\d+\.) |\*/gm, '')
+    .replace(/ *\|$/gm, ';')
+    .replace(/ *\| */g, ' · ')
     .replace(/\s+/g, ' ')
     .trim();
 

@@ -6,7 +6,7 @@
       type="search"
       data-testid="search"
       aria-label="Buscar en la teoría, las señales y las preguntas"
-      placeholder="Palabra, señal o duda"
+      placeholder="Palabra o señal"
       enterkeyhint="search"
       autocomplete="off"
       autocapitalize="off"
@@ -53,7 +53,7 @@
     <section class="rows">
       <h2>{{ group.heading }}</h2>
       @for (hit of group.shown; track $index) {
-        <app-search-result [hit]="hit" [namesTest]="tests().length > 1" />
+        <app-search-result [hit]="hit" [testsSat]="tests()" />
       }
       @if (group.total - group.shown.length; as left) {
         <button class="link" (click)="showMore(group.kind)">

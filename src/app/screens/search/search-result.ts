@@ -1,10 +1,11 @@
 import { Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { Thumbnail } from '../../common/ui/thumbnail';
-import { testTitle } from '../../common/ui/words';
+import { testLabel } from '../../common/ui/words';
 import { excerpt, highlighted } from '../../models/lookup/excerpt';
 import type { EntryKind, SearchEntry } from '../../models/lookup/search-entries';
 import type { Hit } from '../../models/lookup/search-index';
+import type { TestId } from '../../models/theory-test';
 
 const LINKS: Readonly<Record<EntryKind, (entry: SearchEntry) => unknown[]>> = {
   term: ({ id }) => ['/glossary', { term: id }],
@@ -67,15 +68,13 @@ const LINKS: Readonly<Record<EntryKind, (entry: SearchEntry) => unknown[]>> = {
 })
 export class SearchResult {
   readonly hit = input.required<Hit>();
-  /** For a learner who sits both tests. */
-  readonly namesTest = input.required<boolean>();
+  readonly testsSat = input.required<readonly TestId[]>();
 
   protected readonly entry = computed(() => this.hit().entry);
   protected readonly link = computed(() => LINKS[this.entry().kind](this.entry()));
   protected readonly origin = computed(() => {
     const { kind, id, topic, tests } = this.entry();
-    const test = tests.length > 1 ? 'Los dos tests' : tests[0] && testTitle(tests[0]);
-    return [kind === 'sign' && id, this.namesTest() && test, topic].filter(Boolean).join(' · ');
+    return [kind === 'sign' && id, testLabel(tests, this.testsSat()), topic].filter(Boolean).join(' · ');
   });
   /** The title, and then an excerpt of the body. A term's meaning is shown whole, which often saves opening it. */
   protected readonly lines = computed(() => {
