@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { packTopic } from '../src/app/models/syllabus';
 import { storedValuesOf } from '../src/testing/history';
 import { App, rightThenWrong } from './support/app';
 import { bank } from './support/content';
@@ -49,6 +50,7 @@ for (const count of [100, 20_000]) {
     const exam = stored.examAttempts[0];
     await app.open(`/result/${exam.id}`);
     await expect(app.id('score')).toHaveText(`${exam.score}/20`);
+    await app.tap(app.text(/^\s*Todas\s*$/));
     await expect(app.text(/^\s*\d+\. Acierto/)).toHaveCount(exam.score);
   });
 }
@@ -102,10 +104,17 @@ test('an update that drops, adds and corrects a question keeps the figures and o
     .map((id) => bank.byId.get(id));
   const questions = [
     ...bank.questions.filter((question) => question !== gone && question !== corrected),
-    { ...corrected, correctIndex: (corrected.correctIndex + 1) % 3 },
+    { ...corrected, correctIndex: (corrected.correctIndex + 1) % 3, key: corrected.key + 1 },
     { ...gone, id: 'q9998', text: '¿Es nueva esta pregunta?' },
   ];
   await page.route('**/questions.json', (route) => route.fulfill({ json: questions }));
+  const specific = bank.topics.map((topic) =>
+    packTopic(
+      topic,
+      questions.filter(({ topicId }) => topicId === topic.id),
+    ),
+  );
+  await page.route('**/syllabus.json', (route) => route.fulfill({ json: { specific, common: [] } }));
   await app.open();
 
   const kept = Object.values(profile.cardStates).filter(({ questionId: id }) => id !== gone.id && id !== corrected.id);
@@ -116,6 +125,7 @@ test('an update that drops, adds and corrects a question keeps the figures and o
   await app.tab('Progreso');
   await app.tap(app.id('attempt').first());
   await expect(app.id('score')).toHaveText(`${exam.score}/20`);
+  await app.tap(app.text(/^\s*Todas\s*$/));
   await expect(app.id('review')).toHaveCount(19);
   await expect(app.text(/ya no está en el banco/)).toHaveCount(1);
   await expect(page.getByText(/La respuesta correcta ha cambiado/)).toHaveCount(1);
