@@ -4,7 +4,7 @@ import { joinBanks } from '../../models/bank';
 import { type Deck, deckOf } from '../../models/card-state';
 import { NO_WORK, smartWork, syllabusesStudied } from '../../models/daily-work';
 import { localDay } from '../../models/day';
-import type { PlanInput } from '../../models/plan/plan-input';
+import { givesSamePlan, type PlanInput } from '../../models/plan/plan-input';
 import { todaysPlan, type Work } from '../../models/plan/study-plan';
 import { type Standing, standing } from '../../models/readiness';
 import { nextSittings, sittingsOf, testsPending } from '../../models/sitting';
@@ -48,11 +48,12 @@ export class Figures {
   readonly deck = computed(() => deckOf(this.cardStates(), this.bank()));
   readonly overall = computed(() => standing(this.bank().questions, this.deck()));
 
-  readonly planInput = computed<PlanInput>(() => ({
-    syllabuses: this.content.syllabuses(),
-    profile: this.store.profile(),
-    now: this.now(),
-  }));
+  /** Spares Home working the plan out again while an exam is starting. */
+  private readonly plannedProfile = computed(() => this.store.profile(), { equal: givesSamePlan });
+  readonly planInput = computed<PlanInput>(() => {
+    this.minute();
+    return { syllabuses: this.content.syllabuses(), profile: this.plannedProfile(), now: this.clock.now() };
+  });
   readonly plan = computed(() => todaysPlan(this.planInput()));
   readonly smartWork = computed(() => smartWork(this.bank(), this.deck(), this.store.profile(), this.now()));
   /** "Para hoy": the one amount of work that the app asks for. */

@@ -8,3 +8,10 @@ export interface PlanInput {
   readonly profile: Profile;
   readonly now: Date;
 }
+
+/**
+ * Whether a profile gives the plan that an earlier one gave. Starting an exam, or choosing in it, changes the profile
+ * but not the plan. Grading it does, and replaces the cards.
+ */
+export const givesSamePlan = (a: Profile, b: Profile): boolean =>
+  a.settings === b.settings && a.cardStates === b.cardStates && a.totals === b.totals;

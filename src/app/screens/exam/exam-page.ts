@@ -6,6 +6,7 @@ import { ReadAloud } from '../../common/state/read-aloud';
 import { Store } from '../../common/state/store';
 import { Confirm } from '../../common/ui/confirm';
 import { preloadPicture } from '../../common/ui/content-image';
+import { gradually } from '../../common/ui/gradually';
 import { Icon } from '../../common/ui/icon';
 import { Navigation } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
@@ -44,7 +45,7 @@ export default class ExamPage {
   protected readonly attempt = computed(() => this.store.profile().examAttempts.findLast(({ id }) => id === this.id));
   protected readonly questions = this.attempt()?.questionIds.map((id) => this.bank.byId.get(id)) ?? [];
   /** Held so that they stay loaded. */
-  protected readonly pictures = this.questions.map((question) => preloadPicture(question?.imageAsset));
+  private readonly pictures = new Map<string, HTMLImageElement | undefined>();
 
   protected readonly position = signal(this.atStart ? resumePosition(this.atStart) : 0);
   protected readonly isLast = computed(() => this.position() === this.questions.length - 1);
@@ -69,6 +70,7 @@ export default class ExamPage {
     effect(() => {
       if (isOver()) untracked(() => navigation.replace(`/result/${this.id}`));
     });
+    this.preloadPictures();
     afterRenderEffect(() => {
       this.position();
       this.page().scrollToTop();
@@ -101,5 +103,15 @@ export default class ExamPage {
     const message = 'El tiempo sigue corriendo. Tus respuestas se guardan y puedes volver desde Inicio.';
     if (await this.confirm.ask({ header: '¿Salir del simulacro?', message, yes: 'Salir', no: 'Seguir' }))
       this.page().goBack();
+  }
+
+  /** One at a time, once the screen has opened: a drawing is parsed on the main thread. */
+  private preloadPictures(): void {
+    const assets = this.questions.flatMap((question) => question?.imageAsset ?? []);
+    const count = gradually(0, () => assets.length);
+    effect(() => {
+      for (const asset of assets.slice(0, count()))
+        if (!this.pictures.has(asset)) this.pictures.set(asset, preloadPicture(asset));
+    });
   }
 }

@@ -1,6 +1,4 @@
 import { Component, input, output } from '@angular/core';
-import { mdiCheckBold, mdiCloseThick } from '@mdi/js';
-import { Icon } from '../../common/ui/icon';
 
 export interface ResultCell {
   readonly position: number;
@@ -12,7 +10,6 @@ export interface ResultCell {
 /** Every question of a graded exam, right or wrong, to jump to. */
 @Component({
   selector: 'app-result-grid',
-  imports: [Icon],
   template: `
     @for (cell of cells(); track cell.position) {
       <button
@@ -21,7 +18,7 @@ export interface ResultCell {
         [attr.aria-label]="'Pregunta ' + (cell.position + 1) + ': ' + cell.outcome"
         (click)="jump.emit(cell.position)"
       >
-        {{ cell.position + 1 }} <app-icon [path]="cell.scored ? icons.right : icons.wrong" />
+        {{ cell.position + 1 }} <small>{{ cell.scored ? '✓' : '✕' }}</small>
       </button>
     }
   `,
@@ -47,15 +44,13 @@ export interface ResultCell {
       background: var(--wrong);
       color: var(--panel);
     }
-    app-icon {
-      margin: 0 -6px 0 -3px;
-      scale: 0.55;
+    small {
+      margin-left: 3px;
+      font: 700 12px var(--ion-font-family);
     }
   `,
 })
 export class ResultGrid {
   readonly cells = input.required<readonly ResultCell[]>();
   readonly jump = output<number>();
-
-  protected readonly icons = { right: mdiCheckBold, wrong: mdiCloseThick };
 }
