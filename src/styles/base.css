@@ -59,7 +59,7 @@ h2,
 }
 
 h1 {
-  font-size: min(1.5rem, 7.5vw, 32px);
+  font-size: min(1.5rem, var(--title-limit, 7.5vw), 32px);
 }
 
 h2 {

@@ -1,3 +1,8 @@
+/* The title shares the header with the count and two buttons. */
+:host {
+  --title-limit: 5.6vw;
+}
+
 .count {
   font-size: min(1.3rem, 26px);
 }
