@@ -113,21 +113,6 @@
     pasar por la derecha.
   sources: [RGC art. 83.3]
 
-- id: adelantamiento-009
-  section: Durante el adelantamiento
-  text: El vehículo que le precede circula a la velocidad máxima permitida en la vía. ¿Puede adelantarlo con su turismo?
-  options:
-    - wrong: Sí, rebasando el límite en 20 km/h como máximo.
-    - wrong: No, salvo que se trate de una carretera convencional.
-    - right: No, porque tendría que superar el límite.
-  explanation: >-
-    Para adelantar hay que ir a una velocidad notoriamente superior a la del otro, y el límite no
-    puede superarse en ninguna vía. El margen de 20 km/h de las carreteras convencionales
-    desapareció en 2022.
-  sources: [RGC art. 85.1, LSV art. 21]
-  reform: true
-  frequent: true
-
 - id: adelantamiento-010
   section: Durante el adelantamiento
   text: Los vehículos obligados a circular por el arcén, salvo las bicicletas, no pueden adelantar si la marcha en paralelo excede de...

@@ -1,9 +1,9 @@
+- { id: maniobras-017, section: Cuando te adelantan, frequent: true }
 - { id: maniobras-011, section: Por la izquierda o por la derecha }
 - { id: maniobras-012, section: Por la izquierda o por la derecha, frequent: true }
 - { id: maniobras-014, section: Durante el adelantamiento }
-- { id: velocidad-024, section: Durante el adelantamiento }
+- { id: velocidad-024, section: Durante el adelantamiento, frequent: true }
 - { id: velocidad-028, section: Durante el adelantamiento }
-- { id: maniobras-017, section: Cuando te adelantan, frequent: true }
 - { id: maniobras-018, section: Separación lateral }
 - { id: maniobras-021, section: Separación lateral, frequent: true }
 - { id: maniobras-022, section: Separación lateral }
@@ -14,3 +14,4 @@
 - { id: maniobras-033, section: Dónde no se puede adelantar, frequent: true }
 - { id: maniobras-025, section: Rebasar con línea continua }
 - { id: maniobras-031, section: Rebasar con línea continua }
+- { id: velocidad-025, section: Durante el adelantamiento }

@@ -786,20 +786,6 @@
   sources: [RGC anexo I.M-8.2]
   reform: true
 
-- id: agentes-semaforos-marcas-052
-  section: Otras marcas
-  text: Poco antes de una glorieta o de un peaje encuentra en su carril un damero blanco que hace vibrar el vehículo. ¿Qué le indica?
-  options:
-    - wrong: Que empieza una zona de frenado de emergencia.
-    - wrong: Que debe detenerse antes de pisarlo.
-    - right: Que debe reducir la velocidad y extremar la atención.
-  explanation: >-
-    Es el damero para la reducción de la velocidad, del catálogo de 2025: avisa de un tramo con más
-    riesgo del que aparenta y se pasa por encima, aminorando. El de las zonas de frenado de emergencia
-    es rojo y blanco.
-  sources: [RGC anexo I.M-8.3]
-  reform: true
-
 - id: senales-005
   section: Señales de los agentes
   text: Se ha detenido frente a un agente que hace esta señal. Si baja los brazos sin cambiar de posición, ¿debe seguir detenido?

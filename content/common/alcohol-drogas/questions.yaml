@@ -255,19 +255,6 @@
   sources: [RGC art. 25, LSV art. 104.1.d]
   frequent: true
 
-- id: alcohol-drogas-013
-  section: Sanciones y delitos
-  text: Su turismo ha sido inmovilizado por un positivo en alcohol, sin que intervenga un juez. ¿Cuándo se deja sin efecto la inmovilización?
-  options:
-    - wrong: Cuando pasen ocho horas o lo autorice la Jefatura de Tráfico.
-    - wrong: Cuando pague la multa o, en su defecto, al cabo de 24 horas.
-    - right: Cuando desaparezca la causa o le sustituya otro conductor habilitado.
-  explanation: >-
-    Hay dos salidas: que el conductor deje de dar positivo o que lo releve otra persona habilitada que
-    ofrezca garantías a los agentes. No hay un plazo fijo, y pagar la multa no quita el peligro. Los
-    gastos corren a cargo del conductor.
-  sources: [RGC art. 25.3, RGC art. 25.4, LSV art. 104.2]
-
 - id: alcohol-drogas-014
   section: Sanciones y delitos
   text: El delito de conducir un turismo bajo la influencia del alcohol o de las drogas, ¿puede castigarse con prisión?
@@ -455,3 +442,15 @@
     Muchas pastillas para dormir siguen actuando horas después de levantarse, y dejan somnolencia y
     reflejos lentos de los que uno no siempre es consciente, aunque se tome la dosis normal. Quien las
     toma debe preguntar al médico si puede conducir por la mañana.
+
+- id: alcohol-drogas-026
+  section: Cómo sube y baja la tasa
+  text: Un hombre y una mujer del mismo peso beben lo mismo en iguales condiciones. Por lo general, la tasa de alcoholemia será...
+  options:
+    - wrong: más alta en el hombre.
+    - wrong: la misma en los dos.
+    - right: más alta en la mujer.
+  explanation: >-
+    El alcohol se reparte por el agua del cuerpo, y las mujeres suelen tener una proporción menor de agua.
+    Por eso, con el mismo peso y la misma bebida, tienden a alcanzar una tasa más alta. El límite legal es
+    el mismo para todos.

@@ -142,18 +142,6 @@
   sources: [RGC art. 100.2, RGC art. 106.2]
   frequent: true
 
-- id: alumbrado-010
-  section: Deslumbramiento
-  text: De noche, su luz de largo alcance ilumina de frente a quienes circulan por otra carretera próxima a la suya. ¿Debe pasar a la de corto alcance?
-  options:
-    - right: Sí, si existe la posibilidad de deslumbrarlos.
-    - wrong: No, la obligación se limita a los usuarios de su misma vía.
-    - wrong: No, salvo que ellos se lo pidan con destellos.
-  explanation: >-
-    Hay que evitar deslumbrar a cualquier usuario, vaya por la misma vía o por otra, y eso incluye a
-    peatones y ciclistas. El cambio se hace por propia iniciativa, sin esperar a que nadie lo reclame.
-  sources: [RGC art. 102.1]
-
 - id: alumbrado-011
   section: Con mala visibilidad
   text: De día y con niebla ligera, ¿puede un turismo circular con las luces de posición y la antiniebla delantera, sin encender la de cruce?
@@ -398,19 +386,6 @@
     deslumbrarían.
   sources: [RGC art. 71.3]
 
-- id: alumbrado-029
-  section: Gálibo y luz amarilla V-2
-  text: Un camión de conservación de carreteras lleva encendida en el techo una luz giratoria de color amarillo auto. ¿Qué indica?
-  options:
-    - wrong: Que es un vehículo prioritario en servicio urgente.
-    - right: Que es un obstáculo, por estar parado o ir muy despacio.
-    - wrong: Que está prohibido adelantarlo.
-  explanation: >-
-    La luz amarilla V-2 señala a un vehículo que trabaja en la vía, parado o a no más de 40 km/h. Pide
-    precaución, pero no le da prioridad ni prohíbe adelantarlo. Los vehículos prioritarios llevan luces
-    azules.
-  sources: [RGC art. 71.2, RGVeh anexo XI.V-2]
-
 - id: alumbrado-030
   section: Las luces de un vehículo
   text: El turismo que tiene delante enciende estas luces. ¿Qué le advierte?
@@ -503,16 +478,3 @@
     Se puede seguir con un alumbrado más débil, pero a una velocidad que permita parar en el tramo que se
     ve. La señal de emergencia avisa a los demás, pero no ayuda a descubrir a tiempo un obstáculo.
   sources: [RGC art. 107]
-
-- id: alumbrado-037
-  section: Las luces de un vehículo
-  text: De noche ve a lo lejos dos luces rojas fijas que, de pronto, brillan con mucha más intensidad. Lo más probable es que sea un turismo que...
-  options:
-    - right: circula en su mismo sentido y está frenando.
-    - wrong: circula en sentido contrario y está frenando.
-    - wrong: circula en su mismo sentido y va a cambiar de dirección.
-  explanation: >-
-    Las luces rojas van detrás, así que se está viendo al coche de espaldas; de frente se verían blancas.
-    Las de frenado son más intensas que las de posición. Un giro se anunciaría con una luz intermitente de
-    color amarillo auto.
-  sources: [RGVeh anexo X.1.10, RGVeh anexo X.2]

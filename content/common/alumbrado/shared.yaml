@@ -9,3 +9,4 @@
 - { id: luces-advertencias-040, section: Con mala visibilidad, frequent: true }
 - { id: luces-advertencias-041, section: Con mala visibilidad }
 - { id: luces-advertencias-042, section: Con mala visibilidad }
+- { id: condiciones-adversas-045, section: Deslumbramiento }

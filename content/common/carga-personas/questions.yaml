@@ -254,16 +254,3 @@
     puede saltar hacia delante o salir despedido en un frenazo: se lleva en un transportín, con arnés o tras
     una reja.
   sources: [RGC art. 18.1]
-
-- id: carga-personas-018
-  section: Vehículos de mercancías
-  text: Un camión lleva una carga indivisible cuya dimensión menor supera el ancho del vehículo. Puede sobresalir por cada lateral hasta...
-  options:
-    - wrong: 0,50 metros, sin que el ancho total pase de 3 metros.
-    - wrong: 0,40 metros, sea cual sea el ancho total.
-    - right: 0,40 metros, sin que el ancho total pase de 2,55 metros.
-  explanation: >-
-    Cuando la pieza no cabe a lo ancho se ponga como se ponga, un vehículo de mercancías puede llevarla con
-    dos límites a la vez: 0,40 metros por cada lado y 2,55 en total. Los 0,50 metros, medidos desde el eje,
-    son de las motos.
-  sources: [RGC art. 15.2.b, RGC art. 15.4]

@@ -5,3 +5,4 @@
 - { id: pasajero-carga-021, section: La carga en una motocicleta }
 - { id: pasajero-carga-022, section: La carga en una motocicleta, frequent: true }
 - { id: pasajero-carga-031, section: La carga en una motocicleta }
+- { id: pasajero-carga-017, section: Plazas y masa }

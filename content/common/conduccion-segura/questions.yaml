@@ -41,18 +41,6 @@
     puede causar el alcance.
   frequent: true
 
-- id: conduccion-segura-002
-  section: Lluvia y granizo
-  text: Va a emprender un viaje en turismo y se anuncian lluvias. ¿Qué conviene hacer antes de salir?
-  options:
-    - wrong: Disminuir la presión de inflado, para ganar agarre.
-    - wrong: Cargar el maletero, para que el vehículo pese más.
-    - right: Revisar el dibujo de los neumáticos y las escobillas.
-  explanation: >-
-    Con lluvia hace falta agarrar y ver. El dibujo de los neumáticos desaloja el agua, y las escobillas,
-    que son las gomas del limpiaparabrisas, despejan el cristal. Un neumático desinflado evacua peor el
-    agua, y el peso de más alarga la frenada.
-
 - id: conduccion-segura-003
   section: Lluvia y granizo
   text: En un día de lluvia se empaña por dentro el parabrisas de su turismo. ¿Qué debe hacer?
@@ -436,20 +424,6 @@
     tienen distintivo.
   sources: [RGVeh anexo XI.V-25, RGVeh anexo II.E]
 
-- id: conduccion-segura-035
-  section: Distintivos y zonas de bajas emisiones
-  text: Su turismo tiene la inspección técnica en vigor. ¿Pueden prohibirle la entrada en una zona de bajas emisiones?
-  options:
-    - wrong: No, la inspección favorable permite circular por cualquier vía.
-    - right: Sí, si no cumple los criterios ambientales de esa zona.
-    - wrong: Sí, pero únicamente en días de contaminación alta.
-  explanation: >-
-    La autoridad competente puede restringir del todo o en parte la entrada y la circulación en esas
-    zonas, según criterios ambientales como el distintivo. La restricción puede ser permanente, y tener
-    la ITV al día no libra de ella.
-  sources: [RGC art. 157]
-  reform: true
-
 - id: conduccion-segura-036
   section: Distintivos y zonas de bajas emisiones
   text: Conduce un turismo con distintivo ambiental amarillo. ¿Puede entrar en la calle señalizada así?
@@ -505,3 +479,40 @@
     Las hojas mojadas se deslizan unas sobre otras y separan el neumático del suelo, por bueno que sea
     su dibujo. En curva basta con ir inclinado para resbalar. Además, pueden tapar baches y marcas
     viales: hay que reducir antes de pisarlas.
+
+- id: conduccion-segura-037
+  section: Conducción eficiente
+  text: Para poner en marcha el motor de un turismo moderno de forma eficiente, ¿debe pisar el acelerador?
+  options:
+    - wrong: Sí, ligeramente, hasta que el motor arranque.
+    - wrong: Sí, si el motor está frío.
+    - right: No, ni en frío ni en caliente.
+  explanation: >-
+    La electrónica del motor regula por sí sola el carburante que necesita para arrancar, también en frío.
+    Pisar el acelerador no ayuda y aumenta el consumo. Una vez en marcha, lo eficiente es salir enseguida y
+    con suavidad.
+  frequent: true
+
+- id: conduccion-segura-038
+  section: Conducción eficiente
+  text: En una conducción eficiente, ¿a qué régimen del motor conviene subir de marcha en un turismo de gasolina?
+  options:
+    - wrong: Entre 1.000 y 1.500 revoluciones por minuto.
+    - right: Entre 2.000 y 2.500 revoluciones por minuto.
+    - wrong: Entre 3.000 y 3.500 revoluciones por minuto.
+  explanation: >-
+    El régimen es la velocidad a la que gira el motor, y se lee en el cuentarrevoluciones. Como orientación,
+    se sube de marcha entre 2.000 y 2.500 vueltas en un motor de gasolina, y entre 1.500 y 2.000 en un
+    diésel. Apurar más las marchas gasta más carburante.
+
+- id: conduccion-segura-039
+  section: Conducción eficiente
+  text: Circular por una autovía con las ventanillas del turismo bajadas...
+  options:
+    - right: aumenta el consumo de carburante.
+    - wrong: disminuye el consumo de carburante.
+    - wrong: no influye en el consumo de carburante.
+  explanation: >-
+    Con las ventanillas abiertas el coche ofrece más resistencia al aire, y el motor gasta más para mantener
+    la velocidad. El efecto crece cuanto más deprisa se va. En carretera es mejor llevarlas cerradas y usar
+    la ventilación del vehículo.

@@ -14,3 +14,4 @@
 - { id: mecanica-023, section: "Ruido, humos y residuos", frequent: true }
 - { id: mecanica-025, section: "Ruido, humos y residuos" }
 - { id: prioridad-023, section: Conducción preventiva, frequent: true }
+- { id: condiciones-adversas-101, section: Nieve y hielo, frequent: true }

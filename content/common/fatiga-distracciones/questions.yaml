@@ -107,18 +107,6 @@
     El habitáculo es el espacio donde van los ocupantes. Si el aire no se renueva o hace calor, la fatiga
     y el sueño llegan antes. La recirculación mueve siempre el mismo aire, y debe usarse solo a ratos.
 
-- id: fatiga-distracciones-010
-  section: Cómo evitar la fatiga
-  text: Llevar el asiento mal regulado, ¿influye en la aparición de la fatiga?
-  options:
-    - wrong: Sí; una postura algo incómoda la retrasa.
-    - wrong: No; la fatiga depende de las horas de viaje, no de la postura.
-    - right: Sí; una postura forzada la adelanta.
-  explanation: >-
-    La fatiga es física además de mental. Ir demasiado lejos o demasiado cerca de los mandos mantiene los
-    músculos en tensión y carga la espalda y el cuello. La incomodidad no mantiene despierto: cansa y
-    distrae.
-
 - id: fatiga-distracciones-011
   section: Cómo evitar la fatiga
   text: En un viaje largo, ¿cuánto conviene que dure cada descanso?
@@ -314,26 +302,12 @@
   section: Distracciones
   text: Entra una avispa en su turismo mientras circula por carretera. ¿Qué debe hacer?
   options:
-    - wrong: Detenerse en el carril y abrir las puertas.
+    - wrong: Bajar las ventanillas y vigilarla hasta que salga.
     - right: Parar en un lugar seguro y hacerla salir.
     - wrong: Aminorar y espantarla con una mano o con un papel.
   explanation: >-
     El peligro no es tanto la picadura como los manotazos y dejar de mirar la vía. Hay que mantener la
-    calma y buscar un sitio donde parar sin riesgo. Quedarse en el carril puede provocar un choque por
-    detrás.
-
-- id: fatiga-distracciones-026
-  section: Distracciones
-  text: Un niño llora en el asiento posterior y usted viaja sin otro adulto. ¿Cómo debe atenderlo?
-  options:
-    - wrong: Mirándolo por el retrovisor interior.
-    - wrong: Girándose un instante, en una recta y a menor velocidad.
-    - right: Después de parar en un lugar adecuado.
-  explanation: >-
-    Los pasajeros, y en especial los niños, son una fuente habitual de distracción. Girarse o vigilarlos
-    por el espejo aparta la vista de la vía, y además el retrovisor debe seguir mostrando el tráfico.
-    Primero se para y luego se atiende.
-  sources: [RGC art. 18.1]
+    calma y buscar un sitio donde parar sin riesgo. Vigilar al insecto en marcha ya es una distracción.
 
 - id: fatiga-distracciones-027
   section: Distracciones
@@ -486,19 +460,6 @@
     calcula con retraso y puede perder la señal, por ejemplo en un túnel. Tampoco hay que fiarse de los
     límites que muestra: valen los de la vía.
 
-- id: fatiga-distracciones-034
-  section: Navegador y pantallas
-  text: ¿Puede el conductor de un turismo mirar un monitor con el vehículo en movimiento?
-  options:
-    - wrong: No, ni el del GPS ni el de la cámara de maniobras traseras.
-    - wrong: Sí, incluso el de vídeo o televisión, si viene de fábrica y no lo toca.
-    - right: No, salvo excepciones como el GPS o la cámara de maniobras traseras.
-  explanation: >-
-    La televisión, el vídeo e internet son incompatibles con la atención permanente, aunque vengan de
-    fábrica o no se toquen. Se exceptúan el GPS, la cámara que muestra lo que hay detrás al maniobrar y
-    los monitores para ver subir o bajar a los viajeros.
-  sources: [RGC art. 18.1]
-
 - id: fatiga-distracciones-035
   section: Enfermedades y alergias
   text: ¿Puede conducir una persona que padece una enfermedad crónica?
@@ -574,17 +535,6 @@
     o visión borrosa, sobre todo al principio. El especialista dirá si se puede conducir; el tratamiento
     nunca se interrumpe por cuenta propia.
 
-- id: fatiga-distracciones-041
-  section: Emociones y edad
-  text: Tiene una cita importante y sabe que el tráfico le estresa. ¿Qué ayuda a conducir con más seguridad?
-  options:
-    - right: Salir con tiempo de sobra y aceptar un posible retraso.
-    - wrong: Fijarse una hora de llegada y cumplirla en lo posible.
-    - wrong: Tomar un café o un tranquilizante suave antes de salir.
-  explanation: >-
-    Las prisas son una de las grandes fuentes de estrés al volante, y una hora de llegada rígida empuja a
-    correr y a arriesgar. Un tranquilizante no es la solución, porque adormece y retrasa las reacciones.
-
 - id: fatiga-distracciones-042
   section: Emociones y edad
   text: ¿Qué situaciones resultan más difíciles a los conductores de edad avanzada?
@@ -608,3 +558,17 @@
   explanation: >-
     Con los años se ve y se oye peor, los faros deslumbran más y se tarda más en reaccionar, es decir, el
     tiempo de reacción aumenta. Por eso hay reconocimientos médicos periódicos para renovar el permiso.
+
+- id: fatiga-distracciones-044
+  section: Navegador y pantallas
+  text: ¿Cuál de estos dispositivos está permitido llevar en un vehículo?
+  options:
+    - wrong: Un detector de radares, mientras vaya desconectado.
+    - right: Un avisador que informa de la posición de los radares.
+    - wrong: Un inhibidor de radares, mientras vaya desconectado.
+  explanation: >-
+    El avisador, como el de muchos navegadores, solo consulta una lista de posiciones y es legal. El
+    detector capta la señal del radar y el inhibidor la interfiere: está prohibido llevarlos, aunque no se
+    usen. Restan 3 y 6 puntos, respectivamente.
+  sources: [RGC art. 18.3, LSV anexo II.5, LSV anexo II.21]
+  reform: true

@@ -18,7 +18,7 @@
   options:
     - right: No, salvo que no haya otra salida o lo exija otra maniobra.
     - wrong: Sí, si se hace con precaución y no se recorren más de 15 metros.
-    - wrong: No, salvo que la vía sea urbana y de sentido único.
+    - wrong: No, salvo que la vía sea urbana o no haya otros vehículos cerca.
   explanation: >-
     Circular hacia atrás está prohibido. Solo se admite cuando no se puede avanzar, girar ni dar la
     vuelta, o como parte de otra maniobra, por ejemplo aparcar. Los 15 metros son un tope para esas
@@ -223,19 +223,6 @@
     solo se permite fuera de poblado.
   sources: [RGC art. 110.1, RGC art. 110.2]
   frequent: true
-
-- id: giros-incorporacion-017
-  section: Claxon y ráfagas
-  text: El semáforo se pone verde y el vehículo que le precede tarda en arrancar. ¿Está permitido apremiarle con el claxon?
-  options:
-    - wrong: Sí, con un toque breve que no sea estridente.
-    - wrong: No, debe hacerlo con destellos de luz.
-    - right: No, es un uso inmotivado de la señal acústica.
-  explanation: >-
-    Meter prisa no es ninguno de los casos en que se permite el claxon: evitar un accidente, avisar
-    de un adelantamiento fuera de poblado o advertir de una urgencia. Las ráfagas solo valen para
-    esos mismos fines.
-  sources: [RGC art. 110.1, RGC art. 110.2, RGC art. 109.3]
 
 - id: giros-incorporacion-018
   section: Girar a la derecha o a la izquierda

@@ -3,9 +3,9 @@
 - { id: luces-advertencias-054, section: Avisar de las maniobras }
 - { id: luces-advertencias-055, section: Avisar de las maniobras, frequent: true }
 - { id: maniobras-002, section: Avisar de las maniobras, frequent: true }
-- { id: luces-advertencias-058, section: Claxon y ráfagas }
+- { id: luces-advertencias-058, section: Claxon y ráfagas, frequent: true }
 - { id: maniobras-004, section: Carriles de aceleración y deceleración }
-- { id: uso-via-004, section: Carriles de aceleración y deceleración }
 - { id: maniobras-009, section: Cambio de sentido }
 - { id: maniobras-010, section: Cambio de sentido, frequent: true }
 - { id: maniobras-040, section: Cambio de sentido }
+- { id: maniobras-001, section: Avisar de las maniobras }

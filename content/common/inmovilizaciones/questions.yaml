@@ -210,19 +210,6 @@
     minuto basta para que alguien se salte el stop.
   sources: [RGC art. 94.1.f]
 
-- id: inmovilizaciones-016
-  section: Dónde no parar ni estacionar
-  text: ¿Está permitido parar junto a los raíles de un tranvía, sin pisarlos?
-  options:
-    - wrong: Sí, a cualquier distancia, si las ruedas no los tocan.
-    - right: Sí, salvo que quede tan cerca que pueda entorpecer su paso.
-    - wrong: No, ni en ningún otro punto de una calle con tranvía.
-  explanation: >-
-    Lo prohibido es parar sobre los raíles o tan cerca que se pueda estorbar al tranvía, que es más
-    ancho que sus vías y no puede esquivar nada. A suficiente distancia, la parada sigue las reglas
-    de cualquier calle.
-  sources: [RGC art. 94.1.e]
-
 - id: inmovilizaciones-017
   section: Dónde no parar ni estacionar
   text: El turismo ha quedado a esta distancia de la línea continua. ¿Se considera que obstaculiza gravemente la circulación?
@@ -274,7 +261,7 @@
   options:
     - wrong: No, salvo que deje encendida la señal de emergencia.
     - right: No, aunque el conductor permanezca dentro.
-    - wrong: Sí, si no supera los quince minutos.
+    - wrong: Sí, si el conductor permanece dentro para retirarlo.
   explanation: >-
     En las zonas de carga y descarga no se estaciona, con o sin luces de emergencia, y hacerlo en su
     horario es infracción grave. Quedarse al volante no lo evita: a partir de dos minutos ya es un
@@ -533,4 +520,18 @@
     En un túnel los gases de escape se acumulan, por lo que hay que apagar el motor. Las luces de posición se
     mantienen encendidas, junto con la señal de emergencia, para que los demás vean la moto a tiempo.
   sources: [RGC art. 97.3.a]
+  frequent: true
+
+- id: inmovilizaciones-037
+  section: Dónde no parar ni estacionar
+  text: Un carril de uso exclusivo del transporte público urbano está delimitado por una línea discontinua. ¿Puede un turismo particular parar en él?
+  options:
+    - wrong: Sí, si el conductor no abandona el vehículo.
+    - right: No, aunque no se acerque ningún autobús.
+    - wrong: No, salvo para que suba o baje un pasajero.
+  explanation: >-
+    En un carril bus está prohibido parar y estacionar, y hacerlo es una infracción grave. La línea
+    discontinua permite entrar en él para una maniobra como girar, pero no para dejar o recoger a alguien,
+    por breve que sea la parada.
+  sources: [RGC art. 94.1.h, RGC art. 94.3]
   frequent: true

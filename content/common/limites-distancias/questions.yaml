@@ -24,7 +24,6 @@
     con el firme mojado o con frenos y neumáticos gastados. Importa la velocidad a la que se circula, no
     el límite de la vía.
   sources: [RGC art. 54.1]
-  frequent: true
 
 - id: limites-distancias-003
   section: Límites fuera de poblado

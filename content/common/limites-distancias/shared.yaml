@@ -11,7 +11,6 @@
 - { id: frenada-curvas-018, section: "Reacción, frenado y detención" }
 - { id: frenada-curvas-019, section: "Reacción, frenado y detención" }
 - { id: luces-advertencias-056, section: Velocidad mínima }
-- { id: velocidad-007, section: Límites fuera de poblado }
 - { id: velocidad-010, section: Límites fuera de poblado }
 - { id: velocidad-012, section: Límites fuera de poblado }
 - { id: velocidad-016, section: Límites en poblado }
@@ -19,3 +18,4 @@
 - { id: velocidad-029, section: Vehículos con límite propio }
 - { id: velocidad-039, section: Hueco para quien adelanta }
 - { id: velocidad-040, section: Distancia de seguridad }
+- { id: velocidad-027, section: Límites fuera de poblado }

@@ -128,7 +128,7 @@
   text: ¿Cuál de estas circunstancias acelera el desgaste de los neumáticos?
   options:
     - right: Circular a velocidad elevada con tiempo caluroso.
-    - wrong: Circular a menudo sobre pavimento mojado.
+    - wrong: Circular a menudo sobre pavimento mojado con tiempo fresco.
     - wrong: Aminorar con el freno motor antes de entrar en las curvas.
   explanation: >-
     El calor ablanda la goma y la velocidad la calienta todavía más, por lo que los neumáticos se gastan
@@ -141,7 +141,7 @@
   text: Unos neumáticos con muchos años conservan todo su dibujo. ¿Conviene sustituirlos?
   options:
     - right: Sí, si la goma se ha endurecido o agrietado.
-    - wrong: Sí, los de las ruedas motrices; los otros no envejecen.
+    - wrong: No, si se han mantenido a la presión recomendada.
     - wrong: No, mientras el dibujo supere la profundidad mínima.
   explanation: >-
     La goma se endurece con el tiempo aunque no ruede, y entonces agarra menos, en cualquier rueda. A
@@ -178,7 +178,7 @@
   section: Estado de los neumáticos
   text: Un neumático con buen dibujo tiene una ampolla en el flanco. ¿Es obligatorio sustituirlo para seguir circulando?
   options:
-    - wrong: No, basta con disminuir la presión de inflado.
+    - wrong: No, mientras conserve la presión y el dibujo mínimo.
     - right: Sí, aunque todavía no haya empezado a perder aire.
     - wrong: Sí, si va en una rueda delantera; detrás puede seguir usándose.
   explanation: >-
@@ -191,9 +191,9 @@
   section: Reventones y repuestos
   text: ¿Está obligado un turismo a llevar rueda de repuesto, completa o de uso temporal?
   options:
-    - wrong: Sí, aunque lleve un equipo para reparar pinchazos.
+    - wrong: Sí, aunque lleve un equipo que permita reparar los pinchazos.
     - right: Sí, salvo que lleve un sistema alternativo que garantice su movilidad.
-    - wrong: No, basta con tener contratada la asistencia en carretera.
+    - wrong: Sí, salvo que tenga contratado un servicio de asistencia en carretera.
   explanation: >-
     Hay tres posibilidades: una rueda completa, una de uso temporal (ambas con las herramientas para
     cambiarla) o un sistema alternativo, como un equipo de reparación de pinchazos. Tener contratada una
@@ -206,7 +206,7 @@
   text: Tras un pinchazo ha montado una rueda de uso temporal, más estrecha que las demás. ¿Puede circular con ella por autovía?
   options:
     - right: Sí, pero respetando las limitaciones que indique su fabricante.
-    - wrong: Sí, hasta el límite de la vía, igual que con una rueda normal.
+    - wrong: Sí, pero circulando por el arcén y con la señal de emergencia.
     - wrong: No, está prevista para vías urbanas y carreteras convencionales.
   explanation: >-
     La rueda de uso temporal sirve para llegar a un taller por cualquier vía, pero agarra menos y tiene
@@ -316,13 +316,12 @@
   section: Frenadas de emergencia
   text: Bajando un puerto, los frenos de su turismo dejan de responder. ¿Qué debe hacer?
   options:
-    - wrong: Poner punto muerto y tirar con fuerza del freno de mano.
+    - wrong: Poner punto muerto y accionar poco a poco el freno de mano.
     - right: Soltar el acelerador y reducir a marchas más cortas.
-    - wrong: Quitar el contacto y pasar a la marcha más larga.
+    - wrong: Soltar el acelerador y pasar a marchas más largas.
   explanation: >-
     Sin acelerar y en una marcha corta, el motor retiene el coche: es el freno motor. Después puede
-    ayudar el freno de mano, aplicado poco a poco. En punto muerto se pierde esa retención, y al quitar
-    el contacto puede bloquearse el volante.
+    ayudar el freno de mano, aplicado poco a poco. En punto muerto se pierde esa retención, y en una marcha larga el motor apenas retiene.
   frequent: true
 
 - id: mantenimiento-025
@@ -424,3 +423,15 @@
     El humo negro es carburante mal quemado: sobra combustible o falta aire, muchas veces por un filtro
     sucio. El aceite quemado da humo azulado, y el refrigerante que entra en el motor, humo blanco y
     espeso.
+
+- id: mantenimiento-033
+  section: Motor y niveles
+  text: El nivel del líquido refrigerante de su turismo está por debajo del mínimo. ¿Cómo debe reponerlo?
+  options:
+    - wrong: Con el motor caliente, añadiendo agua con anticongelante.
+    - right: Con el motor frío, añadiendo agua con anticongelante.
+    - wrong: Con el motor frío, añadiendo agua del grifo si es verano.
+  explanation: >-
+    En caliente el circuito está a presión, y al abrir el tapón el líquido puede salir hirviendo. Se repone
+    en frío con el refrigerante que indique el fabricante, una mezcla de agua y anticongelante que se usa
+    todo el año porque también evita la corrosión.

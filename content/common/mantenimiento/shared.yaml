@@ -1,5 +1,5 @@
 - { id: mecanica-053, section: Presión de los neumáticos, frequent: true }
-- { id: mecanica-055, section: Presión de los neumáticos, frequent: true }
+- { id: mecanica-055, section: Presión de los neumáticos }
 - { id: mecanica-057, section: Presión de los neumáticos }
 - { id: mecanica-058, section: Presión de los neumáticos, frequent: true }
 - { id: frenada-curvas-012, section: Frenadas de emergencia, frequent: true }
@@ -11,3 +11,5 @@
 - { id: mecanica-008, section: Motor y niveles, frequent: true }
 - { id: mecanica-004, section: Motor y niveles }
 - { id: mecanica-011, section: Motor y niveles }
+- { id: mecanica-017, section: Motor y niveles }
+- { id: mecanica-059, section: Presión de los neumáticos, frequent: true }

@@ -49,7 +49,7 @@
   options:
     - right: Sí, si su asiento lo tiene instalado.
     - wrong: Sí en vías interurbanas; en las urbanas están exentos.
-    - wrong: No, en un autobús se exige al conductor y al guía.
+    - wrong: Sí, si viajan en la primera fila; en las demás es opcional.
   explanation: >-
     La obligación alcanza a los ocupantes de cualquier vehículo que tenga cinturones, también camiones y
     autobuses, y en estos hay que informar de ella a los pasajeros. No se exige donde no están
@@ -60,7 +60,7 @@
   section: El cinturón de seguridad
   text: En un choque frontal, un pasajero del asiento posterior que no lleva el cinturón...
   options:
-    - wrong: queda protegido por el respaldo del asiento delantero.
+    - wrong: corre poco riesgo, porque lo frena el respaldo delantero.
     - wrong: puede lesionarse él, pero no a los demás ocupantes.
     - right: puede golpear mortalmente a quien viaja delante.
   explanation: >-
@@ -92,17 +92,6 @@
     El cinturón retiene sobre todo el cuerpo que sale lanzado hacia delante, como ocurre en un choque
     frontal. También es muy útil en los vuelcos. En un golpe por detrás, lo que más protege el cuello es
     el reposacabezas.
-
-- id: seguridad-vehiculo-006
-  section: El cinturón de seguridad
-  text: En un choque a 50 km/h, ¿puede un conductor sin cinturón sujetarse con los brazos para no golpearse?
-  options:
-    - wrong: Sí, si ve venir el golpe y agarra con fuerza el volante.
-    - wrong: No, pero a esa velocidad el golpe no llega a ser grave.
-    - right: No, y el golpe puede ser mortal.
-  explanation: >-
-    Chocar a 50 km/h equivale a caer desde un tercer piso, y no hay brazos capaces de frenar el cuerpo.
-    Por eso el cinturón es muy eficaz precisamente en ciudad, donde muchos lo creen innecesario.
 
 - id: seguridad-vehiculo-007
   section: El cinturón de seguridad
@@ -286,9 +275,9 @@
   section: El airbag
   text: En un turismo provisto de airbag, ¿es necesario utilizar el cinturón de seguridad?
   options:
-    - wrong: Sí en carretera; en poblado basta con el airbag.
+    - wrong: Sí en carretera; en poblado es opcional.
     - right: Sí, sin él el airbag puede causar lesiones.
-    - wrong: No, si el asiento tiene airbag frontal y lateral.
+    - wrong: No, el cinturón puede restar eficacia al airbag.
   explanation: >-
     El airbag está calculado para recibir un cuerpo que el cinturón ya ha frenado. Sin cinturón, el
     ocupante choca con la bolsa mientras se infla a gran velocidad y puede sufrir lesiones graves. El
@@ -307,19 +296,6 @@
     El airbag de cortina se despliega desde el techo y cubre las ventanillas. El lateral, que suele
     salir del asiento, protege el tórax. El frontal y el de rodilla están pensados para los choques de
     frente.
-
-- id: seguridad-vehiculo-025
-  section: El airbag
-  text: Su acompañante quiere viajar con los pies sobre el salpicadero y el cinturón abrochado. ¿Es peligroso?
-  options:
-    - wrong: No, el cinturón lo retiene igual en esa postura.
-    - right: Sí, el airbag le lanzaría las piernas contra el cuerpo.
-    - wrong: Sí, porque el airbag no llegaría a dispararse en un choque.
-  explanation: >-
-    El airbag del acompañante sale del salpicadero, el panel que hay bajo el parabrisas, y arrastra lo
-    que encuentra. Además, en esa postura el cuerpo se cuela bajo el cinturón. El conductor debe cuidar
-    de que los pasajeros vayan bien sentados.
-  sources: [RGC art. 18.1]
 
 - id: seguridad-vehiculo-026
   section: Niños a bordo
@@ -590,12 +566,12 @@
   text: ¿Es obligatorio el espejo retrovisor exterior derecho en un turismo?
   options:
     - wrong: Sí, en cuanto pueda superar los 100 km/h.
-    - wrong: No, salvo que vaya a circular por autopistas o por autovías.
+    - wrong: No, salvo que el turismo tenga más de cinco plazas.
     - right: No, salvo que el interior no permita ver bien hacia atrás.
   explanation: >-
     El derecho pasa a ser obligatorio cuando la carrocería o la carga impiden ver por el interior, y
     también si se ponen cortinillas o láminas en las ventanillas posteriores. La regla de los 100 km/h
-    es de las motocicletas, y el tipo de vía no influye.
+    es de las motocicletas, y las plazas no influyen.
   sources: [RGVeh anexo III.2, RGC art. 19.1]
 
 - id: seguridad-vehiculo-046

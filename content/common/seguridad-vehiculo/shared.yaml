@@ -10,3 +10,4 @@
 - { id: luces-advertencias-049, section: Espejos y visibilidad, frequent: true }
 - { id: mandos-postura-005, section: El puesto de conducción }
 - { id: mecanica-069, section: Seguridad activa y pasiva, frequent: true }
+- { id: luces-advertencias-047, section: Espejos y visibilidad }

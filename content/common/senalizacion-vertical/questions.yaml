@@ -362,23 +362,6 @@
   sources: [Señal P-20c, Señal S-33]
   reform: true
 
-- id: senalizacion-vertical-024
-  section: Personas y animales
-  text: El peligro del que avisa esta señal es la proximidad de...
-  picture:
-    name: sign-p-22a
-    alt: Señal triangular con borde rojo y un ciclista entre dos líneas discontinuas.
-  options:
-    - wrong: un tramo por el que circulan ciclistas con frecuencia.
-    - wrong: uno o varios carriles reservados para ciclos.
-    - right: uno o varios pasos para ciclistas.
-  explanation: >-
-    Las dos líneas discontinuas representan un paso por el que los ciclistas cruzan la calzada. El mismo
-    ciclista sin líneas avisa de un tramo por el que suelen circular, y la vía obligatoria es un círculo
-    azul.
-  sources: [Señal P-22a, Señal P-22b]
-  reform: true
-
 - id: senalizacion-vertical-025
   section: Personas y animales
   text: Tras esta señal, la vía puede ser atravesada por...
@@ -412,7 +395,6 @@
     carril.
   sources: [Señal P-35]
   reform: true
-  frequent: true
 
 - id: senalizacion-vertical-027
   section: Entrada prohibida
@@ -543,22 +525,6 @@
   sources: [Señal R-114, Señal R-105]
   frequent: true
 
-- id: senalizacion-vertical-035
-  section: Entrada prohibida
-  text: Esta señal indica...
-  picture:
-    name: sign-r-119
-    alt: Señal circular blanca con borde rojo, con un patinete con enchufe arriba y una bicicleta abajo, separados por una franja roja.
-  options:
-    - wrong: una vía con un carril para patinetes y otro para bicicletas.
-    - right: entrada prohibida a ciclos y a vehículos de movilidad personal.
-    - wrong: entrada prohibida a los patinetes y permitida a las bicicletas.
-  explanation: >-
-    El borde rojo prohíbe la entrada a los dos tipos de vehículo dibujados; la franja central solo separa
-    los dibujos. Las vías reservadas para ellos se señalan sobre fondo azul.
-  sources: [Señal R-119, Señal R-421]
-  reform: true
-
 - id: senalizacion-vertical-036
   section: Giros y adelantamientos
   text: En la intersección donde está esta señal, ¿se puede girar a la izquierda?
@@ -606,7 +572,6 @@
     un cruce, como a las de estacionamiento, ni una línea discontinua, porque la señal vertical prevalece
     sobre la marca.
   sources: [Señal R-305, RGC art. 133.1]
-  frequent: true
 
 - id: senalizacion-vertical-039
   section: Parada y estacionamiento
@@ -624,21 +589,6 @@
     en ella.
   sources: [Señal R-308, Señal R-500]
   frequent: true
-
-- id: senalizacion-vertical-040
-  section: Parada y estacionamiento
-  text: ¿Qué prohíbe esta señal delante de la entrada de un garaje?
-  picture:
-    name: sign-r-308e
-    alt: Placa blanca con un círculo azul de borde y diagonal rojos y la palabra «VADO».
-  options:
-    - right: Estacionar, a cualquier vehículo.
-    - wrong: Estacionar, excepto al titular del vado.
-    - wrong: Estacionar, tanto delante como en la acera de enfrente.
-  explanation: >-
-    Un vado es un acceso de vehículos a un garaje o a una finca, y la señal prohíbe estacionar delante de
-    él. No es una plaza reservada a su titular ni extiende la prohibición al otro lado de la calle.
-  sources: [Señal R-308e]
 
 - id: senalizacion-vertical-041
   section: Parada y estacionamiento
@@ -967,20 +917,6 @@
     de salida.
   sources: [Señal S-353, Señal S-235a]
 
-- id: senalizacion-vertical-062
-  section: Carteles y paneles
-  text: Un panel recuerda la distancia lateral mínima para adelantar a ciclistas. Si adelanta a un grupo, esa distancia se mide desde...
-  options:
-    - wrong: el borde derecho de la calzada.
-    - right: el ciclista situado más a la izquierda.
-    - wrong: el ciclista que circula en último lugar.
-  explanation: >-
-    El panel, nuevo en 2025, recuerda la separación de seguridad al adelantar a ciclos o ciclomotores. Con
-    un grupo se cuenta desde el que va más a la izquierda, ocupe el puesto que ocupe, y no desde el borde
-    de la vía.
-  sources: [Señal S-891]
-  reform: true
-
 - id: condiciones-adversas-009
   section: Peligros del trazado y del firme
   text: Circula en motocicleta detrás de un turismo y encuentra esta señal. ¿Qué debe hacer?
@@ -1106,3 +1042,144 @@
     la velocidad permitida.
   sources: [Señal S-500]
   frequent: true
+
+- id: senalizacion-vertical-063
+  section: Formas y colores
+  text: Como norma general, una señal circular con el fondo azul y un símbolo blanco expresa...
+  options:
+    - wrong: una recomendación.
+    - right: una obligación.
+    - wrong: una información sobre la vía.
+  explanation: >-
+    El círculo azul manda hacer algo: seguir un sentido, usar una vía o llevar cadenas. Las señales que
+    informan o aconsejan también suelen ser azules, pero cuadradas o rectangulares. El círculo de borde rojo
+    prohíbe y el triángulo avisa de un peligro.
+  sources: [Señal R-400c, Señal R-412]
+  frequent: true
+
+- id: senalizacion-vertical-064
+  section: Cruces y pasos a nivel
+  text: ¿De qué advierte esta señal?
+  picture:
+    name: sign-p-50
+    alt: Señal triangular con borde rojo y un signo de exclamación.
+  options:
+    - wrong: De un tramo en el que se concentran los accidentes.
+    - wrong: De la proximidad de un control en el que debe detenerse.
+    - right: De un peligro distinto de los que tienen señal propia.
+  explanation: >-
+    Es la señal de otros peligros. Se usa cuando ninguna de las demás describe el riesgo, y a menudo lleva
+    debajo un panel que lo concreta. Por sí sola no dice de qué peligro se trata ni obliga a detenerse.
+  sources: [Señal P-50]
+
+- id: senalizacion-vertical-065
+  section: Cruces y pasos a nivel
+  text: En una carretera encuentra esta señal. ¿A qué se aproxima?
+  picture:
+    name: sign-p-8
+    alt: Señal triangular con borde rojo y un vehículo sobre raíles visto de frente.
+  options:
+    - right: A un paso a nivel sin barreras.
+    - wrong: A un paso a nivel con barreras.
+    - wrong: A un cruce con una línea de tranvía.
+  explanation: >-
+    El tren anuncia un paso a nivel sin barreras ni semibarreras: reduzca la velocidad y asegúrese de que no
+    viene ninguno antes de cruzar. Si el paso tiene barreras, la señal muestra una valla. El cruce de
+    tranvía tiene su propia señal.
+  sources: [Señal P-8]
+
+- id: senalizacion-vertical-066
+  section: Entrada prohibida
+  text: ¿Puede entrar un ciclomotor en la calle que tiene esta señal?
+  picture:
+    name: sign-r-102
+    alt: Señal circular con borde rojo, una motocicleta y un coche.
+  options:
+    - wrong: No, porque es un vehículo de motor.
+    - right: Sí, la prohibición no le afecta.
+    - wrong: No, salvo que su motor sea eléctrico.
+  explanation: >-
+    La señal prohíbe la entrada a los vehículos de motor, como turismos, camiones y motocicletas. El
+    ciclomotor tiene motor, pero la ley lo deja fuera de esa definición, sea de gasolina o eléctrico. Para
+    prohibirle el paso hay otra señal.
+  sources: [Señal R-102, LSV anexo I.12]
+  frequent: true
+
+- id: senalizacion-vertical-067
+  section: Indicaciones
+  text: ¿Qué indica esta señal al comienzo de una calle?
+  picture:
+    name: sign-s-11
+    alt: Señal cuadrada azul con una flecha blanca hacia arriba.
+  options:
+    - wrong: Que es obligatorio seguir de frente en el próximo cruce.
+    - right: Que la calzada es de sentido único.
+    - wrong: Que tiene prioridad sobre el sentido contrario.
+  explanation: >-
+    La flecha blanca sobre un cuadrado azul indica una calzada de sentido único, en este caso de un
+    carril: está prohibido recorrerla al revés. No impide girar en los cruces. La que obliga a seguir de
+    frente es redonda.
+  sources: [Señal S-11]
+
+- id: senalizacion-vertical-068
+  section: Indicaciones
+  text: La calzada que aparece en esta señal...
+  picture:
+    name: sign-s-15a
+    alt: Señal cuadrada azul con una franja blanca vertical que acaba en un recuadro rojo.
+  options:
+    - right: no tiene salida.
+    - wrong: está cerrada a toda clase de vehículos.
+    - wrong: termina en una zona de frenado de emergencia.
+  explanation: >-
+    El recuadro rojo marca la calzada que no tiene salida. La señal informa y no prohíbe entrar, pero para
+    salir tendrá que volver por el mismo sitio. La zona de frenado de emergencia se indica con una franja a cuadros.
+  sources: [Señal S-15a]
+
+- id: senalizacion-vertical-069
+  section: Personas y animales
+  text: Esta señal avisa de la proximidad de...
+  picture:
+    name: sign-p-21a
+    alt: Señal triangular con borde rojo y dos figuras que corren.
+  options:
+    - wrong: un paso para peatones reservado a los escolares.
+    - wrong: una calle de juego cerrada a los vehículos.
+    - right: un lugar frecuentado por niños.
+  explanation: >-
+    Anuncia una escuela, una zona de juegos u otro lugar donde suele haber niños, que pueden irrumpir en la
+    calzada. Modere la velocidad y esté preparado para detenerse. No indica que haya un paso para peatones
+    ni cierra la calle.
+  sources: [Señal P-21a, RGC art. 46.1.b]
+
+- id: senalizacion-vertical-070
+  section: Cruces y pasos a nivel
+  text: Tras esta señal, ¿qué debe esperar encontrar?
+  picture:
+    name: sign-p-3
+    alt: "Señal triangular con borde rojo y tres círculos: rojo, amarillo y verde."
+  options:
+    - right: Una intersección o un tramo regulados por semáforos.
+    - wrong: Un cruce con los semáforos fuera de servicio.
+    - wrong: Una cámara que controla el paso con el semáforo en rojo.
+  explanation: >-
+    Avisa de una intersección aislada o de un tramo con semáforos, donde puede haber vehículos detenidos.
+    Acérquese a una velocidad que le permita parar. No dice que estén averiados, y los controles con cámara
+    se anuncian con un cartel.
+  sources: [Señal P-3]
+
+- id: senalizacion-vertical-071
+  section: Indicaciones
+  text: En una bajada prolongada, esta señal indica la situación de...
+  picture:
+    name: sign-s-16
+    alt: Señal azul con una vía de la que sale un ramal terminado en una franja a cuadros.
+  options:
+    - wrong: un apartadero en el que parar para enfriar los frenos.
+    - wrong: un desvío obligatorio para los vehículos pesados.
+    - right: una zona para detener el vehículo si fallan los frenos.
+  explanation: >-
+    Es la zona de frenado de emergencia: una vía de escape, normalmente de grava, que detiene al vehículo
+    que se ha quedado sin frenos. No sirve para descansar ni para dejar que se enfríen, porque debe estar
+    siempre libre.
+  sources: [Señal S-16]

@@ -1,8 +1,8 @@
+- { id: prioridad-004, section: Prioridad, frequent: true }
 - { id: condiciones-adversas-011, section: Peligros del trazado y del firme }
 - { id: frenada-curvas-027, section: Velocidad }
 - { id: luces-advertencias-059, section: Giros y adelantamientos }
-- { id: maniobras-039, section: Parada y estacionamiento }
-- { id: prioridad-004, section: Prioridad, frequent: true }
+- { id: maniobras-039, section: Parada y estacionamiento, frequent: true }
 - { id: prioridad-005, section: Prioridad }
 - { id: prioridad-012, section: Prioridad }
 - { id: prioridad-013, section: Prioridad, frequent: true }
@@ -23,10 +23,8 @@
 - { id: senales-042, section: Vías reservadas }
 - { id: senales-043, section: Velocidad }
 - { id: senales-046, section: Indicaciones }
-- { id: senales-101, section: Entrada prohibida }
-- { id: senales-103, section: Parada y estacionamiento }
+- { id: senales-101, section: Entrada prohibida, frequent: true }
 - { id: senales-111, section: Peligros del trazado y del firme }
-- { id: senales-113, section: Carteles y paneles }
 - { id: senales-114, section: Carteles y paneles }
 - { id: senales-115, section: Indicaciones }
 - { id: senales-118, section: Carteles y paneles }

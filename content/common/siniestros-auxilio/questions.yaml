@@ -181,7 +181,6 @@
     Su problema no son los reflejos, que suelen ser buenos, ni la inseguridad. Creen conducir mejor de
     lo que lo hacen y ven menos peligro del que hay, una actitud que refuerzan las películas y los
     anuncios que asocian velocidad y éxito.
-  frequent: true
 
 - id: accidentes-020
   section: Qué te exige la ley
@@ -293,11 +292,11 @@
   text: Tras un accidente, empieza a arder un pequeño charco de carburante y nadie tiene extintor. Si puede acercarse sin peligro, lo indicado es...
   options:
     - wrong: apagar el fuego con agua abundante.
-    - wrong: esparcir el carburante con una rama o una pala.
+    - wrong: diluir el carburante con líquido refrigerante.
     - right: sofocar el fuego con tierra o arena.
   explanation: >-
     La tierra o la arena dejan el fuego sin aire. El agua no sirve, porque el combustible flota sobre
-    ella y se extiende ardiendo, y esparcirlo agranda el incendio. Si el fuego crece, hay que alejarse y
+    ella y se extiende ardiendo, y lo mismo pasa con el refrigerante. Si el fuego crece, hay que alejarse y
     esperar a los bomberos.
 
 - id: siniestros-auxilio-018
@@ -323,18 +322,6 @@
     Primero se comprueba lo que puede matar en minutos: se le habla para ver si responde y se observa si
     respira con normalidad. Las fracturas pueden esperar, y pedirle que se mueva podría agravar una
     lesión de columna.
-
-- id: siniestros-auxilio-022
-  section: Socorrer al herido
-  text: Un herido consciente está muy nervioso y la ambulancia tardará unos minutos. Entretanto, lo más adecuado es...
-  options:
-    - wrong: sentarlo donde esté cómodo y darle agua o una tila.
-    - right: quedarse a su lado, hablarle con calma y vigilarlo.
-    - wrong: ayudarle a caminar despacio, sin dejarlo solo.
-  explanation: >-
-    Acompañar al herido lo tranquiliza, evita que se mueva y permite notar enseguida si pierde la
-    consciencia o deja de respirar. No se le sienta, no se le hace caminar ni se le da de beber, porque
-    puede tener lesiones que todavía no siente.
 
 - id: accidentes-036
   section: Si no respira

@@ -13,4 +13,5 @@
 - { id: accidentes-106, section: Dónde y cuándo ocurren }
 - { id: accidentes-008, section: Los jóvenes, frequent: true }
 - { id: accidentes-035, section: Si está inconsciente }
-- { id: accidentes-037, section: 'Hemorragias, heridas y quemaduras' }
+- { id: accidentes-037, section: 'Hemorragias, heridas y quemaduras', frequent: true }
+- { id: accidentes-115, section: 'Hemorragias, heridas y quemaduras' }

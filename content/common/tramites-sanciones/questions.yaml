@@ -109,19 +109,6 @@
     exigiría el permiso B+E.
   sources: [RGCond art. 4.2, LSV anexo I.21]
 
-- id: tramites-sanciones-005
-  section: El permiso B
-  text: Un tractor agrícola es un vehículo especial. ¿Se puede conducir con el permiso de la clase B?
-  options:
-    - wrong: No, se precisa una licencia de vehículos agrícolas.
-    - wrong: No, salvo que su masa no exceda de 3.500 kg.
-    - right: Sí, ese permiso es suficiente.
-  explanation: >-
-    El permiso B autoriza a conducir los vehículos especiales agrícolas, pesen lo que pesen. La licencia
-    agrícola es una alternativa para quien no tiene el B. El límite de 3.500 kg se aplica a los
-    automóviles y a los vehículos especiales no agrícolas.
-  sources: [RGCond art. 5.9, RGCond art. 5.8, LSV anexo I.28]
-
 - id: tramites-sanciones-009
   section: Vigencia del permiso
   text: Ha extraviado su permiso de conducción, que está en vigor. ¿Qué debe solicitar a la Jefatura de Tráfico?
@@ -402,3 +389,28 @@
     alcanza muy deprisa. La de vehículo largo, para más de 12 metros, es un rectángulo amarillo con el
     borde rojo.
   sources: [RGVeh anexo XI.V-5, RGVeh anexo XI.V-6]
+
+- id: tramites-sanciones-023
+  section: Los puntos
+  text: ¿Qué saldo máximo de puntos puede llegar a acumular un conductor?
+  options:
+    - wrong: Doce puntos.
+    - wrong: Catorce puntos.
+    - right: Quince puntos.
+  explanation: >-
+    Quien tiene doce puntos y pasa tres años sin perder ninguno sube a catorce, y tras otros tres años, a
+    quince. Ese es el tope: tampoco se supera con los cursos de conducción segura y eficiente.
+  sources: [LSV art. 63.4, LSV art. 63.5]
+
+- id: tramites-sanciones-024
+  section: Vigencia del permiso
+  text: En su permiso de conducción consta que debe usar gafas o lentes de contacto. ¿Cuándo está obligado a conducir con ellas?
+  options:
+    - right: En cualquier trayecto, de día y de noche.
+    - wrong: De noche y cuando disminuya la visibilidad.
+    - wrong: En vías interurbanas; en poblado basta con llevarlas a mano.
+  explanation: >-
+    Las adaptaciones y restricciones anotadas en el permiso, mediante códigos, obligan siempre que se
+    conduce. La de usar gafas o lentes de contacto no depende de la hora, de la vía ni de lo corto que sea
+    el trayecto.
+  sources: [RGCond art. 3.1, RGCond anexo I]

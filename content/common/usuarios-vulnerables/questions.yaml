@@ -415,20 +415,6 @@
     que mirar también directamente, retroceder muy despacio y, si hay dudas, bajarse a comprobarlo o
     pedir ayuda.
 
-- id: usuarios-vulnerables-029
-  section: Vehículos de movilidad personal
-  text: ¿Debe el conductor de un patinete eléctrico advertir con el brazo las maniobras que va a efectuar?
-  options:
-    - right: Sí, siempre.
-    - wrong: Sí, pero solo fuera del carril bici.
-    - wrong: No, porque no debe soltar el manillar.
-  explanation: >-
-    Desde octubre de 2026, quien conduce un vehículo de movilidad personal debe avisar siempre de sus
-    maniobras con el brazo, también en el carril bici. Quien va detrás ha de estar atento a esos
-    gestos y dejar distancia.
-  sources: [RGC art. 155.4]
-  reform: true
-
 - id: accidentes-014
   section: Motos y ciclomotores
   text: ¿Cuál de las motocicletas de la imagen es más fácil de ver para el conductor del camión?
@@ -459,3 +445,15 @@
     la calzada. Que los conduzca un mayor de 18 años es otro requisito, no un permiso para ocuparla
     entera.
   sources: [RGC art. 127.1.c]
+
+- id: usuarios-vulnerables-031
+  section: Niños y personas mayores
+  text: ¿Por qué los niños pequeños corren un riesgo especial como peatones?
+  options:
+    - wrong: Porque oyen peor que los adultos y reaccionan con exceso de cautela.
+    - wrong: Porque su campo visual es más amplio y reciben demasiados estímulos.
+    - right: Porque actúan por impulso y su campo visual es más reducido.
+  explanation: >-
+    Un niño puede echar a correr tras una pelota o un amigo sin mirar. Además, capta peor que un adulto lo
+    que llega por los lados y aún no conoce bien las normas. Cerca de niños, aminore y no dé por hecho que
+    le han visto.

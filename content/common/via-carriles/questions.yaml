@@ -19,7 +19,7 @@
     name: road-crest
     alt: Una loma vista de lado. Un turismo azul sube por una ladera y otro por la opuesta; la cima impide que se vean.
   options:
-    - wrong: Cerca del eje de la calzada, para ver antes a quien venga.
+    - wrong: Por la derecha, lo más cerca posible del eje de la calzada.
     - wrong: Por el arcén derecho, si es posible, hasta recuperar la visibilidad.
     - right: Por la derecha, lo más cerca posible del borde de la calzada.
   explanation: >-
@@ -35,7 +35,7 @@
   options:
     - right: Circular por el arcén derecho y abandonarla por la primera salida.
     - wrong: Circular por el arcén derecho hasta la salida más próxima a su destino.
-    - wrong: Seguir por el carril derecho hasta encontrar un área de servicio.
+    - wrong: Seguir por el carril derecho, con precaución, hasta un área de servicio.
   explanation: >-
     Un vehículo de hasta 3.500 kg que por una emergencia va tan despacio debe pasar al arcén derecho, si
     es transitable y suficiente. En autopista o autovía tiene además que salir por la primera salida,
@@ -49,7 +49,7 @@
   options:
     - wrong: Los ciclomotores y las motocicletas de hasta 125 centímetros cúbicos.
     - right: Los ciclomotores y los vehículos especiales de hasta 3.500 kg.
-    - wrong: Los ciclomotores y todos los vehículos especiales, sea cual sea su masa.
+    - wrong: Los ciclomotores y los vehículos especiales de más de 3.500 kg.
   explanation: >-
     Van por el arcén derecho los ciclos, los ciclomotores, los carros, los vehículos para personas de
     movilidad reducida y los especiales, como un tractor, de hasta 3.500 kg de masa máxima autorizada. Los
@@ -89,20 +89,6 @@
     prohíba; ir con un adulto no rebaja esa edad. La excepción no vale para las autopistas ni para los
     ciclomotores.
   sources: [RGC art. 38.1, Señal S-1a]
-  frequent: true
-
-- id: via-carriles-012
-  section: Carriles reversibles y con conos
-  text: En un día soleado, ¿precisa llevar algún alumbrado un turismo que circula por un carril reversible?
-  options:
-    - wrong: Sí; el de posición, sin necesidad de otro.
-    - wrong: No; de día se exige únicamente en los carriles con conos.
-    - right: Sí; al menos el de corto alcance.
-  explanation: >-
-    En un carril reversible se lleva la luz de cruce, o de corto alcance, de día y de noche, para que se
-    vea bien en qué sentido se usa. Las luces de posición no bastan. Se exige lo mismo en el carril
-    adicional y en el de sentido contrario al habitual.
-  sources: [RGC art. 40.1]
   frequent: true
 
 - id: via-carriles-015
@@ -276,19 +262,6 @@
     emergencia sin cortar la circulación. No es un carril para circular. La zona para peatones situada en
     la calzada se llama refugio.
   sources: [Señal S-34, LSV anexo I.60]
-
-- id: via-carriles-020
-  section: Quién puede ir por autopistas y autovías
-  text: Un vehículo especial que no excede las masas ni las dimensiones permitidas, ¿puede circular por una autovía?
-  options:
-    - wrong: Sí, si puede superar los 40 km/h en llano y circula por el arcén.
-    - right: Sí, si puede superar los 60 km/h en llano y cumple las demás condiciones.
-    - wrong: No; los vehículos especiales tienen prohibidas las autovías en todo caso.
-  explanation: >-
-    Son vehículos especiales los de obras, servicios o labores agrícolas, como una grúa móvil o un
-    tractor. Solo entran en autopistas y autovías los capaces de pasar de 60 km/h en llano, que es la
-    mínima de esas vías. Los más lentos no pueden ir ni por el arcén.
-  sources: [RGC art. 38.3, RGC art. 49.1]
 
 - id: uso-via-001
   section: Las partes de la vía

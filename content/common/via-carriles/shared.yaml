@@ -7,7 +7,6 @@
 - { id: uso-via-038, section: Atascos y nieve, frequent: true }
 - { id: uso-via-105, section: Por la derecha, frequent: true }
 - { id: condiciones-adversas-032, section: Atascos y nieve }
-- { id: condiciones-adversas-033, section: Atascos y nieve }
 - { id: frenada-curvas-042, section: Por la derecha }
 - { id: uso-via-003, section: Qué carril usar }
 - { id: uso-via-009, section: Qué carril usar }
