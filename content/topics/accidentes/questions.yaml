@@ -401,7 +401,6 @@
     Al tirar del casco se mueve el cuello y, si hay una vértebra rota, la médula puede dañarse y causar
     una parálisis o la muerte. Solo se retira cuando hace falta para que el herido respire: para
     reanimarlo o porque se ahoga con un vómito.
-  frequent: true
 
 - id: accidentes-031
   section: Socorrer al herido
@@ -504,18 +503,6 @@
     inmediato. La posición lateral es para quien respira con normalidad, y esperar a que cesen las
     bocanadas hace perder minutos decisivos.
 
-- id: accidentes-112
-  section: Si no respira
-  text: Un motorista no responde ni respira. Ya ha avisado al 112, pero no consigue quitarle el casco. ¿Debe empezar las compresiones en el pecho?
-  options:
-    - wrong: No, hasta que alguien le ayude a retirarlo.
-    - right: Sí, de inmediato, con el casco puesto.
-    - wrong: Sí, después de comprobar que no tiene pulso.
-  explanation: >-
-    El casco estorba para ventilar, pero no para comprimir, y cada minuto sin compresiones reduce las
-    posibilidades de sobrevivir. Tampoco se busca el pulso: quien no es sanitario decide por la
-    respiración.
-
 - id: accidentes-113
   section: Si no respira
   text: Mientras reanima a un herido, le traen un desfibrilador automático. ¿Puede utilizarlo sin ser sanitario?
@@ -540,18 +527,6 @@
     sangrado. El torniquete no es la primera medida ante un corte, pero se pone sin demora si la presión
     no basta y peligra la vida.
   frequent: true
-
-- id: accidentes-038
-  section: Hemorragias, heridas y quemaduras
-  text: Ha tenido que poner un torniquete para detener una hemorragia muy grave en una pierna. Mientras llega la ambulancia, debe...
-  options:
-    - right: anotar la hora y dejarlo a la vista.
-    - wrong: quitarlo en cuanto deje de salir sangre.
-    - wrong: cambiarlo por una venda a los cinco minutos.
-  explanation: >-
-    El torniquete se deja apretado y a la vista, con la hora anotada, y solo lo retiran los sanitarios.
-    Si la herida deja de sangrar es porque funciona: al aflojarlo, quitarlo o cambiarlo por una venda,
-    la hemorragia volvería.
 
 - id: accidentes-039
   section: Hemorragias, heridas y quemaduras
@@ -659,3 +634,27 @@
     señala un vehículo lento ni da prioridad.
   sources: [RGVeh anexo XI.V-16, RGC art. 130.4]
   reform: true
+
+- id: accidentes-121
+  section: Los riesgos de la moto
+  text: En ciudad, un camión que circula por el carril contiguo, a su izquierda, se acerca a un cruce donde podría girar a la derecha. ¿Dónde conviene que sitúe usted su motocicleta?
+  options:
+    - wrong: Junto a la puerta de la cabina, para quedar cerca de su conductor.
+    - right: Por detrás del camión, a distancia.
+    - wrong: A la altura de sus ruedas traseras, manteniendo la misma velocidad.
+  explanation: >-
+    El costado derecho de un camión, cabina incluida, es su mayor ángulo muerto, y al girar sus ruedas
+    traseras se cierran hacia el bordillo. Estar cerca del conductor no significa que este vea la moto:
+    lo seguro es quedarse atrás y no circular en paralelo.
+
+- id: accidentes-122
+  section: Los riesgos de la moto
+  text: Sigue de frente en su motocicleta, con prioridad, y un turismo que viene en sentido contrario espera para girar a su izquierda. ¿Qué es lo más seguro?
+  options:
+    - wrong: Acelerar un poco, para dejar libre el cruce cuanto antes.
+    - wrong: Mantener el ritmo y arrimarse al eje, para dejar claro que va a pasar.
+    - right: Cortar gas y llevar los frenos preparados.
+  explanation: >-
+    El vehículo que gira sin haber visto la moto, o creyéndola más lejana, causa muchas colisiones
+    frontolaterales. La prioridad no protege del golpe: conviene llegar más despacio y listo para
+    frenar. Acelerar o acercarse al turismo deja menos margen si arranca.

@@ -518,14 +518,38 @@
     largo de la pintura o se mete en la ranura del raíl.
   frequent: true
 
-- id: condiciones-adversas-103
-  section: Lluvia y charcos
-  text: Llueve y la calzada está mojada. ¿Puede seguir utilizando el freno delantero de su motocicleta?
+- id: condiciones-adversas-104
+  section: Aceite, gravilla y hojas
+  text: Antes de entrar en una curva con su motocicleta, ve que hay gravilla suelta en todo el carril. ¿Cómo debe tomarla?
   options:
-    - right: Sí, pero con más suavidad y empezando a frenar antes.
-    - wrong: No, debe frenar con el trasero, con suavidad y empezando antes.
-    - wrong: Sí, pero con más fuerza, porque los discos mojados frenan menos.
+    - right: Más despacio y con la moto poco inclinada.
+    - wrong: Más inclinado, para que el neumático se clave en la gravilla.
+    - wrong: Frenando suavemente con el delantero durante toda la curva.
   explanation: >-
-    En mojado se siguen usando los dos frenos, con más tacto y más anticipación, porque las ruedas se
-    bloquean antes. Solo con el trasero, la frenada sería muy larga. Para tener ese margen hay que ir
-    más despacio y dejar más distancia.
+    Las piedras sueltas ruedan bajo el neumático y le quitan el agarre que necesita para ir inclinado.
+    Se reduce antes, sobre asfalto limpio, y se pasa lo más vertical posible. Frenar encima con la rueda
+    delantera puede hacerla deslizar.
+
+- id: condiciones-adversas-105
+  section: Aceite, gravilla y hojas
+  text: Junto a los semáforos y en los peajes, ¿en qué zona del carril es más probable que patinen las ruedas de una motocicleta?
+  options:
+    - wrong: En las dos franjas que pisan las ruedas de los turismos.
+    - right: En la franja central.
+    - wrong: En toda su anchura por igual, mientras el asfalto esté seco.
+  explanation: >-
+    Donde los vehículos se detienen gotean aceite y carburante, que caen entre sus ruedas, en el centro
+    del carril. Resbala también en seco. Las franjas que pisan los neumáticos suelen estar más limpias,
+    y son mejor sitio para frenar y apoyar el pie.
+
+- id: condiciones-adversas-106
+  section: Frío y calor
+  text: Va a efectuar un viaje en motocicleta en un día de mucho calor. Para retrasar la fatiga sin perder seguridad, conviene...
+  options:
+    - wrong: cambiar la chaqueta por una prenda ligera de manga corta.
+    - wrong: espaciar las paradas, para pasar menos horas al sol.
+    - right: llevar ropa de protección ventilada y parar más a menudo.
+  explanation: >-
+    El calor deshidrata, cansa y hace más lentas las reacciones, así que hay que beber agua y descansar
+    con más frecuencia. El asfalto abrasa igual en verano: la solución es un equipo ventilado, no
+    prescindir de la chaqueta.

@@ -273,19 +273,6 @@
     son para reparar los defectos encontrados en una inspección.
   sources: [ITV art. 6.9, LSV art. 76.o]
 
-- id: documentacion-022
-  section: El resultado de la ITV
-  text: ¿Qué indica el distintivo V-19 que se coloca en una motocicleta?
-  options:
-    - wrong: Que tiene seguro y cuándo vence la póliza.
-    - wrong: Qué clasificación ambiental tiene por sus emisiones.
-    - right: Que ha superado la ITV y cuándo debe pasar la próxima.
-  explanation: >-
-    El V-19 es la pegatina que se entrega al superar la inspección periódica y señala la fecha de la
-    siguiente. Si la moto no tiene parabrisas, se pone en un sitio bien visible. La clasificación por
-    emisiones la muestra otra pegatina, el distintivo ambiental.
-  sources: [RGVeh anexo XI.V-19, ITV art. 12.1]
-
 - id: documentacion-023
   section: El resultado de la ITV
   text: En la ITV solo encuentran defectos leves en su motocicleta. ¿Puede seguir circulando con ella?
@@ -367,19 +354,6 @@
     suele ser la misma persona y es quien responde de la ITV. Otro interesado puede contratarlo en su
     lugar, pero usar la moto a diario no convierte a nadie en el obligado.
   sources: [Seguro art. 2.1]
-
-- id: documentacion-029
-  section: El seguro obligatorio
-  text: Va a dejar su motocicleta todo el invierno en el garaje, sin darla de baja. ¿Debe mantenerla asegurada?
-  options:
-    - wrong: No, por estar en un recinto privado.
-    - right: Sí, aunque no circule con ella.
-    - wrong: No, si no supera los 125 cm³.
-  explanation: >-
-    Mientras la moto siga dada de alta, su propietario debe mantener el seguro en vigor, circule o no y
-    tenga la cilindrada que tenga. Para quedar exento no basta con guardarla: hay que darla de baja,
-    temporal o definitiva, y no utilizarla.
-  sources: [Seguro art. 2.1, Seguro art. 2.8.a]
 
 - id: documentacion-030
   section: El seguro obligatorio
@@ -540,3 +514,15 @@
     sus ruedas. Esa rueda, o un sistema que la sustituya, forma parte de la dotación de los turismos.
   sources: [RGVeh anexo XII]
   frequent: true
+
+- id: documentacion-111
+  section: Cuándo toca la ITV
+  text: ¿Pasa un ciclomotor de dos ruedas su primera inspección técnica periódica con la misma antigüedad que una motocicleta?
+  options:
+    - wrong: Sí, los dos la pasan a los cuatro años.
+    - right: No, la pasa a los tres años.
+    - wrong: No, la pasa a los cinco años.
+  explanation: >-
+    El ciclomotor de dos ruedas va a su primera ITV un año antes que la motocicleta: a los tres años de
+    su matriculación, y no a los cuatro. A partir de ahí coinciden, porque ambos la pasan cada dos años.
+  sources: [ITV art. 6.1]

@@ -241,6 +241,7 @@
     Las rayas restan nitidez de día y todavía más de noche, así que la pantalla debe cambiarse aunque no
     esté rota. Pulirla con abrasivos estropea su superficie y sus tratamientos, y puede deformar la
     imagen.
+  frequent: true
 
 - id: equipamiento-019
   section: Pantalla y gafas
@@ -353,20 +354,6 @@
   sources: [RGC art. 118.1.b]
   reform: true
 
-- id: equipamiento-031
-  section: Guantes
-  text: En pleno verano va a recorrer dos kilómetros de carretera entre dos pueblos. ¿Puede conducir su motocicleta sin guantes?
-  options:
-    - wrong: Sí, aunque es aconsejable llevarlos.
-    - right: No; debe llevarlos aunque haga calor.
-    - wrong: No, salvo que su motocicleta no pase de 125 cm³.
-  explanation: >-
-    Una carretera entre dos pueblos es una vía interurbana, y en ella los guantes de protección han
-    pasado de consejo a obligación. No hay excepciones por calor, distancia o cilindrada. Para el verano
-    existen guantes de moto ventilados.
-  sources: [RGC art. 118.1.b]
-  reform: true
-
 - id: equipamiento-032
   section: Guantes
   text: Los guantes más adecuados para conducir una motocicleta son los de...
@@ -391,18 +378,6 @@
     Con demasiado grosor cuesta notar los mandos y dosificar el freno, el embrague y el acelerador. El
     problema no es de protección ni de vibraciones, sino de precisión: deben abrigar sin impedir mover
     bien los dedos.
-
-- id: equipamiento-034
-  section: Guantes
-  text: Además de proteger en una caída, los guantes mejoran la seguridad porque...
-  options:
-    - wrong: aumentan el tacto de los mandos.
-    - wrong: permiten frenar con menos recorrido de la maneta.
-    - right: evitan que el frío entumezca los dedos.
-  explanation: >-
-    Unas manos frías o mojadas pierden sensibilidad y tardan más en accionar los mandos. Los guantes las
-    aíslan del viento y de la lluvia, aunque siempre quitan algo de tacto y no cambian el funcionamiento
-    de los frenos.
 
 - id: equipamiento-035
   section: Calzado
@@ -478,7 +453,6 @@
     recomendables, pero voluntarias.
   sources: [RGC art. 118.1]
   reform: true
-  frequent: true
 
 - id: equipamiento-042
   section: Ropa y protecciones
@@ -555,19 +529,6 @@
     destacan también de día, y los reflectantes devuelven de noche la luz de los faros. Los tonos oscuros
     o apagados se confunden con el asfalto.
   frequent: true
-
-- id: equipamiento-048
-  section: Hacerse ver y chaleco reflectante
-  text: Si viste indumentaria de alta visibilidad, ¿debe llevar además encendida de día la luz de corto alcance de la motocicleta?
-  options:
-    - right: Sí, en todo tipo de vías.
-    - wrong: No; con esa ropa basta la luz de posición.
-    - wrong: Sí, solo en carretera.
-  explanation: >-
-    La ropa llamativa ayuda a ser visto, pero nunca sustituye al alumbrado. La motocicleta debe circular
-    de día con la luz de cruce encendida por cualquier vía, haga el tiempo que haga y vista como vista su
-    conductor.
-  sources: [RGC art. 104.a]
 
 - id: equipamiento-049
   section: Hacerse ver y chaleco reflectante
@@ -680,3 +641,51 @@
     interurbanas. Tener cuatro ruedas no evita salir despedido.
   sources: [RGC art. 118.1]
   reform: true
+
+- id: equipamiento-107
+  section: Quién debe llevar casco
+  text: Usted conduce con casco de protección, pero su acompañante, de 25 años, no lo lleva. ¿Pueden sancionarle a usted por ello?
+  options:
+    - wrong: No, porque un adulto responde de sus propias infracciones.
+    - wrong: Sí, pero solo si la motocicleta está a su nombre.
+    - right: Sí, aunque la motocicleta sea de otra persona.
+  explanation: >-
+    La ley hace responsable al conductor de que el pasajero no use el casco, tenga este la edad que
+    tenga y sea quien sea el titular de la moto. Los agentes pueden, además, inmovilizarla.
+  sources: [LSV art. 82.a, LSV art. 104.1.c]
+  frequent: true
+
+- id: equipamiento-108
+  section: Quién debe llevar casco
+  text: Según las cifras que se manejan en seguridad vial, el casco de protección disminuye las lesiones mortales de los motoristas en torno a...
+  options:
+    - wrong: un 10 %.
+    - right: un 30 %.
+    - wrong: un 90 %.
+  explanation: >-
+    Se calcula que el casco evita alrededor de un tercio de las muertes, porque protege de las lesiones
+    más letales, las de la cabeza. No evita casi todas: el tórax y el resto del cuerpo siguen expuestos.
+
+- id: equipamiento-109
+  section: Cuidado del casco
+  text: ¿Es aconsejable pintar un casco de protección de plástico o cubrirlo de adhesivos?
+  options:
+    - right: No, salvo con productos que admita su fabricante.
+    - wrong: Sí, porque esa capa retrasa el envejecimiento de la carcasa.
+    - wrong: Sí, siempre que la visera y las tomas de aire queden libres.
+  explanation: >-
+    Los disolventes de muchas pinturas y pegamentos atacan el plástico y lo vuelven frágil sin que se
+    note por fuera. Da igual en qué parte de la carcasa se apliquen: solo deben usarse los que el
+    fabricante dé por compatibles.
+
+- id: equipamiento-110
+  section: Cuidado del casco
+  text: Por lo general, ¿qué cascos de protección conservan durante más años sus propiedades?
+  options:
+    - wrong: Los de plástico, porque el sol no les afecta.
+    - right: Los de fibra.
+    - wrong: Todos duran lo mismo, si no reciben golpes.
+  explanation: >-
+    Las carcasas de fibra de vidrio o de carbono soportan mejor el sol y el paso del tiempo que las de
+    plástico. Aun así, todos los cascos envejecen aunque no sufran golpes, y deben renovarse en el plazo
+    que indique su fabricante.

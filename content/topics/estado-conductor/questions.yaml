@@ -627,33 +627,6 @@
     integrado en el casco.
   sources: [RGC art. 18.2, LSV art. 13.3]
 
-- id: estado-conductor-115
-  section: Distracciones
-  text: ¿Puede un aspirante al permiso de la clase A2 conducir con un auricular conectado a un receptor de sonido?
-  options:
-    - wrong: No, ni siquiera para oír al profesor o al examinador, que deben usar señales.
-    - right: No, salvo para recibir instrucciones en las clases y en el examen de circulación.
-    - wrong: Sí, para cualquier uso, mientras vaya acompañado por su profesor.
-  explanation: >-
-    La prohibición de los auriculares tiene una excepción para el aprendizaje: las clases y la prueba en
-    vías abiertas al tráfico, en las que el alumno va solo en la moto y recibe así las indicaciones. No
-    ampara oír música ni atender llamadas.
-  sources: [RGC art. 18.2]
-
-- id: estado-conductor-053
-  section: Distracciones
-  text: ¿Está permitido oír las indicaciones del navegador por un dispositivo inalámbrico homologado e integrado en el casco?
-  options:
-    - wrong: No, se considera un auricular prohibido.
-    - wrong: No, salvo en las clases de la autoescuela.
-    - right: Sí, siempre que no afecte a la seguridad.
-  explanation: >-
-    Los dispositivos inalámbricos certificados u homologados e integrados en el casco son una excepción a
-    la prohibición de los auriculares. Cualquier motorista puede usarlos para navegación o
-    intercomunicación, si no comprometen la seguridad.
-  sources: [RGC art. 18.2.a, LSV art. 13.3]
-  reform: true
-
 - id: estado-conductor-054
   section: Distracciones
   text: Según el Reglamento General de Circulación, ¿para qué puede usarse en marcha un dispositivo inalámbrico homologado integrado en el casco?
@@ -667,3 +640,53 @@
     aunque el aparato lo haga posible.
   sources: [RGC art. 18.2.a]
   reform: true
+
+- id: estado-conductor-116
+  section: Distracciones
+  text: ¿Está permitido hablar por un teléfono móvil ajustado entre el casco y la cabeza mientras se conduce una motocicleta?
+  options:
+    - wrong: Sí, porque las dos manos siguen en el manillar.
+    - wrong: No, salvo que la llamada se haya iniciado antes de arrancar.
+    - right: No, es una infracción grave que resta puntos.
+  explanation: >-
+    Desde marzo de 2022 la ley cita expresamente el móvil encajado en el casco: es una infracción grave
+    y resta tres puntos, se marque cuando se marque. Tener las manos libres no lo convierte en un
+    dispositivo homologado e integrado en el casco.
+  sources: [LSV art. 76.g, LSV anexo II.20]
+  reform: true
+
+- id: estado-conductor-117
+  section: Cómo actúa el alcohol
+  text: ¿Por qué el alcohol resulta aún más peligroso al conducir una motocicleta que al conducir un turismo?
+  options:
+    - right: Porque altera el equilibrio y la coordinación.
+    - wrong: Porque el aire de la marcha acelera su paso a la sangre.
+    - wrong: Porque las vibraciones del motor retrasan su eliminación.
+  explanation: >-
+    Una moto se sostiene y se dirige con el cuerpo, y exige coordinar manos y pies: justo lo que el
+    alcohol deteriora desde las primeras copas. Ni el aire ni las vibraciones cambian el ritmo al que se
+    absorbe o se elimina.
+
+- id: estado-conductor-118
+  section: Medicamentos, salud y emociones
+  text: Durante la fase aguda de una enfermedad, por ejemplo una gripe con fiebre alta, lo aconsejable es...
+  options:
+    - wrong: conducir después de tomar un medicamento que alivie los síntomas.
+    - right: no conducir hasta que mejore.
+    - wrong: conducir solo por recorridos conocidos y a menos velocidad.
+  explanation: >-
+    En la fase aguda los síntomas son más intensos y disminuyen la atención, los reflejos y el
+    equilibrio, también en un trayecto conocido. Medicarse para poder salir no lo resuelve: muchos
+    antigripales añaden somnolencia.
+
+- id: estado-conductor-119
+  section: Drogas
+  text: Un motorista que ha fumado hachís o marihuana ve encenderse las luces de frenado del vehículo de delante. Lo previsible es que...
+  options:
+    - wrong: frene antes de lo normal, porque la droga agudiza los sentidos.
+    - wrong: reaccione como siempre, mientras no haya ingerido también alcohol.
+    - right: reaccione tarde y calcule mal la distancia.
+  explanation: >-
+    El hachís y la marihuana son cannabis, que por sí solo alarga el tiempo de reacción, da sueño y
+    altera la percepción de distancias y colores. La sensación de percibir mejor es engañosa. Con
+    alcohol, los efectos se agravan.

@@ -256,6 +256,7 @@
   explanation: >-
     El agua reduce el agarre incluso de unos neumáticos nuevos, y la frenada puede necesitar el doble de
     metros; con hielo, hasta diez veces más. La distancia de reacción no depende del estado del firme.
+  frequent: true
 
 - id: frenada-curvas-021
   section: Bajadas prolongadas
@@ -389,6 +390,7 @@
     La moto sigue girando mientras va inclinada y tiende a ir adonde se mira; enderezada, se sale del
     carril. Si sobra velocidad, se corta gas y, si no basta, se usan los dos frenos con suavidad, menos
     el delantero. Una reducción brusca hace derrapar la rueda trasera.
+  frequent: true
 
 - id: frenada-curvas-033
   section: Dentro de la curva y a la salida
@@ -604,14 +606,26 @@
     Se corrige aflojando con suavidad ese freno. La rueda delantera se aligera al acelerar, no al
     frenar.
 
-- id: frenada-curvas-108
-  section: Bajadas prolongadas
-  text: Desciende un puerto de montaña reteniendo la motocicleta con una marcha corta. ¿Debe utilizar además el freno de servicio?
+- id: frenada-curvas-109
+  section: Cómo frenar
+  text: En una frenada normal con los dos frenos, la técnica que se enseña para mantener estable la motocicleta es accionar...
   options:
-    - wrong: Sí, de forma continua durante todo el descenso.
-    - wrong: No, porque no debe combinarse con el freno motor.
-    - right: Sí, si el freno motor no basta, y solo lo necesario.
+    - right: el trasero un instante antes que el delantero.
+    - wrong: el delantero a fondo y, cuando la horquilla se hunda, el trasero.
+    - wrong: el trasero hasta casi detenerse y, solo al final, el delantero.
   explanation: >-
-    El freno de servicio son los frenos normales, los de maneta y pedal. En una bajada larga el trabajo
-    principal es del motor, y ellos se suman cuando hace falta, por ejemplo antes de una curva. Usados
-    sin descanso, se recalientan y fallan.
+    Los dos frenos se usan casi a la vez, pero empezar por el trasero asienta la moto y suaviza el
+    hundimiento de la horquilla. El delantero entra enseguida y de forma progresiva, porque hace la
+    mayor parte del trabajo; dejarlo para el final alarga la frenada.
+
+- id: frenada-curvas-110
+  section: Dentro de la curva y a la salida
+  text: Mientras traza una curva con su motocicleta, ¿hacia dónde debe dirigir la mirada?
+  options:
+    - wrong: Al asfalto que va a pisar la rueda delantera, para vigilar su estado.
+    - wrong: Al borde exterior de la calzada, para no acercarse a él.
+    - right: Lejos, hacia la salida de la curva.
+  explanation: >-
+    La moto tiende a ir adonde mira su conductor. Mirar a la salida ayuda a seguir la trazada y descubre
+    antes los peligros. Fijarse en el borde exterior lleva hacia él, y lo que está junto a la rueda ya
+    no da tiempo a esquivarlo.

@@ -68,18 +68,6 @@
   sources: [RGVeh anexo X.2]
   frequent: true
 
-- id: luces-advertencias-003
-  section: Luces obligatorias
-  text: Si una motocicleta de dos ruedas tiene dos luces de frenado, deben estar colocadas...
-  options:
-    - wrong: una en el centro y la otra en el lado izquierdo.
-    - wrong: las dos a la izquierda de la matrícula.
-    - right: simétricas respecto a su plano longitudinal medio.
-  explanation: >-
-    El plano longitudinal medio es el que divide la moto a lo largo en dos mitades. Una luz única se coloca en
-    ese plano, es decir, en el centro; si hay dos, va una a cada lado y a la misma distancia de él.
-  sources: [RGVeh anexo X.2]
-
 - id: luces-advertencias-004
   section: Luces obligatorias
   text: ¿Qué es el elemento señalado con el número 4 en esta motocicleta?
@@ -323,18 +311,6 @@
     antiniebla delantera.
   sources: [RGC art. 100.1]
 
-- id: luces-advertencias-025
-  section: Cruce y carretera
-  text: De noche, por una autovía suficientemente iluminada, ¿qué alumbrado debe llevar una motocicleta que circula a 110 km/h?
-  options:
-    - wrong: El de posición y el de carretera.
-    - wrong: El de cruce y el antiniebla.
-    - right: El de posición y el de cruce.
-  explanation: >-
-    En una vía suficientemente iluminada, sea urbana o interurbana, se circula con las luces de posición y de
-    cruce. La velocidad solo obliga a usar la de carretera cuando la vía está mal iluminada.
-  sources: [RGC art. 101.1, RGC art. 100.1]
-
 - id: luces-advertencias-027
   section: Cruce y carretera
   text: Efectúa una parada de noche, sin bajarse de la motocicleta, para que suba un acompañante. ¿Puede dejar encendida la luz de largo alcance?
@@ -360,18 +336,6 @@
     obligatoria. Lo que está prohibido es alternarlas en forma de destellos con fines distintos de las
     advertencias permitidas.
   sources: [RGC art. 100.1, RGC art. 100.2]
-
-- id: luces-advertencias-031
-  section: No deslumbrar
-  text: Ha cambiado a la luz de cruce porque viene un vehículo de frente. Podrá volver a la de carretera cuando...
-  options:
-    - wrong: falten 50 metros para cruzarse con él.
-    - right: haya rebasado la posición de ese vehículo.
-    - wrong: ese vehículo ponga la luz de cruce.
-  explanation: >-
-    El riesgo de deslumbrar dura mientras el otro conductor tenga el faro delante, y es mayor cuanto más cerca
-    está. Por eso la luz de carretera no se restablece hasta haberse cruzado con él, lleve la luz que lleve.
-  sources: [RGC art. 102.1]
 
 - id: luces-advertencias-032
   section: No deslumbrar
@@ -573,6 +537,7 @@
   explanation: >-
     Ningún reglaje elimina del todo los ángulos muertos, ni siquiera con espejos convexos, y en ellos cabe un
     turismo. Un giro breve de la cabeza hacia el lado de la maniobra confirma que el carril está libre.
+  frequent: true
 
 - id: luces-advertencias-051
   section: Avisar de las maniobras
@@ -716,7 +681,6 @@
     encendida. Por eso los test dan por buena «posición y cruce» frente a «solo cruce». Las de posición
     solas nunca bastan para circular.
   sources: [RGC art. 104.a, RGVeh art. 15.3]
-  frequent: true
 
 - id: luces-advertencias-103
   section: Niebla y lluvia
@@ -884,3 +848,17 @@
     Las ráfagas pueden sustituir al claxon para sus mismos fines, y avisar de un adelantamiento fuera de
     poblado es uno de ellos. Valen de día y de noche, a intervalos muy cortos y evitando deslumbrar.
   sources: [RGC art. 109.3, RGC art. 110.2.b]
+
+- id: luces-advertencias-116
+  section: Avisar de las maniobras
+  text: El motorista que le precede lleva encendido el indicador de dirección derecho, pero extiende claramente el brazo izquierdo en horizontal. ¿Qué advertencia prevalece?
+  options:
+    - wrong: La del indicador de dirección, por ser luminosa.
+    - right: La del brazo.
+    - wrong: Ninguna, porque al contradecirse se anulan las dos.
+  explanation: >-
+    Una señal con el brazo, bien hecha y perceptible, anula cualquier otra indicación óptica que la
+    contradiga. Hay que contar con que ese motorista se desplazará a la izquierda: es fácil que haya
+    olvidado apagar el intermitente.
+  sources: [RGC art. 108.2]
+  frequent: true

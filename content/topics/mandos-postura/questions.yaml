@@ -267,6 +267,7 @@
     Con los codos un poco doblados y las muñecas rectas, los brazos amortiguan los baches y mueven el
     manillar con precisión. Estirados y tensos parecen dar firmeza, pero pasan cada sacudida a la
     dirección y cansan antes.
+  frequent: true
 
 - id: mandos-postura-024
   section: La postura
@@ -341,32 +342,6 @@
     inclinada mejora las dos cosas.
   frequent: true
 
-- id: mandos-postura-031
-  section: La postura
-  text: ¿Está obligado el conductor de una motocicleta a mantener una posición adecuada mientras circula?
-  options:
-    - wrong: No, es una recomendación para evitar la fatiga.
-    - right: Sí, siempre, en todo tipo de vías.
-    - wrong: Solo cuando lleva un acompañante.
-  explanation: >-
-    No es un simple consejo. Todo conductor debe conservar su libertad de movimientos, el campo de
-    visión y la atención, y para ello ha de cuidar su posición. Si lleva pasajero, debe cuidar además de
-    que este mantenga la suya.
-  sources: [RGC art. 18.1]
-
-- id: mandos-postura-104
-  section: La postura
-  text: ¿Qué postura debe adoptar, como norma general, el conductor de una motocicleta?
-  options:
-    - wrong: Totalmente erguida, con la espalda rígida y los brazos tensos.
-    - wrong: Lo más atrás posible en el asiento, para cargar la rueda motriz.
-    - right: Natural y relajada, llegando a los mandos sin estirarse.
-  explanation: >-
-    Se va centrado en el asiento, con el tronco algo inclinado y los codos flexionados. Así se manejan
-    los mandos con precisión y el cansancio tarda más en llegar. La rigidez o sentarse muy atrás restan
-    control.
-  frequent: true
-
 - id: mandos-postura-105
   section: La postura
   text: Compare las posturas 1 y 2 de la imagen. A igual velocidad, ¿con cuál se consume más carburante en carretera?
@@ -393,19 +368,6 @@
     Una rueda que gira tiende a conservar su posición, tanto más cuanto más deprisa lo hace. Por eso,
     desde unos 30 km/h, la moto se mantiene derecha con poco esfuerzo. Lo que la empuja hacia fuera en
     las curvas es la fuerza centrífuga.
-  frequent: true
-
-- id: mandos-postura-033
-  section: Equilibrio y dirección
-  text: Circulando a unos 10 km/h, ¿basta el efecto giroscópico de las ruedas para mantener la motocicleta en equilibrio?
-  options:
-    - right: No, hay que corregir con el manillar y el cuerpo.
-    - wrong: Sí, porque es mayor cuanto más despacio se va.
-    - wrong: No, hay que llevar el manillar inmóvil y el cuerpo rígido.
-  explanation: >-
-    A tan poca velocidad las ruedas giran despacio y el efecto giroscópico apenas ayuda. Es el conductor
-    quien sostiene la moto con pequeñas correcciones continuas; con el manillar inmóvil, se vencería
-    hacia un lado.
   frequent: true
 
 - id: mandos-postura-034
@@ -645,14 +607,38 @@
     La ropa ancha se hincha y ondea con el viento, lo que aumenta la resistencia al aire, el consumo y
     el cansancio. Un traje ceñido, que deje moverse con libertad, corta mejor el aire.
 
-- id: mandos-postura-113
-  section: Conducción eficiente
-  text: ¿Qué forma de conducir una motocicleta eleva más el consumo de carburante?
+- id: mandos-postura-114
+  section: Mover y apoyar la moto
+  text: ¿Qué riesgo principal tiene iniciar la marcha con el soporte lateral o pata de cabra sin plegar?
   options:
-    - wrong: Pasar pronto a una relación de marchas alta.
-    - right: Apurar las marchas y alternar acelerones y frenadas.
-    - wrong: Aminorar soltando el acelerador con una marcha puesta.
+    - right: Que toque el suelo al inclinarse a la izquierda y cause una caída.
+    - wrong: Que roce con la cadena al acelerar y la saque de la corona.
+    - wrong: Que impida pisar a fondo el pedal del freno trasero en una emergencia.
   explanation: >-
-    La conducción agresiva lleva el motor muy revolucionado y desperdicia en cada frenazo la energía
-    gastada en acelerar. Subir pronto de marcha y dejar que el motor retenga son, al contrario, formas
-    de ahorrar.
+    El soporte lateral va a la izquierda y, desplegado, golpea el asfalto en la primera curva hacia ese
+    lado. No todas las motos lo recogen solas ni paran el motor, así que se pliega siempre antes de
+    salir. El pedal de freno está en el otro lado.
+
+- id: mandos-postura-115
+  section: Arrancar y cambiar de marcha
+  text: Para iniciar la marcha cuesta arriba con una motocicleta de cambio manual sin que retroceda, conviene...
+  options:
+    - wrong: soltar primero los frenos y, después, el embrague con rapidez.
+    - right: retenerla con el freno trasero hasta que el motor empiece a empujar.
+    - wrong: sujetarla con los dos pies en el suelo y salir en segunda velocidad.
+  explanation: >-
+    El pedal del freno trasero sujeta la moto y deja la mano derecha libre para el acelerador. Se sale
+    en primera, soltando poco a poco el embrague, y el freno se libera al notar el empuje. Si se suelta
+    antes, la moto rueda hacia atrás.
+
+- id: mandos-postura-116
+  section: La postura
+  text: Una motocicleta tiene la altura adecuada para su conductor cuando este, sentado en ella y con la moto vertical...
+  options:
+    - wrong: alcanza el suelo con la punta de un pie, ladeando la cadera.
+    - wrong: lleva las piernas estiradas al pisar las estriberas.
+    - right: apoya los dos pies en el suelo.
+  explanation: >-
+    Llegar al suelo con ambos pies permite sostener la moto en las detenciones y al maniobrar despacio.
+    Con la punta de un solo pie, un desnivel basta para que se venza. Sobre las estriberas, las piernas
+    van flexionadas.

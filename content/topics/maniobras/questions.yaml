@@ -97,19 +97,6 @@
     para mirar. Por eso se vigila todo el entorno sin interrupción, con vistazos breves y frecuentes
     a los retrovisores.
 
-- id: maniobras-108
-  section: Antes de cualquier maniobra
-  text: Va a cambiar de carril con su motocicleta y no ve a nadie en los retrovisores. ¿Es suficiente esa comprobación?
-  options:
-    - right: No, conviene además un vistazo por encima del hombro.
-    - wrong: Sí, con los espejos bien reglados.
-    - wrong: No, conviene además hacer una advertencia acústica.
-  explanation: >-
-    Hasta los espejos mejor ajustados dejan un ángulo muerto en el que cabe un coche. Un giro breve
-    de la cabeza lo cubre. Después se señaliza y se cambia poco a poco, contando con que quizá no
-    han visto la moto.
-  frequent: true
-
 - id: maniobras-009
   section: Giros y cambio de sentido
   text: Como norma general, ¿puede efectuar un cambio de sentido en un paso para peatones señalizado?
@@ -326,7 +313,6 @@
     vehículo, también en autopista y aunque vayan por carriles distintos. El margen sin cifra solo
     vale en poblado.
   sources: [RGC art. 85.5]
-  frequent: true
 
 - id: maniobras-106
   section: Separación y velocidad al adelantar

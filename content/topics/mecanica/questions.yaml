@@ -305,19 +305,6 @@
   sources: [RGC art. 115.3]
   frequent: true
 
-- id: mecanica-022
-  section: Repostaje y escape
-  text: En una gasolinera de autoservicio, sin empleados, ¿puede repostar con el motor al ralentí?
-  options:
-    - right: No, el motor debe estar siempre parado.
-    - wrong: Sí, durante un máximo de dos minutos.
-    - wrong: Sí, si la motocicleta está en punto muerto.
-  explanation: >-
-    Quien se sirve el combustible debe cumplir los mismos requisitos que le exigiría un empleado,
-    empezando por parar el motor. Los dos minutos son la referencia para apagarlo en un túnel o lugar
-    cerrado, y no valen para repostar.
-  sources: [RGC art. 115.2, RGC art. 115.3, RGC art. 115.4]
-
 - id: mecanica-023
   section: Repostaje y escape
   text: ¿En qué vías está prohibido circular con el llamado escape libre, sin el dispositivo silenciador de explosiones?
@@ -633,18 +620,6 @@
     mejor se enfría, el de disco. El de tambor, con zapatas, queda para la rueda trasera de algunos
     modelos sencillos.
   frequent: true
-
-- id: mecanica-109
-  section: Los frenos
-  text: Si un freno de su motocicleta se acciona por cable, su mantenimiento incluye...
-  options:
-    - wrong: purgar el aire y reponer el líquido.
-    - wrong: engrasar las zapatas para que no chirríen.
-    - right: engrasar el cable y ajustar su tensión.
-  explanation: >-
-    El cable se estira y se reseca, de modo que hay que ajustarlo, engrasarlo y cambiarlo si se
-    deshilacha. El líquido y la purga son propios del freno hidráulico. Las zapatas se limpian y nunca
-    se engrasan: dejarían de frenar.
 
 - id: mecanica-047
   section: Suspensión y dirección
@@ -1073,3 +1048,50 @@
     fallar con suciedad o mal tiempo. Quien las aprovecha para correr más o acercarse más pierde todo lo
     que aportan.
   frequent: true
+
+- id: mecanica-125
+  section: El motor y su alimentación
+  text: Una motocicleta gasta más carburante de lo habitual y expulsa humo negro. Estos síntomas indican que...
+  options:
+    - right: la mezcla lleva demasiada gasolina.
+    - wrong: la mezcla lleva demasiado aire.
+    - wrong: está entrando aceite en el cilindro.
+  explanation: >-
+    El humo negro es gasolina mal quemada: la mezcla es rica, a menudo por un filtro de aire sucio o un
+    carburador mal reglado. Cuando un motor de cuatro tiempos quema aceite, el humo es azulado.
+
+- id: mecanica-126
+  section: Aceite y refrigeración
+  text: En una motocicleta refrigerada por líquido, ¿puede abrir el tapón del radiador nada más terminar un viaje?
+  options:
+    - wrong: Sí, porque el nivel solo es fiable con el motor caliente.
+    - wrong: Sí, siempre que haya parado antes el motor.
+    - right: No, debe esperar a que el motor se enfríe.
+  explanation: >-
+    En caliente el circuito está a presión, aun con el motor parado, y el líquido puede salir hirviendo
+    y causar quemaduras. El nivel del refrigerante se revisa en frío y debe quedar entre las marcas de
+    mínimo y máximo.
+
+- id: mecanica-127
+  section: Estado de los neumáticos
+  text: Durante los primeros kilómetros con unos neumáticos recién estrenados, la adherencia de la motocicleta es...
+  options:
+    - wrong: mayor de lo normal, porque el dibujo tiene toda su profundidad.
+    - right: menor de lo normal.
+    - wrong: la normal, siempre que la presión de inflado sea correcta.
+  explanation: >-
+    La superficie de un neumático nuevo sale lisa del molde y agarra menos hasta que se desgasta un
+    poco, aunque el dibujo y la presión sean perfectos. Al principio hay que frenar, acelerar e
+    inclinarse con suavidad.
+
+- id: mecanica-128
+  section: Estado de los neumáticos
+  text: El manillar de su motocicleta vibra siempre a partir de cierta velocidad, sobre buen firme y sin frenar. ¿Qué conviene revisar primero?
+  options:
+    - right: El equilibrado de la rueda delantera.
+    - wrong: El desgaste de las pastillas del freno delantero.
+    - wrong: El tensado de la cadena de transmisión.
+  explanation: >-
+    Una rueda con el peso mal repartido vibra al alcanzar cierta velocidad, y si es la delantera se nota
+    en el manillar. Los fallos de los frenos aparecen sobre todo al frenar, y una cadena mal tensada da
+    tirones y ruido.

@@ -312,19 +312,6 @@
     vehículos de mercancías.
   sources: [RGC art. 15.4, RGC art. 15.2.a]
 
-- id: pasajero-carga-024
-  section: Cuánto puede sobresalir la carga
-  text: Su motocicleta mide 70 cm de anchura. ¿Puede llevar, centrada y bien sujeta, una caja de 90 cm de ancho?
-  options:
-    - right: Sí, porque queda a 45 cm del eje por cada lado.
-    - wrong: No, la carga no puede ser más ancha que la moto.
-    - wrong: No, porque pasa de 50 cm de ancho total.
-  explanation: >-
-    El límite lateral es de 0,50 metros a cada lado del eje longitudinal, así que una carga centrada
-    puede medir hasta un metro. La caja puede ser más ancha que la moto, con los extremos protegidos y
-    sin comprometer la estabilidad.
-  sources: [RGC art. 15.4, RGC art. 15.5]
-
 - id: pasajero-carga-025
   section: Cuánto puede sobresalir la carga
   text: Un paquete sobresale 20 cm por detrás de una motocicleta de menos de un metro de anchura. ¿Es obligatorio señalizarlo con el panel V-20?
@@ -689,17 +676,6 @@
     tras un cruce, así que conviene que sea experto. Un novato o la moto menos potente se quedarían
     descolgados.
 
-- id: pasajero-carga-112
-  section: Qué debe hacer el pasajero
-  text: Durante la marcha, ¿debe el acompañante inclinar el cuerpo en las curvas?
-  options:
-    - wrong: No, debe mantenerse vertical para servir de contrapeso.
-    - right: Sí, pero a la vez que el conductor y sin anticiparse.
-    - wrong: Sí, un poco antes que el conductor, para ayudarle a entrar.
-  explanation: >-
-    El pasajero copia la postura del conductor y se mueve con él, como si fuera parte de la moto. Tanto
-    adelantarse a la curva como resistirse a ella desplazan el peso por sorpresa y cambian la trayectoria.
-
 - id: pasajero-carga-113
   section: Circular en grupo
   text: La motocicleta que le precede en su grupo inicia un adelantamiento. ¿Puede usted adelantar también?
@@ -713,14 +689,15 @@
     comprobación.
   sources: [RGC art. 84.1]
 
-- id: pasajero-carga-114
-  section: Cuánto puede sobresalir la carga
-  text: Transporta un tubo que no puede dividirse en una motocicleta de 2 metros de longitud y 75 cm de anchura. ¿Puede sobresalir por la parte posterior?
+- id: pasajero-carga-115
+  section: Cómo colocar el equipaje
+  text: Una bolsa bien sujeta, que no sobresale de la motocicleta, tapa uno de los indicadores de dirección posteriores. ¿Puede circular así?
   options:
-    - right: Sí, pero no más de 25 centímetros.
-    - wrong: Sí, hasta 30 centímetros, el 15 % de su longitud.
-    - wrong: No, debe quedar dentro del contorno de la motocicleta.
+    - wrong: Sí, si advierte con el brazo las maniobras hacia ese lado.
+    - right: No, debe colocarla de otra forma.
+    - wrong: No, salvo que circule de día y con buena visibilidad.
   explanation: >-
-    En los vehículos de menos de un metro de ancho, el tope por detrás es de 0,25 metros, sea la carga
-    divisible o no. El 15 % de la longitud para cargas indivisibles es la regla de los turismos.
-  sources: [RGC art. 15.4, RGC art. 15.3]
+    La carga no puede ocultar ningún dispositivo de alumbrado o de señalización, ni la matrícula, de día
+    ni de noche. Las señales con el brazo no autorizan a taparlos: hay que cambiar de sitio el equipaje antes
+    de salir.
+  sources: [RGC art. 14.1.d]

@@ -1,17 +1,3 @@
-- id: permisos-008
-  section: El permiso A1
-  text: El permiso de la clase A1 autoriza a conducir motocicletas cuya cilindrada y potencia no superen...
-  options:
-    - right: los 125 cm³ y los 11 kW.
-    - wrong: los 125 cm³ y los 15 kW.
-    - wrong: los 250 cm³ y los 11 kW.
-  explanation: >-
-    Las motocicletas del A1 no pueden pasar de 125 cm³ ni de 11 kW, y además deben respetar la relación
-    potencia/peso. Los 15 kW son el límite de este permiso para los triciclos de motor, no para las
-    motos.
-  sources: [RGCond art. 4.2]
-  frequent: true
-
 - id: permisos-035
   section: El conductor novel
   text: En una motocicleta de dos ruedas, ¿dónde debe colocarse esta señal?
@@ -27,6 +13,20 @@
     parte posterior. La obligación de ponerla a la izquierda es la regla de los turismos, y delante no
     se lleva.
   sources: [RGVeh anexo XI.V-13]
+  frequent: true
+
+- id: permisos-008
+  section: El permiso A1
+  text: El permiso de la clase A1 autoriza a conducir motocicletas cuya cilindrada y potencia no superen...
+  options:
+    - right: los 125 cm³ y los 11 kW.
+    - wrong: los 125 cm³ y los 15 kW.
+    - wrong: los 250 cm³ y los 11 kW.
+  explanation: >-
+    Las motocicletas del A1 no pueden pasar de 125 cm³ ni de 11 kW, y además deben respetar la relación
+    potencia/peso. Los 15 kW son el límite de este permiso para los triciclos de motor, no para las
+    motos.
+  sources: [RGCond art. 4.2]
   frequent: true
 
 - id: permisos-104
@@ -170,7 +170,6 @@
     Los tres límites del A1 se exigen a la vez. Esta moto cumple el de cilindrada, pero pasa de 11 kW, y
     un peso mayor no lo compensa. Para conducirla hace falta al menos el permiso A2.
   sources: [RGCond art. 4.2]
-  frequent: true
 
 - id: permisos-010
   section: El permiso A1
@@ -248,7 +247,6 @@
     también llamados cuadriciclos ligeros. Los cuatriciclos pesados y los vehículos agrícolas no entran
     en ningún permiso de moto.
   sources: [RGCond art. 4.2, RGCond art. 5.2.a, RGCond art. 5.9]
-  frequent: true
 
 - id: permisos-101
   section: El permiso A1
@@ -363,19 +361,7 @@
     El A2 admite hasta 0,2 kW por kilo, el doble que el A1, así que una moto de 35 kW debe pesar al
     menos 175 kg. El número 35 corresponde a la potencia máxima, no a la relación entre potencia y peso.
   sources: [RGCond art. 4.2]
-
-- id: permisos-106
-  section: El permiso A2
-  text: Con el permiso de la clase A2, ¿puede conducir una motocicleta de 30 kilovatios provista de sidecar?
-  options:
-    - wrong: No, con sidecar el límite baja a 15 kilovatios.
-    - right: Sí, si cumple las demás condiciones de ese permiso.
-    - wrong: No, salvo que haya cumplido los 21 años.
-  explanation: >-
-    Una moto con sidecar sigue siendo una motocicleta: vale el A2 si no pasa de 35 kW ni de 0,2 kW/kg y
-    no deriva de otra con más del doble de potencia. Los 15 kW y los 21 años son reglas de los
-    triciclos, cuyas ruedas son simétricas.
-  sources: [RGCond art. 4.2, LSV anexo I.14.b]
+  frequent: true
 
 - id: permisos-022
   section: Los permisos A y B
@@ -454,19 +440,6 @@
     los límites del A2.
   sources: [RGCond art. 4.2, RGCond art. 5.4]
 
-- id: permisos-110
-  section: Los permisos A y B
-  text: Su único permiso es el de la clase B, obtenido hace dos años. ¿Puede conducir en España una motocicleta de 125 cm³ y 10 kW?
-  options:
-    - wrong: Sí, porque su permiso ya tiene dos años.
-    - wrong: No, salvo que la motocicleta sea automática.
-    - right: No, hasta que su permiso tenga más de tres años.
-  explanation: >-
-    El B permite llevar las motocicletas del A1, dentro de España, cuando su antigüedad supera los tres
-    años. Hasta entonces, de dos ruedas solo autoriza ciclomotores, y el tipo de cambio no influye. Los
-    dos años son el plazo para pasar del A2 al A.
-  sources: [RGCond art. 4.2]
-
 - id: permisos-026
   section: Vigencia y renovación
   text: Como norma general, el permiso de la clase A2 que obtiene una persona de 25 años tiene una vigencia de...
@@ -518,19 +491,6 @@
     reconocimiento psicofísico, sin exámenes. Los tres meses son la antelación con la que se puede pedir
     la prórroga, no un margen posterior.
   sources: [RGCond art. 12.4, RGCond art. 13.1, RGCond art. 13.3]
-
-- id: permisos-111
-  section: Vigencia y renovación
-  text: ¿Puede concederse un permiso de la clase A2 con una vigencia más corta que la general?
-  options:
-    - right: Sí, si su titular padece una enfermedad que puede agravarse.
-    - wrong: Sí, si es el primer permiso que obtiene su titular.
-    - wrong: No, la vigencia es fija para cada tramo de edad.
-  explanation: >-
-    Los plazos de diez y de cinco años pueden acortarse cuando, al conceder o renovar el permiso, se
-    detecta una enfermedad o deficiencia que de momento no impide conducir, pero puede empeorar. Ser
-    conductor novel no los cambia.
-  sources: [RGCond art. 12.3]
 
 - id: permisos-113
   section: Vigencia y renovación
@@ -651,3 +611,15 @@
     con los de sensibilización y reeducación vial, que sirven para recuperar hasta seis puntos perdidos.
   sources: [LSV art. 63.5, LSV art. 65.4]
   reform: true
+
+- id: permisos-114
+  section: Los puntos
+  text: Quien obtiene el A1 como primer permiso de conducción empieza con un saldo de...
+  options:
+    - wrong: doce puntos.
+    - wrong: seis puntos.
+    - right: ocho puntos.
+  explanation: >-
+    Los conductores que estrenan permiso parten de ocho puntos, sea cual sea la clase. Los doce llegan a
+    los dos años, si en ese tiempo no han tenido ninguna sanción firme que reste puntos.
+  sources: [LSV art. 63.2]

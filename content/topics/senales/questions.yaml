@@ -1,20 +1,3 @@
-- id: senales-028
-  section: Entrada prohibida
-  text: Conduce una motocicleta de dos ruedas. ¿Puede entrar en una calle con esta señal?
-  picture:
-    name: sign-r-103
-    alt: Señal circular blanca con borde rojo y un coche visto de frente.
-  options:
-    - wrong: No, porque es un vehículo de motor.
-    - wrong: Sí, pero solo hasta 125 cm³.
-    - right: Sí, con una motocicleta de cualquier cilindrada.
-  explanation: >-
-    Esta señal prohíbe el acceso a los vehículos de motor, pero exceptúa a las motocicletas de dos
-    ruedas, sin condiciones de cilindrada ni de ocupantes. La que también les cierra el paso muestra un
-    coche y una moto.
-  sources: [Señal R-103, Señal R-102]
-  frequent: true
-
 - id: senales-020
   section: Señales de peligro
   text: Al ver esta señal desde su motocicleta, debe contar con un tramo...
@@ -30,6 +13,23 @@
     frenar, acelerar e inclinar con suavidad. La gravilla se representa con piedras que saltan, y el
     viento, con una manga.
   sources: [Señal P-19, Señal P-28, Señal P-29]
+  frequent: true
+
+- id: senales-028
+  section: Entrada prohibida
+  text: Conduce una motocicleta de dos ruedas. ¿Puede entrar en una calle con esta señal?
+  picture:
+    name: sign-r-103
+    alt: Señal circular blanca con borde rojo y un coche visto de frente.
+  options:
+    - wrong: No, porque es un vehículo de motor.
+    - wrong: Sí, pero solo hasta 125 cm³.
+    - right: Sí, con una motocicleta de cualquier cilindrada.
+  explanation: >-
+    Esta señal prohíbe el acceso a los vehículos de motor, pero exceptúa a las motocicletas de dos
+    ruedas, sin condiciones de cilindrada ni de ocupantes. La que también les cierra el paso muestra un
+    coche y una moto.
+  sources: [Señal R-103, Señal R-102]
   frequent: true
 
 - id: senales-102

@@ -261,19 +261,6 @@
     cerca.
   sources: [RGC anexo I.M-1.1]
 
-- id: uso-via-012
-  section: Qué carril usar
-  text: Una autovía de tres carriles por sentido atraviesa un poblado. En ese tramo, ¿qué carril debe utilizar normalmente con su motocicleta?
-  options:
-    - wrong: Cualquiera, indistintamente, por estar dentro de poblado.
-    - right: El derecho, igual que fuera de poblado.
-    - wrong: El central, para dejar libres las entradas.
-  explanation: >-
-    La libre elección de carril en poblado no se aplica a las autopistas ni a las autovías. En ellas se sigue
-    circulando normalmente por la derecha, y los demás carriles se usan cuando el tráfico o la vía lo
-    aconsejan.
-  sources: [RGC art. 33, RGC art. 31.1, RGC art. 29.1]
-
 - id: uso-via-013
   section: Tu sitio dentro del carril
   text: Esta vía está saturada y los turismos, detenidos. ¿Es correcto avanzar en zigzag con la motocicleta, como indica la flecha?
@@ -506,3 +493,15 @@
     viene de frente. Sobre la línea central no se circula, y el arcén no es para motocicletas. El centro
     del carril se aconseja cuando hay varios en el mismo sentido.
   sources: [RGC art. 29.1, RGC art. 30.1]
+
+- id: uso-via-108
+  section: Tu sitio dentro del carril
+  text: En una autovía con el firme limpio, ¿por qué parte de su carril es aconsejable que circule una motocicleta?
+  options:
+    - right: Por el centro.
+    - wrong: Junto a la línea del arcén, para facilitar que la adelanten.
+    - wrong: Junto a la línea izquierda, para estar lista para adelantar.
+  explanation: >-
+    Con varios carriles para el mismo sentido, por el centro del suyo la moto se ve mejor y conserva
+    margen a los dos lados. Pegarse a una línea invita a otros a pasar por el mismo carril y acerca las
+    ruedas a la pintura, que resbala.

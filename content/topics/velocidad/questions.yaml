@@ -172,7 +172,6 @@
     permitido a una motocicleta. El límite de 120 km/h rige también durante la maniobra: no existe ningún
     margen para adelantar.
   sources: [RGC art. 48.1.a, LSV art. 21.1]
-  frequent: true
 
 - id: velocidad-016
   section: Límites en poblado
@@ -234,7 +233,6 @@
     km/h en una autovía fuera de poblado: no baja por tener poca cilindrada, y hoy tampoco hay un límite
     especial para los conductores noveles.
   sources: [RGC art. 48.1.a]
-  frequent: true
 
 - id: velocidad-001
   section: La velocidad adecuada
@@ -247,19 +245,6 @@
     El límite es un techo, no una garantía. Con lluvia, gravilla, tráfico denso o cansancio, una
     velocidad inferior a la máxima puede ser demasiado alta para controlar la moto. Rebasar el límite es
     velocidad excesiva; no adaptarse a las circunstancias, inadecuada.
-  sources: [RGC art. 45]
-
-- id: velocidad-002
-  section: La velocidad adecuada
-  text: En una carretera con curvas y cambios de rasante, su velocidad debe permitirle...
-  options:
-    - right: detenerse siempre dentro del tramo que ve.
-    - wrong: detenerse siempre en un máximo de 50 metros.
-    - wrong: seguir el ritmo de la circulación y no entorpecerla.
-  explanation: >-
-    Tras una curva o un cambio de rasante puede haber un obstáculo, así que hay que poder parar dentro
-    del campo de visión. No sirve una cifra fija de metros, porque a veces se ve mucho menos, ni tampoco
-    copiar el ritmo de los demás.
   sources: [RGC art. 45]
 
 - id: velocidad-006
@@ -331,6 +316,7 @@
     81 en carretera convencional. Es un porcentaje; los 10 km/h menos son para el transporte escolar y el
     de mercancías peligrosas.
   sources: [RGC art. 12.3.b, RGC art. 48.1.b]
+  frequent: true
 
 - id: velocidad-014
   section: Límites fuera de poblado
@@ -552,3 +538,29 @@
     y una línea pintada no lo es.
   sources: [RGC art. 48.1.a]
   reform: true
+
+- id: velocidad-102
+  section: Límites en poblado
+  text: Entra con su motocicleta en el tramo de una autopista que transcurre dentro de poblado. ¿Cuál es allí el límite genérico de velocidad?
+  options:
+    - wrong: 50 km/h.
+    - right: 80 km/h.
+    - wrong: 100 km/h.
+  explanation: >-
+    Las autopistas y autovías tienen dentro de poblado un límite genérico de 80 km/h, que solo puede
+    ampliarse con señales. Los 50 km/h son para las travesías y para las calles con dos o más carriles
+    por sentido.
+  sources: [RGC art. 50.6]
+
+- id: velocidad-103
+  section: Otros vehículos y adelantamientos
+  text: Un triciclo de motor que no está asimilado a las motocicletas no debe rebasar, en una carretera convencional, los...
+  options:
+    - right: 70 km/h.
+    - wrong: 80 km/h.
+    - wrong: 90 km/h.
+  explanation: >-
+    Los vehículos de tres ruedas y los cuadriciclos tienen un límite propio de 70 km/h. Solo los de tres
+    ruedas asimilados a las motocicletas comparten el de estas, que en carretera convencional es de 90
+    km/h.
+  sources: [RGC art. 48.1.h]
