@@ -50,7 +50,7 @@ const TOURS = {
 
   async 'the tabs and the plan'(app, settings, check) {
     await app.openStudied({ answers: 600, settings: { ...settings, examDate: '2027-01-26', minutesPerDay: 10 } });
-    await check('Home', app.id('estimate'));
+    await check('Home', app.id('pass-verdict'));
     await app.tap('Ver plan');
     await check('plan', app.id('fit'));
     await app.tap('Volver');

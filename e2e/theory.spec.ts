@@ -131,7 +131,7 @@ test('every lesson of both tests has all of its pictures, and no table hides a c
     const found = [];
     for (const size of [200, 150, 125, 100]) {
       document.documentElement.style.fontSize = `${size}%`;
-      await new Promise((resolve) => new ResizeObserver(resolve).observe(document.body));
+      await new Promise((resolve) => requestAnimationFrame(resolve));
       const tooWide = tables.filter((table) => table.scrollWidth > table.closest('.lesson').clientWidth + 1);
       found.push(...tooWide.map(({ scrollWidth, textContent }) => `${size}%, ${scrollWidth} px: ${textContent}`));
     }

@@ -22,11 +22,12 @@ async function warmUp(injector: Injector): Promise<void> {
     (): unknown => Promise.all([content.loadLessons(), import('./screens/theory/topic-page')]),
     // The first parse compiles the parser's many patterns, and the first date loads the locale.
     async (): Promise<unknown> =>
-      (await import('./screens/theory/lesson-blocks')).lessonBlocks(
+      (await import('./screens/theory/lesson-blocks')).parseLesson(
         content.lessons('specific')[0]?.lessonMarkdown ?? '',
       ),
     (): unknown => weekdayDate(injector.get(Figures).today()),
     (): unknown => import('./screens/exam/result-page'),
+    (): unknown => Promise.all([import('./screens/theory/theory-page'), import('./screens/theory/final-review-page')]),
   ];
   for (const step of steps) {
     await step();

@@ -1,4 +1,13 @@
-import { Component, computed, input, linkedSignal } from '@angular/core';
+import {
+  afterRenderEffect,
+  Component,
+  computed,
+  input,
+  linkedSignal,
+  signal,
+  untracked,
+  viewChild,
+} from '@angular/core';
 import { mdiMagnifyPlusOutline } from '@mdi/js';
 import { Icon } from './icon';
 import { PictureZoom } from './picture-zoom';
@@ -13,12 +22,15 @@ export const pictureUrl = (asset: string): string => `assets/content/${asset}`;
     @if (isMissing()) {
       <div class="picture" role="img" [attr.aria-label]="'Imagen no disponible. ' + alt()">Imagen no disponible</div>
     } @else {
-      <button [attr.aria-label]="alt() + ' Ampliar la imagen'" (click)="zoom.show(image)">
+      <button [attr.aria-label]="alt() + ' Ampliar la imagen'" (click)="tapped.set({ image })">
         <!-- Synchronous, so that a question never shows beside the picture of the one before. -->
         <img #image class="picture" decoding="sync" [src]="url()" [alt]="alt()" (error)="isMissing.set(true)" />
         <app-icon [path]="zoomIcon" />
       </button>
-      <app-picture-zoom #zoom />
+      <!-- Made at the first tap: a lesson may have a hundred pictures. -->
+      @if (tapped()) {
+        <app-picture-zoom />
+      }
     }
   `,
   styles: `
@@ -50,12 +62,22 @@ export const pictureUrl = (asset: string): string => `assets/content/${asset}`;
   `,
 })
 export class ContentImage {
+  private readonly zoom = viewChild(PictureZoom);
+
   readonly asset = input.required<string>();
   readonly alt = input.required<string>();
 
   protected readonly zoomIcon = mdiMagnifyPlusOutline;
   protected readonly url = computed(() => pictureUrl(this.asset()));
   protected readonly isMissing = linkedSignal({ source: this.asset, computation: () => false });
+  protected readonly tapped = signal<{ readonly image: HTMLImageElement } | null>(null);
+
+  constructor() {
+    afterRenderEffect(() => {
+      const tapped = this.tapped();
+      if (tapped) untracked(() => this.zoom()?.show(tapped.image));
+    });
+  }
 }
 
 /** Loads a question's picture ahead of time. Keep the result until it is shown, or the browser may drop it. */

@@ -19,6 +19,9 @@ import { Icon } from '../../common/ui/icon';
     :host {
       display: block;
     }
+    .row > .text {
+      font-size: min(1rem, 7vw);
+    }
     [aria-expanded='true'] {
       margin-bottom: 10px;
       background: var(--pressed);

@@ -1,4 +1,5 @@
 import { marked, type MarkedToken } from 'marked';
+import { lessonSpeech } from './lesson-speech';
 import { tableHtml, tableWidth } from './lesson-table';
 
 interface Picture {
@@ -29,6 +30,13 @@ function toBlock(token: MarkedToken): LessonBlock {
   return { kind: 'prose', html: unbroken(marked.parser([token])) };
 }
 
-/** Splits Markdown so that its pictures can be components. The rest is HTML, for Angular to sanitise. */
-export const lessonBlocks = (markdown: string): LessonBlock[] =>
-  (marked.lexer(markdown) as MarkedToken[]).filter(({ type }) => type !== 'space').map(toBlock);
+export interface ParsedLesson {
+  /** Split so that the pictures can be components. The rest is HTML, for Angular to sanitise. */
+  readonly blocks: readonly LessonBlock[];
+  readonly speech: readonly string[];
+}
+
+export function parseLesson(markdown: string): ParsedLesson {
+  const tokens = (marked.lexer(markdown) as MarkedToken[]).filter(({ type }) => type !== 'space');
+  return { blocks: tokens.map(toBlock), speech: lessonSpeech(tokens) };
+}

@@ -31,6 +31,9 @@ import { Icon } from '../../common/ui/icon';
       padding: 6px 4px 6px 10px;
       border-top: 1px solid var(--line);
     }
+    .row > .text {
+      font-size: min(1rem, 7vw);
+    }
     [aria-current] {
       background: var(--ground);
       box-shadow: inset 4px 0 var(--accent);

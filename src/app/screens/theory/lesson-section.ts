@@ -3,8 +3,7 @@ import { ReadAloud } from '../../common/state/read-aloud';
 import { ContentImage } from '../../common/ui/content-image';
 import { MarkedTerms } from '../../common/ui/marked-terms';
 import { SpeakButton } from '../../common/ui/speak-button';
-import { lessonBlocks } from './lesson-blocks';
-import { lessonSpeech } from './lesson-speech';
+import { parseLesson } from './lesson-blocks';
 
 @Component({
   selector: 'app-lesson-section',
@@ -12,11 +11,11 @@ import { lessonSpeech } from './lesson-speech';
   template: `
     <app-speak-button
       [speaker]="speaker"
-      [lines]="speech()"
+      [lines]="parsed().speech"
       [subject]="heading() ? '«' + heading() + '»' : 'la introducción'"
       [automatic]="isAlone()"
     />
-    @for (block of blocks(); track block) {
+    @for (block of parsed().blocks; track block) {
       @switch (block.kind) {
         @case ('picture') {
           <app-content-image [asset]="block.asset" [alt]="block.alt" />
@@ -54,6 +53,5 @@ export class LessonSection {
   /** A section that is opened by itself is read aloud at once, if the learner has asked for that. */
   readonly isAlone = input(false);
 
-  protected readonly blocks = computed(() => lessonBlocks(this.markdown()));
-  protected readonly speech = computed(() => lessonSpeech(this.markdown()));
+  protected readonly parsed = computed(() => parseLesson(this.markdown()));
 }

@@ -1,4 +1,4 @@
-import { marked, type MarkedToken, type Token } from 'marked';
+import type { MarkedToken, Token } from 'marked';
 
 const plain = (tokens: readonly Token[]): string =>
   (tokens as MarkedToken[])
@@ -23,5 +23,5 @@ function linesOf(token: MarkedToken): string[] {
 }
 
 /** Markdown as it is read aloud: a line for each paragraph, item and row, and no pictures. */
-export const lessonSpeech = (markdown: string): string[] =>
-  (marked.lexer(markdown) as MarkedToken[]).flatMap(linesOf).filter((line) => line.trim());
+export const lessonSpeech = (tokens: readonly MarkedToken[]): string[] =>
+  tokens.flatMap(linesOf).filter((line) => line.trim());

@@ -40,6 +40,10 @@ li {
   padding: 10px 10px 8px 8px;
 }
 
+.row > .text {
+  font-size: min(1rem, 7vw);
+}
+
 .icon-button {
   background: var(--panel);
   color: var(--accent);
