@@ -47,8 +47,8 @@ export type PassEstimate = { readonly test: TheoryTest; readonly weakTopics: Wea
 const mean = (values: readonly number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 function accuracyAtFirstSight({ ids, traces }: Recall, { byId }: Syllabus): number {
-  const places = ids.flatMap((id, place) => (byId.has(id) ? place : [])).slice(-FIRST_SIGHTS);
-  return mean(places.map((place) => traceAt(traces, place).rightAtFirstSight));
+  const places = ids.map((_, place) => place).filter((place) => byId.has(ids[place] ?? ''));
+  return mean(places.slice(-FIRST_SIGHTS).map((place) => traceAt(traces, place).rightAtFirstSight));
 }
 
 export function verdictOf({ passMark }: TheoryTest, score: number, chance: number): Verdict {
