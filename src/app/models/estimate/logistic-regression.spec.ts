@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { fitLogistic } from './logistic-regression';
 
-const cases = (features, successes, failures) =>
-  Array.from({ length: successes + failures }, (_, index) => ({ features, success: index < successes }));
+const cases = (features, successes, failures) => [{ features, successes, trials: successes + failures }];
 const VAGUE = { mean: 0, deviation: 100 };
 
 describe('logistic regression', () => {

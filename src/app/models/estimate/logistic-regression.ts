@@ -1,6 +1,8 @@
+/** The trials that have these features. */
 export interface Observation {
   readonly features: readonly number[];
-  readonly success: boolean;
+  readonly trials: number;
+  readonly successes: number;
 }
 
 /** What is believed of one weight before any evidence: a Gaussian. */
@@ -49,12 +51,12 @@ function newtonStep(
   const curvature = priors.map(({ deviation }, row) =>
     priors.map((_, column) => Number(row === column) / deviation ** 2),
   );
-  observations.forEach(({ features, success }) => {
+  observations.forEach(({ features, trials, successes }) => {
     const chance = sigmoid(dot(features, weights));
-    addScaled(gradient, features, Number(success) - chance);
+    addScaled(gradient, features, successes - trials * chance);
     for (let index = 0; index < features.length; index++) {
       const feature = features[index];
-      if (feature) addScaled(curvature[index] ?? [], features, feature * chance * (1 - chance));
+      if (feature) addScaled(curvature[index] ?? [], features, feature * trials * chance * (1 - chance));
     }
   });
   return solve(curvature.map((row, index) => [...row, gradient[index] ?? 0]));

@@ -33,10 +33,25 @@ const FEATURES = Object.values<Feature>({
 
 export const FEATURE_PRIORS: readonly Prior[] = FEATURES;
 
-export function featuresOf({ record, daysSince }: Past, shareSeen: number): number[] {
-  const days = daysAnswered(record);
-  // What was answered today is judged as it will be tomorrow, so a fresh memory earns nothing.
-  const logGap = days && Math.log(Math.max(1, daysSince));
-  const facts = { days, run: runOf(record), misses: missesOf(record), logGap, shareSeen };
-  return FEATURES.map((feature) => Number(feature.of(facts)));
+/**
+ * Returns a function that gives the features of a past. Thousands of pasts come down to a few hundred sets of facts,
+ * and those that are alike get the very same array.
+ */
+export function featureFinder(): (past: Past, shareSeen: number) => readonly number[] {
+  const found = new Map<number, number[]>();
+  return ({ record, daysSince }, shareSeen) => {
+    const days = daysAnswered(record);
+    const run = runOf(record);
+    const misses = missesOf(record);
+    // What was answered today is judged as it will be tomorrow, so a fresh memory earns nothing.
+    const gap = Math.max(1, daysSince);
+    // Four bits hold each count. Only an unseen question depends on the share seen, and on nothing else.
+    const key = days ? (((((gap << 4) | days) << 4) | run) << 4) | misses : shareSeen;
+    let features = found.get(key);
+    if (!features) {
+      const facts = { days, run, misses, logGap: days && Math.log(gap), shareSeen };
+      found.set(key, (features = FEATURES.map((feature) => Number(feature.of(facts)))));
+    }
+    return features;
+  };
 }

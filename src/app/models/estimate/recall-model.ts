@@ -1,7 +1,8 @@
+import { groupedBy } from '../ordering';
 import type { Past } from '../recall/trace';
 import type { Evidence } from './evidence';
 import { dot, fitLogistic, type Observation, sigmoid } from './logistic-regression';
-import { FEATURE_PRIORS, featuresOf } from './recall-features';
+import { FEATURE_PRIORS, featureFinder } from './recall-features';
 
 /** How far, in log odds, a topic is expected to stray from the learner's other topics. */
 const TOPIC_DEVIATION = 0.25;
@@ -9,16 +10,27 @@ const TOPIC_DEVIATION = 0.25;
 /** The chance of a right answer to a question of this topic and with this past. */
 export type RecallModel = (topicId: string, past: Past, shareSeen: number) => number;
 
+interface Case {
+  readonly topicId: string;
+  readonly features: readonly number[];
+  readonly success: number;
+}
+
+function observationsOf(cases: readonly Case[]): Observation[] {
+  return [...groupedBy(cases, ({ features }) => features)].map(([features, alike]) => ({
+    features,
+    trials: alike.length,
+    successes: alike.reduce((sum, { success }) => sum + success, 0),
+  }));
+}
+
 /** How much better than predicted each topic went, in log odds: one Newton step, shrunk towards none. */
-function topicOffsets(
-  observations: readonly (Observation & { topicId: string })[],
-  weights: readonly number[],
-): Map<string, number> {
+function topicOffsets(cases: readonly Case[], weights: readonly number[]): Map<string, number> {
   const sums = new Map<string, { surprise: number; precision: number }>();
-  for (const { topicId, features, success } of observations) {
+  for (const { topicId, features, success } of cases) {
     const chance = sigmoid(dot(features, weights));
     const sum = sums.get(topicId) ?? { surprise: 0, precision: TOPIC_DEVIATION ** -2 };
-    sum.surprise += Number(success) - chance;
+    sum.surprise += success - chance;
     sum.precision += chance * (1 - chance);
     sums.set(topicId, sum);
   }
@@ -27,12 +39,13 @@ function topicOffsets(
 
 /** Learns from the evidence how this learner remembers. */
 export function fitRecallModel(evidence: readonly Evidence[]): RecallModel {
-  const observations = evidence.map(({ trial, topicId, shareSeen }) => ({
+  const featuresOf = featureFinder();
+  const cases = evidence.map(({ trial, topicId, shareSeen }) => ({
     topicId,
     features: featuresOf(trial, shareSeen),
-    success: trial.correct,
+    success: Number(trial.correct),
   }));
-  const weights = fitLogistic(observations, FEATURE_PRIORS);
-  const offsets = topicOffsets(observations, weights);
+  const weights = fitLogistic(observationsOf(cases), FEATURE_PRIORS);
+  const offsets = topicOffsets(cases, weights);
   return (topicId, past, shareSeen) => sigmoid(dot(featuresOf(past, shareSeen), weights) + (offsets.get(topicId) ?? 0));
 }
