@@ -8,6 +8,8 @@ const results = (app, kind) => app.id('search-result').and(app.page.locator(`[da
 async function search(app, text) {
   await app.id('search').fill(text);
   await expect(app.page.getByRole('status').filter({ visible: true })).toHaveText(/resultado|No hay nada|Nada tiene/);
+  // The groups out of view are drawn once typing pauses.
+  await app.page.waitForTimeout(600);
 }
 
 /** The results that show this question's wording. */
@@ -86,10 +88,10 @@ test('search keeps to the tests that are sat, and out of a running exam', async 
 });
 
 test.describe('when a file cannot be read', () => {
-  test.use({ expectedErrors: /signs\.json/ });
+  test.use({ expectedErrors: /synonyms\.json/ });
 
   test('search says so, and tries again', async ({ app, page }) => {
-    await page.route('**/signs.json', (route) => route.abort(), { times: 1 });
+    await page.route('**/synonyms.json', (route) => route.abort(), { times: 1 });
     await app.openOnboarded({}, '/search');
     await app.tap('Reintentar');
     await search(app, 'r104');

@@ -28,6 +28,9 @@ async function warmUp(injector: Injector): Promise<void> {
     (): unknown => weekdayDate(injector.get(Figures).today()),
     (): unknown => import('./screens/exam/result-page'),
     (): unknown => Promise.all([import('./screens/theory/theory-page'), import('./screens/theory/final-review-page')]),
+    (): unknown => Promise.all([injector.get(Reference).signFamilies.load(), import('./screens/signs/signs-routes')]),
+    (): unknown =>
+      Promise.all([import('./screens/search/search-routes'), import('./screens/glossary/glossary-routes')]),
   ];
   for (const step of steps) {
     await step();

@@ -49,13 +49,13 @@
     </div>
   }
   <!-- Tracked by position, so that a keystroke rewrites the rows instead of making new ones. -->
-  @for (group of groups(); track $index) {
+  @for (group of drawn(); track $index) {
     <section class="rows">
       <h2>{{ group.heading }}</h2>
       @for (hit of group.shown; track $index) {
         <app-search-result [hit]="hit" [testsSat]="tests()" />
       }
-      @if (group.total - group.shown.length; as left) {
+      @if (group.left; as left) {
         <button class="link" (click)="showMore(group.kind)">
           Ver más <span class="screen-reader-only">de {{ group.heading }}</span> ({{ left }})
         </button>

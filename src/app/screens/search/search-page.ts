@@ -19,8 +19,14 @@ import { SHORTEST_QUERY } from '../../models/lookup/search-index';
 import { SearchResult } from './search-result';
 import { Searcher } from './searcher';
 
-/** Results of each kind. Few at first, so that every kind is near the top and a keystroke has little to draw. */
+/** Results of each kind. Few at first, so that every kind is near the top. */
 const SHOWN = { atFirst: 3, more: 10 } as const;
+
+/**
+ * A keystroke draws only what the keyboard leaves in view: the first group, and the second after a lone result. The rest
+ * follow one by one when typing pauses.
+ */
+const DRAWING = { pauseMs: 200, stepMs: 30 } as const;
 
 const HEADINGS: Readonly<Record<EntryKind, string>> = {
   term: 'Glosario',
@@ -52,17 +58,27 @@ export class SearchPage {
     source: this.typed,
     computation: () => ({}),
   });
-  protected readonly groups = computed(() =>
-    (this.findings()?.groups ?? []).map(({ kind, hits }) => ({
-      kind,
-      heading: HEADINGS[kind],
-      total: hits.length,
-      shown: hits.slice(0, this.limits()[kind] ?? SHOWN.atFirst),
-    })),
+  private readonly groups = computed(() =>
+    (this.findings()?.groups ?? []).map(({ kind, hits }) => {
+      const shown = hits.slice(0, this.limits()[kind] ?? SHOWN.atFirst);
+      return { kind, heading: HEADINGS[kind], shown, left: hits.length - shown.length };
+    }),
   );
-  protected readonly total = computed(() => this.groups().reduce((sum, { total }) => sum + total, 0));
+  /** How many have been added since the last keystroke. */
+  private readonly laterGroups = linkedSignal({ source: this.typed, computation: () => 0 });
+  protected readonly drawn = computed(() => {
+    const atOnce = this.groups()[0]?.shown.length === 1 ? 2 : 1;
+    return this.groups().slice(0, atOnce + this.laterGroups());
+  });
+  protected readonly total = computed(() => this.findings()?.groups.flatMap(({ hits }) => hits).length ?? 0);
 
   constructor() {
+    effect((onCleanup) => {
+      if (this.drawn().length === this.groups().length) return;
+      const delayMs = this.laterGroups() ? DRAWING.stepMs : DRAWING.pauseMs;
+      const timer = setTimeout(() => this.laterGroups.update((count) => count + 1), delayMs);
+      onCleanup(() => clearTimeout(timer));
+    });
     effect(() => {
       this.tests();
       untracked(() => this.searcher.prepare());

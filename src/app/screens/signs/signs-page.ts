@@ -1,11 +1,14 @@
 import { Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { mdiMagnify } from '@mdi/js';
+import { gradually } from '../../common/ui/gradually';
 import { Icon } from '../../common/ui/icon';
 import { Page } from '../../common/ui/page';
 import { Thumbnail } from '../../common/ui/thumbnail';
 import { counted } from '../../common/ui/words';
 import { Catalogue } from './catalogue';
+
+const FAMILIES_IN_VIEW = 8;
 
 @Component({
   selector: 'app-signs-page',
@@ -14,7 +17,7 @@ import { Catalogue } from './catalogue';
     <app-page heading="Señales" leave="back">
       <a slot="end" class="icon-button" routerLink="/search" aria-label="Buscar"><app-icon [path]="searchIcon" /></a>
       <ul class="rows">
-        @for (family of catalogue.families(); track family.id) {
+        @for (family of catalogue.families().slice(0, rendered()); track family.id) {
           <li>
             <a class="row" data-testid="sign-family" [routerLink]="['/signs/family', family.id]">
               @if (family.signs[0]; as first) {
@@ -28,16 +31,19 @@ import { Catalogue } from './catalogue';
           </li>
         }
       </ul>
-      <p class="muted small">
-        Una selección de {{ catalogue.signs().length }} señales verticales del catálogo de 2025. Los dibujos son
-        nuestros, y pueden diferir en algún detalle de los oficiales.
-      </p>
+      @if (rendered() >= catalogue.families().length) {
+        <p class="muted small">
+          Una selección de {{ catalogue.signs().length }} señales verticales del catálogo de 2025. Los dibujos son
+          nuestros, y pueden diferir en algún detalle de los oficiales.
+        </p>
+      }
     </app-page>
   `,
   styleUrl: './sign-rows.css',
 })
 export class SignsPage {
   protected readonly catalogue = inject(Catalogue);
+  protected readonly rendered = gradually(FAMILIES_IN_VIEW, () => this.catalogue.families().length);
   protected readonly counted = counted;
   protected readonly searchIcon = mdiMagnify;
 }
