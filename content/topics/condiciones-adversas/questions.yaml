@@ -509,7 +509,7 @@
   section: Pintura, metal y raíles
   text: Si tiene que atravesar con su motocicleta unos raíles o una línea pintada, debe hacerlo con un ángulo...
   options:
-    - wrong: lo más abierto posible, en diagonal.
+    - wrong: lo más próximo posible a 45 grados, en diagonal.
     - wrong: lo más cerrado posible, casi en paralelo.
     - right: lo más recto posible, casi en perpendicular.
   explanation: >-

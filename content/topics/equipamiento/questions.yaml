@@ -678,14 +678,16 @@
     note por fuera. Da igual en qué parte de la carcasa se apliquen: solo deben usarse los que el
     fabricante dé por compatibles.
 
-- id: equipamiento-110
-  section: Cuidado del casco
-  text: Por lo general, ¿qué cascos de protección conservan durante más años sus propiedades?
+- id: equipamiento-111
+  section: Calzado
+  text: Su acompañante quiere subir a la motocicleta con chanclas para un trayecto por vías urbanas. ¿Está permitido?
   options:
-    - wrong: Los de plástico, porque el sol no les afecta.
-    - right: Los de fibra.
-    - wrong: Todos duran lo mismo, si no reciben golpes.
+    - wrong: Sí; al acompañante se le exige calzado cerrado en las vías interurbanas, pero no en las urbanas.
+    - right: No; debe llevar calzado cerrado que cubra todo el pie.
+    - wrong: No; debe llevar calzado que cubra también el tobillo.
   explanation: >-
-    Las carcasas de fibra de vidrio o de carbono soportan mejor el sol y el paso del tiempo que las de
-    plástico. Aun así, todos los cascos envejecen aunque no sufran golpes, y deben renovarse en el plazo
-    que indique su fabricante.
+    El calzado cerrado se exige al conductor y al pasajero en todo tipo de vías. Basta con que cubra todo
+    el pie: las botas son aconsejables, pero no obligatorias. Lo que se exige solo fuera de poblado son
+    los guantes.
+  sources: [RGC art. 118.1.c, RGC art. 118.1.b]
+  reform: true

@@ -606,17 +606,18 @@
     Se corrige aflojando con suavidad ese freno. La rueda delantera se aligera al acelerar, no al
     frenar.
 
-- id: frenada-curvas-109
+- id: frenada-curvas-111
   section: Cómo frenar
-  text: En una frenada normal con los dos frenos, la técnica que se enseña para mantener estable la motocicleta es accionar...
+  text: Como norma general, ¿está permitido disminuir considerablemente la velocidad de una motocicleta con un frenado brusco?
   options:
-    - right: el trasero un instante antes que el delantero.
-    - wrong: el delantero a fondo y, cuando la horquilla se hunda, el trasero.
-    - wrong: el trasero hasta casi detenerse y, solo al final, el delantero.
+    - right: No, salvo en caso de peligro inminente.
+    - wrong: Sí, si antes lo advierte con la luz de frenado o con el brazo.
+    - wrong: Sí, porque guardar la distancia corresponde a quien circula detrás.
   explanation: >-
-    Los dos frenos se usan casi a la vez, pero empezar por el trasero asienta la moto y suaviza el
-    hundimiento de la horquilla. El delantero entra enseguida y de forma progresiva, porque hace la
-    mayor parte del trabajo; dejarlo para el final alarga la frenada.
+    Salvo peligro inminente, para reducir mucho la velocidad hay que comprobar que no se pone en riesgo a
+    otros conductores, avisar antes y frenar sin brusquedad. Ni el aviso ni la distancia que debe guardar
+    el de detrás autorizan un frenazo.
+  sources: [RGC art. 53.1]
 
 - id: frenada-curvas-110
   section: Dentro de la curva y a la salida

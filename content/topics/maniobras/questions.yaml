@@ -133,7 +133,7 @@
     - wrong: No, salvo que la línea central sea discontinua.
   explanation: >-
     En los túneles y pasos inferiores está prohibido cambiar de sentido, igual que parar, estacionar o dar
-    marcha atrás. No importa que haya buena visibilidad ni que el vehículo gire en poco espacio: hay que salir y
+    marcha atrás. No importa que haya buena visibilidad ni que la línea sea discontinua: hay que salir y
     buscar un lugar permitido.
   sources: [RGC art. 79.1, RGC art. 95.6]
 
