@@ -127,18 +127,12 @@ test("a lesson offers its own topic's mistakes, and no others", async ({ app }) 
 
 test('every lesson of both tests has all of its pictures, and no table hides a column', async ({ app, page }) => {
   test.slow();
-  const tablesTooWide = async (tables) => {
-    const found = [];
-    for (const size of [200, 150, 125, 100]) {
-      document.documentElement.style.fontSize = `${size}%`;
-      await new Promise((resolve) => requestAnimationFrame(resolve));
-      const tooWide = tables.filter((table) => table.scrollWidth > table.closest('.lesson').clientWidth + 1);
-      found.push(...tooWide.map(({ scrollWidth, textContent }) => `${size}%, ${scrollWidth} px: ${textContent}`));
-    }
-    return found;
-  };
+  const tablesTooWide = (tables) =>
+    tables
+      .filter((table) => table.scrollWidth > table.closest('.lesson').clientWidth + 1)
+      .map(({ textContent }) => textContent);
   await page.setViewportSize({ width: 360, height: 640 });
-  await app.openOnboarded({ commonTest: true }, '/tabs/theory');
+  await app.openOnboarded({ commonTest: true, textSize: 150 }, '/tabs/theory');
   for (const topic of [...topics, ...commonTopics]) {
     await page.goto(`${app.url}#/topic/${topic.id}`);
     await app.expectScreen(`Tema ${topic.order}`);

@@ -68,6 +68,7 @@
 /* Its font size is a tenth of the width that its columns need, so the query below can tell when they do not fit. */
 .lesson .table {
   container: table / inline-size;
+  overflow-x: auto;
 }
 
 .lesson table {
