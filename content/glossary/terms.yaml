@@ -185,7 +185,7 @@
 - name: Acompañante
   meaning: "El pasajero: quien viaja en el vehículo sin conducirlo."
 - name: Automóvil
-  meaning: "Vehículo de motor para llevar personas o cosas. No son solo los coches: la motocicleta es un automóvil, y el ciclomotor no."
+  meaning: "Vehículo de motor para llevar personas o cosas, salvo los especiales, como un tractor. No son solo los coches: la motocicleta es un automóvil, y el ciclomotor no."
   sources: [LSV anexo I.13]
 - name: Autobús
   meaning: Automóvil para llevar personas que tiene más de nueve plazas, contando la del conductor.
@@ -255,9 +255,9 @@
   meaning: "Un vehículo de motor unido a un semirremolque: lo que se suele llamar tráiler."
   sources: [LSV anexo I.24]
 - name: Vehículo de motor
-  meaning: El que se mueve con un motor. Para la ley de tráfico no lo son los ciclomotores, los tranvías ni los vehículos para personas de movilidad reducida.
+  meaning: El que se mueve con un motor. No cuentan los ciclomotores, los tranvías, los patinetes, las bicis de pedaleo asistido ni los vehículos para personas de movilidad reducida.
   marks: [vehículo de motor, vehículo a motor]
-  sources: [LSV anexo I.12]
+  sources: [LSV anexo I.12, RGVeh anexo II]
 - name: Vehículo de movilidad personal
   meaning: Vehículo eléctrico pequeño y de una sola plaza, como el patinete eléctrico. Se abrevia VMP.
   marks: [vehículo de movilidad personal, VMP]

@@ -10,8 +10,8 @@
     - wrong: Mantener la velocidad y separarse de él todo lo posible.
   explanation: >-
     Un niño puede cruzar de pronto por delante del autobús, que lo tapa. Por eso es obligatorio
-    acercarse a velocidad moderada y detenerse si hace falta. No está prohibido rebasarlo, pero la
-    bocina no sustituye a ir despacio.
+    acercarse a velocidad moderada y detenerse si hace falta. No está prohibido rebasarlo, pero
+    separarse de él no sustituye a ir despacio.
   sources: [RGC art. 46.1.e]
   frequent: true
 

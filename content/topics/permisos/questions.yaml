@@ -84,15 +84,15 @@
 
 - id: permisos-109
   section: Tipos de vehículo
-  text: Un vehículo de 300 cm³ tiene tres ruedas simétricas, dos delante y una detrás. Se trata de...
+  text: Un vehículo de gasolina de 300 cm³ tiene tres ruedas simétricas, dos delante y una detrás. Se trata de...
   options:
     - wrong: una motocicleta con sidecar.
     - right: un triciclo de motor.
     - wrong: un ciclomotor de tres ruedas.
   explanation: >-
     Con tres ruedas simétricas y más de 50 cm³ o de 45 km/h, es un triciclo de motor, que algunos test
-    llaman motocicleta de tres ruedas. Con sidecar las ruedas son asimétricas, y un ciclomotor no pasa
-    de ninguna de esas dos cifras.
+    llaman motocicleta de tres ruedas. Con sidecar las ruedas son asimétricas, y un ciclomotor de
+    gasolina no pasa de ninguna de esas dos cifras.
   sources: [RGVeh anexo II.A, LSV anexo I.9.b, LSV anexo I.14.b]
 
 - id: permisos-112
