@@ -38,6 +38,12 @@ test.describe('what is scheduled', () => {
     expect(phone.notifications.timesAsked).toBe(1);
   });
 
+  test('a new phone that was handed progress with reminders on asks for the permission', async ({ app, phone }) => {
+    await app.openOnboarded(ON);
+    await expect.poll(() => times(phone)).toHaveLength(30);
+    expect(phone.notifications.timesAsked).toBe(1);
+  });
+
   test('acceptance check 10: the reminder counts 3 reviews, and none once they are done', async ({ app, phone }) => {
     phone.notifications.permission = 'granted';
     await app.openWith(THREE_DUE);

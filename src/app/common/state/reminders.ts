@@ -25,6 +25,7 @@ export class Reminders {
   private queue = Promise.resolve();
   /** The learner asked for reminders and was refused, so they start as soon as the system allows them. */
   private awaitingPermission = false;
+  private hasAsked = false;
 
   readonly status = computed(() =>
     reminderStatus({
@@ -52,6 +53,7 @@ export class Reminders {
 
   /** Asks for permission if need be. Without it, reminders stay off. */
   async turnOn(): Promise<void> {
+    this.hasAsked = true;
     const permission = await (await notifications()).requestPermission();
     this.permission.set(permission);
     this.scheduled.set(undefined);
@@ -92,6 +94,9 @@ export class Reminders {
       this.store.changeSettings({ remindersOn: true });
     }
     if (!this.store.isComplete()) return;
+    // Progress that came over from another phone has reminders on, but this phone has never been asked.
+    const isUnasked = IS_PHONE_APP && permission === 'prompt' && !this.hasAsked;
+    if (isUnasked && this.store.settings().remindersOn) return this.turnOn();
     const plan = planReminders({ ...this.figures.planInput(), now: this.clock.now() });
     const { pendingIds, cancel, schedule } = await notifications();
     const steps = rescheduling({ permission, plan, pendingIds: await pendingIds(), scheduled: this.scheduled() ?? [] });
