@@ -104,7 +104,7 @@ webTest('a browser that lists its voices late reads with the local one', async (
     const voices = [false, true].map((localService) => ({ lang: 'es-ES', voiceURI: 'Español', localService }));
     let timesAsked = 0;
     window.said = [];
-    window.SpeechSynthesisUtterance = class {};
+    window.SpeechSynthesisUtterance = Object;
     Object.assign(speechSynthesis, {
       getVoices: () => (timesAsked++ ? voices : []),
       speak: ({ text, voice, onend }) => window.said.push(voice.localService && text) && onend(),
