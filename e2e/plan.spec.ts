@@ -28,7 +28,7 @@ async function followPlan(app) {
     await app.tap(more);
   }
   await app.tap(/inicio$/i);
-  await expect(app.page.getByRole('heading', { name: 'Hecho por hoy' })).toBeVisible();
+  await expect(app.page.locator('app-today-board').getByRole('heading', { name: 'Hecho por hoy' })).toBeVisible();
   await expect(app.id('start-plan')).toHaveCount(0);
   return answered;
 }
@@ -141,7 +141,7 @@ test('without a date Smart practice leads, and giving one makes a plan that sees
   await app.tap('Poner fecha');
   await app.pickExamDate('2027-01-26');
   await expect(app.id('fit')).toBeVisible();
-  while (await app.control('Ver más días').count()) await app.tap(app.control('Ver más días').first());
+  await app.tap(app.control('Ver más días').first());
   await expect(app.id('plan-day')).toHaveCount(22);
   await expect(app.id('fit')).not.toHaveText('Falta tiempo');
   await expect(app.id('plan-day').filter({ hasText: 'simulacro' })).not.toHaveCount(0);
