@@ -1,3 +1,5 @@
+import { LuDecomposition, Matrix } from 'ml-matrix';
+
 /** The trials that have these features. */
 export interface Observation {
   readonly features: readonly number[];
@@ -30,17 +32,6 @@ function addScaled(sum: number[], vector: readonly number[], scale: number): voi
   for (let index = 0; index < vector.length; index++) sum[index] = (sum[index] ?? 0) + scale * (vector[index] ?? 0);
 }
 
-/**
- * Solves linear equations, each a row of coefficients and then its right-hand side, by Gauss-Jordan elimination in
- * place. A curvature is positive definite, so it needs no pivoting.
- */
-function solve(rows: readonly number[][]): number[] {
-  rows.forEach((pivot, column) => {
-    for (const row of rows) if (row !== pivot) addScaled(row, pivot, -(row[column] ?? 0) / (pivot[column] ?? 1));
-  });
-  return rows.map((row, column) => (row.at(-1) ?? 0) / (row[column] ?? 1));
-}
-
 /** The step to the peak of the parabola that matches the log posterior at `weights`. */
 function newtonStep(
   weights: readonly number[],
@@ -59,7 +50,7 @@ function newtonStep(
       if (feature) addScaled(curvature[index] ?? [], features, feature * trials * chance * (1 - chance));
     }
   });
-  return solve(curvature.map((row, index) => [...row, gradient[index] ?? 0]));
+  return new LuDecomposition(curvature).solve(Matrix.columnVector(gradient)).to1DArray();
 }
 
 /** The most probable weights, by Newton's method. */
