@@ -20,7 +20,7 @@ function achievement({ fit, unseenAtExam }: PlanOutline): string {
       @if (outline().unseenAtExam) {
         El plan empieza por las que más caen.
       }
-      @if (outline().fit !== 'enough' && !offer()) {
+      @if (outline().fit !== 'enough' && !offer() && outline().days.length > 1) {
         Si puedes, retrasa el examen.
       }
     </p>

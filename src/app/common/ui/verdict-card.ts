@@ -16,6 +16,8 @@ function nextStep(advice: Advice, test: TestId, topics: readonly TopicHeading[])
       return { text: 'repasar las que fallaste', link: ['/practice/shaky', { test }] };
     case 'review':
       return { text: 'repasar lo que ya viste', link: ['/practice/shaky', { test }] };
+    case 'lessons':
+      return { text: 'leer la teoría, para las preguntas que no conoces', link: ['/tabs/theory'] };
     case 'mock':
       return { text: 'ensayar con un simulacro', link: ['/start-exam', test] };
     case 'topic': {

@@ -112,6 +112,15 @@ describe('what would help most', () => {
     ],
     ['mistakes', afterDays(4, oneMissIn(4).isRight)],
     ['review', afterSitting(aLearner(), bank.questions, '2026-06-01T10:00', oneMissIn(8))],
+    [
+      'lessons',
+      afterDays(
+        9,
+        () => true,
+        bank,
+        afterSitting(aLearner(), bank.questions, '2026-12-26T10:00', { isRight: (_, n) => n % 3 === 0 }),
+      ),
+    ],
     ['topic', afterDays(4, ({ topicId }) => topicId !== 'topic-3')],
   ])('can be %s', (kind, profile) => expect(estimateOf(profile).advice.kind).toBe(kind));
 });

@@ -79,6 +79,7 @@ export function estimatePass(syllabus: Syllabus, recall: Recall, today: Day): Pa
   const chance = Math.min(HIGHEST, Math.round(100 * passChance(test, accuracy)));
   const verdict = verdictOf(test, score, chance);
   const missRate = mean(evidence.map(({ trial }) => Number(!trial.correct)));
+  const untaughtLoss = ((1 - firstSight) * questions.length * UNTAUGHT_SHARE) / (1 - UNTAUGHT_SHARE);
   return {
     ...known,
     kind: 'known',
@@ -88,6 +89,7 @@ export function estimatePass(syllabus: Syllabus, recall: Recall, today: Day): Pa
     chance,
     firstSightAccuracy: percent(firstSight, 1),
     verdict,
-    advice: verdict === 'ready' ? { kind: 'mock' } : adviceFor(predictions, known.weakTopics[0], missRate),
+    advice:
+      verdict === 'ready' ? { kind: 'mock' } : adviceFor(predictions, known.weakTopics[0], missRate, untaughtLoss),
   };
 }
