@@ -28,8 +28,10 @@ const TOURS = {
     await app.openOnboarded({ ...settings, onboardingDone: false });
     await check('welcome', app.control('Empezar'));
     await app.tap('Empezar');
-    await check('licence and date', app.control('Continuar'));
-    await app.tap(/^Fecha del examen/);
+    await check('licence', app.control('Continuar'));
+    await app.tap('Continuar');
+    await check('tests and dates', app.id('tests-required'));
+    await app.tap(/^Fecha del test común/);
     await check('calendar', app.page.locator('.datetime-ready'));
     await app.tap(app.page.locator('.calendar-month-year-toggle'));
     await check('month and year wheels', app.page.locator('.month-column .option-active'));
@@ -40,9 +42,11 @@ const TOURS = {
     await check('time wheels', app.page.locator('.option-active').first());
     await app.tap('Cerrar');
     await app.tap('Ahora no');
-    await check('empty Home', app.text(/Todavía es pronto/));
+    await check('empty Home', app.id('pass-verdict').first());
     await app.tap('Poner fecha');
     await check('plan with no date', app.text('Ponle fecha'));
+    await app.pickExamDate('2027-01-20', /^Fecha del test común/);
+    await check('plan for both tests', app.id('fit'));
     await app.tap('Volver');
     await app.tab('Progreso');
     await check('empty Stats', app.text('Aún no hay datos'));
@@ -296,7 +300,8 @@ test.describe('by keyboard alone', () => {
   test('onboarding announces each step', async ({ app, page }) => {
     await app.open();
     for (const [button, title] of [
-      ['Empezar', 'Tu examen'],
+      ['Empezar', 'Tu permiso'],
+      ['Continuar', 'Tu examen'],
       ['Continuar', 'Un aviso al día'],
     ]) {
       await press(page, app.control(button));

@@ -9,6 +9,7 @@ test.describe("Android's back button", () => {
     await app.open();
     await app.tap('Empezar');
     await app.tap('Continuar');
+    await app.tap('Continuar');
     await app.tap(/^Hora del recordatorio/);
     await expect(page.locator('app-datetime-picker')).toBeVisible();
 
@@ -17,6 +18,8 @@ test.describe("Android's back button", () => {
     await app.expectScreen('Un aviso al día');
     await phone.pressBack();
     await app.expectScreen('Tu examen');
+    await phone.pressBack();
+    await app.expectScreen('Tu permiso');
     await phone.pressBack();
     await expect(app.control('Empezar')).toBeVisible();
     expect(phone.timesLeft).toBe(0);

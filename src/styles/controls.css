@@ -93,17 +93,6 @@
   }
 }
 
-/* With the largest text, a switch's label needs its icon's room. */
-[role='switch'] {
-  container-type: inline-size;
-
-  @container (width < 12em) {
-    app-icon {
-      display: none;
-    }
-  }
-}
-
 /* The knob of a row with role="switch". */
 .switch {
   width: 50px;

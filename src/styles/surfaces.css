@@ -86,6 +86,13 @@ footer {
   padding: 8px 12px 8px 16px;
   background: var(--panel);
 
+  /* With the largest text on a narrow phone, a long word needs the icons' room. */
+  @container (width < 12em) {
+    > app-icon {
+      display: none;
+    }
+  }
+
   &:is(a, button):active {
     background: var(--pressed);
   }

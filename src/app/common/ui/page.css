@@ -26,6 +26,7 @@ h1 {
 main {
   position: relative;
   display: flex;
+  container-type: inline-size;
   min-height: 0;
   flex: 1;
   flex-direction: column;
