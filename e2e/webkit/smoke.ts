@@ -152,12 +152,12 @@ async function smoke(send, url) {
     await learner.sees(id('streak'), /^[12]$/);
   });
   await learner.step('stats', async () => {
-    await learner.tap('ion-tab-button', 'Progreso');
+    await learner.tap('[role=tab]', 'Progreso');
     await learner.sees(id('attempt'), /18\/20/);
     await until('the charts', async () => (await learner.texts('canvas')).length === 3);
   });
   await learner.step('lesson', async () => {
-    await learner.tap('ion-tab-button', 'Teoría');
+    await learner.tap('[role=tab]', 'Teoría');
     await learner.tap(id('topic'));
     await learner.sees('article h2');
   });

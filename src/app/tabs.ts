@@ -1,49 +1,61 @@
-import { Component } from '@angular/core';
-import { IonTabBar } from '@ionic/angular/ion-tab-bar';
-import { IonTabButton } from '@ionic/angular/ion-tab-button';
+import { Component, signal } from '@angular/core';
 import { IonTabs } from '@ionic/angular/ion-tabs';
 import { mdiBookOpenVariant, mdiChartBar, mdiMotorbike } from '@mdi/js';
 import { Icon } from './common/ui/icon';
 
+/** Ionic keeps each tab's page. The bar is plain HTML, because Ionic's own holds up the first screen. */
 @Component({
   selector: 'app-tabs',
-  imports: [IonTabs, IonTabBar, IonTabButton, Icon],
+  imports: [IonTabs, Icon],
   template: `
-    <ion-tabs>
-      <ion-tab-bar slot="bottom" aria-label="Secciones">
+    <ion-tabs #pages (ionTabsWillChange)="selected.set($event.tab)">
+      <div class="bar" role="tablist" aria-label="Secciones">
         @for (tab of tabs; track tab.path) {
-          <ion-tab-button [tab]="tab.path" [href]="'/tabs/' + tab.path">
+          <button role="tab" [attr.aria-selected]="tab.path === selected()" (click)="pages.select(tab.path)">
             <app-icon [path]="tab.icon" />
             {{ tab.name }}
-          </ion-tab-button>
+          </button>
         }
-      </ion-tab-bar>
+      </div>
     </ion-tabs>
   `,
   styles: `
-    ion-tab-bar {
-      --background: var(--panel);
-      --border: 1px solid var(--line);
-      --color: var(--muted);
-      --color-selected: var(--ink);
-      height: 58px;
+    .bar {
+      display: flex;
+      justify-content: center;
+      padding: 0 var(--ion-safe-area-right, 0px) var(--ion-safe-area-bottom, 0px) var(--ion-safe-area-left, 0px);
+      border-top: 1px solid var(--line);
+      background: var(--panel);
     }
-    ion-tab-button {
+    button {
+      display: flex;
+      height: 58px;
+      flex: 0 1 168px;
+      flex-direction: column;
+      align-items: center;
+      justify-content: center;
+      color: var(--muted);
       font-size: min(0.8125rem, 16px);
       font-weight: 600;
-      letter-spacing: 0;
+    }
+    button:active {
+      background: var(--pressed);
     }
     app-icon {
       padding: 2px 18px;
       clip-path: polygon(12% 0, 100% 0, 88% 100%, 0 100%);
     }
-    .tab-selected app-icon {
+    [aria-selected='true'] {
+      color: var(--ink);
+    }
+    [aria-selected='true'] app-icon {
       background: var(--lime);
       color: var(--on-lime);
     }
   `,
 })
 export class Tabs {
+  protected readonly selected = signal('');
   protected readonly tabs = [
     { path: 'home', name: 'Inicio', icon: mdiMotorbike },
     { path: 'theory', name: 'Teoría', icon: mdiBookOpenVariant },

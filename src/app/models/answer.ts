@@ -4,10 +4,7 @@ import type { OptionIndex, QuestionEntry } from './question';
 import { studyDay, utcOffsetAt } from './study-day';
 
 /** Ids are used as keys of plain objects, so they may not be the name of something that every object has. */
-export const Id = v.pipe(
-  v.string(),
-  v.check((id) => !(id in Object.prototype)),
-);
+export const Id = v.custom<string>((id) => typeof id === 'string' && !(id in Object.prototype));
 
 export const Choice = v.nullable(v.picklist([0, 1, 2]));
 

@@ -1,26 +1,29 @@
 import { addDays, differenceInCalendarDays, formatISO } from 'date-fns';
 import * as v from 'valibot';
 
-/** Wide enough for a wrong clock, and far from where dates overflow. False for an invalid date. */
-const isPlausible = (date: Date): boolean => date.getUTCFullYear() >= 1900 && date.getUTCFullYear() < 2200;
+/** Wide enough for a wrong clock, and far from where dates overflow. */
+const PLAUSIBLE = { from: Date.UTC(1900, 0), until: Date.UTC(2200, 0) } as const;
+
+/** False for an invalid date. */
+const isPlausible = (ms: number): boolean => ms >= PLAUSIBLE.from && ms < PLAUSIBLE.until;
+
+// Start-up checks thousands of each of the three below, so each is one test and not a pipe of several.
 
 /** A calendar day, `YYYY-MM-DD`. Days sort as text, and are stepped by the calendar, never by 24 hours. */
 export type Day = string;
-export const Day = v.pipe(
-  v.string(),
-  v.isoDate(),
+export const Day = v.custom<Day>((day) => {
+  if (typeof day !== 'string' || !/^\d{4}-\d\d-\d\d$/.test(day)) return false;
+  const date = new Date(day);
   // 31 February parses, as a day in March.
-  v.check((day) => isPlausible(new Date(day)) && new Date(day).getUTCDate() === Number(day.slice(8))),
-);
+  return isPlausible(date.getTime()) && date.getUTCDate() === Number(day.slice(8));
+});
 
 /** A moment, as an ISO date and time. */
-export const Instant = v.pipe(
-  v.string(),
-  v.regex(/^\d{4}-\d\d-\d\d/),
-  v.check((text) => isPlausible(new Date(text))),
+export const Instant = v.custom<string>(
+  (text) => typeof text === 'string' && /^\d{4}-\d\d-\d\d/.test(text) && isPlausible(Date.parse(text)),
 );
 
-export const Count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+export const Count = v.custom<number>((count) => Number.isSafeInteger(count) && (count as number) >= 0);
 
 export const localDay = (moment: Date): Day => formatISO(moment, { representation: 'date' });
 

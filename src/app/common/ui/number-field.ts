@@ -1,5 +1,5 @@
-import { Component, effect, input, output } from '@angular/core';
-import { FormControl, ReactiveFormsModule, type ValidationErrors, Validators } from '@angular/forms';
+import { Component, computed, effect, input, output, signal } from '@angular/core';
+import { FormControl, type ValidationErrors, Validators } from '@angular/forms';
 import { mdiMinus, mdiPlus } from '@mdi/js';
 import { Icon } from './icon';
 
@@ -8,7 +8,7 @@ const STEP = 5;
 /** A whole number within limits, typed or stepped. It saves as it goes, and never saves an invalid one. */
 @Component({
   selector: 'app-number-field',
-  imports: [Icon, ReactiveFormsModule],
+  imports: [Icon],
   template: `
     <div class="spread">
       <label [for]="name()">{{ label() }}</label>
@@ -17,16 +17,17 @@ const STEP = 5;
           <app-icon [path]="icons.less" />
         </button>
         <input
+          #field
           class="display"
           inputmode="numeric"
           autocomplete="off"
           [id]="name()"
-          [formControl]="control"
-          [attr.aria-invalid]="control.invalid"
+          [value]="text()"
+          [attr.aria-invalid]="!isValid()"
           [attr.aria-describedby]="name() + '-error'"
           (focus)="beforeTyping = typed = value()"
           (blur)="beforeTyping = undefined"
-          (input)="type()"
+          (input)="type(field.value)"
         />
         <button type="button" class="icon-button" [attr.aria-label]="'Más: ' + label()" (click)="step(1)">
           <app-icon [path]="icons.more" />
@@ -34,7 +35,7 @@ const STEP = 5;
       </div>
     </div>
     <p class="wrong small" role="alert" [id]="name() + '-error'">
-      @if (control.invalid) {
+      @if (!isValid()) {
         Escribe un número entero entre {{ limits().min }} y {{ limits().max }}. Se mantiene en {{ value() }}.
       }
     </p>
@@ -74,7 +75,17 @@ export class NumberField {
   readonly valueChange = output<number>();
 
   protected readonly icons = { less: mdiMinus, more: mdiPlus };
-  protected readonly control = new FormControl('', { nonNullable: true });
+  protected readonly text = signal('');
+  /** The control is not bound to the input: Angular's form directives would all end up in the start-up bundle. */
+  protected readonly isValid = computed(
+    () =>
+      new FormControl(this.text(), [
+        (control): ValidationErrors | null => Validators.required(control),
+        Validators.pattern(/^\s*\d+\s*$/),
+        Validators.min(this.limits().min),
+        Validators.max(this.limits().max),
+      ]).valid,
+  );
   /** The value when the field took the focus. Typing "55" passes through "5", which must not be what stays. */
   protected beforeTyping?: number;
   /** What typing last saved. `value` catches up only at the next render, which a quick second key beats. */
@@ -82,21 +93,15 @@ export class NumberField {
 
   constructor() {
     effect(() => {
-      const { min, max } = this.limits();
       const text = String(this.value());
-      this.control.setValidators([
-        (control): ValidationErrors | null => Validators.required(control),
-        Validators.pattern(/^\s*\d+\s*$/),
-        Validators.min(min),
-        Validators.max(max),
-      ]);
-      if (this.beforeTyping === undefined) this.control.setValue(text);
+      if (this.beforeTyping === undefined) this.text.set(text);
     });
   }
 
-  protected type(): void {
+  protected type(text: string): void {
+    this.text.set(text);
     const { beforeTyping = this.value() } = this;
-    const next = this.control.valid ? Number(this.control.value) : beforeTyping;
+    const next = this.isValid() ? Number(text) : beforeTyping;
     if (next !== this.typed) this.valueChange.emit(next);
     this.typed = next;
   }
@@ -104,7 +109,7 @@ export class NumberField {
   protected step(direction: 1 | -1): void {
     const { min, max } = this.limits();
     const next = Math.min(max, Math.max(min, this.value() + direction * STEP));
-    this.control.setValue(String(next));
+    this.text.set(String(next));
     this.typed = next;
     this.valueChange.emit(next);
   }
