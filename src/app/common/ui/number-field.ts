@@ -1,5 +1,5 @@
 import { Component, computed, effect, input, output, signal } from '@angular/core';
-import { FormControl, type ValidationErrors, Validators } from '@angular/forms';
+import { type AbstractControl, Validators } from '@angular/forms';
 import { mdiMinus, mdiPlus } from '@mdi/js';
 import { Icon } from './icon';
 
@@ -76,16 +76,13 @@ export class NumberField {
 
   protected readonly icons = { less: mdiMinus, more: mdiPlus };
   protected readonly text = signal('');
-  /** The control is not bound to the input: Angular's form directives would all end up in the start-up bundle. */
-  protected readonly isValid = computed(
-    () =>
-      new FormControl(this.text(), [
-        (control): ValidationErrors | null => Validators.required(control),
-        Validators.pattern(/^\s*\d+\s*$/),
-        Validators.min(this.limits().min),
-        Validators.max(this.limits().max),
-      ]).valid,
-  );
+  /** The validators read only a value. A real `FormControl` would end up in the start-up bundle, by way of Ionic. */
+  protected readonly isValid = computed(() => {
+    const { min, max } = this.limits();
+    const control = { value: this.text() } as AbstractControl;
+    const validators = [Validators.pattern(/^\s*\d+\s*$/), Validators.min(min), Validators.max(max)];
+    return !Validators.required(control) && validators.every((validate) => !validate(control));
+  });
   /** The value when the field took the focus. Typing "55" passes through "5", which must not be what stays. */
   protected beforeTyping?: number;
   /** What typing last saved. `value` catches up only at the next render, which a quick second key beats. */
