@@ -6,10 +6,10 @@ import { expect, test } from './support/test';
 test.describe('with only what index.html loads', () => {
   test.use({ expectedErrors: /net::ERR_FAILED|dynamically imported module|NG0750/ });
 
-  test('Home shows, on at most 600 kB of JS and CSS', async ({ app, page }) => {
+  test('Home shows, on at most 540 kB of JS and CSS', async ({ app, page }) => {
     const links = readFileSync(`${WWW}/index.html`, 'utf8').matchAll(/(?:src|href)="([^"]+\.(?:js|css))"/g);
     const files = [...new Set([...links].map(([, file]) => file))];
-    expect(files.reduce((bytes, file) => bytes + statSync(`${WWW}/${file}`).size, 0)).toBeLessThanOrEqual(600_000);
+    expect(files.reduce((bytes, file) => bytes + statSync(`${WWW}/${file}`).size, 0)).toBeLessThanOrEqual(540_000);
 
     const isLazy = ({ pathname }) => /\.(js|css)$/.test(pathname) && !files.includes(pathname.slice(1));
     await page.route(isLazy, (route) => route.abort());

@@ -15,7 +15,7 @@ function startUpFiles(): Set<string> {
 }
 
 const budgets = [
-  { what: 'JS and CSS before Home', size: bytes(startUpFiles()), limit: 600_000 },
+  { what: 'JS and CSS before Home', size: bytes(startUpFiles()), limit: 540_000 },
   { what: 'Content', size: bytes(filesUnder('www/assets/content')), limit: 3_300_000 },
   { what: 'All of www/', size: bytes(filesUnder('www')), limit: 5_000_000 },
 ];

@@ -1,4 +1,5 @@
 import { createAnswer } from '../app/models/answer';
+import type { Bank } from '../app/models/bank';
 import { choose, createAttempt } from '../app/models/exam';
 import { drawExam } from '../app/models/exam-draw';
 import { gradeExam, NEW_PROFILE, type Profile, recordAnswers, startExam } from '../app/models/profile/profile';
@@ -18,6 +19,8 @@ interface Past {
   perDay?: number;
   settings?: Partial<Settings>;
   seed?: number;
+  /** What practice draws on, if it is more than the test of the mock exams. */
+  practised?: Bank;
 }
 
 /**
@@ -26,7 +29,7 @@ interface Past {
  */
 export function aStudiedProfile(
   bank: Syllabus,
-  { answers, now, perDay = 100, settings = {}, seed = 1 }: Past,
+  { answers, now, perDay = 100, settings = {}, seed = 1, practised = bank }: Past,
 ): Profile {
   const random = seeded(seed);
   const pick = ({ correctIndex }: QuestionEntry) =>
@@ -40,7 +43,7 @@ export function aStudiedProfile(
     const count = Math.min(perDay, answers - day * perDay);
     const sitsExam = count >= 40;
     const practice = Array.from({ length: sitsExam ? count - 20 : count }, (_, index) => {
-      const question = pickOne(bank.questions, random) as QuestionEntry;
+      const question = pickOne(practised.questions, random) as QuestionEntry;
       return createAnswer(question, pick(question), { id: `a${day}-${index}`, mode: 'endless', at: later() });
     });
     profile = recordAnswers(profile, practice);
