@@ -6,13 +6,20 @@ import { Faults } from './device';
 
 export const PHONE = { isPhone: true };
 
-/** One run of the app on `device`, after its first attempt to read. `plan` gives the faults of that start-up. */
-export async function openTab(device, { plan = undefined, isPhone = false } = {}) {
+/**
+ * One run of the app on `device`, after its first attempt to read. `plan` gives the faults of that start-up, and
+ * `beforeListing` holds up the search for waiting changes.
+ */
+export async function openTab(
+  device,
+  { plan = undefined, isPhone = false, beforeListing = async () => undefined } = {},
+) {
   const faults = new Faults();
   faults.follow(plan);
   const { database, closeSilently } = await device.database(faults);
   const folder = device.folder(faults);
-  const files = { privateCopy: new PrivateCopy(folder), waitingFile: new WaitingFile(folder) };
+  const waitingFile = new WaitingFile({ ...folder, list: () => beforeListing().then(folder.list) });
+  const files = { privateCopy: new PrivateCopy(folder), waitingFile };
   const autosave = new Autosave(database, isPhone ? async () => files : undefined);
   await autosave.sync();
   return {

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { aBank, anAnswer } from '../../../testing/builders';
 import { aStudiedProfile, storedValuesOf } from '../../../testing/history';
 import { Device } from '../../../testing/device';
@@ -6,6 +6,7 @@ import { failingDatabase, failingWrites, openTab, PHONE, recordsOf, recordsOn } 
 import { restoredProfile } from '../../models/profile/backup';
 import { choose, createAttempt } from '../../models/exam';
 import { resetProgress, startExam } from '../../models/profile/profile';
+import { takeInChanges } from '../../models/profile/waiting-changes';
 
 const NOW = '2027-01-05T10:00';
 const studied = (answers, seed = 1) => aStudiedProfile(aBank(20, 10), { answers, now: NOW, seed });
@@ -180,5 +181,65 @@ describe.each([
     await tab.record(answers[1]);
     await tab.autosave.keepWaitingChanges();
     expect(tab.autosave.keepsWaitingChanges.value).toBe(false);
+  });
+});
+
+describe('changes whose file is read after start-up has stopped waiting', () => {
+  const kept = Array.from({ length: 5 }, () => anAnswer('q0', true, NOW));
+  const waitingFiles = (device) => [...device.files.keys()].filter((name) => name.startsWith('waiting-'));
+
+  async function startSlowly(plan = undefined) {
+    const device = new Device(storedValuesOf(studied(1)));
+    const killed = await openTab(device, { ...PHONE, plan: failingWrites });
+    await killed.record(...kept);
+    await killed.autosave.keepWaitingChanges();
+
+    const listing = Promise.withResolvers();
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    const beforeListing = vi.fn(() => listing.promise);
+    const opening = openTab(device, { ...PHONE, plan, beforeListing });
+    while (!beforeListing.mock.calls.length) await new Promise(setImmediate);
+    vi.advanceTimersByTime(3000);
+    vi.useRealTimers();
+    const tab = await opening;
+    expect(tab.profile.totals.answerCount).toBe(1);
+
+    const finishReading = async () => {
+      listing.resolve();
+      await tab.autosave.keepWaitingChanges();
+      await tab.autosave.sync();
+      await tab.autosave.sync();
+      await tab.autosave.keepWaitingChanges();
+    };
+    return { device, tab, finishReading };
+  }
+
+  it('are taken in, and their file goes once they are saved', async () => {
+    const { device, tab, finishReading } = await startSlowly();
+    await finishReading();
+    expect([tab.profile.totals.answerCount, (await recordsOn(device)).answers.length]).toEqual([6, 6]);
+    expect(waitingFiles(device)).toEqual([]);
+  });
+
+  it('outlive another kill, with the newer ones, while writes still fail', async () => {
+    const { device, tab, finishReading } = await startSlowly(failingWrites);
+    await tab.record(anAnswer('q1', true, NOW));
+    await finishReading();
+    expect([tab.profile.totals.answerCount, (await recordsOn(device, PHONE)).answers.length]).toEqual([7, 7]);
+  });
+
+  it('do not end an exam that was started meanwhile', () => {
+    const [earlier, later] = ['09:00', '10:00'].map((time) =>
+      createAttempt(time, 'specific', ['q0'], new Date(`2027-01-05T${time}`)),
+    );
+    expect(
+      takeInChanges({ ...profile, examAttempts: [later] }, { examAttempts: [earlier], answers: [] }).examAttempts,
+    ).toEqual([later]);
+  });
+
+  it('do not undo a reset', async () => {
+    const { device, tab, finishReading } = await startSlowly();
+    await Promise.all([tab.replace(resetProgress), finishReading()]);
+    expect([tab.profile.answers, (await recordsOn(device, PHONE)).answers]).toEqual([[], []]);
   });
 });

@@ -8,6 +8,14 @@ export interface WaitingChange {
   readonly change: Change;
 }
 
+/** What earlier runs left. */
+export interface KeptChanges {
+  /** Oldest first. */
+  readonly changes: readonly WaitingChange[];
+  /** Call once they are in the profile on show. Until then their files are neither replaced nor deleted. */
+  markTakenIn(): void;
+}
+
 const isWaitingFile = (name: string): boolean => name.startsWith('waiting-');
 
 /** Start-up looks for the file, and seldom finds one, so the rules are loaded only when there is work for them. */
@@ -17,22 +25,24 @@ const rules = (): Promise<typeof import('../../models/profile/waiting-changes')>
 /** Keeps, beside the private copy, the changes that the database would not take, so that they outlive a kill. */
 export class WaitingFile {
   private readonly inTurn = inTurns();
-  /** The files that this run has read or written. One that it could not read is never deleted. */
+  /** The files that this run has written, or whose changes it has taken in. No other is deleted. */
   private known: string[] = [];
   private serial = 0;
   private lastWrittenId?: string;
 
   constructor(private readonly folder: Folder) {}
 
-  /** What earlier runs left, oldest first. */
-  read(): Promise<WaitingChange[]> {
+  read(): Promise<KeptChanges | undefined> {
     return this.inTurn(async () => {
       const names = (await this.folder.list()).filter(isWaitingFile);
-      if (names.length === 0) return [];
+      if (names.length === 0) return undefined;
       const [files, { takeInChanges }] = await Promise.all([readNumbered(this.folder, names), rules()]);
-      this.known = names;
       this.serial = files.at(-1)?.serial ?? 0;
-      return files.map((file) => ({ id: String(file['id']), change: (profile) => takeInChanges(profile, file) }));
+      return {
+        changes: files.map((file) => ({ id: String(file['id']), change: (profile) => takeInChanges(profile, file) })),
+        // In turn, because a write or a deletion that was asked for earlier knows nothing of these changes.
+        markTakenIn: () => void this.inTurn(() => Promise.resolve(this.known.push(...names))),
+      };
     });
   }
 

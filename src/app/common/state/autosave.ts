@@ -7,7 +7,7 @@ import type { Database } from '../device/database';
 import { inTurns } from '../device/in-turns';
 import type { PrivateCopy } from '../device/private-copy';
 import { DamagedPage, NewerData, SavedData } from '../device/saved-data';
-import type { WaitingChange, WaitingFile } from '../device/waiting-file';
+import type { KeptChanges, WaitingChange, WaitingFile } from '../device/waiting-file';
 
 /** How long start-up waits for the phone's files. */
 const FILES_PATIENCE_MS = 3000;
@@ -50,6 +50,7 @@ export class Autosave {
   /** A sync that has yet to start. It will serve whoever else asks meanwhile. */
   private nextSync?: Promise<boolean>;
   private hasStarted = false;
+  private wasAskedToReplace = false;
 
   constructor(
     private readonly database: Database,
@@ -95,6 +96,7 @@ export class Autosave {
 
   /** For reset and restore: all or nothing, and shown only once saved. Rejects with a `StorageFailure` if it is not. */
   async replace(change: Change): Promise<void> {
+    this.wasAskedToReplace = true;
     const replacement = { id: newId(), change };
     const isSaved = (): boolean => this.data.revisions.includes(replacement.id);
     const problem = await this.attempt(async () => {
@@ -154,9 +156,22 @@ export class Autosave {
   /** Takes in what an earlier run kept. Whatever cannot be read now stays in its file for the next start. */
   private async takeInKeptChanges(phoneFiles: PhoneFiles): Promise<void> {
     const reading = phoneFiles().then(({ waitingFile }) => waitingFile.read());
-    const kept = await firstValueFrom(from(reading).pipe(timeout(FILES_PATIENCE_MS))).catch(() => undefined);
-    this.waiting.unshift(...(kept ?? []));
-    if (kept?.length) this.rebase(this.stored, 0);
+    const kept = await firstValueFrom(from(reading).pipe(timeout(FILES_PATIENCE_MS))).catch(() => {
+      reading.then((late) => late && this.takeInLate(late)).catch(() => undefined);
+    });
+    if (!kept) return;
+    this.waiting.unshift(...kept.changes);
+    this.rebase(this.stored, 0);
+    kept.markTakenIn();
+  }
+
+  /** Start-up went on without them, so they join the queue as new changes. They must not undo a reset or a restore. */
+  private async takeInLate(kept: KeptChanges): Promise<void> {
+    // The first read tells which of them have already been saved.
+    await this.inTurn(() => Promise.resolve());
+    if (this.wasAskedToReplace) return;
+    for (const { id, change } of kept.changes) if (!this.data.revisions.includes(id)) void this.apply(change);
+    kept.markTakenIn();
   }
 
   private async read(): Promise<void> {

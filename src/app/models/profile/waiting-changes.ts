@@ -33,6 +33,8 @@ export function describeChanges(stored: Profile, shown: Profile): Fields {
 /** A graded exam stays as it is. Of two that are running, the later one goes on. */
 function withExam(attempts: readonly ExamAttempt[], changed: ExamAttempt): readonly ExamAttempt[] {
   if (attempts.some((attempt) => attempt.id === changed.id && !isRunning(attempt))) return attempts;
+  const running = attempts.find(isRunning);
+  if (running && isRunning(changed) && Date.parse(running.startedAt) > Date.parse(changed.startedAt)) return attempts;
   const givesWay = (attempt: ExamAttempt): boolean =>
     attempt.id === changed.id || (isRunning(attempt) && isRunning(changed));
   return [...attempts.filter((attempt) => !givesWay(attempt)), changed];
