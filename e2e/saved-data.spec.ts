@@ -127,7 +127,7 @@ test('an update that drops, adds and corrects a question keeps the figures and o
   await expect(app.id('score')).toHaveText(`${exam.score}/20`);
   await app.tap(app.text(/^\s*Todas\s*$/));
   await expect(app.id('review')).toHaveCount(19);
-  await expect(app.text(/ya no está en el banco/)).toHaveCount(1);
+  await expect(app.text(/ya no entra en este test/)).toHaveCount(1);
   await expect(page.getByText(/La respuesta correcta ha cambiado/)).toHaveCount(1);
 });
 

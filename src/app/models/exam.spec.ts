@@ -105,7 +105,8 @@ describe('grading', () => {
 
   it('annuls a question that left the bank during the exam', () => {
     const { attempt, answers } = grade(started, indexBank(bank.questions.slice(1)), at('10:10'));
-    expect([attempt.score, answers.length]).toEqual([1, 19]);
+    expect([attempt.score, attempt.annulled, answers.length]).toEqual([1, 1, 19]);
+    expect(grade(started, bank, at('10:10')).attempt).not.toHaveProperty('annulled');
   });
 
   it('scores exactly the choices that match the key, wherever the key is', () => {

@@ -22,6 +22,8 @@ const AttemptFields = v.object({
   doubts: v.array(Count),
   /** Once graded: whether each question scored, by the key of that day. */
   marks: v.optional(v.array(v.boolean())),
+  /** Once graded, if there were any: how many questions scored only because they had left the test. */
+  annulled: v.optional(Count),
   /** While running: when each choice was made. */
   chosenAt: v.optional(v.array(v.nullable(Instant))),
   /** While running: the last time that the app saw on the clock. */
@@ -98,7 +100,7 @@ export function noteTime(attempt: ExamAttempt, now: Date, setBackMs: number): Ex
 
 /**
  * Answers are dated when they were chosen, and blanks at the start, so grading days later earns no study day.
- * A question that left the bank during the exam is annulled: it scores, and is not logged.
+ * A question that left the test during the exam is annulled: it scores, and is not logged.
  */
 export function grade(running: ExamAttempt, bank: Bank, now: Date): { attempt: ExamAttempt; answers: Answer[] } {
   const { chosenAt, seenAt: _seenAt, position: _position, ...attempt } = running;
@@ -110,6 +112,7 @@ export function grade(running: ExamAttempt, bank: Bank, now: Date): { attempt: E
   });
   const marks = answers.map((answer) => answer?.correct ?? true);
   const score = marks.filter(Boolean).length;
+  const annulled = answers.filter((answer) => !answer).length;
   const expired = remainingMs(attempt, now) === 0;
   return {
     attempt: {
@@ -119,6 +122,7 @@ export function grade(running: ExamAttempt, bank: Bank, now: Date): { attempt: E
       score,
       passed: score >= TESTS[attempt.test].passMark,
       marks,
+      ...(annulled > 0 && { annulled }),
     },
     answers: answers.filter((answer) => answer !== undefined),
   };

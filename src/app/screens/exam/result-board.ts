@@ -8,7 +8,7 @@ import { TESTS } from '../../models/theory-test';
   selector: 'app-result-board',
   template: `
     @let graded = attempt();
-    @if (graded.passed) {
+    @if (graded.passed && !graded.annulled) {
       <div class="flag"></div>
     }
     @if (testLabel()) {
@@ -22,9 +22,20 @@ import { TESTS } from '../../models/theory-test';
       </h2>
       <p class="display verdict" data-testid="score">{{ graded.score }}/{{ graded.questionIds.length }}</p>
     </div>
-    <p class="margin" data-testid="margin">
-      <b>{{ margin() }}</b>
-    </p>
+    @if (graded.annulled; as annulled) {
+      <p data-testid="annulled">
+        <b>Esta nota no te sirve de guía.</b>
+        @if (annulled === 1) {
+          Se anuló 1 pregunta, que ya no entra en este test, y contó como acierto.
+        } @else {
+          Se anularon {{ annulled }} preguntas, que ya no entran en este test, y contaron como aciertos.
+        }
+      </p>
+    } @else {
+      <p class="margin" data-testid="margin">
+        <b>{{ margin() }}</b>
+      </p>
+    }
     <p class="spread muted small">
       <span>Se aprueba con {{ passMark() }} aciertos</span>
       <span

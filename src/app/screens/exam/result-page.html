@@ -29,7 +29,11 @@
     @for (item of items(); track item.position) {
       <div #place tabindex="-1" [class.measured]="hasJumped()" [hidden]="item.scored && !showsAll()">
         @if (hasJumped() || item.turn < rendered()) {
-          @if (item.question) {
+          @if (item.isHeldBack) {
+            <p class="notice small" data-testid="review-held-back">
+              La pregunta {{ item.position + 1 }} está en el simulacro que tienes a medias. La verás cuando lo termines.
+            </p>
+          } @else if (item.question) {
             <app-answer-review [question]="item.question" [seed]="attempt.id" [chosen]="item.chosen">
               <div class="spread small">
                 <span class="tag" [class]="item.scored ? 'right' : 'wrong'">
@@ -53,7 +57,7 @@
             </app-answer-review>
           } @else {
             <p class="notice small">
-              La pregunta {{ item.position + 1 }} ya no está en el banco. Contó como
+              La pregunta {{ item.position + 1 }} ya no entra en este test. Contó como
               {{ item.scored ? 'acierto' : 'fallo' }}.
             </p>
           }

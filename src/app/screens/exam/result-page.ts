@@ -75,13 +75,13 @@ export default class ResultPage {
   protected readonly testLabel = computed(() => testLabel([this.test()], this.content.tests()));
   protected readonly isSat = computed(() => this.content.tests().includes(this.test()));
   private readonly bank = computed(() => this.content.questions(this.test()));
+  private readonly heldBack = computed(() => heldBackIds(this.store.profile().examAttempts));
 
   /** How many of the misses can be practised now, and how many are in an exam that is running. */
   protected readonly misses = computed(() => {
     const attempt = this.attempt();
     const missed = questionsWithIds(this.bank(), attempt ? missedIds(attempt) : []);
-    const held = heldBackIds(this.store.profile().examAttempts);
-    const heldBack = missed.filter(({ id }) => held.includes(id)).length;
+    const heldBack = missed.filter(({ id }) => this.heldBack().includes(id)).length;
     return { free: missed.length - heldBack, heldBack };
   });
   protected readonly items = computed(() => {
@@ -98,6 +98,7 @@ export default class ResultPage {
         scored,
         outcome: scored ? 'Acierto' : chosen === null ? 'Sin responder' : 'Fallo',
         keyChanged: !!question && hasKeyChanged(question, chosen, scored),
+        isHeldBack: !!question && this.heldBack().includes(id),
         wasDoubtful: doubts.includes(position),
         /** Its turn to be rendered. */
         turn: mistakesFirst.indexOf(position),
