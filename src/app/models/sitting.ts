@@ -66,6 +66,7 @@ export const withOutcome = (test: TestId, outcome: Outcome): Partial<Settings> =
  * no date yet takes the other's.
  */
 export function withExamDate(settings: Settings, test: TestId, date: Day | null): Partial<Settings> {
+  if (date && date === settings[FIELDS[test].date]) return {};
   const moved = sittingsOf(settings).filter((other) => other.test.id === test || (!other.date && !other.outcome));
   return Object.fromEntries(
     moved.flatMap(({ test: { id }, outcome }) => [
@@ -75,9 +76,13 @@ export function withExamDate(settings: Settings, test: TestId, date: Day | null)
   );
 }
 
-/** Turning the common test off forgets nothing. Turned on with no date, it takes the specific one's, if still ahead. */
+/**
+ * Turning the common test off forgets nothing. Turned on with no date, it takes the specific one's, if still ahead.
+ * A date that went by with no outcome counts as none.
+ */
 export function withCommonTest(settings: Settings, commonTest: boolean, now: Date): Partial<Settings> {
+  const { commonExamDate, commonOutcome } = settings;
+  if (!commonTest || commonOutcome || (commonExamDate && !isExamOver(commonExamDate, now))) return { commonTest };
   const [specific] = sittingsAhead({ ...settings, commonTest: false }, now);
-  const takesDate = commonTest && specific && !settings.commonExamDate && !settings.commonOutcome;
-  return { commonTest, ...(takesDate && { commonExamDate: specific.date }) };
+  return { commonTest, commonExamDate: specific?.date ?? null };
 }

@@ -75,7 +75,9 @@ export default class OnboardingPage {
   protected readonly required = computed(() => testsRequired(this.held()));
   protected readonly settings = computed<Settings>(() => {
     const settings = { ...this.store.settings(), ...this.chosen() };
-    return { ...settings, ...withCommonTest(settings, this.required().includes('common'), this.figures.now()) };
+    const common = withCommonTest(settings, this.required().includes('common'), this.figures.now());
+    // The learner's choices come last, so that a date that they cleared stays cleared.
+    return { ...settings, ...common, ...this.chosen() };
   });
   protected readonly preview = computed(() => {
     const settings = this.settings();

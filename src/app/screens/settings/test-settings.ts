@@ -1,5 +1,6 @@
-import { Component, inject } from '@angular/core';
+import { Component, computed, inject } from '@angular/core';
 import { mdiCarMultiple } from '@mdi/js';
+import { ExamRunner } from '../../common/state/exam-runner';
 import { Figures } from '../../common/state/figures';
 import { Store } from '../../common/state/store';
 import { ExamDates } from '../../common/ui/exam-dates';
@@ -22,12 +23,17 @@ import { withCommonTest } from '../../models/sitting';
       role="switch"
       data-testid="common-test"
       [attr.aria-checked]="settings.commonTest"
+      [disabled]="isCommonTestInUse()"
       (click)="toggleCommonTest()"
     >
       <app-icon [path]="icon" />
       <span class="text">
         Preparar el test común
-        <small>Lo necesitas si no tienes ya el B o el A1</small>
+        <small>{{
+          isCommonTestInUse()
+            ? 'Para quitarlo, termina antes el simulacro que tienes a medias'
+            : 'Lo necesitas si no tienes ya el B o el A1'
+        }}</small>
       </span>
       <span class="switch"></span>
     </button>
@@ -38,12 +44,21 @@ import { withCommonTest } from '../../models/sitting';
     />
   `,
   host: { class: 'rows' },
+  styles: `
+    :disabled .switch {
+      opacity: 0.4;
+    }
+  `,
 })
 export class TestSettings {
+  private readonly exams = inject(ExamRunner);
   protected readonly store = inject(Store);
   protected readonly figures = inject(Figures);
 
   protected readonly icon = mdiCarMultiple;
+  protected readonly isCommonTestInUse = computed(
+    () => this.store.settings().commonTest && this.exams.attempt()?.test === 'common',
+  );
 
   protected toggleCommonTest(): void {
     const settings = this.store.settings();
