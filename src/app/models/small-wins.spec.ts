@@ -20,3 +20,8 @@ it.each(['2027-01-04', '2027-01-10'])('the week of %s runs from Monday, with its
 it('counts the mistakes put right on this study day, whenever they were made', () => {
   expect(mistakesFixedOn('2027-01-05', deckOf(cardStates, aBank(5)))).toBe(2);
 });
+
+it('does not count a mistake put right with the clock years ahead', () => {
+  const ahead = profileWith([anAnswer('q0', false, '2027-01-03T10:00'), anAnswer('q0', true, '2031-01-05T10:00')]);
+  expect(mistakesFixedOn('2027-01-05', deckOf(ahead.cardStates, aBank(5)))).toBe(0);
+});

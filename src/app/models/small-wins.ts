@@ -1,7 +1,7 @@
 import type { Deck } from './card-state';
 import { type Day, dayAfter, daysFrom, noonOf } from './day';
 import type { DayTotals } from './day-totals';
-import { startOfStudyDay } from './study-day';
+import { studyDay } from './study-day';
 
 /** Monday to Sunday of the week that `today` is in. */
 export function weekOf(days: DayTotals, today: Day): { day: Day; studied: boolean }[] {
@@ -11,8 +11,7 @@ export function weekOf(days: DayTotals, today: Day): { day: Day; studied: boolea
 
 /** A miss sets `reps` to 0, so a card at 1 with a lapse behind it has just been put right. */
 export function mistakesFixedOn(today: Day, deck: Deck): number {
-  const dawn = startOfStudyDay(today).getTime();
   return [...deck.values()].filter(
-    ({ reps, lapses, lastAnsweredAt }) => reps === 1 && lapses > 0 && Date.parse(lastAnsweredAt) >= dawn,
+    ({ reps, lapses, lastAnsweredAt }) => reps === 1 && lapses > 0 && studyDay(new Date(lastAnsweredAt)) === today,
   ).length;
 }
