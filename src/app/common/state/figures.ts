@@ -4,8 +4,10 @@ import { joinBanks } from '../../models/bank';
 import { type Deck, deckOf } from '../../models/card-state';
 import { NO_WORK, smartWork, syllabusesStudied } from '../../models/daily-work';
 import { localDay } from '../../models/day';
+import { dayAhead } from '../../models/day-ahead';
 import { givesSamePlan, type PlanInput } from '../../models/plan/plan-input';
 import { todaysPlan, type Work } from '../../models/plan/study-plan';
+import { runningExam } from '../../models/profile/profile';
 import { type Standing, standing } from '../../models/readiness';
 import { nextSittings, sittingsOf, testsPending } from '../../models/sitting';
 import { streak } from '../../models/streak';
@@ -58,6 +60,13 @@ export class Figures {
   readonly smartWork = computed(() => smartWork(this.bank(), this.deck(), this.store.profile(), this.now()));
   /** "Para hoy": the one amount of work that the app asks for. */
   readonly work = computed<Work>(() => (this.nextSittings().length ? (this.plan() ?? this.smartWork()) : NO_WORK));
+  readonly dayAhead = computed(() =>
+    dayAhead({
+      work: this.nextSittings().length ? this.work() : null,
+      plan: this.plan(),
+      isExamRunning: !!runningExam(this.store.profile()),
+    }),
+  );
 
   /** One test's cards, even if it has been passed. */
   deckOf(test: TestId): Deck {

@@ -61,3 +61,7 @@ export function countdownWords(countdown: Countdown): string {
   if (countdown.kind === 'days') return `Faltan ${countdown.days} días`;
   return { none: 'Sin fecha', today: 'Hoy', tomorrow: 'Mañana', past: '' }[countdown.kind];
 }
+
+/** On the button that starts the day's mock. */
+export const mockLabel = (test: TestId, sitsBoth: boolean): string =>
+  sitsBoth ? `Simulacro del ${testName(test)}` : 'Hacer el simulacro';

@@ -8,7 +8,6 @@ import { Icon } from '../../common/ui/icon';
 import { Navigation } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
 import { counted, testName } from '../../common/ui/words';
-import { amountOf } from '../../models/daily-work';
 import { reportsOf } from '../../models/sitting';
 import { HomeOutlook } from './home-outlook';
 import { OfflineStatus } from './offline-status';
@@ -55,7 +54,5 @@ export class HomePage {
   protected readonly reports = computed(() => reportsOf(this.figures.sittings(), this.figures.now()));
   protected readonly sitsBoth = computed(() => this.figures.sittings().length > 1);
   /** Then the board has its button. */
-  protected readonly smartLeads = computed(
-    () => !this.figures.plan() && !this.exams.attempt() && amountOf(this.figures.work()) > 0,
-  );
+  protected readonly smartLeads = computed(() => this.figures.dayAhead().step?.kind === 'smart');
 }

@@ -1,5 +1,6 @@
 @let plan = figures.plan();
 @let work = figures.work();
+@let day = figures.dayAhead();
 @if (next(); as next) {
   <div class="date">
     <div class="spread">
@@ -11,9 +12,9 @@
 }
 
 <div class="work">
-  <p class="display headline" data-testid="for-today">{{ left() }}</p>
+  <p class="display headline" data-testid="for-today">{{ day.left }}</p>
   <div>
-    <h2>{{ left() ? 'Para hoy' : plan ? 'Hecho por hoy' : 'Todo al día' }}</h2>
+    <h2>{{ day.heading }}</h2>
     <p class="muted small">
       <span data-testid="due">{{ words.counted(work.reviews, 'repaso') }}</span> ·
       <span data-testid="new">{{ words.counted(work.fresh, 'nueva') }}</span>
@@ -30,21 +31,21 @@
   </p>
 }
 
-@if (exams.attempt()) {
+@if (!day.step) {
+  @if (!plan) {
+    <a class="button main" routerLink="/practice/endless">Practicar sin fin</a>
+  }
+} @else if (day.step.kind === 'running-exam') {
   <p><b>Tienes un simulacro a medias.</b> Quedan {{ words.clockTime(exams.remainingMs()) }}.</p>
   <a class="button main" routerLink="/exam">Volver al simulacro</a>
-} @else if (plan) {
-  @if (plan.queue.length) {
-    <a class="button main" routerLink="/practice/plan" data-testid="start-plan">
-      {{ plan.done ? 'Seguir con el plan' : 'Empezar el plan' }}
-    </a>
-  } @else if (plan.mockExams[0]; as test) {
-    <a class="button main" [routerLink]="['/start-exam', test]" data-testid="start-plan">
-      {{ sitsBoth() ? 'Simulacro del ' + words.testName(test) : 'Hacer el simulacro' }}
-    </a>
-  }
-} @else if (left()) {
-  <a class="button main" routerLink="/practice/smart" data-testid="start-smart">Práctica inteligente</a>
+} @else if (day.step.kind === 'mock') {
+  <a class="button main" [routerLink]="['/start-exam', day.step.test]" data-testid="start-plan">
+    {{ words.mockLabel(day.step.test, sitsBoth()) }}
+  </a>
+} @else if (day.step.kind === 'plan') {
+  <a class="button main" routerLink="/practice/plan" data-testid="start-plan">
+    {{ plan?.done ? 'Seguir con el plan' : 'Empezar el plan' }}
+  </a>
 } @else {
-  <a class="button main" routerLink="/practice/endless">Practicar sin fin</a>
+  <a class="button main" routerLink="/practice/smart" data-testid="start-smart">Práctica inteligente</a>
 }

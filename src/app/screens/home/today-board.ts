@@ -4,9 +4,8 @@ import { ExamRunner } from '../../common/state/exam-runner';
 import { Figures } from '../../common/state/figures';
 import { Store } from '../../common/state/store';
 import { Meter } from '../../common/ui/meter';
-import { clockTime, countdownWords, counted, testName, testTitle } from '../../common/ui/words';
+import { clockTime, countdownWords, counted, mockLabel, testTitle } from '../../common/ui/words';
 import { countdown } from '../../models/countdown';
-import { amountOf } from '../../models/daily-work';
 
 /** The countdown, the day's one amount of work, and the button that starts it. */
 @Component({
@@ -21,8 +20,7 @@ export class TodayBoard {
   protected readonly exams = inject(ExamRunner);
   protected readonly figures = inject(Figures);
 
-  protected readonly words = { clockTime, counted, testName };
-  protected readonly left = computed(() => amountOf(this.figures.work()));
+  protected readonly words = { clockTime, counted, mockLabel };
   protected readonly sitsBoth = computed(() => this.figures.sittings().length > 1);
   protected readonly next = computed(() => {
     const [first, second] = this.figures.nextSittings();

@@ -1,4 +1,5 @@
 @let plan = figures.plan();
+@let day = figures.dayAhead();
 @let step = nextStep();
 <app-page heading="Resumen" leave="back">
   @if (summary) {
@@ -13,10 +14,10 @@
         <p>{{ summary.missed.length ? 'Ya has acertado todo lo que fallaste.' : 'Ni un fallo. Sigue así.' }}</p>
       }
     </section>
-    @if (!figures.hasPassedAll()) {
+    @if (day.heading) {
       <section class="panel" data-testid="day-progress">
         <div class="spread">
-          <h2>{{ day.left() ? 'Para hoy: ' + day.left() : plan ? 'Hecho por hoy' : 'Todo al día' }}</h2>
+          <h2>{{ day.heading }}{{ day.left ? ': ' + day.left : '' }}</h2>
           @if (plan) {
             <p class="muted small">Llevas {{ plan.done }} de {{ plan.total }}</p>
           }

@@ -11,8 +11,8 @@ import { counted, practiseMisses } from '../../common/ui/words';
 import { deckOf, isMistake } from '../../models/card-state';
 import { sectionBehind } from '../../models/plan/section-to-read';
 import { percent } from '../../models/readiness';
-import { DayAhead, PLAN_URL } from './day-ahead';
 import type { Summary } from './practice-session';
+import { nextStepLink, PLAN_URL } from './step-link';
 
 /** Carries a session's summary to its page. It is not stored: after a reload the page leads Home. */
 @Injectable({ providedIn: 'root' })
@@ -35,7 +35,6 @@ export class LastSummary {
 export class SummaryPage {
   private readonly store = inject(Store);
   protected readonly figures = inject(Figures);
-  protected readonly day = inject(DayAhead);
   protected readonly navigation = inject(Navigation);
   protected readonly summary = inject(LastSummary).summary;
 
@@ -50,7 +49,7 @@ export class SummaryPage {
     return this.summary && deck && sectionBehind(missed, this.summary.bank.questions, deck);
   });
   protected readonly nextStep = computed(() => {
-    const step = this.day.nextStep();
+    const step = nextStepLink(this.figures);
     return step?.url === PLAN_URL && this.summary?.kind === 'plan' ? { ...step, label: 'Otra ronda' } : step;
   });
   protected readonly rendered = gradually(1, () => this.pending().length);
