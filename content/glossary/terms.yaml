@@ -1,7 +1,7 @@
 # The road
 - name: Acera
   meaning: Zona junto a la calzada, elevada o no, por la que van los peatones.
-  marks: []
+  wordings: []
   sources: [LSV anexo I.58]
 - name: Apartadero
   meaning: Ensanche junto a la calzada para apartarse un momento sin cortar el paso a los demás.
@@ -10,7 +10,7 @@
   sources: [LSV anexo I.61]
 - name: Autopista
   meaning: Carretera solo para automóviles, con calzadas separadas para cada sentido y sin cruces al mismo nivel. Desde las fincas de al lado no se puede entrar en ella.
-  marks: []
+  wordings: []
   sources: [LSV anexo I.66]
 - name: Autovía
   meaning: Carretera con calzadas separadas para cada sentido y sin cruces al mismo nivel. A diferencia de la autopista, las fincas de al lado pueden tener algún acceso a ella.
@@ -24,11 +24,11 @@
   meaning: Lugar donde cambia la pendiente de la vía, como lo alto de una cuesta. A menudo no deja ver lo que hay al otro lado.
 - name: Carretera convencional
   meaning: "La carretera corriente: toda la que no es autopista, autovía ni vía para automóviles. Suele tener un carril para cada sentido."
-  marks: [carretera convencional, vía convencional]
+  wordings: [carretera convencional, vía convencional]
   sources: [LSV anexo I.69]
 - name: Carril
   meaning: Cada una de las bandas en que se divide la calzada, con líneas pintadas o sin ellas. En su ancho cabe una fila de coches.
-  marks: []
+  wordings: []
   sources: [LSV anexo I.56]
 - name: Carril adicional
   meaning: Carril extra que se abre por un tiempo, cuando hay mucho tráfico, aprovechando los arcenes.
@@ -40,14 +40,14 @@
   meaning: Carril que unas veces se usa en un sentido y otras en el contrario, según indiquen sus semáforos.
 - name: Carril VAO
   meaning: Carril para vehículos con alta ocupación, es decir, los que llevan a varias personas.
-  marks: [carril VAO, VAO]
+  wordings: [carril VAO, VAO]
   sources: [LSV anexo I.57]
 - name: Cebreado
   meaning: Zona del suelo pintada con franjas oblicuas y rodeada por una línea. No es un paso de cebra.
-  marks: [cebreado, cebreada]
+  wordings: [cebreado, cebreada]
 - name: Firme
   meaning: El suelo preparado de la vía, sobre el que ruedan los vehículos. Su capa de arriba es el pavimento.
-  marks: [el firme, del firme]
+  wordings: [el firme, del firme]
 - name: Glorieta
   meaning: "La rotonda: un cruce en el que se circula por un anillo, alrededor de una isleta central."
   sources: [LSV anexo I.63]
@@ -62,7 +62,7 @@
   meaning: Línea, flecha, palabra o dibujo pintado en el suelo de la vía. Es una señal más.
 - name: Mediana
   meaning: Franja que separa las dos calzadas de una vía, una de cada sentido. Por ella no se circula.
-  marks: [una mediana, la mediana]
+  wordings: [una mediana, la mediana]
 - name: Panel complementario
   meaning: Placa pequeña que acompaña a una señal y aclara a quién, dónde o cuándo se aplica.
 - name: Paso a nivel
@@ -74,7 +74,7 @@
   meaning: Inclinación de la calzada en una curva, con el borde de fuera más alto que el de dentro. Ayuda a girar.
 - name: Plataforma
   meaning: "Toda la parte de la carretera que es para los vehículos: la calzada más los arcenes."
-  marks: [la plataforma]
+  wordings: [la plataforma]
   sources: [LSV anexo I.54]
 - name: Plataforma única
   meaning: Calle en la que la acera y la calzada están a la misma altura, sin bordillo.
@@ -83,11 +83,11 @@
   sources: [LSV anexo I.70]
 - name: Refugio
   meaning: Zona para peatones situada en medio de la calzada y protegida del tráfico. En un túnel, es el lugar donde ponerse a salvo.
-  marks: []
+  wordings: []
   sources: [LSV anexo I.60]
 - name: Resalto
   meaning: Parte elevada del suelo que atraviesa la vía y obliga a pasar despacio.
-  marks: [resalto, un resalte]
+  wordings: [resalto, un resalte]
 - name: Travesía
   meaning: Tramo de una carretera que pasa por dentro de un pueblo o de una ciudad.
   sources: [LSV anexo I.71]
@@ -95,10 +95,10 @@
   meaning: Entrada de vehículos a un garaje o a una finca a través de la acera. Una señal avisa de que hay que dejarla libre.
 - name: Vía
   meaning: Cualquier calle, carretera o camino por el que se circula.
-  marks: []
+  wordings: []
 - name: Vía interurbana
   meaning: Cualquier vía pública que está fuera de los pueblos y de las ciudades.
-  marks: [vía interurbana, interurbana, interurbano]
+  wordings: [vía interurbana, interurbana, interurbano]
   sources: [LSV anexo I.72]
 - name: Vía para automóviles
   meaning: Vía de una sola calzada reservada a los automóviles, sin accesos desde las fincas de al lado. Tiene su propia señal.
@@ -112,13 +112,13 @@
 # Driving
 - name: Adelantamiento
   meaning: Pasar delante de un vehículo que circula en tu mismo sentido, más despacio que tú.
-  marks: []
+  wordings: []
 - name: Advertencia acústica
   meaning: Aviso que se da con sonido, por ejemplo al tocar el claxon, también llamado bocina.
-  marks: [advertencia acústica, señal acústica]
+  wordings: [advertencia acústica, señal acústica]
 - name: Advertencia óptica
   meaning: "Aviso que se ve: el que das con las luces o con el brazo."
-  marks: [advertencia óptica, señal óptica]
+  wordings: [advertencia óptica, señal óptica]
 - name: Agente de la autoridad
   meaning: Policía o guardia civil que vigila y regula el tráfico.
 - name: Ángulo muerto
@@ -129,7 +129,7 @@
   meaning: Dar la vuelta para volver por la misma vía por la que venías.
 - name: Ceder el paso
   meaning: Dejar pasar a otro, sin obligarle a cambiar de golpe su camino ni su velocidad. Si hace falta, te detienes.
-  marks: []
+  wordings: []
 - name: Detención
   meaning: Quedarse quieto con el vehículo por una emergencia, por el tráfico o para cumplir una norma, como en un semáforo en rojo. La parada, en cambio, la eliges tú.
   except: [la de detención, y de detención]
@@ -138,7 +138,7 @@
   meaning: "Todo lo que recorres desde que ves un peligro hasta quedarte quieto: la distancia de reacción más la de frenado."
 - name: Distancia de frenado
   meaning: Lo que recorres desde que empiezas a frenar hasta que el vehículo se queda quieto.
-  marks: [distancia de frenado, distancia de frenada]
+  wordings: [distancia de frenado, distancia de frenada]
 - name: Distancia de reacción
   meaning: Lo que recorres desde que ves un peligro hasta que empiezas a frenar.
 - name: Distancia de seguridad
@@ -148,38 +148,38 @@
   sources: [LSV anexo I.82]
 - name: Incorporación
   meaning: Unirse al tráfico de una vía, por ejemplo al salir de un aparcamiento o de un garaje.
-  marks: [incorporación a la circulación]
+  wordings: [incorporación a la circulación]
 - name: Inmovilización
   meaning: Que un vehículo se quede quieto, por el motivo que sea. También es la orden de un agente que le impide seguir circulando.
-  marks: [inmovilización, inmovilizado, inmovilizada]
+  wordings: [inmovilización, inmovilizado, inmovilizada]
 - name: Línea de detención
   meaning: Línea pintada de lado a lado del carril. Marca dónde tienes que detenerte cuando toca hacerlo.
 - name: Parada
   meaning: "Dejar el vehículo quieto menos de dos minutos, sin que el conductor lo abandone. La eliges tú: si te obliga el tráfico o un semáforo, es una detención."
-  marks: [la parada, una parada]
+  wordings: [la parada, una parada]
   except: [la parada de, la parada del, una parada de, una parada señalizada, la parada señalizada]
   sources: [LSV anexo I.81]
 - name: Prioridad de paso
   meaning: El derecho a pasar antes que otro. También se llama preferencia.
-  marks: [prioridad de paso, preferencia de paso]
+  wordings: [prioridad de paso, preferencia de paso]
 - name: Ráfagas
   meaning: Destellos cortos que se hacen con el faro para avisar a otro.
-  marks: [ráfagas de luz, dar ráfagas]
+  wordings: [ráfagas de luz, dar ráfagas]
 - name: Rebasar
   meaning: Pasar de un límite o de una línea. También es pasar junto a un obstáculo o a un vehículo que está quieto, lo que no es adelantar.
-  marks: [rebasar, rebasarlo, rebasarla, sobrepasar]
+  wordings: [rebasar, rebasarlo, rebasarla, sobrepasar]
 - name: Retención
   meaning: "Un atasco: tráfico detenido o que avanza muy despacio."
-  marks: [una retención]
+  wordings: [una retención]
   except: [una retención suave]
 - name: Siniestro
   meaning: Un accidente de tráfico.
-  marks: [siniestro vial, siniestro]
+  wordings: [siniestro vial, siniestro]
 - name: Tiempo de reacción
   meaning: Lo que tardas en actuar desde que ves un peligro. Si aumenta, reaccionas peor; si disminuye, mejor.
 - name: Velocidad genérica
   meaning: El límite que vale en un tipo de vía cuando ninguna señal indica otro.
-  marks: [velocidad genérica, límite genérico, velocidad máxima genérica]
+  wordings: [velocidad genérica, límite genérico, velocidad máxima genérica]
 
 # People and vehicles
 - name: Acompañante
@@ -189,11 +189,11 @@
   sources: [LSV anexo I.13]
 - name: Autobús
   meaning: Automóvil para llevar personas que tiene más de nueve plazas, contando la del conductor.
-  marks: []
+  wordings: []
   sources: [LSV anexo I.16]
 - name: Camión
   meaning: Automóvil para llevar mercancías, con la cabina separada del resto de la carrocería.
-  marks: []
+  wordings: []
   sources: [LSV anexo I.18]
 - name: Ciclo
   meaning: Vehículo de dos o más ruedas que se mueve sobre todo con la fuerza de quien lo monta, como la bicicleta. No es un ciclomotor.
@@ -203,30 +203,30 @@
   sources: [LSV anexo I.9]
 - name: Conductor novel
   meaning: Quien ha sacado hace poco su primer permiso de conducir.
-  marks: [conductor novel, novel]
+  wordings: [conductor novel, novel]
 - name: Conjunto de vehículos
   meaning: Un vehículo de motor junto con el remolque o el semirremolque que arrastra.
   sources: [LSV anexo I.24]
 - name: Cuatriciclo
   meaning: Vehículo de cuatro ruedas con motor, más pequeño y con menos peso que un coche, como los microcoches. Puede ser ligero o pesado. También se escribe «cuadriciclo».
-  marks: [cuatriciclo, cuadriciclo]
+  wordings: [cuatriciclo, cuadriciclo]
 - name: Derivado de turismo
   meaning: Vehículo de trabajo con la carrocería de un coche, pero con una sola fila de asientos.
   sources: [RGVeh anexo II]
 - name: Escúter
   meaning: Moto en la que vas sentado con los pies delante, casi siempre con cambio automático. También se escribe «scooter».
-  marks: [escúter, scooter]
+  wordings: [escúter, scooter]
 - name: Furgoneta
   meaning: Automóvil para llevar mercancías, con la cabina integrada en el resto de la carrocería. También se llama furgón.
-  marks: [furgón]
+  wordings: [furgón]
   sources: [RGVeh anexo II]
 - name: Motocicleta
   meaning: Automóvil de dos ruedas, o de tres si lleva sidecar, que tiene más de 50 cm³ o puede pasar de 45 km/h.
-  marks: []
+  wordings: []
   sources: [LSV anexo I.14]
 - name: Peatón
   meaning: Quien va a pie. También lo es quien va al paso en silla de ruedas y quien empuja una bicicleta o un ciclomotor de dos ruedas.
-  marks: []
+  wordings: []
   sources: [LSV anexo I.4]
 - name: Remolque
   meaning: Vehículo que no se mueve por sí mismo, hecho para que lo arrastre un vehículo de motor.
@@ -241,11 +241,11 @@
   meaning: Asiento con una rueda propia que va unido a un costado de la moto.
 - name: Titular
   meaning: La persona a cuyo nombre está registrado un vehículo. El titular de un permiso es quien lo tiene, y el de una vía, el organismo al que pertenece.
-  marks: [titular del vehículo, titular de la motocicleta, titular de la moto]
+  wordings: [titular del vehículo, titular de la motocicleta, titular de la moto]
   sources: [LSV anexo I.5]
 - name: Triciclo
   meaning: "Vehículo de motor con tres ruedas simétricas: dos delante y una detrás, o al revés. No es una moto con sidecar."
-  marks: [triciclo, vehículo de tres ruedas, motocicleta de tres ruedas]
+  wordings: [triciclo, vehículo de tres ruedas, motocicleta de tres ruedas]
 - name: Turismo
   meaning: "El coche corriente: un automóvil para llevar personas, con nueve plazas como máximo, contando la del conductor."
   sources: [LSV anexo I.15]
@@ -256,21 +256,21 @@
   sources: [LSV anexo I.24]
 - name: Vehículo de motor
   meaning: El que se mueve con un motor. No cuentan los ciclomotores, los tranvías, los patinetes, las bicis de pedaleo asistido ni los vehículos para personas de movilidad reducida.
-  marks: [vehículo de motor, vehículo a motor]
+  wordings: [vehículo de motor, vehículo a motor]
   sources: [LSV anexo I.12, RGVeh anexo II]
 - name: Vehículo de movilidad personal
   meaning: Vehículo eléctrico pequeño y de una sola plaza, como el patinete eléctrico. Se abrevia VMP.
-  marks: [vehículo de movilidad personal, VMP]
+  wordings: [vehículo de movilidad personal, VMP]
   sources: [RGVeh anexo II]
 - name: Vehículo de tracción animal
   meaning: Carro o carruaje del que tira un animal.
-  marks: [tracción animal]
+  wordings: [tracción animal]
 - name: Vehículo especial
   meaning: Vehículo hecho para obras o servicios concretos, o para el campo, como una excavadora o un tractor.
   sources: [LSV anexo I.25]
 - name: Vehículo mixto adaptable
   meaning: Automóvil que puede llevar mercancías y hasta nueve personas, y en el que se cambia carga por asientos.
-  marks: [vehículo mixto adaptable, vehículo mixto]
+  wordings: [vehículo mixto adaptable, vehículo mixto]
   sources: [LSV anexo I.19]
 - name: Vehículo prioritario
   meaning: El de policía, bomberos, protección civil o asistencia sanitaria cuando va a una urgencia y lo avisa con sus señales.
@@ -278,7 +278,7 @@
 # Masses and loads
 - name: Carga indivisible
   meaning: La que es de una pieza y no se puede repartir para llevarla, como una viga o una escalera.
-  marks: [carga indivisible, indivisible]
+  wordings: [carga indivisible, indivisible]
 - name: Gálibo
   meaning: El alto y el ancho máximos de un vehículo, o los que caben por un túnel o bajo un puente.
 - name: Masa en carga
@@ -288,7 +288,7 @@
   meaning: Lo que pesa el vehículo solo, sin personas ni carga.
 - name: Masa máxima autorizada
   meaning: Lo máximo que puede pesar un vehículo cargado para circular. Se abrevia MMA, y no cambia aunque vaya vacío.
-  marks: [masa máxima autorizada, MMA]
+  wordings: [masa máxima autorizada, MMA]
   sources: [LSV anexo I.37]
 - name: Masa por eje
   meaning: El peso que apoyan en el suelo todas las ruedas de un mismo eje.
@@ -307,35 +307,35 @@
   meaning: Quedarse unos instantes sin ver bien por culpa de una luz fuerte.
 - name: Indicador de dirección
   meaning: "El intermitente: la luz que avisa de que vas a girar o a moverte hacia un lado."
-  marks: [indicador de dirección, luz indicadora de dirección]
+  wordings: [indicador de dirección, luz indicadora de dirección]
   sources: [LSV anexo I.46]
 - name: Luz antiniebla
   meaning: La delantera ayuda a ver con niebla, nieve, tormenta o polvo. La trasera sirve para que te vean desde atrás cuando se ve muy poco.
-  marks: [luz antiniebla, alumbrado antiniebla, alumbrado delantero de niebla, luz de niebla]
+  wordings: [luz antiniebla, alumbrado antiniebla, alumbrado delantero de niebla, luz de niebla]
   sources: [LSV anexo I.50, LSV anexo I.51]
 - name: Luz de carretera
   meaning: "«Las largas»: la luz que ilumina muy lejos y puede deslumbrar. También se llama de largo alcance."
-  marks: [luz de carretera, largo alcance, alumbrado de carretera]
+  wordings: [luz de carretera, largo alcance, alumbrado de carretera]
   sources: [LSV anexo I.40]
 - name: Luz de cruce
   meaning: "«Las cortas»: la luz que ilumina por delante sin deslumbrar a los demás. También se llama de corto alcance."
-  marks: [luz de cruce, corto alcance, alumbrado de cruce]
+  wordings: [luz de cruce, corto alcance, alumbrado de cruce]
   sources: [LSV anexo I.41]
 - name: Luz de gálibo
   meaning: Luz colocada en lo alto de los bordes de un vehículo grande, para que se vea lo ancho que es.
-  marks: [luz de gálibo, las de gálibo, alumbrado de gálibo]
+  wordings: [luz de gálibo, las de gálibo, alumbrado de gálibo]
   sources: [LSV anexo I.48]
 - name: Luz de posición
   meaning: Luz suave que muestra dónde está el vehículo y qué ancho tiene. Sirve para que te vean, no para ver.
-  marks: [luz de posición, alumbrado de posición]
+  wordings: [luz de posición, alumbrado de posición]
   sources: [LSV anexo I.42, LSV anexo I.43]
 - name: Señal de emergencia
   meaning: Todos los intermitentes parpadeando a la vez, para avisar de que el vehículo es un peligro en ese momento.
-  marks: [señal de emergencia, luz de emergencia]
+  wordings: [señal de emergencia, luz de emergencia]
   sources: [LSV anexo I.49]
 - name: Testigo
   meaning: Luz pequeña del cuadro de mandos que avisa de que algo está encendido o falla. El testigo de desgaste es una marca del neumático.
-  marks: [este testigo, testigo luminoso]
+  wordings: [este testigo, testigo luminoso]
 
 # Mechanics and technique
 - name: ABS
@@ -344,7 +344,7 @@
   meaning: El agarre de los neumáticos al suelo. Con poca adherencia, las ruedas resbalan.
 - name: Aerodinámica
   meaning: Lo bien que un vehículo corta el aire. La resistencia aerodinámica es la fuerza con que el aire lo frena.
-  marks: [resistencia aerodinámica, aerodinámica, aerodinámico]
+  wordings: [resistencia aerodinámica, aerodinámica, aerodinámico]
 - name: Amortiguador
   meaning: Pieza de la suspensión que frena los rebotes para que la rueda no se despegue del suelo.
 - name: Aquaplaning
@@ -363,7 +363,7 @@
   meaning: Empujar un poco el puño del lado hacia el que quieres girar, para que la moto se incline hacia ese lado.
 - name: Derrape
   meaning: Cuando una rueda pierde el agarre y resbala hacia un lado.
-  marks: [derrape, derrapar]
+  wordings: [derrape, derrapar]
 - name: Desembragar
   meaning: Apretar la maneta o pisar el pedal del embrague, para que el motor deje de empujar. Soltarlo es embragar.
 - name: Efecto giroscópico
@@ -372,7 +372,7 @@
   meaning: Mecanismo que une el motor con la caja de cambios o lo separa de ella. Se usa al empezar a andar y al cambiar de marcha.
 - name: Estribera
   meaning: Cada apoyo de la moto en el que se pone un pie. También se llama reposapiés.
-  marks: [estribera, reposapiés]
+  wordings: [estribera, reposapiés]
 - name: Freno de servicio
   meaning: El freno normal, el que manejas con la maneta o el pedal mientras circulas.
 - name: Freno motor
@@ -385,7 +385,7 @@
   meaning: Las dos barras que sujetan la rueda delantera de la moto y le sirven de suspensión.
 - name: Kilovatio
   meaning: Unidad con la que se mide la potencia de un motor. Se abrevia kW.
-  marks: [kilovatio, kW]
+  wordings: [kilovatio, kW]
 - name: Maneta
   meaning: Palanca del manillar que se aprieta con los dedos, para frenar o para usar el embrague.
 - name: Motor de explosión
@@ -398,25 +398,25 @@
   meaning: El ritmo lento al que gira el motor encendido cuando no aceleras.
 - name: Reglaje
   meaning: El ajuste de una pieza, como el faro o los espejos. «Bien reglado» es «bien ajustado».
-  marks: [reglaje, reglado, reglada]
+  wordings: [reglaje, reglado, reglada]
 - name: Relación de marchas
   meaning: La marcha que llevas puesta. Las bajas o cortas, como la primera, dan fuerza; las altas o largas, velocidad.
-  marks: [relación de marchas, marcha corta, marcha larga]
+  wordings: [relación de marchas, marcha corta, marcha larga]
 - name: Ruedas motrices
   meaning: Las que reciben la fuerza del motor y mueven el vehículo.
-  marks: [rueda motriz]
+  wordings: [rueda motriz]
 - name: Seguridad activa
   meaning: Lo que ayuda a evitar un accidente, como los frenos, las luces o los neumáticos.
 - name: Seguridad pasiva
   meaning: Lo que reduce el daño cuando el accidente ya ocurre, como el casco o el cinturón.
 - name: Silenciador
   meaning: Parte del tubo de escape que reduce el ruido del motor.
-  marks: [silenciador, dispositivo silenciador]
+  wordings: [silenciador, dispositivo silenciador]
 - name: Tensado
   meaning: Lo tirante que está la cadena de la moto, o la operación de ajustarla.
 - name: Transmisión
   meaning: "Las piezas que llevan la fuerza del motor a las ruedas: en muchas motos, el embrague, el cambio y la cadena."
-  marks: [sistema de transmisión, transmisión]
+  wordings: [sistema de transmisión, transmisión]
 - name: Trazada
   meaning: El camino que sigue la moto dentro del carril al tomar una curva.
 
@@ -435,12 +435,12 @@
   meaning: Casco de una pieza que cubre toda la cabeza, también la barbilla. El casco abierto, o convencional, deja la cara al aire.
 - name: Homologado
   meaning: Que ha pasado las pruebas oficiales de seguridad y lleva una marca que lo demuestra.
-  marks: [homologado, homologada, homologación]
+  wordings: [homologado, homologada, homologación]
 - name: Indumentaria
   meaning: La ropa y el equipo que llevas puestos.
 - name: ITV
   meaning: "Inspección técnica de vehículos: la revisión obligatoria que comprueba, cada cierto tiempo, que un vehículo es seguro."
-  marks: [ITV, inspección técnica]
+  wordings: [ITV, inspección técnica]
 - name: Mentonera
   meaning: La parte del casco que protege la barbilla.
 - name: Permiso de circulación
@@ -451,7 +451,7 @@
   meaning: "Traje de moto que cubre todo el cuerpo: el mono."
 - name: Visera
   meaning: La pantalla transparente del casco, que protege los ojos. También se llama visor.
-  marks: [visera del casco]
+  wordings: [visera del casco]
 
 # The exam's wording
 - name: Adoptar
@@ -460,39 +460,39 @@
   meaning: Reducir. «Aminorar la marcha» es ir más despacio.
 - name: Anterior
   meaning: "En un vehículo, lo de delante: la rueda anterior es la delantera."
-  marks: [parte anterior, rueda anterior]
+  wordings: [parte anterior, rueda anterior]
 - name: Con carácter general
   meaning: Lo que vale casi siempre. Si la pregunta lo dice, piensa en la regla y no en sus excepciones.
-  marks: [con carácter general, como norma general]
+  wordings: [con carácter general, como norma general]
 - name: Condiciones meteorológicas o ambientales
   meaning: El tiempo que hace, como lluvia, niebla o nieve, y lo que hay en el aire, como humo o polvo.
-  marks: [condiciones meteorológicas o ambientales, condiciones meteorológicas]
+  wordings: [condiciones meteorológicas o ambientales, condiciones meteorológicas]
 - name: Disminuir
   meaning: "Bajar, hacerse más pequeño. No siempre es malo: si disminuye tu tiempo de reacción, reaccionas antes."
-  marks: []
+  wordings: []
 - name: Efectuar
   meaning: Hacer. «Efectuar un giro» es girar.
 - name: Indistintamente
   meaning: "De una manera o de la otra: da igual cuál."
-  marks: [indistintamente, indiferente]
+  wordings: [indistintamente, indiferente]
 - name: Ingerir
   meaning: "Tomar por la boca: beber o comer. La ingesta es lo que se toma."
-  marks: [ingerir, ingerido, ingesta]
+  wordings: [ingerir, ingerido, ingesta]
 - name: Longitudinal
   meaning: A lo largo de la vía o del vehículo. Lo que va de lado a lado es transversal.
 - name: Periódicamente
   meaning: Cada cierto tiempo, con regularidad.
 - name: Posterior
   meaning: "En un vehículo, lo de atrás: la rueda posterior es la trasera."
-  marks: [parte posterior, rueda posterior, luz posterior]
+  wordings: [parte posterior, rueda posterior, luz posterior]
 - name: Precisar
   meaning: Necesitar. «¿Qué permiso se precisa?» es «¿qué permiso hace falta?».
-  marks: [se precisa]
+  wordings: [se precisa]
 - name: Prevalecer
   meaning: Mandar más. Entre dos señales que se contradicen, obedeces la que prevalece.
-  marks: [prevalecer, prevalece, prevalecen]
+  wordings: [prevalecer, prevalece, prevalecen]
 - name: Proporcional
   meaning: Que crece o baja a la vez que otra cosa. Una separación proporcional no tiene una cifra fija.
 - name: Provisto de
   meaning: Que lo lleva o lo tiene. «Provisto de casco» es «con casco». «Dotado de» significa lo mismo.
-  marks: [provisto, provista, dotado, dotada]
+  wordings: [provisto, provista, dotado, dotada]

@@ -81,15 +81,18 @@ describe('the catalogue and the glossary', () => {
   });
 
   it('sorts the terms as Spanish does, and marks a name unless told otherwise', () => {
-    const { glossary } = readContent(aContentFolder(glossaryOf([{ name: 'Vía', marks: [] }, { name: 'Ángulo' }])));
-    expect(glossary.terms.map(({ name, marks }) => [name, marks])).toEqual([
+    const { glossary } = readContent(aContentFolder(glossaryOf([{ name: 'Vía', wordings: [] }, { name: 'Ángulo' }])));
+    expect(glossary.terms.map(({ name, wordings }) => [name, wordings])).toEqual([
       ['Ángulo', ['Ángulo']],
       ['Vía', []],
     ]);
   });
 
   it.each([
-    [glossaryOf([{ name: 'Arcén' }, { name: 'Orilla', marks: ['arcenes'] }]), /terms.yaml.*"arcenes" is listed twice/],
+    [
+      glossaryOf([{ name: 'Arcén' }, { name: 'Orilla', wordings: ['arcenes'] }]),
+      /terms.yaml.*"arcenes" is listed twice/,
+    ],
     [
       glossaryOf(
         [],

@@ -26,7 +26,7 @@ export function readGlossary(root: string): GlossarySource {
   if (!existsSync(folder)) return { terms: [], synonyms: [] };
   const [termsFile, synonymsFile] = [join(folder, 'terms.yaml'), join(folder, 'synonyms.yaml')];
   const terms = readYaml(v.array(WrittenTerm), termsFile)
-    .map(({ name, meaning, marks = [name], except }): Term => ({ name, meaning, marks, except }))
+    .map(({ name, meaning, wordings = [name], except }): Term => ({ name, meaning, wordings, except }))
     .sort((a, b) => a.name.localeCompare(b.name, 'es'));
   const synonyms = readYaml(WrittenSynonyms, synonymsFile);
   refuseRepeats(
@@ -34,7 +34,7 @@ export function readGlossary(root: string): GlossarySource {
     termsFile,
   );
   refuseRepeats(
-    terms.flatMap(({ marks, except }) => [...marks, ...except]),
+    terms.flatMap(({ wordings, except }) => [...wordings, ...except]),
     termsFile,
   );
   refuseRepeats(synonyms.flat(), synonymsFile);

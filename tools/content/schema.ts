@@ -56,7 +56,7 @@ export const WrittenTerm = v.strictObject({
   name: text(2, 50),
   meaning: text(15, 220),
   /** Left out when the name is the only wording to mark. */
-  marks: v.optional(v.array(text(2, 50))),
+  wordings: v.optional(v.array(text(2, 50))),
   except: v.optional(v.array(text(2, 50)), []),
   /** For whoever checks the meaning. They are not shipped. */
   sources: Sources,

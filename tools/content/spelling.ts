@@ -26,7 +26,7 @@ export const signsProse = ({ signs }: Content): Prose => ({
 
 export const glossaryProse = ({ glossary: { terms, synonyms } }: Content): Prose => ({
   folder: 'content/glossary',
-  texts: [...terms.flatMap(({ name, meaning, marks }) => [name, meaning, ...marks]), ...synonyms.flat()],
+  texts: [...terms.flatMap(({ name, meaning, wordings }) => [name, meaning, ...wordings]), ...synonyms.flat()],
 });
 
 /** Words that neither the Spanish dictionary nor their folder's `words.txt` knows, as `folder: word`. */

@@ -1,7 +1,7 @@
 import { afterRenderEffect, Component, ElementRef, inject, signal } from '@angular/core';
 import type { StorageProblem } from '../../models/profile/storage-problem';
 
-export interface Outcome {
+export interface ActionResult {
   readonly text: string;
   readonly failed?: boolean;
 }
@@ -17,7 +17,7 @@ const CAUSES: Readonly<Record<StorageProblem, string>> = {
 export const couldNot = (action: string, problem: StorageProblem): string =>
   `No se ha podido ${action}: ${CAUSES[problem]}`;
 
-export const refusal = (cause: string): Outcome => ({ text: `${cause} No se ha cambiado nada.`, failed: true });
+export const refusal = (cause: string): ActionResult => ({ text: `${cause} No se ha cambiado nada.`, failed: true });
 
 /** Runs one action on the learner's data at a time, and says how it went. */
 @Component({
@@ -25,8 +25,8 @@ export const refusal = (cause: string): Outcome => ({ text: `${cause} No se ha c
   template: `
     @if (isBusy()) {
       <p class="muted">Un momento…</p>
-    } @else if (outcome(); as outcome) {
-      <p class="notice" [class.done]="!outcome.failed">{{ outcome.text }}</p>
+    } @else if (result(); as result) {
+      <p class="notice" [class.done]="!result.failed">{{ result.text }}</p>
     }
   `,
   host: { role: 'status', 'data-testid': 'data-status' },
@@ -43,20 +43,20 @@ export const refusal = (cause: string): Outcome => ({ text: `${cause} No se ha c
 })
 export class ActionStatus {
   protected readonly isBusy = signal(false);
-  protected readonly outcome = signal<Outcome | null>(null);
+  protected readonly result = signal<ActionResult | null>(null);
 
   constructor() {
     const { nativeElement } = inject<ElementRef<HTMLElement>>(ElementRef);
     afterRenderEffect(() => {
-      if (this.outcome()) nativeElement.scrollIntoView({ block: 'nearest' });
+      if (this.result()) nativeElement.scrollIntoView({ block: 'nearest' });
     });
   }
 
   /** `action` resolves to null if the learner backs out. */
-  async run(action: () => Promise<Outcome | null>): Promise<void> {
+  async run(action: () => Promise<ActionResult | null>): Promise<void> {
     if (this.isBusy()) return;
-    this.outcome.set(null);
+    this.result.set(null);
     this.isBusy.set(true);
-    this.outcome.set(await action().finally(() => this.isBusy.set(false)));
+    this.result.set(await action().finally(() => this.isBusy.set(false)));
   }
 }

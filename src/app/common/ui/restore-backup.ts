@@ -2,7 +2,7 @@ import { Component, inject, input, viewChild } from '@angular/core';
 import { mdiTrayArrowDown } from '@mdi/js';
 import { type Backup, type BackupFault, MAX_BACKUP_MB, readBackup } from '../../models/profile/backup';
 import type { StorageProblem } from '../../models/profile/storage-problem';
-import { ActionStatus, couldNot, type Outcome, refusal } from './action-status';
+import { ActionStatus, couldNot, type ActionResult, refusal } from './action-status';
 import { Confirm } from './confirm';
 import { Icon } from './icon';
 import { counted, dateAndTime } from './words';
@@ -68,7 +68,7 @@ export class RestoreBackup {
     if (file) void this.status().run(() => this.restore(file));
   }
 
-  private async restore(file: File): Promise<Outcome | null> {
+  private async restore(file: File): Promise<ActionResult | null> {
     const reading = await readBackup(file).catch(() => null);
     if (!reading) return refusal('No se ha podido abrir el archivo.');
     if ('fault' in reading)

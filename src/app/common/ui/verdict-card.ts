@@ -53,7 +53,10 @@ function nextStep(advice: Advice, test: TestId, topics: readonly TopicHeading[])
         <a class="link small" [routerLink]="step.link">Lo que más te ayuda: {{ step.text }}</a>
       }
     } @else {
-      <p>Responde {{ counted(result.answersNeeded, 'pregunta') }} más, sin repetir, y te diremos qué nota sacarías.</p>
+      <p>
+        Responde {{ counted(result.answersUntilEstimate, 'pregunta') }} más, sin repetir, y te diremos qué nota
+        sacarías.
+      </p>
       <p class="muted small needs">Necesitas {{ result.test.passMark }} de {{ result.test.questions }}.</p>
     }
     <ng-content />

@@ -35,8 +35,8 @@ describe('the estimate', () => {
   it('waits for a hundred answers, to which repeats and questions that left the bank add nothing', () => {
     const some = bank.questions.slice(0, 99);
     const profile = afterSitting(aLearner(), [...some, ...some, { id: 'gone' }], '2027-01-05T10:00');
-    expect(estimateOf(aLearner())).toMatchObject({ kind: 'early', answersNeeded: 100 });
-    expect(estimateOf(profile)).toMatchObject({ kind: 'early', answersNeeded: 1 });
+    expect(estimateOf(aLearner())).toMatchObject({ kind: 'early', answersUntilEstimate: 100 });
+    expect(estimateOf(profile)).toMatchObject({ kind: 'early', answersUntilEstimate: 1 });
     expect(estimateOf(afterSitting(profile, [bank.questions[99]], '2027-01-05T20:00')).kind).toBe('known');
   });
 
@@ -165,6 +165,6 @@ describe('with both tests', () => {
 
   it('an answer to a shared question counts for both', () => {
     const common = aCommonBank(100, specific.questions.slice(0, 40));
-    expect(estimateOf(studied, TODAY, common)).toMatchObject({ kind: 'early', answersNeeded: 60 });
+    expect(estimateOf(studied, TODAY, common)).toMatchObject({ kind: 'early', answersUntilEstimate: 60 });
   });
 });

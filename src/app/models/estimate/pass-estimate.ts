@@ -12,11 +12,11 @@ import { fitRecallModel } from './recall-model';
 import { type WeakTopic, weakTopics } from './weak-topics';
 
 /** Only a question's first answer of each study day counts towards this. */
-export const MIN_TRIALS = 100;
+const MIN_TRIALS = 100;
 /** The share of a real paper that our bank does not teach. It is answered as this learner answers at first sight. */
 export const UNTAUGHT_SHARE = 0.15;
 /** The chance, in percent, from which a learner is ready. */
-export const READY_CHANCE = 80;
+const READY_CHANCE = 80;
 /** The latest first sights that make up their accuracy: the learner's early days say little about today. */
 const FIRST_SIGHTS = 400;
 /** Nobody is sure to pass. */
@@ -41,7 +41,7 @@ export interface Outlook {
 }
 
 export type PassEstimate = { readonly test: TheoryTest; readonly weakTopics: WeakTopic[] } & (
-  { readonly kind: 'early'; readonly answersNeeded: number } | Outlook
+  { readonly kind: 'early'; readonly answersUntilEstimate: number } | Outlook
 );
 
 const mean = (values: readonly number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
@@ -51,7 +51,7 @@ function accuracyAtFirstSight({ ids, traces }: Recall, { byId }: Syllabus): numb
   return mean(places.slice(-FIRST_SIGHTS).map((place) => traceAt(traces, place).rightAtFirstSight));
 }
 
-export function verdictOf({ passMark }: TheoryTest, score: number, chance: number): Verdict {
+function verdictOf({ passMark }: TheoryTest, score: number, chance: number): Verdict {
   if (chance >= READY_CHANCE) return 'ready';
   return score >= passMark - 1 ? 'nearly' : 'not-yet';
 }
@@ -60,7 +60,8 @@ export function estimatePass(syllabus: Syllabus, recall: Recall, today: Day): Pa
   const { test, questions } = syllabus;
   const evidence = evidenceOf(recall, syllabus);
   const known = { test, weakTopics: weakTopics(evidence) };
-  if (evidence.length < MIN_TRIALS) return { ...known, kind: 'early', answersNeeded: MIN_TRIALS - evidence.length };
+  if (evidence.length < MIN_TRIALS)
+    return { ...known, kind: 'early', answersUntilEstimate: MIN_TRIALS - evidence.length };
 
   const model = fitRecallModel(evidence);
   const traces = questions.map(traceFinder(recall));

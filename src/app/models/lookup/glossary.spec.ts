@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { Glossary } from './glossary';
 
-const aTerm = (name, marks = [name], except = []) => ({ name, meaning: '', marks, except });
+const aTerm = (name, wordings = [name], except = []) => ({ name, meaning: '', wordings, except });
 const glossary = new Glossary([
   aTerm('Ángulo muerto'),
   aTerm('Arcén'),

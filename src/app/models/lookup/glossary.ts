@@ -7,7 +7,7 @@ export interface Term {
   readonly name: string;
   readonly meaning: string;
   /** The wordings that stand for it in a text, in the singular. Empty for a word too common to be worth marking. */
-  readonly marks: readonly string[];
+  readonly wordings: readonly string[];
   /** Longer wordings in which one of those has another sense, as in "la parada del autobús". */
   readonly except: readonly string[];
 }
@@ -23,12 +23,12 @@ export interface Mention {
 export const MARKS_IN_A_PARAGRAPH = 3;
 
 export class Glossary {
-  private readonly wordings: PhraseBook<Term | null>;
+  private readonly phrases: PhraseBook<Term | null>;
 
   constructor(readonly terms: readonly Term[]) {
-    this.wordings = new PhraseBook(
+    this.phrases = new PhraseBook(
       terms.flatMap((term) => [
-        ...term.marks.map((wording) => [wording, term] as const),
+        ...term.wordings.map((wording) => [wording, term] as const),
         ...term.except.map((wording) => [wording, null] as const),
       ]),
     );
@@ -42,7 +42,7 @@ export class Glossary {
   mentionsIn(text: string): Mention[] {
     const words = wordsIn(text);
     const mentions: Mention[] = [];
-    for (const { from, to, value: term } of this.wordings.split(words.map(({ stem }) => stem))) {
+    for (const { from, to, value: term } of this.phrases.split(words.map(({ stem }) => stem))) {
       if (!term || mentions.some((earlier) => earlier.term === term)) continue;
       mentions.push({ term, start: words[from]?.start ?? 0, end: words[to - 1]?.end ?? 0 });
     }

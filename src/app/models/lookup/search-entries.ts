@@ -32,11 +32,11 @@ export interface TestContent {
 }
 
 export const termEntries = (terms: readonly Term[]): SearchEntry[] =>
-  terms.map(({ name, meaning, marks }) => ({
+  terms.map(({ name, meaning, wordings }) => ({
     kind: 'term',
     id: name,
     title: name,
-    aliases: marks.join(' '),
+    aliases: wordings.join(' '),
     body: meaning,
     tests: [],
   }));

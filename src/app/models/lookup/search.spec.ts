@@ -34,7 +34,7 @@ for (const entry of [
   ...questionEntries([specific, common]),
   ...sectionEntries([specific, common]),
   ...signEntries([aSign('R-104', 'Entrada prohibida'), aSign('P-1a', 'Por la derecha'), aSign('P-1', 'Prioridad')]),
-  ...termEntries([{ name: 'Arcén', meaning: 'Franja lateral.', marks: [], except: [] }]),
+  ...termEntries([{ name: 'Arcén', meaning: 'Franja lateral.', wordings: [], except: [] }]),
 ]) {
   index.add(entry);
 }

@@ -8,7 +8,7 @@ export type Fit = 'enough' | 'tight' | 'short';
 /** Closer to the exam than this, less can go wrong, so the minutes offered leave less and less margin. */
 const FULL_MARGIN_DAYS = 7;
 /** The plan never suggests more than a person will keep up, nor less than makes a habit. */
-export const SUGGESTED_MINUTES = { min: 10, max: 90, step: 5 } as const;
+const SUGGESTED_MINUTES = { min: 10, max: 90, step: 5 } as const;
 
 /** The days up to the last exam, for a learner who does each day's plan. */
 export interface Course {

@@ -46,7 +46,7 @@ const EASING_DAYS = 2.5;
 export const sum = <T>(items: readonly T[], amount: (item: T) => number): number =>
   items.reduce((total, item) => total + amount(item), 0);
 
-export const answersFitting = (minutes: number, secondsPerAnswer: number): number =>
+const answersFitting = (minutes: number, secondsPerAnswer: number): number =>
   Math.round((minutes * 60) / secondsPerAnswer);
 
 export const minutesFor = (answers: number, secondsPerAnswer: number): number =>

@@ -1,7 +1,7 @@
 import { Component, inject } from '@angular/core';
 import { mdiDeleteOutline, mdiTrayArrowUp } from '@mdi/js';
 import { Backups } from '../../common/state/backups';
-import { couldNot, type Outcome, refusal } from '../../common/ui/action-status';
+import { couldNot, type ActionResult, refusal } from '../../common/ui/action-status';
 import { Confirm } from '../../common/ui/confirm';
 import { Icon } from '../../common/ui/icon';
 import { RestoreBackup } from '../../common/ui/restore-backup';
@@ -30,7 +30,7 @@ export class DataSettings {
 
   protected readonly icons = { export: mdiTrayArrowUp, reset: mdiDeleteOutline };
 
-  protected readonly export = async (): Promise<Outcome | null> => {
+  protected readonly export = async (): Promise<ActionResult | null> => {
     const result = await this.backups.export();
     if (result === 'cancelled') return null;
     return result === 'done'
@@ -38,7 +38,7 @@ export class DataSettings {
       : { text: couldNot('crear la copia', result), failed: true };
   };
 
-  protected readonly reset = async (): Promise<Outcome | null> => {
+  protected readonly reset = async (): Promise<ActionResult | null> => {
     const message = 'Se borrarán tus respuestas, tus simulacros y tu racha. No se puede deshacer.';
     if (!(await this.confirm.ask({ header: '¿Borrar el progreso?', message, yes: 'Borrar', destructive: true })))
       return null;

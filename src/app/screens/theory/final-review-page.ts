@@ -10,9 +10,8 @@ import { Icon } from '../../common/ui/icon';
 import { Page } from '../../common/ui/page';
 import { TestTabs } from '../../common/ui/test-tabs';
 import { counted } from '../../common/ui/words';
-import { bankWithout } from '../../models/bank';
 import { mostMissed, topicReview } from '../../models/final-review';
-import { runningExam } from '../../models/profile/profile';
+import { bankToPractise } from '../../models/practice-queue';
 import type { TestId } from '../../models/theory-test';
 import { Fold } from './fold';
 import { LessonSection } from './lesson-section';
@@ -65,7 +64,7 @@ export default class FinalReviewPage {
   });
   /** They are shown with their answers, so a running exam's are left out. */
   protected readonly missed = computed(() => {
-    const bank = bankWithout(this.content.questions(this.test()), runningExam(this.profile())?.questionIds ?? []);
+    const bank = bankToPractise(this.content.questions(this.test()), this.profile().examAttempts);
     return mostMissed(bank.questions, this.figures.deckOf(this.test()));
   });
   protected readonly missedIds = computed(() => this.missed().map(({ id }) => id));

@@ -125,9 +125,9 @@ export default class TopicPage {
       const { heading } = this.target();
       if (heading) this.scroll().jumpTo(heading);
     });
-    const looks = setInterval(() => this.look(), LOOK_MS);
-    inject(DestroyRef).onDestroy(() => clearInterval(looks));
-    onLeavingScreen(() => this.look({ isLeaving: true }));
+    const timer = setInterval(() => this.trackReading(), LOOK_MS);
+    inject(DestroyRef).onDestroy(() => clearInterval(timer));
+    onLeavingScreen(() => this.trackReading({ isLeaving: true }));
   }
 
   protected jumpTo(heading: string): void {
@@ -141,7 +141,7 @@ export default class TopicPage {
   }
 
   /** Saves only once the learner has stopped on a section or leaves, and only if there is something new. */
-  private look({ isLeaving = false } = {}): void {
+  private trackReading({ isLeaving = false } = {}): void {
     if (!this.scroll().isOnShow()) return;
     const visit = afterLook(this.visit(), this.scroll().spans(), this.headings().at(-1));
     this.visit.set(visit);
