@@ -1,3 +1,4 @@
+import { createAttempt, grade } from '../src/app/models/exam';
 import { allQuestions, bank, commonBank } from './support/content';
 import { expect, test } from './support/test';
 
@@ -69,4 +70,41 @@ test("Home waits for neither bank's text", async ({ app, page }) => {
   await app.openStudied({ answers: 300, settings: { commonTest: true, examDate: '2027-01-26' } });
   await expect(app.id('for-today')).toBeVisible();
   await expect(app.id('pass-verdict').first()).toContainText('Hoy sacarías');
+});
+
+test("onboarding lets the common test's date be cleared", async ({ app }) => {
+  await app.open();
+  await app.tap('Empezar');
+  await app.tap('Continuar');
+  await app.pickExamDate('2027-01-12', /^Fecha del test específico/);
+  await app.tap(/^Fecha del test común/);
+  await app.tap('Quitar fecha');
+  await expect(app.control(/^Fecha del test común/)).toContainText('Sin fecha');
+  await app.tap('Continuar');
+  await app.tap('Ahora no');
+  await expect(app.id('countdown')).toBeVisible();
+  expect((await app.saved()).settings).toMatchObject({ examDate: '2027-01-12', commonExamDate: null });
+});
+
+test('a result owns up to annulled questions, and a running mock keeps its answers and its test', async ({ app }) => {
+  await app.kill();
+  const now = new Date(await app.now());
+  const idsWhere = (isWanted) => commonBank.questions.map(({ id }) => id).filter(isWanted);
+  const [shared, moved] = [idsWhere((id) => bank.byId.has(id)), idsWhere((id) => !bank.byId.has(id))];
+  const { attempt } = grade(
+    createAttempt('old', 'specific', [...shared.slice(0, 15), ...moved.slice(0, 5)], now),
+    bank,
+    now,
+  );
+  const running = createAttempt('new', 'common', [...shared.slice(0, 2), ...moved.slice(0, 28)], now);
+  await app.openWith({ examAttempts: [attempt, running], settings: { commonTest: true } });
+  await app.expectScreen('Simulacro');
+  await app.page.goto(`${app.url}#/result/old`);
+  await expect(app.id('annulled')).toContainText('Esta nota no te sirve de guía. Se anularon 5 preguntas');
+  await expect(app.id('review-held-back')).toHaveCount(2);
+  await expect(app.id('review')).toHaveCount(13);
+
+  await app.page.goto(`${app.url}#/settings`);
+  await expect(app.id('common-test')).toBeDisabled();
+  await expect(app.id('common-test')).toContainText('termina antes el simulacro');
 });

@@ -226,3 +226,19 @@ plainTest.describe('the content security policy', () => {
     }
   });
 });
+
+test("taking over from release 1.0's worker deletes its caches, and no other app's", async ({ app, page, server }) => {
+  // Its worker would delete its own copy, too early, if this file were missing.
+  expect((await page.request.get(`${server.url}ngsw.json`)).ok()).toBe(true);
+  const [ours, another] = ['ngsw:/:db:control', 'ngsw:/another-app/:db:control'];
+  await app.kill();
+  await page.evaluate((names) => Promise.all(names.map((name) => caches.open(name))), [ours, another]);
+  const cacheNames = () => page.evaluate(() => caches.keys());
+
+  await app.openOnboarded();
+  await disconnect(app, server);
+  expect(await cacheNames()).toContain(ours);
+  await page.reload();
+  await expect(app.id('for-today')).toBeVisible();
+  await expect.poll(cacheNames).toEqual([another, expect.stringMatching(/^release:/)]);
+});

@@ -1,7 +1,7 @@
 import { spoken } from '../src/app/models/speech';
 import { topics } from './support/content';
 import { expect, test } from './support/phone';
-import { test as webTest } from './support/test';
+import { disconnect, test as webTest } from './support/site';
 
 /** What should be said of the question on show, taken from the screen. */
 async function questionOnShow(app) {
@@ -99,7 +99,7 @@ test('with no voice that works on the phone, a tap says how to get one', async (
   await expect.poll(() => speech.texts).toEqual(await questionOnShow(app));
 });
 
-webTest('a browser that lists its voices late reads with the local one', async ({ app, page }) => {
+webTest('a browser that lists its voices late reads with the local one, offline', async ({ app, page, server }) => {
   await page.addInitScript(() => {
     const voices = [false, true].map((localService) => ({ lang: 'es-ES', voiceURI: 'Español', localService }));
     let timesAsked = 0;
@@ -110,7 +110,9 @@ webTest('a browser that lists its voices late reads with the local one', async (
       speak: ({ text, voice, onend }) => window.said.push(voice.localService && text) && onend(),
     });
   });
-  await app.openOnboarded({}, '/practice/endless');
+  await app.openOnboarded();
+  await disconnect(app, server);
+  await app.open('/practice/endless');
   await app.tap('Escuchar la pregunta');
   await expect.poll(() => page.evaluate(() => window.said)).toEqual(await questionOnShow(app));
 });

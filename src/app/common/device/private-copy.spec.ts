@@ -64,7 +64,9 @@ describe("the phone's private copy", () => {
     const tab = await openTab(device, { ...PHONE, plan: ({ name }) => (name === 'read' ? 'reject' : undefined) });
     await tab.record(anAnswer('q0', true, NOW));
     await tab.autosave.updateCopy();
-    expect([tab.problem, tab.faults.writes]).toEqual(['unreadable', []]);
+    await tab.autosave.keepWaitingChanges();
+    const written = tab.faults.writes.map(({ key }) => key);
+    expect([tab.problem, written]).toEqual(['unreadable', [expect.stringMatching(/^waiting-/)]]);
 
     tab.faults.follow();
     await tab.autosave.sync();
