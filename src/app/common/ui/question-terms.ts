@@ -48,7 +48,10 @@ export class QuestionTerms {
   private readonly glossary = inject(KnownTerms).glossary;
 
   readonly question = input.required<Question>();
+  readonly isAnswered = input.required<boolean>();
 
   protected readonly icon = mdiBookAlphabet;
-  protected readonly terms = computed(() => this.glossary().termsOf(this.question()));
+  protected readonly terms = computed(() =>
+    this.isAnswered() ? this.glossary().termsOf(this.question()) : this.glossary().termsBeforeAnswer(this.question()),
+  );
 }

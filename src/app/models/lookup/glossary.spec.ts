@@ -33,6 +33,16 @@ describe('the glossary', () => {
     expect(namesOf(options.toReversed())).toEqual(namesOf(options));
   });
 
+  it.each([
+    ['¿Qué es el arcén?', ['El borde.', 'Un carril.', 'La calzada.'], []],
+    ['El arcén es...', ['La franja lateral de la vía.', 'Un carril.', 'La calzada.'], ['Calzada']],
+    ['La franja lateral de la vía es...', ['Arcén.', 'Calzada.', 'Mediana.'], []],
+    ['¿Puedes ir por el arcén?', ['Solo en una avería.', 'Sí.', 'No, por la calzada.'], ['Arcén', 'Calzada']],
+  ])('before "%s" is answered, with %j, explains only %j', (text, options, names) => {
+    const defining = new Glossary([{ ...aTerm('Arcén'), meaning: 'Franja lateral de la vía.' }, aTerm('Calzada')]);
+    expect(defining.termsBeforeAnswer({ text, options, correctIndex: 0 }).map(({ name }) => name)).toEqual(names);
+  });
+
   it('files an accented initial under its plain letter', () => {
     expect(glossary.byInitial().map(({ initial, terms }) => initial + terms.length)).toEqual([
       'A2',

@@ -1,7 +1,7 @@
 import { groupedBy } from '../ordering';
 import type { Question } from '../question';
 import { PhraseBook } from './phrase-book';
-import { folded, wordsIn } from './stems';
+import { folded, isTelling, stemsIn, wordsIn } from './stems';
 
 export interface Term {
   readonly name: string;
@@ -21,6 +21,16 @@ export interface Mention {
 
 /** More marks than this in a paragraph make it hard to read. */
 export const MARKS_IN_A_PARAGRAPH = 3;
+
+const ASKS_FOR_A_DEFINITION = /qué (es|son) (?!lo )|se (llama|denomina|entiende por)|en qué consiste/i;
+
+/** Whether a text says much of what a term means: at least two of its telling words, and a third of them. */
+function echoes(text: string, { meaning }: Term): boolean {
+  const tellingIn = (words: string): Set<string> => new Set(stemsIn(words).filter(isTelling));
+  const [said, meant] = [tellingIn(text), tellingIn(meaning)];
+  const shared = [...said].filter((stem) => meant.has(stem)).length;
+  return shared >= 2 && shared * 3 >= Math.min(said.size, meant.size);
+}
 
 export class Glossary {
   private readonly phrases: PhraseBook<Term | null>;
@@ -54,6 +64,22 @@ export class Glossary {
     const termsIn = (wording: string): Term[] => this.mentionsIn(wording).map(({ term }) => term);
     const inOptions = new Set(options.flatMap(termsIn));
     return [...new Set([...termsIn(text), ...this.terms.filter((term) => inOptions.has(term))])];
+  }
+
+  /**
+   * Those that can be read before answering: none, if the question asks what something is or is called. Otherwise a
+   * term of the stem is left out if the right option echoes its meaning. If the stem echoes the meaning of an option's
+   * term, all the options' terms go, as the one missing would be a hint.
+   */
+  termsBeforeAnswer(question: Pick<Question, 'text' | 'options' | 'correctIndex'>): Term[] {
+    const { text, options, correctIndex } = question;
+    if (ASKS_FOR_A_DEFINITION.test(text)) return [];
+    const inStem = this.mentionsIn(text).map(({ term }) => term);
+    const inOptions = this.termsOf(question).filter((term) => !inStem.includes(term));
+    return [
+      ...inStem.filter((term) => !echoes(options[correctIndex], term)),
+      ...(inOptions.some((term) => echoes(text, term)) ? [] : inOptions),
+    ];
   }
 
   byInitial(): { readonly initial: string; readonly terms: readonly Term[] }[] {

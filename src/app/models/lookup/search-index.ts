@@ -2,7 +2,7 @@ import MiniSearch, { type Query, type QueryCombination } from 'minisearch';
 import { groupedBy, sortedBy } from '../ordering';
 import { PhraseBook } from './phrase-book';
 import type { EntryKind, SearchEntry } from './search-entries';
-import { spellingsIn, stemOf, stemsIn } from './stems';
+import { isTelling, spellingsIn, stemOf, stemsIn } from './stems';
 import { Vocabulary } from './vocabulary';
 
 /** Wordings that mean the same, such as "rotonda" and "glorieta". */
@@ -29,13 +29,6 @@ export interface Findings {
 export const SHORTEST_QUERY = 2;
 /** Later words are ignored, so a pasted page costs no more than a question. */
 const LONGEST_QUERY_WORDS = 24;
-
-/** Words that say nothing of what is sought. */
-const FILLERS = new Set(
-  stemsIn(`a al como con cual cuando cuanto cuanta cuantos de debe debo del donde e el en es esta este hay la las le lo los me mi
-    o para por puede puedo que se ser si significa son su sus te tengo tu un una unas uno unos y`),
-);
-const isTelling = (stem: string): boolean => !FILLERS.has(stem);
 
 const FIELD_WEIGHTS = { title: 4, aliases: 3, topic: 1, body: 1 };
 /** There are many questions on any subject, and they would bury the one section that explains it. */

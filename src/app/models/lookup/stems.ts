@@ -38,3 +38,10 @@ export const wordsIn = (text: string): Word[] =>
     start: index,
     end: index + word.length,
   }));
+
+/** Words that say nothing of what is sought. */
+const FILLERS = new Set(
+  stemsIn(`a al como con cual cuando cuanto cuanta cuantos de debe debo del donde e el en es esta este hay la las le lo los me mi
+    o para por puede puedo que se ser si significa son su sus te tengo tu un una unas uno unos y`),
+);
+export const isTelling = (stem: string): boolean => !FILLERS.has(stem);

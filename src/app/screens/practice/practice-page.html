@@ -1,7 +1,7 @@
 @let question = session.question();
 <app-page [heading]="session.heading" leave="close" leaveLabel="Terminar" (leaving)="finish()">
   @if (question) {
-    <app-question-terms slot="end" [question]="question" />
+    <app-question-terms slot="end" [question]="question" [isAnswered]="session.chosen() !== null" />
   }
   @if (question) {
     <app-speak-button
