@@ -1,42 +1,17 @@
 import { effect, type Injector, untracked } from '@angular/core';
+import { NavigationEnd, Router } from '@angular/router';
+import { debounceTime, filter } from 'rxjs';
 import { ExamRunner } from './common/state/exam-runner';
 import { Figures } from './common/state/figures';
 import { OfflineReadiness } from './common/state/offline-readiness';
-import { QuestionBank } from './common/state/question-bank';
+import { PassOutlook } from './common/state/pass-outlook';
 import { Reference } from './common/state/reference';
 import { Reminders } from './common/state/reminders';
 import { Store } from './common/state/store';
+import { SETTLING_MS } from './common/ui/gradually';
 import { KnownTerms } from './common/ui/known-terms';
 import { Navigation } from './common/ui/navigation';
-import { weekdayDate } from './common/ui/words';
-
-/** Leaves room for a tap between two steps of warming up. */
-const PAUSE_MS = 100;
-
-/** Loads, in order of likely need, what would otherwise delay the first tap that uses it. */
-async function warmUp(injector: Injector): Promise<void> {
-  const content = injector.get(QuestionBank);
-  const steps: (() => unknown)[] = [
-    (): unknown => Promise.all([content.loadQuestions(), import('./screens/practice/practice-routes')]),
-    (): unknown => import('./screens/exam/exam-page'),
-    (): unknown => Promise.all([content.loadLessons(), import('./screens/theory/topic-page')]),
-    // The first parse compiles the parser's many patterns, and the first date loads the locale.
-    async (): Promise<unknown> =>
-      (await import('./screens/theory/lesson-blocks')).parseLesson(
-        content.lessons('specific')[0]?.lessonMarkdown ?? '',
-      ),
-    (): unknown => weekdayDate(injector.get(Figures).today()),
-    (): unknown => import('./screens/exam/result-page'),
-    (): unknown => Promise.all([import('./screens/theory/theory-page'), import('./screens/theory/final-review-page')]),
-    (): unknown => Promise.all([injector.get(Reference).signFamilies.load(), import('./screens/signs/signs-routes')]),
-    (): unknown =>
-      Promise.all([import('./screens/search/search-routes'), import('./screens/glossary/glossary-routes')]),
-  ];
-  for (const step of steps) {
-    await step();
-    await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
-  }
-}
+import { warmUp } from './warm-up';
 
 /** The plan's first suggestion becomes the learner's own minutes, so that they never change overnight. */
 function keepSuggestedMinutes(injector: Injector): void {
@@ -48,6 +23,24 @@ function keepSuggestedMinutes(injector: Injector): void {
     },
     { injector },
   );
+}
+
+/** Works out Home's figures while a summary or a result is being read, so that going back does not wait for them. */
+function prepareHome(injector: Injector): void {
+  const [figures, outlook] = [injector.get(Figures), injector.get(PassOutlook)];
+  injector
+    .get(Router)
+    .events.pipe(
+      filter(
+        (event) => event instanceof NavigationEnd && /^\/(practice\/summary|result)/.test(event.urlAfterRedirects),
+      ),
+      debounceTime(SETTLING_MS),
+    )
+    .subscribe(() => {
+      figures.overall();
+      outlook.outline();
+      for (const { test } of figures.studied()) outlook.estimates[test.id]();
+    });
 }
 
 /** Until the glossary has loaded, or if it cannot, texts are shown with no term marked. */
@@ -68,6 +61,7 @@ export function startBackgroundWork(injector: Injector): void {
     injector.get(Navigation).home(staysHome ? undefined : plan ? '/practice/plan' : '/practice/smart');
   });
   shareGlossary(injector);
+  prepareHome(injector);
   injector.get(OfflineReadiness).prepare();
   void injector.get(Store).loadOlderExams();
   // Whatever fails here is loaded again, and reported, by the screen that needs it.

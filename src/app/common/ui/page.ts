@@ -29,6 +29,7 @@ import { Navigation } from './navigation';
 })
 export class Page {
   private readonly navigation = inject(Navigation);
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly outlet = inject(IonRouterOutlet);
   private readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
   private readonly title = viewChild.required<ElementRef<HTMLElement>>('title');
@@ -41,8 +42,7 @@ export class Page {
   readonly leaving = output();
 
   constructor() {
-    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-    const isOnShow = (): boolean => !host.closest('.ion-page-hidden');
+    const isOnShow = (): boolean => !this.host.closest('.ion-page-hidden');
     onBackButton(
       BACK_PRIORITY.page,
       () => this.pressLeave(),
@@ -67,6 +67,13 @@ export class Page {
 
   scrollToTop(): void {
     this.column().scrollTop = 0;
+  }
+
+  /** For a screen that moves on to its next question. Until it has slid in, either step would only force a layout. */
+  startOver(announce: () => void): void {
+    if (this.host.closest('.ion-page-invisible')) return;
+    this.scrollToTop();
+    announce();
   }
 
   /** For a screen that changes in place. Ionic does the same on arriving at another. */

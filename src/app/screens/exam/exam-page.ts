@@ -73,8 +73,7 @@ export default class ExamPage {
     this.preloadPictures();
     afterRenderEffect(() => {
       this.position();
-      this.page().scrollToTop();
-      this.card()?.announce();
+      this.page().startOver(() => this.card()?.announce());
     });
   }
 

@@ -86,8 +86,7 @@ export class PracticePage {
         observer.observe(explanation);
         onCleanup(() => observer.disconnect());
       } else {
-        this.page().scrollToTop();
-        this.card()?.announce();
+        this.page().startOver(() => this.card()?.announce());
       }
     });
   }

@@ -3,6 +3,7 @@ import { RouterLink } from '@angular/router';
 import { mdiAlertOutline, mdiBookAlphabet, mdiFlagCheckered, mdiMagnify, mdiPlay } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
+import { gradually } from '../../common/ui/gradually';
 import { Icon } from '../../common/ui/icon';
 import { Page } from '../../common/ui/page';
 import { StandingBar } from '../../common/ui/standing-bar';
@@ -22,7 +23,7 @@ import type { TestId } from '../../models/theory-test';
       </nav>
       <app-test-tabs name="theory-test" [tests]="tests()" [(chosen)]="test" />
       <ol class="rows">
-        @for (topic of topics(); track topic.id) {
+        @for (topic of topics().slice(0, rendered()); track topic.id) {
           <li>
             <a class="row" data-testid="topic" [routerLink]="['/topic', topic.id]">
               <span class="display order">{{ topic.order }}</span>
@@ -66,4 +67,6 @@ export default class TheoryPage {
   protected readonly tests = inject(QuestionBank).tests;
   protected readonly test = linkedSignal<TestId>(() => this.figures.studied()[0]?.test.id ?? 'specific');
   protected readonly topics = computed(() => this.figures.topicsOf(this.test()));
+  /** A screenful at first, and then the rest together. */
+  protected readonly rendered = gradually(9, () => 0);
 }
