@@ -21,7 +21,7 @@ function achievement({ fit, unseenAtExam }: PlanOutline): string {
         El plan empieza por las que más caen.
       }
       @if (outline().fit !== 'enough' && !offer() && outline().days.length > 1) {
-        Si puedes, retrasa el examen.
+        Si puedes, estudia más rato o retrasa el examen.
       }
     </p>
     @if (offer(); as minutes) {

@@ -58,8 +58,12 @@ export class HomeOutlook {
   protected readonly outlook = inject(PassOutlook);
 
   protected readonly icons = { review: mdiFlagCheckered, more: mdiChevronRight };
+  /** The nearest first, and one with no date last. */
   protected readonly pending = computed(() =>
-    this.figures.sittings().filter((sitting) => isToCome(sitting, this.figures.now())),
+    this.figures
+      .sittings()
+      .filter((sitting) => isToCome(sitting, this.figures.now()))
+      .sort((a, b) => Number(!a.date) - Number(!b.date) || Date.parse(a.date ?? '') - Date.parse(b.date ?? '') || 0),
   );
   protected readonly reading = computed(() => sectionToRead(this.figures.bank().questions, this.figures.deck()));
   protected readonly toReview = computed(() => testToReview(this.figures.plan()?.start.goals ?? []));

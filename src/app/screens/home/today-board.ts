@@ -4,7 +4,7 @@ import { ExamRunner } from '../../common/state/exam-runner';
 import { Figures } from '../../common/state/figures';
 import { Store } from '../../common/state/store';
 import { Meter } from '../../common/ui/meter';
-import { clockTime, countdownWords, counted, mockLabel, testTitle } from '../../common/ui/words';
+import { clockTime, countdownWords, counted, mockLabel, testName } from '../../common/ui/words';
 import { countdown } from '../../models/countdown';
 
 /** The countdown, the day's one amount of work, and the button that starts it. */
@@ -27,7 +27,7 @@ export class TodayBoard {
     if (!first) return null;
     const whole = `${second ? 'Los dos test' : 'Examen'} del ${this.settings().licenceClass}`;
     return {
-      title: this.sitsBoth() && !second ? testTitle(first.test.id) : whole,
+      title: this.sitsBoth() && !second ? `Próximo examen: ${testName(first.test.id)}` : whole,
       countdown: countdownWords(countdown(first.date, this.figures.now())),
     };
   });
