@@ -38,6 +38,6 @@ export function adviceFor(
   const lost = { unseen: 0, mistakes: 0, review: 0 };
   for (const { past, chance } of predictions) lost[causeOf(past)] += 1 - chance;
   const most = Math.max(...Object.values(lost));
-  if (untaughtLoss > most) return { kind: 'lessons' };
+  if (untaughtLoss > lost.unseen + lost.mistakes + lost.review) return { kind: 'lessons' };
   return { kind: lost.unseen === most ? 'unseen' : lost.mistakes === most ? 'mistakes' : 'review' };
 }
