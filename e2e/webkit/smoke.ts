@@ -96,6 +96,8 @@ async function smoke(send, url) {
   });
   await learner.step('calendar', async () => {
     await learner.tap('button', 'Empezar');
+    await learner.tap('label', 'El B, de coche');
+    await learner.tap('button', 'Continuar');
     await learner.tap('button', 'Fecha del examen');
     await learner.tap('ion-datetime.datetime-ready >>> .calendar-day-today');
   });
@@ -128,7 +130,7 @@ async function smoke(send, url) {
     await learner.sees(id('accuracy'), /^50%$/);
   });
   await learner.step('exam', async () => {
-    await learner.tap('button', 'Volver al inicio');
+    await learner.tap('[aria-label="Volver al inicio"]');
     await learner.tap(id('start-exam'));
     for (let number = 1; number <= 19; number++) {
       await learner.sees(id('position'), new RegExp(`^Pregunta ${number} de 20$`));
@@ -145,10 +147,10 @@ async function smoke(send, url) {
   });
   await learner.step('reload', async () => {
     await learner.tap('footer button', 'Inicio');
-    const seen = await learner.sees('dd', /^Vistas [1-9]/);
+    const seen = await learner.sees('span', /^Vistas [1-9]/);
     await send('POST', '/refresh', {});
     await learner.run(NOTE_ERRORS);
-    await learner.sees('dd', new RegExp(`^${seen}$`));
+    await learner.sees('span', new RegExp(`^${seen}$`));
     await learner.sees(id('streak'), /^[12]$/);
   });
   await learner.step('stats', async () => {
