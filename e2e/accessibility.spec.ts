@@ -56,7 +56,7 @@ const TOURS = {
     await app.openStudied({ answers: 600, settings: { ...settings, examDate: '2027-01-26', minutesPerDay: 10 } });
     await check('Home', app.id('pass-verdict'));
     await app.tap('Ver plan');
-    await check('plan', app.id('fit'));
+    await check('plan', app.page.locator('app-plan-page').getByTestId('fit'));
     await app.tap('Volver');
     await app.tab('Progreso');
     await check('Stats', app.page.locator('canvas').nth(1));
