@@ -1,3 +1,4 @@
+import { groupedBy } from '../ordering';
 import { DEFAULT_SETTINGS } from '../settings';
 import { type Fields, FORMAT_VERSION, hasFields } from './records';
 
@@ -46,11 +47,8 @@ const eachChanged = (list: unknown, change?: (record: Fields) => Fields): unknow
   change && Array.isArray(list) ? list.map((record) => changed(record, change)) : list;
 
 function answersByExam(log: unknown): Map<unknown, Fields[]> {
-  const byExam = new Map<unknown, Fields[]>();
-  for (const answer of Array.isArray(log) ? log.filter(hasFields) : []) {
-    if (answer['examId']) byExam.set(answer['examId'], [...(byExam.get(answer['examId']) ?? []), answer]);
-  }
-  return byExam;
+  const inExams = (Array.isArray(log) ? log.filter(hasFields) : []).filter((answer) => answer['examId']);
+  return groupedBy(inExams, (answer) => answer['examId']);
 }
 
 function applyStep(records: Fields, { settings, card, answer, exam }: Upgrade): Fields {
