@@ -39,6 +39,7 @@ export class Figures {
   readonly streak = computed(() => streak(this.days(), this.now()));
 
   readonly sittings = computed(() => sittingsOf(this.store.settings()));
+  readonly sitsBoth = computed(() => this.sittings().length > 1);
   /** Empty while every test is passed, or has just been sat. The app then asks for no work. */
   readonly nextSittings = computed(() => nextSittings(this.store.settings(), this.now()));
   readonly hasPassedAll = computed(() => testsPending(this.store.settings()).length === 0);

@@ -76,7 +76,7 @@ export class HomeOutlook {
 
   /** The test that the board above does not count down to has its countdown here. */
   protected heading({ test, date }: Sitting): string {
-    if (this.figures.sittings().length === 1) return '¿Aprobarías hoy?';
+    if (!this.figures.sitsBoth()) return '¿Aprobarías hoy?';
     const now = this.figures.now();
     const isNext = this.figures.nextSittings().some((next) => next.test.id === test.id);
     return [testTitle(test.id), !isNext && countdownWords(countdown(date, now))].filter(Boolean).join(' · ');

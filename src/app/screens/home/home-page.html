@@ -35,7 +35,7 @@
       >
         <app-icon [path]="icons.exam" />
         <span class="text">
-          {{ sitsBoth() ? 'Simulacro del ' + words.testName(test.id) : 'Simulacro de examen' }}
+          {{ figures.sitsBoth() ? 'Simulacro del ' + words.testName(test.id) : 'Simulacro de examen' }}
           <small>
             @if (!running) {
               {{ test.questions }} preguntas en {{ test.minutes }} minutos
@@ -77,7 +77,7 @@
       </p>
       <p class="muted">
         <span>Vistas {{ overall.seen }} de {{ overall.total }}</span>
-        @if (sitsBoth()) {
+        @if (figures.sitsBoth()) {
           {{
             figures.studied().length > 1 ? 'entre los dos test' : 'del ' + words.testName(figures.studied()[0]!.test.id)
           }}

@@ -52,7 +52,6 @@ export class HomePage {
   };
   protected readonly isSettled = gradually(0, () => 1);
   protected readonly reports = computed(() => reportsOf(this.figures.sittings(), this.figures.now()));
-  protected readonly sitsBoth = computed(() => this.figures.sittings().length > 1);
   /** Then the board has its button. */
   protected readonly smartLeads = computed(() => this.figures.dayAhead().step?.kind === 'smart');
 }

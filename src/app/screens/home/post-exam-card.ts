@@ -1,4 +1,4 @@
-import { Component, computed, inject, input } from '@angular/core';
+import { Component, inject, input } from '@angular/core';
 import { Figures } from '../../common/state/figures';
 import { Store } from '../../common/state/store';
 import { ExamDateField } from '../../common/ui/exam-date-field';
@@ -21,7 +21,11 @@ import { type Sitting, withExamDate, withOutcome } from '../../models/sitting';
             <h2 [class.headline]="leads()">{{ leads() ? '¡Enhorabuena!' : words.testTitle(id) + ': aprobado' }}</h2>
             @if (leads()) {
               <p>
-                {{ sitsBoth() ? words.testTitle(id) + ' aprobado, y con él todo el teórico.' : 'Teórico superado.' }}
+                {{
+                  figures.sitsBoth()
+                    ? words.testTitle(id) + ' aprobado, y con él todo el teórico.'
+                    : 'Teórico superado.'
+                }}
                 Ya no recibirás recordatorios. Ahora, a por el práctico.
               </p>
             }
@@ -33,13 +37,15 @@ import { type Sitting, withExamDate, withOutcome } from '../../models/sitting';
         @case ('failed') {
           <h2 [class.headline]="leads()">A la próxima</h2>
           <p>
-            Todo lo que has estudiado sigue aquí. Pon la nueva fecha{{ sitsBoth() ? ' del ' + words.testName(id) : '' }}
+            Todo lo que has estudiado sigue aquí. Pon la nueva fecha{{
+              figures.sitsBoth() ? ' del ' + words.testName(id) : ''
+            }}
             y el plan se rehará con ello.
           </p>
         }
         @default {
           <h2 [class.headline]="leads()">
-            {{ leads() ? '¿Qué tal el' : '¿Ya has hecho el' }} {{ sitsBoth() ? words.testName(id) : 'examen' }}?
+            {{ leads() ? '¿Qué tal el' : '¿Ya has hecho el' }} {{ figures.sitsBoth() ? words.testName(id) : 'examen' }}?
           </h2>
           <div class="pair">
             <button class="button" (click)="report('failed'); card.focus()">He suspendido</button>
@@ -80,7 +86,6 @@ export class PostExamCard {
   readonly leads = input.required<boolean>();
 
   protected readonly words = { testName, testTitle };
-  protected readonly sitsBoth = computed(() => this.figures.sittings().length > 1);
 
   protected report(outcome: Outcome): void {
     this.store.changeSettings(withOutcome(this.sitting().test.id, outcome));

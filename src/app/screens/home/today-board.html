@@ -40,7 +40,7 @@
   <a class="button main" routerLink="/exam">Volver al simulacro</a>
 } @else if (day.step.kind === 'mock') {
   <a class="button main" [routerLink]="['/start-exam', day.step.test]" data-testid="start-plan">
-    {{ words.mockLabel(day.step.test, sitsBoth()) }}
+    {{ words.mockLabel(day.step.test, figures.sitsBoth()) }}
   </a>
 } @else if (day.step.kind === 'plan') {
   <a class="button main" routerLink="/practice/plan" data-testid="start-plan">

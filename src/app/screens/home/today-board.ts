@@ -21,13 +21,12 @@ export class TodayBoard {
   protected readonly figures = inject(Figures);
 
   protected readonly words = { clockTime, counted, mockLabel };
-  protected readonly sitsBoth = computed(() => this.figures.sittings().length > 1);
   protected readonly next = computed(() => {
     const [first, second] = this.figures.nextSittings();
     if (!first) return null;
     const whole = `${second ? 'Los dos test' : 'Examen'} del ${this.settings().licenceClass}`;
     return {
-      title: this.sitsBoth() && !second ? `Próximo examen: ${testName(first.test.id)}` : whole,
+      title: this.figures.sitsBoth() && !second ? `Próximo examen: ${testName(first.test.id)}` : whole,
       countdown: countdownWords(countdown(first.date, this.figures.now())),
     };
   });

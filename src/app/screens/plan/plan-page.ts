@@ -63,6 +63,6 @@ export default class PlanPage {
   }
 
   private ofTests(tests: readonly TestId[], lead: string): string {
-    return tests.length && this.figures.sittings().length > 1 ? `${lead} ${tests.map(testName).join(' y ')}` : '';
+    return tests.length && this.figures.sitsBoth() ? `${lead} ${tests.map(testName).join(' y ')}` : '';
   }
 }

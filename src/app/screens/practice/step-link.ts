@@ -18,5 +18,5 @@ const LINKS = {
 export function nextStepLink(figures: Figures): StepLink | null {
   const { step } = figures.dayAhead();
   if (step?.kind !== 'mock') return step && LINKS[step.kind];
-  return { label: mockLabel(step.test, figures.sittings().length > 1), url: `/start-exam/${step.test}` };
+  return { label: mockLabel(step.test, figures.sitsBoth()), url: `/start-exam/${step.test}` };
 }

@@ -10,7 +10,7 @@
     @let outlook = estimate();
     <app-test-tabs name="stats-test" [tests]="content.tests()" [(chosen)]="test" />
     <app-verdict-card
-      [heading]="sitsBoth() ? testTitle(test()) : '¿Aprobarías hoy?'"
+      [heading]="figures.sitsBoth() ? testTitle(test()) : '¿Aprobarías hoy?'"
       [estimate]="outlook"
       [topics]="topics()"
     >
@@ -80,7 +80,7 @@
       </div>
     </section>
 
-    @if (sitsBoth()) {
+    @if (figures.sitsBoth()) {
       <h2>En los dos test</h2>
     }
     <dl class="figures">

@@ -45,7 +45,6 @@ export default class StatsPage {
   protected readonly partsShown = gradually(0, () => 4);
 
   protected readonly test = linkedSignal<TestId>(() => this.figures.studied()[0]?.test.id ?? 'specific');
-  protected readonly sitsBoth = computed(() => this.content.tests().length > 1);
   protected readonly hasData = computed(() => {
     const { totals, examAttempts } = this.profile();
     return totals.answerCount + this.figures.deck().size > 0 || !examAttempts.every(isRunning);

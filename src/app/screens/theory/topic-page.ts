@@ -81,7 +81,7 @@ export default class TopicPage {
   private readonly test = computed(() => this.content.topic(this.id())?.test ?? 'specific');
   protected readonly topic = computed(() => this.figures.topicsOf(this.test()).find(({ id }) => id === this.id()));
   /** Named only for a learner who sits both. */
-  protected readonly testTitle = computed(() => this.content.tests().length > 1 && testTitle(this.test()));
+  protected readonly testTitle = computed(() => this.figures.sitsBoth() && testTitle(this.test()));
   private readonly sections = computed(() =>
     sectionsOf(this.content.lessons(this.test()).find(({ id }) => id === this.id())?.lessonMarkdown ?? ''),
   );
