@@ -54,6 +54,18 @@ function build(root) {
   };
 }
 
+describe('a right option that is reworded', () => {
+  const keyOf = (option) => {
+    const options = [{ wrong: yes }, option, { wrong: maybe }];
+    return questionsWritten(readContent(aContentFolder(withQuestions(written({ options })))).topics)[0].key;
+  };
+
+  it('keeps its key only if the content says what it was', () => {
+    expect(keyOf({ right: 'No, nunca.', was: no })).toBe(keyOf({ right: no }));
+    expect(keyOf({ right: 'No, nunca.' })).not.toBe(keyOf({ right: no }));
+  });
+});
+
 describe('the catalogue and the glossary', () => {
   const glossaryOf = (terms, synonyms = []) => ({
     'glossary/terms.yaml': stringify(terms.map((term) => ({ meaning: 'Una parte de la vía pública.', ...term }))),

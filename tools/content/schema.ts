@@ -7,8 +7,13 @@ const text = (min: number, max: number): v.GenericSchema<string> =>
 
 const Sources = v.optional(v.array(v.pipe(v.string(), v.regex(SOURCE_PATTERN, 'a source is misspelt'))), []);
 
+const RightOption = v.strictObject({
+  right: text(1, 140),
+  /** The wording first released, if `right` only says the same in other words. The question then keeps its progress. */
+  was: v.optional(text(1, 140)),
+});
 const WrittenOption = v.union(
-  [v.strictObject({ right: text(1, 140) }), v.strictObject({ wrong: text(1, 140) })],
+  [RightOption, v.strictObject({ wrong: text(1, 140) })],
   'an option is "right: text" or "wrong: text", of at most 140 characters',
 );
 const wording = (option: v.InferOutput<typeof WrittenOption>): string =>
@@ -78,7 +83,7 @@ export function toQuestion(written: WrittenQuestion, topicId: string): Question 
     text: written.text,
     options: [wording(a), wording(b), wording(c)],
     correctIndex: written.options.findIndex((option) => 'right' in option) as OptionIndex,
-    key: fingerprint(written.options.flatMap((option) => ('right' in option ? option.right : [])).join()),
+    key: fingerprint(written.options.flatMap((option) => ('right' in option ? (option.was ?? option.right) : [])).join()),
     explanation: written.explanation,
     sources: written.sources,
     imageAsset: written.picture ? pictureAsset(written.picture.name) : null,
