@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { createAttempt } from '../src/app/models/exam';
+import { createAttempt } from '../src/app/models/exam/exam';
 import { answerTo, rightThenWrong } from './support/app';
 import { bank, topics } from './support/content';
 import { expect, test } from './support/test';

@@ -1,4 +1,4 @@
-import { createAttempt, grade } from '../src/app/models/exam';
+import { createAttempt, grade } from '../src/app/models/exam/exam';
 import { rightThenWrong } from './support/app';
 import { bank } from './support/content';
 import { expect, test } from './support/test';

@@ -1,4 +1,4 @@
-import { createAttempt } from '../src/app/models/exam';
+import { createAttempt } from '../src/app/models/exam/exam';
 import { bank, commonBank, signs } from './support/content';
 import { disconnect, test as siteTest } from './support/site';
 import { expect, test } from './support/test';

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { packTopic } from '../src/app/models/syllabus';
+import { packTopic } from '../src/app/models/bank/syllabus';
 import { storedValuesOf } from '../src/testing/history';
 import { App, rightThenWrong } from './support/app';
 import { bank } from './support/content';

@@ -1,4 +1,4 @@
-import { createAttempt } from '../src/app/models/exam';
+import { createAttempt } from '../src/app/models/exam/exam';
 import { answerTo, rightThenWrong } from './support/app';
 import { bank, topics } from './support/content';
 import { expect, test } from './support/test';

@@ -41,14 +41,14 @@ describe('imports run one way', () => {
     ['models', 'valibot'],
     ['common/device', '@capacitor/app'],
     ['common/state', '../device/clock'],
-    ['common/ui', '../../models/day'],
+    ['common/ui', '../../models/time/day'],
     ['screens/home', '../../common/state/store'],
   ])('%s may import %s', async (folder, path) => {
     expect(await errorsIn(folder, importing(path))).toEqual([]);
   });
 
   it('a cycle is an error', async () => {
-    expect(await errorsIn('models', importing('./study-day'), 'day')).toContain('import-x/no-cycle');
+    expect(await errorsIn('models/time', importing('./study-day'), 'day')).toContain('import-x/no-cycle');
   });
 });
 

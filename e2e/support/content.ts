@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { indexBank, joinBanks } from '../../src/app/models/bank';
-import { placed } from '../../src/app/models/question';
-import { unpackSyllabus } from '../../src/app/models/syllabus';
+import { indexBank, joinBanks } from '../../src/app/models/bank/bank';
+import { placed } from '../../src/app/models/bank/question';
+import { unpackSyllabus } from '../../src/app/models/bank/syllabus';
 
 /** The built app under test. */
 export const WWW = process.env.WWW ?? 'www';

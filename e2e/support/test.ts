@@ -1,5 +1,5 @@
 import { test as base, expect } from '@playwright/test';
-import { fingerprint } from '../../src/app/models/question';
+import { fingerprint } from '../../src/app/models/bank/question';
 import { serve } from '../../tools/static-server';
 import { App } from './app';
 import { WWW } from './content';

@@ -10,7 +10,7 @@ import { ExamRunner } from './common/state/exam-runner';
 import { QuestionBank } from './common/state/question-bank';
 import { Store } from './common/state/store';
 import { HOME } from './common/ui/navigation';
-import { type ExamAttempt, isRunning } from './models/exam';
+import { type ExamAttempt, isRunning } from './models/exam/exam';
 import { HomePage } from './screens/home/home-page';
 import { StartUp } from './start-up';
 import { Tabs } from './tabs';

@@ -3,7 +3,7 @@ import { Figures } from './common/state/figures';
 import { QuestionBank } from './common/state/question-bank';
 import { Reference } from './common/state/reference';
 import { weekdayDate } from './common/ui/words';
-import { sectionsOf } from './models/lesson-sections';
+import { sectionsOf } from './models/lesson/lesson-sections';
 
 /** Leaves room for a tap between two steps. */
 const PAUSE_MS = 60;

@@ -1,7 +1,7 @@
 import { createAnswer } from '../app/models/answer';
-import { indexBank } from '../app/models/bank';
+import { indexBank } from '../app/models/bank/bank';
 import { NEW_PROFILE, recordAnswers } from '../app/models/profile/profile';
-import { fingerprint } from '../app/models/question';
+import { fingerprint } from '../app/models/bank/question';
 import { TESTS } from '../app/models/theory-test';
 
 const withKey = (question) => ({ ...question, key: fingerprint(question.options[question.correctIndex]) });

@@ -6,11 +6,11 @@ import { Figures } from '../app/common/state/figures';
 import { PassOutlook } from '../app/common/state/pass-outlook';
 import { QuestionBank } from '../app/common/state/question-bank';
 import { Store } from '../app/common/state/store';
-import { accuracyByDay } from '../app/models/accuracy';
-import { countdown } from '../app/models/countdown';
-import { blankCount, missedIds, timeUsedMs } from '../app/models/exam';
-import { forecast } from '../app/models/forecast';
-import { planReminders } from '../app/models/reminder-plan';
+import { accuracyByDay } from '../app/models/figures/accuracy';
+import { countdown } from '../app/models/figures/countdown';
+import { blankCount, missedIds, timeUsedMs } from '../app/models/exam/exam';
+import { forecast } from '../app/models/figures/forecast';
+import { planReminders } from '../app/models/reminders/reminder-plan';
 
 /** The app's own `Figures` and `PassOutlook`, over this profile and these syllabuses, with the clock stopped `at`. */
 export function wiredFigures(profile, syllabuses, at) {

@@ -1,14 +1,14 @@
 import { createAnswer } from '../app/models/answer';
-import type { Bank } from '../app/models/bank';
-import { choose, createAttempt } from '../app/models/exam';
-import { drawExam } from '../app/models/exam-draw';
+import type { Bank } from '../app/models/bank/bank';
+import { choose, createAttempt } from '../app/models/exam/exam';
+import { drawExam } from '../app/models/exam/exam-draw';
 import { gradeExam, NEW_PROFILE, type Profile, recordAnswers, startExam } from '../app/models/profile/profile';
-import type { OptionIndex, QuestionEntry } from '../app/models/question';
+import type { OptionIndex, QuestionEntry } from '../app/models/bank/question';
 import { pickOne } from '../app/models/random';
 import type { Settings } from '../app/models/settings';
 import { archived, headValues } from '../app/models/profile/stored-format';
 import type { StoredValues } from '../app/models/profile/stored-keys';
-import type { Syllabus } from '../app/models/syllabus';
+import type { Syllabus } from '../app/models/bank/syllabus';
 import { seeded } from './seeded';
 
 const DAY_MS = 86_400_000;

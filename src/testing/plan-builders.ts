@@ -1,5 +1,5 @@
-import { choose, createAttempt } from '../app/models/exam';
-import { drawExam } from '../app/models/exam-draw';
+import { choose, createAttempt } from '../app/models/exam/exam';
+import { drawExam } from '../app/models/exam/exam-draw';
 import { gradeExam, NEW_PROFILE, recordAnswers, startExam } from '../app/models/profile/profile';
 import { seeded } from './seeded';
 import { anAnswer } from './builders';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { fingerprint } from '../../src/app/models/question';
+import { fingerprint } from '../../src/app/models/bank/question';
 import { drawingBuilder, drawingNames } from './drawings';
 import { contentFaults } from './faults';
 import { questionsAsked, questionsWritten, readContent, topicsOf } from './read-content';

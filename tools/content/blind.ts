@@ -4,7 +4,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { fingerprint, type Question } from '../../src/app/models/question';
+import { fingerprint, type Question } from '../../src/app/models/bank/question';
 import { drawingBuilder } from './drawings';
 import { questionsWritten, readContent, topicsNamed } from './read-content';
 import { writeSheets } from './render';

@@ -5,7 +5,7 @@ import { dirname, join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { stringify } from 'yaml';
-import { unpackSyllabus } from '../../src/app/models/syllabus';
+import { unpackSyllabus } from '../../src/app/models/bank/syllabus';
 import { drawingBuilder } from './drawings';
 import { questionsAsked, questionsWritten, readContent, topicsOf } from './read-content';
 

@@ -2,8 +2,8 @@
 import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import type { Placement } from '../../src/app/models/question';
-import { type PackedTopic, packTopic } from '../../src/app/models/syllabus';
+import type { Placement } from '../../src/app/models/bank/question';
+import { type PackedTopic, packTopic } from '../../src/app/models/bank/syllabus';
 import { drawingBuilder } from './drawings';
 import { checkOptionOrder, OPTION_ORDER_FILE, recordedOptionOrder } from './option-order';
 import { questionsAsked, questionsWritten, readContent, topicsOf, type TopicSource } from './read-content';

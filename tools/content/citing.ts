@@ -1,5 +1,5 @@
 // Lists the questions that rest on a provision: npm run content:citing -- "RGC art. 118"
-import { fallsUnder } from '../../src/app/models/source';
+import { fallsUnder } from '../../src/app/models/bank/source';
 import { questionsWritten, readContent } from './read-content';
 
 const provision = process.argv.slice(2).join(' ');

@@ -1,4 +1,4 @@
-import type { Question } from '../../src/app/models/question';
+import type { Question } from '../../src/app/models/bank/question';
 
 const wordsOf = (text: string): Set<string> => new Set(text.toLowerCase().match(/[\p{L}\d]+/gu));
 

@@ -1,6 +1,6 @@
-import { CLOSING, topicReview } from '../../src/app/models/final-review';
-import { sectionsOf } from '../../src/app/models/lesson-sections';
-import type { Topic } from '../../src/app/models/topic';
+import { CLOSING, topicReview } from '../../src/app/models/lesson/final-review';
+import { sectionsOf } from '../../src/app/models/lesson/lesson-sections';
+import type { Topic } from '../../src/app/models/lesson/topic';
 
 const FIGURE = /\d+ ?(km\/h|metros|m|cm|mm|kg|kW|mg\/l|g\/l|puntos|euros|€)(?!\p{L})/gu;
 /** With this many different figures, a lesson must gather them. */

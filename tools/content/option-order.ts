@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { fingerprint, type Question } from '../../src/app/models/question';
+import { fingerprint, type Question } from '../../src/app/models/bank/question';
 import { ContentError } from './content-error';
 
 export const OPTION_ORDER_FILE = 'content/option-order.txt';

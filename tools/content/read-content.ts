@@ -1,9 +1,9 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import type { Question } from '../../src/app/models/question';
-import type { SignFamily } from '../../src/app/models/sign';
+import type { Question } from '../../src/app/models/bank/question';
+import type { SignFamily } from '../../src/app/models/signs/sign';
 import type { TestId } from '../../src/app/models/theory-test';
-import type { Topic } from '../../src/app/models/topic';
+import type { Topic } from '../../src/app/models/lesson/topic';
 import { ContentError } from './content-error';
 import { drawingNames, embeddedIn } from './drawings';
 import { type GlossarySource, readGlossary } from './read-glossary';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { fingerprint, type OptionIndex, type Question } from '../../src/app/models/question';
-import { SOURCE_PATTERN } from '../../src/app/models/source';
+import { fingerprint, type OptionIndex, type Question } from '../../src/app/models/bank/question';
+import { SOURCE_PATTERN } from '../../src/app/models/bank/source';
 
 const text = (min: number, max: number): v.GenericSchema<string> =>
   v.pipe(v.string(), v.trim(), v.minLength(min), v.maxLength(max));
@@ -83,7 +83,9 @@ export function toQuestion(written: WrittenQuestion, topicId: string): Question 
     text: written.text,
     options: [wording(a), wording(b), wording(c)],
     correctIndex: written.options.findIndex((option) => 'right' in option) as OptionIndex,
-    key: fingerprint(written.options.flatMap((option) => ('right' in option ? (option.was ?? option.right) : [])).join()),
+    key: fingerprint(
+      written.options.flatMap((option) => ('right' in option ? (option.was ?? option.right) : [])).join(),
+    ),
     explanation: written.explanation,
     sources: written.sources,
     imageAsset: written.picture ? pictureAsset(written.picture.name) : null,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { Count, Day, Instant } from './day';
-import type { OptionIndex, QuestionEntry } from './question';
-import { studyDay, utcOffsetAt } from './study-day';
+import { Count, Day, Instant } from './time/day';
+import type { OptionIndex, QuestionEntry } from './bank/question';
+import { studyDay, utcOffsetAt } from './time/study-day';
 
 /** Ids are used as keys of plain objects, so they may not be the name of something that every object has. */
 export const Id = v.custom<string>((id) => typeof id === 'string' && !(id in Object.prototype));

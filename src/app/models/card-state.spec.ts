@@ -4,9 +4,9 @@ import { describe, expect, it } from 'vitest';
 import { aBank, anAnswer, aQuestion } from '../../testing/builders';
 import { logs } from '../../testing/logs';
 import { createAnswer } from './answer';
-import { indexBank } from './bank';
+import { indexBank } from './bank/bank';
 import { CardState, deckOf, dueCards, isDue, isMastered, schedule, scheduleAll } from './card-state';
-import { dayAfter } from './day';
+import { dayAfter } from './time/day';
 
 /** One answer a day from 5 January: R is right, W is wrong. */
 const daily = (results) =>

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { type Answer, Id, isBlank } from './answer';
-import type { Bank } from './bank';
-import { Count, dayAfter, Instant } from './day';
-import { startOfStudyDay, studyDay } from './study-day';
-import { daysAhead, isMisdated } from './wrong-clock';
+import type { Bank } from './bank/bank';
+import { Count, dayAfter, Instant } from './time/day';
+import { startOfStudyDay, studyDay } from './time/study-day';
+import { daysAhead, isMisdated } from './time/wrong-clock';
 
 const EASE = { min: 1.3, max: 2.5, gain: 0.05, loss: 0.2 } as const;
 /** Uncapped, daily practice of one question would overflow the date. */

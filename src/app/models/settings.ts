@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { Count, Day } from './day';
-import { LessonProgress } from './lesson-progress';
+import { Count, Day } from './time/day';
+import { LessonProgress } from './lesson/lesson-progress';
 import { TEXT_SIZES } from './text-size';
 
 export const NEW_PER_DAY = { min: 5, max: 50 } as const;

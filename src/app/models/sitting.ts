@@ -1,5 +1,5 @@
-import { isExamOver } from './countdown';
-import { type Day, daysBetween, localDay } from './day';
+import { isExamOver } from './figures/countdown';
+import { type Day, daysBetween, localDay } from './time/day';
 import type { Outcome, Settings } from './settings';
 import { TESTS, type TestId, type TheoryTest } from './theory-test';
 

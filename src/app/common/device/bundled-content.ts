@@ -1,10 +1,10 @@
 import type { Term } from '../../models/lookup/glossary';
 import type { Synonyms } from '../../models/lookup/search-index';
-import type { Placement, Question } from '../../models/question';
-import type { SignFamily } from '../../models/sign';
-import type { PackedSyllabuses } from '../../models/syllabus';
+import type { Placement, Question } from '../../models/bank/question';
+import type { SignFamily } from '../../models/signs/sign';
+import type { PackedSyllabuses } from '../../models/bank/syllabus';
 import type { TestId } from '../../models/theory-test';
-import type { Topic } from '../../models/topic';
+import type { Topic } from '../../models/lesson/topic';
 
 const FOLDERS: Readonly<Record<TestId, string>> = { specific: '', common: 'common/' };
 

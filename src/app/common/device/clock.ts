@@ -1,6 +1,6 @@
 import { Injectable } from '@angular/core';
 import { distinctUntilChanged, filter, fromEvent, interval, map, merge, type Observable, share } from 'rxjs';
-import { storableTime } from '../../models/wrong-clock';
+import { storableTime } from '../../models/time/wrong-clock';
 
 /** The time, and the app's comings and goings. A tick only means "look again": never count ticks. */
 @Injectable({ providedIn: 'root' })

@@ -1,6 +1,6 @@
 import { LocalNotifications, type PermissionStatus } from '@capacitor/local-notifications';
-import type { Reminder } from '../../models/reminder-plan';
-import type { Permission } from '../../models/reminder-status';
+import type { Reminder } from '../../models/reminders/reminder-plan';
+import type { Permission } from '../../models/reminders/reminder-status';
 import { PLATFORM } from './platform';
 
 const CHANNEL = { id: 'recordatorios', name: 'Recordatorios de estudio' };

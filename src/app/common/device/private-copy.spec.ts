@@ -4,7 +4,7 @@ import { aStudiedProfile, storedValuesOf } from '../../../testing/history';
 import { Device } from '../../../testing/device';
 import { failingDatabase, failingWrites, openTab, PHONE, recordsOf, recordsOn } from '../../../testing/tab';
 import { restoredProfile } from '../../models/profile/backup';
-import { choose, createAttempt } from '../../models/exam';
+import { choose, createAttempt } from '../../models/exam/exam';
 import { resetProgress, startExam } from '../../models/profile/profile';
 import { takeInChanges } from '../../models/profile/waiting-changes';
 

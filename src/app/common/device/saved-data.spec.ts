@@ -5,7 +5,7 @@ import { aStudiedProfile, storedValuesOf } from '../../../testing/history';
 import { Device } from '../../../testing/device';
 import { openTab, recordsOf, recordsOn } from '../../../testing/tab';
 import { restoredProfile } from '../../models/profile/backup';
-import { choose, createAttempt } from '../../models/exam';
+import { choose, createAttempt } from '../../models/exam/exam';
 import { gradeExam, NEW_PROFILE, resetProgress, startExam, updateExam } from '../../models/profile/profile';
 import { FORMAT_VERSION } from '../../models/profile/records';
 

@@ -1,4 +1,4 @@
-import type { ExamAttempt } from '../../models/exam';
+import type { ExamAttempt } from '../../models/exam/exam';
 import { type Archive, NEW_PROFILE, type Profile } from '../../models/profile/profile';
 import { FORMAT_VERSION, type Records } from '../../models/profile/records';
 import {

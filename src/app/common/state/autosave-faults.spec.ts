@@ -7,8 +7,8 @@ import { Device } from '../../../testing/device';
 import { failingWrites, openTab, PHONE, recordsOf } from '../../../testing/tab';
 import { restoredProfile } from '../../models/profile/backup';
 import { scheduleAll } from '../../models/card-state';
-import { choose, createAttempt } from '../../models/exam';
-import { drawExam } from '../../models/exam-draw';
+import { choose, createAttempt } from '../../models/exam/exam';
+import { drawExam } from '../../models/exam/exam-draw';
 import { gradeExam, recordAnswers, resetProgress, startExam } from '../../models/profile/profile';
 import { totalsOf } from '../../models/profile/totals';
 

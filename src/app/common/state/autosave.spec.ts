@@ -5,7 +5,7 @@ import { aStudiedProfile, storedValuesOf } from '../../../testing/history';
 import { Device } from '../../../testing/device';
 import { failingDatabase, failingWrites, openTab, recordsOn } from '../../../testing/tab';
 import { scheduleAll } from '../../models/card-state';
-import { choose, createAttempt } from '../../models/exam';
+import { choose, createAttempt } from '../../models/exam/exam';
 import { gradeExam, resetProgress, startExam, updateExam } from '../../models/profile/profile';
 import { FORMAT_VERSION } from '../../models/profile/records';
 import { SILENCE_MS } from '../device/database';

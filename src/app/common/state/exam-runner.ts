@@ -1,9 +1,9 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
-import { choose, createAttempt, type ExamAttempt, noteTime, remainingMs, setDoubt } from '../../models/exam';
-import { clockAction, type ClockReading } from '../../models/exam-clock';
-import { drawExam } from '../../models/exam-draw';
+import { choose, createAttempt, type ExamAttempt, noteTime, remainingMs, setDoubt } from '../../models/exam/exam';
+import { clockAction, type ClockReading } from '../../models/exam/exam-clock';
+import { drawExam } from '../../models/exam/exam-draw';
 import { gradeExam, runningExam, startExam, updateExam } from '../../models/profile/profile';
-import type { OptionIndex } from '../../models/question';
+import type { OptionIndex } from '../../models/bank/question';
 import type { TestId } from '../../models/theory-test';
 import { newId, random } from '../device/chance';
 import { Clock } from '../device/clock';

@@ -1,10 +1,10 @@
 import { computed, inject, Injectable, type Signal, signal } from '@angular/core';
-import { indexBank, joinBanks, type WordedBank } from '../../models/bank';
-import { placed, type Question } from '../../models/question';
+import { indexBank, joinBanks, type WordedBank } from '../../models/bank/bank';
+import { placed, type Question } from '../../models/bank/question';
 import { testsSat } from '../../models/sitting';
-import { type PackedSyllabuses, type Syllabus, unpackSyllabus } from '../../models/syllabus';
+import { type PackedSyllabuses, type Syllabus, unpackSyllabus } from '../../models/bank/syllabus';
 import type { TestId } from '../../models/theory-test';
-import type { Topic, TopicHeading } from '../../models/topic';
+import type { Topic, TopicHeading } from '../../models/lesson/topic';
 import { readQuestions, readSharedPlacements, readSyllabuses, readTopics } from '../device/bundled-content';
 import { PerTest } from './per-test';
 import { Store } from './store';

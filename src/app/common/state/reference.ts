@@ -1,7 +1,7 @@
 import { Injectable } from '@angular/core';
 import { Glossary } from '../../models/lookup/glossary';
 import type { Synonyms } from '../../models/lookup/search-index';
-import type { SignFamily } from '../../models/sign';
+import type { SignFamily } from '../../models/signs/sign';
 import { readSigns, readSynonyms, readTerms } from '../device/bundled-content';
 import { OnDemand } from './on-demand';
 

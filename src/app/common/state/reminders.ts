@@ -1,8 +1,8 @@
 import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
 import { merge } from 'rxjs';
-import { isPostExamPrompt, planReminders, type Reminder } from '../../models/reminder-plan';
-import { isSwitchedOn, type Permission, reminderStatus } from '../../models/reminder-status';
-import { rescheduling } from '../../models/rescheduling';
+import { isPostExamPrompt, planReminders, type Reminder } from '../../models/reminders/reminder-plan';
+import { isSwitchedOn, type Permission, reminderStatus } from '../../models/reminders/reminder-status';
+import { rescheduling } from '../../models/reminders/rescheduling';
 import { sameButForLessons } from '../../models/settings';
 import { Clock } from '../device/clock';
 import { IS_PHONE_APP } from '../device/platform';

@@ -3,7 +3,7 @@ import { toSignal } from '@angular/core/rxjs-interop';
 import { auditTime, filter, firstValueFrom, fromEvent, interval, merge, take } from 'rxjs';
 import { createAnswer, type PracticeMode } from '../../models/answer';
 import { type Change, recordAnswers } from '../../models/profile/profile';
-import type { OptionIndex, Question } from '../../models/question';
+import type { OptionIndex, Question } from '../../models/bank/question';
 import type { Records } from '../../models/profile/records';
 import { changeSettings, type Settings } from '../../models/settings';
 import { newId, random } from '../device/chance';

@@ -1,5 +1,5 @@
 import { Component, input } from '@angular/core';
-import type { OptionIndex, Question } from '../../models/question';
+import type { OptionIndex, Question } from '../../models/bank/question';
 import { Explanation } from './explanation';
 import { QuestionCard } from './question-card';
 

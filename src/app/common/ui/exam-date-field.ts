@@ -1,6 +1,6 @@
 import { Component, computed, input, output, signal, viewChild } from '@angular/core';
 import { mdiCalendar, mdiChevronRight } from '@mdi/js';
-import { type Day, dayAfter } from '../../models/day';
+import { type Day, dayAfter } from '../../models/time/day';
 import { isValidExamDate } from '../../models/settings';
 import { DatetimePicker } from './datetime-picker';
 import { Icon } from './icon';

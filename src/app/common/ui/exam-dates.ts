@@ -1,5 +1,5 @@
 import { Component, computed, input, output } from '@angular/core';
-import type { Day } from '../../models/day';
+import type { Day } from '../../models/time/day';
 import type { Settings } from '../../models/settings';
 import { sittingsOf, withExamDate } from '../../models/sitting';
 import type { TestId } from '../../models/theory-test';

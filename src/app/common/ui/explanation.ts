@@ -1,8 +1,8 @@
 import { Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { mdiBookOpenVariant } from '@mdi/js';
-import type { Question } from '../../models/question';
-import { citations } from '../../models/source';
+import type { Question } from '../../models/bank/question';
+import { citations } from '../../models/bank/source';
 import { Icon } from './icon';
 import { MarkedTerms } from './marked-terms';
 

@@ -1,7 +1,7 @@
 import { Component, computed, type ElementRef, input, output, viewChild, viewChildren } from '@angular/core';
 import { mdiCheckBold, mdiCloseThick } from '@mdi/js';
-import { optionOrder } from '../../models/option-order';
-import type { OptionIndex, Question } from '../../models/question';
+import { optionOrder } from '../../models/bank/option-order';
+import type { OptionIndex, Question } from '../../models/bank/question';
 import { ContentImage } from './content-image';
 import { Icon } from './icon';
 import { optionLetter } from './words';

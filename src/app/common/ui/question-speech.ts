@@ -1,5 +1,5 @@
-import { optionOrder } from '../../models/option-order';
-import type { OptionIndex, Question } from '../../models/question';
+import { optionOrder } from '../../models/bank/option-order';
+import type { OptionIndex, Question } from '../../models/bank/question';
 import { optionLetter } from './words';
 
 /** A question as it is read aloud, with its options in the order that `seed` shows them. */

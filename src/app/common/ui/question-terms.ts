@@ -1,6 +1,6 @@
 import { Component, computed, inject, input } from '@angular/core';
 import { mdiBookAlphabet } from '@mdi/js';
-import type { Question } from '../../models/question';
+import type { Question } from '../../models/bank/question';
 import { Icon } from './icon';
 import { KnownTerms } from './known-terms';
 import { Sheet } from './sheet';

@@ -1,5 +1,5 @@
 import { Component, computed, input } from '@angular/core';
-import type { Standing } from '../../models/readiness';
+import type { Standing } from '../../models/figures/readiness';
 import { counted } from './words';
 
 /** Some questions as known, missed and unseen: a bar, and the same in words. Its content follows the words. */

@@ -3,7 +3,7 @@ import { RouterLink } from '@angular/router';
 import type { Advice } from '../../models/estimate/advice';
 import type { PassEstimate, Verdict } from '../../models/estimate/pass-estimate';
 import type { TestId } from '../../models/theory-test';
-import type { TopicHeading } from '../../models/topic';
+import type { TopicHeading } from '../../models/lesson/topic';
 import { counted } from './words';
 
 const VERDICTS: Readonly<Record<Verdict, string>> = { 'not-yet': 'Aún no', nearly: 'Casi', ready: 'Listo' };

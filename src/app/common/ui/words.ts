@@ -1,5 +1,5 @@
-import type { Countdown } from '../../models/countdown';
-import { type Day, noonOf } from '../../models/day';
+import type { Countdown } from '../../models/figures/countdown';
+import { type Day, noonOf } from '../../models/time/day';
 import type { TestId } from '../../models/theory-test';
 
 /** The noun that goes with `count`. The plural adds an "s" unless it is given. */

@@ -1,4 +1,4 @@
-import type { Bank } from '../bank';
+import type { Bank } from '../bank/bank';
 import { type Recall, type Trial, TRIALS_KEPT, trialsOf } from '../recall/recall';
 
 /** A trial of one of a test's questions. */

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { aBank, aCommonBank, aQuestion, aSyllabus } from '../../../testing/builders';
 import { afterSitting, aLearner } from '../../../testing/plan-builders';
 import { seeded } from '../../../testing/seeded';
-import { daysFrom } from '../day';
+import { daysFrom } from '../time/day';
 import { shuffled } from '../random';
 import { TESTS } from '../theory-test';
 import { passChance } from './pass-chance';

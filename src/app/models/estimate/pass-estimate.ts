@@ -1,9 +1,9 @@
-import type { Day } from '../day';
-import { percent } from '../readiness';
+import type { Day } from '../time/day';
+import { percent } from '../figures/readiness';
 import { traceFinder } from '../recall/question-history';
 import { type Recall, traceAt } from '../recall/recall';
 import { dayNumber, isUnseen, NO_PAST, pastOn } from '../recall/trace';
-import type { Syllabus } from '../syllabus';
+import type { Syllabus } from '../bank/syllabus';
 import type { TheoryTest } from '../theory-test';
 import { type Advice, adviceFor, type Prediction } from './advice';
 import { evidenceOf } from './evidence';

@@ -1,5 +1,5 @@
 import { groupedBy } from '../ordering';
-import type { Question } from '../question';
+import type { Question } from '../bank/question';
 import { PhraseBook } from './phrase-book';
 import { folded, isTelling, stemsIn, wordsIn } from './stems';
 

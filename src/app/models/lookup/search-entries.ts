@@ -1,9 +1,9 @@
-import { sectionsOf } from '../lesson-sections';
+import { sectionsOf } from '../lesson/lesson-sections';
 import { groupedBy } from '../ordering';
-import type { Question } from '../question';
-import type { Sign } from '../sign';
+import type { Question } from '../bank/question';
+import type { Sign } from '../signs/sign';
 import { TEST_IDS, type TestId } from '../theory-test';
-import type { Topic } from '../topic';
+import type { Topic } from '../lesson/topic';
 import type { Term } from './glossary';
 
 export type EntryKind = 'term' | 'sign' | 'section' | 'question';

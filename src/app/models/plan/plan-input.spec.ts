@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { aBank } from '../../../testing/builders';
 import { afterExam, afterSitting, aLearner } from '../../../testing/plan-builders';
-import { createAttempt } from '../exam';
+import { createAttempt } from '../exam/exam';
 import { startExam } from '../profile/profile';
 import { givesSamePlan } from './plan-input';
 

@@ -1,5 +1,5 @@
 import type { Profile } from '../profile/profile';
-import type { Syllabus } from '../syllabus';
+import type { Syllabus } from '../bank/syllabus';
 
 /** All that the plan depends on. It keeps no state of its own. */
 export interface PlanInput {

@@ -1,4 +1,4 @@
-import { introductionOrder } from '../introduction-order';
+import { introductionOrder } from '../practice/introduction-order';
 import { interleaved, sortedBy } from '../ordering';
 import type { QuestionHistory } from '../recall/question-history';
 import { isUnseen } from '../recall/trace';

@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { aBank, aCommonBank } from '../../../testing/builders';
 import { afterSitting, aLearner, planInput } from '../../../testing/plan-builders';
-import { amountOf } from '../daily-work';
-import { dayAfter, daysFrom } from '../day';
+import { amountOf } from './daily-work';
+import { dayAfter, daysFrom } from '../time/day';
 import { planOutline } from './plan-outline';
 import { todaysPlan } from './study-plan';
 

@@ -1,4 +1,4 @@
-import { type Day, dayAfter } from '../day';
+import { type Day, dayAfter } from '../time/day';
 import type { TestId } from '../theory-test';
 import { courseFrom, type Fit, fitOf, minutesNeeded } from './plan-course';
 import { answersIn, type Load, minutesFor, sum } from './plan-day';

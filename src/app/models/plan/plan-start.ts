@@ -1,9 +1,9 @@
-import { type Day, daysBetween } from '../day';
+import { type Day, daysBetween } from '../time/day';
 import { historiesOf, type QuestionHistory } from '../recall/question-history';
 import { isUnseen } from '../recall/trace';
 import { sittingsAhead, sittingsOf } from '../sitting';
-import { studyDay } from '../study-day';
-import type { Syllabus } from '../syllabus';
+import { studyDay } from '../time/study-day';
+import type { Syllabus } from '../bank/syllabus';
 import { answersToLearn } from './answers-needed';
 import type { DayStart, Goal } from './plan-day';
 import type { PlanInput } from './plan-input';

@@ -1,6 +1,6 @@
 import { type Deck, isMistake } from '../card-state';
 import { groupedBy } from '../ordering';
-import type { QuestionEntry } from '../question';
+import type { QuestionEntry } from '../bank/question';
 
 /** Fewer mistakes than this are cleared sooner by answering them again. */
 const CLUSTER = 3;

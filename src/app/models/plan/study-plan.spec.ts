@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { aBank, aCommonBank, aSyllabus } from '../../../testing/builders';
 import { seeded } from '../../../testing/seeded';
 import { afterExam as afterMock, afterSitting, aLearner, planInput } from '../../../testing/plan-builders';
-import { dayAfter, daysFrom } from '../day';
+import { dayAfter, daysFrom } from '../time/day';
 import { shuffled } from '../random';
 import { archived } from '../profile/stored-format';
 import { todaysPlan } from './study-plan';

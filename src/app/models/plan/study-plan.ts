@@ -1,10 +1,10 @@
-import type { Day } from '../day';
-import { type ExamAttempt, isRunning } from '../exam';
+import type { Day } from '../time/day';
+import { type ExamAttempt, isRunning } from '../exam/exam';
 import { interleaved } from '../ordering';
-import type { QuestionEntry } from '../question';
+import type { QuestionEntry } from '../bank/question';
 import { practisedOn } from '../recall/question-history';
 import { isUnseen } from '../recall/trace';
-import { studyDay } from '../study-day';
+import { studyDay } from '../time/study-day';
 import type { TestId } from '../theory-test';
 import { suggestedMinutes } from './plan-course';
 import { answersIn, dayLoads, minutesFor, mockAnswers, sum } from './plan-day';

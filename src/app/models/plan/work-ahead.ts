@@ -1,6 +1,6 @@
-import { daysBetween } from '../day';
+import { daysBetween } from '../time/day';
 import { sittingsAhead } from '../sitting';
-import { studyDay } from '../study-day';
+import { studyDay } from '../time/study-day';
 import { dayLoads } from './plan-day';
 import type { PlanInput } from './plan-input';
 import { workIn } from './plan-outline';

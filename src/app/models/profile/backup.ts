@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { Count, Instant, localDay } from '../day';
+import { Count, Instant, localDay } from '../time/day';
 import { type Profile, profileOf } from './profile';
 import { FORMAT_VERSION, Records } from './records';
 import { upgrade } from './upgrades';

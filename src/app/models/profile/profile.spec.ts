@@ -4,8 +4,8 @@ import { aBank, aSyllabus, anAnswer, aQuestion, profileWith } from '../../../tes
 import { figuresOf } from '../../../testing/figures';
 import { aStudiedProfile } from '../../../testing/history';
 import { logs } from '../../../testing/logs';
-import { daysFrom } from '../day';
-import { choose, createAttempt } from '../exam';
+import { daysFrom } from '../time/day';
+import { choose, createAttempt } from '../exam/exam';
 import { gradeExam, NEW_PROFILE, recordAnswers, resetProgress, runningExam, startExam, updateExam } from './profile';
 
 const bank = aBank(20);

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 import type { Answer } from '../answer';
-import type { Bank } from '../bank';
+import type { Bank } from '../bank/bank';
 import { type CardStates, scheduleAll } from '../card-state';
-import { Count } from '../day';
-import { type ExamAttempt, grade, isRunning } from '../exam';
-import { type LessonProgress, withProgress } from '../lesson-progress';
+import { Count } from '../time/day';
+import { type ExamAttempt, grade, isRunning } from '../exam/exam';
+import { type LessonProgress, withProgress } from '../lesson/lesson-progress';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
-import { longestStreak } from '../streak';
+import { longestStreak } from '../figures/streak';
 import type { TestId } from '../theory-test';
 import type { Records } from './records';
 import { addToTotals, NO_TOTALS, type Totals, totalsOf } from './totals';

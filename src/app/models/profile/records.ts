@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { Answer } from '../answer';
 import { CardStates } from '../card-state';
-import { ExamAttempt, isRunning } from '../exam';
+import { ExamAttempt, isRunning } from '../exam/exam';
 import { Settings } from '../settings';
 
 /** The version of the records below, in storage and in backup files alike. `upgrades.ts` reads the earlier ones. */

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { scheduleAll } from '../card-state';
-import { Count } from '../day';
-import { type ExamAttempt, isRunning } from '../exam';
+import { Count } from '../time/day';
+import { type ExamAttempt, isRunning } from '../exam/exam';
 import { DEFAULT_SETTINGS, Settings } from '../settings';
 import { Losses, type Profile, profileOf } from './profile';
 import { hasFields } from './records';

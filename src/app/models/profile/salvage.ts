@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { Answer } from '../answer';
 import { CardState, type CardStates } from '../card-state';
-import { ExamAttempt } from '../exam';
+import { ExamAttempt } from '../exam/exam';
 import { type Fields, hasFields } from './records';
 import { formatOf, type PagedList } from './stored-format';
 import type { StoredValues } from './stored-keys';

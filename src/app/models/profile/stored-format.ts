@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { CardStates } from '../card-state';
-import { Count } from '../day';
-import { isRunning } from '../exam';
+import { Count } from '../time/day';
+import { isRunning } from '../exam/exam';
 import { Settings } from '../settings';
 import { Archive, Losses, NEW_PROFILE, type Profile } from './profile';
 import { Answers, ExamAttempts, FORMAT_VERSION, type Records } from './records';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { fingerprint } from '../question';
+import { fingerprint } from '../bank/question';
 import { type Fields, hasFields } from './records';
 import { Totals, TOTALS_VERSION } from './totals';
 

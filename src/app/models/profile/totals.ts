@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import type { Answer } from '../answer';
 import type { CardStates } from '../card-state';
-import { Count } from '../day';
-import { addToDays, DayTotals } from '../day-totals';
+import { Count } from '../time/day';
+import { addToDays, DayTotals } from '../figures/day-totals';
 import { addToRecall, NO_RECALL, Recall } from '../recall/recall';
 
 /** Raise this whenever the shape or the meaning of anything in `Totals` changes. Stored totals are then rebuilt. */

@@ -1,6 +1,6 @@
 import { Answer } from '../answer';
-import { ExamAttempt, isRunning } from '../exam';
-import { withProgress } from '../lesson-progress';
+import { ExamAttempt, isRunning } from '../exam/exam';
+import { withProgress } from '../lesson/lesson-progress';
 import { Settings } from '../settings';
 import { type Profile, recordAnswers } from './profile';
 import { type Fields, FORMAT_VERSION, hasFields } from './records';

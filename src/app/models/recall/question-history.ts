@@ -1,6 +1,6 @@
-import type { Day } from '../day';
-import type { QuestionEntry } from '../question';
-import { daysSinceAnswer } from '../wrong-clock';
+import type { Day } from '../time/day';
+import type { QuestionEntry } from '../bank/question';
+import { daysSinceAnswer } from '../time/wrong-clock';
 import { placesOf, type Recall, traceAt } from './recall';
 import { dayNumber, NO_PAST, type Past, type Trace, traceForKey } from './trace';
 import type { TrackRecord } from './track-record';

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { aBank, anAnswer, aQuestion } from '../../../testing/builders';
-import { indexBank } from '../bank';
+import { indexBank } from '../bank/bank';
 import { historiesOf } from './question-history';
 import { addToRecall, NO_RECALL, Recall, traceAt, TRIALS_KEPT, trialsOf } from './recall';
 import { dayNumber, NO_PAST, pastOn } from './trace';

@@ -1,5 +1,5 @@
 import type { Answer } from '../answer';
-import type { Day } from '../day';
+import type { Day } from '../time/day';
 import { MISSED_ONCE, type TrackRecord, UNSEEN, withLastMissed, withResult } from './track-record';
 
 /** A repeat within this many minutes belongs to the same sitting, even if 04:00 falls in between. */

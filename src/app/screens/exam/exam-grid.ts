@@ -2,9 +2,9 @@ import { Component, computed, input, output } from '@angular/core';
 import { mdiFlag } from '@mdi/js';
 import { Icon } from '../../common/ui/icon';
 import { counted, optionLetter } from '../../common/ui/words';
-import { blankCount, type ExamAttempt } from '../../models/exam';
-import { optionOrder } from '../../models/option-order';
-import type { Question } from '../../models/question';
+import { blankCount, type ExamAttempt } from '../../models/exam/exam';
+import { optionOrder } from '../../models/bank/option-order';
+import type { Question } from '../../models/bank/question';
 
 /** Every question of a running exam, with its choice and its doubt flag, to jump to. */
 @Component({

@@ -15,7 +15,7 @@ import { Sheet } from '../../common/ui/sheet';
 import { questionSpeech } from '../../common/ui/question-speech';
 import { SpeakButton } from '../../common/ui/speak-button';
 import { clockTime, counted, testLabel } from '../../common/ui/words';
-import { blankCount, isRunning, resumePosition } from '../../models/exam';
+import { blankCount, isRunning, resumePosition } from '../../models/exam/exam';
 import { ExamGrid } from './exam-grid';
 
 const LAST_MINUTES_MS = 2 * 60_000;

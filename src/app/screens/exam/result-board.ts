@@ -1,6 +1,6 @@
 import { Component, computed, input } from '@angular/core';
 import { clockTime, counted } from '../../common/ui/words';
-import { type ExamAttempt, passMargin, timeUsedMs } from '../../models/exam';
+import { type ExamAttempt, passMargin, timeUsedMs } from '../../models/exam/exam';
 import { TESTS } from '../../models/theory-test';
 
 /** The verdict of a graded exam. A pass gets the chequered flag. Its content goes at the bottom. */

@@ -24,10 +24,10 @@ import { Page } from '../../common/ui/page';
 import { reviewSpeech } from '../../common/ui/question-speech';
 import { SpeakButton } from '../../common/ui/speak-button';
 import { counted, heldBackWords, practiseMisses, testLabel } from '../../common/ui/words';
-import { questionsWithIds } from '../../models/bank';
-import { hasKeyChanged, missedIds } from '../../models/exam';
+import { questionsWithIds } from '../../models/bank/bank';
+import { hasKeyChanged, missedIds } from '../../models/exam/exam';
 import { sortedBy } from '../../models/ordering';
-import { heldBackIds } from '../../models/practice-queue';
+import { heldBackIds } from '../../models/practice/practice-queue';
 import { ResultBoard } from './result-board';
 import { ResultGrid } from './result-grid';
 

@@ -10,8 +10,8 @@ import { PlanFit } from '../../common/ui/plan-fit';
 import { SectionLink } from '../../common/ui/section-link';
 import { VerdictCard } from '../../common/ui/verdict-card';
 import { countdownWords, testTitle } from '../../common/ui/words';
-import { countdown } from '../../models/countdown';
-import { testToReview } from '../../models/final-review';
+import { countdown } from '../../models/figures/countdown';
+import { testToReview } from '../../models/lesson/final-review';
 import { sectionToRead } from '../../models/plan/section-to-read';
 import { isToCome, type Sitting } from '../../models/sitting';
 

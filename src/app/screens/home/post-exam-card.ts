@@ -3,7 +3,7 @@ import { Figures } from '../../common/state/figures';
 import { Store } from '../../common/state/store';
 import { ExamDateField } from '../../common/ui/exam-date-field';
 import { testName, testTitle } from '../../common/ui/words';
-import type { Day } from '../../models/day';
+import type { Day } from '../../models/time/day';
 import type { Outcome } from '../../models/settings';
 import { type Sitting, withExamDate, withOutcome } from '../../models/sitting';
 

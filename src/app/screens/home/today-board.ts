@@ -5,7 +5,7 @@ import { Figures } from '../../common/state/figures';
 import { Store } from '../../common/state/store';
 import { Meter } from '../../common/ui/meter';
 import { clockTime, countdownWords, counted, mockLabel, testName } from '../../common/ui/words';
-import { countdown } from '../../models/countdown';
+import { countdown } from '../../models/figures/countdown';
 
 /** The countdown, the day's one amount of work, and the button that starts it. */
 @Component({

@@ -1,7 +1,7 @@
 import { Component, computed, inject } from '@angular/core';
 import { Figures } from '../../common/state/figures';
 import { counted, noun } from '../../common/ui/words';
-import { mistakesFixedOn, weekOf } from '../../models/small-wins';
+import { mistakesFixedOn, weekOf } from '../../models/figures/small-wins';
 
 /** The small wins: the streak, this week's days, and the mistakes put right today. */
 @Component({

@@ -1,7 +1,7 @@
 import type { PracticeMode } from '../../models/answer';
-import { questionsWithIds, type WordedBank } from '../../models/bank';
+import { questionsWithIds, type WordedBank } from '../../models/bank/bank';
 import { dueCards } from '../../models/card-state';
-import { type ExamAttempt, missedIds } from '../../models/exam';
+import { type ExamAttempt, missedIds } from '../../models/exam/exam';
 import {
   mistakesAmong,
   nextEndless,
@@ -9,12 +9,12 @@ import {
   type SessionState,
   topicQueue,
   unseenAmong,
-} from '../../models/practice-queue';
-import type { Question, QuestionEntry } from '../../models/question';
+} from '../../models/practice/practice-queue';
+import type { Question, QuestionEntry } from '../../models/bank/question';
 import type { Random } from '../../models/random';
 import { historiesOf } from '../../models/recall/question-history';
 import type { Recall } from '../../models/recall/recall';
-import { studyDay } from '../../models/study-day';
+import { studyDay } from '../../models/time/study-day';
 import { shakiestFirst } from '../../models/plan/plan-order';
 import { nextRound, type TodaysPlan } from '../../models/plan/study-plan';
 

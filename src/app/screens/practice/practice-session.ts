@@ -4,11 +4,11 @@ import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
 import { preloadPicture } from '../../common/ui/content-image';
-import { questionsWithIds, type WordedBank } from '../../models/bank';
+import { questionsWithIds, type WordedBank } from '../../models/bank/bank';
 import { deckOf, isMastered } from '../../models/card-state';
-import { newAllowance } from '../../models/day-totals';
-import { bankToPractise, type SessionState } from '../../models/practice-queue';
-import type { OptionIndex, Question } from '../../models/question';
+import { newAllowance } from '../../models/figures/day-totals';
+import { bankToPractise, type SessionState } from '../../models/practice/practice-queue';
+import type { OptionIndex, Question } from '../../models/bank/question';
 import type { TestId } from '../../models/theory-test';
 import { PRACTICE_KINDS, type PracticeKindName, type QuestionSource } from './practice-kinds';
 

@@ -10,7 +10,7 @@ import { SectionLink } from '../../common/ui/section-link';
 import { counted, practiseMisses } from '../../common/ui/words';
 import { deckOf, isMistake } from '../../models/card-state';
 import { sectionBehind } from '../../models/plan/section-to-read';
-import { percent } from '../../models/readiness';
+import { percent } from '../../models/figures/readiness';
 import type { Summary } from './practice-session';
 import { nextStepLink, PLAN_URL } from './step-link';
 

@@ -2,7 +2,7 @@ import { inject } from '@angular/core';
 import { type CanActivateFn, Router, type Routes } from '@angular/router';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
-import { bankToPractise } from '../../models/practice-queue';
+import { bankToPractise } from '../../models/practice/practice-queue';
 import { SearchPage } from './search-page';
 
 const canBeShown: CanActivateFn = async ({ paramMap }) => {

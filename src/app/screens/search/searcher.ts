@@ -10,8 +10,8 @@ import {
   termEntries,
 } from '../../models/lookup/search-entries';
 import { type Findings, SearchIndex } from '../../models/lookup/search-index';
-import { heldBackIds } from '../../models/practice-queue';
-import { signsOf } from '../../models/sign';
+import { heldBackIds } from '../../models/practice/practice-queue';
+import { signsOf } from '../../models/signs/sign';
 import type { TestId } from '../../models/theory-test';
 
 /** How much text is indexed between two chances to handle a key: a few milliseconds on a slow phone. */

@@ -4,7 +4,7 @@ import { Reminders } from '../../common/state/reminders';
 import { Store } from '../../common/state/store';
 import { Icon } from '../../common/ui/icon';
 import { ReminderTimeField } from '../../common/ui/reminder-time-field';
-import type { ReminderStatus } from '../../models/reminder-status';
+import type { ReminderStatus } from '../../models/reminders/reminder-status';
 
 @Component({
   selector: 'app-reminder-settings',

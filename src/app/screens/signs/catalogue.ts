@@ -1,6 +1,6 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { Reference } from '../../common/state/reference';
-import { type Sign, type SignFamily, signsOf } from '../../models/sign';
+import { type Sign, type SignFamily, signsOf } from '../../models/signs/sign';
 
 /** The signs as the catalogue's screens list them. */
 @Injectable({ providedIn: 'root' })

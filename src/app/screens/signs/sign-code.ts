@@ -1,5 +1,5 @@
 import { Component, input } from '@angular/core';
-import type { Sign } from '../../models/sign';
+import type { Sign } from '../../models/signs/sign';
 
 /** A sign's code, with a mark if it is new. */
 @Component({

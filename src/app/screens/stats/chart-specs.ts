@@ -1,7 +1,7 @@
 import { counted, dateWording, weekdayDate } from '../../common/ui/words';
-import type { Day } from '../../models/day';
-import type { Standing } from '../../models/readiness';
-import type { TopicHeading } from '../../models/topic';
+import type { Day } from '../../models/time/day';
+import type { Standing } from '../../models/figures/readiness';
+import type { TopicHeading } from '../../models/lesson/topic';
 import type { ChartSpec } from './chart';
 
 const shortDate = dateWording({ day: 'numeric', month: 'short' });

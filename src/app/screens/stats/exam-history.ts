@@ -3,7 +3,7 @@ import { RouterLink } from '@angular/router';
 import { mdiCheckBold, mdiChevronRight, mdiCloseThick } from '@mdi/js';
 import { Icon } from '../../common/ui/icon';
 import { dateAndTime } from '../../common/ui/words';
-import type { ExamAttempt } from '../../models/exam';
+import type { ExamAttempt } from '../../models/exam/exam';
 
 const SHOWN = { atFirst: 3, more: 20 } as const;
 

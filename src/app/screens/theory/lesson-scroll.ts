@@ -1,4 +1,4 @@
-import type { Span } from '../../models/lesson-visit';
+import type { Span } from '../../models/lesson/lesson-visit';
 
 /** Measures and moves the scrolling column that holds a lesson's `<section data-heading>` elements. */
 export class LessonScroll {
