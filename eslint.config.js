@@ -69,7 +69,7 @@ export default defineConfig(
             layer('models'),
             layer('common/device'),
             layer('common/state', 'common/device'),
-            layer('common/ui'),
+            layer('common/ui', 'common/state'),
             ...screens.map((screen) => layer(`screens/${screen}`, 'common/state', 'common/ui')),
           ],
         },

@@ -18,7 +18,7 @@ describe('imports run one way', () => {
     ['common/device', '../state/store'],
     ['common/state', '../ui/words'],
     ['common/state', '../../screens/home/home-page'],
-    ['common/ui', '../state/store'],
+    ['common/ui', '../device/clock'],
     ['screens/home', '../../common/device/clock'],
     ['screens/home', '../stats/chart'],
     ['screens/home', '../../routes'],
@@ -41,6 +41,7 @@ describe('imports run one way', () => {
     ['models', 'valibot'],
     ['common/device', '@capacitor/app'],
     ['common/state', '../device/clock'],
+    ['common/ui', '../state/store'],
     ['common/ui', '../../models/time/day'],
     ['screens/home', '../../common/state/store'],
   ])('%s may import %s', async (folder, path) => {

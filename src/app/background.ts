@@ -9,7 +9,6 @@ import { Reference } from './common/state/reference';
 import { Reminders } from './common/state/reminders';
 import { Store } from './common/state/store';
 import { SETTLING_MS } from './common/ui/gradually';
-import { KnownTerms } from './common/ui/known-terms';
 import { Navigation } from './common/ui/navigation';
 import { warmUp } from './warm-up';
 
@@ -43,13 +42,6 @@ function prepareHome(injector: Injector): void {
     });
 }
 
-/** Until the glossary has loaded, or if it cannot, texts are shown with no term marked. */
-function shareGlossary(injector: Injector): void {
-  const [{ glossary }, known] = [injector.get(Reference), injector.get(KnownTerms)];
-  effect(() => known.glossary.set(glossary.value()), { injector });
-  glossary.load().catch(() => undefined);
-}
-
 /** Starts what the first screen did not need. */
 export function startBackgroundWork(injector: Injector): void {
   keepSuggestedMinutes(injector);
@@ -60,7 +52,11 @@ export function startBackgroundWork(injector: Injector): void {
     const staysHome = kind === 'post-exam' || plan?.queue.length === 0;
     injector.get(Navigation).home(staysHome ? undefined : plan ? '/practice/plan' : '/practice/smart');
   });
-  shareGlossary(injector);
+  // Until the glossary has loaded, or if it cannot, texts are shown with no term marked.
+  injector
+    .get(Reference)
+    .glossary.load()
+    .catch(() => undefined);
   prepareHome(injector);
   injector.get(OfflineReadiness).prepare();
   void injector.get(Store).loadOlderExams();

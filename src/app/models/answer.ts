@@ -14,7 +14,7 @@ export const Answer = v.object({
   /** Null for a question left blank in an exam. */
   chosenIndex: Choice,
   correct: v.boolean(),
-  mode: v.picklist(['smart', 'mistakes', 'endless', 'topic', 'exam']),
+  mode: v.picklist(['smart', 'mistakes', 'endless', 'topic', 'exam', 'signs']),
   examId: v.nullable(v.string()),
   answeredAt: Instant,
   studyDay: Day,
@@ -22,6 +22,8 @@ export const Answer = v.object({
   key: v.optional(Count),
   /** Where the learner was, in minutes ahead of UTC, so that travelling does not break a streak. */
   utcOffset: v.optional(v.pipe(v.number(), v.minValue(-1440), v.maxValue(1440))),
+  /** On a first answer that followed a reading of the question's section, which then says little of the learner. */
+  afterReading: v.optional(v.boolean()),
 });
 export type Answer = Readonly<v.InferOutput<typeof Answer>>;
 export type PracticeMode = Exclude<Answer['mode'], 'exam'>;
@@ -31,6 +33,7 @@ export interface AnswerContext {
   readonly mode: Answer['mode'];
   readonly at: Date;
   readonly examId?: string;
+  readonly afterReading?: boolean;
 }
 
 export function createAnswer(question: QuestionEntry, chosenIndex: OptionIndex | null, context: AnswerContext): Answer {
@@ -45,7 +48,11 @@ export function createAnswer(question: QuestionEntry, chosenIndex: OptionIndex |
     studyDay: studyDay(context.at),
     key: question.key,
     utcOffset: utcOffsetAt(context.at),
+    ...(context.afterReading && { afterReading: true }),
   };
 }
+
+/** The sign drill is a bank of its own. Its answers are logged and earn the study day, and move nothing else. */
+export const isDrill = (answer: Answer): boolean => answer.mode === 'signs';
 
 export const isBlank = (answer: Answer): boolean => answer.chosenIndex === null;

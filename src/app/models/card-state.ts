@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { type Answer, Id, isBlank } from './answer';
+import { type Answer, Id, isBlank, isDrill } from './answer';
 import type { Bank } from './bank/bank';
 import { Count, dayAfter, Instant } from './time/day';
 import { startOfStudyDay, studyDay } from './time/study-day';
@@ -42,13 +42,20 @@ function nextInterval(reps: number, previous: number, ease: number): number {
   return Math.min(LONGEST_INTERVAL, Math.max(1, Math.round(previous * ease)));
 }
 
+const dueAfter = ({ studyDay: day }: Answer, intervalDays: number): string =>
+  startOfStudyDay(dayAfter(day, intervalDays)).toISOString();
+
 /** Simplified SM-2. */
 export function schedule(stored: CardState | undefined, answer: Answer): CardState {
   const card = stored && forKey(stored, answer.key);
   const { questionId, correct, answeredAt } = answer;
   // Answering again what was just answered right proves nothing; five taps in a sitting would master a question.
   if (correct && card?.lastResult === 'correct' && card.reps > 0) {
-    if (studyDay(new Date(card.lastAnsweredAt)) === answer.studyDay) return { ...card, lastAnsweredAt: answeredAt };
+    if (studyDay(new Date(card.lastAnsweredAt)) === answer.studyDay) {
+      // West of where it was scheduled, a card falls due before its day is over.
+      const isLeftDue = Date.parse(card.dueAt) < Date.parse(dueAfter(answer, 1));
+      return { ...card, lastAnsweredAt: answeredAt, ...(isLeftDue && { dueAt: dueAfter(answer, 1) }) };
+    }
   }
 
   const { ease = EASE.max, reps = 0, lapses = 0, intervalDays: previous = 0 } = card ?? {};
@@ -58,7 +65,7 @@ export function schedule(stored: CardState | undefined, answer: Answer): CardSta
     questionId,
     ease: Math.round(nextEase * 100) / 100,
     intervalDays,
-    dueAt: startOfStudyDay(dayAfter(answer.studyDay, intervalDays)).toISOString(),
+    dueAt: dueAfter(answer, intervalDays),
     reps: correct ? reps + 1 : 0,
     lapses: correct ? lapses : lapses + 1,
     lastResult: correct ? 'correct' : 'wrong',
@@ -71,7 +78,7 @@ export function schedule(stored: CardState | undefined, answer: Answer): CardSta
 export function scheduleAll(cards: CardStates, answers: readonly Answer[]): CardStates {
   const next = { ...cards };
   for (const answer of answers) {
-    if (!isBlank(answer)) next[answer.questionId] = schedule(next[answer.questionId], answer);
+    if (!isBlank(answer) && !isDrill(answer)) next[answer.questionId] = schedule(next[answer.questionId], answer);
   }
   return next;
 }

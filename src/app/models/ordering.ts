@@ -1,3 +1,6 @@
+export const sum = <T>(items: readonly T[], amount: (item: T) => number): number =>
+  items.reduce((total, item) => total + amount(item), 0);
+
 /** From the lowest rank up, keeping the order of equals. Each rank is worked out once. */
 export const sortedBy = <T>(items: readonly T[], rank: (item: T, index: number) => number): T[] =>
   items

@@ -1,6 +1,6 @@
 import { afterRenderEffect, Directive, ElementRef, inject, input, ViewContainerRef } from '@angular/core';
 import { type Glossary, MARKS_IN_A_PARAGRAPH, type Mention } from '../../models/lookup/glossary';
-import { KnownTerms } from './known-terms';
+import { Reference } from '../state/reference';
 import { TermSheet } from './term-sheet';
 
 const PARAGRAPH = 'p, li, td';
@@ -50,7 +50,7 @@ function markTerms(host: HTMLElement, glossary: Glossary): void {
   host: { '(click)': 'explain($event)', '(keydown.enter)': 'explain($event)', '(keydown.space)': 'explain($event)' },
 })
 export class MarkedTerms {
-  private readonly glossary = inject(KnownTerms).glossary;
+  private readonly glossary = inject(Reference).glossary;
   private readonly container = inject(ViewContainerRef);
 
   /** Whatever the text comes from. The terms are marked again when it changes. */
@@ -60,13 +60,13 @@ export class MarkedTerms {
     const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
     afterRenderEffect(() => {
       this.source();
-      markTerms(host, this.glossary());
+      markTerms(host, this.glossary.value());
     });
   }
 
   protected explain(event: Event): void {
     const tapped = (event.target as Element).closest<HTMLElement>(MARK);
-    const term = this.glossary().named(tapped?.dataset['term']);
+    const term = this.glossary.value().named(tapped?.dataset['term']);
     if (!term) return;
     event.preventDefault();
     this.container.clear();

@@ -2,7 +2,7 @@ import { Component, computed, inject, input } from '@angular/core';
 import { mdiBookAlphabet } from '@mdi/js';
 import type { Question } from '../../models/bank/question';
 import { Icon } from './icon';
-import { KnownTerms } from './known-terms';
+import { Reference } from '../state/reference';
 import { Sheet } from './sheet';
 import { TermList } from './term-list';
 
@@ -45,13 +45,15 @@ import { TermList } from './term-list';
   `,
 })
 export class QuestionTerms {
-  private readonly glossary = inject(KnownTerms).glossary;
+  private readonly glossary = inject(Reference).glossary;
 
   readonly question = input.required<Question>();
   readonly isAnswered = input.required<boolean>();
 
   protected readonly icon = mdiBookAlphabet;
   protected readonly terms = computed(() =>
-    this.isAnswered() ? this.glossary().termsOf(this.question()) : this.glossary().termsBeforeAnswer(this.question()),
+    this.isAnswered()
+      ? this.glossary.value().termsOf(this.question())
+      : this.glossary.value().termsBeforeAnswer(this.question()),
   );
 }

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { type Answer, isBlank } from '../answer';
+import { type Answer, isBlank, isDrill } from '../answer';
 import { Count, Day } from '../time/day';
 
-/** One study day of the answer log, added up. A day of blanks only is not a study day. */
+/** One study day of the answer log, added up. A day of blanks only is not a study day; one of the sign drill is. */
 const DayTotal = v.object({
   answered: Count,
   correct: Count,
@@ -31,6 +31,7 @@ export function addToDays(days: DayTotals, answers: readonly Answer[], seenBefor
       startedAt: Date.parse(answer.answeredAt),
       utcOffset,
     });
+    if (isDrill(answer)) continue;
     next[studyDay] = {
       ...day,
       answered: day.answered + 1,

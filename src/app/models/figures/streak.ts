@@ -1,12 +1,11 @@
-import type { Day } from '../time/day';
+import { type Day, dayNumber } from '../time/day';
 import type { DayTotal, DayTotals } from './day-totals';
 import { studyDay, studyDayElsewhere, utcOffsetAt } from '../time/study-day';
 import { daysAhead, isMisdatedStreak } from '../time/wrong-clock';
 
 type Visit = readonly [Day, Pick<DayTotal, 'startedAt' | 'utcOffset'>];
 
-/** A bare date parses as UTC, where every day has 24 hours. */
-const skipsADay = (from: Day, to: Day): boolean => Date.parse(to) - Date.parse(from) > 86_400_000;
+const skipsADay = (from: Day, to: Day): boolean => dayNumber(to) - dayNumber(from) > 1;
 
 /** No day was missed between the two, by the clock of either place: flying east must not break a streak. */
 function follows([earlierDay, earlier]: Visit, [laterDay, later]: Visit): boolean {

@@ -116,5 +116,5 @@ export function startExam(profile: Profile, attempt: ExamAttempt, bankOf: (test:
 
 export const resetProgress = (profile: Profile): Profile => ({
   ...NEW_PROFILE,
-  settings: { ...profile.settings, bestStreak: 0, outcome: null, commonOutcome: null, lessons: [] },
+  settings: { ...profile.settings, bestStreak: 0, outcome: null, commonOutcome: null, lessons: [], stagesDone: [] },
 });

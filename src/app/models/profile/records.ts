@@ -5,7 +5,7 @@ import { ExamAttempt, isRunning } from '../exam/exam';
 import { Settings } from '../settings';
 
 /** The version of the records below, in storage and in backup files alike. `upgrades.ts` reads the earlier ones. */
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 
 export const Answers = v.array(Answer);
 export const ExamAttempts = v.pipe(

@@ -36,8 +36,19 @@ const FROM_FORMAT_1: Upgrade = {
   exam: (exam) => ({ test: 'specific', ...exam }),
 };
 
+/** Format 2 is release 1.1's, which gave a test with no date the other's without asking. */
+const FROM_FORMAT_2: Upgrade = {
+  settings: (settings) => {
+    const { commonTest, examDate, commonExamDate } = settings;
+    return { sharedDate: commonTest === true && !!examDate && examDate === commonExamDate, ...settings };
+  },
+};
+
+/** The highest `serial` in the bank of each release that did not store it, by that release's format. */
+const BANK_OF_FORMAT: Readonly<Record<number, number>> = { 1: 772, 2: 1583 };
+
 /** The step at index n takes format n to n + 1. Add one for every change of format, and never alter a released one. */
-const UPGRADES: readonly Upgrade[] = [FROM_FORMAT_0, FROM_FORMAT_1];
+const UPGRADES: readonly Upgrade[] = [FROM_FORMAT_0, FROM_FORMAT_1, FROM_FORMAT_2];
 
 /** Applies `change` to a record. What is not a record at all is left for the schemas to refuse. */
 const changed = (record: unknown, change?: (record: Fields) => Fields): unknown =>
@@ -71,6 +82,7 @@ function applyStep(records: Fields, { settings, card, answer, exam }: Upgrade): 
 /** Brings the four parts of `Records` from `format` to the present one. A setting that is new takes its default. */
 export function upgrade(records: Fields, format: number): Fields {
   if (format === FORMAT_VERSION) return records;
-  const withDefaults: Upgrade = { settings: (settings) => ({ ...DEFAULT_SETTINGS, ...settings }) };
+  const defaults = { ...DEFAULT_SETTINGS, bankAnnounced: BANK_OF_FORMAT[format] ?? null };
+  const withDefaults: Upgrade = { settings: (settings) => ({ ...defaults, ...settings }) };
   return [...UPGRADES.slice(format), withDefaults].reduce(applyStep, records);
 }

@@ -25,6 +25,14 @@ export const Instant = v.custom<string>(
 
 export const Count = v.custom<number>((count) => Number.isSafeInteger(count) && (count as number) >= 0);
 
+export const DAY_MS = 86_400_000;
+
+/**
+ * Days since 1970. A bare date parses as UTC, where every day has 24 hours. `| 0` makes it an integer to the engine
+ * as well, which then saves it in a third of the space.
+ */
+export const dayNumber = (day: Day): number => (Date.parse(day) / DAY_MS) | 0;
+
 export const localDay = (moment: Date): Day => formatISO(moment, { representation: 'date' });
 
 export const dayAfter = (day: Day, days = 1): Day => localDay(addDays(noonOf(day), days));

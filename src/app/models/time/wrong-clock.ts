@@ -1,7 +1,7 @@
+import { DAY_MS } from './day';
+
 // The log keeps each answer's date as the clock gave it. Nothing is rewritten, because a clock that was ahead then
 // looks the same as one that is behind now. These rules keep either from doing lasting harm.
-
-const DAY_MS = 86_400_000;
 
 /** A change of time zone moves a date by two days at most. An answer further ahead says nothing of when to review it. */
 export const isMisdated = (daysAhead: number): boolean => daysAhead > 2;
