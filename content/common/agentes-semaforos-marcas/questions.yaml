@@ -12,11 +12,10 @@
     La luz amarilla fija manda detenerse, como la roja. La única excepción es estar tan cerca, cuando
     se enciende, que frenar resulte peligroso. No es un margen para apurar el paso antes del rojo.
   sources: [RGC anexo I.4.2.c]
-  frequent: true
 
 - id: agentes-semaforos-marcas-002
   section: Señales de los agentes
-  text: El agente situado en el centro del cruce mantiene los brazos extendidos horizontalmente. ¿Qué turismos deben detenerse?
+  text: ¿Qué turismos deben detenerse ante este agente, que mantiene los brazos extendidos horizontalmente?
   picture:
     name: officer-junction-numbered
     alt: Cruce visto desde arriba. El agente mira hacia el turismo 2 y da la espalda al 3. El turismo 1 llega por un costado, en la línea de sus brazos.
@@ -46,7 +45,6 @@
     parada breve, sin que el conductor deje el vehículo, está permitida. La que prohíbe las dos cosas
     es la continua.
   sources: [RGC anexo I.M-7.7, RGC anexo I.M-7.8]
-  frequent: true
 
 - id: agentes-semaforos-marcas-004
   section: Qué señal manda
@@ -64,7 +62,7 @@
 
 - id: agentes-semaforos-marcas-005
   section: Qué señal manda
-  text: Al llegar a esta intersección, la señal vertical y la marca vial no coinciden. ¿Qué debe hacer?
+  text: ¿Qué debe hacer en esta intersección, donde la señal vertical y la marca vial no coinciden?
   picture:
     name: mark-give-way-with-stop-sign
     alt: Acceso a un cruce con un triángulo pintado en el carril y, al lado, una señal de stop.
@@ -80,7 +78,7 @@
 
 - id: agentes-semaforos-marcas-006
   section: Qué señal manda
-  text: En un cruce con esta señal, el agente que regula el tráfico le ordena girar a la derecha. ¿Qué debe hacer?
+  text: ¿Qué debe hacer si, en un cruce con esta señal, un agente le ordena girar a la derecha?
   picture:
     name: sign-r-302
     alt: Señal redonda de borde rojo con una flecha que gira a la derecha, tachada.
@@ -98,7 +96,7 @@
   section: Qué señal manda
   text: Si una señal parece contradecir una norma general de circulación, ¿debe obedecer la señal?
   options:
-    - wrong: Sí, si es más restrictiva que la norma; en otro caso, no.
+    - wrong: No, salvo que sea más restrictiva que la norma.
     - wrong: No, salvo que un agente se lo indique expresamente.
     - right: Sí, salvo circunstancias especiales que lo justifiquen.
   explanation: >-
@@ -122,7 +120,7 @@
 
 - id: agentes-semaforos-marcas-009
   section: Señales de los agentes
-  text: Ya ha entrado en una intersección cuando el agente hace esta señal. ¿Está obligado a detenerse?
+  text: Si ya ha entrado en la intersección cuando el agente hace esta señal, ¿está obligado a detenerse?
   picture:
     name: officer-arm-raised
     alt: Un agente, de frente, con un brazo levantado verticalmente.
@@ -139,7 +137,7 @@
 
 - id: agentes-semaforos-marcas-010
   section: Señales de los agentes
-  text: De noche, un agente balancea una luz hacia usted, como en la imagen. ¿A qué le obliga?
+  text: ¿A qué le obliga un agente que balancea una luz hacia usted, como en la imagen?
   picture:
     name: officer-swinging-lamp
     alt: Un agente mueve de un lado a otro una linterna de luz roja.
@@ -180,7 +178,6 @@
     por los agentes, hasta que pase la verde. La que avisa de un peligro sin cortar el tráfico es la
     amarilla.
   sources: [RGC anexo I.1.2.a]
-  frequent: true
 
 - id: agentes-semaforos-marcas-013
   section: Señales desde un vehículo
@@ -200,7 +197,7 @@
 
 - id: agentes-semaforos-marcas-014
   section: Señales desde un vehículo
-  text: Desde el vehículo que le precede, un agente le dirige esta señal sin mover el brazo. ¿Qué le ordena?
+  text: ¿Qué le ordena el agente que, desde un vehículo, mantiene el brazo fijo en esta posición?
   picture:
     name: officer-arm-slanting
     alt: Un agente saca por la ventanilla el brazo extendido, inclinado hacia abajo.
@@ -215,7 +212,7 @@
 
 - id: agentes-semaforos-marcas-015
   section: Señales desde un vehículo
-  text: Ha detenido su turismo porque se lo ha ordenado, con la luz roja intermitente, el vehículo policial que le seguía. ¿Debe bajarse?
+  text: Tras detener su turismo por orden del vehículo policial que le seguía con la luz roja intermitente, ¿debe bajarse?
   options:
     - wrong: Sí, para acercarse al vehículo policial con la documentación.
     - wrong: Sí, y esperar fuera de la calzada con el chaleco puesto.
@@ -228,32 +225,19 @@
 
 - id: agentes-semaforos-marcas-016
   section: Obras y balizamiento
-  text: En un tramo en obras, el operario que regula el paso le muestra esta paleta. ¿Es obligatorio detenerse?
+  text: ¿Es obligatorio detenerse si el operario que regula el paso en unas obras le muestra esta paleta?
   picture:
     name: officer-roadworker-paddle
     alt: Un operario con casco y chaleco sostiene una paleta con la señal de stop.
   options:
     - wrong: No, si comprueba que nadie viene de frente y pasa despacio.
-    - wrong: Sí, si lo acompaña un agente; en otro caso, no.
-    - right: Sí, aunque no sea agente de la autoridad.
+    - wrong: No, salvo que lo acompañe un agente.
+    - right: Sí.
+      was: Sí, aunque no sea agente de la autoridad.
   explanation: >-
     El personal de obras puede regular el paso con señales colocadas en una paleta, y es obligatorio
     seguir sus indicaciones. No hace falta que haya un agente ni que se vea venir a nadie.
   sources: [RGC art. 60.5, RGC art. 141.4]
-  frequent: true
-
-- id: agentes-semaforos-marcas-017
-  section: Obras y balizamiento
-  text: Durante una prueba deportiva autorizada, ¿puede el personal de la organización impedirle el acceso al itinerario?
-  options:
-    - wrong: No, salvo que un agente esté presente y lo confirme.
-    - right: Sí, si lo ha habilitado la autoridad de tráfico.
-    - wrong: No, solo puede aconsejarle otro recorrido.
-  explanation: >-
-    La autoridad responsable del tráfico puede habilitar al personal de la organización o de
-    protección civil para impedir el acceso de vehículos y peatones. Entonces su indicación no es un
-    consejo, y hay que respetarla.
-  sources: [RGC art. 141.4]
 
 - id: agentes-semaforos-marcas-018
   section: Obras y balizamiento
@@ -272,22 +256,6 @@
   sources: [RGC anexo I.3.1.1.3]
   frequent: true
 
-- id: agentes-semaforos-marcas-019
-  section: Obras y balizamiento
-  text: De noche encuentra estas luces en su carril. ¿Puede pasar entre dos de ellas?
-  picture:
-    name: mark-amber-lamps
-    alt: Una hilera de luces amarillas atraviesa en diagonal el carril derecho, delante de un turismo.
-  options:
-    - right: No, tanto si son fijas como si son intermitentes.
-    - wrong: No, salvo que sean intermitentes y se extreme la precaución.
-    - wrong: Sí, extremando la precaución y cediendo el paso si es necesario.
-  explanation: >-
-    Las luces amarillas de balizamiento, fijas o intermitentes, prohíben cruzar la línea imaginaria
-    que las une, igual que los conos. No hay que confundirlas con el amarillo intermitente de un
-    semáforo, que deja pasar con precaución.
-  sources: [RGC anexo I.3.1.1.6]
-
 - id: agentes-semaforos-marcas-020
   section: Obras y balizamiento
   text: Como elemento de balizamiento, una luz roja fija indica que...
@@ -297,12 +265,13 @@
     - right: la calzada está totalmente cerrada al tránsito.
   explanation: >-
     La luz roja fija cierra toda la calzada, de modo que no se puede seguir ni después de detenerse.
-    Para cerrar solo una parte se usan conos o luces amarillas, cuya línea no se debe cruzar.
+    Para cerrar solo una parte se usan conos o luces amarillas, fijas o intermitentes, cuya línea no se
+    debe cruzar.
   sources: [RGC anexo I.3.1.1.5]
 
 - id: agentes-semaforos-marcas-021
   section: Obras y balizamiento
-  text: En una autovía señalizada a 120 km/h, un panel de mensaje variable muestra esta indicación. ¿Es obligatoria?
+  text: En una autovía señalizada a 120 km/h, ¿es obligatoria la indicación de este panel de mensaje variable?
   picture:
     name: light-variable-panel
     alt: Panel luminoso sobre la calzada con el número 80 dentro de un aro rojo y la palabra «retención».
@@ -327,9 +296,9 @@
     - right: Los que siguen de frente y los que giran a la izquierda.
     - wrong: Ninguno, porque prevalece el semáforo más restrictivo.
   explanation: >-
-    Cuando los semáforos de uno y otro lado dan indicaciones distintas, quienes siguen de frente o
-    giran a la izquierda obedecen solo el de la izquierda. El de la derecha detiene aquí a quienes
-    giran a la derecha.
+    Si los semáforos, o las señales verticales, de cada lado difieren, quienes siguen de frente o giran
+    a la izquierda obedecen solo el de la izquierda; el de la derecha detiene aquí a quienes giran a la
+    derecha. Si solo hubiera semáforo a la izquierda, tampoco afectaría a estos últimos.
   sources: [RGC art. 132.3]
   frequent: true
 
@@ -348,11 +317,10 @@
     mucho cuidado y ceder el paso cuando corresponda. La que obliga a detenerse si se puede hacer con
     seguridad es la amarilla fija.
   sources: [RGC anexo I.4.2.d]
-  frequent: true
 
 - id: agentes-semaforos-marcas-024
   section: Semáforos circulares
-  text: El semáforo que le afecta está en rojo al otro lado de la intersección y no hay línea de detención. ¿Dónde debe esperar?
+  text: Si el semáforo que le afecta está en rojo al otro lado de la intersección y no hay línea de detención, ¿dónde debe esperar?
   picture:
     name: light-far-side-red
     alt: Un turismo llega a un cruce. El punto 1 está antes del cruce; el 2, en su centro; el 3, pasado el cruce, junto al semáforo.
@@ -362,20 +330,22 @@
     - right: En el punto 1.
   explanation: >-
     Lo normal es esperar ante la línea de detención o, si no la hay, antes del semáforo. Pero cuando
-    este se encuentra dentro de la intersección o al lado opuesto, no se debe entrar en ella: se
-    espera antes del cruce.
-  sources: [RGC anexo I.4.2.a]
+    este se encuentra dentro de la intersección o al lado opuesto, no se debe entrar en ella: se espera
+    antes del cruce. En la boca de un túnel, la luz roja también prohíbe entrar.
+  sources: [RGC anexo I.4.2.a, RGC art. 95.7]
+  frequent: true
 
 - id: agentes-semaforos-marcas-025
   section: Semáforos circulares
-  text: Ante un paso a nivel se encienden alternativamente estas luces, con las barreras aún levantadas. ¿Puede pasar?
+  text: ¿Puede cruzar un paso a nivel con las barreras aún levantadas si estas luces se encienden alternativamente?
   picture:
     name: light-two-red-flashing
     alt: Dos luces rojas, una junto a otra, que parpadean por turnos.
   options:
     - wrong: Sí, hasta que las barreras empiecen a bajar.
     - wrong: Sí, después de detenerse y comprobar que no viene el tren.
-    - right: No, prohíben temporalmente el paso.
+    - right: No.
+      was: No, prohíben temporalmente el paso.
   explanation: >-
     Una o dos luces rojas intermitentes prohíben el paso mientras funcionan, estén como estén las
     barreras. No equivalen a un stop. Se usan en pasos a nivel, puentes móviles y salidas de bomberos.
@@ -398,21 +368,6 @@
     verde sobre fondo negro.
   sources: [RGC anexo I.4.2.f]
 
-- id: agentes-semaforos-marcas-027
-  section: Semáforos circulares
-  text: Espera en un carril reservado para girar a la derecha, aunque quería seguir de frente, y el semáforo se pone así. ¿Qué debe hacer?
-  picture:
-    name: light-red-green-arrow
-    alt: Un semáforo en rojo y, a su lado, una flecha verde hacia la derecha sobre fondo negro.
-  options:
-    - right: Girar a la derecha con precaución.
-    - wrong: Esperar a la luz verde circular y seguir de frente.
-    - wrong: Seguir de frente, cediendo el paso.
-  explanation: >-
-    Quien ocupa el carril reservado al movimiento de la flecha verde está obligado a avanzar en esa
-    dirección; si esperase, bloquearía a los de atrás. Seguir de frente sería saltarse la luz roja.
-  sources: [RGC anexo I.4.2.g]
-
 - id: agentes-semaforos-marcas-028
   section: Semáforos circulares
   text: En un paso con semáforo para peatones, ¿puede coincidir su luz verde fija con la amarilla intermitente para los vehículos?
@@ -422,9 +377,10 @@
     - wrong: Sí, si la vía está limitada a 30 km/h.
   explanation: >-
     Desde octubre de 2026, como norma general, esas dos luces no pueden coincidir, sea cual sea el
-    límite de la calle. Antes era habitual, sobre todo en los giros. Ante un amarillo intermitente hay
-    que seguir cediendo el paso a quien cruce.
-  sources: [RGC anexo I.4.2.d]
+    límite de la calle. Ante un amarillo intermitente se sigue cediendo el paso a quien cruce. El
+    semáforo con un peatón es solo para ellos: en rojo no empiezan a cruzar, y el verde intermitente
+    avisa de que se acaba su tiempo.
+  sources: [RGC anexo I.4.2.d, RGC anexo I.4.1]
   reform: true
 
 - id: agentes-semaforos-marcas-029
@@ -445,7 +401,7 @@
 
 - id: agentes-semaforos-marcas-030
   section: Semáforos de carril y especiales
-  text: Sobre su carril está encendida esta flecha. ¿Debe detenerse ante la señal de stop?
+  text: Con esta flecha encendida sobre su carril, ¿debe detenerse ante la señal de stop?
   picture:
     name: light-lane-green-with-stop
     alt: Un semáforo cuadrado con una flecha verde hacia abajo y, a la derecha, una señal de stop.
@@ -458,6 +414,7 @@
     entre señales, no libra de obedecer un stop, un ceda el paso o una luz roja circular, ni de las
     normas de prioridad.
   sources: [RGC anexo I.4.3.b]
+  frequent: true
 
 - id: agentes-semaforos-marcas-031
   section: Semáforos de carril y especiales
@@ -470,10 +427,10 @@
     - right: prohíbe el paso.
     - wrong: permite girar a ambos lados.
   explanation: >-
-    La franja horizontal equivale a la luz roja, como una barrera bajada. La vertical permite seguir
-    de frente, y la oblicua, girar hacia el lado al que se inclina.
-  sources: [RGC anexo I.4.4.2.a]
-  frequent: true
+    La franja horizontal equivale a la luz roja, como una barrera bajada. La vertical permite seguir de
+    frente, y la oblicua, girar hacia el lado al que se inclina. Si una de estas dos parpadea, vale como
+    la luz amarilla fija.
+  sources: [RGC anexo I.4.4.2.a, RGC anexo I.4.4.2.d]
 
 - id: agentes-semaforos-marcas-032
   section: Semáforos de carril y especiales
@@ -490,22 +447,7 @@
     hay un carril reservado se dirigen a quienes circulan por él, taxis incluidos. Los demás
     conductores obedecen el semáforo de colores.
   sources: [RGC anexo I.4.4.2]
-
-- id: agentes-semaforos-marcas-033
-  section: Semáforos de carril y especiales
-  text: La franja de este semáforo se ilumina de forma intermitente. ¿Debe detenerse el autobús al que afecta?
-  picture:
-    name: light-bar-flashing
-    alt: Una franja blanca vertical que parpadea sobre un círculo negro.
-  options:
-    - wrong: No, puede seguir con precaución y, en su caso, cediendo el paso.
-    - wrong: No, puede pasar, incluso con prioridad sobre los demás.
-    - right: Sí, salvo que no pueda hacerlo con seguridad.
-  explanation: >-
-    La franja intermitente, vertical u oblicua, vale lo mismo que la luz amarilla fija: hay que
-    detenerse si aún es posible hacerlo con seguridad. Aunque parpadee, no equivale al amarillo
-    intermitente.
-  sources: [RGC anexo I.4.4.2.d]
+  frequent: true
 
 - id: agentes-semaforos-marcas-034
   section: Líneas longitudinales
@@ -535,9 +477,10 @@
     - right: Sí, pero de forma ocasional, como en una emergencia.
     - wrong: No, ninguna línea continua puede atravesarse.
   explanation: >-
-    Es una línea de borde: marca dónde acaba la calzada y puede cruzarse cuando una emergencia obliga
-    a usar el arcén. No autoriza a un turismo a circular por él para dejarse adelantar.
-  sources: [RGC anexo I.M-2.6]
+    Es una línea de borde: marca dónde acaba la calzada y puede cruzarse cuando una emergencia obliga a
+    usar el arcén. No autoriza a un turismo a circular por él para dejarse adelantar. Algunas llevan
+    resaltes, las guías sonoras, que avisan con ruido y vibración a quien se desvía sin querer.
+  sources: [RGC anexo I.M-2.6, RGC anexo I.3.1.2.10]
 
 - id: agentes-semaforos-marcas-036
   section: Líneas longitudinales
@@ -571,7 +514,7 @@
 
 - id: agentes-semaforos-marcas-038
   section: Líneas longitudinales
-  text: En este tramo, las marcas blancas y las amarillas no coinciden. ¿Cuáles debe seguir?
+  text: En este tramo, ¿debe seguir las marcas blancas o las amarillas?
   picture:
     name: mark-yellow-roadworks
     alt: Dos líneas amarillas desvían el carril hacia la izquierda, por encima de las líneas blancas, que siguen rectas.
@@ -596,6 +539,7 @@
     La discontinua de preaviso, con los trazos más juntos de lo habitual, avisa de que se acerca una
     línea continua o un lugar de riesgo. Anuncia que empieza una prohibición, no que termina.
   sources: [RGC anexo I.M-1.9]
+  frequent: true
 
 - id: agentes-semaforos-marcas-040
   section: Marcas transversales
@@ -612,6 +556,7 @@
     cuando obligan a detenerse un semáforo, un stop, un agente, un paso para peatones o un paso a
     nivel.
   sources: [RGC anexo I.M-4.1]
+  frequent: true
 
 - id: agentes-semaforos-marcas-041
   section: Marcas transversales
@@ -627,7 +572,6 @@
     El triángulo es un ceda el paso, y la línea discontinua marca dónde esperar. Hay que dejar pasar a
     los vehículos de ambos lados, pero, si no viene ninguno, se puede seguir sin detenerse.
   sources: [RGC anexo I.M-6.5, RGC anexo I.M-4.2]
-  frequent: true
 
 - id: agentes-semaforos-marcas-042
   section: Marcas transversales
@@ -659,7 +603,6 @@
     cuando está en un carril delimitado por líneas, obliga exclusivamente a quienes circulan por ese
     carril.
   sources: [RGC art. 147.2.e, RGC anexo I.M-6.4]
-  frequent: true
 
 - id: agentes-semaforos-marcas-044
   section: Flechas y señales pintadas
@@ -675,21 +618,7 @@
     Una cifra pintada es una velocidad máxima, no una mínima, y afecta únicamente al carril en el que
     está. Las dos marcas no se contradicen, así que no se aplica a todos la más restrictiva.
   sources: [RGC art. 147.2.e, RGC anexo I.M-6.7]
-
-- id: agentes-semaforos-marcas-045
-  section: Flechas y señales pintadas
-  text: ¿Qué le indican las flechas pintadas en su carril?
-  picture:
-    name: mark-lane-end-arrows
-    alt: En el carril derecho de una calzada de sentido único hay dos flechas oblicuas que apuntan al carril izquierdo.
-  options:
-    - right: Que termina pronto y debe dejarlo, cediendo el paso.
-    - wrong: Que termina pronto y tiene prioridad para dejarlo.
-    - wrong: Que a partir de ahí se permite adelantar.
-  explanation: >-
-    Son flechas de fin de carril: hay que pasar al que señalan. Que el carril propio se acabe no da
-    ninguna preferencia, y se debe respetar la de quienes ya circulan por el otro.
-  sources: [RGC anexo I.M-5.4]
+  frequent: true
 
 - id: agentes-semaforos-marcas-046
   section: Marcas amarillas
@@ -706,7 +635,6 @@
     estacionamiento a los vehículos en general. La marca que prohíbe también la parada es la línea
     amarilla continua.
   sources: [RGC anexo I.M-7.9]
-  frequent: true
 
 - id: agentes-semaforos-marcas-047
   section: Marcas amarillas
@@ -732,7 +660,7 @@
   options:
     - wrong: Sí, si no abandona el vehículo.
     - right: No, es el acceso a una zona de frenado de emergencia.
-    - wrong: No, es un apartadero reservado a los vehículos lentos.
+    - wrong: Sí, si enciende la luz de emergencia.
   explanation: >-
     El damero rojo y blanco señala la entrada a un lecho de frenado, donde se detienen los vehículos
     que se quedan sin frenos. Debe estar siempre libre: no se puede parar, estacionar ni usarlo para
@@ -747,9 +675,9 @@
     - right: Sí, los que están obligados a circular por el arcén.
     - wrong: No, ninguno, sea cual sea su vehículo.
   explanation: >-
-    El cebreado está cerrado a los vehículos, con una excepción: los obligados a ir por el arcén, como
-    bicicletas y ciclomotores, pueden atravesarlo para seguir su camino. No es una zona de espera para
-    girar.
+    Como norma general, en un cebreado no se entra. La única excepción son los obligados a ir por el
+    arcén, como bicicletas y ciclomotores, que pueden atravesarlo para seguir su camino. No es una zona
+    de espera para girar.
   sources: [RGC art. 147.2.d, RGC anexo I.M-7.2]
 
 - id: agentes-semaforos-marcas-050
@@ -788,7 +716,7 @@
 
 - id: senales-005
   section: Señales de los agentes
-  text: Se ha detenido frente a un agente que hace esta señal. Si baja los brazos sin cambiar de posición, ¿debe seguir detenido?
+  text: Si el agente que lo ha detenido con esta señal baja los brazos sin cambiar de posición, ¿debe seguir detenido?
   picture:
     name: officer-arms-level
     alt: Un agente, de frente, con los dos brazos extendidos horizontalmente.
@@ -804,7 +732,7 @@
 
 - id: senales-006
   section: Señales de los agentes
-  text: Se acerca de frente a un agente que mueve así el brazo del lado por el que usted circula. Le ordena...
+  text: Un agente que, de frente a usted, mueve así el brazo del lado por el que usted circula le ordena...
   picture:
     name: officer-arm-waving
     alt: Un agente mueve alternativamente de arriba abajo un brazo extendido.
@@ -817,11 +745,10 @@
     detención en el lado derecho desde un vehículo, el agente mantiene el brazo inclinado hacia abajo
     y fijo.
   sources: [RGC anexo I.1.1.d, RGC anexo I.1.2.d]
-  frequent: true
 
 - id: senales-007
   section: Señales de los agentes
-  text: Un agente que regula el tráfico da una serie de toques de silbato cortos y frecuentes. ¿Qué ordena?
+  text: ¿Qué ordena un agente con una serie de toques de silbato cortos y frecuentes?
   options:
     - wrong: Reanudar la marcha.
     - right: Detener los vehículos.
@@ -830,40 +757,40 @@
     Los toques cortos y repetidos ordenan la detención de los vehículos. La marcha se reanuda con un
     toque largo, y para pedir menos velocidad el agente mueve el brazo de arriba abajo.
   sources: [RGC anexo I.1.1.e, RGC anexo I.1.1.d]
-  frequent: true
 
 - id: senales-008
   section: Señales desde un vehículo
-  text: Durante una carrera ciclista pasa este vehículo con una bandera verde. A partir de su paso, la calzada...
+  text: A partir del paso de un vehículo con esta bandera, la calzada...
   picture:
     name: officer-flag-green
     alt: Desde un coche de policía, un agente muestra una bandera verde.
   options:
     - right: queda de nuevo abierta al tráfico.
-    - wrong: queda reservada a los participantes.
-    - wrong: puede usarse solo en el sentido de la carrera.
+    - wrong: queda temporalmente cerrada al tráfico.
+    - wrong: sigue cerrada, salvo para los vehículos de motor.
   explanation: >-
     La bandera verde pone fin al corte y devuelve la calzada al tráfico normal. La que la cierra
     temporalmente es la roja, mientras que la amarilla pide extremar la atención o avisa de un
     peligro.
   sources: [RGC anexo I.1.2.b]
+  frequent: true
 
 - id: senales-011
   section: Semáforos circulares
-  text: En un cruce hay una señal de stop y el semáforo muestra esta luz intermitente. ¿Tiene que detenerse?
+  text: En un cruce con señal de stop, ¿tiene que detenerse si el semáforo muestra esta luz intermitente?
   picture:
     name: light-amber-flashing
     alt: Un semáforo con la luz amarilla parpadeando.
   options:
     - wrong: No, el semáforo anula la señal.
-    - wrong: Sí, cuando sea necesario para ceder el paso; si no, puede seguir.
-    - right: Sí, siempre, aunque no se acerque nadie.
+    - wrong: No, basta con ceder el paso si se acerca alguien.
+    - right: Sí.
+      was: Sí, siempre, aunque no se acerque nadie.
   explanation: >-
-    La luz amarilla intermitente obliga a extremar la precaución, pero no libra de cumplir otras
-    señales que manden detenerse. A diferencia de lo que ocurre con la luz verde, el stop conserva
-    todo su valor.
+    La luz amarilla intermitente obliga a extremar la precaución, pero no libra de cumplir otras señales
+    que manden detenerse. A diferencia de lo que ocurre con la luz verde circular, el stop conserva todo
+    su valor, aunque no venga nadie.
   sources: [RGC anexo I.4.2.d, Señal R-2]
-  frequent: true
 
 - id: senales-014
   section: Semáforos circulares
@@ -878,8 +805,9 @@
   explanation: >-
     La flecha verde permite avanzar en su dirección aunque la luz roja esté encendida, pero no da
     prioridad. Hay que dejar pasar a los vehículos del carril al que se entra y no poner en peligro a
-    quien cruza.
+    quien cruza. Quien ocupa el carril reservado a ese giro está obligado a hacerlo.
   sources: [RGC anexo I.4.2.g]
+  frequent: true
 
 - id: maniobras-034
   section: Líneas longitudinales
@@ -900,7 +828,7 @@
 
 - id: maniobras-016
   section: Flechas y señales pintadas
-  text: Está adelantando con su motocicleta y encuentra estas flechas pintadas en la calzada. ¿Qué le indican?
+  text: ¿Qué le indican estas flechas si las encuentra mientras adelanta?
   picture:
     name: mark-return-arrows
     alt: Una motocicleta adelanta a un turismo en una carretera de doble sentido. Sobre la línea central hay dos flechas blancas curvadas hacia la derecha.
@@ -909,14 +837,15 @@
     - wrong: Que debe tomar la próxima salida.
     - right: Que debe regresar lo antes posible al carril derecho.
   explanation: >-
-    Son flechas de retorno y anuncian una línea continua, por cuya izquierda no se puede circular.
-    Quien ya está adelantando debe terminar lo antes posible, y quien no ha empezado debe renunciar.
-    No informan de curvas ni de salidas.
-  sources: [RGC anexo I.M-5.5]
+    Son flechas de retorno y anuncian una línea continua entre los dos sentidos: por su izquierda no se
+    puede circular, lo que sí se permite cuando separa carriles del mismo sentido. Quien ya adelanta
+    debe terminar cuanto antes, y quien no ha empezado, renunciar.
+  sources: [RGC anexo I.M-5.5, RGC anexo I.M-2.1]
+  frequent: true
 
 - id: uso-via-029
   section: Flechas y señales pintadas
-  text: Llega a este cruce por el carril 1, pero quería seguir de frente. ¿Qué debe hacer?
+  text: ¿Qué debe hacer si llega a este cruce por el carril 1, pero quería seguir de frente?
   picture:
     name: mark-lane-arrows
     alt: Tres carriles separados por líneas continuas, con flechas pintadas hacia la izquierda en el 1, de frente en el 2 y hacia la derecha en el 3. La moto va por el 1.
@@ -929,6 +858,7 @@
     continua ya no permite pasar a otro, ni siquiera con el intermitente. Hay que girar y recuperar la
     ruta más adelante.
   sources: [RGC anexo I.M-5.2, RGC anexo I.M-2.1]
+  frequent: true
 
 - id: senales-048
   section: Marcas amarillas
@@ -944,4 +874,95 @@
     La línea amarilla continua prohíbe parar y estacionar en ese lado y en toda su longitud, por breve
     que sea la parada. La que prohíbe únicamente estacionar es la amarilla discontinua.
   sources: [RGC anexo I.M-7.8]
+
+- id: senales-047
+  section: Marcas transversales
+  text: En este paso sin semáforo, ¿qué debe hacer si un peatón empieza a cruzar?
+  picture:
+    name: mark-zebra-crossing
+    alt: Una moto se acerca a una línea blanca transversal, seguida de unas bandas blancas que cruzan la calle. Un peatón pisa la primera banda.
+  options:
+    - wrong: Pasar antes que él, si aún queda hueco en el carril.
+    - right: Dejarle pasar, deteniéndose antes de la línea transversal.
+    - wrong: Dejarle pasar, deteniéndose sobre las primeras bandas.
+  explanation: >-
+    Las bandas blancas marcan un paso para peatones, y en él tienen prioridad aunque la moto quepa por
+    delante. Si hay que detenerse, se hace sin rebasar la línea transversal continua, para dejar libre todo
+    el paso.
+  sources: [RGC art. 65.1.a, RGC anexo I.M-4.3, RGC anexo I.M-4.1]
   frequent: true
+
+- id: agentes-semaforos-marcas-053
+  section: Qué señal manda
+  text: En esta calzada de sentido único, ¿qué señal debe obedecer si va a seguir de frente?
+  picture:
+    name: road-signs-both-sides
+    alt: Una calzada llega a un cruce. A su izquierda hay una señal de ceda el paso y a su derecha, una de stop.
+  options:
+    - wrong: La de stop, por ser la más restrictiva.
+    - right: La de ceda el paso, por estar a su izquierda.
+    - wrong: La de stop, por estar a su derecha.
+  explanation: >-
+    Cuando las señales verticales o los semáforos de cada lado dan indicaciones distintas, quien sigue
+    de frente o gira a la izquierda obedece solo los de la izquierda. El stop obliga aquí a quien gira a
+    la derecha. En este caso no decide la regla de la más restrictiva.
+  sources: [RGC art. 132.3]
+
+- id: agentes-semaforos-marcas-054
+  section: Qué señal manda
+  text: Como norma general, una señal vertical situada a la derecha de una calzada con varios carriles en su sentido se aplica...
+  options:
+    - wrong: al carril derecho, que es el más próximo a ella.
+    - right: a toda la anchura de la calzada que usted puede utilizar.
+    - wrong: a los demás carriles solo si se repite a la izquierda.
+  explanation: >-
+    Una señal vale para toda la anchura de la calzada que pueden usar los conductores a los que se
+    dirige, sin necesidad de repetirla al otro lado. Para limitarla a uno o varios carriles hacen falta
+    marcas en la calzada.
+  sources: [RGC art. 135]
+
+- id: agentes-semaforos-marcas-055
+  section: Obras y balizamiento
+  text: Los agentes y el personal de obras que regulan el tráfico deben llevar prendas llamativas y elementos retrorreflectantes que permitan distinguirlos...
+  options:
+    - right: a 150 metros como mínimo, de día y de noche.
+    - wrong: a 150 metros como mínimo, pero solo de noche.
+    - wrong: a 50 metros como mínimo, de día y de noche.
+  explanation: >-
+    Quien regula el paso debe poder distinguirse desde al menos 150 metros, para que dé tiempo a
+    obedecerlo. La obligación no depende de la hora, y alcanza también a las patrullas escolares y al
+    personal habilitado en pruebas deportivas.
+  sources: [RGC art. 141.1]
+
+- id: agentes-semaforos-marcas-056
+  section: Líneas longitudinales
+  text: Una línea discontinua bastante más ancha de lo normal, como la señalada con el interrogante, indica...
+  picture:
+    name: mark-wide-broken
+    alt: Tres carriles del mismo sentido. El interrogante señala la línea discontinua que separa el derecho, mucho más gruesa que la otra.
+  options:
+    - wrong: que se aproxima una línea continua.
+    - wrong: que el carril contiguo es reversible.
+    - right: un carril especial, como uno reservado, de entrada o de salida.
+  explanation: >-
+    Las líneas anchas separan de los carriles normales uno especial: de autobuses, de entrada, de salida
+    o para vehículos lentos. Si la línea ancha es continua, además, no se puede cruzar. El preaviso de
+    una continua lleva los trazos más juntos, y el carril reversible, líneas dobles.
+  sources: [RGC anexo I.M-1.7, RGC anexo I.M-2.4]
+  frequent: true
+
+- id: agentes-semaforos-marcas-057
+  section: Líneas longitudinales
+  text: En esta calzada de sentido único, ¿puede el turismo 1 circular por la izquierda de la línea continua?
+  picture:
+    name: mark-continuous-one-way
+    alt: Dos carriles con flechas pintadas en el mismo sentido, separados por una línea continua. El turismo 1 va por el izquierdo y adelanta a un camión sin pisarla.
+  options:
+    - right: Sí, siempre que no la pise ni la atraviese.
+    - wrong: No, nunca se circula por la izquierda de una línea continua.
+    - wrong: No, salvo que vaya a girar a la izquierda.
+  explanation: >-
+    Una línea continua no se debe pisar ni atravesar, pero circular por su izquierda solo está prohibido
+    cuando separa los dos sentidos. Aquí separa dos carriles del mismo sentido, y lo que impide es
+    cambiar de uno a otro.
+  sources: [RGC anexo I.M-2.1]

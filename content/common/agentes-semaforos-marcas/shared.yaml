@@ -1,12 +1,9 @@
 - { id: senales-002, section: Qué señal manda, frequent: true }
-- { id: senales-001, section: Qué señal manda }
+- { id: senales-001, section: Qué señal manda, frequent: true }
 - { id: senales-003, section: Qué señal manda, frequent: true }
 - { id: prioridad-032, section: Señales desde un vehículo, frequent: true }
-- { id: senales-004, section: Obras y balizamiento }
-- { id: frenada-curvas-028, section: Obras y balizamiento }
+- { id: senales-004, section: Obras y balizamiento, frequent: true }
 - { id: senales-010, section: Semáforos circulares }
 - { id: senales-013, section: Semáforos de carril y especiales }
-- { id: senales-015, section: Semáforos de carril y especiales }
-- { id: senales-047, section: Marcas transversales }
 - { id: maniobras-043, section: Otras marcas }
 - { id: senales-049, section: Otras marcas }

@@ -1,6 +1,6 @@
 - id: preferencia-paso-001
   section: Cruces sin señales
-  text: Los dos turismos y el ciclista llegan a la vez a este cruce sin señalizar y siguen de frente. ¿Cuál es el orden de paso?
+  text: Si los tres llegan a la vez a este cruce sin señalizar y siguen de frente, ¿cuál es el orden de paso?
   picture:
     name: road-crossroads-cyclist-three
     alt: Cruce visto desde arriba. El turismo 1 llega por la derecha de la imagen, el turismo 2 por abajo y el ciclista 3 por arriba.
@@ -17,7 +17,7 @@
 
 - id: prioridad-011
   section: Cruces sin señales
-  text: La motocicleta 1 va a entrar en esta glorieta. La preferencia de paso corresponde...
+  text: En esta glorieta, la preferencia de paso corresponde...
   picture:
     name: road-roundabout-entry
     alt: La moto 1 está ante la línea discontinua de entrada a una glorieta. El turismo 2 se acerca por el anillo, desde su izquierda.
@@ -34,7 +34,7 @@
 
 - id: prioridad-018
   section: Peatones y animales
-  text: Va a girar a la derecha y unos peatones están cruzando la calle en la que entra, sin paso señalizado. ¿Debe cederles el paso?
+  text: Al girar, ¿debe ceder el paso a los peatones que cruzan, sin paso señalizado, la calle en la que entra?
   picture:
     name: road-turn-pedestrians
     alt: Una moto con el intermitente derecho encendido va a entrar en una calle lateral que atraviesan dos peatones.
@@ -47,11 +47,10 @@
     detenerse si es necesario. No hace falta que haya un paso pintado, y señalizar el giro no da
     prioridad.
   sources: [RGC art. 65.1.b, RGC art. 64.1]
-  frequent: true
 
 - id: prioridad-031
   section: Vehículos prioritarios y autobuses
-  text: Por una calle de doble sentido se le acerca por detrás una ambulancia con las luces de prioritario y la sirena. Como norma general, debe...
+  text: Si en una calle de doble sentido se le acerca por detrás una ambulancia con luces de prioritario y sirena, como norma general debe...
   options:
     - wrong: detenerse en el centro del carril y esperar a que pase.
     - right: apartarse a su derecha y, si es preciso, detenerse.
@@ -125,25 +124,9 @@
     va a ceder. Avisar no da prioridad.
   sources: [RGC art. 58.1]
 
-- id: prioridad-002
-  section: Cruces con señales
-  text: Se ha detenido en la línea de detención ante esta señal, pero un seto le impide ver la otra vía. ¿Qué debe hacer?
-  picture:
-    name: sign-r-2
-    alt: Señal octogonal roja con la palabra STOP en blanco.
-  options:
-    - wrong: Cruzar despacio, pues ya ha cumplido con la detención.
-    - wrong: Cruzar haciendo señales acústicas, sin volver a parar.
-    - right: Avanzar hasta donde vea y detenerse de nuevo.
-  explanation: >-
-    Si desde la línea no hay visibilidad suficiente, el stop exige una segunda detención en el punto
-    desde el que se vea, sin poner a nadie en peligro. Haber parado una vez no basta, y el claxon no
-    sustituye a la obligación de ceder el paso.
-  sources: [Señal R-2, RGC art. 56.5]
-
 - id: prioridad-006
   section: Cruces con señales
-  text: Su semáforo está en verde, pero es previsible que la retención le deje detenido en mitad del cruce. ¿Puede entrar en él?
+  text: Con el semáforo en verde, ¿puede entrar en el cruce si es previsible que la retención le deje detenido en él?
   picture:
     name: road-box-junction
     alt: Una moto ante un cruce con una cuadrícula amarilla y el semáforo en verde. Al otro lado, una fila de turismos ocupa su carril.
@@ -189,23 +172,24 @@
 
 - id: prioridad-010
   section: Cruces sin señales
-  text: En un cruce sin señalizar, un tranvía se aproxima por su izquierda. ¿Tiene usted prioridad sobre él?
+  text: En un cruce sin señalizar, ¿tiene usted prioridad sobre un tranvía que se aproxima por su izquierda?
   picture:
     name: road-tram-crossing
     alt: El tranvía 1 llega por la izquierda a la calle por la que avanza la moto 2. Sus trayectorias se cortan.
   options:
     - wrong: Sí, porque usted llega por su derecha.
     - right: No, los vehículos sobre raíles pasan primero.
-    - wrong: No, porque en los cruces pasa primero el vehículo más pesado.
+    - wrong: Sí, si usted llega antes al cruce.
   explanation: >-
     Los vehículos que circulan por raíles tienen prioridad sobre los demás usuarios, lleguen por donde
-    lleguen. Es una excepción a la regla de la derecha, y se debe a los raíles, no al peso: un camión
-    no la tendría.
+    lleguen. Es una excepción a la regla de la derecha, y no se pierde porque el otro vehículo alcance
+    el cruce un poco antes.
   sources: [RGC art. 57.1.b]
+  frequent: true
 
 - id: prioridad-015
   section: Estrechamientos y pendientes
-  text: La motocicleta y el camión llegan a la vez a este puente estrecho, llano y sin señalizar. ¿Cuál tiene preferencia?
+  text: Si llegan a la vez a este puente estrecho, llano y sin señalizar, ¿tiene preferencia la motocicleta o el camión?
   picture:
     name: road-narrowing-lorry
     alt: La moto 1 y el camión 2 llegan por extremos opuestos a un puente en el que cabe un único vehículo.
@@ -234,11 +218,10 @@
     difícil. El turismo con remolque ligero, el de hasta 750 kg, va por delante de autobuses y
     camiones; sin remolque iría por detrás.
   sources: [RGC art. 60.1, RGC art. 62.1]
-  frequent: true
 
 - id: preferencia-paso-008
   section: Estrechamientos y pendientes
-  text: Dos turismos se encuentran en un estrechamiento llano y sin señalizar, y no se sabe cuál entró primero. Tiene preferencia el que...
+  text: Entre dos turismos, si no se sabe cuál entró primero en un estrechamiento llano y sin señalizar, tiene preferencia el que...
   options:
     - wrong: tendría que dar marcha atrás menos distancia.
     - wrong: lleve más vehículos esperando detrás.
@@ -265,12 +248,12 @@
 
 - id: preferencia-paso-009
   section: Estrechamientos y pendientes
-  text: En este tramo estrecho y sin señales de prioridad, el turismo 1 sube y el 2 baja. ¿Tiene preferencia el que sube?
+  text: En este tramo estrecho y sin señales de prioridad, ¿tiene preferencia el turismo 1, que sube?
   picture:
     name: road-slope-passing-place
     alt: Carretera de un solo carril con una pendiente del 10 %. El turismo 1 tiene un apartadero justo delante; al 2 le queda más lejos.
   options:
-    - wrong: Sí, el que sube la tiene en todos los casos.
+    - wrong: Sí.
     - wrong: No, con esa pendiente la tiene siempre el que baja.
     - right: No, porque puede llegar antes al apartadero.
   explanation: >-
@@ -278,19 +261,6 @@
     apartadero, un ensanche hecho para dejar paso. Es lo que ocurre aquí: el turismo 1 se aparta y
     espera.
   sources: [RGC art. 63.1]
-
-- id: prioridad-008
-  section: Peatones y animales
-  text: Unos viajeros han bajado de un autobús en una parada señalizada y cruzan el carril que los separa de la acera. ¿Debe dejarlos pasar?
-  options:
-    - right: Sí, aunque no haya paso para peatones.
-    - wrong: No, aunque es aconsejable hacerlo.
-    - wrong: Sí, si es un autobús escolar; en otro caso, no.
-  explanation: >-
-    En una parada señalizada, quienes suben o bajan de un transporte colectivo tienen prioridad entre
-    el vehículo y la acera o el refugio más próximo, sea o no escolar. Ir despacio no basta: hay que
-    detenerse si es necesario.
-  sources: [RGC art. 65.1.d, RGC art. 64.1]
 
 - id: prioridad-020
   section: Peatones y animales
@@ -311,7 +281,7 @@
   options:
     - wrong: Sí, si van en rebaño y los conduce un pastor mayor de edad.
     - right: Sí, si están cruzando la vía en la que el vehículo entra al girar.
-    - wrong: No, fuera de ellas ceden el paso, incluso al vehículo que gira.
+    - wrong: No.
   explanation: >-
     Además de en las cañadas, los animales pasan primero cuando cruzan la vía a la que se gira y
     cuando van, a falta de cañada, por un arcén que el vehículo atraviesa. Ir en rebaño o con pastor
@@ -333,6 +303,7 @@
     un vehículo que gira para entrar en otra vía. El intermitente anuncia la maniobra, pero no da
     derecho a cortarle el paso.
   sources: [RGC art. 64.2.a, RGC art. 64.2.b]
+  frequent: true
 
 - id: prioridad-025
   section: Ciclistas
@@ -349,7 +320,6 @@
     demás tienen prioridad para seguirlo, aunque no se trate de una carrera. Es una excepción a la
     preferencia de quien ya va por el anillo.
   sources: [RGC art. 64.2.c, LSV art. 25.4.c]
-  frequent: true
 
 - id: preferencia-paso-011
   section: Ciclistas
@@ -367,7 +337,7 @@
 
 - id: preferencia-paso-012
   section: Pasos a nivel y puentes móviles
-  text: El tren ya ha pasado y la barrera se está levantando. ¿Puede entrar en el paso a nivel?
+  text: Si el tren ya ha pasado y la barrera se está levantando, ¿puede entrar en el paso a nivel?
   picture:
     name: road-barrier-rising
     alt: Una barrera roja y blanca a medio subir, delante de unas vías.
@@ -376,15 +346,15 @@
     - wrong: Sí, en cuanto el vehículo quepa por debajo.
     - wrong: Sí, si comprueba que no se acerca otro tren.
   explanation: >-
-    No se puede entrar con la barrera bajada ni en movimiento, suba o baje. Se espera en el propio
-    carril, un vehículo tras otro, hasta tener paso libre, y entonces se cruza sin demora si hay sitio
-    al otro lado.
-  sources: [RGC art. 95.2, RGC art. 96.1]
+    No se puede entrar con la barrera bajada ni en movimiento, suba o baje: se espera en el propio
+    carril hasta tener paso libre. Si el paso está abierto no hace falta detenerse, pero siempre hay que
+    acercarse con prudencia y por debajo de la velocidad máxima, igual que a un puente móvil.
+  sources: [RGC art. 95.2, RGC art. 96.1, RGC art. 95.1]
   frequent: true
 
 - id: preferencia-paso-013
   section: Pasos a nivel y puentes móviles
-  text: Su turismo se avería sobre las vías de un paso a nivel, con varios ocupantes dentro. ¿Qué debe hacer en primer lugar?
+  text: ¿Qué debe hacer en primer lugar si su turismo, con varios ocupantes, se avería sobre las vías de un paso a nivel?
   options:
     - wrong: Ir por la vía a advertir al maquinista.
     - wrong: Señalizar el vehículo y llamar a la grúa.
@@ -396,7 +366,7 @@
 
 - id: preferencia-paso-014
   section: Vehículos prioritarios y autobuses
-  text: Una ambulancia en servicio urgente lleva encendidas las luces azules, pero no la sirena. ¿Puede tener prioridad de paso?
+  text: ¿Puede tener prioridad de paso una ambulancia en servicio urgente que lleva las luces azules, pero no la sirena?
   options:
     - wrong: Sí, pero solo cuando pertenece a un servicio público.
     - right: Sí, si omitir la sirena no supone peligro para los demás.
@@ -421,19 +391,6 @@
     cambio, le obligan siempre.
   sources: [RGC art. 68.1]
 
-- id: preferencia-paso-016
-  section: Vehículos prioritarios y autobuses
-  text: En una autopista, ¿puede un vehículo prioritario en servicio urgente circular en sentido contrario?
-  options:
-    - right: Sí, pero solo por el arcén y de forma excepcional.
-    - wrong: Sí, por el carril situado más a la izquierda.
-    - wrong: No, aunque sí puede dar marcha atrás por el arcén.
-  explanation: >-
-    Si no compromete la seguridad de nadie, puede ir en sentido contrario, siempre que lo haga por el
-    arcén y no por los carriles. También puede, de forma excepcional, dar media vuelta o marcha atrás
-    y entrar en la mediana.
-  sources: [RGC art. 68.1]
-
 - id: preferencia-paso-017
   section: Vehículos prioritarios y autobuses
   text: ¿Convierte a este vehículo en prioritario la luz que lleva sobre el techo?
@@ -442,7 +399,7 @@
     alt: Un vehículo con una luz amarilla destellante en el techo.
   options:
     - wrong: Sí, mientras la lleve encendida.
-    - wrong: No, salvo que acuda a auxiliar a un vehículo averiado.
+    - wrong: Sí, cuando acude a auxiliar a un vehículo averiado.
     - right: No, advierte de un vehículo lento o que trabaja en la vía.
   explanation: >-
     La luz de los vehículos prioritarios es azul. La amarilla señala un posible obstáculo, como una
@@ -461,10 +418,11 @@
     incluidas las de velocidad. Avisa con la bocina intermitente y la luz de emergencia para que los
     demás le faciliten el paso.
   sources: [RGC art. 70.1, RGC art. 70.2]
+  frequent: true
 
 - id: prioridad-033
   section: Vehículos prioritarios y autobuses
-  text: En poblado, un autobús indica que va a salir de su parada señalizada. ¿Está usted obligado a facilitarle la maniobra?
+  text: En poblado, ¿está obligado a facilitar la maniobra al autobús que indica que va a salir de su parada señalizada?
   picture:
     name: road-bus-leaving-stop
     alt: Un autobús con el intermitente izquierdo encendido empieza a salir de su parada. Una moto se acerca por detrás.
@@ -477,3 +435,17 @@
     hay que desplazarse a un lado si es posible o reducir la velocidad, y detenerse si es preciso. Su
     conductor, por su parte, debe salir con precaución.
   sources: [RGC art. 73.2, RGC art. 73.3]
+  frequent: true
+
+- id: preferencia-paso-019
+  section: Estrechamientos y pendientes
+  text: En un estrechamiento llano y sin señalizar, si se duda de quién entró primero, un vehículo de tracción animal tiene preferencia sobre...
+  options:
+    - wrong: un camión con remolque, pero no sobre un turismo.
+    - right: un turismo y también sobre un autobús.
+    - wrong: una bicicleta, pero no sobre un vehículo de motor.
+  explanation: >-
+    En caso de duda pasa el que peor retrocede, y hacer recular a un animal con su carro es muy difícil.
+    Va por delante de autobuses, camiones, turismos y motos. Solo lo preceden los transportes especiales
+    y los conjuntos de vehículos, como un camión con remolque.
+  sources: [RGC art. 60.1, RGC art. 62.1]

@@ -1,5 +1,5 @@
 - { id: prioridad-007, section: Cruces sin señales }
 - { id: prioridad-014, section: Estrechamientos y pendientes, frequent: true }
 - { id: prioridad-019, section: Peatones y animales }
-- { id: prioridad-021, section: Peatones y animales, frequent: true }
+- { id: prioridad-021, section: Peatones y animales }
 - { id: prioridad-103, section: Peatones y animales }

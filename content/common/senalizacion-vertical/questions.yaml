@@ -9,26 +9,28 @@
     - right: hasta una señal de fin o de otra velocidad máxima.
     - wrong: a lo largo del kilómetro siguiente a la señal.
   explanation: >-
-    El límite empieza en la señal y dura hasta otra de velocidad máxima, de fin de limitación o de fin de
-    prohibiciones. No caduca con la distancia, y en una vía con prioridad tampoco lo anulan los cruces.
+    El límite empieza en la señal y dura hasta otra de velocidad máxima, de fin de limitación o de fin
+    de prohibiciones. No caduca con la distancia, y en una vía con prioridad tampoco lo anulan los
+    cruces. En una vía sin prioridad, acaba al salir del cruce con una prioritaria.
   sources: [Señal R-301]
   frequent: true
 
 - id: senalizacion-vertical-002
   section: Prioridad
-  text: Ante esta señal, y viendo con claridad que no se acerca nadie, ¿es obligatorio detener el vehículo por completo?
+  text: Como norma general, ¿es obligatorio detenerse por completo ante esta señal si se ve con claridad que no se acerca nadie?
   picture:
     name: sign-r-2
     alt: Señal octogonal roja con la palabra «STOP».
   options:
-    - right: Sí, salvo que un agente o un semáforo le dé paso.
-    - wrong: Sí, salvo que haya buena visibilidad y se pase muy despacio.
+    - right: Sí.
+      was: Sí, salvo que un agente o un semáforo le dé paso.
+    - wrong: No, basta con pasar muy despacio.
     - wrong: No, salvo que haya pintada una línea de detención.
   explanation: >-
-    El stop exige detenerse aunque no venga nadie y aunque no haya línea. Solo deja de hacerse cuando lo
-    contradice una señal de más rango, como la orden de un agente o un semáforo en verde. Detenerse solo si
-    hace falta es propio del ceda el paso.
-  sources: [Señal R-2, RGC art. 133.1]
+    El stop exige detenerse aunque no venga nadie y aunque no haya línea. Solo deja de hacerse si da
+    paso una señal de más rango, como un agente o la luz verde circular de un semáforo. El amarillo
+    intermitente y la flecha verde de un carril no lo anulan.
+  sources: [Señal R-2, RGC art. 133.1, RGC anexo I.4.2.d, RGC anexo I.4.3.b]
   frequent: true
 
 - id: senalizacion-vertical-003
@@ -58,9 +60,10 @@
     - wrong: En una señal de fin de limitación de velocidad.
     - wrong: En la primera intersección que encuentre.
   explanation: >-
-    Cuando el límite comparte poste o panel con una señal de peligro, acaba al acabar ese peligro, aquí la
-    curva. No hace falta esperar a una señal de fin, como ocurre cuando el límite va solo.
-  sources: [Señal R-301]
+    Cuando un límite de velocidad comparte poste o panel con una señal de peligro, acaba con ese
+    peligro, aquí la curva, sin esperar a una señal de fin. Solo ocurre con la velocidad: una
+    prohibición de estacionar, por ejemplo, seguiría hasta la próxima intersección.
+  sources: [Señal R-301, Señal R-308]
   frequent: true
 
 - id: senalizacion-vertical-005
@@ -94,21 +97,7 @@
     La cifra de la señal no puede superarse en ningún momento, tampoco para adelantar, y prevalece sobre el
     límite genérico. El margen de 20 km/h se suprimió en 2022 y nunca sirvió para los límites señalizados.
   sources: [Señal R-301]
-
-- id: senalizacion-vertical-007
-  section: Velocidad
-  text: Pasa esta señal en una vía sin prioridad y después atraviesa una intersección con una vía prioritaria. ¿Sigue vigente la limitación?
-  picture:
-    name: sign-r-301
-    alt: Señal circular blanca con borde rojo y el número 50.
-  options:
-    - right: No, deja de regir al salir de esa intersección.
-    - wrong: Sí, hasta que vea una señal de fin de limitación.
-    - wrong: Sí, si continúa de frente por la misma vía.
-  explanation: >-
-    En una vía sin prioridad, el límite pierde su vigencia al salir del cruce con una vía con prioridad, se
-    gire o se siga de frente. Desde ahí rige el genérico de la vía, mientras no haya otra señal.
-  sources: [Señal R-301]
+  frequent: true
 
 - id: senalizacion-vertical-008
   section: Velocidad
@@ -127,18 +116,20 @@
 
 - id: senalizacion-vertical-009
   section: Formas y colores
-  text: Es domingo y no hay nadie trabajando en el tramo. ¿Debe respetar esta limitación de velocidad?
+  text: ¿Debe respetar esta limitación de velocidad si no hay nadie trabajando en el tramo?
   picture:
     name: sign-limit-at-works
     alt: Un poste con una señal triangular de obras y otra circular con el número 60, las dos con fondo amarillo y borde rojo.
   options:
     - wrong: No, solo rige durante la jornada de trabajo.
     - wrong: No, el fondo amarillo la convierte en un consejo.
-    - right: Sí, obliga igual que con fondo blanco.
+    - right: Sí.
+      was: Sí, obliga igual que con fondo blanco.
   explanation: >-
-    El fondo amarillo indica que la señal está puesta por obras, pero no cambia su significado. Obliga a
-    cualquier hora, haya operarios o no, porque el peligro de la calzada sigue ahí.
-  sources: [RGC anexo I.5.2.5, Señal R-301]
+    El fondo amarillo indica que la señal está puesta por obras, pero no cambia su significado. Obliga
+    haya operarios o no, porque el peligro sigue ahí. Por eso las obras deben estar señalizadas de día y
+    de noche y, de noche, balizadas con luces.
+  sources: [RGC anexo I.5.2.5, Señal R-301, RGC art. 148]
   frequent: true
 
 - id: senalizacion-vertical-010
@@ -168,7 +159,6 @@
     La flecha gruesa es la vía propia, que conserva la prioridad: ceden los que llegan por el trazo fino.
     Aun así, todo conductor debe facilitar la incorporación en la medida de lo posible.
   sources: [Señal P-1c, RGC art. 73.1]
-  frequent: true
 
 - id: senalizacion-vertical-012
   section: Prioridad
@@ -201,22 +191,6 @@
     Un trazo con una sola curvatura anuncia una única curva peligrosa; cuando son varias, el dibujo hace un
     zigzag. Un triángulo avisa y no obliga a girar: eso lo haría un círculo azul.
   sources: [Señal P-13b, Señal P-14b]
-  frequent: true
-
-- id: senalizacion-vertical-014
-  section: Peligros del trazado y del firme
-  text: En el tramo que sigue a esta señal, la vía...
-  picture:
-    name: sign-p-16b
-    alt: Señal triangular con borde rojo y una rampa negra, más alta a la derecha, con una flecha blanca hacia ese lado y el texto «10 %».
-  options:
-    - wrong: desciende, y la cifra expresa su inclinación.
-    - right: asciende, y la cifra expresa su inclinación.
-    - wrong: asciende, y la cifra expresa cuánto hay que aminorar.
-  explanation: >-
-    La flecha apunta cuesta arriba: es una subida con fuerte pendiente. La cifra es la inclinación en
-    porcentaje, es decir, que se suben 10 metros por cada 100, y no tiene que ver con la velocidad.
-  sources: [Señal P-16b]
 
 - id: senalizacion-vertical-015
   section: Peligros del trazado y del firme
@@ -308,10 +282,11 @@
   options:
     - wrong: Sí, durante toda la época invernal.
     - right: No, advierte de que es frecuente el hielo o la nieve.
-    - wrong: No, advierte de que el puerto está cerrado por nieve.
+    - wrong: Sí, salvo que lleve neumáticos especiales de nieve.
   explanation: >-
-    Es una señal de peligro: avisa de un tramo donde en invierno suele haber hielo o nieve, pero ni lo
-    cierra ni impone nada. La obligación de llevar cadenas se indica con un círculo azul con una rueda.
+    Es una señal de peligro: avisa de un tramo donde en invierno suele haber hielo o nieve, pero no
+    impone nada. La obligación de llevar cadenas, o neumáticos especiales de nieve, se indica con un
+    círculo azul con una rueda.
   sources: [Señal P-34, Señal R-412]
 
 - id: senalizacion-vertical-021
@@ -328,7 +303,6 @@
     La valla representa las barreras o semibarreras de un paso a nivel. Cuando el paso no las tiene, la
     señal muestra un tren. Las obras se anuncian con un operario sobre fondo amarillo.
   sources: [Señal P-7, Señal P-8]
-  frequent: true
 
 - id: senalizacion-vertical-022
   section: Personas y animales
@@ -421,17 +395,17 @@
   options:
     - right: Sí, la masa es indiferente.
     - wrong: No, solo afecta a partir de 3.500 kg.
-    - wrong: Sí, pero únicamente si va cargada.
+    - wrong: No, salvo que vaya cargada.
   explanation: >-
-    Sin cifra, prohíbe el acceso a los vehículos de mercancías, que son los camiones y las furgonetas,
-    pesen lo que pesen y vayan llenos o vacíos. La masa máxima autorizada, lo más que pueden pesar
-    cargados, solo cuenta si la señal lleva un número.
+    Sin cifra, prohíbe el acceso a camiones, tractocamiones y furgones o furgonetas, pesen lo que pesen
+    y vayan llenos o vacíos. En el examen, la respuesta es «camiones y furgones», no «todo vehículo con
+    mercancías»: un derivado de turismo o un vehículo mixto pueden entrar.
   sources: [Señal R-106]
   frequent: true
 
 - id: senalizacion-vertical-029
   section: Camiones, masas y dimensiones
-  text: Un camión de 5.000 kg de masa máxima autorizada circula vacío y pesa 3.000 kg. ¿Puede pasar esta señal?
+  text: ¿Puede pasar esta señal un camión de 5.000 kg de masa máxima autorizada que, vacío, pesa 3.000 kg?
   picture:
     name: sign-r-107
     alt: Señal circular blanca con borde rojo y un camión con la inscripción «3,5 t».
@@ -495,7 +469,7 @@
 
 - id: senalizacion-vertical-033
   section: Camiones, masas y dimensiones
-  text: Un turismo arrastra un remolque de un solo eje y 750 kg de masa máxima autorizada. ¿Puede entrar en una vía con esta señal?
+  text: ¿Puede entrar en una vía con esta señal un turismo con un remolque de un solo eje y 750 kg de masa máxima autorizada?
   picture:
     name: sign-r-112
     alt: Señal circular blanca con borde rojo y la parte trasera de un camión que arrastra un remolque con la inscripción «2 t».
@@ -516,14 +490,15 @@
     name: sign-r-114
     alt: Señal circular blanca con borde rojo y una bicicleta.
   options:
-    - right: No, se dirige exclusivamente a los ciclos.
+    - right: No.
+      was: No, se dirige exclusivamente a los ciclos.
     - wrong: Sí, se dirige a ciclos y ciclomotores.
-    - wrong: No, siempre que circule por el arcén.
+    - wrong: Sí, salvo que circule por el arcén.
   explanation: >-
-    Un ciclo se mueve con pedales, como la bicicleta; un ciclomotor no lo es, aunque el nombre se parezca,
-    y entra sin condiciones. Su prohibición dibuja un vehículo con motor y asiento alargado.
+    La señal se dirige solo a los ciclos, que se mueven con pedales, como la bicicleta. Un ciclomotor no
+    lo es, aunque el nombre se parezca, y entra sin condiciones. Su prohibición dibuja un vehículo con
+    motor y asiento alargado.
   sources: [Señal R-114, Señal R-105]
-  frequent: true
 
 - id: senalizacion-vertical-036
   section: Giros y adelantamientos
@@ -539,6 +514,7 @@
     La flecha en forma de U prohíbe solo dar media vuelta, y el giro a la izquierda sigue permitido. La que
     prohíbe las dos maniobras es la de la flecha que dobla a la izquierda.
   sources: [Señal R-304, Señal R-303]
+  frequent: true
 
 - id: senalizacion-vertical-037
   section: Giros y adelantamientos
@@ -588,7 +564,6 @@
     cruce más próximo. La señal de fin de prohibiciones se refiere a vehículos en movimiento y no influye
     en ella.
   sources: [Señal R-308, Señal R-500]
-  frequent: true
 
 - id: senalizacion-vertical-041
   section: Parada y estacionamiento
@@ -604,7 +579,6 @@
     El panel indica la extensión de la prohibición: empieza en la señal y ocupa esa distancia en el sentido
     de la flecha. Para abarcar los dos lados harían falta dos flechas.
   sources: [Señal S-820, Señal S-830]
-  frequent: true
 
 - id: senalizacion-vertical-042
   section: Obligación
@@ -668,6 +642,7 @@
     Las flechas muestran las únicas direcciones permitidas, y se puede elegir cualquiera de ellas. Todo lo
     que no está dibujado, como girar a la izquierda o dar media vuelta, queda prohibido.
   sources: [Señal R-403a]
+  frequent: true
 
 - id: senalizacion-vertical-046
   section: Vías reservadas
@@ -683,7 +658,6 @@
     El círculo azul tiene dos efectos: los ciclos deben ir por esa vía y nadie más puede usarla, tampoco
     los ciclomotores ni los peatones. La vía obligatoria para ciclomotores tiene su propia señal.
   sources: [Señal R-407a, Señal R-407b]
-  frequent: true
 
 - id: senalizacion-vertical-047
   section: Vías reservadas
@@ -719,7 +693,7 @@
 
 - id: senalizacion-vertical-049
   section: Obligación
-  text: Su turismo no lleva cadenas. ¿Puede proseguir la marcha después de esta señal?
+  text: ¿Puede proseguir la marcha después de esta señal un turismo que no lleva cadenas?
   picture:
     name: sign-r-412
     alt: Señal circular azul con un neumático envuelto en una malla.
@@ -746,8 +720,9 @@
     - right: Sí, al menos el alumbrado de corto alcance.
     - wrong: Sí, basta con las luces de posición.
   explanation: >-
-    Obliga a llevar como mínimo la luz de cruce, o de corto alcance, haya la luz que haya, hasta la señal
-    que pone fin a la obligación. Las luces de posición no son suficientes.
+    Obliga a llevar como mínimo la luz de cruce, o de corto alcance, haya la luz que haya, hasta la
+    señal que pone fin a la obligación. Las luces de posición no son suficientes. Suele colocarse antes
+    de los túneles.
   sources: [Señal R-413, Señal S-24]
 
 - id: senalizacion-vertical-051
@@ -781,7 +756,6 @@
     sus reglas especiales. La de autovía no tiene puente, y la de vía para automóviles muestra un coche de
     frente.
   sources: [Señal S-1, Señal S-1a, Señal S-3]
-  frequent: true
 
 - id: senalizacion-vertical-053
   section: Indicaciones
@@ -791,8 +765,9 @@
     alt: Señal rectangular azul con un arco de piedra de interior negro, dentro de un recuadro blanco.
   options:
     - wrong: No, se emplea exclusivamente en los túneles.
-    - right: Sí, y también en un tramo equiparado a túnel.
-    - wrong: Sí, pero solo cuando carece de iluminación.
+    - right: Sí.
+      was: Sí, y también en un tramo equiparado a túnel.
+    - wrong: No, salvo que carezca de iluminación.
   explanation: >-
     La señal marca el principio de un túnel, de un paso inferior o de un tramo equiparado a túnel, estén
     iluminados o no. Puede llevar el nombre y, en la parte de abajo, la longitud en metros.
@@ -812,7 +787,6 @@
     Los paneles azules de tres, dos y una franja cuentan los 300, 200 y 100 metros que faltan para la
     próxima salida. Las balizas de los pasos a nivel son blancas con franjas rojas.
   sources: [Señal S-26a, Señal P-9a]
-  frequent: true
 
 - id: senalizacion-vertical-055
   section: Carriles
@@ -829,11 +803,10 @@
     En una bifurcación, la flecha se abre hacia fuera; en una confluencia, el carril que llega se dibuja
     discontinuo.
   sources: [Señal S-52, Señal S-61b, Señal S-70a]
-  frequent: true
 
 - id: senalizacion-vertical-056
   section: Carriles
-  text: Quiere seguir de frente y ve esta señal. ¿Qué carril debe ocupar?
+  text: Según esta señal, ¿qué carril debe ocupar para seguir de frente?
   picture:
     name: sign-s-60b
     alt: "Señal rectangular azul con dos flechas: la izquierda es recta y la derecha se inclina hacia la derecha."
@@ -845,6 +818,7 @@
     La señal anuncia una bifurcación: cada flecha es un carril, y el derecho va a cambiar de dirección.
     Para continuar de frente hay que situarse con tiempo en el izquierdo.
   sources: [Señal S-60b]
+  frequent: true
 
 - id: senalizacion-vertical-057
   section: Carriles
@@ -872,16 +846,17 @@
   options:
     - right: Sí, si además del conductor viaja al menos otra persona.
     - wrong: Sí, si además del conductor viajan al menos dos personas.
-    - wrong: No, se reserva a los vehículos de más de dos ejes.
+    - wrong: No.
   explanation: >-
     Es un carril para vehículos con alta ocupación (VAO). La cifra es el número de personas a partir del
-    cual se puede usar, y el conductor cuenta como una de ellas.
+    cual se puede usar, y el conductor cuenta como una de ellas. Una motocicleta puede utilizarlo aunque
+    solo lleve a su conductor.
   sources: [Señal S-51b]
   reform: true
 
 - id: senalizacion-vertical-059
   section: Carteles y paneles
-  text: Bajo una señal de curva peligrosa hay un panel con la inscripción «150 m», sin flechas. ¿Qué indica?
+  text: ¿Qué indica un panel con la inscripción «150 m», sin flechas, bajo una señal de curva peligrosa?
   options:
     - wrong: La longitud total que tiene la curva.
     - right: La distancia que falta hasta la curva.
@@ -903,10 +878,11 @@
     Las dos flechas convierten la cifra en la longitud del tramo afectado, que comienza en la señal. Si la
     cifra fuera sola, diría a qué distancia empieza a regir la prohibición.
   sources: [Señal S-810, Señal S-800]
+  frequent: true
 
 - id: senalizacion-vertical-061
   section: Carteles y paneles
-  text: En una autopista, un cartel sobre la calzada muestra unos destinos y el número de una salida, pero ninguna distancia. Indica...
+  text: En una autopista, un cartel sobre la calzada con unos destinos y el número de una salida, pero sin ninguna distancia, indica...
   options:
     - right: que esa salida es inmediata.
     - wrong: que la salida está a unos 1.000 metros.
@@ -919,7 +895,7 @@
 
 - id: condiciones-adversas-009
   section: Peligros del trazado y del firme
-  text: Circula en motocicleta detrás de un turismo y encuentra esta señal. ¿Qué debe hacer?
+  text: ¿Qué debe hacer ante esta señal si circula detrás de un turismo?
   picture:
     name: sign-p-28
     alt: Señal triangular de borde rojo con un coche de cuya rueda salen despedidos pequeños fragmentos.
@@ -932,10 +908,11 @@
     sale despedida de las ruedas del vehículo de delante, así que conviene alejarse de él. Moderar
     la velocidad es obligatorio cuando pueda proyectarse sobre otros usuarios.
   sources: [Señal P-28, RGC art. 46.1.g]
+  frequent: true
 
 - id: prioridad-001
   section: Prioridad
-  text: Llega a una intersección con esta señal. ¿Está obligado a detenerse?
+  text: En una intersección con esta señal, ¿está obligado a detenerse?
   picture:
     name: sign-r-1
     alt: Señal triangular blanca con borde rojo y un vértice hacia abajo.
@@ -948,39 +925,23 @@
     izquierda, y a detenerse cuando sea preciso para ello. La señal que exige parar aunque no venga
     nadie es el stop.
   sources: [RGC art. 56.5, Señal R-1]
-  frequent: true
 
 - id: prioridad-003
   section: Prioridad
-  text: Circula por una calzada con esta señal. En el próximo cruce, ¿debe ceder el paso a un turismo que llega por otra calzada, a su derecha?
+  text: En una calzada con esta señal, ¿debe ceder el paso en el próximo cruce a un turismo que llega por otra calzada, a su derecha?
   picture:
     name: sign-r-3
     alt: Señal en forma de rombo amarillo con un ancho borde blanco.
   options:
-    - right: No, la preferencia es de usted.
+    - right: No.
+      was: No, la preferencia es de usted.
     - wrong: Sí, por aproximarse por su derecha.
-    - wrong: No, pero debe detenerse antes de cruzar.
+    - wrong: Sí, si el turismo llega al cruce a la vez que usted.
   explanation: >-
     El rombo amarillo indica calzada con prioridad: quien circula por ella pasa en las intersecciones
     antes que los vehículos de las otras calzadas. La regla de la derecha se aplica cuando ninguna señal
     regula el cruce.
   sources: [RGC art. 56.4, Señal R-3]
-
-- id: senales-016
-  section: Peligros del trazado y del firme
-  text: Circula por una calzada de sentido único y encuentra esta señal. ¿De qué le advierte?
-  picture:
-    name: sign-p-25
-    alt: "Señal triangular con borde rojo y dos flechas negras: la izquierda hacia abajo y la derecha hacia arriba."
-  options:
-    - right: De un tramo próximo con circulación en los dos sentidos.
-    - wrong: De un paso estrecho en el que debe ceder el paso.
-    - wrong: De un lugar próximo donde puede cambiar de sentido.
-  explanation: >-
-    El triángulo con dos flechas negras avisa de que se acerca un tramo de doble sentido, donde pueden
-    venir vehículos de frente. No regula la prioridad: la señal que obliga a ceder en un paso estrecho
-    es redonda y tiene una flecha roja.
-  sources: [Señal P-25, Señal R-5]
 
 - id: senales-017
   section: Peligros del trazado y del firme
@@ -996,7 +957,6 @@
     Anuncia una sucesión de curvas peligrosas próximas entre sí. El dibujo se lee de abajo arriba, en el
     sentido de la marcha, y su primer giro es a la derecha. No dice cuántas curvas hay.
   sources: [Señal P-14a]
-  frequent: true
 
 - id: senales-019
   section: Peligros del trazado y del firme
@@ -1031,7 +991,7 @@
 
 - id: velocidad-023
   section: Indicaciones
-  text: Llega a un pueblo por una carretera convencional. Las normas de velocidad en poblado le obligan a partir...
+  text: Al llegar a un pueblo por carretera, las normas de velocidad en poblado le obligan a partir...
   options:
     - wrong: de las primeras casas junto a la calzada.
     - wrong: del primer paso para peatones.
@@ -1041,7 +1001,6 @@
     aunque todavía no haya casas ni pasos para peatones. Por eso hay que reducir antes y llegar a ella a
     la velocidad permitida.
   sources: [Señal S-500]
-  frequent: true
 
 - id: senalizacion-vertical-063
   section: Formas y colores
@@ -1055,7 +1014,6 @@
     informan o aconsejan también suelen ser azules, pero cuadradas o rectangulares. El círculo de borde rojo
     prohíbe y el triángulo avisa de un peligro.
   sources: [Señal R-400c, Señal R-412]
-  frequent: true
 
 - id: senalizacion-vertical-064
   section: Cruces y pasos a nivel
@@ -1074,7 +1032,7 @@
 
 - id: senalizacion-vertical-065
   section: Cruces y pasos a nivel
-  text: En una carretera encuentra esta señal. ¿A qué se aproxima?
+  text: ¿A qué se aproxima si encuentra esta señal en una carretera?
   picture:
     name: sign-p-8
     alt: Señal triangular con borde rojo y un vehículo sobre raíles visto de frente.
@@ -1083,10 +1041,10 @@
     - wrong: A un paso a nivel con barreras.
     - wrong: A un cruce con una línea de tranvía.
   explanation: >-
-    El tren anuncia un paso a nivel sin barreras ni semibarreras: reduzca la velocidad y asegúrese de que no
-    viene ninguno antes de cruzar. Si el paso tiene barreras, la señal muestra una valla. El cruce de
-    tranvía tiene su propia señal.
-  sources: [Señal P-8]
+    El tren anuncia, más adelante, un paso a nivel sin barreras ni semibarreras; en el propio paso hay
+    un aspa blanca y roja. Si el paso tiene barreras, la señal muestra una valla. El cruce de tranvía
+    tiene su propia señal.
+  sources: [Señal P-8, Señal P-11]
 
 - id: senalizacion-vertical-066
   section: Entrada prohibida
@@ -1103,7 +1061,6 @@
     ciclomotor tiene motor, pero la ley lo deja fuera de esa definición, sea de gasolina o eléctrico. Para
     prohibirle el paso hay otra señal.
   sources: [Señal R-102, LSV anexo I.12]
-  frequent: true
 
 - id: senalizacion-vertical-067
   section: Indicaciones
@@ -1120,6 +1077,7 @@
     carril: está prohibido recorrerla al revés. No impide girar en los cruces. La que obliga a seguir de
     frente es redonda.
   sources: [Señal S-11]
+  frequent: true
 
 - id: senalizacion-vertical-068
   section: Indicaciones
@@ -1152,22 +1110,6 @@
     ni cierra la calle.
   sources: [Señal P-21a, RGC art. 46.1.b]
 
-- id: senalizacion-vertical-070
-  section: Cruces y pasos a nivel
-  text: Tras esta señal, ¿qué debe esperar encontrar?
-  picture:
-    name: sign-p-3
-    alt: "Señal triangular con borde rojo y tres círculos: rojo, amarillo y verde."
-  options:
-    - right: Una intersección o un tramo regulados por semáforos.
-    - wrong: Un cruce con los semáforos fuera de servicio.
-    - wrong: Una cámara que controla el paso con el semáforo en rojo.
-  explanation: >-
-    Avisa de una intersección aislada o de un tramo con semáforos, donde puede haber vehículos detenidos.
-    Acérquese a una velocidad que le permita parar. No dice que estén averiados, y los controles con cámara
-    se anuncian con un cartel.
-  sources: [Señal P-3]
-
 - id: senalizacion-vertical-071
   section: Indicaciones
   text: En una bajada prolongada, esta señal indica la situación de...
@@ -1183,3 +1125,195 @@
     que se ha quedado sin frenos. No sirve para descansar ni para dejar que se enfríen, porque debe estar
     siempre libre.
   sources: [Señal S-16]
+
+- id: senales-018
+  section: Peligros del trazado y del firme
+  text: ¿Qué encontrará en la calzada después de esta señal?
+  picture:
+    name: sign-p-15b
+    alt: Señal triangular con borde rojo y una franja negra horizontal, hundida en el centro.
+  options:
+    - wrong: Un resalte.
+    - right: Un badén.
+    - wrong: Un escalón lateral.
+  explanation: >-
+    El perfil hundido representa un badén, una depresión de la calzada. El resalte se dibuja al revés,
+    como un bulto que sobresale. En ambos casos conviene llegar despacio y con la moto derecha.
+  sources: [Señal P-15b, Señal P-15a]
+
+- id: senales-033
+  section: Entrada prohibida
+  text: En un control de policía, ¿qué le indica esta señal?
+  picture:
+    name: sign-r-200
+    alt: Señal circular blanca con borde rojo y una barra negra horizontal en el centro.
+  options:
+    - wrong: Que la entrada está prohibida y debe dar la vuelta.
+    - wrong: Que puede pasar despacio si no hay barrera.
+    - right: Que nunca debe pasar sin detenerse.
+  explanation: >-
+    Marca el lugar donde es obligatorio detenerse por un puesto de policía, de aduana o de peaje, aunque
+    no haya barrera o el carril esté abierto. Cumplido el trámite, se continúa. La entrada prohibida es
+    un disco rojo con una franja blanca.
+  sources: [Señal R-200, Señal R-101]
+  frequent: true
+
+- id: prioridad-004
+  section: Prioridad
+  text: Esta señal advierte de la proximidad de una intersección en la que usted...
+  picture:
+    name: sign-p-1
+    alt: Señal triangular con borde rojo. Dentro, una flecha negra gruesa hacia arriba, cruzada por un trazo horizontal más fino.
+  options:
+    - wrong: debe ceder el paso a quien llegue por la derecha.
+    - wrong: está obligado a seguir de frente.
+    - right: tiene prioridad sobre los vehículos de ambos lados.
+  explanation: >-
+    La flecha gruesa representa la vía propia, y el trazo fino, otra cuyos usuarios deben ceder el
+    paso, vengan de un lado o del otro. No impone ninguna dirección. El cruce con prioridad de la
+    derecha se anuncia con un aspa.
+  sources: [Señal P-1, RGC art. 56.4, Señal P-2]
+  frequent: true
+
+- id: senalizacion-vertical-072
+  section: Cruces y pasos a nivel
+  text: Esta señal indica un paso a nivel sin barreras...
+  picture:
+    name: sign-p-11a
+    alt: Un aspa blanca con borde rojo y, debajo, media aspa más.
+  options:
+    - wrong: de una sola vía férrea, situado en ese mismo lugar.
+    - right: de más de una vía férrea, situado en ese mismo lugar.
+    - wrong: de más de una vía férrea, situado a unos 150 metros.
+  explanation: >-
+    El aspa, o cruz de San Andrés, se coloca en el propio paso a nivel sin barreras. Si es sencilla, hay
+    una sola vía; si es doble, más de una, y tras un tren puede venir otro. La señal que lo anuncia con
+    antelación es el triángulo con un tren.
+  sources: [Señal P-11a, Señal P-11, Señal P-8]
+  frequent: true
+
+- id: senalizacion-vertical-073
+  section: Cruces y pasos a nivel
+  text: Esta baliza de aproximación a un paso a nivel se coloca en el lado...
+  picture:
+    name: sign-p-10b
+    alt: Un panel blanco, alto y estrecho, con dos franjas rojas que bajan de izquierda a derecha.
+  options:
+    - wrong: derecho de la calzada, a 150 metros del paso.
+    - wrong: izquierdo de la calzada, a 200 metros del paso.
+    - right: izquierdo de la calzada, a 150 metros del paso.
+  explanation: >-
+    Las franjas bajan hacia la calzada: si descienden hacia la derecha, la baliza está en el lado
+    izquierdo. Dos franjas son 150 metros. La de tres, a 200 metros, va siempre con la señal que dice si
+    llega un paso con barreras o sin ellas, un puente móvil o un muelle.
+  sources: [Señal P-10b, Señal P-10a, Señal P-9b]
+
+- id: senalizacion-vertical-074
+  section: Parada y estacionamiento
+  text: En la zona que comienza con esta señal, el estacionamiento...
+  picture:
+    name: sign-r-309
+    alt: Señal cuadrada blanca que contiene un círculo azul con borde rojo y una diagonal roja.
+  options:
+    - right: tiene una duración limitada, y hay que indicar la hora de comienzo.
+    - wrong: está prohibido en todas las calles, aunque se permite la parada.
+    - wrong: está reservado a los residentes, sin límite de tiempo.
+  explanation: >-
+    Sobre una placa blanca, el disco ya no prohíbe estacionar: marca una zona de estacionamiento
+    limitado, en la que el conductor debe indicar a qué hora deja el vehículo. La señal o un panel
+    pueden añadir el tiempo máximo, el horario y si hay que pagar.
+  sources: [Señal R-309]
+
+- id: senalizacion-vertical-075
+  section: Carriles
+  text: Fuera de poblado, ¿puede un turismo que circula a 70 km/h utilizar indistintamente los dos carriles de esta señal?
+  picture:
+    name: sign-s-53a
+    alt: Señal azul con una flecha que se divide en dos. La izquierda lleva un 100 y la derecha un 80, ambos en círculos de borde rojo.
+  options:
+    - wrong: Sí, porque no rebasa el límite de ninguno.
+    - wrong: No, necesita ir al menos a 80 km/h para usar el derecho.
+    - right: No, debe circular normalmente por el derecho.
+  explanation: >-
+    Las cifras con borde rojo son la velocidad máxima de cada carril; una mínima iría en un círculo
+    azul. No cambian la norma: fuera de poblado se circula por el carril derecho, y los demás se usan
+    cuando el tráfico o la vía lo aconsejan, como al adelantar.
+  sources: [Señal S-53a, Señal S-53c, RGC art. 31.1]
+
+- id: senalizacion-vertical-076
+  section: Prioridad
+  text: ¿Qué indica el panel colocado bajo esta señal?
+  picture:
+    name: road-post-priority-route
+    alt: Un rombo amarillo con borde blanco y, debajo, un panel con un trazo grueso que se desvía a la izquierda y otro fino que sigue recto.
+  options:
+    - wrong: Que es obligatorio desviarse a la izquierda.
+    - right: Que la calzada con prioridad es la que se desvía a la izquierda.
+    - wrong: Que tiene prioridad la calzada que sigue de frente, aunque es más estrecha.
+  explanation: >-
+    El panel dibuja el cruce, y su trazo grueso es el itinerario con prioridad, que aquí tuerce a la
+    izquierda. El trazo fino es la vía que no la tiene. El grosor no habla de la anchura, ni obliga a
+    tomar ninguna dirección.
+  sources: [Señal S-850, Señal R-3]
+
+- id: senalizacion-vertical-077
+  section: Prioridad
+  text: Un panel con la inscripción «STOP 150 m», bajo una señal de ceda el paso, indica que...
+  options:
+    - right: a 150 metros hay una señal de detención obligatoria.
+    - wrong: debe detenerse ahí y ceder el paso 150 metros después.
+    - wrong: hay que ceder el paso a lo largo de los próximos 150 metros.
+  explanation: >-
+    El conjunto es un preaviso: dice a qué distancia está el stop de la próxima intersección. Junto al
+    panel no hay que detenerse; en el cruce sí, aunque no venga nadie. La longitud de un tramo se indica
+    con una cifra entre dos flechas.
+  sources: [Señal S-840, Señal R-2]
+  frequent: true
+
+- id: senalizacion-vertical-078
+  section: Vías reservadas
+  text: ¿Puede una motocicleta de dos ruedas circular por la calzada que tiene esta señal a su entrada?
+  picture:
+    name: sign-r-404
+    alt: Señal circular azul con un coche blanco visto de frente.
+  options:
+    - wrong: No, está reservada a los demás automóviles.
+    - right: Sí, aunque no está obligada a hacerlo.
+    - wrong: Sí, y además está obligada a hacerlo.
+  explanation: >-
+    La señal obliga a los automóviles a ir por esa calzada, salvo a las motos de dos ruedas y los
+    vehículos de tres ruedas asimilados, pero no prohíbe el paso a nadie. Las que además reservan la vía
+    son otras, como la de ciclos o la de ciclomotores.
+  sources: [Señal R-404, Señal R-407a, Señal R-407b]
+
+- id: senalizacion-vertical-079
+  section: Parada y estacionamiento
+  text: Con estas dos señales en el mismo poste, ¿hasta dónde está prohibido estacionar?
+  picture:
+    name: road-post-children-no-parking
+    alt: Un poste con una señal triangular con dos niños y, debajo, otra circular azul con borde rojo y una diagonal roja.
+  options:
+    - wrong: Hasta donde termine el peligro señalado.
+    - wrong: Hasta una señal de fin de prohibiciones.
+    - right: Hasta la intersección más próxima.
+  explanation: >-
+    La prohibición de estacionar llega hasta la próxima intersección, aunque comparta poste con una
+    señal de peligro. Las que terminan con el peligro son solo las de velocidad. La de fin de
+    prohibiciones se refiere a los vehículos en movimiento.
+  sources: [Señal R-308, Señal R-301, Señal R-500]
+
+- id: senalizacion-vertical-080
+  section: Carriles
+  text: ¿Puede un ciclomotor circular por el carril de la derecha que muestra esta señal?
+  picture:
+    name: sign-s-65a
+    alt: Señal rectangular azul con tres flechas hacia arriba. Sobre la derecha hay un recuadro con una bicicleta.
+  options:
+    - wrong: Sí, y está obligado a utilizarlo.
+    - right: No.
+    - wrong: Sí, si no entorpece a los ciclistas.
+  explanation: >-
+    Cada flecha es un carril, y el que lleva la bicicleta está reservado a los ciclos y prohibido a
+    todos los demás. Un ciclomotor no es un ciclo, aunque vaya despacio: debe circular por los carriles
+    generales.
+  sources: [Señal S-65a]

@@ -1,32 +1,28 @@
-- { id: prioridad-004, section: Prioridad, frequent: true }
-- { id: condiciones-adversas-011, section: Peligros del trazado y del firme }
-- { id: frenada-curvas-027, section: Velocidad }
+- { id: frenada-curvas-027, section: Velocidad, frequent: true }
 - { id: luces-advertencias-059, section: Giros y adelantamientos }
 - { id: maniobras-039, section: Parada y estacionamiento, frequent: true }
-- { id: prioridad-005, section: Prioridad }
-- { id: prioridad-012, section: Prioridad }
+- { id: prioridad-005, section: Prioridad, frequent: true }
+- { id: prioridad-012, section: Prioridad, frequent: true }
 - { id: prioridad-013, section: Prioridad, frequent: true }
 - { id: senales-009, section: Indicaciones }
-- { id: senales-018, section: Peligros del trazado y del firme }
 - { id: senales-020, section: Peligros del trazado y del firme }
 - { id: senales-022, section: Peligros del trazado y del firme }
 - { id: senales-023, section: Cruces y pasos a nivel }
 - { id: senales-025, section: Prioridad }
-- { id: senales-026, section: Entrada prohibida, frequent: true }
+- { id: senales-026, section: Entrada prohibida }
 - { id: senales-027, section: Entrada prohibida }
 - { id: senales-031, section: Entrada prohibida }
 - { id: senales-032, section: Entrada prohibida }
-- { id: senales-033, section: Entrada prohibida }
 - { id: senales-036, section: Giros y adelantamientos }
 - { id: senales-038, section: Parada y estacionamiento, frequent: true }
-- { id: senales-039, section: Giros y adelantamientos }
-- { id: senales-042, section: Vías reservadas }
+- { id: senales-039, section: Giros y adelantamientos, frequent: true }
+- { id: senales-042, section: Vías reservadas, frequent: true }
 - { id: senales-043, section: Velocidad }
 - { id: senales-046, section: Indicaciones }
-- { id: senales-101, section: Entrada prohibida, frequent: true }
 - { id: senales-111, section: Peligros del trazado y del firme }
-- { id: senales-114, section: Carteles y paneles }
+- { id: senales-114, section: Carteles y paneles, frequent: true }
 - { id: senales-115, section: Indicaciones }
 - { id: senales-118, section: Carteles y paneles }
 - { id: senales-119, section: Indicaciones }
 - { id: velocidad-015, section: Velocidad }
+- { id: senales-110, section: Velocidad }

@@ -1,6 +1,6 @@
 - id: prioridad-007
   section: Cruces sin señales
-  text: En esta intersección sin señalizar, los tres vehículos siguen de frente. ¿En qué orden deben pasar?
+  text: Si los tres vehículos siguen de frente, ¿en qué orden deben pasar por esta intersección sin señalizar?
   picture:
     name: road-crossroads-three-a
     alt: Cruce visto desde arriba. El turismo amarillo 1 llega por la izquierda, la moto 2 por abajo y el turismo azul 3 por la derecha.
@@ -17,7 +17,7 @@
 
 - id: prioridad-022
   section: Niños y zonas de incertidumbre
-  text: Unos niños juegan en la acera, junto al bordillo de la calle por la que usted circula. ¿Debe moderar la velocidad?
+  text: ¿Debe moderar la velocidad si unos niños juegan en la acera, junto al bordillo?
   options:
     - wrong: No, si hace señales acústicas.
     - wrong: No, salvo que alguno de ellos baje a la calzada.
@@ -48,11 +48,11 @@
 
 - id: prioridad-014
   section: Estrechamientos y pendientes
-  text: Ya ha entrado con su motocicleta en un estrechamiento llano y sin señalizar cuando llega un turismo de frente. ¿Tiene usted preferencia?
+  text: Si ya ha entrado con su motocicleta en un estrechamiento llano y sin señalizar, ¿tiene preferencia sobre un turismo que llega de frente?
   options:
     - right: Sí, por haber entrado primero.
-    - wrong: No, debe retroceder.
-    - wrong: Sí, pero solo si la motocicleta lleva sidecar.
+    - wrong: No, el turismo la tiene sobre la motocicleta.
+    - wrong: No, salvo que la motocicleta lleve sidecar.
   explanation: >-
     En un estrechamiento sin señales pasa el que haya entrado primero, sea cual sea su vehículo. El
     turismo iría por delante de la motocicleta, con sidecar o sin él, únicamente si hubiera duda sobre
@@ -76,7 +76,7 @@
 
 - id: prioridad-103
   section: Peatones y animales
-  text: Para entrar en una finca debe cruzar el arcén, por el que camina un peatón. ¿Tiene él prioridad de paso?
+  text: Si cruza el arcén para entrar en una finca, ¿tiene prioridad de paso el peatón que camina por él?
   picture:
     name: road-shoulder-pedestrian
     alt: Una moto va a girar a la derecha atravesando un arcén por el que se acerca un peatón.
@@ -117,7 +117,7 @@
 
 - id: prioridad-021
   section: Peatones y animales
-  text: Un rebaño va a cruzar la carretera por la que usted sigue de frente. Los animales tienen prioridad de paso si...
+  text: Los animales que cruzan la carretera por la que usted sigue de frente tienen prioridad de paso si...
   options:
     - wrong: hay una señal de animales domésticos, aun sin panel.
     - right: lo hacen por una cañada señalizada como tal.
@@ -137,28 +137,12 @@
     - wrong: Apartarse a la derecha y continuar la marcha.
     - right: Detenerse en el lado derecho, delante de él.
   explanation: >-
-    La luz roja intermitente hacia delante no pide paso: ordena detenerse. Hay que parar con
-    precaución a la derecha, delante del vehículo policial, y seguir las instrucciones del agente.
-    Antes esa luz podía ser roja o amarilla; ahora es solo roja.
+    La luz roja intermitente hacia delante no pide paso: ordena detenerse. Hay que parar a la derecha,
+    delante del vehículo policial, donde no se creen más riesgos ni molestias, y seguir las
+    instrucciones del agente. Antes esa luz podía ser roja o amarilla; ahora es solo roja.
   sources: [RGC art. 69]
   reform: true
   frequent: true
-
-- id: prioridad-004
-  section: Cruces con señales
-  text: Esta señal advierte de la proximidad de una intersección en la que usted...
-  picture:
-    name: sign-p-1
-    alt: Señal triangular con borde rojo. Dentro, una flecha negra gruesa hacia arriba, cruzada por un trazo horizontal más fino.
-  options:
-    - wrong: debe ceder el paso a quien llegue por la derecha.
-    - wrong: está obligado a seguir de frente.
-    - right: tiene prioridad sobre los vehículos de ambos lados.
-  explanation: >-
-    La flecha gruesa representa la vía propia, y el trazo fino, otra cuyos usuarios deben ceder el
-    paso, vengan de un lado o del otro. No impone ninguna dirección. El cruce con prioridad de la
-    derecha se anuncia con un aspa.
-  sources: [Señal P-1, RGC art. 56.4, Señal P-2]
 
 - id: prioridad-005
   section: Cruces con señales
@@ -183,7 +167,8 @@
     name: sign-r-5
     alt: Señal redonda blanca con borde rojo. A la izquierda, una flecha negra hacia abajo; a la derecha, una roja hacia arriba.
   options:
-    - right: No, la prioridad es del sentido contrario.
+    - right: No.
+      was: No, la prioridad es del sentido contrario.
     - wrong: Sí, si usted llega antes al estrechamiento.
     - wrong: Sí, porque el turismo debe cederle el paso.
   explanation: >-
@@ -194,7 +179,7 @@
 
 - id: prioridad-013
   section: Estrechamientos y pendientes
-  text: Llega en motocicleta a un paso estrecho con esta señal, a la vez que un autobús en sentido contrario. ¿Quién tiene prioridad?
+  text: En un paso estrecho con esta señal, ¿quién tiene prioridad si su motocicleta y un autobús que viene de frente llegan a la vez?
   picture:
     name: sign-r-6
     alt: Señal cuadrada azul. A la izquierda, una flecha roja hacia abajo; a la derecha, una blanca hacia arriba.
@@ -223,7 +208,7 @@
 
 - id: prioridad-019
   section: Peatones y animales
-  text: Para entrar en un garaje, cruza la acera con su motocicleta por un vado. ¿Quién tiene prioridad, usted o los peatones que caminan por ella?
+  text: Al cruzar la acera por un vado para entrar en un garaje, ¿quién tiene prioridad, usted o los peatones que caminan por ella?
   options:
     - wrong: Usted, si ha señalizado la maniobra con antelación.
     - wrong: Los peatones, solo si hay un paso pintado.
@@ -266,7 +251,7 @@
 
 - id: prioridad-027
   section: Ciclistas y patinetes
-  text: En una calle sin carril bici, el ciclista que va delante de usted circula por el centro del carril. ¿Es correcto?
+  text: En una calle sin carril bici, ¿es correcto que un ciclista circule por el centro del carril?
   options:
     - wrong: No, debe ir lo más cerca posible del borde derecho.
     - wrong: No, aunque puede hacerlo para girar a la izquierda.
@@ -280,7 +265,7 @@
 
 - id: prioridad-028
   section: Ciclistas y patinetes
-  text: Circula despacio por una vía urbana. Debe tener en cuenta que un ciclista puede adelantarle...
+  text: En una vía urbana, debe tener en cuenta que un ciclista puede adelantarle...
   options:
     - right: por la derecha o por la izquierda, según le sea más seguro.
     - wrong: por la izquierda, pero nunca por la derecha.
@@ -290,4 +275,21 @@
     carril bici. Por eso hay que mirar los dos retrovisores antes de girar o de desplazarse, y no solo
     el izquierdo.
   sources: [RGC art. 153.5]
+  reform: true
+
+- id: prioridad-106
+  section: Cruces con señales
+  text: Tras esta señal, ¿debe ceder el paso con su motocicleta a un turismo que va a salir de un acceso situado a su derecha?
+  picture:
+    name: sign-p-1e
+    alt: Señal triangular con borde rojo y una flecha gruesa con un trazo fino a cada lado, a distinta altura.
+  options:
+    - wrong: Sí, por aproximarse por su derecha.
+    - right: No.
+    - wrong: Sí, si el acceso está pavimentado.
+  explanation: >-
+    La señal, nueva en 2025, anuncia un tramo con varios accesos directos. La flecha gruesa es la vía
+    propia: cede quien sale de los accesos, estén a un lado o a otro, y asfaltados o no. Aun así
+    conviene aminorar, porque su conductor puede no ver la moto.
+  sources: [Señal P-1e]
   reform: true

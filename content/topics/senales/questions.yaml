@@ -13,11 +13,10 @@
     frenar, acelerar e inclinar con suavidad. La gravilla se representa con piedras que saltan, y el
     viento, con una manga.
   sources: [Señal P-19, Señal P-28, Señal P-29]
-  frequent: true
 
 - id: senales-028
   section: Entrada prohibida
-  text: Conduce una motocicleta de dos ruedas. ¿Puede entrar en una calle con esta señal?
+  text: ¿Puede entrar con una motocicleta de dos ruedas en una calle con esta señal?
   picture:
     name: sign-r-103
     alt: Señal circular blanca con borde rojo y un coche visto de frente.
@@ -50,7 +49,7 @@
 
 - id: senales-001
   section: Qué señal manda
-  text: En una intersección encuentra este semáforo en verde junto a esta señal. ¿Está obligado a detenerse?
+  text: Con este semáforo en verde junto a esta señal, ¿está obligado a detenerse?
   picture:
     name: light-green-with-stop-sign
     alt: Un semáforo con la luz verde encendida y, a su lado, una señal de stop.
@@ -59,14 +58,15 @@
     - wrong: Sí, porque prevalece la señal más restrictiva.
     - wrong: No, pero debe ceder el paso a la vía transversal.
   explanation: >-
-    Los semáforos están por encima de las señales verticales, así que con luz verde se pasa sin hacer el
-    stop. La regla de la más restrictiva solo resuelve contradicciones entre señales del mismo tipo.
-  sources: [RGC art. 133.1, RGC art. 133.2]
+    Los semáforos están por encima de las señales verticales: con la luz verde circular se pasa con
+    prioridad y sin hacer el stop, salvo que se vaya a quedar bloqueando el cruce. La regla de la más
+    restrictiva solo resuelve contradicciones entre señales del mismo tipo.
+  sources: [RGC art. 133.1, RGC art. 133.2, RGC anexo I.4.2.e]
   frequent: true
 
 - id: senales-002
   section: Qué señal manda
-  text: Se acerca a un cruce con el semáforo en verde y un agente hace esta señal. ¿Qué debe hacer?
+  text: ¿Qué debe hacer si, al acercarse a un cruce con el semáforo en verde, un agente hace esta señal?
   picture:
     name: officer-arm-raised
     alt: Un agente, de frente, con un brazo levantado verticalmente.
@@ -83,19 +83,21 @@
 
 - id: senales-003
   section: Qué señal manda
-  text: Si dos señales verticales permanentes que le afectan se contradicen, debe obedecer...
+  text: Si dos señales verticales permanentes situadas a su derecha se contradicen, debe obedecer...
   options:
     - wrong: la última que haya visto.
-    - right: siempre la más restrictiva.
+    - right: la más restrictiva.
+      was: siempre la más restrictiva.
     - wrong: la de prohibición antes que la de obligación.
   explanation: >-
-    Entre señales del mismo tipo no sirve el orden de preferencia, porque tienen igual rango: prevalece
-    la más restrictiva. No decide que sean de prohibición o de obligación, ni cuál se vea antes.
-  sources: [RGC art. 133.2]
+    Entre señales del mismo tipo prevalece la más restrictiva, sin que importe cuál se vea antes. Es
+    distinto si hay una a cada lado de la calzada: quien sigue de frente o gira a la izquierda obedece
+    solo la de la izquierda, y quien gira a la derecha, la de la derecha.
+  sources: [RGC art. 133.2, RGC art. 132.3]
 
 - id: senales-004
   section: Qué señal manda
-  text: La línea es discontinua y su motocicleta cabe entre los conos. ¿Puede cruzarla para adelantar al camión?
+  text: ¿Puede pasar con su motocicleta entre los conos para adelantar al camión?
   picture:
     name: mark-cones-on-broken-line
     alt: Dos carriles del mismo sentido con una fila de conos sobre la línea discontinua. La moto va detrás de un camión y el carril izquierdo está vacío.
@@ -125,7 +127,7 @@
 
 - id: senales-010
   section: Semáforos
-  text: Se enciende esta luz fija cuando aún tiene espacio para frenar con seguridad. ¿Qué debe hacer?
+  text: ¿Qué debe hacer si se enciende esta luz fija cuando aún puede frenar con seguridad?
   picture:
     name: light-amber
     alt: Un semáforo con la luz amarilla encendida de forma fija.
@@ -153,10 +155,11 @@
     ciclomotores, que ahora obedecen el semáforo circular, igual que las motocicletas.
   sources: [RGC anexo I.4.4.1]
   reform: true
+  frequent: true
 
 - id: senales-015
   section: Semáforos
-  text: Circula por el carril 2 y ve estos semáforos sobre la calzada. ¿Qué debe hacer?
+  text: Ante estos semáforos, ¿qué debe hacer si circula por el carril 2?
   picture:
     name: light-lane-signals
     alt: Tres carriles numerados de izquierda a derecha. Sobre el 1, un aspa roja; sobre el 2, una flecha amarilla oblicua hacia abajo y a la derecha; sobre el 3, una flecha verde hacia abajo.
@@ -168,21 +171,6 @@
     La flecha oblicua, amarilla o blanca, avisa de que el carril quedará cerrado en poco espacio y
     señala a cuál hay que pasar. No es un simple aviso de precaución ni anuncia una salida.
   sources: [RGC anexo I.4.3.c]
-
-- id: senales-018
-  section: Señales de peligro
-  text: ¿Qué encontrará en la calzada después de esta señal?
-  picture:
-    name: sign-p-15b
-    alt: Señal triangular con borde rojo y una franja negra horizontal, hundida en el centro.
-  options:
-    - wrong: Un resalte.
-    - right: Un badén.
-    - wrong: Un escalón lateral.
-  explanation: >-
-    El perfil hundido representa un badén, una depresión de la calzada. El resalte se dibuja al revés,
-    como un bulto que sobresale. En ambos casos conviene llegar despacio y con la moto derecha.
-  sources: [Señal P-15b, Señal P-15a]
 
 - id: senales-022
   section: Señales de peligro
@@ -202,7 +190,7 @@
 
 - id: senales-023
   section: Señales de peligro
-  text: Se aproxima a un paso a nivel y ve esta baliza a su derecha. ¿A qué distancia se encuentra el paso?
+  text: ¿A qué distancia de un paso a nivel se coloca esta baliza?
   picture:
     name: sign-p-9b
     alt: Un panel blanco, alto y estrecho, con dos franjas rojas inclinadas.
@@ -219,7 +207,7 @@
 
 - id: senales-025
   section: Señales de prioridad
-  text: Esta señal está unos metros antes de un cruce en el que no hay línea de detención. ¿Dónde debe detenerse?
+  text: Ante esta señal, si no hay línea de detención, ¿dónde debe detenerse?
   picture:
     name: sign-r-2
     alt: Señal octogonal roja con la palabra «STOP».
@@ -273,18 +261,19 @@
     alt: Señal circular blanca con borde rojo y una moto con su conductor, que lleva casco.
   options:
     - wrong: No, se limita a los vehículos de dos ruedas.
-    - wrong: Sí, pero solo si supera los 125 cm³.
-    - right: Sí, igual que a las motocicletas.
+    - wrong: No, salvo que supere los 125 cm³.
+    - right: Sí.
+      was: Sí, igual que a las motocicletas.
   explanation: >-
     El catálogo de 2025 lo dice expresamente: la señal prohíbe el acceso a las motocicletas y a los
-    vehículos de tres ruedas asimilados a ellas. Ni la tercera rueda ni la cilindrada libran de la
-    prohibición.
+    vehículos de tres ruedas asimilados a ellas, sea cual sea su cilindrada. Los ciclomotores sí pueden
+    entrar, porque tienen su propia señal.
   sources: [Señal R-104]
   reform: true
 
 - id: senales-030
   section: Entrada prohibida
-  text: Circula con un escúter de 125 cm³. ¿Le prohíbe la entrada esta señal?
+  text: ¿Le prohíbe la entrada esta señal si conduce un escúter de 125 cm³?
   picture:
     name: sign-r-105
     alt: Señal circular blanca con borde rojo y un vehículo de dos ruedas con motor y asiento alargado, sin conductor.
@@ -330,22 +319,6 @@
     se concretan en un panel o cartel. Aunque muestre un coche, se refiere a los vehículos en general.
   sources: [Señal R-120]
   reform: true
-
-- id: senales-033
-  section: Entrada prohibida
-  text: Al llegar a un control de policía encuentra esta señal. ¿Qué le indica?
-  picture:
-    name: sign-r-200
-    alt: Señal circular blanca con borde rojo y una barra negra horizontal en el centro.
-  options:
-    - wrong: Que la entrada está prohibida y debe dar la vuelta.
-    - wrong: Que puede pasar despacio si no hay barrera.
-    - right: Que nunca debe pasar sin detenerse.
-  explanation: >-
-    Marca el lugar donde es obligatorio detenerse por un puesto de policía, de aduana o de peaje, haya
-    barrera o no. Cumplido el trámite, se continúa. La entrada prohibida es un disco rojo con una franja
-    blanca.
-  sources: [Señal R-200, Señal R-101]
 
 - id: senales-034
   section: Otras prohibiciones
@@ -431,7 +404,7 @@
 
 - id: senales-040
   section: Obligación e indicación
-  text: Conduce una motocicleta de dos ruedas. ¿Está obligado a circular por la calzada que tiene esta señal a su entrada?
+  text: ¿Está obligada una motocicleta de dos ruedas a circular por la calzada que tiene esta señal a su entrada?
   picture:
     name: sign-r-404
     alt: Señal circular azul con un coche blanco visto de frente.
@@ -448,12 +421,13 @@
 
 - id: senales-042
   section: Vías reservadas y fin de obligación
-  text: La vía está saturada y a su derecha empieza otra con esta señal. ¿Puede utilizarla con su motocicleta?
+  text: Si la calzada está saturada, ¿puede utilizar con su motocicleta la vía que tiene esta señal?
   picture:
     name: sign-r-407b
     alt: Señal circular azul con un vehículo blanco de dos ruedas con motor y asiento alargado, sin conductor.
   options:
-    - right: No, es solo para ciclomotores.
+    - right: No.
+      was: No, es solo para ciclomotores.
     - wrong: Sí, si no supera los 45 km/h.
     - wrong: Sí, es obligatoria para las motocicletas.
   explanation: >-
@@ -464,7 +438,7 @@
 
 - id: senales-043
   section: Obligación e indicación
-  text: En una vía limitada a 50 km/h encuentra esta señal. ¿Qué le indica?
+  text: ¿Qué le indica esta señal?
   picture:
     name: sign-r-411
     alt: Señal circular azul con el número 30 en blanco.
@@ -480,7 +454,7 @@
 
 - id: senales-045
   section: Obligación e indicación
-  text: Sale de un túnel en un día soleado y ve esta señal. ¿Puede apagar la luz de corto alcance de su motocicleta?
+  text: De día, ¿puede apagar la luz de corto alcance de su motocicleta después de esta señal?
   picture:
     name: sign-s-24
     alt: Señal rectangular azul con un faro cuyos rayos apuntan hacia abajo y un signo de interrogación.
@@ -513,25 +487,9 @@
   reform: true
   frequent: true
 
-- id: senales-047
-  section: Marcas viales
-  text: Se acerca a estas marcas viales, donde no hay semáforo, y un peatón empieza a cruzar. ¿Qué debe hacer?
-  picture:
-    name: mark-zebra-crossing
-    alt: Una moto se acerca a una línea blanca transversal, seguida de unas bandas blancas que cruzan la calle. Un peatón pisa la primera banda.
-  options:
-    - wrong: Pasar antes que él, si aún queda hueco en el carril.
-    - right: Dejarle pasar, deteniéndose antes de la línea transversal.
-    - wrong: Dejarle pasar, deteniéndose sobre las primeras bandas.
-  explanation: >-
-    Las bandas blancas marcan un paso para peatones, y en él tienen prioridad aunque la moto quepa por
-    delante. Si hay que detenerse, se hace sin rebasar la línea transversal continua, para dejar libre todo
-    el paso.
-  sources: [RGC art. 65.1.a, RGC anexo I.M-4.3, RGC anexo I.M-4.1]
-
 - id: senales-049
   section: Marcas viales
-  text: El semáforo está en rojo. ¿Puede esperar con su motocicleta entre las dos líneas transversales, donde hay motos pintadas?
+  text: Con el semáforo en rojo, ¿puede esperar con su motocicleta entre las dos líneas transversales, donde hay motos pintadas?
   picture:
     name: mark-advanced-stop-box
     alt: Antes de un semáforo en rojo y un paso de peatones, dos líneas transversales continuas encierran un espacio con motos pintadas. Los coches esperan detrás y una moto se acerca.
@@ -584,11 +542,12 @@
     alt: Señal circular azul con borde rojo, una diagonal roja y las cifras «16-31» en blanco.
   options:
     - right: No, pero sí efectuar una parada.
-    - wrong: Sí, la prohibición terminó a medianoche.
+    - wrong: Sí.
     - wrong: No, ni tampoco efectuar una parada.
   explanation: >-
-    La prohibición de la segunda quincena va desde las 9 horas del día 16 hasta las 9 horas del día 1, así
-    que a las 8 sigue vigente. Como todas las de una sola diagonal, no prohíbe la parada.
+    La prohibición de la segunda quincena no acaba a medianoche: va desde las 9 horas del día 16 hasta
+    las 9 horas del día 1, así que a las 8 sigue vigente. Como todas las de una sola diagonal, no
+    prohíbe la parada.
   sources: [Señal R-308d]
 
 - id: senales-104
@@ -606,7 +565,7 @@
 
 - id: senales-105
   section: Qué señal manda
-  text: En un tramo en obras encuentra un panel direccional provisional, con franjas rojas y blancas en forma de flecha. ¿Prohíbe el paso?
+  text: ¿Prohíbe el paso un panel direccional provisional, con franjas rojas y blancas en forma de flecha?
   options:
     - right: Sí, y además informa del sentido de la circulación.
     - wrong: No, marca el trazado de una curva y su sentido.
@@ -619,7 +578,7 @@
 
 - id: senales-106
   section: Qué señal manda
-  text: De noche, una hilera de luces amarillas colocadas sobre la calzada separa su carril del contiguo. ¿Puede pasar entre ellas con su motocicleta?
+  text: ¿Puede pasar con su motocicleta entre las luces amarillas de una hilera colocada sobre la calzada?
   options:
     - wrong: Sí, con precaución y despacio.
     - wrong: No si son fijas; sí si son intermitentes.
@@ -641,14 +600,14 @@
     - wrong: de dos ruedas y también a los ciclomotores.
   explanation: >-
     El círculo azul es una obligación, no un consejo, y se dirige a las motos de dos ruedas y a los
-    vehículos de tres ruedas asimilados. La moto con sidecar sigue la señal del coche, y los ciclomotores
-    tienen la suya, sin conductor.
+    vehículos de tres ruedas asimilados. La moto con sidecar sigue la señal del coche. Los ciclomotores
+    tienen otra, en la que el vehículo se dibuja sin nadie encima.
   sources: [Señal R-405, Señal R-404, Señal R-407b]
   frequent: true
 
 - id: senales-108
   section: Semáforos
-  text: Va con su motocicleta por el carril 1 cuando se enciende sobre él esta luz. ¿A qué le obliga?
+  text: ¿A qué le obliga la luz encendida sobre el carril 1, si circula por él con su motocicleta?
   picture:
     name: light-lane-signals
     alt: Tres carriles numerados de izquierda a derecha. Sobre el 1, un aspa roja; sobre el 2, una flecha amarilla oblicua hacia abajo y a la derecha; sobre el 3, una flecha verde hacia abajo.
@@ -706,7 +665,7 @@
 
 - id: senales-112
   section: Vías reservadas y fin de obligación
-  text: Circula en una motocicleta de dos ruedas. ¿Puede seguir adelante después de esta señal?
+  text: ¿Puede seguir adelante con una motocicleta de dos ruedas después de esta señal?
   picture:
     name: sign-r-508
     alt: Señal circular azul con una moto blanca y su conductor, cruzada por una franja roja.
@@ -743,7 +702,7 @@
 
 - id: senales-114
   section: Paneles y controles
-  text: En una carretera convencional encuentra esta señal con su panel. ¿Le obliga a no rebasar los 50 km/h?
+  text: ¿Le obliga esta señal, con su panel, a no rebasar los 50 km/h?
   picture:
     name: sign-limit-in-fog
     alt: Una señal de velocidad máxima de 50 y, debajo, un panel blanco con un vehículo medio oculto por líneas horizontales.
@@ -795,7 +754,10 @@
 
 - id: senales-117
   section: Marcas viales
-  text: En una carretera, las marcas llamadas «dientes de dragón» le advierten de que se aproxima a...
+  text: Estas marcas viales, llamadas «dientes de dragón», le advierten de que se aproxima a...
+  picture:
+    name: mark-dragons-teeth
+    alt: Dos hileras de triángulos blancos, a ambos lados del carril, apuntan hacia su interior.
   options:
     - wrong: una curva o un puente.
     - wrong: un peaje o una zona de frenado de emergencia.
@@ -842,7 +804,10 @@
 
 - id: senales-120
   section: Marcas viales
-  text: Las líneas blancas de los bordes de su carril pasan a ser quebradas. Debe disminuir la velocidad porque se acerca a...
+  text: Ante estas líneas de borde quebradas debe disminuir la velocidad, porque se acerca a...
+  picture:
+    name: mark-jagged-edges
+    alt: Dos líneas blancas en zigzag, una a cada lado del carril.
   options:
     - wrong: un estrechamiento de la calzada o del arcén.
     - wrong: un paso a nivel o un puente.
@@ -852,3 +817,50 @@
     ciclistas y piden menos velocidad y más atención. No son el zigzag amarillo, que prohíbe estacionar.
   sources: [RGC anexo I.M-8.2, RGC anexo I.M-7.9]
   reform: true
+
+- id: senales-121
+  section: Paneles y controles
+  text: En el tramo que anuncia este cartel, ¿qué separación debe dejar con su motocicleta respecto al vehículo que le precede?
+  picture:
+    name: sign-s-992a
+    alt: Cartel blanco con los textos «Precaución, colisiones por alcances» y «distancia mínima entre vehículos». Debajo, dos coches con dos ángulos entre ellos.
+  options:
+    - wrong: Al menos dos veces la longitud de un turismo.
+    - wrong: La que estime segura, pues el cartel es para los turismos.
+    - right: Al menos dos de las marcas en forma de V pintadas en el carril.
+  explanation: >-
+    Los ángulos del cartel son galones, unas marcas pintadas en el carril, y hay que dejar con el de
+    delante tantos como muestre. Aunque dibuje coches, vale para cualquier vehículo. El mismo cartel se
+    usa en autopistas y autovías, en azul, y en túneles.
+  sources: [Señal S-992a, Señal S-992d]
+  reform: true
+
+- id: senales-122
+  section: Tipos de vía y carteles
+  text: Fuera de poblado, y si ninguna otra señal la modifica, ¿cuál es la velocidad máxima de una motocicleta en la vía que comienza con esta señal?
+  picture:
+    name: sign-s-1b
+    alt: Señal rectangular blanca con el texto «Multicarril» y dos calzadas que llegan a una glorieta.
+  options:
+    - right: 90 km/h.
+    - wrong: 100 km/h.
+    - wrong: 120 km/h.
+  explanation: >-
+    Una carretera multicarril tiene varios carriles por sentido, pero no es autopista ni autovía, así
+    que rige el límite de las convencionales: 90 km/h. Solo llega a 100 si los sentidos están separados
+    físicamente y el titular de la vía lo señaliza.
+  sources: [Señal S-1b, RGC art. 48.1.a, LSV anexo I.69]
+  reform: true
+
+- id: senales-123
+  section: Tipos de vía y carteles
+  text: En una autovía, un cartel blanco sobre la calzada, con número de salida y sin ninguna distancia, indica una salida...
+  options:
+    - wrong: inmediata hacia otra autovía o una autopista.
+    - right: inmediata hacia una carretera convencional o multicarril.
+    - wrong: a 1.000 metros hacia una carretera convencional o multicarril.
+  explanation: >-
+    Sin distancia, el cartel está en el punto donde hay que desviarse; los que anuncian la salida con
+    antelación dicen cuánto falta. El color corresponde a la vía a la que se sale: blanco para una
+    carretera convencional o multicarril, y azul para una autopista o autovía.
+  sources: [Señal S-352, Señal S-353]
