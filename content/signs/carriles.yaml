@@ -101,15 +101,25 @@ signs:
     meaning: >-
       El carril central se va a dividir, y de tres carriles salen cuatro: dos hacia la izquierda y dos hacia la
       derecha.
+  - code: S-64a
+    name: Vía obligatoria para ciclos adosada a calzada de sentido único
+    meaning: >-
+      Los ciclos tienen que ir por el carril marcado con la bici, y los demás tienen prohibido usarlo. Hay una flecha por cada carril de la calzada, que es de sentido único.
+  - code: S-64b
+    name: Vía obligatoria para ciclos adosada a calzada de doble sentido
+    meaning: >-
+      Los ciclos tienen que ir por el carril marcado con la bici, y los demás tienen prohibido usarlo. Las flechas muestran los carriles de la calzada y el sentido de cada uno.
   - code: S-65a
     name: Vía para ciclos adosada a calzada de sentido único
     meaning: >-
       El carril marcado con la bici es solo para ciclos, y los demás tienen prohibido usarlo. Hay una flecha por
       cada carril de la calzada.
+    new: true
   - code: S-66
     name: Carril bici en sentido opuesto
     meaning: >-
       Hay un carril obligatorio para ciclos que va en sentido contrario al del carril de al lado.
+    new: true
   - code: S-70a
     name: Confluencia de un carril por la izquierda en calzada de un carril
     meaning: >-

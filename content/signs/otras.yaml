@@ -1,6 +1,14 @@
 title: Otras señales
 order: 13
 signs:
+  - code: S-970
+    name: Teléfono de emergencia y extintor de incendios
+    meaning: >-
+      Aquí hay un extintor de incendios y un teléfono para pedir ayuda.
+  - code: S-990a
+    name: Salida de emergencia próxima
+    meaning: >-
+      En un túnel, te dice hacia dónde queda la salida de emergencia más cercana y a qué distancia está. Puede apuntar a un lado o al otro (S-990a y S-990b).
   - code: S-991a
     name: Control de velocidad en carretera convencional o multicarril
     meaning: >-
@@ -34,11 +42,13 @@ signs:
     meaning: >-
       En este tramo son frecuentes los choques por detrás. Deja con el vehículo de delante tantos galones (marcas
       en forma de V pintadas en el carril) como muestra el cartel.
+    new: true
   - code: S-992d
     name: Distancia mínima entre vehículos en un túnel de autopista o autovía
     meaning: >-
       Dentro del túnel, deja con el vehículo de delante tantos galones (marcas en forma de V pintadas en el carril)
       como muestra el cartel.
+    new: true
   - code: S-992e
     name: Distancia mínima entre vehículos mediante balizas luminosas
     meaning: >-
@@ -49,3 +59,4 @@ signs:
     meaning: >-
       En esta subida de autopista o autovía los camiones van mucho más despacio que los turismos. Hay riesgo de
       chocar con ellos por detrás.
+    new: true

@@ -1,6 +1,14 @@
 title: Paneles complementarios
 order: 12
 signs:
+  - code: S-800
+    name: Distancia al comienzo del peligro o prescripción
+    meaning: >-
+      Te dice cuánto falta para que empiece el peligro o la norma de la señal de encima. Bajo la de estrechamiento de calzada, puede ser la anchura que queda libre.
+  - code: S-810
+    name: Longitud del tramo peligroso o sujeto a prescripción
+    meaning: >-
+      Te dice cuánto mide el tramo en el que existe el peligro o se aplica la norma de la señal de encima.
   - code: S-820
     name: Extensión de la prohibición, a un lado
     meaning: >-
@@ -9,10 +17,14 @@ signs:
     name: Extensión de la prohibición, a ambos lados
     meaning: >-
       La prohibición de la señal se extiende a los dos lados de ella.
+  - code: S-840
+    name: Preseñalización de detención obligatoria
+    meaning: >-
+      Va bajo un ceda el paso, y te dice a qué distancia está el stop del próximo cruce.
   - code: S-850
     name: Itinerario con prioridad
     meaning: >-
-      Acompaña a la señal de calzada con prioridad (R-3) y te muestra por dónde sigue el itinerario que la tiene.
+      Acompaña a la señal de calzada con prioridad (R-3) y te muestra por dónde sigue el itinerario que la tiene, que es el trazo grueso. Los paneles S-851, S-852 y S-853 dicen lo mismo de otros cruces.
   - code: S-860
     name: Panel genérico
     meaning: >-
@@ -21,6 +33,7 @@ signs:
     name: Aplicación de señalización a vehículos de movilidad personal
     meaning: >-
       La señal de encima vale solo para los vehículos de movilidad personal, como los patinetes eléctricos.
+    new: true
   - code: S-890a
     name: Aplicación de la señalización a circunstancias de nieve
     meaning: >-

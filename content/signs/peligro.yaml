@@ -130,9 +130,11 @@ signs:
   - code: P-21b
     name: Personas con dificultades motrices
     meaning: Te acercas a un lugar donde suele haber personas con dificultades para moverse, ver u oír.
+    new: true
   - code: P-22a
     name: Paso para ciclistas
     meaning: Te acercas a uno o varios pasos por los que cruzan ciclistas.
+    new: true
   - code: P-22b
     name: Ciclistas
     meaning: Te acercas a un tramo por el que suelen circular ciclistas. No anuncia un paso para ciclistas.
