@@ -76,19 +76,6 @@ function drawingAsPart(id: string, file: string): string | undefined {
 
 const references = (svg: string): string[] => [...svg.matchAll(/(?:href="|url\()#([\w-]+)/g)].map(([, id]) => id ?? '');
 
-/** Returns a function that names a drawing and every drawing that it embeds, however deep. */
-export function embeddedIn(root: string): (name: string) => Set<string> {
-  const drawings = new Set(drawingNames(root));
-  return (name) => {
-    const names = new Set([name]);
-    for (const outer of names) {
-      const source = readFileSync(join(root, 'drawings', `${outer}.svg`), 'utf8');
-      for (const inner of references(source)) if (drawings.has(inner)) names.add(inner);
-    }
-    return names;
-  };
-}
-
 /** Returns a function that makes one self-contained, minified SVG from a drawing and the parts that it uses. */
 export function drawingBuilder(root: string): (name: string) => string {
   const parts = readParts(root);

@@ -1,15 +1,16 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import type { Question } from '../../src/app/models/bank/question';
 import type { SignFamily } from '../../src/app/models/signs/sign';
 import type { TestId } from '../../src/app/models/theory-test';
 import type { Topic } from '../../src/app/models/lesson/topic';
 import { ContentError } from './content-error';
-import { drawingNames, embeddedIn } from './drawings';
+import { drawingNames } from './drawings';
 import { type GlossarySource, readGlossary } from './read-glossary';
 import { readLesson, withIncludes } from './lesson';
+import { readSigns } from './read-signs';
 import { readQuestionList, readYaml } from './read-yaml';
-import { pictureAsset, toQuestion, WrittenPlacement, WrittenQuestion, WrittenSignFamily, WrittenTopic } from './schema';
+import { toQuestion, WrittenPlacement, WrittenQuestion, WrittenTopic } from './schema';
 
 export interface TopicSource {
   readonly test: TestId;
@@ -56,9 +57,6 @@ export function topicsNamed({ topics }: Content, ids: readonly string[]): readon
 export function readContent(root = 'content'): Content {
   const drawings = drawingNames(root);
   const pictures = new Set<string>();
-  const embedded = embeddedIn(root);
-  /** The drawings in each question's picture, by the question's id. */
-  const shownBy = new Map<string, ReadonlySet<string>>();
   const reforms: string[] = [];
   const topics: TopicSource[] = [];
   /** The ids that each test asks so far. A question of the common test may not take a specific one's id either. */
@@ -93,7 +91,6 @@ export function readContent(root = 'content'): Content {
     const own = readQuestionList(WrittenQuestion, join(folder, 'questions.yaml')).map(({ entry, place }) => {
       if (asked.specific.has(entry.id)) throw new ContentError(place, 'this id is already in use');
       if (entry.picture) usePicture(entry.picture.name, place);
-      if (entry.picture) shownBy.set(entry.id, embedded(entry.picture.name));
       if (entry.reform) reforms.push(entry.id);
       return ask(toQuestion(entry, id), place);
     });
@@ -107,30 +104,10 @@ export function readContent(root = 'content'): Content {
     return { test, folder, topic, own, shared };
   }
 
-  function readSignFamily(name: string): SignFamily & { order: number } {
-    const file = join(root, 'signs', name);
-    const { signs, ...family } = readYaml(WrittenSignFamily, file);
-    return {
-      id: basename(name, '.yaml'),
-      ...family,
-      signs: signs.map(({ new: isNew, ...sign }) => {
-        const drawing = `sign-${sign.code.toLowerCase()}`;
-        usePicture(drawing, `${file}, sign ${sign.code}`);
-        const questionIds = questionsWritten(topics)
-          .filter(({ id, sources }) => shownBy.get(id)?.has(drawing) || sources.includes(`Señal ${sign.code}`))
-          .map(({ id }) => id);
-        return { ...sign, isNew, imageAsset: pictureAsset(drawing), questionIds };
-      }),
-    };
-  }
-
   for (const test of ['specific', 'common'] as const) {
     const sources = namesIn(join(root, FOLDERS[test])).map((id) => readTopic(test, id));
     topics.push(...sources.sort((a, b) => a.topic.order - b.topic.order));
   }
-  const signs = namesIn(join(root, 'signs'))
-    .filter((name) => name.endsWith('.yaml'))
-    .map(readSignFamily)
-    .sort((a, b) => a.order - b.order);
+  const signs = readSigns(root, usePicture);
   return { topics, signs, glossary: readGlossary(root), reforms, pictures };
 }

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { fingerprint, type OptionIndex, type Question } from '../../src/app/models/bank/question';
 import { SOURCE_PATTERN } from '../../src/app/models/bank/source';
 
-const text = (min: number, max: number): v.GenericSchema<string> =>
+export const text = (min: number, max: number): v.GenericSchema<string> =>
   v.pipe(v.string(), v.trim(), v.minLength(min), v.maxLength(max));
 
 const Sources = v.optional(v.array(v.pipe(v.string(), v.regex(SOURCE_PATTERN, 'a source is misspelt'))), []);
@@ -40,21 +40,6 @@ export type WrittenQuestion = v.InferOutput<typeof WrittenQuestion>;
 
 /** One entry of a common topic's `shared.yaml`: a question of the specific test that this topic asks too. */
 export const WrittenPlacement = v.pick(WrittenQuestion, ['id', 'section', 'frequent']);
-
-/** A file of `signs/`. */
-export const WrittenSignFamily = v.strictObject({
-  title: text(3, 60),
-  order: v.pipe(v.number(), v.integer()),
-  signs: v.array(
-    v.strictObject({
-      code: v.pipe(v.string(), v.regex(/^[PRS]-\d+[a-z]?$/)),
-      name: text(3, 140),
-      meaning: text(20, 360),
-      /** Came in with the catalogue of 2025. */
-      new: v.optional(v.boolean(), false),
-    }),
-  ),
-});
 
 /** One entry of `glossary/terms.yaml`. */
 export const WrittenTerm = v.strictObject({

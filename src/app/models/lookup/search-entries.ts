@@ -42,11 +42,11 @@ export const termEntries = (terms: readonly Term[]): SearchEntry[] =>
   }));
 
 export const signEntries = (signs: readonly Sign[]): SearchEntry[] =>
-  signs.map(({ code, name, meaning, imageAsset }) => ({
+  signs.map(({ id, code, name, meaning, imageAsset }) => ({
     kind: 'sign',
-    id: code,
+    id,
     title: name,
-    aliases: `señal ${code} ${code.replace(/\D/g, '')}`,
+    aliases: code ? `señal ${code} ${code.replace(/\D/g, '')}` : 'señal',
     body: meaning,
     imageAsset,
     tests: [],

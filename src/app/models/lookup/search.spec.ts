@@ -24,7 +24,7 @@ const common = {
   lessons: [lesson('fatiga', `## El sueño\n\nAtención.\n\n${SLEEP}\n\nNunca en marcha.\n\n## Glorietas\n\nCede.\n`)],
   questions: [shared],
 };
-const aSign = (code, name) => ({ code, name, meaning: 'Un aviso.', imageAsset: '' });
+const aSign = (code, name) => ({ id: code, code, name, meaning: 'Un aviso.', imageAsset: '' });
 
 const index = new SearchIndex([
   ['rotonda', 'glorieta'],

@@ -1,15 +1,19 @@
-/** A vertical sign of the catalogue. */
+/** An entry of the catalogue: a vertical sign, a road marking, a light, an officer's signal, a beacon or a plate. */
 export interface Sign {
-  /** `R-104`. */
-  readonly code: string;
+  /** In URLs and saved answers. Its code if it has exactly one, and otherwise a name of ours, which is never shown. */
+  readonly id: string;
+  /** As the law writes it: `R-104`, `M-7.1 y M-7.2`. Null where the law gives none. */
+  readonly code: string | null;
   readonly name: string;
   readonly meaning: string;
+  /** Its shape, colours and symbols in everyday words, and never its meaning. */
+  readonly look: string;
+  /** What people call it in the street. */
+  readonly nicknames: readonly string[];
   /** Came in with the catalogue of 2025. */
   readonly isNew: boolean;
   /** Relative to the content folder. */
   readonly imageAsset: string;
-  /** The questions, of either test, that show it or cite it. */
-  readonly questionIds: readonly string[];
 }
 
 export interface SignFamily {
@@ -20,7 +24,3 @@ export interface SignFamily {
 }
 
 export const signsOf = (families: readonly SignFamily[]): Sign[] => families.flatMap(({ signs }) => signs);
-
-/** The questions on these signs, each once, that the learner can be asked. */
-export const questionsOnSigns = (signs: readonly Sign[], canBeAsked: (id: string) => boolean): string[] =>
-  [...new Set(signs.flatMap(({ questionIds }) => questionIds))].filter(canBeAsked);

@@ -18,8 +18,8 @@ export class Catalogue {
     return this.families().find((family) => family.id === id);
   }
 
-  sign(code: string): Sign | undefined {
-    return this.signs().find((sign) => sign.code === code);
+  sign(id: string): Sign | undefined {
+    return this.signs().find((sign) => sign.id === id);
   }
 
   familyOf(sign: Sign): SignFamily | undefined {

@@ -6,7 +6,6 @@ import { Thumbnail } from '../../common/ui/thumbnail';
 import { counted } from '../../common/ui/words';
 import { Catalogue } from './catalogue';
 import { SignCode } from './sign-code';
-import { signQuestions } from './sign-questions';
 
 /** About a screenful. */
 const SIGNS_AT_A_TIME = 5;
@@ -28,13 +27,6 @@ const SIGNS_AT_A_TIME = 5;
           </li>
         }
       </ul>
-      @if (questionIds().length; as count) {
-        <footer>
-          <a class="button main" [routerLink]="['/practice/chosen', { ids: questionIds().join(), title: 'Señales' }]">
-            Practicar {{ counted(count, 'pregunta') }}
-          </a>
-        </footer>
-      }
     </app-page>
   `,
   styleUrl: './sign-rows.css',
@@ -54,5 +46,4 @@ export class FamilyPage {
   private readonly signs = computed(() => this.family()?.signs ?? []);
   private readonly rendered = gradually(1, () => this.signs().length / SIGNS_AT_A_TIME);
   protected readonly shown = computed(() => this.signs().slice(0, this.rendered() * SIGNS_AT_A_TIME));
-  protected readonly questionIds = signQuestions(this.signs);
 }

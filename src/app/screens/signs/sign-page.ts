@@ -6,7 +6,6 @@ import { Page } from '../../common/ui/page';
 import { counted } from '../../common/ui/words';
 import { Catalogue } from './catalogue';
 import { SignCode } from './sign-code';
-import { signQuestions } from './sign-questions';
 
 @Component({
   selector: 'app-sign-page',
@@ -23,16 +22,6 @@ import { signQuestions } from './sign-questions';
         @if (catalogue.familyOf(sign); as family) {
           <a class="link" [routerLink]="['/signs/family', family.id]">Ver su grupo: {{ family.title }}</a>
         }
-      }
-      @if (questionIds().length; as count) {
-        <footer>
-          <a
-            class="button main"
-            [routerLink]="['/practice/chosen', { ids: questionIds().join(), title: 'Señal ' + id() }]"
-          >
-            Practicar {{ counted(count, 'pregunta') }}
-          </a>
-        </footer>
       }
     </app-page>
   `,
@@ -51,5 +40,4 @@ export class SignPage {
 
   protected readonly counted = counted;
   protected readonly sign = computed(() => this.catalogue.sign(this.id()));
-  protected readonly questionIds = signQuestions(() => [this.sign() ?? []].flat());
 }
