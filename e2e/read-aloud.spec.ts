@@ -81,7 +81,7 @@ test('with no voice that works on the phone, a tap says how to get one', async (
   const troubles = [
     { voices: voices.filter(({ lang, localService }) => !localService || lang === 'en-US') },
     { voices: null },
-    { voices, isBroken: true },
+    { voices, notDownloaded: voices.map(({ voiceURI }) => voiceURI) },
   ];
   speech.voices = null;
   await app.openOnboarded({ readAloud: true }, '/practice/endless');
@@ -94,7 +94,7 @@ test('with no voice that works on the phone, a tap says how to get one', async (
   }
   expect(speech.said).toEqual([]);
 
-  speech.isBroken = false;
+  speech.notDownloaded = [];
   await app.tap('Escuchar la pregunta');
   await expect.poll(() => speech.texts).toEqual(await questionOnShow(app));
 });

@@ -9,31 +9,38 @@ export class Speech {
     voice('es-es-x-eed-local', 'es-ES', true),
     voice('es-us-x-sfb-local', 'es-US', true),
   ];
-  /** Android lists a voice whose data has not been downloaded, and then fails to speak. */
-  isBroken = false;
+  /** Android lists voices whose data has not been downloaded, and then fails to speak with them. */
+  notDownloaded = [];
   /** Every utterance that was started, with its voice. */
   said = [];
   /** Whether an utterance goes on until it is interrupted. Otherwise it ends at once. */
   isSlow = false;
-  #finish = null;
+  /** iOS reports no cancellation for an utterance that was stopped before it began. */
+  hasBegun = true;
+  isSpeaking = false;
+  /** Resolvers of the calls that have not settled, oldest first. */
+  #calls = [];
   #platform;
 
   constructor(platform) {
     this.#platform = platform;
   }
 
-  get isSpeaking() {
-    return this.#finish !== null;
-  }
-
   get texts() {
     return this.said.map(({ text }) => text);
   }
 
-  /** iOS resolves the interrupted call. Android forgets it, so it never settles. */
+  /** iOS resolves its oldest call, whichever utterance that was for. Android never has more than one. */
+  finish() {
+    this.isSpeaking = false;
+    this.#calls.shift()?.();
+  }
+
+  /** Android forgets the interrupted call, so it never settles. */
   #interrupt() {
-    if (this.#platform === 'ios') this.#finish?.();
-    this.#finish = null;
+    if (this.#platform === 'android') this.#calls = [];
+    if (this.isSpeaking && this.hasBegun) this.finish();
+    this.isSpeaking = false;
   }
 
   #requireEngine() {
@@ -45,13 +52,17 @@ export class Speech {
       if (!this.voices) throw new Error("Attempt to invoke interface method 'iterator()' on a null object reference");
       return { voices: this.voices };
     },
-    speak: ({ text, lang = 'en-US', voice = -1 }) => {
+    speak: ({ text, lang = 'en-US', voice = -1, rate = 1 }) => {
       this.#requireEngine();
       if (!this.voices.some((listed) => listed.lang === lang)) throw new Error('This language is not supported.');
       this.#interrupt();
-      if (this.isBroken) throw new Error('Failed to read text.');
-      this.said.push({ text, lang, voice: this.voices[voice]?.voiceURI });
-      return this.isSlow ? new Promise((resolve) => (this.#finish = resolve)) : undefined;
+      const name = this.voices[voice]?.voiceURI;
+      if (this.notDownloaded.includes(name)) throw new Error('Failed to read text.');
+      this.said.push({ text, lang, voice: name, rate });
+      this.isSpeaking = true;
+      const call = new Promise((resolve) => this.#calls.push(resolve));
+      if (!this.isSlow) this.finish();
+      return call;
     },
     stop: () => {
       this.#requireEngine();

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { bestVoice, spoken } from './speech';
+import { usableVoices, spoken } from './speech';
 
 describe('spoken text', () => {
   it.each([
@@ -30,11 +30,13 @@ describe('the voice', () => {
 
   it('is from Spain if there is one, and otherwise any in Spanish', () => {
     const spain = voice('es_ES');
-    expect(bestVoice([voice('es-MX'), voice('es-ES', true, 'com.apple.eloquence.es-ES.Eddy'), spain])).toBe(spain);
-    expect(bestVoice([voice('en-GB'), voice('es-ES', false), voice('es-MX')]).lang).toBe('es-MX');
+    expect(usableVoices([voice('es-MX'), voice('es-ES', true, 'com.apple.eloquence.es-ES.Eddy'), spain])[0]).toBe(
+      spain,
+    );
+    expect(usableVoices([voice('en-GB'), voice('es-ES', false), voice('es-MX')])[0].lang).toBe('es-MX');
   });
 
   it('is never one that needs the network, or in another language', () => {
-    expect(bestVoice([voice('es-ES', false), voice('est'), voice('ca-ES')])).toBeUndefined();
+    expect(usableVoices([voice('es-ES', false), voice('est'), voice('ca-ES')])).toEqual([]);
   });
 });

@@ -73,14 +73,14 @@ export const spoken = (text: string): string =>
 export interface Voice {
   readonly lang: string;
   readonly voiceURI: string;
-  /** False for one that sends the text to a server. */
+  /** What the system says: that it needs no network. On Android it may still not be downloaded. */
   readonly localService: boolean;
 }
 
-/** The best Spanish voice that works on the device: from Spain if there is one, and Apple's robotic ones last. */
-export function bestVoice(voices: readonly Voice[]): Voice | undefined {
+/** The Spanish voices that are said to need no network: those from Spain first, and Apple's robotic ones last. */
+export function usableVoices(voices: readonly Voice[]): Voice[] {
   const usable = voices.filter(({ lang, localService }) => localService && /^es([-_]|$)/.test(lang));
   const rank = ({ lang, voiceURI }: Voice): number =>
     Number(!/^es[-_]ES/.test(lang)) + 2 * Number(voiceURI.includes('eloquence'));
-  return sortedBy(usable, rank)[0];
+  return sortedBy(usable, rank);
 }
