@@ -856,7 +856,10 @@
 
 - id: senalizacion-vertical-059
   section: Carteles y paneles
-  text: ¿Qué indica un panel con la inscripción «150 m», sin flechas, bajo una señal de curva peligrosa?
+  text: ¿Qué indica el panel situado bajo esta señal?
+  picture:
+    name: road-post-bend-distance
+    alt: Una señal de curva peligrosa y, debajo, un panel con el texto «150 m», sin flechas.
   options:
     - wrong: La longitud total que tiene la curva.
     - right: La distancia que falta hasta la curva.
@@ -869,7 +872,10 @@
 
 - id: senalizacion-vertical-060
   section: Carteles y paneles
-  text: Un panel con «2 km» entre dos flechas verticales, bajo la señal de adelantamiento prohibido, significa que la prohibición...
+  text: El panel situado bajo esta señal significa que la prohibición de adelantar...
+  picture:
+    name: road-post-no-overtaking-length
+    alt: Una señal de adelantamiento prohibido y, debajo, un panel con «2 km» entre dos flechas verticales.
   options:
     - wrong: empieza 2 kilómetros más adelante.
     - wrong: empezó 2 kilómetros más atrás.
@@ -882,7 +888,10 @@
 
 - id: senalizacion-vertical-061
   section: Carteles y paneles
-  text: En una autopista, un cartel sobre la calzada con unos destinos y el número de una salida, pero sin ninguna distancia, indica...
+  text: En una autopista, este cartel sobre la calzada, con un número de salida, indica...
+  picture:
+    name: sign-s-353
+    alt: Cartel azul con el número de salida 48, el texto «A-40 Cuenca» y una flecha hacia abajo, sin ninguna distancia.
   options:
     - right: que esa salida es inmediata.
     - wrong: que la salida está a unos 1.000 metros.
@@ -1258,7 +1267,10 @@
 
 - id: senalizacion-vertical-077
   section: Prioridad
-  text: Un panel con la inscripción «STOP 150 m», bajo una señal de ceda el paso, indica que...
+  text: Esta señal, con su panel, indica que...
+  picture:
+    name: road-post-stop-ahead
+    alt: Una señal triangular con el vértice hacia abajo y, debajo, un panel con el texto «STOP 150 m».
   options:
     - right: a 150 metros hay una señal de detención obligatoria.
     - wrong: debe detenerse ahí y ceder el paso 150 metros después.

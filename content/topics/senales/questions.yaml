@@ -854,7 +854,10 @@
 
 - id: senales-123
   section: Tipos de vía y carteles
-  text: En una autovía, un cartel blanco sobre la calzada, con número de salida y sin ninguna distancia, indica una salida...
+  text: En una autovía, este cartel sobre la calzada indica una salida...
+  picture:
+    name: sign-s-352
+    alt: Cartel blanco con el número de salida 48, el nombre de una población y una flecha hacia abajo, sin ninguna distancia.
   options:
     - wrong: inmediata hacia otra autovía o una autopista.
     - right: inmediata hacia una carretera convencional o multicarril.
