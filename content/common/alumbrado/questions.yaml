@@ -14,7 +14,7 @@
 
 - id: alumbrado-009
   section: Deslumbramiento
-  text: Circula con la luz de largo alcance y aparece un vehículo en sentido contrario. ¿Cuándo debe sustituirla por la de corto alcance?
+  text: ¿Cuándo debe sustituir la luz de largo alcance por la de corto alcance si se acerca un vehículo en sentido contrario?
   options:
     - wrong: Tan pronto como el otro conductor sustituya la suya.
     - wrong: Cuando calcule que los separan 50 metros.
@@ -27,15 +27,16 @@
 
 - id: alumbrado-001
   section: Cuándo hay que encender las luces
-  text: El sol acaba de ponerse, pero todavía hay bastante claridad. ¿Debe un turismo circular ya con el alumbrado encendido?
+  text: Tras la puesta del sol, ¿debe un turismo circular con el alumbrado encendido aunque todavía haya claridad?
   options:
     - wrong: No, hasta que deje de distinguirse un vehículo a 50 metros.
-    - right: Sí, es obligatorio desde el ocaso hasta la salida del sol.
-    - wrong: Sí, el de posición; el de cruce, desde que oscurezca.
+    - right: Sí.
+      was: Sí, es obligatorio desde el ocaso hasta la salida del sol.
+    - wrong: No, hasta media hora después del ocaso.
   explanation: >-
-    La obligación la marca el sol, no la luz que quede: empieza con el ocaso y termina cuando vuelve a
-    salir. Desde ese momento se llevan las luces de posición y, además, la de cruce o la de carretera, según
-    la vía.
+    La obligación la marca el sol, no la luz que quede: empieza con el ocaso y termina cuando vuelve a salir.
+    Desde ese momento se llevan las luces de posición y, además, la de cruce o la de carretera, según la vía.
+    Ante la duda de si hay luz suficiente, se enciende la de cruce.
   sources: [RGC art. 98.1, RGC art. 101.1]
   frequent: true
 
@@ -53,7 +54,7 @@
 
 - id: luces-advertencias-037
   section: Vehículo inmovilizado
-  text: Su vehículo queda inmovilizado de noche en el arcén de una carretera. ¿Debe dejar encendida alguna luz?
+  text: ¿Debe tener alguna luz encendida un vehículo inmovilizado de noche en el arcén?
   options:
     - wrong: Sí, la de largo alcance.
     - wrong: No, si los catadióptricos quedan bien visibles.
@@ -66,7 +67,7 @@
 
 - id: alumbrado-002
   section: Cuándo hay que encender las luces
-  text: A mediodía, va a atravesar con su turismo un paso inferior corto y bien iluminado. ¿Es obligatorio encender el alumbrado?
+  text: De día, ¿es obligatorio encender el alumbrado de un turismo en un paso inferior corto y bien iluminado?
   options:
     - right: Sí, el de posición y el de corto alcance.
     - wrong: No, se exige en los de más de 200 metros.
@@ -79,7 +80,7 @@
 
 - id: alumbrado-004
   section: Cruce o carretera
-  text: Circula de noche a 50 km/h por una travesía insuficientemente iluminada. Además de la de posición, ¿qué luz debe llevar encendida?
+  text: De noche, a 50 km/h por una travesía insuficientemente iluminada, ¿qué luz debe llevar además de la de posición?
   options:
     - right: La de corto alcance o cruce.
     - wrong: La de largo alcance o carretera.
@@ -93,7 +94,7 @@
 
 - id: alumbrado-005
   section: Cruce o carretera
-  text: De noche, circula a 35 km/h por una vía interurbana sin iluminar y no puede deslumbrar a nadie. ¿Puede utilizar la luz de largo alcance?
+  text: De noche, a 35 km/h por una vía interurbana sin iluminar y sin nadie a quien deslumbrar, ¿puede utilizar la luz de largo alcance?
   options:
     - wrong: No, a esa velocidad está prohibida.
     - right: Sí, pero no es obligatoria.
@@ -106,7 +107,7 @@
 
 - id: alumbrado-006
   section: Cruce o carretera
-  text: Un turismo circula de noche a 110 km/h por una autopista sin iluminación. ¿Debe llevar encendido el alumbrado de largo alcance?
+  text: De noche, a 110 km/h por una autopista sin iluminación, ¿debe un turismo llevar encendido el alumbrado de largo alcance?
   options:
     - wrong: No, está prohibido en las autopistas.
     - wrong: No, puede elegir entre el de corto y el de largo alcance.
@@ -150,23 +151,24 @@
     - right: Sí, puede usarse sin la de cruce o junto con ella.
     - wrong: No, la antiniebla delantera se reserva para la niebla espesa.
   explanation: >-
-    Con mala visibilidad sirve la antiniebla delantera, la de cruce o la de carretera, y la primera puede ir
-    sola o con cualquiera de las otras. La que se reserva para la niebla espesa es la antiniebla trasera.
-  sources: [RGC art. 106.2, RGC art. 99.1]
+    De día y con mala visibilidad, a un turismo le sirve la antiniebla delantera, sola o con la de cruce o la
+    de carretera. De noche o en un túnel no basta: se suma a la que corresponda de esas dos. La que se reserva
+    para la niebla espesa es la antiniebla trasera.
+  sources: [RGC art. 106.2, RGC art. 99.1, RGC art. 101]
   frequent: true
 
 - id: alumbrado-012
   section: Con mala visibilidad
-  text: Cae una lluvia muy intensa y su turismo no tiene luz antiniebla delantera. Además de las de posición, ¿qué luces debe encender?
+  text: Con lluvia muy intensa, ¿qué luces debe llevar, además de las de posición, un turismo sin antiniebla delantera?
   options:
     - wrong: La de corto alcance y la señal de emergencia.
     - wrong: La de corto alcance, sin ninguna otra.
     - right: La de corto alcance y la antiniebla posterior.
   explanation: >-
-    La lluvia muy intensa es una de las condiciones especialmente desfavorables en las que hay que encender
-    la antiniebla trasera, que todo turismo lleva. Delante sirve la de cruce. La señal de emergencia no se
-    usa para circular con mal tiempo.
-  sources: [RGC art. 106.2, RGVeh art. 16.1]
+    La lluvia muy intensa es una de las condiciones especialmente desfavorables en las que hay que encender la
+    antiniebla trasera, que todo turismo lleva. Delante sirve la de cruce. La señal de emergencia no la
+    sustituye: se añade si no se puede alcanzar la velocidad mínima y hay peligro de alcance.
+  sources: [RGC art. 106.2, RGC art. 49.3, RGVeh art. 16.1]
   frequent: true
 
 - id: alumbrado-013
@@ -184,14 +186,16 @@
 
 - id: alumbrado-014
   section: Con mala visibilidad
-  text: De día, en una vía interurbana, el humo de un incendio disminuye sensiblemente la visibilidad. ¿Es obligatorio utilizar el alumbrado?
+  text: De día, ¿es obligatorio utilizar el alumbrado si una nube de humo disminuye sensiblemente la visibilidad?
   options:
     - wrong: No, de día solo se exige con niebla, lluvia o nieve.
-    - right: Sí, el de posición y, al menos, otra luz que alumbre la vía.
+    - right: Sí, el de posición y otro más, como el de corto alcance.
+      was: Sí, el de posición y, al menos, otra luz que alumbre la vía.
     - wrong: Sí, y es suficiente con el de posición.
   explanation: >-
-    El humo y el polvo obligan a encender las luces igual que la niebla, la lluvia intensa o la nevada. A
-    las de posición hay que sumar la antiniebla delantera, la de cruce o la de carretera; solas no bastan.
+    El humo y el polvo obligan a encender las luces igual que la niebla, la lluvia intensa o la nevada, y las
+    de posición solas no bastan. El examen suele responder «posición y cruce», aunque de día la norma admite
+    también la antiniebla delantera o la de carretera.
   sources: [RGC art. 106.1, RGC art. 106.2, RGC art. 99.1]
 
 - id: alumbrado-015
@@ -210,7 +214,7 @@
 
 - id: alumbrado-016
   section: Luces durante el día
-  text: Es de día. El turismo azul circula en su sentido normal, junto a un carril habilitado en sentido contrario al habitual. ¿Debe llevar alguna luz encendida?
+  text: De día, ¿debe llevar alguna luz el turismo azul, que circula junto a un carril habilitado en sentido contrario al habitual?
   picture:
     name: road-contraflow-cones
     alt: Vista aérea de una vía de dos calzadas. En la de arriba, una fila de conos separa a un turismo azul de una motocicleta que circula en sentido opuesto.
@@ -225,11 +229,12 @@
 
 - id: alumbrado-017
   section: Luces durante el día
-  text: En un día despejado, ¿está obligado un turismo a llevar la luz de cruce por una carretera convencional?
+  text: Como norma general, de día y con buena visibilidad, ¿está obligado un turismo a llevar la luz de cruce por una carretera convencional?
   options:
     - wrong: Sí, como todos los vehículos de motor fuera de poblado.
-    - right: No, salvo en túneles, ciertos carriles o donde lo exija una señal.
-    - wrong: No, y tiene prohibido encenderla hasta el ocaso.
+    - right: No.
+      was: No, salvo en túneles, ciertos carriles o donde lo exija una señal.
+    - wrong: Sí, si la carretera tiene un solo carril para cada sentido.
   explanation: >-
     Llevar la luz de cruce de día en todas las vías es obligación de las motocicletas. Un turismo puede
     encenderla para que se le vea mejor, pero solo se le exige en túneles y pasos inferiores, en carriles
@@ -238,7 +243,7 @@
 
 - id: alumbrado-018
   section: Vehículo inmovilizado
-  text: Estaciona de noche su turismo, en línea, en la calzada de una travesía insuficientemente iluminada. ¿Puede sustituir las luces de posición por otras?
+  text: De noche, ¿puede sustituir las luces de posición por otras un turismo estacionado en línea en la calzada de una travesía insuficientemente iluminada?
   options:
     - wrong: Sí, por las de emergencia o las dos de posición del lado de la acera.
     - wrong: No, deben quedar encendidas las cuatro de posición.
@@ -278,7 +283,7 @@
 
 - id: alumbrado-021
   section: Reglaje y averías
-  text: Los tres turismos llevan encendida la luz de cruce. ¿Qué consecuencia tiene el reglaje de los faros del número 1?
+  text: ¿Qué consecuencia tiene el reglaje de la luz de cruce del turismo número 1?
   picture:
     name: car-beam-aim-numbered
     alt: Tres turismos de noche. El haz del 1 toca el suelo justo delante del coche; el del 2 desciende poco a poco y llega más lejos; el del 3 sube por encima de la horizontal.
@@ -292,7 +297,7 @@
 
 - id: alumbrado-022
   section: Reglaje y averías
-  text: Va a viajar de noche con el maletero de su turismo muy cargado. ¿Conviene corregir el reglaje de los faros?
+  text: ¿Conviene corregir el reglaje de los faros de un turismo que lleva el maletero muy cargado?
   options:
     - right: Sí, bajándolos, para no deslumbrar.
     - wrong: Sí, subiéndolos, para no perder alcance.
@@ -301,18 +306,6 @@
     El peso en el maletero hunde la parte trasera y levanta la delantera, así que los faros apuntan más
     arriba y hasta la luz de cruce deslumbra. Se bajan con el mando de altura, si el coche no lo hace por sí
     solo.
-  frequent: true
-
-- id: alumbrado-023
-  section: Reglaje y averías
-  text: En comparación con los faros halógenos convencionales, los de xenón...
-  options:
-    - wrong: iluminan más y aumentan la fatiga visual.
-    - right: iluminan más y disminuyen la fatiga visual.
-    - wrong: iluminan menos y aumentan la fatiga visual.
-  explanation: >-
-    Los faros de xenón dan una luz más intensa y blanca, parecida a la del día. El conductor ve antes los
-    obstáculos y fuerza menos la vista, de modo que se cansa menos, no más.
 
 - id: alumbrado-024
   section: Reglaje y averías
@@ -322,9 +315,10 @@
     - wrong: Sí, el funcionamiento; el reglaje de fábrica no se altera.
     - right: Sí, las dos cosas, de forma periódica.
   explanation: >-
-    Los faros se desajustan con el uso, las lámparas pierden intensidad y una luz trasera fundida no se ve
-    desde el asiento. Por eso se revisan cada cierto tiempo: un alumbrado deficiente reduce lo que se ve y
-    fatiga la vista.
+    Los faros se desajustan con el uso, el sol estropea sus cubiertas y una luz trasera fundida no se ve desde
+    el asiento. Por eso se revisan cada cierto tiempo, y las lámparas se cambian en cuanto pierden intensidad,
+    sin esperar a que se fundan.
+  frequent: true
 
 - id: alumbrado-025
   section: Gálibo y luz amarilla V-2
@@ -338,11 +332,10 @@
     van en lo alto, lo que cuenta es el ancho: son obligatorias por encima de 2,10 metros, y entre 1,80 y
     2,10, opcionales.
   sources: [RGC art. 99.1, RGVeh art. 16.1, RGVeh art. 17.1]
-  frequent: true
 
 - id: alumbrado-026
   section: Gálibo y luz amarilla V-2
-  text: Este camión mide 2,50 metros de anchura. ¿Cuándo debe circular con las luces que señalan las flechas encendidas?
+  text: ¿Cuándo debe llevar encendidas las luces señaladas este camión de 2,50 metros de anchura?
   picture:
     name: car-lorry-clearance-lamps
     alt: Camión visto por detrás. Dos flechas señalan sendas luces rojas en las esquinas superiores de la caja.
@@ -358,7 +351,7 @@
 
 - id: alumbrado-027
   section: Gálibo y luz amarilla V-2
-  text: Un tractor agrícola circula a 30 km/h por una carretera. ¿Cuándo debe llevar encendida la señal luminosa que tiene sobre la cabina?
+  text: ¿Cuándo debe llevar encendida esta señal luminosa un tractor agrícola que circula a 30 km/h por una carretera?
   picture:
     name: car-tractor-beacon
     alt: Tractor visto de lado, con una luz amarilla que destella sobre el techo.
@@ -373,22 +366,9 @@
   sources: [RGC art. 71.3, RGC art. 113]
   frequent: true
 
-- id: alumbrado-028
-  section: Gálibo y luz amarilla V-2
-  text: Si a un vehículo especial que circula a 25 km/h se le avería la señal luminosa V-2, debe utilizar en su lugar...
-  options:
-    - right: la luz de cruce junto con la señal de emergencia.
-    - wrong: la luz de carretera junto con la antiniebla posterior.
-    - wrong: las luces de posición y el indicador de dirección izquierdo.
-  explanation: >-
-    A falta de la luz amarilla V-2, el vehículo se hace notar con la luz de cruce y todos los intermitentes
-    a la vez. Un solo intermitente anunciaría una maniobra, y la luz de carretera o la antiniebla trasera
-    deslumbrarían.
-  sources: [RGC art. 71.3]
-
 - id: alumbrado-030
   section: Las luces de un vehículo
-  text: El turismo que tiene delante enciende estas luces. ¿Qué le advierte?
+  text: ¿Qué advierte el turismo que enciende estas luces?
   picture:
     name: car-reversing-lamps
     alt: Turismo visto por detrás, con una luz blanca encendida a cada lado de la matrícula.
@@ -417,7 +397,7 @@
 
 - id: alumbrado-032
   section: Las luces de un vehículo
-  text: De noche, sus faros hacen brillar estos dos triángulos rojos en el vehículo que le precede. ¿Qué son?
+  text: ¿Qué son los dos triángulos rojos que brillan en este vehículo al iluminarlo con los faros?
   picture:
     name: car-trailer-reflectors
     alt: Parte trasera de un vehículo de caja gris, con un triángulo rojo a cada lado.
@@ -430,18 +410,6 @@
     y la forma de triángulo se reserva a los remolques y semirremolques, que van arrastrados. Los de un
     turismo no son triangulares.
   sources: [LSV anexo I.44, RGVeh art. 16.5, RGVeh art. 16.1]
-
-- id: alumbrado-033
-  section: Cuándo hay que encender las luces
-  text: Al circular de noche o por un túnel, ¿qué placas de matrícula de un turismo deben ir iluminadas?
-  options:
-    - wrong: La anterior y la posterior.
-    - wrong: Ninguna de las dos.
-    - right: Únicamente la posterior.
-  explanation: >-
-    La matrícula trasera debe ir iluminada, con luz blanca, de noche, en los túneles y con mala visibilidad.
-    Que la placa refleje la luz no sustituye a esa lámpara. Para la delantera no se exige ninguna.
-  sources: [RGC art. 103, RGVeh art. 16.1]
 
 - id: alumbrado-034
   section: Las luces de un vehículo
@@ -462,14 +430,14 @@
   options:
     - wrong: Sí, porque disminuye el deslumbramiento que causan otros vehículos.
     - right: No, porque produce reflejos y se ve peor el exterior.
-    - wrong: No, salvo en vías sin iluminar, donde descansa la vista.
+    - wrong: Sí, en las vías sin iluminar, porque descansa la vista.
   explanation: >-
     Con luz dentro del coche, los ojos se adaptan a ella y distinguen peor lo que hay en la oscuridad;
     además, el interior se refleja en los cristales. No protege del deslumbramiento ni descansa la vista.
 
 - id: alumbrado-036
   section: Reglaje y averías
-  text: Por una avería irreparable en ruta, su turismo alumbra de noche menos de lo normal. ¿Puede continuar la marcha?
+  text: ¿Puede seguir circulando de noche un turismo que alumbra menos de lo normal por una avería irreparable en ruta?
   options:
     - wrong: Sí, a la velocidad de la vía, si enciende la señal de emergencia.
     - wrong: No, debe inmovilizarlo hasta que salga el sol.
@@ -478,3 +446,54 @@
     Se puede seguir con un alumbrado más débil, pero a una velocidad que permita parar en el tramo que se
     ve. La señal de emergencia avisa a los demás, pero no ayuda a descubrir a tiempo un obstáculo.
   sources: [RGC art. 107]
+
+- id: alumbrado-038
+  section: Cuándo hay que encender las luces
+  text: ¿Qué luces deben ir encendidas siempre que sea obligatorio circular con la de cruce, la de carretera o la antiniebla?
+  options:
+    - wrong: Las de estacionamiento.
+    - right: Las de posición.
+    - wrong: Ninguna más, porque cualquiera de ellas sustituye a las demás.
+  explanation: >-
+    Las luces de posición acompañan a todas las que alumbran la vía, porque marcan la presencia y la anchura
+    del vehículo, también por detrás. Ninguna otra las sustituye en marcha. Las de estacionamiento son para el
+    vehículo aparcado.
+  sources: [RGC art. 99.1, RGVeh art. 15.3]
+
+- id: alumbrado-039
+  section: Con mala visibilidad
+  text: De noche y con niebla, ¿basta con llevar las luces de posición y la antiniebla delantera para circular por poblado?
+  options:
+    - wrong: Sí, si la calle está suficientemente iluminada.
+    - wrong: Sí, porque con niebla sustituye a la de cruce a cualquier hora.
+    - right: No, debe llevarse también la de corto alcance.
+  explanation: >-
+    Entre el ocaso y la salida del sol, la luz de cruce es obligatoria en poblado, haya o no farolas, y la
+    niebla no libra de ella: la antiniebla delantera se le suma. Llevarla solo con las de posición es una
+    posibilidad del turismo durante el día.
+  sources: [RGC art. 101.1, RGC art. 106.2]
+
+- id: alumbrado-040
+  section: Las luces de un vehículo
+  text: ¿Debe estar provisto un ciclomotor de dos ruedas de una luz que ilumine la placa de matrícula?
+  options:
+    - right: No, pero puede llevarla.
+    - wrong: Sí.
+    - wrong: No, y tiene prohibido instalarla.
+  explanation: >-
+    En los ciclomotores la luz de la matrícula es opcional, a diferencia de los turismos y las motocicletas,
+    que deben llevarla en la placa trasera. Las luces obligatorias de un ciclomotor de dos ruedas son la de
+    cruce, la de posición trasera y la de frenado.
+  sources: [RGVeh art. 21.2, RGVeh art. 16.1, RGVeh art. 16.2]
+
+- id: alumbrado-041
+  section: Reglaje y averías
+  text: ¿Qué ventaja tienen los faros adaptativos que llevan algunos turismos?
+  options:
+    - wrong: Permiten circular por poblado sin la luz de cruce.
+    - right: Orientan el haz al girar, para iluminar mejor curvas y cruces.
+    - wrong: Cambian el color de la luz para atravesar la niebla.
+  explanation: >-
+    Los faros adaptativos giran o ensanchan el haz según el volante y la velocidad, y los de tipo matricial
+    apagan solo la parte que deslumbraría a otro. Son legales y opcionales, y no cambian las reglas sobre qué
+    luz hay que llevar.

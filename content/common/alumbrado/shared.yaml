@@ -1,12 +1,11 @@
-- { id: condiciones-adversas-046, section: Deslumbramiento, frequent: true }
+- { id: condiciones-adversas-046, section: Deslumbramiento }
 - { id: luces-advertencias-019, section: Luces durante el día, frequent: true }
 - { id: luces-advertencias-022, section: Cruce o carretera }
 - { id: luces-advertencias-023, section: Cruce o carretera, frequent: true }
 - { id: luces-advertencias-028, section: Cruce o carretera }
 - { id: luces-advertencias-032, section: Deslumbramiento }
-- { id: luces-advertencias-034, section: Cuándo hay que encender las luces, frequent: true }
-- { id: luces-advertencias-039, section: Con mala visibilidad }
+- { id: luces-advertencias-039, section: Con mala visibilidad, frequent: true }
 - { id: luces-advertencias-040, section: Con mala visibilidad, frequent: true }
-- { id: luces-advertencias-041, section: Con mala visibilidad }
+- { id: luces-advertencias-041, section: Con mala visibilidad, frequent: true }
 - { id: luces-advertencias-042, section: Con mala visibilidad }
 - { id: condiciones-adversas-045, section: Deslumbramiento }

@@ -12,7 +12,6 @@
     En un turismo, la carga nunca puede sobresalir por delante, aunque sea indivisible o se señalice. Eso se
     permite, con límites, a los vehículos destinados exclusivamente a mercancías, como los camiones.
   sources: [RGC art. 15.1, RGC art. 15.3, RGC art. 15.2]
-  frequent: true
 
 - id: carga-personas-013
   section: Plazas y masa
@@ -45,7 +44,7 @@
 
 - id: pasajero-carga-026
   section: Cómo se coloca la carga
-  text: El equipaje de esta motocicleta va bien atado y respeta las medidas, pero tapa un intermitente. ¿Puede circular así?
+  text: ¿Puede circular esta motocicleta, cuyo equipaje respeta las medidas pero tapa un intermitente?
   picture:
     name: moto-load-covers-indicator
     alt: Una moto vista desde atrás con dos bolsas. Se ven el piloto rojo, la matrícula y el intermitente izquierdo; una bolsa cuelga sobre el derecho.
@@ -74,7 +73,7 @@
 
 - id: carga-personas-003
   section: Cuánto puede sobresalir
-  text: Este turismo transporta una escalera de una sola pieza. ¿Cuánto puede medir, como máximo, la parte que sobresale?
+  text: ¿Cuánto puede sobresalir, como máximo, la escalera de una sola pieza que transporta este turismo?
   picture:
     name: car-load-rear
     alt: Turismo de 4 metros de longitud con una escalera en el techo. Un signo de interrogación marca lo que asoma por detrás.
@@ -91,24 +90,25 @@
 
 - id: carga-personas-004
   section: Cuánto puede sobresalir
-  text: Un tablero va bien sujeto en la baca de este turismo. ¿Está permitido que sobresalga así?
+  text: ¿Está permitido que un tablero bien sujeto sobresalga así de la baca de un turismo?
   picture:
     name: car-load-side
     alt: Turismo visto por detrás, con un tablero en el techo más ancho que el coche por los dos lados.
   options:
-    - right: No, en un turismo no puede sobresalir por los laterales.
+    - right: No.
+      was: No, en un turismo no puede sobresalir por los laterales.
     - wrong: Sí, hasta 0,40 metros por cada lateral.
-    - wrong: No, únicamente puede sobresalir por el lateral derecho.
+    - wrong: Sí, si va señalizado con el panel V-20.
   explanation: >-
-    La carga de un turismo no puede rebasar sus costados, tampoco en la baca, que es el soporte del techo.
-    Los 0,40 metros por cada lado son para ciertas cargas indivisibles en vehículos destinados
-    exclusivamente a mercancías.
+    La carga de un turismo no puede rebasar sus costados, tampoco en la baca, que es el soporte del techo, ni
+    aunque se señalice. Los 0,40 metros por cada lado son para ciertas cargas indivisibles en vehículos
+    destinados exclusivamente a mercancías.
   sources: [RGC art. 15.1, RGC art. 15.3, RGC art. 15.2.b]
   frequent: true
 
 - id: carga-personas-006
   section: Cómo se señaliza
-  text: La carga de estos turismos sobresale por detrás ocupando toda su anchura. ¿Cuál la lleva bien señalizada?
+  text: ¿Cuál de estos turismos lleva bien señalizada la carga, que sobresale por detrás en toda su anchura?
   picture:
     name: car-load-panels-numbered
     alt: Tres turismos vistos por detrás. El 1 lleva un panel de franjas en el centro; el 2, uno en cada extremo, con las franjas bajando hacia el centro; el 3, uno en cada extremo, con las franjas subiendo hacia el centro.
@@ -136,7 +136,7 @@
 
 - id: carga-personas-008
   section: Cómo se señaliza
-  text: Un camión circula de noche con unos postes que sobresalen por delante. ¿Cómo debe señalizarse ese extremo?
+  text: De noche, ¿cómo debe señalizarse la carga que sobresale por delante de un camión?
   options:
     - wrong: Con una luz roja.
     - right: Con una luz blanca.
@@ -145,6 +145,7 @@
     La carga sigue el código de colores del vehículo: luz blanca hacia delante y roja hacia atrás. El panel
     V-20, de franjas rojas y blancas, señala únicamente lo que sobresale por detrás.
   sources: [RGC art. 15.6]
+  frequent: true
 
 - id: carga-personas-009
   section: Carga y descarga
@@ -162,22 +163,23 @@
 
 - id: carga-personas-010
   section: Carga y descarga
-  text: Tiene que descargar unas cajas de una furgoneta parada en la calle. ¿Cómo debe hacerlo?
+  text: ¿Cómo deben descargarse unas cajas de una furgoneta parada en la calle?
   options:
     - right: Por el lado más próximo al borde de la calzada, sin depositarlas en la vía.
     - wrong: Por el lado más próximo al borde de la calzada, apilándolas en la acera.
     - wrong: Por cualquier lado, dejándolas en la calzada pegadas al vehículo.
   explanation: >-
-    Se descarga, en lo posible, por el lado del bordillo, lejos del tráfico, y la mercancía se lleva
-    directamente a su destino. Está prohibido dejarla en la calzada, en el arcén y en las zonas peatonales,
-    como la acera.
+    Se descarga por el lado del bordillo, lejos del tráfico. La norma añade «en lo posible», pero el examen
+    espera ese lado sin más matices. La mercancía va directa a su destino: está prohibido dejarla en la
+    calzada, en el arcén y en las zonas peatonales, como la acera.
   sources: [RGC art. 16.b, RGC art. 16.c]
+  frequent: true
 
 - id: carga-personas-011
   section: Cómo se coloca la carga
-  text: Un camión transporta arena, que puede producir polvo o caer. ¿Debe llevarla cubierta?
+  text: ¿Debe ir cubierta una carga que puede producir polvo o caer, como la arena?
   options:
-    - wrong: Sí, en las vías interurbanas, y en poblado es opcional.
+    - wrong: No, salvo en las vías interurbanas.
     - right: Sí, y de forma total y eficaz en cualquier vía.
     - wrong: No, si va bien repartida y no rebasa el borde de la caja.
   explanation: >-
@@ -185,7 +187,6 @@
     por ejemplo con una lona. Aunque no lleguen al borde de la caja, el aire las levanta, en ciudad y en
     carretera.
   sources: [RGC art. 14.2]
-  frequent: true
 
 - id: carga-personas-012
   section: Cómo se coloca la carga
@@ -202,7 +203,7 @@
 
 - id: carga-personas-014
   section: Plazas y masa
-  text: Un turismo lleva una plaza libre y el equipaje no sobresale, pero su masa en carga supera la masa máxima autorizada. ¿Puede circular?
+  text: ¿Puede circular un turismo con una plaza libre si su masa en carga supera la masa máxima autorizada?
   options:
     - wrong: Sí, porque no excede del número de plazas.
     - right: No, debe quitar peso antes de salir.
@@ -215,7 +216,7 @@
 
 - id: carga-personas-015
   section: Vehículos de mercancías
-  text: Este camión transporta unas vigas indivisibles. ¿Cuánto pueden sobresalir, como máximo?
+  text: ¿Cuánto pueden sobresalir, como máximo, las vigas indivisibles que transporta este camión?
   picture:
     name: car-lorry-long-load
     alt: Camión de 8 metros de longitud con unas vigas que asoman por delante y por detrás. Dos signos de interrogación marcan esas distancias.
@@ -231,7 +232,7 @@
 
 - id: carga-personas-016
   section: Vehículos de mercancías
-  text: Una furgoneta de 4,50 metros, destinada exclusivamente a mercancías, lleva un tubo indivisible. ¿Puede sobresalir por la parte anterior?
+  text: En una furgoneta de 4,50 metros destinada exclusivamente a mercancías, ¿puede un tubo indivisible sobresalir por la parte anterior?
   options:
     - right: Sí, pero no más de 1,50 metros.
     - wrong: Sí, hasta 2 metros.
@@ -254,3 +255,41 @@
     puede saltar hacia delante o salir despedido en un frenazo: se lleva en un transportín, con arnés o tras
     una reja.
   sources: [RGC art. 18.1]
+
+- id: carga-personas-019
+  section: Cómo se coloca la carga
+  text: ¿Puede circular un turismo con una puerta entreabierta para transportar un objeto largo?
+  options:
+    - wrong: Sí, si el objeto y la puerta van bien sujetos.
+    - wrong: Sí, si el objeto va señalizado con el panel V-20.
+    - right: No.
+  explanation: >-
+    Está prohibido circular con las puertas abiertas, mucho o poco, y sujetar o señalizar la carga no lo
+    cambia. El examen aplica la misma regla al maletero: no puede ir abierto para que quepa más.
+  sources: [RGC art. 114.1]
+
+- id: carga-personas-020
+  section: Cómo se señaliza
+  text: De día y con buena visibilidad, ¿debe señalizarse la carga que sobresale por delante de un camión dentro de los límites permitidos?
+  options:
+    - wrong: Sí, con el panel V-20.
+    - right: No, pero su extremo debe ir resguardado.
+    - wrong: Sí, con una luz blanca.
+  explanation: >-
+    La luz blanca se exige de noche o con mala visibilidad, y el panel V-20 es solo para lo que sobresale por
+    detrás. A pleno día, la parte que asoma por delante no lleva señal, aunque debe ir protegida para reducir
+    el daño de un roce o un choque.
+  sources: [RGC art. 15.5, RGC art. 15.6]
+
+- id: carga-personas-021
+  section: Cómo se señaliza
+  text: De noche, ¿cómo se señaliza la carga que sobresale por un lateral más de 0,40 metros del borde exterior de la luz de posición?
+  options:
+    - right: Con luz y reflectante, blancos hacia delante y rojos hacia atrás.
+    - wrong: Con luz y reflectante, amarillos hacia delante y hacia atrás.
+    - wrong: Con un panel V-20 hacia delante y otro hacia atrás.
+  explanation: >-
+    Ese extremo queda lejos de las luces del vehículo y necesita las suyas, con los colores de siempre: blanco
+    por delante y rojo por detrás. Se exigen también de día con mala visibilidad. El panel V-20 señala la
+    carga que sobresale por la parte posterior.
+  sources: [RGC art. 15.7]

@@ -1,8 +1,6 @@
-- { id: pasajero-carga-002, section: El pasajero de una motocicleta }
 - { id: pasajero-carga-003, section: Pasajeros y animales }
 - { id: pasajero-carga-005, section: El pasajero de una motocicleta, frequent: true }
-- { id: pasajero-carga-009, section: El pasajero de una motocicleta }
 - { id: pasajero-carga-021, section: La carga en una motocicleta }
-- { id: pasajero-carga-022, section: La carga en una motocicleta, frequent: true }
+- { id: pasajero-carga-022, section: La carga en una motocicleta }
 - { id: pasajero-carga-031, section: La carga en una motocicleta }
-- { id: pasajero-carga-017, section: Plazas y masa }
+- { id: pasajero-carga-017, section: Plazas y masa, frequent: true }

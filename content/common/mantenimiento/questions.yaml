@@ -13,7 +13,7 @@
 
 - id: mantenimiento-001
   section: Presión de los neumáticos
-  text: Va a circular con lluvia. ¿Debe variar la presión de inflado de los neumáticos de su turismo?
+  text: Para circular con lluvia, ¿debe variar la presión de inflado de los neumáticos de su turismo?
   options:
     - wrong: Sí, debe disminuirla para que apoyen más.
     - right: No, debe mantener la que recomienda el fabricante.
@@ -35,10 +35,9 @@
     - right: El 2 y el 1, a fondo y sin soltarlos.
     - wrong: El 1 a fondo y el 2 con suavidad.
   explanation: >-
-    De izquierda a derecha son el embrague, el freno y el acelerador. Con ABS se pisa el freno con toda
-    la fuerza, aunque vibre, y también el embrague para que el motor no se cale. Bombear el pedal solo
-    alarga la frenada.
-  frequent: true
+    De izquierda a derecha son el embrague, el freno y el acelerador. Con ABS se pisa el freno con toda la
+    fuerza, aunque vibre, y también el embrague para que el motor no se cale. Si los frenos funcionan, bombear
+    el pedal alarga la frenada.
 
 - id: mantenimiento-002
   section: Presión de los neumáticos
@@ -54,7 +53,7 @@
 
 - id: mantenimiento-003
   section: Presión de los neumáticos
-  text: Va a viajar con todas las plazas ocupadas y el maletero lleno. Según esta etiqueta de su turismo, ¿qué presión pondrá en las ruedas posteriores?
+  text: Según esta etiqueta, ¿qué presión deben llevar las ruedas posteriores de un turismo a plena carga?
   picture:
     name: car-pressure-label
     alt: "Etiqueta de presiones en frío, en bar. Carga normal: 2,2 delante y 2,1 detrás. Plena carga: 2,4 delante y 2,8 detrás."
@@ -109,14 +108,15 @@
 
 - id: mantenimiento-007
   section: Estado de los neumáticos
-  text: Mide el dibujo de un neumático de su furgoneta, de 3.000 kg de masa máxima autorizada, y obtiene este resultado. ¿Puede seguir circulando con él?
+  text: Con esta profundidad de dibujo en un neumático, ¿puede circular una furgoneta de 3.000 kg de masa máxima autorizada?
   picture:
     name: car-tread-gauge
     alt: Corte de un neumático. Un medidor apoyado en una ranura principal marca 1,2 mm.
   options:
     - wrong: Sí, a las furgonetas les basta con que se aprecie el dibujo.
     - wrong: Sí, si la calzada está seca.
-    - right: No, debe sustituirlo.
+    - right: No.
+      was: No, debe sustituirlo.
   explanation: >-
     El mínimo de 1,6 mm rige para los turismos y para los vehículos de mercancías y los remolques de
     hasta 3.500 kg de masa máxima autorizada (lo más que pueden pesar cargados). Con 1,2 mm no se puede
@@ -138,15 +138,15 @@
 
 - id: mantenimiento-009
   section: Estado de los neumáticos
-  text: Unos neumáticos con muchos años conservan todo su dibujo. ¿Conviene sustituirlos?
+  text: ¿Es aconsejable sustituir unos neumáticos de más de cinco años que conservan todo su dibujo?
   options:
-    - right: Sí, si la goma se ha endurecido o agrietado.
+    - right: Sí.
     - wrong: No, si se han mantenido a la presión recomendada.
     - wrong: No, mientras el dibujo supere la profundidad mínima.
   explanation: >-
-    La goma se endurece con el tiempo aunque no ruede, y entonces agarra menos, en cualquier rueda. A
-    partir de unos cinco años hay que vigilarla y suele aconsejarse el cambio. Con grietas, el neumático
-    ya no puede usarse.
+    La goma se endurece con el tiempo aunque no ruede, y entonces agarra menos. Por eso se aconseja cambiar
+    los neumáticos hacia los cinco años, aunque no estén gastados, y así lo responde el examen. Es un consejo:
+    la obligación llega con las grietas u otros daños.
   sources: [RGVeh anexo VII.4]
 
 - id: mantenimiento-010
@@ -155,32 +155,21 @@
   options:
     - wrong: Sí, uno inferior, si no va a circular a más de 120 km/h.
     - right: Sí, si es superior al previsto.
-    - wrong: No, debe coincidir con el previsto.
+    - wrong: No.
   explanation: >-
     El código de velocidad es una letra que indica la velocidad máxima que soporta el neumático. La
     norma pide las características previstas por el fabricante o unas equivalentes, y en la práctica se
     admite como equivalente un código superior. Uno inferior no, aunque se piense conducir despacio.
   sources: [RGVeh anexo VII.1]
 
-- id: mantenimiento-011
-  section: Estado de los neumáticos
-  text: Los dos neumáticos de un mismo eje de un turismo deben ser...
-  options:
-    - right: del mismo tipo y medida, y con un desgaste parecido.
-    - wrong: de la misma marca, aunque su medida o su desgaste sean distintos.
-    - wrong: de la misma medida, siendo indiferente el tipo.
-  explanation: >-
-    Un eje es la pareja de ruedas de delante o la de detrás. Si una agarra más que la otra, el coche se
-    desvía al frenar y responde distinto en cada curva. Por eso los neumáticos suelen cambiarse de dos
-    en dos.
-
 - id: mecanica-063
   section: Estado de los neumáticos
-  text: Un neumático con buen dibujo tiene una ampolla en el flanco. ¿Es obligatorio sustituirlo para seguir circulando?
+  text: ¿Es obligatorio sustituir un neumático con buen dibujo que tiene una ampolla en el flanco?
   options:
     - wrong: No, mientras conserve la presión y el dibujo mínimo.
-    - right: Sí, aunque todavía no haya empezado a perder aire.
-    - wrong: Sí, si va en una rueda delantera; detrás puede seguir usándose.
+    - right: Sí.
+      was: Sí, aunque todavía no haya empezado a perder aire.
+    - wrong: No, salvo que vaya en una rueda delantera.
   explanation: >-
     Una ampolla revela que la estructura está dañada y que el neumático puede reventar. Ninguna de las
     ruedas puede presentar ampollas, deformaciones anormales, roturas, grietas ni cables al descubierto,
@@ -203,7 +192,7 @@
 
 - id: mantenimiento-014
   section: Reventones y repuestos
-  text: Tras un pinchazo ha montado una rueda de uso temporal, más estrecha que las demás. ¿Puede circular con ella por autovía?
+  text: ¿Puede circular por autovía un turismo que lleva montada una rueda de uso temporal?
   options:
     - right: Sí, pero respetando las limitaciones que indique su fabricante.
     - wrong: Sí, pero circulando por el arcén y con la señal de emergencia.
@@ -226,6 +215,7 @@
     mixtos de más de 3.500 kg de masa máxima autorizada y a los conjuntos de vehículos no especiales. Un
     turismo no lo necesita en ninguna vía, pero con un remolque enganchado forma un conjunto.
   sources: [RGVeh anexo XII.1, RGVeh anexo XII.2, LSV anexo I.24]
+  frequent: true
 
 - id: mantenimiento-016
   section: Reventones y repuestos
@@ -239,6 +229,7 @@
     un sistema alternativo. Las lámparas de recambio, el botiquín y las cadenas pueden ser útiles, pero
     no forman parte de ella.
   sources: [RGVeh anexo XII.1]
+  frequent: true
 
 - id: mantenimiento-017
   section: Los frenos
@@ -265,15 +256,15 @@
 
 - id: mantenimiento-019
   section: Los frenos
-  text: Al frenar oye un chirrido metálico que se repite día tras día. Lo más probable es que...
+  text: Si al frenar se oye un chirrido metálico día tras día, lo más probable es que...
   options:
     - wrong: haya entrado aire en el circuito.
     - right: las pastillas estén desgastadas.
     - wrong: el líquido de frenos haya absorbido humedad.
   explanation: >-
-    Cuando se acaba el material de las pastillas, su parte metálica roza el disco y chirría: hay que
-    cambiarlas. El aire o la humedad en el líquido no hacen ruido; se notan en que el pedal se ablanda o
-    se hunde.
+    Cuando se acaba el material de las pastillas, su parte metálica roza el disco y chirría: lo correcto es
+    cambiarlas antes, a los primeros signos de desgaste. El aire o la humedad en el líquido no hacen ruido; se
+    notan en que el pedal se ablanda o se hunde.
 
 - id: mantenimiento-020
   section: Los frenos
@@ -298,14 +289,13 @@
     Una rueda bloqueada resbala: la frenada suele alargarse y el coche sigue recto aunque se gire el
     volante. Hay que aflojar el pedal lo justo para que ruede y seguir frenando. Mantenerlo a fondo es
     lo correcto con ABS.
-  frequent: true
 
 - id: mantenimiento-023
   section: Frenadas de emergencia
   text: Durante una frenada a fondo con un turismo provisto de ABS, ¿puede girar el volante para esquivar un obstáculo?
   options:
-    - wrong: No, el vehículo seguirá recto hasta que suelte el freno.
-    - wrong: Sí, pero debe soltar antes el pedal del freno.
+    - wrong: No, la dirección queda bloqueada mientras actúa el ABS.
+    - wrong: No, salvo que suelte antes el pedal del freno.
     - right: Sí, porque las ruedas siguen girando.
   explanation: >-
     Esa es la gran ventaja del ABS: al impedir que las ruedas se bloqueen, permite frenar y dirigir a la
@@ -314,19 +304,20 @@
 
 - id: mantenimiento-024
   section: Frenadas de emergencia
-  text: Bajando un puerto, los frenos de su turismo dejan de responder. ¿Qué debe hacer?
+  text: Si los frenos de su turismo dejan de responder en una bajada, ¿qué debe hacer?
   options:
     - wrong: Poner punto muerto y accionar poco a poco el freno de mano.
     - right: Soltar el acelerador y reducir a marchas más cortas.
     - wrong: Soltar el acelerador y pasar a marchas más largas.
   explanation: >-
-    Sin acelerar y en una marcha corta, el motor retiene el coche: es el freno motor. Después puede
-    ayudar el freno de mano, aplicado poco a poco. En punto muerto se pierde esa retención, y en una marcha larga el motor apenas retiene.
+    Sin acelerar y en una marcha corta, el motor retiene el coche. Conviene además pisar y soltar varias veces
+    el pedal, por si recupera presión, y ayudarse poco a poco del freno de mano. En punto muerto se pierde la
+    retención del motor, y en una marcha larga es muy escasa.
   frequent: true
 
 - id: mantenimiento-025
   section: Suspensión y transmisión
-  text: Un turismo se inclina mucho en las curvas y sigue balanceándose después de los baches. ¿Qué debe hacer revisar?
+  text: Si un turismo se inclina mucho en las curvas y se balancea tras los baches, ¿qué debe revisarse?
   options:
     - right: Los amortiguadores.
     - wrong: El equilibrado de las ruedas.
@@ -338,15 +329,15 @@
 
 - id: mantenimiento-026
   section: Suspensión y transmisión
-  text: El volante de su turismo vibra al alcanzar cierta velocidad, sin frenar y sobre buen pavimento. La causa más probable es...
+  text: Si el volante vibra a cierta velocidad, sin frenar y sobre buen pavimento, la causa más probable es...
   options:
     - wrong: un nivel bajo de líquido de frenos.
     - wrong: el desgaste del embrague.
     - right: el desequilibrio de las ruedas.
   explanation: >-
-    Si el peso de una rueda no está bien repartido, al girar deprisa hace temblar la dirección. En el
-    taller se equilibra con pequeños contrapesos. Ni el líquido de frenos ni el embrague actúan sobre el
-    volante.
+    Si el peso de una rueda no está bien repartido, por ejemplo por una llanta abollada, al girar deprisa hace
+    temblar la dirección. En el taller se equilibra con pequeños contrapesos. Ni el líquido de frenos ni el
+    embrague actúan sobre el volante.
 
 - id: mantenimiento-027
   section: Suspensión y transmisión
@@ -359,18 +350,6 @@
     La caja de cambios intercambia fuerza por velocidad. Las marchas cortas dan mucha fuerza y poca
     velocidad, y sirven para salir, subir y retener. Las largas dan velocidad con poca fuerza, y son
     para llanear.
-
-- id: mantenimiento-028
-  section: Suspensión y transmisión
-  text: En un turismo de tracción delantera, al acelerar con fuerza el peso se desplaza...
-  options:
-    - wrong: hacia delante, y las ruedas motrices agarran más.
-    - right: hacia atrás, y las ruedas motrices pueden patinar.
-    - wrong: hacia atrás, y las ruedas motrices agarran más.
-  explanation: >-
-    Las ruedas motrices son las que reciben la fuerza del motor: aquí, las delanteras. Al acelerar, el
-    morro se levanta y quedan con menos carga, así que patinan con más facilidad. El peso va hacia
-    delante al frenar.
 
 - id: mantenimiento-029
   section: Motor y niveles
@@ -386,20 +365,9 @@
     El aceite no alcanza el mínimo, y con tan poco el motor se engrasa mal y puede averiarse. Se rellena
     poco a poco hasta dejarlo entre las marcas. Pasar del máximo también es perjudicial.
 
-- id: mantenimiento-030
-  section: Motor y niveles
-  text: El limpiaparabrisas deja franjas de agua en cada pasada, aunque el cristal y las gomas están limpios. ¿Qué debe hacer?
-  options:
-    - right: Sustituir las escobillas.
-    - wrong: Engrasar las gomas para que deslicen mejor.
-    - wrong: Usarlo a su velocidad más alta.
-  explanation: >-
-    La goma de las escobillas se reseca y se corta con el sol y el uso, y entonces barre mal a cualquier
-    velocidad: hay que cambiarlas. Engrasarlas no las repara y emborrona el cristal.
-
 - id: mantenimiento-031
   section: Testigos y humos
-  text: Este testigo se enciende en rojo mientras circula. ¿Qué debe hacer?
+  text: ¿Qué debe hacer si este testigo se enciende en rojo mientras circula?
   picture:
     name: car-lamp-coolant
     alt: Testigo rojo con un termómetro sobre unas ondas.
@@ -424,14 +392,50 @@
     sucio. El aceite quemado da humo azulado, y el refrigerante que entra en el motor, humo blanco y
     espeso.
 
-- id: mantenimiento-033
-  section: Motor y niveles
-  text: El nivel del líquido refrigerante de su turismo está por debajo del mínimo. ¿Cómo debe reponerlo?
+- id: mantenimiento-034
+  section: Estado de los neumáticos
+  text: ¿Qué elementos de un turismo precisan una vigilancia más frecuente por parte del conductor?
   options:
-    - wrong: Con el motor caliente, añadiendo agua con anticongelante.
-    - right: Con el motor frío, añadiendo agua con anticongelante.
-    - wrong: Con el motor frío, añadiendo agua del grifo si es verano.
+    - wrong: Los amortiguadores.
+    - wrong: Los frenos.
+    - right: Los neumáticos.
   explanation: >-
-    En caliente el circuito está a presión, y al abrir el tapón el líquido puede salir hirviendo. Se repone
-    en frío con el refrigerante que indique el fabricante, una mezcla de agua y anticongelante que se usa
-    todo el año porque también evita la corrosión.
+    Los neumáticos son el único contacto con el suelo, pierden aire por sí solos y se dañan con cualquier
+    bordillo: mirarlos a menudo evita reventones. Los frenos y los amortiguadores, los otros dos elementos
+    clave para la seguridad, se revisan a intervalos más largos.
+
+- id: mantenimiento-035
+  section: Reventones y repuestos
+  text: Un turismo que arrastra un remolque, ¿debe llevar una rueda de repuesto para el remolque?
+  options:
+    - wrong: Sí, si el remolque supera los 750 kg de masa máxima autorizada.
+    - right: No.
+    - wrong: Sí, si sus ruedas son de distinta medida que las del turismo.
+  explanation: >-
+    La rueda de repuesto, o un sistema alternativo, se exige para el turismo, pero no para su remolque, pese
+    lo que pese y lleve las ruedas que lleve. Lo que se añade a la dotación al formar un conjunto de vehículos
+    es el extintor.
+  sources: [RGVeh anexo XII.1.c, RGVeh anexo XII.2]
+
+- id: mantenimiento-036
+  section: Reventones y repuestos
+  text: Según el Reglamento General de Vehículos, ¿es obligatorio llevar un botiquín de primeros auxilios?
+  options:
+    - right: No, ni siquiera en los autobuses.
+    - wrong: No, salvo en los autobuses.
+    - wrong: Sí.
+  explanation: >-
+    El botiquín es aconsejable, pero ese reglamento no lo incluye en la dotación de los turismos, los camiones
+    ni los autobuses. Lo que exige a un autobús es la baliza V-16, un chaleco reflectante y un extintor.
+  sources: [RGVeh anexo XII.1, RGVeh anexo XII.2]
+
+- id: mantenimiento-037
+  section: Los frenos
+  text: En un freno de tambor, ¿qué gira junto con la rueda?
+  options:
+    - wrong: Las zapatas, pero no el tambor.
+    - right: El tambor, pero no las zapatas.
+    - wrong: El tambor y las zapatas.
+  explanation: >-
+    El tambor va unido a la rueda y gira con ella. Las zapatas están sujetas a un plato fijo: al frenar se
+    abren y rozan el interior del tambor. Si girasen con él no habría rozamiento, y el vehículo no frenaría.

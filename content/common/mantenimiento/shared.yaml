@@ -1,15 +1,14 @@
 - { id: mecanica-053, section: Presión de los neumáticos, frequent: true }
 - { id: mecanica-055, section: Presión de los neumáticos }
 - { id: mecanica-057, section: Presión de los neumáticos }
-- { id: mecanica-058, section: Presión de los neumáticos, frequent: true }
+- { id: mecanica-058, section: Presión de los neumáticos }
 - { id: frenada-curvas-012, section: Frenadas de emergencia, frequent: true }
-- { id: frenada-curvas-022, section: Los frenos, frequent: true }
+- { id: frenada-curvas-022, section: Los frenos }
 - { id: mecanica-042, section: Los frenos }
-- { id: mecanica-045, section: Los frenos }
-- { id: mecanica-047, section: Suspensión y transmisión, frequent: true }
+- { id: mecanica-047, section: Suspensión y transmisión }
 - { id: mecanica-051, section: Suspensión y transmisión, frequent: true }
-- { id: mecanica-008, section: Motor y niveles, frequent: true }
+- { id: mecanica-008, section: Motor y niveles }
 - { id: mecanica-004, section: Motor y niveles }
 - { id: mecanica-011, section: Motor y niveles }
 - { id: mecanica-017, section: Motor y niveles }
-- { id: mecanica-059, section: Presión de los neumáticos, frequent: true }
+- { id: mecanica-059, section: Presión de los neumáticos }

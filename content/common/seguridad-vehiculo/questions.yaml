@@ -45,15 +45,15 @@
 
 - id: seguridad-vehiculo-002
   section: El cinturón de seguridad
-  text: ¿Deben utilizar el cinturón de seguridad los pasajeros de un autobús?
+  text: En un autobús provisto de cinturones, ¿deben los pasajeros utilizar el cinturón o un sistema de retención infantil?
   options:
-    - right: Sí, si su asiento lo tiene instalado.
-    - wrong: Sí en vías interurbanas; en las urbanas están exentos.
-    - wrong: Sí, si viajan en la primera fila; en las demás es opcional.
+    - right: Sí, a partir de los tres años de edad.
+    - wrong: Sí, sea cual sea su edad.
+    - wrong: No, salvo los que viajan en la primera fila.
   explanation: >-
-    La obligación alcanza a los ocupantes de cualquier vehículo que tenga cinturones, también camiones y
-    autobuses, y en estos hay que informar de ella a los pasajeros. No se exige donde no están
-    instalados, como en muchos autobuses urbanos.
+    En los vehículos de más de nueve plazas van sujetos el conductor y los pasajeros de tres años o más, en
+    cualquier fila. Los niños de hasta 135 cm usan una silla o, si no la hay, el cinturón, siempre que sea
+    adecuado a su talla y peso. A los menores de tres años no se les exige.
   sources: [RGC art. 117.1, RGC art. 117.2]
 
 - id: seguridad-vehiculo-003
@@ -67,7 +67,6 @@
     El cuerpo sigue avanzando a la velocidad que llevaba el coche y choca contra el asiento delantero
     con una fuerza enorme, que puede aplastar a su ocupante. Detrás, el cinturón es tan necesario como
     delante.
-  frequent: true
 
 - id: seguridad-vehiculo-004
   section: El cinturón de seguridad
@@ -77,21 +76,9 @@
     - wrong: en una décima parte, aproximadamente.
     - wrong: en las plazas delanteras, pero no en las posteriores.
   explanation: >-
-    Sin cinturón, la probabilidad de morir es más o menos el doble, en cualquier asiento. El cinturón
-    evita salir despedido y frena el cuerpo antes de que golpee el interior del coche.
-  frequent: true
-
-- id: seguridad-vehiculo-005
-  section: El cinturón de seguridad
-  text: ¿En cuál de estos tipos de accidente resulta más eficaz el cinturón de seguridad?
-  options:
-    - wrong: En los golpes laterales.
-    - right: En los choques frontales.
-    - wrong: En los alcances recibidos por detrás.
-  explanation: >-
-    El cinturón retiene sobre todo el cuerpo que sale lanzado hacia delante, como ocurre en un choque
-    frontal. También es muy útil en los vuelcos. En un golpe por detrás, lo que más protege el cuello es
-    el reposacabezas.
+    Sin cinturón, la probabilidad de morir es más o menos el doble, en cualquier asiento. El cinturón evita
+    salir despedido y frena el cuerpo antes de que golpee el interior del coche. Es más eficaz en los choques
+    frontales, y sigue salvando vidas a velocidad alta.
 
 - id: seguridad-vehiculo-007
   section: El cinturón de seguridad
@@ -104,19 +91,6 @@
     No usar el cinturón, o usarlo mal, es una infracción grave que resta 4 puntos al conductor. Se
     sanciona igual que no llevar el casco o el sistema de retención infantil cuando son obligatorios.
   sources: [LSV art. 76.h, LSV anexo II.15]
-
-- id: seguridad-vehiculo-054
-  section: El cinturón de seguridad
-  text: Un pasajero mayor de edad viaja en un turismo con el cinturón desabrochado. ¿Sobre quién recae la responsabilidad por esa infracción?
-  options:
-    - wrong: Sobre el conductor.
-    - right: Sobre el propio pasajero.
-    - wrong: Sobre los dos, de forma solidaria.
-  explanation: >-
-    Como norma general responde quien comete la infracción, y abrocharse el cinturón es obligación de
-    cada ocupante. La ley hace responsable al conductor por el casco de su pasajero y por la silla
-    infantil, pero no por el cinturón de un adulto.
-  sources: [LSV art. 82, RGC art. 117.1]
 
 - id: seguridad-vehiculo-008
   section: Quién puede ir sin cinturón
@@ -149,8 +123,9 @@
   section: Quién puede ir sin cinturón
   text: Un taxista de servicio, ¿está obligado a llevar el cinturón cuando circula por poblado?
   options:
-    - right: Sí, igual que en carretera.
-    - wrong: Sí, salvo que circule sin clientes.
+    - right: Sí.
+      was: Sí, igual que en carretera.
+    - wrong: No, salvo que lleve clientes.
     - wrong: No, dentro de poblado está exento.
   explanation: >-
     Desde el 1 de octubre de 2026 los taxistas deben llevar el cinturón en todas las vías, con clientes
@@ -176,7 +151,7 @@
 
 - id: seguridad-vehiculo-013
   section: Cómo se coloca el cinturón
-  text: En un choque, el ocupante de la imagen se desliza por debajo del cinturón. ¿Qué favorece este «efecto submarino»?
+  text: ¿Qué favorece el «efecto submarino» que muestra la imagen?
   picture:
     name: car-belt-sliding
     alt: Ocupante de perfil que resbala hacia delante en su asiento; la banda inferior del cinturón le queda sobre el vientre.
@@ -185,21 +160,22 @@
     - wrong: Llevar el respaldo casi vertical y el cinturón ceñido.
     - wrong: Llevar el reposacabezas demasiado alto.
   explanation: >-
-    Si el cuerpo va tumbado o el cinturón tiene holgura, la cadera se cuela bajo la banda inferior, que
-    se clava en el vientre, y las piernas golpean el salpicadero. Se evita con el respaldo casi vertical
-    y el cinturón bien ajustado.
+    Si el cuerpo va tumbado o el cinturón tiene holgura, en un choque la cadera se cuela bajo la banda
+    inferior, que se clava en el vientre, y las piernas golpean el salpicadero. Se evita con el respaldo casi
+    vertical y el cinturón bien ajustado.
   frequent: true
 
 - id: seguridad-vehiculo-014
   section: Cómo se coloca el cinturón
   text: ¿Es aconsejable conducir sentado sobre un cojín o una toalla?
   options:
-    - wrong: No, porque puede impedir que se dispare el airbag.
+    - wrong: Sí, si el cinturón queda bien abrochado.
     - right: No, el cuerpo puede resbalar bajo el cinturón.
     - wrong: Sí, si así ve mejor por encima del volante.
   explanation: >-
-    Los cojines, las toallas y las fundas sueltas resbalan sobre el asiento en un choque y facilitan el
-    efecto submarino. No afectan al disparo del airbag. Para ir más alto se regula el asiento.
+    Los cojines, las toallas y las fundas sueltas resbalan sobre el asiento en un choque y facilitan el efecto
+    submarino. Ocurre aunque el cinturón vaya bien abrochado. Para ir más alto se regula el asiento.
+  frequent: true
 
 - id: seguridad-vehiculo-015
   section: Cómo se coloca el cinturón
@@ -212,28 +188,19 @@
     El cinturón debe ir ceñido al cuerpo y sin retorcer. Con una pinza o con ropa voluminosa queda un
     hueco, y el cuerpo avanza demasiado antes de ser retenido. El tensor que llevan muchos coches no
     compensa esa holgura.
-
-- id: seguridad-vehiculo-016
-  section: Cómo se coloca el cinturón
-  text: ¿Cómo debe colocarse una embarazada la banda inferior del cinturón?
-  options:
-    - wrong: Sobre el centro del vientre, algo floja.
-    - wrong: Por encima del vientre, bajo el pecho.
-    - right: Por debajo del vientre, ajustada a las caderas.
-  explanation: >-
-    La banda inferior va lo más baja posible, sobre los huesos de la pelvis, y la diagonal pasa entre
-    los senos y por un lado del vientre. Así ninguna presiona al feto en un frenazo o un choque.
+  frequent: true
 
 - id: seguridad-vehiculo-017
   section: Cómo se coloca el cinturón
-  text: Tras un choque fuerte, los cinturones que iban abrochados parecen intactos. ¿Qué debe hacerse con ellos?
+  text: Tras un choque fuerte, ¿qué debe hacerse con los cinturones que iban abrochados, aunque parezcan intactos?
   options:
     - right: Hacerlos revisar con sus anclajes y sustituirlos.
     - wrong: Seguir usándolos mientras la hebilla cierre bien.
     - wrong: Sustituir las hebillas y conservar las cintas.
   explanation: >-
-    Al retener un cuerpo, la cinta se estira y el mecanismo y los anclajes pueden dañarse sin que se
-    vea. Podrían no resistir otro golpe, aunque abrochen con normalidad.
+    Al retener un cuerpo, la cinta se estira y el mecanismo y los anclajes pueden dañarse sin que se vea.
+    Podrían no resistir otro golpe, aunque abrochen con normalidad. Sin choque de por medio, también conviene
+    revisarlos de vez en cuando.
 
 - id: seguridad-vehiculo-019
   section: El reposacabezas
@@ -243,9 +210,9 @@
     - right: evitar el latigazo cervical en los alcances.
     - wrong: evitar el efecto submarino en los choques frontales.
   explanation: >-
-    Cuando un coche recibe un golpe por detrás, el asiento empuja el tronco y la cabeza se queda atrás,
-    lo que lesiona el cuello: es el latigazo cervical. El reposacabezas la sujeta. Es un elemento de
-    seguridad, no de descanso.
+    Cuando un coche recibe un golpe por detrás, el asiento empuja el tronco y la cabeza se queda atrás, lo que
+    lesiona el cuello: es el latigazo cervical, que causa rigidez, dolor de cabeza y mareos. El reposacabezas
+    la sujeta. Es un elemento de seguridad, no de descanso.
   frequent: true
 
 - id: seguridad-vehiculo-020
@@ -265,23 +232,24 @@
   text: ¿Es necesario regular el reposacabezas de los asientos posteriores?
   options:
     - right: Sí, si van ocupados, según la estatura de cada pasajero.
-    - wrong: Sí, de modo que su centro quede a la altura del cuello.
+    - wrong: No, basta con regular los de los asientos delanteros.
     - wrong: No, detrás conviene llevarlo bajado para ver mejor por el espejo.
   explanation: >-
     El cuello corre el mismo riesgo detrás que delante, y un reposacabezas bajo protege poco o incluso
     agrava la lesión. Cada ocupante debe ponerlo antes de salir con el centro a la altura de sus ojos.
+  frequent: true
 
 - id: seguridad-vehiculo-022
   section: El airbag
   text: En un turismo provisto de airbag, ¿es necesario utilizar el cinturón de seguridad?
   options:
-    - wrong: Sí en carretera; en poblado es opcional.
+    - wrong: No, salvo en vías interurbanas.
     - right: Sí, sin él el airbag puede causar lesiones.
     - wrong: No, el cinturón puede restar eficacia al airbag.
   explanation: >-
-    El airbag está calculado para recibir un cuerpo que el cinturón ya ha frenado. Sin cinturón, el
-    ocupante choca con la bolsa mientras se infla a gran velocidad y puede sufrir lesiones graves. El
-    cinturón sigue siendo obligatorio.
+    El airbag evita golpes contra el volante o el parabrisas, pero está calculado para un cuerpo que el
+    cinturón ya ha frenado. Sin cinturón, el ocupante choca con la bolsa mientras se infla a gran velocidad y
+    puede sufrir lesiones graves. El cinturón sigue siendo obligatorio.
   sources: [RGC art. 117.1]
   frequent: true
 
@@ -324,18 +292,6 @@
   sources: [RGC art. 117.3]
   frequent: true
 
-- id: seguridad-vehiculo-028
-  section: Niños a bordo
-  text: En una furgoneta sin asientos posteriores, ¿puede viajar un niño de 110 centímetros?
-  options:
-    - right: Sí, si utiliza un sistema de retención homologado y adaptado a él.
-    - wrong: Sí, sujeto con el cinturón de adulto, por no haber asientos posteriores.
-    - wrong: No, hasta superar los 135 centímetros debe viajar en un asiento posterior.
-  explanation: >-
-    Que el vehículo no tenga asientos traseros es una de las excepciones que permiten llevar delante a
-    un menor de hasta 135 cm. La excepción afecta al lugar, no a la silla, que sigue siendo obligatoria.
-  sources: [RGC art. 117.3]
-
 - id: seguridad-vehiculo-029
   section: Niños a bordo
   text: En un turismo biplaza con airbag frontal de acompañante, ¿puede llevar a un bebé como muestra la imagen?
@@ -347,15 +303,15 @@
     - right: Sí, únicamente si el airbag ha sido desactivado.
     - wrong: No, delante la silla debe ir orientada hacia el frente.
   explanation: >-
-    Al inflarse, el airbag golpearía el respaldo de la silla, justo donde va la cabeza del bebé. Por eso
-    una silla orientada hacia atrás solo puede ir en el asiento delantero con el airbag frontal
-    desactivado.
+    Al inflarse, el airbag golpearía el respaldo de la silla, justo donde va la cabeza del bebé. Por eso una
+    silla orientada hacia atrás solo puede ir en el asiento delantero con el airbag frontal desactivado. Suele
+    hacerse a mano, con un interruptor.
   sources: [RGC art. 117.3]
   frequent: true
 
 - id: seguridad-vehiculo-030
   section: Niños a bordo
-  text: Una niña de diez años mide 142 centímetros. ¿Puede viajar en un turismo sujeta solo con el cinturón de seguridad?
+  text: ¿Puede una niña de diez años y 142 centímetros viajar en un turismo sujeta solo con el cinturón de seguridad?
   options:
     - right: Sí, pero es aconsejable que use un elevador hasta los 150 centímetros.
     - wrong: Sí, pero tiene prohibido ocupar el asiento delantero hasta cumplir los 12 años.
@@ -365,6 +321,7 @@
     edad. Aun así, hasta los 150 cm un elevador ayuda a que las bandas pasen por la clavícula y las
     caderas.
   sources: [RGC art. 117.1]
+  frequent: true
 
 - id: seguridad-vehiculo-031
   section: Niños a bordo
@@ -381,18 +338,6 @@
     trasera derecha es cómoda para bajar al niño por la acera, pero queda más expuesta. Delante solo
     puede ir por excepción.
 
-- id: seguridad-vehiculo-032
-  section: Niños a bordo
-  text: Para un niño de dos años, la orientación más segura de la silla es...
-  options:
-    - wrong: en el sentido de la marcha.
-    - wrong: cualquiera de las dos, indistintamente.
-    - right: en sentido contrario al de la marcha.
-  explanation: >-
-    Un niño pequeño tiene la cabeza muy pesada y el cuello débil. De espaldas a la marcha, el respaldo
-    de la silla sujeta cabeza y tronco a la vez en un choque frontal. Se aconseja todo el tiempo
-    posible, al menos hasta unos cuatro años.
-
 - id: seguridad-vehiculo-033
   section: Niños a bordo
   text: El sistema de retención infantil debe estar homologado y elegirse según...
@@ -405,32 +350,6 @@
     talla y a su peso. Se instala siguiendo las instrucciones de su fabricante, con el cinturón o con
     los anclajes Isofix.
   sources: [RGC art. 117.3, RGC art. 117.4]
-
-- id: seguridad-vehiculo-034
-  section: Niños a bordo
-  text: ¿Puede un taxi transportar a un niño de 110 centímetros sin sistema de retención infantil?
-  options:
-    - wrong: Sí, por cualquier vía, si viaja detrás y en brazos de un adulto con cinturón.
-    - right: Sí, si circula en tráfico urbano y el niño ocupa un asiento trasero.
-    - wrong: No, debe llevar una silla adecuada, igual que un turismo particular.
-  explanation: >-
-    En tráfico urbano o en áreas urbanas de grandes ciudades, los taxis pueden llevar sin silla a quien
-    no alcance los 135 cm, siempre en un asiento trasero. Fuera de esas zonas la silla es obligatoria
-    también en el taxi.
-  sources: [RGC art. 119.2]
-
-- id: seguridad-vehiculo-035
-  section: Niños a bordo
-  text: En un turismo particular, un niño viaja junto a su madre sin el sistema de retención obligatorio. Conduce un amigo. ¿Quién responde de la infracción?
-  options:
-    - wrong: La madre del niño.
-    - wrong: El titular del vehículo.
-    - right: El conductor.
-  explanation: >-
-    De que un menor no use su silla responde el conductor, aunque vayan los padres en el coche, y los
-    agentes pueden inmovilizar el vehículo. En cambio, un pasajero adulto responde él mismo de no llevar
-    el cinturón.
-  sources: [LSV art. 82.a, LSV art. 104.1.c]
 
 - id: seguridad-vehiculo-036
   section: Seguridad activa y pasiva
@@ -458,7 +377,7 @@
 
 - id: seguridad-vehiculo-038
   section: Ayudas a la conducción
-  text: Este testigo parpadea mientras toma una curva con su turismo. ¿Qué indica?
+  text: ¿Qué indica este testigo si parpadea en una curva?
   picture:
     name: car-lamp-stability
     alt: Testigo amarillo con un coche que deja dos huellas onduladas.
@@ -473,10 +392,11 @@
 
 - id: seguridad-vehiculo-039
   section: Ayudas a la conducción
-  text: Su turismo tiene frenado automático de emergencia y asistente de mantenimiento de carril. ¿Puede prestar menos atención a la vía?
+  text: ¿Puede prestar menos atención a la vía el conductor de un turismo provisto de sistemas avanzados de ayuda (ADAS)?
   options:
-    - wrong: No, salvo en autopistas y autovías con las marcas viales en buen estado.
-    - right: No, son ayudas y el control sigue correspondiendo al conductor.
+    - wrong: Sí, en autopistas y autovías con las marcas viales en buen estado.
+    - right: No.
+      was: No, son ayudas y el control sigue correspondiendo al conductor.
     - wrong: Sí, de día y con buen tiempo, cuando los sensores funcionan mejor.
   explanation: >-
     Los sistemas avanzados de ayuda a la conducción (ADAS) avisan o intervienen ante algunos peligros,
@@ -492,9 +412,9 @@
     - wrong: Avisa de los lugares en los que hay radares.
     - right: Reconoce el límite de la vía y ayuda a no rebasarlo.
   explanation: >-
-    El ISA lee las señales con una cámara o consulta un mapa, y avisa o limita la aceleración cuando se
-    supera el límite. El conductor puede anularlo y sigue siendo el responsable. La distancia la regula
-    el control de crucero adaptativo.
+    El ISA lee las señales con una cámara, situada tras el espejo interior, o consulta un mapa, y avisa o
+    limita la aceleración cuando se supera el límite. El conductor puede anularlo y sigue siendo el
+    responsable. La distancia la regula el control de crucero adaptativo.
 
 - id: seguridad-vehiculo-041
   section: Casco y equipo del motorista
@@ -522,6 +442,7 @@
     quads. Si la tarjeta de inspección técnica recoge una estructura de autoprotección y cinturones, se
     usa el cinturón en su lugar.
   sources: [RGC art. 118.1]
+  frequent: true
 
 - id: seguridad-vehiculo-043
   section: Casco y equipo del motorista
@@ -537,11 +458,12 @@
 
 - id: equipamiento-003
   section: Casco y equipo del motorista
-  text: Su pasajero, mayor de edad, viaja en la motocicleta sin casco. ¿Quién es el responsable de la infracción?
+  text: Si el pasajero de una motocicleta, mayor de edad, viaja sin casco, ¿quién es el responsable de la infracción?
   options:
     - wrong: El pasajero, por ser mayor de edad.
     - wrong: El titular de la motocicleta.
-    - right: Usted, como conductor.
+    - right: El conductor.
+      was: Usted, como conductor.
   explanation: >-
     Aunque lo normal es que responda quien comete la infracción, la ley hace una excepción con el casco:
     si el pasajero no lo lleva, responde el conductor. Da igual la edad del pasajero o de quién sea la
@@ -556,9 +478,10 @@
     - right: El exterior izquierdo y el interior.
     - wrong: El interior y los dos exteriores.
   explanation: >-
-    En un turismo son obligatorios el retrovisor interior y el exterior izquierdo. El derecho, aunque
-    casi todos lo traen, es opcional mientras el interior permita ver bien hacia atrás.
-  sources: [RGVeh anexo III.2]
+    En un turismo son obligatorios el retrovisor interior y el exterior izquierdo. El derecho, aunque casi
+    todos lo traen, es opcional mientras el interior permita ver bien hacia atrás. La misma regla siguen los
+    cuadriciclos con carrocería.
+  sources: [RGVeh anexo III.2, RGVeh anexo III.3]
   frequent: true
 
 - id: seguridad-vehiculo-045
@@ -573,6 +496,7 @@
     también si se ponen cortinillas o láminas en las ventanillas posteriores. La regla de los 100 km/h
     es de las motocicletas, y las plazas no influyen.
   sources: [RGVeh anexo III.2, RGC art. 19.1]
+  frequent: true
 
 - id: seguridad-vehiculo-046
   section: Espejos y visibilidad
@@ -580,12 +504,13 @@
   options:
     - right: Sí, si el vehículo lleva dos espejos retrovisores exteriores.
     - wrong: Sí, si el vehículo lleva el espejo interior y el exterior izquierdo.
-    - wrong: No, porque disminuyen el campo de visión del conductor.
+    - wrong: No.
   explanation: >-
     Las cortinillas y las láminas contra el sol quitan visión hacia atrás, así que solo se admiten en
     las ventanillas posteriores y con un retrovisor exterior a cada lado. El interior no suple al
     derecho.
   sources: [RGC art. 19.1]
+  frequent: true
 
 - id: seguridad-vehiculo-047
   section: Espejos y visibilidad
@@ -599,20 +524,6 @@
     Tampoco pueden ponerse láminas o adhesivos que impidan al conductor ver con claridad toda la vía.
   sources: [RGC art. 19.1, RGC art. 19.2]
 
-- id: seguridad-vehiculo-048
-  section: Espejos y visibilidad
-  text: ¿En cuál de estos casos está bien reglado el espejo retrovisor interior?
-  picture:
-    name: car-mirror-views-numbered
-    alt: Tres espejos interiores. En el 1 se ve casi solo el techo; en el 2, media ventana trasera a un lado; en el 3, la ventana trasera entera.
-  options:
-    - wrong: En el número 1.
-    - wrong: En el número 2.
-    - right: En el número 3.
-  explanation: >-
-    El espejo interior debe encuadrar la luneta, el cristal trasero, de modo que se vea entera sin mover
-    la cabeza. Si muestra el techo o solo una parte, queda sin vigilar lo que viene por detrás.
-
 - id: seguridad-vehiculo-049
   section: Espejos y visibilidad
   text: ¿Cuándo deben reglarse los espejos retrovisores de un turismo?
@@ -623,7 +534,6 @@
   explanation: >-
     Lo que muestran los espejos depende de dónde queden los ojos, así que primero se coloca el asiento y
     después se orientan, siempre antes de salir. Hacerlo en marcha es una distracción peligrosa.
-  frequent: true
 
 - id: seguridad-vehiculo-050
   section: Espejos y visibilidad
@@ -635,6 +545,7 @@
   explanation: >-
     Los vistazos rápidos y repetidos permiten saber siempre qué hay detrás y a los lados sin perder de
     vista lo de delante. Una mirada larga supone recorrer muchos metros a ciegas.
+  frequent: true
 
 - id: seguridad-vehiculo-051
   section: El puesto de conducción
@@ -663,9 +574,9 @@
     - right: En la número 2.
     - wrong: En la número 3.
   explanation: >-
-    Se conduce con las dos manos, una a cada lado y por fuera del aro, como las agujas de un reloj a las
-    nueve y cuarto (también se enseña las diez y diez). Juntas, arriba o abajo, no permiten un giro
-    rápido y preciso.
+    Se conduce con las dos manos, una a cada lado y por fuera del aro, como las agujas de un reloj a las nueve
+    y cuarto (también se enseña las diez y diez). Juntas, arriba o abajo, no permiten un giro rápido y
+    preciso. Tampoco deben cruzarse los brazos en las curvas.
 
 - id: seguridad-vehiculo-053
   section: El puesto de conducción
@@ -678,3 +589,101 @@
     Si las muñecas descansan sobre la parte alta del aro sin despegar los hombros del respaldo, al coger
     el volante los codos quedan algo flexionados. Llegar solo con los dedos indica que se va demasiado
     lejos.
+
+- id: seguridad-vehiculo-055
+  section: Espejos y visibilidad
+  text: ¿Qué espejos retrovisores son obligatorios en un ciclomotor de dos ruedas?
+  options:
+    - wrong: El izquierdo y el derecho.
+    - wrong: Uno cualquiera de los dos, a elección del conductor.
+    - right: El izquierdo; el derecho es opcional.
+  explanation: >-
+    A un ciclomotor de dos ruedas le basta con un espejo, pero tiene que ser el izquierdo, el lado por el que
+    lo adelantan. Los dos se exigen a las motocicletas que pueden superar los 100 km/h.
+  sources: [RGVeh anexo III.3]
+  frequent: true
+
+- id: seguridad-vehiculo-056
+  section: Espejos y visibilidad
+  text: Si un turismo está obligado a llevar el retrovisor exterior derecho, ¿puede sustituirlo por un espejo interior panorámico?
+  options:
+    - right: No.
+    - wrong: Sí, si el espejo panorámico está homologado.
+    - wrong: Sí, si conserva el retrovisor exterior izquierdo.
+  explanation: >-
+    Ningún espejo interior, por ancho que sea, sustituye a uno exterior obligatorio. El derecho se exige
+    precisamente cuando la carrocería, la carga o unas cortinillas impiden ver bien hacia atrás desde dentro.
+  sources: [RGVeh anexo III.2, RGC art. 19.1]
+  frequent: true
+
+- id: seguridad-vehiculo-057
+  section: El airbag
+  text: En un turismo con airbag, ¿qué separación mínima se aconseja entre el pecho del conductor y el volante?
+  options:
+    - wrong: Unos 10 centímetros.
+    - right: Unos 25 centímetros.
+    - wrong: Unos 50 centímetros.
+  explanation: >-
+    La bolsa sale del volante a gran velocidad y necesita unos 25 cm para inflarse antes de recibir el cuerpo;
+    más cerca, lo golpea. No hace falta alejarse medio metro: muchos conductores no llegarían bien a los
+    mandos. Es un consejo, no una norma.
+
+- id: seguridad-vehiculo-058
+  section: Ayudas a la conducción
+  text: El sistema de ayuda a la conducción conocido como AEBS...
+  options:
+    - right: frena por sí solo si hay riesgo de alcance y el conductor no reacciona.
+    - wrong: frena por sí solo, pero únicamente cuando el choque ya es inevitable.
+    - wrong: impide que las ruedas se bloqueen cuando el conductor frena a fondo.
+  explanation: >-
+    AEBS son las siglas del frenado automático de emergencia. Primero avisa y, si el conductor no responde,
+    frena a tiempo de intentar evitar el choque; si no lo logra, reduce su gravedad. El que impide el bloqueo
+    de las ruedas es el ABS.
+
+- id: seguridad-vehiculo-059
+  section: Ayudas a la conducción
+  text: El sistema de ayuda LDW está pensado para avisar al conductor cuando el vehículo...
+  options:
+    - wrong: cambia de carril con el indicador de dirección encendido.
+    - wrong: abandona el carril en una maniobra voluntaria para esquivar un obstáculo.
+    - right: se sale del carril de forma involuntaria.
+  explanation: >-
+    El LDW es el aviso de salida de carril: una cámara sigue las líneas y alerta si se pisan por despiste o
+    por sueño. No está hecho para las maniobras voluntarias. La versión que además corrige la dirección es el
+    mantenimiento de carril (LKA), que tampoco detiene el coche.
+
+- id: seguridad-vehiculo-060
+  section: Ayudas a la conducción
+  text: ¿De qué avisa el sistema de ayuda RCTA?
+  options:
+    - wrong: De los vehículos que llegan por los lados al entrar de frente en un cruce.
+    - right: De los vehículos que van a cruzar por detrás al salir marcha atrás.
+    - wrong: De los vehículos que siguen demasiado cerca al circular por autopista.
+  explanation: >-
+    El RCTA es la alerta de tráfico cruzado trasero. Al salir marcha atrás de un aparcamiento, sus radares
+    detectan a quien se acerca por los lados y avisan; en algunos coches también frenan. No actúa al circular
+    hacia delante.
+
+- id: seguridad-vehiculo-061
+  section: Ayudas a la conducción
+  text: ¿Qué hace el aviso de frenada de emergencia, que el examen llama EBD?
+  options:
+    - wrong: Hace sonar una alarma cuando el conductor debe frenar.
+    - wrong: Hace sonar el claxon para alertar a los peatones.
+    - right: Hace parpadear las luces de frenado para alertar a quien va detrás.
+  explanation: >-
+    Cuando el conductor frena muy fuerte, las luces de frenado destellan para que quienes lo siguen reaccionen
+    antes. El sistema no detecta obstáculos ni frena: eso lo hace el AEBS. En los catálogos de coches, las
+    siglas EBD suelen nombrar otra cosa, el reparto electrónico de la frenada.
+
+- id: seguridad-vehiculo-062
+  section: Ayudas a la conducción
+  text: Cuando el sistema de información de ángulo muerto detecta un vehículo al lado...
+  options:
+    - right: avisa al conductor, sin actuar sobre los mandos.
+    - wrong: avisa al conductor y bloquea el giro del volante hacia ese lado.
+    - wrong: aminora la velocidad hasta que ese vehículo haya pasado.
+  explanation: >-
+    Este sistema solo informa, normalmente con una luz en el espejo de ese lado: no frena ni mueve el volante.
+    Renunciar al cambio de carril es cosa del conductor, que debe seguir mirando los espejos y por encima del
+    hombro.

@@ -1,11 +1,11 @@
-- { id: equipamiento-001, section: Casco y equipo del motorista, frequent: true }
+- { id: equipamiento-001, section: Casco y equipo del motorista }
 - { id: equipamiento-010, section: Casco y equipo del motorista }
-- { id: equipamiento-014, section: Casco y equipo del motorista, frequent: true }
+- { id: equipamiento-014, section: Casco y equipo del motorista }
 - { id: equipamiento-022, section: Casco y equipo del motorista }
 - { id: equipamiento-028, section: Casco y equipo del motorista, frequent: true }
 - { id: equipamiento-035, section: Casco y equipo del motorista }
 - { id: equipamiento-047, section: Casco y equipo del motorista }
-- { id: equipamiento-053, section: Casco y equipo del motorista }
+- { id: equipamiento-053, section: Casco y equipo del motorista, frequent: true }
 - { id: luces-advertencias-044, section: Espejos y visibilidad, frequent: true }
 - { id: luces-advertencias-049, section: Espejos y visibilidad, frequent: true }
 - { id: mandos-postura-005, section: El puesto de conducción }
