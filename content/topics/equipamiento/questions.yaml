@@ -42,7 +42,7 @@
   text: Un adulto viaja en el sidecar de una motocicleta sin estructura de autoprotección. ¿Debe llevar casco de protección?
   options:
     - wrong: No; en el sidecar es aconsejable.
-    - wrong: Sí, solo fuera de poblado.
+    - wrong: No, salvo en vías interurbanas.
     - right: Sí, tanto en poblado como fuera de él.
   explanation: >-
     La obligación alcanza al conductor y a los pasajeros de las motocicletas con sidecar, vayan donde
@@ -81,12 +81,12 @@
   text: Una caída en motocicleta a unos 25 km/h y sin casco de protección, ¿puede causar una lesión cerebral grave?
   options:
     - wrong: No; como mucho, heridas y abrasiones.
-    - right: Sí, e incluso una caída con la moto parada.
+    - right: Sí.
+      was: Sí, e incluso una caída con la moto parada.
     - wrong: No; ese riesgo empieza hacia los 50 km/h.
   explanation: >-
-    La altura desde la que cae la cabeza basta para fracturar el cráneo contra el asfalto o un bordillo.
-    No hace falta ir deprisa ni chocar con nadie, y por eso el casco es tan útil en los trayectos lentos
-    de ciudad.
+    La altura desde la que cae la cabeza basta para fracturar el cráneo contra el asfalto o un bordillo. Puede
+    ocurrir incluso con la moto parada, y por eso el casco es tan útil en los trayectos lentos de ciudad.
 
 - id: equipamiento-102
   section: Quién debe llevar casco
@@ -129,7 +129,7 @@
 
 - id: equipamiento-010
   section: Homologación, talla y cierre
-  text: Un motorista circula por ciudad con un casco homologado, puesto como en la imagen. ¿Cumple la norma?
+  text: ¿Cumple la norma el motorista que circula por ciudad con un casco homologado, puesto como en la imagen?
   picture:
     name: gear-strap-undone
     alt: Una cabeza de perfil con un casco azul abierto. Los dos extremos de la correa cuelgan separados junto al cuello.
@@ -307,6 +307,7 @@
     Las gafas deben aguantar el impacto de una piedra sin romperse en astillas, resistir las rayas, no
     empañarse y dejar ver hacia los lados. El vidrio puede herir los ojos, y unos laterales opacos
     ocultan lo que llega por los cruces.
+  frequent: true
 
 - id: equipamiento-028
   section: Guantes
@@ -328,11 +329,12 @@
 
 - id: equipamiento-029
   section: Guantes
-  text: Va a circular fuera de poblado con un acompañante en su motocicleta. ¿Tiene que llevar guantes también él?
+  text: Fuera de poblado, ¿tiene que llevar guantes el acompañante de una motocicleta?
   options:
     - wrong: No; se exigen a quien maneja los mandos.
-    - wrong: Sí, cuando sea menor de edad.
-    - right: Sí, igual que el conductor.
+    - wrong: No, salvo que sea menor de edad.
+    - right: Sí.
+      was: Sí, igual que el conductor.
   explanation: >-
     Fuera de poblado, los guantes de protección se exigen al conductor y al pasajero, tenga la edad que
     tenga. No se piden para manejar los mandos, sino porque cualquiera que cae apoya las manos por
@@ -383,9 +385,10 @@
   section: Calzado
   text: ¿Está permitido conducir una motocicleta por ciudad con sandalias que dejan los dedos al aire?
   options:
-    - right: No, ni en ciudad ni en carretera.
+    - right: No.
+      was: No, ni en ciudad ni en carretera.
     - wrong: Sí; se prohíben solo en carretera.
-    - wrong: No, salvo que vayan sujetas al tobillo.
+    - wrong: Sí, si van sujetas al tobillo.
   explanation: >-
     Desde el 1 de octubre de 2026 hay que llevar calzado cerrado, que cubra todo el pie, en todo tipo de
     vías. Unas chanclas o unas sandalias no cumplen, por bien sujetas que vayan. Los que se exigen solo
@@ -592,7 +595,7 @@
 
 - id: equipamiento-053
   section: Otros vehículos y exenciones
-  text: Su motocicleta tiene estructura de autoprotección y cinturón, y así consta en la tarjeta de inspección técnica. ¿Qué está obligado a usar?
+  text: ¿Qué está obligado a usar el conductor de una motocicleta con estructura de autoprotección y cinturón, si así consta en la tarjeta de inspección técnica?
   options:
     - right: El cinturón, en todas las vías.
     - wrong: El casco y el cinturón, en todas las vías.
@@ -647,8 +650,9 @@
   text: Usted conduce con casco de protección, pero su acompañante, de 25 años, no lo lleva. ¿Pueden sancionarle a usted por ello?
   options:
     - wrong: No, porque un adulto responde de sus propias infracciones.
-    - wrong: Sí, pero solo si la motocicleta está a su nombre.
-    - right: Sí, aunque la motocicleta sea de otra persona.
+    - wrong: No, salvo que la motocicleta esté a su nombre.
+    - right: Sí.
+      was: Sí, aunque la motocicleta sea de otra persona.
   explanation: >-
     La ley hace responsable al conductor de que el pasajero no use el casco, tenga este la edad que
     tenga y sea quien sea el titular de la moto. Los agentes pueden, además, inmovilizarla.

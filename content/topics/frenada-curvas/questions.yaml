@@ -36,9 +36,9 @@
     - wrong: El trasero, reservando el delantero para las emergencias.
     - right: Los dos, aumentando la presión poco a poco.
   explanation: >-
-    Se usan los dos, con una presión progresiva que da tiempo a que el peso cargue la rueda delantera y
-    esta gane agarre. No son intercambiables: el delantero detiene más y el trasero estabiliza. Ninguno
-    se reserva para las emergencias.
+    Se usan los dos, con una presión progresiva que da tiempo a que el peso cargue la rueda delantera y esta
+    gane agarre. No son intercambiables: el delantero detiene más y el trasero estabiliza. Ninguno se reserva
+    para las emergencias. En los cruces conviene llevarlos preparados, aun teniendo prioridad.
   frequent: true
 
 - id: frenada-curvas-001
@@ -209,6 +209,7 @@
     Con menos agarre crece la distancia de frenado y, con ella, la de detención. La de reacción no
     cambia, porque se recorre antes de tocar los frenos y depende solo de la velocidad y de lo que tarde
     el conductor en actuar.
+  frequent: true
 
 - id: frenada-curvas-017
   section: Reacción, frenado y detención
@@ -233,7 +234,6 @@
     Lo que depende únicamente del conductor es el tiempo de reacción. La distancia es lo que avanza la
     moto durante ese tiempo, y crece con la velocidad. Los frenos no intervienen en ella, porque todavía
     no se han accionado.
-  frequent: true
 
 - id: frenada-curvas-019
   section: Reacción, frenado y detención
@@ -372,7 +372,7 @@
   options:
     - wrong: Sí, la rueda gana carga y puede frenar más.
     - right: No, la rueda puede deslizar y causar una caída.
-    - wrong: No, la frenada fuerte debe hacerse con el trasero.
+    - wrong: Sí, siempre que el asfalto esté seco.
   explanation: >-
     El neumático inclinado ya emplea gran parte de su agarre en girar, y una frenada fuerte, delante o
     detrás, puede hacerlo deslizar. Si no queda más remedio que frenar en la curva, se usan los dos

@@ -33,8 +33,9 @@
   text: De noche, un turismo se acerca de frente y no quita la luz de largo alcance. ¿Debe usted sustituir la de su motocicleta por la de corto alcance?
   options:
     - wrong: No, debe alternar las dos luces hasta que él cambie.
-    - wrong: Sí, pero solo después de que él cambie la suya.
-    - right: Sí, aunque el otro conductor incumpla la norma.
+    - wrong: No, hasta que él cambie la suya.
+    - right: Sí.
+      was: Sí, aunque el otro conductor incumpla la norma.
   explanation: >-
     Hay que pasar a la luz de cruce en cuanto se pueda deslumbrar, sin esperar a que el otro cumpla su
     obligación. El faro de una moto también ciega, y con los dos conductores deslumbrados el riesgo es mucho
@@ -61,12 +62,11 @@
   options:
     - right: Sí, puede llevar una o dos.
     - wrong: No, hasta 125 cm³ lleva una sola luz de cruce.
-    - wrong: Sí, y es obligatorio que lleve las dos.
+    - wrong: No, salvo que lleve sidecar.
   explanation: >-
     Las motocicletas pueden tener una o dos luces de cruce, igual que de carretera o de posición. El número no
     depende de la cilindrada, y tampoco hace falta llevar sidecar para montar dos.
   sources: [RGVeh anexo X.2]
-  frequent: true
 
 - id: luces-advertencias-004
   section: Luces obligatorias
@@ -134,7 +134,6 @@
     distingue de las demás luces. El amarillo selectivo es otro tono, propio de algunas luces antiniebla
     delanteras.
   sources: [RGVeh anexo X.2]
-  frequent: true
 
 - id: luces-advertencias-009
   section: Luces obligatorias
@@ -178,9 +177,10 @@
   section: Luces opcionales y prohibidas
   text: ¿Es obligatorio que una motocicleta esté dotada de alumbrado de niebla?
   options:
-    - wrong: Sí, con la trasera; la delantera es opcional.
-    - wrong: Sí, con la delantera; la trasera es opcional.
-    - right: No, la delantera y la trasera son opcionales.
+    - wrong: Sí, el trasero; el delantero es opcional.
+    - wrong: Sí, el delantero; el trasero es opcional.
+    - right: No.
+      was: No, la delantera y la trasera son opcionales.
   explanation: >-
     Una motocicleta puede llevar las dos luces antiniebla, una de ellas o ninguna. La confusión viene de los
     turismos, en los que la trasera es obligatoria y la delantera, opcional.
@@ -323,14 +323,16 @@
     la vía. Recoger a alguien es una parada. Distinto es detenerse por el tráfico o ante una señal: entonces
     se admite, si no deslumbra.
   sources: [RGC art. 100.2, LSV anexo I.80, LSV anexo I.81]
+  frequent: true
 
 - id: luces-advertencias-028
   section: Cruce y carretera
   text: Cuando corresponde usar la luz de largo alcance, ¿puede llevarse encendida a la vez la de corto alcance?
   options:
     - wrong: No, al encender una debe apagarse la otra.
-    - wrong: Sí, y es obligatorio llevar las dos.
-    - right: Sí, pueden usarse juntas.
+    - wrong: No, salvo con niebla o lluvia intensa.
+    - right: Sí.
+      was: Sí, pueden usarse juntas.
   explanation: >-
     La luz de carretera puede utilizarse sola o junto con la de cruce: ninguna de las dos formas es
     obligatoria. Lo que está prohibido es alternarlas en forma de destellos con fines distintos de las
@@ -339,7 +341,7 @@
 
 - id: luces-advertencias-032
   section: No deslumbrar
-  text: De noche, por una carretera sin iluminar, se acerca a un turismo que circula en su mismo sentido. ¿Puede mantener la luz de largo alcance?
+  text: De noche, por una carretera sin iluminar, ¿puede mantener la luz de largo alcance al acercarse a un turismo que circula en su mismo sentido?
   options:
     - wrong: Sí, porque en el mismo sentido no deslumbra.
     - right: No, si puede deslumbrarlo por los retrovisores.
@@ -387,8 +389,9 @@
     - wrong: El de posición únicamente.
   explanation: >-
     Con lluvia intensa hay que llevar alumbrado, y las luces de posición solas no bastan: se necesita al menos
-    la de cruce o corto alcance. La señal de emergencia no la sustituye ni sirve para indicar que llueve.
-  sources: [RGC art. 106.1, RGC art. 106.2, RGC art. 99.1, RGC art. 104.a]
+    la de cruce o corto alcance. La señal de emergencia no la sustituye: en marcha se añade si no se alcanza
+    la velocidad mínima y hay peligro de alcance.
+  sources: [RGC art. 106.1, RGC art. 106.2, RGC art. 99.1, RGC art. 104.a, RGC art. 49.3]
   frequent: true
 
 - id: luces-advertencias-039
@@ -439,7 +442,7 @@
 
 - id: luces-advertencias-042
   section: Niebla y lluvia
-  text: La niebla espesa se ha convertido en una neblina ligera. ¿Puede seguir con la luz antiniebla trasera encendida?
+  text: ¿Puede seguir encendida la luz antiniebla trasera cuando la niebla espesa se convierte en una neblina ligera?
   options:
     - wrong: Sí, debe seguir encendida mientras quede algo de niebla.
     - right: No, solo se usa en condiciones especialmente desfavorables.
@@ -464,14 +467,15 @@
 
 - id: luces-advertencias-044
   section: Espejos retrovisores
-  text: Una motocicleta cuya velocidad máxima es de 100 km/h debe llevar, como mínimo...
+  text: Una motocicleta cuya velocidad máxima es de 100 km/h, tenga o no estructura de autoprotección, debe llevar, como mínimo...
   options:
     - wrong: el retrovisor derecho.
     - right: el retrovisor izquierdo.
     - wrong: los dos retrovisores.
   explanation: >-
     Hasta 100 km/h de velocidad máxima, incluida esa cifra, es obligatorio el espejo izquierdo y el derecho es
-    opcional. Los dos se exigen cuando la motocicleta puede superar los 100 km/h.
+    opcional. Los dos se exigen cuando la motocicleta puede superar los 100 km/h. Llevar techo o estructura de
+    autoprotección no cambia la regla.
   sources: [RGVeh anexo III.3]
   frequent: true
 
@@ -497,8 +501,8 @@
     - right: Antes de salir, sentado en la postura de conducción.
   explanation: >-
     Lo que muestra un espejo depende de dónde estén los ojos, así que se regula con la moto derecha y el
-    conductor sentado como irá después. Hacerlo en marcha obliga a soltar el manillar y a apartar la vista de
-    la vía.
+    conductor sentado como irá después, de modo que baste un vistazo, sin mover la cabeza. Hacerlo en marcha
+    obliga a soltar el manillar y a apartar la vista de la vía.
 
 - id: luces-advertencias-047
   section: Espejos retrovisores
@@ -681,6 +685,7 @@
     encendida. Por eso los test dan por buena «posición y cruce» frente a «solo cruce». Las de posición
     solas nunca bastan para circular.
   sources: [RGC art. 104.a, RGVeh art. 15.3]
+  frequent: true
 
 - id: luces-advertencias-103
   section: Niebla y lluvia
@@ -697,16 +702,16 @@
 
 - id: luces-advertencias-104
   section: Con sidecar, tres o cuatro ruedas
-  text: ¿De qué color puede ser el alumbrado delantero de niebla de una motocicleta de tres ruedas simétricas?
+  text: ¿De qué color puede ser el alumbrado delantero de niebla de una motocicleta de tres ruedas simétricas o de un cuatriciclo no ligero?
   options:
     - wrong: Blanco exclusivamente.
     - right: Blanco o amarillo.
     - wrong: Amarillo exclusivamente.
   explanation: >-
-    En los vehículos de tres ruedas, la antiniebla delantera es opcional y puede ser blanca o amarilla. No
-    hay que confundirlos con la moto con sidecar, que también se apoya en tres ruedas, pero solo puede
-    llevarla blanca.
-  sources: [RGVeh anexo X.2]
+    En los vehículos de tres ruedas, la antiniebla delantera es opcional y puede ser blanca o amarilla, y los
+    cuatriciclos no ligeros siguen sus mismas reglas. No hay que confundirlos con la moto con sidecar, que
+    también se apoya en tres ruedas, pero solo puede llevarla blanca.
+  sources: [RGVeh anexo X.2, RGVeh art. 17.4]
 
 - id: luces-advertencias-105
   section: Con sidecar, tres o cuatro ruedas
@@ -724,7 +729,7 @@
   section: Con sidecar, tres o cuatro ruedas
   text: ¿Puede estar provisto de luz de marcha atrás un vehículo de tres ruedas, como un triciclo de motor?
   options:
-    - wrong: No, la tiene prohibida, como las motocicletas de dos ruedas.
+    - wrong: No.
     - wrong: Sí, y está obligado a llevarla, como los turismos.
     - right: Sí, pero no está obligado a llevarla.
   explanation: >-
@@ -737,9 +742,10 @@
   section: Con sidecar, tres o cuatro ruedas
   text: ¿Es obligatorio que un vehículo de tres ruedas de fabricación actual esté dotado de señal de emergencia?
   options:
-    - right: Sí, igual que un turismo.
+    - right: Sí.
+      was: Sí, igual que un turismo.
     - wrong: No, es opcional, como en una motocicleta con sidecar.
-    - wrong: Sí, cuando tiene carrocería; sin ella es opcional.
+    - wrong: No, salvo que tenga carrocería.
   explanation: >-
     Los vehículos de tres ruedas, con carrocería o sin ella, deben tener intermitentes con señal de
     emergencia, igual que los cuatriciclos no ligeros. Solo es opcional en las motos de dos ruedas y en las
@@ -787,7 +793,7 @@
 
 - id: luces-advertencias-111
   section: Claxon y ráfagas
-  text: Se cruza con un motorista conocido. ¿Puede saludarlo con un toque de bocina?
+  text: ¿Puede saludar con un toque de bocina a un motorista conocido?
   options:
     - wrong: Sí, si es un toque breve y circula fuera de poblado.
     - wrong: No, para saludar deben usarse destellos de luz.
@@ -815,7 +821,7 @@
   section: Con sidecar, tres o cuatro ruedas
   text: ¿Precisa un cuatriciclo no ligero estar provisto de luz antiniebla posterior?
   options:
-    - wrong: Sí, como todos los automóviles de cuatro ruedas.
+    - wrong: Sí.
     - right: No, pero puede llevarla.
     - wrong: No, y tiene prohibido instalarla.
   explanation: >-
@@ -836,6 +842,7 @@
     y en el arcén. En una moto es un dispositivo opcional, pero si lo tiene hay que usarlo. Un solo
     intermitente anunciaría una maniobra.
   sources: [RGC art. 109.2.c, RGVeh art. 17.2]
+  frequent: true
 
 - id: luces-advertencias-115
   section: Claxon y ráfagas
@@ -861,4 +868,3 @@
     contradiga. Hay que contar con que ese motorista se desplazará a la izquierda: es fácil que haya
     olvidado apagar el intermitente.
   sources: [RGC art. 108.2]
-  frequent: true

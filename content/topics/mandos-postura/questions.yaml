@@ -37,9 +37,9 @@
     - wrong: en marchas largas, a la velocidad máxima de la vía.
     - right: en marchas largas, a ritmo moderado y constante.
   explanation: >-
-    Con una marcha larga el motor da menos vueltas para recorrer la misma distancia, y a ritmo uniforme
-    no hay que recuperar velocidad una y otra vez. Las marchas cortas y la velocidad alta se pagan con
-    más gasolina.
+    Con una marcha larga el motor da menos vueltas para recorrer la misma distancia, y a ritmo uniforme no hay
+    que recuperar velocidad una y otra vez. Las marchas cortas y la velocidad alta se pagan con más gasolina.
+    Acelerar con suavidad reduce además el ruido.
   frequent: true
 
 - id: mandos-postura-002
@@ -102,7 +102,8 @@
   text: Como norma general, ¿se accionan con la mano izquierda la señal acústica y el cambio entre las luces de corto y largo alcance?
   options:
     - wrong: No, los dos se accionan con la derecha.
-    - right: Sí, sin soltar el puño.
+    - right: Sí.
+      was: Sí, sin soltar el puño.
     - wrong: No, la bocina va a la izquierda y las luces, a la derecha.
   explanation: >-
     El claxon, el cambio entre cruce y carretera y los intermitentes suelen agruparse junto al puño
@@ -181,9 +182,9 @@
     - wrong: soltar la maneta izquierda, con lo que el motor empieza a mover la rueda.
     - wrong: pisar el pedal izquierdo, con lo que el motor deja de mover la rueda.
   explanation: >-
-    Desembragar es apretar la maneta del embrague para separar el motor de la caja de cambios; se hace
-    para cambiar de marcha y al detenerse. Soltarla es embragar. El pie izquierdo solo mueve la palanca
-    de cambio.
+    Desembragar es apretar la maneta del embrague para separar el motor de la caja de cambios; se hace para
+    cambiar de marcha y al detenerse. Soltarla es embragar. El pie izquierdo solo mueve la palanca de cambio.
+    Con un cambio rápido (quickshifter) se sube y se baja de marcha sin usar la maneta.
 
 - id: mandos-postura-014
   section: Instrumentos y testigos
@@ -264,10 +265,9 @@
     - wrong: No, deben ir muy doblados y pegados al cuerpo.
     - right: No, deben ir algo flexionados.
   explanation: >-
-    Con los codos un poco doblados y las muñecas rectas, los brazos amortiguan los baches y mueven el
-    manillar con precisión. Estirados y tensos parecen dar firmeza, pero pasan cada sacudida a la
-    dirección y cansan antes.
-  frequent: true
+    Con los codos un poco doblados y las muñecas rectas, los brazos amortiguan los baches y mueven el manillar
+    con precisión. Estirados y tensos parecen dar firmeza, pero pasan cada sacudida a la dirección y cansan
+    antes. Tampoco conviene abrir mucho los codos, porque frenan contra el aire.
 
 - id: mandos-postura-024
   section: La postura
@@ -310,7 +310,7 @@
   section: La postura
   text: ¿Es posible adaptar al conductor la posición de algunos mandos de la motocicleta?
   options:
-    - wrong: No, todos vienen fijos de fábrica.
+    - wrong: No.
     - wrong: No, cualquier reglaje se considera una reforma del vehículo.
     - right: Sí, por ejemplo, la de las manetas y los pedales.
   explanation: >-
@@ -481,7 +481,6 @@
     Se empuja desde la izquierda, con las dos manos en el manillar. Casi vertical, la moto apenas pesa
     en los brazos, y una leve inclinación hacia uno mismo permite apoyarla en la cadera. Si se vence al
     otro lado, es muy difícil sujetarla.
-  frequent: true
 
 - id: mandos-postura-039
   section: Mover y apoyar la moto
@@ -570,6 +569,7 @@
     La resistencia del aire crece mucho más deprisa que la velocidad, y el motor tiene que vencerla con
     más gasolina. Llegar antes no lo compensa: a velocidad alta cada kilómetro sale más caro, aunque la
     marcha sea la misma.
+  frequent: true
 
 - id: mandos-postura-047
   section: Conducción eficiente
@@ -582,6 +582,7 @@
     Mirar lejos, guardar distancia y evitar brusquedades da tiempo para reaccionar y, a la vez, ahorra
     frenazos y acelerones. Por eso quien conduce de forma eficiente no arriesga más, sino que suele ir
     más seguro.
+  frequent: true
 
 - id: mandos-postura-111
   section: Conducción eficiente
@@ -602,7 +603,7 @@
   options:
     - right: Sí, la ropa ajustada lo disminuye.
     - wrong: Sí, la ropa holgada lo disminuye.
-    - wrong: No, solo influye en la protección.
+    - wrong: No.
   explanation: >-
     La ropa ancha se hincha y ondea con el viento, lo que aumenta la resistencia al aire, el consumo y
     el cansancio. Un traje ceñido, que deje moverse con libertad, corta mejor el aire.

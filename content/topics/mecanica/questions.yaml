@@ -54,7 +54,8 @@
   options:
     - wrong: No, eso es propio de los motores de cuatro tiempos.
     - wrong: No, salvo que el motor esté averiado.
-    - right: Sí, porque ese aceite es el que lo lubrica.
+    - right: Sí.
+      was: Sí, porque ese aceite es el que lo lubrica.
   explanation: >-
     El dos tiempos se lubrica con aceite mezclado con la gasolina, ya sea en el depósito o mediante una
     bomba, y ese aceite acaba quemándose. Es en el cuatro tiempos donde quemar aceite delata desgaste o
@@ -116,9 +117,9 @@
     - wrong: Sí, en todos los modelos, tengan o no bomba de aceite.
     - wrong: No, el aceite va en el cárter y nunca se mezcla con la gasolina.
   explanation: >-
-    En el engrase por mezcla, el aceite se añade a la gasolina al repostar. En el engrase separado va en
-    un depósito aparte, cuyo nivel hay que vigilar, y una bomba lo dosifica. En ambos casos acaba
-    quemándose con la gasolina.
+    Si el examen pregunta sin más qué usa un dos tiempos, la respuesta es una mezcla de gasolina y aceite. Lo
+    que varía es dónde se echa ese aceite: en la gasolina, al repostar, o, con engrase separado, en un
+    depósito aparte desde el que lo dosifica una bomba.
 
 - id: mecanica-103
   section: El motor y su alimentación
@@ -179,7 +180,7 @@
   text: Si repone aceite en su motor de cuatro tiempos cada vez que baja el nivel, ¿sigue siendo necesario cambiarlo?
   options:
     - wrong: No, basta con sustituir el filtro de vez en cuando.
-    - wrong: Sí, pero no antes de que el escape eche humo azulado.
+    - wrong: No, mientras el escape no eche humo azulado.
     - right: Sí, en los plazos que fije el fabricante.
   explanation: >-
     El aceite se ensucia y pierde propiedades con los kilómetros y el tiempo, y rellenar no retira el
@@ -284,7 +285,7 @@
   options:
     - right: Sí, si es un encendido por magneto.
     - wrong: Sí, si el motor es de inyección electrónica.
-    - wrong: No, todos los sistemas de encendido la precisan.
+    - wrong: No.
   explanation: >-
     La magneto, o volante magnético, genera su propia corriente al girar el motor, así que la bujía da
     chispa sin batería. El encendido por batería y la inyección electrónica toman de ella la corriente
@@ -326,7 +327,7 @@
     name: moto-parts-numbered
     alt: Moto de perfil con cuatro piezas numeradas. La 4 es un cilindro metálico al final del tubo que sale del motor.
   options:
-    - wrong: No en poblado; por vías interurbanas, sí.
+    - wrong: Sí, por vías interurbanas.
     - wrong: Sí, hasta la próxima inspección técnica.
     - right: No, debe repararla o sustituirla antes.
   explanation: >-
@@ -334,12 +335,14 @@
     con uno incompleto, inadecuado o deteriorado. Tener la ITV en vigor no permite aplazar la
     reparación.
   sources: [RGC art. 7.2]
+  frequent: true
 
 - id: mecanica-025
   section: Repostaje y escape
-  text: En un control se comprueba que su motocicleta rebasa el nivel de ruido permitido. ¿Pueden inmovilizarla los agentes de la autoridad?
+  text: ¿Pueden los agentes de la autoridad inmovilizar una motocicleta que rebasa el nivel de ruido permitido?
   options:
-    - right: Sí, igual que por exceso de gases o humos.
+    - right: Sí.
+      was: Sí, igual que por exceso de gases o humos.
     - wrong: No, si tiene en vigor la inspección técnica.
     - wrong: No, esa medida se reserva al exceso de humos.
   explanation: >-
@@ -391,14 +394,13 @@
   section: La transmisión
   text: ¿Conviene dejar la cadena de transmisión lo más tensa posible?
   options:
-    - wrong: No, conviene dejarla lo más floja posible.
+    - wrong: Sí, para que no pueda salirse.
     - right: No, porque podría llegar a romperse.
     - wrong: Sí, porque así dura más.
   explanation: >-
     La cadena necesita algo de holgura para acompañar el movimiento de la suspensión trasera. Demasiado
     tensa, se desgasta antes, fuerza los rodamientos y puede partirse en marcha. Demasiado floja, puede
     salirse.
-  frequent: true
 
 - id: mecanica-031
   section: La transmisión
@@ -414,7 +416,7 @@
 
 - id: mecanica-033
   section: La transmisión
-  text: La cadena de su motocicleta quedó bien ajustada al montarla. ¿Debe comprobar periódicamente su tensado?
+  text: ¿Debe comprobarse periódicamente el tensado de una cadena de transmisión que quedó bien ajustada al montarla?
   options:
     - right: Sí, porque se alarga con el uso.
     - wrong: No, basta con mantenerla bien engrasada.
@@ -423,18 +425,6 @@
     Los eslabones se desgastan y la cadena se va alargando, de modo que cada vez queda más floja. El
     engrase retrasa ese desgaste, pero no lo evita: hay que revisar la tensión con regularidad.
   frequent: true
-
-- id: mecanica-034
-  section: La transmisión
-  text: Al sustituir una cadena de transmisión desgastada, ¿qué otras piezas conviene cambiar a la vez?
-  options:
-    - wrong: El basculante y su eje.
-    - right: El piñón y la corona.
-    - wrong: Los discos del embrague.
-  explanation: >-
-    La cadena, el piñón y la corona trabajan engranados y se desgastan juntos. Una cadena nueva sobre
-    dientes gastados encaja mal y dura muy poco. El embrague y el basculante no se cambian por este
-    motivo.
 
 - id: mecanica-035
   section: La transmisión
@@ -464,7 +454,7 @@
   section: La transmisión
   text: ¿Llevan cadena todas las motocicletas para transmitir el movimiento a la rueda posterior?
   options:
-    - wrong: Sí, es el único sistema que admite una rueda con suspensión.
+    - wrong: Sí.
     - right: No, algunas utilizan una correa o un árbol con cardán.
     - wrong: No, algunas lo transmiten a través de la tija.
   explanation: >-
@@ -492,8 +482,9 @@
     name: moto-sidecar
     alt: Motocicleta vista por detrás, con un sidecar ocupado a su derecha.
   options:
-    - right: No, bastan los dos frenos de la motocicleta.
-    - wrong: No, porque en ese vehículo basta con frenar la rueda trasera.
+    - right: No.
+      was: No, bastan los dos frenos de la motocicleta.
+    - wrong: Sí, todas las ruedas deben tener freno.
     - wrong: Sí, cuando en el sidecar vaya a viajar un pasajero.
   explanation: >-
     La moto debe conservar sus dos dispositivos de frenado, delantero y trasero, pero no se exige que
@@ -528,9 +519,9 @@
     - wrong: De disco, con pastillas.
     - wrong: De disco, con zapatas.
   explanation: >-
-    Las dos piezas curvas son zapatas: al frenar se separan y rozan el interior del tambor, y los
-    muelles las devuelven a su sitio. Hay que limpiarlas y cambiarlas cuando se gastan. Un freno de
-    disco va a la vista y lleva una pinza con pastillas.
+    Las dos piezas curvas son zapatas, que no giran con la rueda: al frenar se separan y rozan el interior del
+    tambor, y los muelles las devuelven a su sitio. Hay que limpiarlas y cambiarlas cuando se gastan. Un freno
+    de disco va a la vista y lleva una pinza con pastillas.
   frequent: true
 
 - id: mecanica-042
@@ -589,8 +580,9 @@
   text: ¿Hay que cambiar el líquido de frenos aunque su nivel se mantenga entre las marcas?
   options:
     - wrong: No, basta con rellenarlo cuando baje.
-    - right: Sí, porque absorbe humedad y pierde eficacia.
-    - wrong: Sí, porque se espesa y endurece la maneta.
+    - right: Sí.
+      was: Sí, porque absorbe humedad y pierde eficacia.
+    - wrong: No, salvo que haya habido una fuga.
   explanation: >-
     Con el tiempo el líquido absorbe humedad y hierve a menor temperatura, por lo que el freno puede
     fallar cuando más se le exige. Se sustituye en los plazos del fabricante: que el nivel sea correcto
@@ -680,13 +672,14 @@
   section: Suspensión y dirección
   text: Si los frenos están en buen estado, ¿pueden unos amortiguadores desgastados alargar la distancia de frenado?
   options:
-    - right: Sí, porque las ruedas rebotan y agarran menos.
+    - right: Sí.
+      was: Sí, porque las ruedas rebotan y agarran menos.
     - wrong: No, solo restan comodidad.
-    - wrong: Sí, porque recalientan el líquido de frenos.
+    - wrong: No, salvo que el pavimento esté mojado.
   explanation: >-
-    Un freno solo es eficaz si el neumático apoya bien. Con los amortiguadores gastados la rueda rebota
-    y pierde contacto con el suelo: la frenada se alarga y los neumáticos se gastan antes. El líquido de
-    frenos no tiene nada que ver.
+    Un freno solo es eficaz si el neumático apoya bien. Con los amortiguadores gastados la rueda rebota y
+    pierde contacto con el suelo: la frenada se alarga y los neumáticos se gastan antes. Ocurre en seco y, más
+    aún, en mojado.
 
 - id: mecanica-052
   section: Suspensión y dirección
@@ -696,9 +689,10 @@
     - right: los rodamientos de la tija.
     - wrong: el eje del basculante trasero.
   explanation: >-
-    La horquilla gira sobre unos rodamientos situados en el eje de la tija. Si se aflojan o se
-    desgastan, aparece holgura y la moto pierde precisión, sobre todo al frenar. El basculante y su
-    amortiguador pertenecen a la suspensión trasera.
+    La horquilla gira sobre unos rodamientos situados en el eje de la tija. Si se aflojan o se desgastan,
+    aparece holgura y la moto pierde precisión, sobre todo al frenar. El basculante y su amortiguador
+    pertenecen a la suspensión trasera. Una dirección que se endurece también pide revisión.
+  frequent: true
 
 - id: mecanica-110
   section: Suspensión y dirección
@@ -767,19 +761,17 @@
     Con poca presión el neumático se aplasta y carga el peso sobre los bordes, que se gastan antes que
     el centro. El exceso de presión deja la marca opuesta: una franja central lisa y los laterales con
     dibujo.
-  frequent: true
 
 - id: mecanica-058
   section: Presión de los neumáticos
   text: ¿Mejora la adherencia si se inflan los neumáticos por encima de la presión recomendada?
   options:
-    - wrong: No, empeora, porque apoyan sobre los bordes.
+    - wrong: Sí, cuando la calzada está mojada.
     - right: No, empeora, porque apoyan en menos superficie.
     - wrong: Sí, porque se deforman menos.
   explanation: >-
-    Demasiado inflado, el neumático apoya únicamente en una franja central estrecha: agarra menos, se
-    gasta por el centro y rebota, lo que castiga la suspensión. Cargar sobre los bordes es propio de la
-    presión baja.
+    Demasiado inflado, el neumático apoya únicamente en una franja central estrecha: agarra menos, se gasta
+    por el centro y rebota, lo que castiga la suspensión. La presión correcta es la misma en seco y en mojado.
   frequent: true
 
 - id: mecanica-059
@@ -815,7 +807,6 @@
   explanation: >-
     Los neumáticos pierden aire poco a poco aunque no estén pinchados, y la falta no se aprecia a simple
     vista hasta que es grande. Por eso se miden a menudo, en frío y con un manómetro.
-  frequent: true
 
 - id: mecanica-061
   section: Estado de los neumáticos
@@ -877,8 +868,9 @@
   section: Estado de los neumáticos
   text: ¿Influyen el tipo y el diseño de los neumáticos en la conducción de una motocicleta?
   options:
-    - right: Sí, afectan a la seguridad y a la técnica de conducción.
-    - wrong: Sí, afectan al consumo, sin cambiar la adherencia.
+    - right: Sí.
+      was: Sí, afectan a la seguridad y a la técnica de conducción.
+    - wrong: No, afectan al consumo, pero no a la adherencia.
     - wrong: No, todos los homologados se comportan igual.
   explanation: >-
     El perfil, el dibujo y la goma deciden cuánto agarra el neumático y cómo se inclina la moto. Uno de
@@ -925,7 +917,7 @@
 
 - id: mecanica-115
   section: Ayudas a la conducción
-  text: ¿Qué hace el control de tracción de una motocicleta?
+  text: ¿Qué hace el control de tracción (TCS) de una motocicleta?
   options:
     - wrong: Evita que las ruedas se bloqueen en una frenada brusca.
     - wrong: Reparte la fuerza del motor entre las dos ruedas.
@@ -946,7 +938,6 @@
   explanation: >-
     La frenada combinada hace que un mando actúe sobre los dos frenos, lo que da una frenada más
     equilibrada. No es un ABS: si se frena demasiado fuerte, las ruedas pueden bloquearse igualmente.
-  frequent: true
 
 - id: mecanica-117
   section: Ayudas a la conducción
@@ -1010,12 +1001,13 @@
     - wrong: Que el carril de ese lado está libre y puede efectuar el desplazamiento.
     - wrong: Que se ha dejado encendido el indicador de dirección de ese lado.
   explanation: >-
-    Un radar vigila los carriles contiguos y enciende el aviso del lado en el que detecta un vehículo:
-    no es momento de desplazarse. Que esté apagado no dispensa de mirar los espejos y girar la cabeza.
+    Un radar vigila los carriles contiguos y enciende el aviso del lado en el que detecta un vehículo: no es
+    momento de desplazarse. Solo avisa, sin frenar ni girar. Que esté apagado no dispensa de mirar los espejos
+    y girar la cabeza.
 
 - id: mecanica-122
   section: Ayudas a la conducción
-  text: El control de crucero adaptativo de una motocicleta mantiene la velocidad elegida y, además...
+  text: El control de crucero adaptativo (ACC) de una motocicleta mantiene la velocidad elegida y, además...
   options:
     - wrong: mantiene la motocicleta centrada en el carril.
     - right: la ajusta para guardar la distancia con el vehículo de delante.
@@ -1026,15 +1018,15 @@
 
 - id: mecanica-123
   section: Ayudas a la conducción
-  text: ¿Qué hace el aviso de colisión frontal que incorporan algunas motocicletas?
+  text: ¿Qué hace el aviso de colisión frontal (FCW) que incorporan algunas motocicletas?
   options:
     - wrong: Llama a emergencias después de un choque.
     - wrong: Infla el airbag justo antes del impacto.
     - right: Alerta si se acerca demasiado deprisa al vehículo de delante.
   explanation: >-
-    Este sistema detecta el riesgo de alcance y avisa con luces, sonido o vibración para que el
-    conductor frene o esquive a tiempo. Actúa antes del choque, así que es seguridad activa. La llamada
-    automática a emergencias es el eCall.
+    Este sistema detecta el riesgo de alcance y avisa con luces, sonido o vibración para que el conductor
+    frene o esquive a tiempo. No frena por sí solo: eso lo hace el frenado automático de emergencia (AEBS). La
+    llamada automática a emergencias es el eCall.
 
 - id: mecanica-124
   section: Ayudas a la conducción
@@ -1095,3 +1087,15 @@
     Una rueda con el peso mal repartido vibra al alcanzar cierta velocidad, y si es la delantera se nota
     en el manillar. Los fallos de los frenos aparecen sobre todo al frenar, y una cadena mal tensada da
     tirones y ruido.
+
+- id: mecanica-129
+  section: Presión de los neumáticos
+  text: Si los neumáticos de una motocicleta llevan menos presión de inflado que la recomendada, la dirección se vuelve...
+  options:
+    - wrong: más ligera.
+    - right: más pesada.
+    - wrong: más precisa.
+  explanation: >-
+    Un neumático desinflado se aplasta y apoya en más superficie, así que cuesta más girar el manillar y la
+    moto responde tarde y con menos precisión. La dirección se aligera en el caso contrario, con exceso de
+    presión.

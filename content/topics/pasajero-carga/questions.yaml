@@ -45,7 +45,7 @@
   section: Cómo debe ir el pasajero
   text: ¿Está permitido llevar un acompañante adulto en un ciclomotor de dos ruedas?
   options:
-    - wrong: No, solo se permite en las motocicletas.
+    - wrong: No.
     - wrong: Sí, si cabe en el asiento y llega a los reposapiés.
     - right: Sí, si así consta en la documentación del vehículo.
   explanation: >-
@@ -57,11 +57,12 @@
 
 - id: pasajero-carga-003
   section: Cómo debe ir el pasajero
-  text: Su pasajero, mayor de edad, va mal sentado en la motocicleta. ¿Está usted obligado a cuidar de que mantenga la posición adecuada?
+  text: ¿Está obligado el conductor de una motocicleta a cuidar de que su pasajero, mayor de edad, mantenga la posición adecuada?
   options:
     - wrong: No, de eso debe ocuparse únicamente el pasajero.
-    - wrong: Sí, pero solo fuera de poblado.
-    - right: Sí, es una obligación del conductor.
+    - wrong: No, salvo en vías interurbanas.
+    - right: Sí.
+      was: Sí, es una obligación del conductor.
   explanation: >-
     El conductor debe cuidar de su propia posición, de la de sus pasajeros y de la colocación de lo que
     transporta, para que nada interfiera en la conducción. La obligación es la misma en cualquier vía y
@@ -104,12 +105,13 @@
   options:
     - right: No, el niño nunca puede ocupar ese lugar.
     - wrong: Sí, porque conduce su padre y el niño lleva casco.
-    - wrong: No, salvo que circule despacio y por vías urbanas.
+    - wrong: Sí, si circula despacio y por vías urbanas.
   explanation: >-
     En ningún caso puede ir un pasajero entre el conductor y el manillar: estorba el manejo y se
     golpearía en una frenada. Con ocho años puede viajar con su padre, pero en el asiento trasero y con
     los pies en los reposapiés.
   sources: [RGC art. 12.1, RGC art. 12.2]
+  frequent: true
 
 - id: pasajero-carga-007
   section: Niños en la moto
@@ -190,7 +192,7 @@
 
 - id: pasajero-carga-014
   section: Qué debe hacer el pasajero
-  text: Antes de salir, explica a un acompañante sin experiencia cómo sujetarse. ¿Dónde le dirá que ponga las manos?
+  text: ¿Dónde conviene que ponga las manos el acompañante para sujetarse en la motocicleta?
   options:
     - wrong: En los hombros del conductor.
     - wrong: En los brazos del conductor, junto a los codos.
@@ -399,8 +401,9 @@
   text: ¿Puede viajar una persona en el remolque que arrastra una motocicleta por carretera?
   options:
     - wrong: Sí, si es mayor de doce años y lleva casco.
-    - right: No, en ningún caso.
-    - wrong: No, salvo que el remolque tenga asiento y cinturón.
+    - right: No.
+      was: No, en ningún caso.
+    - wrong: Sí, si el remolque tiene asiento y cinturón.
   explanation: >-
     El remolque de una moto sirve para llevar cosas, nunca personas, tengan la edad que tengan y lleven o no
     casco. No hay que confundirlo con el sidecar, que sí cuenta con una plaza autorizada.
@@ -502,11 +505,12 @@
 
 - id: pasajero-carga-040
   section: Circular en grupo
-  text: Varias motocicletas circulan en grupo, una detrás de otra. ¿Están obligadas a guardar entre sí la distancia de seguridad?
+  text: ¿Están obligadas a guardar entre sí la distancia de seguridad las motocicletas que circulan en grupo?
   options:
-    - right: Sí, cada una debe poder detenerse sin chocar.
+    - right: Sí.
+      was: Sí, cada una debe poder detenerse sin chocar.
     - wrong: No, tienen la misma excepción que los ciclistas.
-    - wrong: Sí, aunque basta con la mitad de la habitual.
+    - wrong: No, si todas circulan a la misma velocidad.
   explanation: >-
     Todo conductor debe dejar espacio para detenerse si el de delante frena de golpe, y viajar juntos no
     rebaja esa distancia. La excepción para ir en grupo sin separación es solo de las bicicletas y no
@@ -695,7 +699,7 @@
   options:
     - wrong: Sí, si advierte con el brazo las maniobras hacia ese lado.
     - right: No, debe colocarla de otra forma.
-    - wrong: No, salvo que circule de día y con buena visibilidad.
+    - wrong: Sí, de día y con buena visibilidad.
   explanation: >-
     La carga no puede ocultar ningún dispositivo de alumbrado o de señalización, ni la matrícula, de día
     ni de noche. Las señales con el brazo no autorizan a taparlos: hay que cambiar de sitio el equipaje antes
