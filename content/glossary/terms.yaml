@@ -4,7 +4,8 @@
   wordings: []
   sources: [LSV anexo I.58]
 - name: Apartadero
-  meaning: Ensanche junto a la calzada para apartarse un momento sin cortar el paso a los demás.
+  meaning: Ensanche junto a la calzada para apartar el vehículo en una emergencia y dejar libre el paso.
+  sources: [Señal S-34]
 - name: Arcén
   meaning: "Franja con suelo firme que hay al lado de la calzada. No es un carril: motos y coches solo la usan en casos excepcionales."
   sources: [LSV anexo I.61]
@@ -31,7 +32,8 @@
   wordings: []
   sources: [LSV anexo I.56]
 - name: Carril adicional
-  meaning: Carril extra que se abre por un tiempo, cuando hay mucho tráfico, aprovechando los arcenes.
+  meaning: Carril extra que se abre por un tiempo, con conos y señales, en una vía de doble sentido. Para que quepa, se circula también por los arcenes.
+  sources: [RGC art. 42.1]
 - name: Carril de aceleración
   meaning: Carril de entrada a una vía rápida. Sirve para ganar velocidad antes de unirse al tráfico.
 - name: Carril de deceleración
@@ -39,9 +41,9 @@
 - name: Carril reversible
   meaning: Carril que unas veces se usa en un sentido y otras en el contrario, según indiquen sus semáforos.
 - name: Carril VAO
-  meaning: Carril para vehículos con alta ocupación, es decir, los que llevan a varias personas.
+  meaning: Carril para vehículos con alta ocupación. Un coche suele necesitar varios ocupantes; una motocicleta puede usarlo aunque solo lleve a su conductor, y un ciclomotor, nunca.
   wordings: [carril VAO, VAO]
-  sources: [LSV anexo I.57]
+  sources: [LSV anexo I.57, RGC art. 35.2]
 - name: Cebreado
   meaning: Zona del suelo pintada con franjas oblicuas y rodeada por una línea. No es un paso de cebra.
   wordings: [cebreado, cebreada]
@@ -49,7 +51,7 @@
   meaning: El suelo preparado de la vía, sobre el que ruedan los vehículos. Su capa de arriba es el pavimento.
   wordings: [el firme, del firme]
 - name: Glorieta
-  meaning: "La rotonda: un cruce en el que se circula por un anillo, alrededor de una isleta central."
+  meaning: "La rotonda: un cruce en el que se circula por un anillo, alrededor de una isleta central. Si una vía atraviesa la isleta, es una glorieta partida, que no cuenta como glorieta."
   sources: [LSV anexo I.63]
 - name: Gravilla
   meaning: Piedras pequeñas y sueltas sobre el asfalto. Hacen que las ruedas resbalen.
@@ -86,10 +88,10 @@
   wordings: []
   sources: [LSV anexo I.60]
 - name: Resalto
-  meaning: Parte elevada del suelo que atraviesa la vía y obliga a pasar despacio.
-  wordings: [resalto, un resalte]
+  meaning: Parte elevada del suelo que atraviesa la vía y obliga a pasar despacio. También se llama resalte.
+  wordings: [resalto, un resalte, con resaltes]
 - name: Travesía
-  meaning: Tramo de una carretera que pasa por dentro de un pueblo o de una ciudad.
+  meaning: Tramo de una carretera que pasa por dentro de un pueblo o de una ciudad. Deja de serlo si hay una variante u otra vía alternativa a la que se puede acceder.
   sources: [LSV anexo I.71]
 - name: Vado
   meaning: Entrada de vehículos a un garaje o a una finca a través de la acera. Una señal avisa de que hay que dejarla libre.
@@ -111,8 +113,9 @@
 
 # Driving
 - name: Adelantamiento
-  meaning: Pasar delante de un vehículo que circula en tu mismo sentido, más despacio que tú.
+  meaning: Pasar delante de un vehículo que circula en tu mismo sentido, más despacio que tú. No lo es que, con tráfico denso, tu fila avance más que la de al lado.
   wordings: []
+  sources: [RGC art. 83.2]
 - name: Advertencia acústica
   meaning: Aviso que se da con sonido, por ejemplo al tocar el claxon, también llamado bocina.
   wordings: [advertencia acústica, señal acústica]
@@ -196,19 +199,20 @@
   wordings: []
   sources: [LSV anexo I.18]
 - name: Ciclo
-  meaning: Vehículo de dos o más ruedas que se mueve sobre todo con la fuerza de quien lo monta, como la bicicleta. No es un ciclomotor.
+  meaning: Vehículo de dos o más ruedas que se mueve sobre todo con la fuerza de quien lo monta, como la bicicleta, también la de pedaleo asistido. No es un ciclomotor.
   sources: [LSV anexo I.7]
 - name: Ciclomotor
-  meaning: Vehículo pequeño que, de fábrica, no pasa de 45 km/h. El de dos ruedas tiene un motor de hasta 50 cm³, o de hasta 4 kW si es eléctrico. No es una motocicleta.
+  meaning: Vehículo pequeño, de dos, tres o cuatro ruedas, que de fábrica no pasa de 45 km/h. El de dos tiene un motor de hasta 50 cm³, o de hasta 4 kW si es eléctrico. No es una motocicleta.
   sources: [LSV anexo I.9]
 - name: Conductor novel
-  meaning: Quien ha sacado hace poco su primer permiso de conducir.
+  meaning: "Quien lleva menos de un año con su primer permiso de conducir. La tasa de alcohol reducida le dura más: dos años, y es cero mientras sea menor."
   wordings: [conductor novel, novel]
+  sources: [RGVeh anexo XI.V-13, RGC art. 20, LSV art. 14.1]
 - name: Conjunto de vehículos
   meaning: Un vehículo de motor junto con el remolque o el semirremolque que arrastra.
   sources: [LSV anexo I.24]
 - name: Cuatriciclo
-  meaning: Vehículo de cuatro ruedas con motor, más pequeño y con menos peso que un coche, como los microcoches. Puede ser ligero o pesado. También se escribe «cuadriciclo».
+  meaning: Vehículo de cuatro ruedas con motor y menos peso que un coche, como los microcoches. El ligero es un ciclomotor; el pesado, no. También se escribe «cuadriciclo».
   wordings: [cuatriciclo, cuadriciclo]
 - name: Derivado de turismo
   meaning: Vehículo de trabajo con la carrocería de un coche, pero con una sola fila de asientos.
@@ -225,14 +229,14 @@
   wordings: []
   sources: [LSV anexo I.14]
 - name: Peatón
-  meaning: Quien va a pie. También lo es quien va al paso en silla de ruedas y quien empuja una bicicleta o un ciclomotor de dos ruedas.
+  meaning: Quien va a pie sin ser conductor. Lo es quien va al paso en silla de ruedas o empuja una bicicleta o un ciclomotor de dos ruedas. Quien empuja una motocicleta o guía animales es conductor.
   wordings: []
-  sources: [LSV anexo I.4]
+  sources: [LSV anexo I.4, LSV anexo I.1]
 - name: Remolque
   meaning: Vehículo que no se mueve por sí mismo, hecho para que lo arrastre un vehículo de motor.
   sources: [LSV anexo I.20]
 - name: Remolque ligero
-  meaning: Remolque con una masa máxima autorizada que no pasa de 750 kg.
+  meaning: Remolque, no agrícola, con una masa máxima autorizada que no pasa de 750 kg.
   sources: [LSV anexo I.21]
 - name: Semirremolque
   meaning: Remolque que apoya buena parte de su peso sobre el vehículo que lo arrastra, como el de un tráiler.
@@ -244,32 +248,33 @@
   wordings: [titular del vehículo, titular de la motocicleta, titular de la moto]
   sources: [LSV anexo I.5]
 - name: Triciclo
-  meaning: "Vehículo de motor con tres ruedas simétricas: dos delante y una detrás, o al revés. No es una moto con sidecar."
+  meaning: Automóvil de tres ruedas simétricas, dos delante o dos detrás, que tiene más de 50 cm³ o puede pasar de 45 km/h. No es una moto con sidecar ni un ciclomotor de tres ruedas.
   wordings: [triciclo, vehículo de tres ruedas, motocicleta de tres ruedas]
+  sources: [RGVeh anexo II]
 - name: Turismo
-  meaning: "El coche corriente: un automóvil para llevar personas, con nueve plazas como máximo, contando la del conductor."
+  meaning: "El coche corriente: un automóvil para llevar personas, con al menos cuatro ruedas y nueve plazas como máximo, contando la del conductor."
   sources: [LSV anexo I.15]
 - name: Usuario vulnerable
-  meaning: Quien tiene más riesgo de salir herido en un choque porque no lo protege una carrocería, como un peatón, un ciclista o un motorista.
+  meaning: Quien tiene más riesgo de salir herido en un choque, como un peatón, un ciclista o un motorista, que van sin carrocería. Por su edad, también son grupos vulnerables los niños, los jóvenes y los mayores.
 - name: Vehículo articulado
   meaning: "Un vehículo de motor unido a un semirremolque: lo que se suele llamar tráiler."
   sources: [LSV anexo I.24]
 - name: Vehículo de motor
-  meaning: El que se mueve con un motor. No cuentan los ciclomotores, los tranvías, los patinetes, las bicis de pedaleo asistido ni los vehículos para personas de movilidad reducida.
+  meaning: El que se mueve con un motor. No cuentan los ciclomotores, los tranvías, los patinetes eléctricos, las bicis de pedaleo asistido ni los vehículos para personas de movilidad reducida.
   wordings: [vehículo de motor, vehículo a motor]
   sources: [LSV anexo I.12, RGVeh anexo II]
 - name: Vehículo de movilidad personal
-  meaning: Vehículo eléctrico pequeño y de una sola plaza, como el patinete eléctrico. Se abrevia VMP.
+  meaning: Vehículo eléctrico de una sola plaza cuya velocidad máxima de fábrica está entre 6 y 25 km/h, como el patinete eléctrico. No cuenta como vehículo de motor. Se abrevia VMP.
   wordings: [vehículo de movilidad personal, VMP]
   sources: [RGVeh anexo II]
 - name: Vehículo de tracción animal
   meaning: Carro o carruaje del que tira un animal.
   wordings: [tracción animal]
 - name: Vehículo especial
-  meaning: Vehículo hecho para obras o servicios concretos, o para el campo, como una excavadora o un tractor.
+  meaning: Vehículo hecho para obras o servicios concretos que se sale de las condiciones técnicas normales, como una excavadora. También lo son la maquinaria agrícola, como el tractor, y sus remolques.
   sources: [LSV anexo I.25]
 - name: Vehículo mixto adaptable
-  meaning: Automóvil que puede llevar mercancías y hasta nueve personas, y en el que se cambia carga por asientos.
+  meaning: Automóvil que puede llevar mercancías y hasta nueve personas, contando al conductor, y en el que se cambia carga por asientos.
   wordings: [vehículo mixto adaptable, vehículo mixto]
   sources: [LSV anexo I.19]
 - name: Vehículo prioritario
@@ -300,6 +305,10 @@
 # Lights
 - name: Alumbrado
   meaning: Las luces del vehículo. El alumbrado público son las farolas.
+- name: Amarillo auto
+  meaning: El amarillo anaranjado de los intermitentes. También se llama ámbar.
+- name: Amarillo selectivo
+  meaning: Un amarillo claro, sin tono naranja, que pueden tener algunas luces delanteras, como la antiniebla. No es el de los intermitentes.
 - name: Catadióptrico
   meaning: Pieza que brilla al reflejar la luz de otros faros. No tiene bombilla.
   sources: [LSV anexo I.44]
@@ -355,6 +364,8 @@
   meaning: Brazo que une la rueda trasera al resto de la moto y la deja subir y bajar.
 - name: Carburante
   meaning: "El combustible: gasolina o gasóleo."
+- name: Cardán
+  meaning: Eje que lleva la fuerza del motor a la rueda trasera en algunas motos, en lugar de una cadena.
 - name: Carenado
   meaning: Cubierta que envuelve parte de la moto para cortar el aire y proteger del viento.
 - name: Cilindrada
@@ -379,8 +390,12 @@
   meaning: Lo que frena el propio motor cuando dejas de acelerar con una marcha puesta.
 - name: Fuerza centrífuga
   meaning: El empuje hacia fuera que se nota en una curva. Crece con la velocidad.
+- name: Griparse
+  meaning: Quedarse agarrotado el motor porque sus piezas rozan sin aceite o se calientan demasiado.
 - name: Habitáculo
   meaning: El interior de un coche, donde van las personas.
+- name: Holgura
+  meaning: El espacio libre o el juego que queda entre dos cosas. En la cadena de una moto, lo que sube y baja al empujarla.
 - name: Horquilla
   meaning: Las dos barras que sujetan la rueda delantera de la moto y le sirven de suspensión.
 - name: Kilovatio
@@ -419,6 +434,8 @@
   wordings: [sistema de transmisión, transmisión]
 - name: Trazada
   meaning: El camino que sigue la moto dentro del carril al tomar una curva.
+- name: Zapata
+  meaning: "Pieza curva de un freno de tambor. No gira con la rueda: al frenar, se aprieta contra el tambor."
 
 # Gear, health and papers
 - name: Alcoholemia
@@ -433,6 +450,8 @@
   meaning: Medicamento contra la alergia.
 - name: Casco integral
   meaning: Casco de una pieza que cubre toda la cabeza, también la barbilla. El casco abierto, o convencional, deja la cara al aire.
+- name: Cotejada
+  meaning: Se dice de la fotocopia que lleva una comprobación oficial de que es igual que el original.
 - name: Homologado
   meaning: Que ha pasado las pruebas oficiales de seguridad y lleva una marca que lo demuestra.
   wordings: [homologado, homologada, homologación]
@@ -445,6 +464,9 @@
   meaning: La parte del casco que protege la barbilla.
 - name: Permiso de circulación
   meaning: El documento del vehículo que le permite circular y dice a nombre de quién está. No es el carné de conducir.
+- name: Placa L
+  meaning: La L blanca sobre fondo verde que se lleva detrás durante el primer año del primer permiso. La de las autoescuelas es azul.
+  sources: [RGVeh anexo XI.V-13, RGVeh anexo XI.V-14]
 - name: Somnolencia
   meaning: Tener sueño, o estar a punto de dormirse.
 - name: Traje integral
@@ -454,6 +476,8 @@
   wordings: [visera del casco]
 
 # The exam's wording
+- name: A horcajadas
+  meaning: Sentado con una pierna a cada lado, como a caballo.
 - name: Adoptar
   meaning: Tomar. «Adoptar precauciones» es tener cuidado, y «adoptar una postura», colocarse de una manera.
 - name: Aminorar
@@ -493,6 +517,8 @@
   wordings: [prevalecer, prevalece, prevalecen]
 - name: Proporcional
   meaning: Que crece o baja a la vez que otra cosa. Una separación proporcional no tiene una cifra fija.
+- name: Proseguir
+  meaning: Continuar. «Proseguir la marcha» es seguir circulando.
 - name: Provisto de
   meaning: Que lo lleva o lo tiene. «Provisto de casco» es «con casco». «Dotado de» significa lo mismo.
   wordings: [provisto, provista, dotado, dotada]
