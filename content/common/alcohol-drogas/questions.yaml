@@ -1,6 +1,6 @@
 - id: alcohol-drogas-001
   section: Efectos del alcohol
-  text: Un conductor que ha bebido se dispone a adelantar. ¿Cómo apreciará la distancia y la velocidad del vehículo que viene de frente?
+  text: Al adelantar, ¿cómo apreciará un conductor que ha bebido la distancia y la velocidad del vehículo que viene de frente?
   options:
     - right: Calculará mal las dos.
     - wrong: Calculará bien las dos, aunque reaccionará más tarde.
@@ -9,7 +9,6 @@
     El alcohol no solo retrasa la reacción: también altera la percepción. Se calculan mal las distancias,
     la velocidad propia y la de los demás, y por eso se inician adelantamientos o cruces para los que no
     hay tiempo.
-  frequent: true
 
 - id: estado-conductor-038
   section: Medicamentos
@@ -22,18 +21,6 @@
     Muchos antihistamínicos ya dan sueño por sí solos, y el alcohol refuerza ese efecto en lugar de
     contrarrestarlo. La mezcla no sube la tasa, pero puede impedir conducir con seguridad aunque esta
     quede muy por debajo del límite.
-
-- id: alcohol-drogas-002
-  section: Efectos del alcohol
-  text: El alcohol actúa sobre el sistema nervioso como...
-  options:
-    - wrong: un estimulante, aunque al final cause sueño y fatiga.
-    - wrong: un alucinógeno, que altera la percepción desde la primera copa.
-    - right: un depresor, aunque al principio cause euforia y agresividad.
-  explanation: >-
-    El alcohol frena el cerebro desde la primera copa. Lo primero que adormece es el autocontrol, y de
-    ahí la euforia y las conductas impulsivas o agresivas; a la vez hace más lentos los reflejos y
-    favorece el sueño y la fatiga.
 
 - id: alcohol-drogas-003
   section: Tasas de alcohol
@@ -73,6 +60,7 @@
     escolar o de mercancías peligrosas: 0,3 g/l en sangre. La cifra de 0,15 es la de aire, en miligramos,
     y la tasa cero es la de los menores.
   sources: [RGC art. 20]
+  frequent: true
 
 - id: alcohol-drogas-006
   section: Tasas de alcohol
@@ -95,17 +83,18 @@
     - right: Durante dos años.
     - wrong: Durante tres años.
   explanation: >-
-    La tasa reducida dura los dos años siguientes a la obtención del permiso. Es fácil confundirla con la
-    placa L de conductor novel, que se lleva un solo año: al quitarla aún queda otro año con el límite
-    más bajo.
+    La tasa reducida dura los dos años siguientes a la obtención del primer permiso, sea de la clase que
+    sea. Es fácil confundirla con la placa L de conductor novel, que se lleva un solo año: al quitarla
+    aún queda otro año con el límite más bajo.
   sources: [RGC art. 20]
 
 - id: estado-conductor-015
   section: Cómo sube y baja la tasa
-  text: Bebió mucho anoche y ha dormido cinco horas. ¿Puede dar positivo al conducir por la mañana?
+  text: ¿Puede dar positivo por la mañana quien bebió mucho por la noche y ha dormido cinco horas?
   options:
     - wrong: No, salvo que se note mareado o con resaca.
-    - right: Sí, dormir no acelera la eliminación.
+    - right: Sí.
+      was: Sí, dormir no acelera la eliminación.
     - wrong: No; cinco horas de sueño suelen bastar para eliminarlo.
   explanation: >-
     Tras un consumo elevado, el cuerpo necesita muchas horas para eliminar el alcohol, y durmiendo lo
@@ -113,11 +102,12 @@
 
 - id: estado-conductor-017
   section: Cómo sube y baja la tasa
-  text: Dos amigos, de 55 y 90 kg, beben lo mismo en iguales condiciones. ¿Cuál alcanzará normalmente una tasa más alta?
+  text: Si dos personas de 55 y 90 kg beben lo mismo en iguales condiciones, ¿cuál alcanzará normalmente una tasa más alta?
   options:
-    - wrong: El que pesa más.
-    - right: El que pesa menos.
-    - wrong: Los dos tendrán la misma.
+    - wrong: La de 90 kg.
+    - right: La de 55 kg.
+      was: El que pesa menos.
+    - wrong: Las dos tendrán la misma.
   explanation: >-
     En un cuerpo más pequeño el alcohol se reparte en menos líquido y queda más concentrado. Por eso la
     misma bebida no produce la misma tasa en todo el mundo, y no sirve guiarse por lo que aguanta otra
@@ -128,8 +118,9 @@
   text: ¿Puede saber con exactitud su tasa de alcoholemia contando las copas que ha tomado?
   options:
     - wrong: Sí, conociendo su graduación y el propio peso.
-    - right: No; varía de una persona a otra, e incluso de un día a otro.
-    - wrong: No; depende del tipo de bebida, y no de la cantidad de alcohol.
+    - right: No.
+      was: No; varía de una persona a otra, e incluso de un día a otro.
+    - wrong: Sí, con una tabla de equivalencias entre bebidas.
   explanation: >-
     Además de la cantidad, influyen el peso, el sexo, lo que se haya comido, la rapidez al beber y el
     estado de ese día. Las tablas dan solo una aproximación: la única forma de asegurarse de no dar
@@ -174,23 +165,9 @@
     una infracción.
   sources: [LSV art. 14.2, RGC art. 21]
 
-- id: estado-conductor-020
-  section: Las pruebas
-  text: Si la primera prueba de alcohol en aire espirado da positivo, ¿cuánto tiempo debe pasar como mínimo hasta la segunda?
-  options:
-    - wrong: 30 minutos.
-    - wrong: 5 minutos.
-    - right: 10 minutos.
-  explanation: >-
-    La segunda prueba se hace como garantía para el conductor, que tiene derecho a comprobar, por sí
-    mismo o mediante un acompañante o testigo, que entre ambas pasan al menos 10 minutos. No puede exigir
-    una espera de media hora.
-  sources: [RGC art. 23.1, RGC art. 23.2]
-  frequent: true
-
 - id: alcohol-drogas-012
   section: Las pruebas
-  text: Un conductor no alcanza la tasa máxima en la primera prueba de aire espirado. ¿Debe someterse a una segunda?
+  text: ¿Debe someterse a una segunda prueba de aire espirado el conductor que no alcanza la tasa máxima en la primera?
   options:
     - right: No, salvo que presente síntomas evidentes de estar bajo la influencia del alcohol.
     - wrong: No, salvo que sea conductor novel o profesional.
@@ -203,9 +180,10 @@
 
 - id: estado-conductor-021
   section: Las pruebas
-  text: Da positivo en el etilómetro y no está conforme. ¿Puede pedir un análisis de sangre para contrastar el resultado?
+  text: ¿Puede un conductor que da positivo en el etilómetro pedir un análisis de sangre para contrastar el resultado?
   options:
-    - right: Sí, y lo pagará usted si resulta positivo.
+    - right: Sí, y lo pagará él si resulta positivo.
+      was: Sí, y lo pagará usted si resulta positivo.
     - wrong: No; ese análisis tiene que ordenarlo un juez.
     - wrong: Sí, y lo pagará la Administración aunque resulte positivo.
   explanation: >-
@@ -239,21 +217,19 @@
     privación del derecho a conducir. Cuando no se castiga como delito, es una infracción muy grave, con
     1.000 euros y 6 puntos.
   sources: [CP art. 383, LSV art. 77.d, LSV art. 80.2.a, LSV anexo II.3]
-  frequent: true
 
 - id: estado-conductor-025
   section: Sanciones y delitos
   text: Si da positivo en las pruebas de alcoholemia, ¿pueden los agentes inmovilizar su vehículo?
   options:
-    - wrong: Sí, y debe quedar inmovilizado 24 horas como mínimo.
+    - wrong: No, solo pueden denunciarle.
     - right: Sí, salvo que se haga cargo otra persona habilitada.
     - wrong: No, salvo que la tasa sea constitutiva de delito.
   explanation: >-
     Un positivo basta para inmovilizar el vehículo, aunque no llegue a ser delito, y también la negativa
     a hacer la prueba. Se evita si puede llevárselo otra persona habilitada, y se levanta en cuanto
-    desaparece la causa.
+    desaparece la causa, es decir, al volver a estar dentro de la tasa.
   sources: [RGC art. 25, LSV art. 104.1.d]
-  frequent: true
 
 - id: alcohol-drogas-014
   section: Sanciones y delitos
@@ -270,7 +246,7 @@
 
 - id: alcohol-drogas-015
   section: Sanciones y delitos
-  text: Un conductor da positivo en cocaína en un control, sin que se aprecie influencia en su conducción. ¿Qué sanción le corresponde?
+  text: ¿Qué sanción corresponde al conductor que da positivo en cocaína, sin que se aprecie influencia en su conducción?
   options:
     - wrong: 500 euros y 4 puntos.
     - right: 1.000 euros y 6 puntos.
@@ -289,9 +265,10 @@
     - wrong: Sí, si la cantidad es pequeña y no se aprecia influencia en la conducción.
     - right: No, salvo que se use por prescripción médica, como tratamiento, y se esté en condiciones.
   explanation: >-
-    No hay una cantidad permitida. La ley solo excluye de la prohibición las sustancias recetadas con
-    fines terapéuticos, pero con una condición: poder conducir con diligencia, precaución y sin
-    distracción. Si el tratamiento adormece, la receta no sirve de excusa.
+    No hay una cantidad permitida. La ley solo exceptúa lo recetado como tratamiento, y solo si se puede
+    conducir con diligencia, precaución y sin distracción. Si el examen pregunta por una droga concreta,
+    como las anfetaminas, espera la regla sin más: está prohibido, y un tratamiento no basta como
+    excusa.
   sources: [LSV art. 14.1]
 
 - id: alcohol-drogas-017
@@ -300,11 +277,12 @@
   options:
     - right: No; dan una falsa sensación de control y se perciben menos los riesgos.
     - wrong: Sí, mientras dura su efecto; el peligro empieza cuando este desaparece.
-    - wrong: No, porque producen somnolencia y relajación desde el primer momento.
+    - wrong: Sí, en dosis pequeñas, porque quitan el sueño.
   explanation: >-
-    Ninguna droga hace conducir mejor. Con cocaína o anfetaminas uno se siente despierto y capaz, pero se
-    vuelve impaciente, se distrae y arriesga más. El peligro existe durante el efecto y también después,
-    cuando llega el agotamiento.
+    Ninguna droga hace conducir mejor, en ninguna dosis. Con cocaína o anfetaminas uno se siente
+    despierto y capaz, pero se distrae y arriesga más, y pone en peligro a sus pasajeros y a todos los
+    demás. Incluso sin alcohol, las drogas están detrás de muchos de los accidentes más graves.
+  frequent: true
 
 - id: estado-conductor-030
   section: Drogas
@@ -369,7 +347,7 @@
 
 - id: alcohol-drogas-020
   section: Medicamentos
-  text: El envase de un medicamento lleva el símbolo de la imagen. ¿Qué indica?
+  text: ¿Qué indica este símbolo en el envase de un medicamento?
   picture:
     name: driver-medicine-box
     alt: Una caja de medicamento con un triángulo de borde rojo que contiene un coche negro.
@@ -421,11 +399,11 @@
 
 - id: alcohol-drogas-024
   section: Medicamentos
-  text: Le duele la espalda antes de un viaje y tiene en casa un relajante muscular que recetaron a un familiar. ¿Es prudente tomarlo y conducir?
+  text: ¿Es prudente conducir tras tomar, para un dolor de espalda, un relajante muscular recetado a un familiar?
   options:
     - wrong: Sí, si el prospecto indica que sirve para ese dolor.
     - right: No; automedicarse aumenta el riesgo de accidente.
-    - wrong: No, salvo que tome la mitad de la dosis.
+    - wrong: Sí, tomando la mitad de la dosis.
   explanation: >-
     Los relajantes musculares suelen dar sueño y restar fuerza y reflejos, incluso en dosis bajas, y no
     sientan igual a todo el mundo. Tomar medicamentos por cuenta propia es una de las formas más comunes
@@ -437,7 +415,8 @@
   options:
     - wrong: No, salvo que se tome con alcohol o en dosis doble.
     - wrong: No, si se ha dormido al menos seis horas.
-    - right: Sí, incluso sin que el conductor lo note.
+    - right: Sí.
+      was: Sí, incluso sin que el conductor lo note.
   explanation: >-
     Muchas pastillas para dormir siguen actuando horas después de levantarse, y dejan somnolencia y
     reflejos lentos de los que uno no siempre es consciente, aunque se tome la dosis normal. Quien las
@@ -445,7 +424,7 @@
 
 - id: alcohol-drogas-026
   section: Cómo sube y baja la tasa
-  text: Un hombre y una mujer del mismo peso beben lo mismo en iguales condiciones. Por lo general, la tasa de alcoholemia será...
+  text: Si un hombre y una mujer del mismo peso beben lo mismo en iguales condiciones, la tasa de alcoholemia suele ser...
   options:
     - wrong: más alta en el hombre.
     - wrong: la misma en los dos.

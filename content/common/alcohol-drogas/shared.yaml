@@ -7,18 +7,20 @@
 - { id: estado-conductor-004, section: Tasas de alcohol, frequent: true }
 - { id: estado-conductor-008, section: Efectos del alcohol, frequent: true }
 - { id: estado-conductor-010, section: Efectos del alcohol, frequent: true }
-- { id: estado-conductor-011, section: Efectos del alcohol, frequent: true }
+- { id: estado-conductor-011, section: Efectos del alcohol }
 - { id: estado-conductor-018, section: Efectos del alcohol }
-- { id: estado-conductor-102, section: Efectos del alcohol }
+- { id: estado-conductor-102, section: Efectos del alcohol, frequent: true }
 - { id: estado-conductor-012, section: Cómo sube y baja la tasa, frequent: true }
 - { id: estado-conductor-016, section: Cómo sube y baja la tasa }
-- { id: estado-conductor-019, section: Las pruebas }
+- { id: estado-conductor-019, section: Las pruebas, frequent: true }
 - { id: estado-conductor-027, section: Las pruebas, frequent: true }
 - { id: estado-conductor-023, section: Sanciones y delitos }
 - { id: estado-conductor-024, section: Sanciones y delitos }
-- { id: estado-conductor-029, section: Drogas, frequent: true }
+- { id: estado-conductor-029, section: Drogas }
 - { id: estado-conductor-104, section: Drogas }
 - { id: estado-conductor-031, section: Drogas, frequent: true }
 - { id: estado-conductor-033, section: Drogas }
 - { id: estado-conductor-036, section: Medicamentos, frequent: true }
 - { id: estado-conductor-106, section: Medicamentos }
+- { id: estado-conductor-020, section: Las pruebas, frequent: true }
+- { id: estado-conductor-101, section: Tasas de alcohol }

@@ -1,6 +1,6 @@
 - id: conduccion-segura-001
   section: Lluvia y granizo
-  text: Empieza a llover mientras sigue a otro vehículo. ¿Por qué debe aumentar la separación con él?
+  text: Con lluvia, ¿por qué debe aumentar la separación con el vehículo de delante?
   options:
     - wrong: Porque disminuye la distancia de frenado.
     - right: Porque disminuye la adherencia y se alarga la frenada.
@@ -8,7 +8,7 @@
   explanation: >-
     Sobre asfalto mojado los neumáticos agarran menos y el vehículo puede necesitar el doble de metros
     para parar: la distancia de frenado aumenta, no disminuye. Separarse evita además el agua que
-    levanta el de delante.
+    levanta el de delante, que con un camión puede cegar, sobre todo al adelantarlo.
   sources: [RGC art. 54.1]
   frequent: true
 
@@ -43,7 +43,7 @@
 
 - id: conduccion-segura-003
   section: Lluvia y granizo
-  text: En un día de lluvia se empaña por dentro el parabrisas de su turismo. ¿Qué debe hacer?
+  text: ¿Qué debe hacer si se empaña por dentro el parabrisas de su turismo?
   options:
     - right: Dirigir hacia el cristal el aire de la climatización.
     - wrong: Poner el limpiaparabrisas a su velocidad máxima.
@@ -55,7 +55,7 @@
 
 - id: conduccion-segura-004
   section: Lluvia y granizo
-  text: Le sorprende una granizada que cubre la calzada. ¿Cómo debe aminorar la marcha?
+  text: ¿Cómo debe aminorar la marcha si el granizo cubre la calzada?
   options:
     - wrong: Frenando con firmeza y sin esperar a que retenga el motor.
     - right: Dejando de acelerar y usando el freno lo menos posible.
@@ -75,21 +75,20 @@
   explanation: >-
     Las ranuras del neumático necesitan profundidad y tiempo para expulsar el agua. El desgaste les
     quita lo primero, y la velocidad, lo segundo. Un neumático nuevo y estrecho también puede flotar,
-    pero resiste más.
+    pero resiste más. Hay que vigilar los badenes y las zonas bajas, donde se acumula el agua.
   frequent: true
 
 - id: conduccion-segura-006
   section: Charcos y aquaplaning
-  text: Su turismo entra en una balsa de agua y deja de obedecer al volante. ¿Debe pisar el freno?
+  text: ¿Debe pisar el freno si su turismo entra en una balsa de agua y deja de obedecer al volante?
   options:
     - wrong: Sí, con firmeza, y girar el volante hacia donde haya menos agua.
-    - wrong: No, debe sujetar el volante y acelerar un poco para recuperar el agarre.
+    - wrong: Sí, con toques cortos y repetidos, hasta recuperar el agarre.
     - right: No, debe sujetar el volante y soltar el acelerador con suavidad.
   explanation: >-
     Es aquaplaning: las ruedas flotan, y ni el freno ni la dirección actúan. Al perder velocidad vuelven
-    a tocar el suelo, y conviene que lo hagan rectas y girando. Frenar o acelerar en ese momento puede
-    provocar un derrape.
-  frequent: true
+    a tocar el suelo, y conviene que lo hagan rectas y girando. Frenar en ese momento, aunque sea a
+    toques, puede provocar un derrape.
 
 - id: conduccion-segura-007
   section: Nieve y hielo
@@ -115,10 +114,11 @@
     Cada cambio de marcha o acelerón puede hacer patinar las ruedas, y quien se para en una rampa nevada
     quizá no consiga volver a salir. Se elige antes la marcha más larga con la que el coche pueda subir
     y se mantiene el ritmo.
+  frequent: true
 
 - id: conduccion-segura-009
   section: Nieve y hielo
-  text: Al pasar por una zona de sombra, su turismo pisa una placa de hielo. ¿Qué debe hacer?
+  text: ¿Qué debe hacer si su turismo pisa una placa de hielo?
   options:
     - wrong: Frenar de forma continua y sujetar el volante con firmeza.
     - wrong: Reducir a una marcha corta y acelerar un poco para ganar tracción.
@@ -127,29 +127,7 @@
     Sobre hielo casi no hay agarre, y cualquier brusquedad hace patinar las ruedas: un frenazo, un
     volantazo o una reducción de marcha. Se levanta con suavidad el pie del acelerador y se deja que el
     coche cruce la placa.
-
-- id: conduccion-segura-010
-  section: Nieve y hielo
-  text: Tiene que viajar por una zona en la que se anuncian nevadas. ¿Cómo conviene llevar el depósito de carburante?
-  options:
-    - right: Lleno, por si queda retenido y precisa la calefacción.
-    - wrong: Con lo justo, para que el vehículo pese menos y no patine.
-    - wrong: A la mitad, para que el carburante no llegue a congelarse.
-  explanation: >-
-    Una nevada puede dejar el coche parado durante horas, y su calefacción necesita el motor en marcha.
-    Por eso se sale con el depósito lleno, además de cadenas, ropa de abrigo, agua, comida y el teléfono
-    cargado.
-
-- id: conduccion-segura-011
-  section: Nieve y hielo
-  text: Circula de día por un paisaje nevado. ¿Es aconsejable utilizar gafas de sol?
-  options:
-    - wrong: No, porque impiden distinguir la nieve del asfalto.
-    - right: Sí, si luce el sol, porque su reflejo deslumbra.
-    - wrong: Sí, sobre todo mientras nieva y hay poca luz.
-  explanation: >-
-    La nieve refleja gran parte de la luz del sol, que deslumbra y cansa la vista, y las gafas lo
-    evitan. Con poca luz, en plena nevada o dentro de un túnel sobran, porque restan visibilidad.
+  frequent: true
 
 - id: conduccion-segura-012
   section: Cadenas y neumáticos de invierno
@@ -166,14 +144,13 @@
     tracción delantera son las dos de delante. Irían detrás en un coche de propulsión trasera, y nunca
     las dos en el mismo lado.
   sources: [RGVeh art. 12.5.2]
-  frequent: true
 
 - id: conduccion-segura-013
   section: Cadenas y neumáticos de invierno
   text: Los neumáticos de invierno, marcados M+S, ¿ofrecen alguna ventaja cuando no hay nieve?
   options:
     - wrong: No, sobre asfalto agarran menos a cualquier temperatura.
-    - wrong: Sí, si la temperatura pasa de unos 25 °C.
+    - wrong: No, solo sirven para sustituir a las cadenas.
     - right: Sí, si la temperatura baja de unos 7 °C.
   explanation: >-
     Su goma sigue flexible con frío, cuando la de un neumático normal se endurece, y por eso agarran
@@ -182,7 +159,7 @@
 
 - id: conduccion-segura-014
   section: Viento
-  text: Circula con su turismo por un viaducto con fuerte viento lateral. Además de sujetar bien el volante, conviene...
+  text: Con fuerte viento lateral, además de sujetar bien el volante, conviene...
   options:
     - right: aminorar la velocidad y utilizar una marcha más corta.
     - wrong: aumentar la velocidad para ganar estabilidad.
@@ -191,11 +168,10 @@
     A menos velocidad, cada racha desvía menos metros el coche, y en una marcha más corta el motor
     responde con más fuerza. La trayectoria se corrige con suavidad, girando un poco contra el viento.
     Correr más deja menos tiempo para hacerlo.
-  frequent: true
 
 - id: conduccion-segura-015
   section: Viento
-  text: Con viento fuerte de costado, va a adelantar con su turismo a un ciclomotor. ¿Debe dejar más separación lateral de la habitual?
+  text: Con viento fuerte de costado, ¿debe dejar más separación lateral de la habitual al adelantar a un ciclomotor?
   options:
     - wrong: No, el viento afecta menos a los vehículos pequeños.
     - right: Sí, porque los vehículos de dos ruedas se desvían con facilidad.
@@ -207,7 +183,7 @@
 
 - id: conduccion-segura-016
   section: Niebla, polvo y humo
-  text: El humo de una quema de rastrojos cubre la carretera. ¿A qué velocidad debe atravesar ese tramo?
+  text: ¿A qué velocidad debe atravesar un tramo de carretera cubierto por una nube de humo?
   options:
     - wrong: A una que no baje de la mínima fijada para esa vía.
     - wrong: A la mitad de la máxima permitida en esa vía.
@@ -220,7 +196,7 @@
 
 - id: conduccion-segura-018
   section: Curvas, bajadas y derrapes
-  text: Este turismo ha entrado deprisa en la curva y sigue la flecha aunque su conductor gira el volante. ¿Qué debe hacer para recuperar la trayectoria?
+  text: Este turismo ha entrado deprisa en la curva y, aunque su conductor gira el volante, se abre como indica la flecha. ¿Qué debe hacer para recuperar la trayectoria?
   picture:
     name: road-bend-car-wide
     alt: Un turismo en una curva a la derecha, visto desde arriba. Una flecha sale de su parte delantera y se abre hacia el exterior de la curva.
@@ -245,21 +221,9 @@
     volantazo, un acelerón o demasiada velocidad. Las marchas largas y una retención suave del motor
     ayudan precisamente a evitarlo.
 
-- id: conduccion-segura-020
-  section: Curvas, bajadas y derrapes
-  text: En una curva, la parte posterior de su turismo derrapa hacia la izquierda. ¿Hacia dónde debe girar el volante?
-  options:
-    - right: Hacia la izquierda, con suavidad y sin frenar.
-    - wrong: Hacia la derecha, con suavidad y sin frenar.
-    - wrong: Hacia la derecha, frenando a fondo.
-  explanation: >-
-    Cuando patinan las ruedas traseras (sobreviraje), se gira hacia el mismo lado al que se va la parte
-    de atrás: es el contravolante. Girar hacia el otro lado o frenar de golpe hace que el coche dé la
-    vuelta sobre sí mismo.
-
 - id: conduccion-segura-021
   section: Hojas, gravilla y barro
-  text: Su turismo se ha quedado atascado en el barro y las ruedas patinan. ¿Qué conviene hacer?
+  text: ¿Qué conviene hacer si su turismo se atasca en el barro y las ruedas patinan?
   options:
     - wrong: Acelerar a fondo en primera hasta que agarren.
     - right: Poner ramas o piedras bajo las ruedas motrices y salir con suavidad.
@@ -299,7 +263,7 @@
 
 - id: conduccion-segura-025
   section: Conducción preventiva
-  text: Llega a una retención y su vehículo queda el último de la fila. ¿Cómo conviene detenerse?
+  text: ¿Cómo conviene detenerse al quedar el último en una retención?
   options:
     - wrong: Lo más cerca posible del de delante, para acortar la fila.
     - wrong: En el arcén, junto al de delante, vigilando el retrovisor.
@@ -337,7 +301,7 @@
   text: ¿Es aconsejable utilizar la cuarta o la quinta marcha de un turismo en vías urbanas?
   options:
     - wrong: No, en ciudad se consume menos en segunda o tercera.
-    - wrong: Sí, si se necesita más fuerza para acelerar.
+    - wrong: No, esas marchas se reservan para las vías interurbanas.
     - right: Sí, si la velocidad y el tráfico lo permiten.
   explanation: >-
     En una marcha larga el motor gira a menos revoluciones, empuja con menos fuerza y gasta menos, también
@@ -363,7 +327,7 @@
   options:
     - wrong: No, toma la energía de la batería y no del motor.
     - right: Sí, lo aumenta, y conviene usarlo con moderación.
-    - wrong: Sí, lo aumenta en ciudad, y en carretera no influye.
+    - wrong: No, mientras se lleven las ventanillas cerradas.
   explanation: >-
     La energía del aire acondicionado sale del motor, que gasta más en cualquier vía. Basta con mantener
     unos 23 o 24 °C. En carretera, bajar las ventanillas tampoco sale gratis, porque aumenta la resistencia
@@ -371,7 +335,7 @@
 
 - id: conduccion-segura-031
   section: Ruido, humos y residuos
-  text: Un conductor arroja por la ventanilla una colilla encendida, que puede provocar un incendio. ¿Supone pérdida de puntos?
+  text: ¿Supone pérdida de puntos arrojar por la ventanilla una colilla encendida que puede provocar un incendio?
   options:
     - wrong: Sí, de cuatro puntos.
     - wrong: No, salvo que el incendio llegue a producirse.
@@ -386,7 +350,7 @@
 
 - id: conduccion-segura-032
   section: Ruido, humos y residuos
-  text: Ha cambiado usted mismo el aceite del motor. ¿Qué debe hacer con el usado?
+  text: ¿Qué debe hacerse con el aceite usado del motor?
   options:
     - right: Entregarlo en un punto limpio o en un centro de recogida.
     - wrong: Depositarlo, bien cerrado, en el contenedor de envases.
@@ -459,21 +423,21 @@
   section: Niebla, polvo y humo
   text: Con niebla densa, ¿es aconsejable acercarse al vehículo de delante para guiarse por sus luces?
   options:
-    - wrong: No; es preferible adelantarlo para tener la vía despejada.
+    - wrong: Sí, siempre que lleve encendida la luz antiniebla.
     - right: No; hay que dejar más distancia de la habitual.
     - wrong: Sí, porque así se ve antes el trazado.
   explanation: >-
     Seguir de cerca unas luces da una falsa seguridad: si ese vehículo frena, no queda espacio para
-    parar sobre un suelo húmedo. Adelantar sin visibilidad es aún peor. Lo correcto es separarse más
-    y guiarse por las líneas de la calzada.
+    parar sobre un suelo húmedo. La luz antiniebla no acorta la frenada. Lo correcto es separarse más y
+    guiarse por las líneas de la calzada.
   sources: [RGC art. 54.1]
 
 - id: condiciones-adversas-010
   section: Hojas, gravilla y barro
-  text: En otoño, una capa de hojas mojadas cubre parte de una curva. ¿Puede hacer derrapar a una motocicleta?
+  text: ¿Puede una capa de hojas mojadas hacer derrapar a una motocicleta en una curva?
   options:
     - right: Sí, incluso a poca velocidad.
-    - wrong: Sí, pero únicamente si se frena sobre ellas.
+    - wrong: No, salvo que se frene sobre ellas.
     - wrong: No, mientras el dibujo de los neumáticos sea bueno.
   explanation: >-
     Las hojas mojadas se deslizan unas sobre otras y separan el neumático del suelo, por bueno que sea
@@ -486,11 +450,12 @@
   options:
     - wrong: Sí, ligeramente, hasta que el motor arranque.
     - wrong: Sí, si el motor está frío.
-    - right: No, ni en frío ni en caliente.
+    - right: No.
+      was: No, ni en frío ni en caliente.
   explanation: >-
-    La electrónica del motor regula por sí sola el carburante que necesita para arrancar, también en frío.
-    Pisar el acelerador no ayuda y aumenta el consumo. Una vez en marcha, lo eficiente es salir enseguida y
-    con suavidad.
+    La electrónica del motor regula por sí sola el carburante que necesita para arrancar, también en
+    frío. Pisar el acelerador no ayuda y aumenta el consumo. Una vez en marcha, con gasolina se sale
+    enseguida; con un diésel se esperan unos segundos.
   frequent: true
 
 - id: conduccion-segura-038
@@ -516,3 +481,41 @@
     Con las ventanillas abiertas el coche ofrece más resistencia al aire, y el motor gasta más para mantener
     la velocidad. El efecto crece cuanto más deprisa se va. En carretera es mejor llevarlas cerradas y usar
     la ventilación del vehículo.
+  frequent: true
+
+- id: conduccion-segura-040
+  section: Lluvia y granizo
+  text: Al circular con lluvia, ¿conviene comprobar de vez en cuando la eficacia de los frenos?
+  options:
+    - wrong: No, salvo que se haya cruzado una zona inundada.
+    - right: Sí, con toques suaves, porque pueden haberse mojado.
+    - wrong: No, porque frenar sin necesidad los humedece más.
+  explanation: >-
+    El agua que levantan las ruedas moja los frenos y les resta eficacia, sin necesidad de cruzar una
+    balsa. Unos toques suaves, cuando nadie sigue de cerca, sirven para comprobar que responden y, a la
+    vez, los secan.
+
+- id: conduccion-segura-041
+  section: Distintivos y zonas de bajas emisiones
+  text: ¿A cuál de estos turismos le corresponde el distintivo ambiental ECO?
+  options:
+    - wrong: A un eléctrico de batería.
+    - wrong: A un híbrido enchufable con 60 km de autonomía eléctrica.
+    - right: A un híbrido no enchufable.
+  explanation: >-
+    El ECO es para los híbridos no enchufables, los de gas y los enchufables con menos de 40 km de
+    autonomía eléctrica. Los eléctricos, también los de autonomía extendida o pila de combustible, y los
+    enchufables con 40 km o más llevan el 0 emisiones.
+  sources: [RGVeh anexo II.E]
+
+- id: conduccion-segura-042
+  section: Conducción eficiente
+  text: En una conducción eficiente, tras arrancar un motor diésel conviene...
+  options:
+    - right: esperar unos segundos antes de iniciar la marcha.
+    - wrong: iniciar la marcha de inmediato, como con uno de gasolina.
+    - wrong: calentarlo unos minutos al ralentí antes de salir.
+  explanation: >-
+    En un diésel se esperan unos segundos, para que el aceite llegue a todo el motor y al turbo. Salir
+    de inmediato es el consejo para los de gasolina. Ninguno de los dos se calienta en parado durante
+    minutos: eso solo gasta carburante.

@@ -1,5 +1,5 @@
-- { id: condiciones-adversas-016, section: Lluvia y granizo, frequent: true }
-- { id: condiciones-adversas-020, section: Charcos y aquaplaning, frequent: true }
+- { id: condiciones-adversas-016, section: Lluvia y granizo }
+- { id: condiciones-adversas-020, section: Charcos y aquaplaning }
 - { id: condiciones-adversas-022, section: Charcos y aquaplaning }
 - { id: condiciones-adversas-026, section: "Niebla, polvo y humo", frequent: true }
 - { id: condiciones-adversas-035, section: Viento, frequent: true }
@@ -9,9 +9,9 @@
 - { id: mandos-postura-042, section: Conducción eficiente, frequent: true }
 - { id: mandos-postura-043, section: Conducción eficiente }
 - { id: mandos-postura-044, section: Conducción eficiente }
-- { id: mandos-postura-047, section: Conducción eficiente }
+- { id: mandos-postura-047, section: Conducción eficiente, frequent: true }
 - { id: mecanica-021, section: "Ruido, humos y residuos" }
 - { id: mecanica-023, section: "Ruido, humos y residuos", frequent: true }
-- { id: mecanica-025, section: "Ruido, humos y residuos" }
-- { id: prioridad-023, section: Conducción preventiva, frequent: true }
+- { id: mecanica-025, section: "Ruido, humos y residuos", frequent: true }
+- { id: prioridad-023, section: Conducción preventiva }
 - { id: condiciones-adversas-101, section: Nieve y hielo, frequent: true }

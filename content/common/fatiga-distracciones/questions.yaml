@@ -1,10 +1,11 @@
 - id: fatiga-distracciones-001
   section: El teléfono móvil
-  text: Está detenido ante un semáforo en rojo. ¿Puede coger el móvil para leer un mensaje?
+  text: ¿Puede coger el móvil para leer un mensaje mientras espera ante un semáforo en rojo?
   options:
     - wrong: Sí, si lo deja antes de que el semáforo cambie a verde.
     - wrong: Sí, en punto muerto y con el freno de mano puesto.
-    - right: No; durante esa detención sigue conduciendo.
+    - right: No.
+      was: No; durante esa detención sigue conduciendo.
   explanation: >-
     Esperar en un semáforo o en un atasco forma parte de la conducción, así que el móvil sigue prohibido
     aunque el vehículo no se mueva o esté frenado. Para usarlo con la mano hay que estacionar en un lugar
@@ -14,7 +15,7 @@
 
 - id: fatiga-distracciones-002
   section: El sueño
-  text: Conduce de noche por una autovía y empieza a dar cabezadas. ¿Qué medida es eficaz?
+  text: ¿Qué medida es eficaz si empieza a dar cabezadas en una autovía?
   options:
     - right: Salir a un área de descanso y dormir un rato.
     - wrong: Detenerse en el arcén y dormir unos minutos.
@@ -33,8 +34,9 @@
     - right: Parpadea más a menudo y ve borroso.
     - wrong: Cambia menos de postura en el asiento.
   explanation: >-
-    Los ojos son de los primeros en avisar: pesan, se parpadea más y la vista se nubla. También aparecen
-    bostezos, rigidez en la nuca y la necesidad de moverse y recolocarse continuamente en el asiento.
+    Los ojos son de los primeros en avisar: pesan, se parpadea más y la vista se nubla; con sueño, los
+    faros deslumbran más. También aparecen bostezos, rigidez en la nuca y la necesidad de moverse y
+    recolocarse continuamente en el asiento.
   frequent: true
 
 - id: fatiga-distracciones-004
@@ -57,9 +59,9 @@
     - wrong: El tiempo de reacción.
     - wrong: La distancia de detención.
   explanation: >-
-    La fatiga reduce la atención, y con ello multiplica las distracciones y los errores. El tiempo de
-    reacción y la distancia necesaria para detenerse no disminuyen, sino que aumentan, porque se tarda
-    más en responder.
+    La fatiga reduce la atención, y con ello multiplica las distracciones y los errores; también se ve y
+    se oye peor. El tiempo de reacción y la distancia necesaria para detenerse no disminuyen, sino que
+    aumentan, porque se tarda más en responder.
 
 - id: fatiga-distracciones-006
   section: Cómo evitar la fatiga
@@ -70,8 +72,8 @@
     - wrong: conducir de noche o por una ruta desconocida.
   explanation: >-
     Lo que más cansa es acumular horas de conducción sin pausas, o con pausas demasiado cortas. El mal
-    tiempo o una ruta desconocida adelantan la fatiga, pero esta llega igualmente en un día despejado y
-    por una vía familiar.
+    tiempo, la noche o una ruta desconocida adelantan la fatiga, pero esta llega igualmente en un día
+    despejado y por una vía familiar.
   frequent: true
 
 - id: fatiga-distracciones-007
@@ -160,12 +162,11 @@
   options:
     - wrong: No; al despertar se nota un sobresalto que lo delata.
     - right: Sí, es lo que se llama un microsueño.
-    - wrong: Sí, es lo que se llama apnea del sueño.
+    - wrong: No, mientras se conduzca de día.
   explanation: >-
     Los microsueños duran unos segundos y suelen pasar inadvertidos, pero en ese tiempo el vehículo
-    recorre decenas de metros sin control. La apnea es otra cosa: pausas en la respiración mientras se
-    duerme.
-  frequent: true
+    recorre decenas de metros sin control. Ocurren también de día, y no siempre acaban con un
+    sobresalto.
 
 - id: estado-conductor-050
   section: El sueño
@@ -202,10 +203,11 @@
     Muchos accidentes por sueño ocurren antes de quedarse dormido. Con somnolencia, los movimientos son
     lentos y torpes, las decisiones llegan tarde y con más errores, y las ganas de llegar hacen aceptar
     más riesgos.
+  frequent: true
 
 - id: fatiga-distracciones-017
   section: El sueño
-  text: Ha pasado ocho horas en la cama, pero despertándose muchas veces. ¿Puede tener somnolencia al conducir?
+  text: ¿Puede tener somnolencia al conducir quien ha pasado ocho horas en la cama, pero despertándose muchas veces?
   options:
     - wrong: No, salvo que haya tomado alcohol o un somnífero.
     - wrong: No, porque ha superado el mínimo de siete horas.
@@ -216,11 +218,12 @@
 
 - id: fatiga-distracciones-018
   section: El sueño
-  text: Para evitar atascos, piensa salir de viaje a una hora a la que normalmente duerme. ¿Aumenta el riesgo de somnolencia?
+  text: ¿Aumenta el riesgo de somnolencia salir de viaje a una hora a la que normalmente se duerme?
   options:
-    - right: Sí, porque altera su horario habitual de sueño.
+    - right: Sí, porque altera el horario habitual de sueño.
+      was: Sí, porque altera su horario habitual de sueño.
     - wrong: No, porque con poco tráfico se conduce más descansado.
-    - wrong: Sí, pero se evita tomando un café antes de salir.
+    - wrong: No, si se toma un café antes de salir.
   explanation: >-
     El cuerpo tiende a dormirse a sus horas de costumbre, aunque se haya tomado café, y una vía vacía
     añade monotonía. Por lo mismo, quienes trabajan a turnos tienen más riesgo de dormirse al volante.
@@ -235,7 +238,6 @@
   explanation: >-
     El café y las bebidas energéticas despejan durante poco tiempo y no sustituyen al descanso. Al pasar
     su efecto se produce un rebote: el sueño acumulado reaparece de repente, quizá en plena marcha.
-  frequent: true
 
 - id: fatiga-distracciones-020
   section: El sueño
@@ -259,11 +261,12 @@
   explanation: >-
     El conductor distraído descubre el peligro más tarde, y hasta que pisa el freno recorre más metros.
     La distancia de frenado empieza después, y depende de la velocidad, del vehículo y del firme.
+    Distrae cualquier cosa que aparte la vista, como mirarse en el espejo o consultar un mapa.
   frequent: true
 
 - id: fatiga-distracciones-022
   section: Distracciones
-  text: Circula a 120 km/h y aparta la vista tres segundos para buscar una emisora de radio. ¿Qué distancia recorre sin mirar la vía?
+  text: A 120 km/h, ¿qué distancia se recorre al apartar la vista de la vía tres segundos?
   options:
     - wrong: Unos 35 metros.
     - right: Unos 100 metros.
@@ -282,8 +285,9 @@
     - right: Las salidas de la vía, los alcances y los atropellos.
   explanation: >-
     Quien no atiende se desvía de su trayectoria, no ve que el de delante frena o descubre tarde a un
-    peatón. Un alcance es eso, chocar por detrás. Las distracciones intervienen en una gran parte de los
-    accidentes con víctimas.
+    peatón. Un alcance es eso, chocar por detrás. Con el móvil, lo más típico es lo primero: irse del
+    carril o salirse de la vía.
+  frequent: true
 
 - id: fatiga-distracciones-024
   section: Distracciones
@@ -295,12 +299,12 @@
   explanation: >-
     Buscar el tabaco, encenderlo, sostenerlo y vigilar la ceniza quitan atención y una mano del volante
     durante minutos, y el humo molesta a la vista. Los manuales calculan que los fumadores sufren cerca
-    del doble de accidentes.
+    del doble de accidentes. Comer y beber también distraen.
   frequent: true
 
 - id: fatiga-distracciones-025
   section: Distracciones
-  text: Entra una avispa en su turismo mientras circula por carretera. ¿Qué debe hacer?
+  text: ¿Qué debe hacer si entra una avispa en su turismo mientras circula?
   options:
     - wrong: Bajar las ventanillas y vigilarla hasta que salga.
     - right: Parar en un lugar seguro y hacerla salir.
@@ -320,6 +324,7 @@
     Son externas las que vienen del entorno: la publicidad, el paisaje, un exceso de señales o un
     accidente que invita a mirar. La fatiga y las preocupaciones son internas, porque nacen del estado
     del propio conductor.
+  frequent: true
 
 - id: fatiga-distracciones-028
   section: El teléfono móvil
@@ -327,11 +332,11 @@
   options:
     - wrong: Sí, si se usa un auricular y el otro oído queda libre.
     - right: Sí, si no se emplean las manos ni auriculares.
-    - wrong: No, ni con el altavoz ni con un manos libres.
+    - wrong: No.
   explanation: >-
     La prohibición tiene una excepción: que la comunicación se haga sin usar las manos y sin cascos ni
     auriculares, por ejemplo con el altavoz del manos libres del coche. Un auricular está prohibido
-    aunque sea uno solo.
+    aunque sea uno solo. Sujetar el móvil con el hombro tampoco vale, y estorba para girar el volante.
   sources: [RGC art. 18.2.b, LSV art. 13.3]
   frequent: true
 
@@ -340,25 +345,26 @@
   text: ¿Puede distraerle una conversación por un sistema de manos libres permitido?
   options:
     - wrong: No, porque no obliga a apartar la vista ni las manos.
-    - right: Sí, porque ocupa parte de su atención.
+    - right: Sí.
+      was: Sí, porque ocupa parte de su atención.
     - wrong: No, salvo que la conversación sea larga o tensa.
   explanation: >-
     Que un sistema sea legal no significa que sea inofensivo. Al conversar, la mente se va de la vía
     aunque los ojos y las manos sigan en su sitio: se pasan por alto señales y se reacciona más tarde.
-    Conviene hablar poco y en momentos tranquilos.
+    Ocurre igual al charlar o discutir con un pasajero.
   frequent: true
 
 - id: fatiga-distracciones-029
   section: El teléfono móvil
-  text: Circula por una autopista, sin manos libres, y recibe una llamada que espera. ¿Dónde puede atenderla?
+  text: En una autopista y sin manos libres, ¿dónde puede atender una llamada?
   options:
     - right: En un área de servicio o de descanso, tras estacionar.
     - wrong: En el arcén, con la señal de emergencia encendida.
     - wrong: En el carril de deceleración de la próxima salida.
   explanation: >-
-    Una llamada no es una emergencia, y en autopista está prohibido parar fuera de las zonas habilitadas,
-    también en el arcén. Hay que dejarla sonar y devolverla con el vehículo estacionado en un lugar
-    seguro.
+    Una llamada no es una emergencia, y en autopista está prohibido parar fuera de las zonas
+    habilitadas, también en el arcén. Hay que dejarla sonar y devolverla con el vehículo estacionado en
+    un lugar seguro. El propio timbre ya distrae: es mejor silenciarlo antes de salir.
   sources: [RGC art. 18.2, RGC art. 94.1.g]
 
 - id: permisos-045
@@ -377,7 +383,7 @@
 
 - id: fatiga-distracciones-030
   section: El teléfono móvil
-  text: Lleva el móvil fijado en un soporte. ¿Puede escribir un mensaje en él mientras conduce?
+  text: ¿Puede escribir un mensaje mientras conduce si lleva el móvil fijado en un soporte?
   options:
     - wrong: No; es una infracción muy grave que resta 6 puntos.
     - wrong: Sí; lo que se prohíbe es sujetarlo con la mano.
@@ -391,7 +397,7 @@
 
 - id: estado-conductor-056
   section: Navegador y pantallas
-  text: Lleva el navegador fijado en un soporte y quiere cambiar el destino. ¿Cuándo puede teclearlo?
+  text: ¿Cuándo puede teclear un nuevo destino en un navegador fijado en un soporte?
   options:
     - wrong: En marcha, ya que no lo sujeta con la mano.
     - wrong: Mientras espera ante un semáforo en rojo.
@@ -412,8 +418,8 @@
     - wrong: Consultar el tráfico en una página de internet.
   explanation: >-
     Usar en marcha pantallas con acceso a internet o reproductores de vídeo es incompatible con la
-    atención permanente que exige la conducción, se toquen o no. El GPS es una de las excepciones, y debe
-    bastar con un vistazo breve.
+    atención permanente que exige la conducción, se toquen o no. El GPS es una de las excepciones, pero
+    mirarlo también distrae: debe bastar con un vistazo.
   sources: [RGC art. 18.1]
 
 - id: fatiga-distracciones-031
@@ -450,7 +456,7 @@
 
 - id: fatiga-distracciones-033
   section: Navegador y pantallas
-  text: El navegador y el velocímetro de su vehículo marcan velocidades distintas. ¿Por cuál debe guiarse?
+  text: Si el navegador y el velocímetro de su vehículo marcan velocidades distintas, ¿por cuál debe guiarse?
   options:
     - wrong: Por el navegador.
     - right: Por el velocímetro.
@@ -466,7 +472,7 @@
   options:
     - right: Sí, en muchos casos, si la tiene controlada y sigue el consejo médico.
     - wrong: Sí, si suspende la medicación los días en que vaya a conducir.
-    - wrong: No, hasta que un médico certifique que se ha curado.
+    - wrong: No.
   explanation: >-
     Muchas enfermedades crónicas permiten conducir. Hay que conocer bien la dolencia y los efectos de su
     tratamiento, evitar lo que desencadena las crisis y hacer caso al médico. Dejar la medicación por
@@ -475,7 +481,7 @@
 
 - id: fatiga-distracciones-036
   section: Enfermedades y alergias
-  text: Un conductor diabético nota en marcha sudor frío, temblor y mareo, los primeros síntomas de una crisis. ¿Qué debe hacer?
+  text: ¿Qué debe hacer un conductor diabético que nota en marcha sudor frío, temblor y mareo?
   options:
     - wrong: Tomar algo de azúcar sin detenerse y continuar a menor velocidad.
     - right: Parar cuanto antes en un lugar seguro y no seguir hasta recuperarse.
@@ -525,15 +531,17 @@
 
 - id: fatiga-distracciones-040
   section: Emociones y edad
-  text: Un conductor sigue un tratamiento con antidepresivos. ¿Desaparece con ello el riesgo al volante?
+  text: ¿Desaparece el riesgo al volante de una depresión cuando se toman antidepresivos?
   options:
-    - wrong: Sí, si respeta la dosis que le ha indicado su especialista.
-    - wrong: No, y debe reducir o suspender la dosis si va a conducir.
-    - right: No; pueden dar somnolencia, y debe consultar a su especialista.
+    - wrong: Sí.
+    - wrong: No, y hay que reducir o suspender la dosis para conducir.
+    - right: No; pueden dar somnolencia, y hay que consultar al especialista.
+      was: No; pueden dar somnolencia, y debe consultar a su especialista.
   explanation: >-
     La depresión produce distracciones, inseguridad y sueño, y sus medicamentos pueden añadir somnolencia
     o visión borrosa, sobre todo al principio. El especialista dirá si se puede conducir; el tratamiento
     nunca se interrumpe por cuenta propia.
+  frequent: true
 
 - id: fatiga-distracciones-042
   section: Emociones y edad
@@ -556,8 +564,10 @@
     - wrong: disminuye la vista, pero se toleran mejor los deslumbramientos.
     - right: disminuyen la vista y el oído, y aumenta el tiempo de reacción.
   explanation: >-
-    Con los años se ve y se oye peor, los faros deslumbran más y se tarda más en reaccionar, es decir, el
-    tiempo de reacción aumenta. Por eso hay reconocimientos médicos periódicos para renovar el permiso.
+    Con los años se ve y se oye peor, los faros deslumbran más, es más fácil distraerse y se tarda más
+    en reaccionar, es decir, el tiempo de reacción aumenta. Por eso hay reconocimientos médicos
+    periódicos para renovar el permiso.
+  frequent: true
 
 - id: fatiga-distracciones-044
   section: Navegador y pantallas
@@ -572,3 +582,15 @@
     usen. Restan 3 y 6 puntos, respectivamente.
   sources: [RGC art. 18.3, LSV anexo II.5, LSV anexo II.21]
   reform: true
+
+- id: fatiga-distracciones-045
+  section: Emociones y edad
+  text: ¿Cómo puede afectar un estrés prolongado a las decisiones del conductor?
+  options:
+    - wrong: Las hace más rápidas y también más acertadas.
+    - right: Las hace más lentas y con más errores.
+    - wrong: Las hace más lentas, pero más prudentes.
+  explanation: >-
+    La tensión mantenida agota: el conductor se distrae con facilidad, tarda más en decidir y se
+    equivoca más. Que vaya con prisa no significa que decida mejor, y tampoco gana en prudencia, porque
+    el estrés lo vuelve más temerario.

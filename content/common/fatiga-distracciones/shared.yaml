@@ -4,10 +4,9 @@
 - { id: estado-conductor-042, section: La fatiga y sus síntomas }
 - { id: estado-conductor-046, section: La fatiga y sus síntomas }
 - { id: estado-conductor-047, section: Cómo evitar la fatiga, frequent: true }
-- { id: estado-conductor-112, section: Cómo evitar la fatiga }
 - { id: estado-conductor-048, section: El sueño, frequent: true }
 - { id: estado-conductor-113, section: El sueño, frequent: true }
-- { id: estado-conductor-051, section: Distracciones }
+- { id: estado-conductor-051, section: Distracciones, frequent: true }
 - { id: estado-conductor-114, section: Distracciones }
 - { id: estado-conductor-052, section: El teléfono móvil }
 - { id: estado-conductor-039, section: Enfermedades y alergias }

@@ -1,6 +1,6 @@
 - id: accidentes-034
   section: Socorrer al herido
-  text: Mientras llega la ambulancia, un herido consciente tiene frío y pide de beber. Lo correcto es...
+  text: Si un herido consciente tiene frío y pide de beber, lo correcto es...
   options:
     - wrong: abrigarlo y darle agua a pequeños sorbos.
     - wrong: abrigarlo y darle una bebida caliente, sin alcohol.
@@ -13,7 +13,7 @@
 
 - id: accidentes-032
   section: Socorrer al herido
-  text: Un herido ha quedado tendido junto a un vehículo que empieza a arder. Si puede hacerlo sin ponerse en peligro, ¿debe moverlo?
+  text: Si puede hacerlo sin ponerse en peligro, ¿debe mover a un herido tendido junto a un vehículo que empieza a arder?
   options:
     - wrong: No, debe esperar a que lo muevan los sanitarios.
     - wrong: Sí, sentándolo primero para cargarlo al hombro.
@@ -26,16 +26,16 @@
 
 - id: siniestros-auxilio-019
   section: Socorrer al herido
-  text: ¿Debe trasladar en su turismo a un herido grave hasta el hospital?
+  text: Como norma general, ¿debe trasladar en su turismo a un herido grave hasta el hospital?
   options:
     - wrong: Sí, si así llega antes que la ambulancia.
-    - right: No, salvo que sea imposible conseguir ayuda sanitaria.
-    - wrong: No, salvo que el propio herido se lo pida.
+    - right: No.
+      was: No, salvo que sea imposible conseguir ayuda sanitaria.
+    - wrong: Sí, cuando el propio herido lo pide.
   explanation: >-
     Meter a un herido en un coche, doblado y sin atención durante el viaje, puede agravar sus lesiones
     aunque se gane tiempo o él lo pida. El traslado corresponde a los sanitarios, y el vehículo
-    particular queda para cuando no existe otro medio.
-  frequent: true
+    particular queda para cuando es imposible conseguir ayuda.
 
 - id: siniestros-auxilio-001
   section: Los factores de riesgo
@@ -60,6 +60,7 @@
   explanation: >-
     A más velocidad queda menos tiempo para reaccionar y hacen falta más metros para detenerse, así que
     el accidente es más probable. Además, el golpe libera mucha más energía y las lesiones son peores.
+    Vale también para la velocidad inadecuada, aunque no supere el límite.
   frequent: true
 
 - id: siniestros-auxilio-003
@@ -76,7 +77,7 @@
 
 - id: siniestros-auxilio-004
   section: Los factores de riesgo
-  text: Un turismo está dotado de los sistemas de seguridad más modernos. ¿Disminuye con ello el riesgo de accidente?
+  text: ¿Disminuye el riesgo de accidente en un turismo dotado de los sistemas de seguridad más modernos?
   options:
     - wrong: Sí, tanto que puede circular más deprisa sin más riesgo.
     - right: Sí, si el conductor no se confía ni asume más riesgos.
@@ -100,7 +101,7 @@
 
 - id: siniestros-auxilio-009
   section: Lo que cuestan los accidentes
-  text: Un camión vuelca, rompe una barrera y contamina un arroyo con su carburante. Esos daños forman parte de los costes...
+  text: Los daños que un accidente causa en una barrera de la vía y en el medio ambiente forman parte de los costes...
   options:
     - right: materiales.
     - wrong: administrativos.
@@ -133,7 +134,8 @@
   explanation: >-
     Causan tantas muertes y discapacidades como algunas grandes enfermedades, también en los países con
     buenas carreteras. No son el precio inevitable de tener más vehículos: las víctimas bajan cuando
-    cambian las conductas.
+    cambian las conductas. Aun así, la gente conoce poco sus cifras y subestima el problema.
+  frequent: true
 
 - id: siniestros-auxilio-012
   section: Dónde y cuándo ocurren
@@ -181,6 +183,7 @@
     Su problema no son los reflejos, que suelen ser buenos, ni la inseguridad. Creen conducir mejor de
     lo que lo hacen y ven menos peligro del que hay, una actitud que refuerzan las películas y los
     anuncios que asocian velocidad y éxito.
+  frequent: true
 
 - id: accidentes-020
   section: Qué te exige la ley
@@ -194,11 +197,10 @@
     accidente agrava la pena. Quien no pueda socorrer sin ponerse en peligro debe pedir ayuda con
     urgencia.
   sources: [CP art. 195.1, CP art. 195.2, CP art. 195.3]
-  frequent: true
 
 - id: accidentes-023
   section: Qué te exige la ley
-  text: Al maniobrar daña un turismo estacionado cuyo dueño no está. ¿Qué está obligado a hacer?
+  text: ¿Qué está obligado a hacer si daña un turismo estacionado cuyo dueño no está?
   options:
     - wrong: Esperar allí hasta que vuelva el dueño.
     - wrong: Llamar a los agentes y esperar a que lleguen.
@@ -211,9 +213,10 @@
 
 - id: accidentes-024
   section: Qué te exige la ley
-  text: Tras un choque solo hay rasguños claramente leves, la circulación es segura y ningún implicado pide que acudan los agentes. ¿Es obligatorio avisarlos?
+  text: ¿Es obligatorio avisar a los agentes si tras un choque solo hay rasguños claramente leves, la circulación es segura y ningún implicado lo pide?
   options:
-    - right: No, en ese caso no es necesario.
+    - right: No.
+      was: No, en ese caso no es necesario.
     - wrong: Sí, porque hay una persona herida.
     - wrong: Sí, salvo que ocurra en una vía urbana.
   explanation: >-
@@ -237,30 +240,18 @@
 
 - id: siniestros-auxilio-013
   section: Qué te exige la ley
-  text: Se ve implicado en un choque sin heridos y el otro conductor le pide su identidad y los datos del vehículo. ¿Debe facilitárselos?
+  text: Tras un choque sin heridos, ¿debe dar su identidad y los datos del vehículo al otro conductor que se los pide?
   options:
     - wrong: No, salvo que sea el culpable o se lo ordene un agente.
-    - right: Sí, tenga o no la culpa del choque.
+    - right: Sí.
+      was: Sí, tenga o no la culpa del choque.
     - wrong: No, es suficiente con darle el nombre de su aseguradora.
   explanation: >-
-    Todo implicado debe detenerse y dar su identidad y los datos del vehículo a los demás implicados que
-    se los pidan, aunque solo haya daños materiales. Darlos no supone reconocer la culpa, y no hace
-    falta que intervenga un agente ni basta con nombrar la aseguradora.
+    Todo implicado debe detenerse, ayudar a que la circulación vuelva a ser segura y dar su identidad y
+    los datos del vehículo a los demás implicados que se los pidan, aunque solo haya daños materiales.
+    Darlos no supone reconocer la culpa, y no hace falta que intervenga un agente ni basta con nombrar
+    la aseguradora.
   sources: [RGC art. 129.2.a, RGC art. 129.2.f, RGC art. 129.2.g]
-  frequent: true
-
-- id: siniestros-auxilio-014
-  section: Qué te exige la ley
-  text: Está implicado en un accidente con heridos graves y ya ha avisado a los agentes. ¿Debe permanecer en el lugar hasta que lleguen?
-  options:
-    - wrong: Sí, salvo que esté claro que la culpa es del otro conductor.
-    - wrong: No, basta con dejar sus datos a alguno de los testigos.
-    - right: Sí, salvo que deba irse para auxiliar a los heridos o ser atendido.
-  explanation: >-
-    Con heridos, el implicado debe quedarse o volver hasta que lleguen los agentes, sea o no culpable.
-    Puede ausentarse si ellos lo autorizan, si tiene que auxiliar a los heridos o si él mismo necesita
-    atención. Dejar los datos no basta.
-  sources: [RGC art. 129.2.e]
 
 - id: siniestros-auxilio-015
   section: Qué te exige la ley
@@ -283,25 +274,13 @@
     - right: quitar el contacto y accionar el freno de estacionamiento.
     - wrong: quitar el contacto y dejarlo sin frenar, para poder empujarlo.
   explanation: >-
-    Quitar el contacto para el motor y reduce el riesgo de incendio. El freno de estacionamiento, o
-    freno de mano, impide que el coche ruede y atropelle a alguien. Tampoco se debe fumar cerca, porque
-    puede haber combustible derramado.
-
-- id: siniestros-auxilio-017
-  section: Proteger y avisar
-  text: Tras un accidente, empieza a arder un pequeño charco de carburante y nadie tiene extintor. Si puede acercarse sin peligro, lo indicado es...
-  options:
-    - wrong: apagar el fuego con agua abundante.
-    - wrong: diluir el carburante con líquido refrigerante.
-    - right: sofocar el fuego con tierra o arena.
-  explanation: >-
-    La tierra o la arena dejan el fuego sin aire. El agua no sirve, porque el combustible flota sobre
-    ella y se extiende ardiendo, y lo mismo pasa con el refrigerante. Si el fuego crece, hay que alejarse y
-    esperar a los bomberos.
+    Al quitar el contacto se apaga el motor y se reduce el riesgo de incendio. El freno de
+    estacionamiento, o freno de mano, impide que el coche ruede y atropelle a alguien. Tampoco se debe
+    fumar cerca, porque puede haber combustible derramado.
 
 - id: siniestros-auxilio-018
   section: Proteger y avisar
-  text: Va a avisar al 112 de un accidente en una carretera que no conoce. ¿Qué datos conviene tener preparados?
+  text: ¿Qué datos conviene tener preparados al avisar al 112 de un accidente en carretera?
   options:
     - right: La vía, el kilómetro, el sentido y cuántos heridos hay.
     - wrong: Las matrículas y las aseguradoras de los implicados.
@@ -313,7 +292,7 @@
 
 - id: siniestros-auxilio-020
   section: Socorrer al herido
-  text: Ya ha protegido el lugar del accidente y avisado al 112. Al acercarse a un herido, ¿qué debe comprobar primero?
+  text: Tras proteger el lugar del accidente y avisar al 112, ¿qué debe comprobar primero en un herido?
   options:
     - wrong: Si tiene fracturas en brazos o piernas.
     - wrong: Si puede mover el cuello y las piernas.
@@ -325,7 +304,7 @@
 
 - id: accidentes-036
   section: Si no respira
-  text: Un adulto accidentado no responde ni respira con normalidad. En la reanimación cardiopulmonar se alternan...
+  text: En la reanimación cardiopulmonar de un adulto se alternan...
   picture:
     name: aid-chest-compressions
     alt: Una persona arrodillada, con los brazos rectos y las manos juntas, presiona el pecho de otra tendida boca arriba.
@@ -359,4 +338,28 @@
   explanation: >-
     El calor sigue dañando los tejidos un buen rato, y un chorro breve no basta: hacen falta unos 20
     minutos de agua fresca, con el resto del cuerpo abrigado. El hielo lesiona más la piel. Después se
-    cubre sin apretar y no se revientan las ampollas.
+    cubre con una gasa húmeda, sin apretar, y no se revientan las ampollas.
+
+- id: siniestros-auxilio-023
+  section: Hemorragias, heridas y quemaduras
+  text: Una vez enfriada una quemadura, ¿qué conviene hacer con ella?
+  options:
+    - wrong: Frotarla con una gasa para dejarla bien limpia.
+    - wrong: Cubrirla con algodón seco y una venda apretada.
+    - right: Cubrirla con una gasa limpia y húmeda, sin apretar.
+  explanation: >-
+    Una gasa limpia y húmeda protege la quemadura sin pegarse a ella. El algodón suelta hilos y se
+    adhiere, una venda apretada oprime la zona cuando se hincha y frotar arranca la piel. La ropa que
+    haya quedado pegada tampoco se retira.
+
+- id: siniestros-auxilio-024
+  section: Si está inconsciente
+  text: ¿Qué debe hacerse en primer lugar con un herido que está boca arriba y no responde?
+  options:
+    - right: Abrirle la vía aérea, moviendo el cuello lo menos posible.
+    - wrong: Colocarlo en la posición lateral de seguridad.
+    - wrong: Ponerle una prenda doblada bajo la cabeza.
+  explanation: >-
+    La lengua o un vómito pueden estar ahogándolo: se le eleva el mentón, se le despeja la boca si hace
+    falta y se comprueba si respira. La posición lateral se valora después, y solo si respira con
+    normalidad. Algo bajo la cabeza dobla el cuello y cierra el paso del aire.

@@ -5,13 +5,13 @@
 - { id: accidentes-019, section: Qué te exige la ley }
 - { id: accidentes-001, section: Los factores de riesgo, frequent: true }
 - { id: accidentes-002, section: Los factores de riesgo, frequent: true }
-- { id: accidentes-003, section: Los factores de riesgo }
+- { id: accidentes-003, section: Los factores de riesgo, frequent: true }
 - { id: accidentes-107, section: Los factores de riesgo }
 - { id: accidentes-004, section: Lo que cuestan los accidentes, frequent: true }
 - { id: accidentes-005, section: Dónde y cuándo ocurren, frequent: true }
-- { id: accidentes-007, section: Dónde y cuándo ocurren }
+- { id: accidentes-007, section: Dónde y cuándo ocurren, frequent: true }
 - { id: accidentes-106, section: Dónde y cuándo ocurren }
 - { id: accidentes-008, section: Los jóvenes, frequent: true }
 - { id: accidentes-035, section: Si está inconsciente }
-- { id: accidentes-037, section: 'Hemorragias, heridas y quemaduras', frequent: true }
-- { id: accidentes-115, section: 'Hemorragias, heridas y quemaduras' }
+- { id: accidentes-037, section: 'Hemorragias, heridas y quemaduras' }
+- { id: accidentes-123, section: Dónde y cuándo ocurren }

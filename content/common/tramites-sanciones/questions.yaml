@@ -10,11 +10,10 @@
     cinturón o no guardar la distancia de seguridad. Los seis son para conductas como conducir con
     drogas o con el móvil en la mano.
   sources: [LSV anexo II.10, LSV anexo II.14, LSV anexo II.15]
-  frequent: true
 
 - id: tramites-sanciones-014
   section: Señales en los vehículos
-  text: El conductor de este turismo, visto por detrás, es novel. ¿Dónde debe colocar la placa L?
+  text: En este turismo, visto por detrás, ¿dónde debe colocar la placa L un conductor novel?
   picture:
     name: doc-car-rear-numbered
     alt: "Un turismo visto por detrás, con tres lugares numerados en la luna trasera: el 1 a la izquierda, el 2 en el centro y el 3 a la derecha."
@@ -31,7 +30,7 @@
 
 - id: tramites-sanciones-001
   section: La ITV
-  text: Un turismo de uso particular pasa su primera inspección técnica a los cuatro años. ¿Con qué frecuencia debe pasar las siguientes?
+  text: Tras la primera, ¿con qué frecuencia debe pasar la inspección técnica un turismo de uso particular?
   options:
     - wrong: Cada dos años, sea cual sea su antigüedad.
     - right: Cada dos años hasta los diez, y después cada año.
@@ -52,9 +51,9 @@
     - wrong: Siete, incluida la del conductor.
   explanation: >-
     Un turismo es un automóvil para personas con ocho plazas como máximo además de la del conductor,
-    nueve en total. Es también el tope del permiso B. Con diez o más, el vehículo es un autobús.
+    nueve en total. Es también el tope del permiso B, que por eso basta para un taxi. Con diez o más, el
+    vehículo es un autobús.
   sources: [LSV anexo I.15, LSV anexo I.16, RGCond art. 4.2]
-  frequent: true
 
 - id: tramites-sanciones-013
   section: Qué es cada vehículo
@@ -64,9 +63,9 @@
     - right: La que lleva a pie un ciclomotor de dos ruedas.
     - wrong: La que guía a pie un rebaño por la vía.
   explanation: >-
-    Quien lleva a pie una bicicleta o un ciclomotor de dos ruedas es peatón. La excepción no alcanza a
-    quien empuja una motocicleta, que sigue siendo conductor, y también es conductor quien tiene
-    animales a su cargo.
+    Quien lleva a pie una bicicleta o un ciclomotor de dos ruedas es peatón, igual que quien va al paso
+    en silla de ruedas, con o sin motor. La excepción no alcanza a quien empuja una motocicleta, que
+    sigue siendo conductor, y también es conductor quien tiene animales a su cargo.
   sources: [LSV anexo I.4, LSV anexo I.1]
 
 - id: tramites-sanciones-020
@@ -98,20 +97,21 @@
 
 - id: tramites-sanciones-004
   section: El permiso B
-  text: Con el permiso de la clase B, y sin ninguna prueba adicional, conduce una furgoneta de 3.500 kg de MMA. ¿Puede engancharle un remolque?
+  text: Con el permiso de la clase B, y sin ninguna prueba adicional, ¿puede enganchar un remolque a una furgoneta de 3.500 kg de MMA?
   options:
     - wrong: Sí, si la MMA del remolque no excede de 1.500 kg.
     - right: Sí, si la MMA del remolque no excede de 750 kg.
-    - wrong: No, porque ya alcanza el límite de su permiso.
+    - wrong: No.
   explanation: >-
     A cualquier automóvil del permiso B se le puede añadir un remolque ligero, el que no pasa de 750 kg
     de masa máxima autorizada (MMA), aunque juntos superen los 3.500 kg. Con uno mayor, este conjunto
     exigiría el permiso B+E.
   sources: [RGCond art. 4.2, LSV anexo I.21]
+  frequent: true
 
 - id: tramites-sanciones-009
   section: Vigencia del permiso
-  text: Ha extraviado su permiso de conducción, que está en vigor. ¿Qué debe solicitar a la Jefatura de Tráfico?
+  text: ¿Qué debe solicitar a la Jefatura de Tráfico si extravía su permiso de conducción en vigor?
   options:
     - right: Un duplicado.
     - wrong: Una prórroga de su vigencia.
@@ -136,32 +136,6 @@
   sources: [LSV anexo II.12]
   reform: true
 
-- id: permisos-041
-  section: Los puntos
-  text: Quien obtiene su primer permiso de conducción empieza con un saldo de...
-  options:
-    - wrong: doce puntos.
-    - wrong: seis puntos.
-    - right: ocho puntos.
-  explanation: >-
-    Con el primer permiso se reciben ocho puntos, sea de la clase que sea. Los doce no se tienen desde
-    el principio: llegan tras dos años sin sanciones firmes que resten puntos.
-  sources: [LSV art. 63.2.a, LSV art. 65.2]
-  frequent: true
-
-- id: permisos-042
-  section: Los puntos
-  text: Un conductor novel pasa sus dos primeros años sin ninguna sanción ni curso de conducción. ¿Cuántos puntos tendrá entonces?
-  options:
-    - wrong: Diez puntos.
-    - wrong: Quince puntos.
-    - right: Doce puntos.
-  explanation: >-
-    Tras dos años sin sanciones que resten puntos, el saldo pasa de ocho a doce de una sola vez. Los
-    quince son el máximo posible, y sin hacer cursos se alcanzan después de varios años más sin
-    sanciones.
-  sources: [LSV art. 65.2, LSV art. 63.4]
-
 - id: tramites-sanciones-006
   section: Los puntos
   text: ¿Puede un conductor perder más de ocho puntos por las infracciones cometidas en un solo día?
@@ -177,7 +151,7 @@
 
 - id: permisos-039
   section: Recuperar los puntos
-  text: Le han notificado que su permiso ha perdido la vigencia por agotar todos los puntos. Si sigue conduciendo, comete...
+  text: Si le notifican que su permiso ha perdido la vigencia por agotar todos los puntos y sigue conduciendo, comete...
   options:
     - wrong: una infracción muy grave, aunque cause un accidente.
     - right: un delito, aunque no cause un accidente.
@@ -213,13 +187,12 @@
     reeducación vial y después una prueba. El nuevo permiso tiene ocho puntos. Los tres meses son el
     plazo de los conductores profesionales.
   sources: [LSV art. 71.1, LSV art. 71.2, LSV art. 63.2.b]
-  frequent: true
 
 - id: tramites-sanciones-016
   section: Multas y responsables
-  text: Un radar capta una infracción y Tráfico pide al titular del vehículo que identifique a quien conducía. ¿Está obligado a hacerlo?
+  text: ¿Está obligado el titular de un vehículo a identificar a quien lo conducía al cometerse una infracción, si Tráfico se lo pide?
   options:
-    - wrong: Sí, y negarse es una infracción leve.
+    - wrong: No, salvo que la infracción reste puntos.
     - right: Sí, y negarse es una infracción muy grave.
     - wrong: No, puede optar por no contestar y pagar él la multa.
   explanation: >-
@@ -227,19 +200,6 @@
     responda su autor. Si no lo hace comete una infracción muy grave, con una multa del doble o el
     triple de la original.
   sources: [LSV art. 11.1.a, LSV art. 77.j, LSV art. 80.2.b]
-
-- id: tramites-sanciones-017
-  section: Multas y responsables
-  text: Un conductor de 16 años comete una infracción con el ciclomotor de un amigo. ¿Quién responde del pago de la multa?
-  options:
-    - wrong: Sus padres o tutores en lugar de él, por ser menor.
-    - wrong: Él mismo y, solidariamente, el titular del ciclomotor.
-    - right: Él mismo y, solidariamente, sus padres o tutores.
-  explanation: >-
-    De una infracción responde su autor, aunque sea menor y el vehículo no sea suyo. Si no ha cumplido
-    los 18, sus padres o tutores responden solidariamente de la multa, es decir, también se les puede
-    cobrar entera a ellos.
-  sources: [LSV art. 82.b]
 
 - id: tramites-sanciones-018
   section: Multas y responsables
@@ -256,7 +216,7 @@
 
 - id: documentacion-012
   section: Los documentos
-  text: Vende su vehículo a otro particular. ¿Qué debe hacer usted, como vendedor, ante Tráfico?
+  text: ¿Qué debe hacer ante Tráfico quien vende su vehículo a otro particular?
   options:
     - right: Notificar la venta en diez días.
     - wrong: Notificar la venta en treinta días.
@@ -293,10 +253,11 @@
     circular y lleva anotadas sus inspecciones. El permiso de circulación acredita que está matriculado
     y quién es su titular, y el libro del taller no es oficial.
   sources: [RGVeh art. 25.2, LSV art. 67.2, ITV art. 18.1]
+  frequent: true
 
 - id: documentacion-019
   section: La ITV
-  text: Hace una reforma de importancia en su motocicleta, que tiene la ITV en vigor. ¿Qué debe hacer?
+  text: ¿Qué debe hacer tras una reforma de importancia en una motocicleta que tiene la ITV en vigor?
   options:
     - wrong: Declarar la reforma en la próxima ITV periódica.
     - wrong: Llevar la factura del taller con la documentación.
@@ -306,6 +267,7 @@
     exige una inspección propia y queda anotada en la tarjeta ITV. No vale esperar a la inspección
     periódica, y la factura del taller no legaliza nada.
   sources: [RGVeh art. 7.2, ITV art. 5.2, ITV art. 6.7.b, LSV art. 67.2]
+  frequent: true
 
 - id: tramites-sanciones-010
   section: El seguro obligatorio
@@ -336,7 +298,7 @@
 
 - id: documentacion-039
   section: Matrículas y remolques
-  text: Va a viajar con equipaje en una motocicleta prestada. ¿Quién debe comprobar que nada dificulta la lectura de la matrícula?
+  text: Si viaja en una motocicleta prestada, ¿quién debe comprobar que nada dificulta la lectura de la matrícula?
   options:
     - wrong: El titular de la motocicleta.
     - wrong: El tomador del seguro.
@@ -359,10 +321,11 @@
     se matriculan y tienen permiso de circulación y seguro propios. Los ligeros, de hasta 750 kg, no,
     aunque sí tienen tarjeta ITV.
   sources: [RGVeh art. 25.1, RGVeh art. 26.1, Seguro art. 2.8.b]
+  frequent: true
 
 - id: tramites-sanciones-012
   section: Matrículas y remolques
-  text: Un turismo arrastra un remolque ligero. ¿Qué placas de matrícula debe llevar el remolque en su parte posterior?
+  text: ¿Qué placas de matrícula debe llevar en su parte posterior un remolque ligero arrastrado por un turismo?
   options:
     - right: Una sola, con la matrícula del turismo.
     - wrong: Una sola, con una matrícula propia.
@@ -372,11 +335,10 @@
     del vehículo que lo arrastra, en el centro o a la izquierda. Las dos placas son para los remolques
     de más de 750 kg.
   sources: [RGVeh anexo XVIII.III.4, LSV anexo I.21]
-  frequent: true
 
 - id: tramites-sanciones-015
   section: Señales en los vehículos
-  text: El vehículo que le precede lleva esta señal en su parte posterior. ¿Qué indica?
+  text: ¿Qué indica esta señal en la parte posterior de un vehículo?
   picture:
     name: doc-slow-vehicle-plate
     alt: Placa triangular con las puntas recortadas, de color rojo anaranjado y con el borde rojo más oscuro.
@@ -390,21 +352,9 @@
     borde rojo.
   sources: [RGVeh anexo XI.V-5, RGVeh anexo XI.V-6]
 
-- id: tramites-sanciones-023
-  section: Los puntos
-  text: ¿Qué saldo máximo de puntos puede llegar a acumular un conductor?
-  options:
-    - wrong: Doce puntos.
-    - wrong: Catorce puntos.
-    - right: Quince puntos.
-  explanation: >-
-    Quien tiene doce puntos y pasa tres años sin perder ninguno sube a catorce, y tras otros tres años, a
-    quince. Ese es el tope: tampoco se supera con los cursos de conducción segura y eficiente.
-  sources: [LSV art. 63.4, LSV art. 63.5]
-
 - id: tramites-sanciones-024
   section: Vigencia del permiso
-  text: En su permiso de conducción consta que debe usar gafas o lentes de contacto. ¿Cuándo está obligado a conducir con ellas?
+  text: Si en su permiso consta que debe usar gafas o lentes de contacto, ¿cuándo está obligado a conducir con ellas?
   options:
     - right: En cualquier trayecto, de día y de noche.
     - wrong: De noche y cuando disminuya la visibilidad.
@@ -414,3 +364,71 @@
     conduce. La de usar gafas o lentes de contacto no depende de la hora, de la vía ni de lo corto que sea
     el trayecto.
   sources: [RGCond art. 3.1, RGCond anexo I]
+
+- id: tramites-sanciones-025
+  section: La ITV
+  text: Un camión de 3.000 kg de MMA y siete años de antigüedad debe pasar la inspección técnica periódica...
+  options:
+    - wrong: cada dos años.
+    - right: cada año.
+    - wrong: cada seis meses.
+  explanation: >-
+    Los vehículos de mercancías de hasta 3.500 kg, sean camiones o furgonetas, pasan la ITV cada dos
+    años hasta los seis, cada año de los seis a los diez y, después, cada seis meses. Con siete años, el
+    que sigue yendo cada dos es el turismo.
+  sources: [ITV art. 6.1]
+
+- id: tramites-sanciones-026
+  section: El permiso B
+  text: ¿Qué se precisa para conducir un tractor agrícola que puede superar los 45 km/h por construcción?
+  options:
+    - right: El permiso de la clase B, sin más.
+    - wrong: La licencia para vehículos agrícolas, sin más.
+    - wrong: El permiso de la clase C, si pasa de 3.500 kg de MMA.
+  explanation: >-
+    El permiso B autoriza a conducir los vehículos especiales agrícolas, con o sin remolque y pesen lo
+    que pesen. La licencia agrícola vale para muchos de ellos, pero no si pasan de 45 km/h o de las
+    masas y dimensiones ordinarias. El permiso C, el de los camiones, no hace falta.
+  sources: [RGCond art. 5.9]
+
+- id: tramites-sanciones-027
+  section: Qué es cada vehículo
+  text: Según la ley de tráfico, un vehículo es todo aparato apto para circular por las vías...
+  options:
+    - wrong: siempre que esté provisto de motor.
+    - wrong: siempre que deba estar matriculado.
+    - right: tenga o no tenga motor.
+  explanation: >-
+    Para ser un vehículo basta con ser apto para circular por las vías o terrenos a los que se aplica la
+    ley. Lo son una bicicleta, un carro o un remolque ligero, que no tienen motor ni matrícula propia.
+    Los vehículos de motor son solo una parte de ellos.
+  sources: [LSV anexo I.6]
+
+- id: tramites-sanciones-028
+  section: Señales en los vehículos
+  text: La placa V-24 identifica a los vehículos destinados...
+  options:
+    - wrong: al transporte de mercancías peligrosas.
+    - right: al servicio de auxilio en vías públicas.
+    - wrong: al acompañamiento de transportes especiales.
+  explanation: >-
+    La V-24 es la placa de las grúas y los demás vehículos de auxilio en carretera, que asisten a los
+    averiados o accidentados. Va delante o detrás, según el vehículo. Las mercancías peligrosas y el
+    acompañamiento de transportes especiales tienen sus propias señales.
+  sources: [RGVeh anexo XI.V-24]
+
+- id: tramites-sanciones-029
+  section: Señales en los vehículos
+  text: ¿Qué indica esta placa en un vehículo?
+  picture:
+    name: doc-public-service-plate
+    alt: Placa rectangular blanca con las letras SP en negro.
+  options:
+    - wrong: Que tiene prioridad de paso.
+    - wrong: Que se destina a un servicio particular.
+    - right: Que presta un servicio público.
+  explanation: >-
+    Las letras SP significan servicio público, como el de un taxi. La placa va delante y detrás, junto a
+    la matrícula, y no da ninguna prioridad de paso. Los vehículos particulares no llevan una placa que
+    los distinga.
+  sources: [RGVeh anexo XI.V-9]

@@ -1,15 +1,14 @@
 - { id: documentacion-001, section: Los documentos, frequent: true }
 - { id: permisos-034, section: Señales en los vehículos, frequent: true }
 - { id: documentacion-013, section: La ITV }
-- { id: documentacion-014, section: La ITV }
-- { id: documentacion-026, section: La ITV, frequent: true }
+- { id: documentacion-014, section: La ITV, frequent: true }
 - { id: documentacion-030, section: El seguro obligatorio }
 - { id: documentacion-031, section: El seguro obligatorio, frequent: true }
 - { id: permisos-001, section: Qué es cada vehículo }
 - { id: permisos-002, section: Qué es cada vehículo, frequent: true }
-- { id: permisos-024, section: El permiso B }
-- { id: permisos-026, section: Vigencia del permiso, frequent: true }
-- { id: permisos-029, section: Vigencia del permiso, frequent: true }
+- { id: permisos-024, section: El permiso B, frequent: true }
+- { id: permisos-026, section: Vigencia del permiso }
+- { id: permisos-029, section: Vigencia del permiso }
 - { id: documentacion-024, section: La ITV, frequent: true }
-- { id: permisos-027, section: Vigencia del permiso }
 - { id: permisos-113, section: Vigencia del permiso }
+- { id: permisos-041, section: Los puntos }

@@ -13,7 +13,7 @@
 
 - id: accidentes-025
   section: Proteger y avisar
-  text: Es el primero en llegar al accidente de la imagen, en el que hay heridos. ¿En qué orden debe actuar?
+  text: ¿En qué orden debe actuar quien llega el primero a este accidente, en el que hay heridos?
   picture:
     name: road-crash-scene
     alt: Dos turismos han chocado y ocupan un carril de una carretera de doble sentido. Una motocicleta naranja se acerca por detrás.
@@ -34,9 +34,9 @@
     - right: relajar el cuerpo y no levantarse hasta haberse detenido.
     - wrong: intentar ponerse de pie cuanto antes, aunque siga deslizándose.
   explanation: >-
-    Deslizarse relajado sobre una zona amplia, como la espalda, reparte el roce. Quien intenta
-    levantarse en movimiento sale dando vueltas, y quien se agarra a la moto puede quedar atrapado
-    debajo de ella.
+    Deslizarse relajado sobre una zona amplia, como la espalda, reparte el roce; si se puede, hay que
+    apartarse de los obstáculos. Quien intenta levantarse en movimiento sale dando vueltas, y quien se
+    agarra a la moto puede quedar atrapado debajo de ella.
   frequent: true
 
 - id: accidentes-001
@@ -57,12 +57,12 @@
   text: ¿Podría evitarse la mayoría de los accidentes de tráfico?
   options:
     - wrong: No, porque son sucesos fortuitos que no se pueden prever.
-    - wrong: Sí, porque sus principales causas son los fallos mecánicos.
+    - wrong: No, porque casi todos se deben a fallos mecánicos o de la vía.
     - right: Sí, porque sus principales causas dependen de quien conduce.
   explanation: >-
-    Un accidente rara vez es cuestión de mala suerte: detrás suele haber velocidad, alcohol, cansancio o
-    una distracción, riesgos que cada conductor puede eliminar. La vía y los fallos mecánicos pesan
-    mucho menos que la conducta.
+    Un accidente rara vez es cuestión de mala suerte: detrás suele haber velocidad, alcohol, cansancio,
+    una distracción o una prioridad que no se respeta, riesgos que cada conductor puede eliminar. La vía
+    y los fallos mecánicos pesan mucho menos que la conducta.
   frequent: true
 
 - id: accidentes-003
@@ -84,10 +84,12 @@
   options:
     - wrong: No, los asumen por completo las aseguradoras.
     - wrong: No, recaen en las víctimas y en sus familias.
-    - right: Sí, los soporta toda la sociedad.
+    - right: Sí.
+      was: Sí, los soporta toda la sociedad.
   explanation: >-
-    La sanidad, los rescates, los juzgados y las pensiones se pagan entre todos. A eso se suman los
-    costes humanos, que ningún seguro repone: años de vida perdidos, capacidad de trabajo y sufrimiento.
+    La sanidad, los rescates, los juzgados y las pensiones los paga toda la sociedad, no solo las
+    aseguradoras o las víctimas. A eso se suman los costes humanos, que ningún seguro repone: años de
+    vida perdidos, capacidad de trabajo y sufrimiento.
   frequent: true
 
 - id: accidentes-101
@@ -104,7 +106,7 @@
 
 - id: accidentes-103
   section: Por qué hay accidentes
-  text: Un motorista no puede volver a trabajar por las secuelas de un accidente. Esa pérdida de capacidad productiva se cuenta entre los costes...
+  text: La capacidad productiva que se pierde por las secuelas de un accidente se cuenta entre los costes...
   options:
     - wrong: materiales.
     - right: humanos.
@@ -128,7 +130,7 @@
 
 - id: accidentes-118
   section: Por qué hay accidentes
-  text: El alcohol, la fatiga y las enfermedades del conductor son factores de riesgo. ¿Lo es también el mal tiempo?
+  text: ¿Es el mal tiempo un factor de riesgo de accidente?
   options:
     - wrong: Sí, y forma parte del factor vehículo.
     - right: Sí, y forma parte del factor vía y entorno.
@@ -137,6 +139,7 @@
     Es factor de riesgo todo lo que hace más probable un accidente, dependa o no de quien conduce. La
     lluvia, la niebla, el hielo y el viento pertenecen a la vía y su entorno, y se compensan con menos
     velocidad y más distancia.
+  frequent: true
 
 - id: accidentes-005
   section: Dónde, cuándo y a quién
@@ -171,14 +174,14 @@
     - wrong: A media mañana, durante las horas de reparto.
     - right: En las horas de entrada y salida del trabajo.
   explanation: >-
-    En las horas punta coinciden mucho tráfico y prisas, y a la vuelta del trabajo se añade el
-    cansancio. De madrugada los accidentes son graves, pero muchos menos. Si se pregunta por los días, y
-    no por las horas, los peores son los fines de semana, los festivos y las vacaciones.
+    En un laborable, las horas punta reúnen mucho tráfico y prisas, y a la vuelta del trabajo se añade
+    el cansancio. Si la pregunta es general y no habla de días laborables, el examen espera otra
+    respuesta: los fines de semana y los festivos, sobre todo de madrugada.
   frequent: true
 
 - id: accidentes-008
   section: Dónde, cuándo y a quién
-  text: Los accidentes de tráfico son una de las principales causas de muerte entre los jóvenes. ¿Qué lo explica mejor?
+  text: ¿Qué explica mejor que los accidentes de tráfico sean una de las principales causas de muerte entre los jóvenes?
   options:
     - wrong: Su tiempo de reacción y su falta de reflejos.
     - right: Su inexperiencia y su tendencia a asumir riesgos.
@@ -186,32 +189,21 @@
   explanation: >-
     Los jóvenes suelen tener buenos reflejos, pero les falta práctica para reconocer el peligro a tiempo
     y tienden a sobrestimar su habilidad. Pesa mucho más esa forma de conducir que el vehículo que
-    lleven.
+    lleven, y por ella se les considera un grupo vulnerable.
+  frequent: true
 
 - id: accidentes-009
   section: Dónde, cuándo y a quién
   text: ¿Se considera a los motoristas un grupo vulnerable en el tráfico?
   options:
-    - right: Sí, igual que a los peatones y a los ciclistas.
+    - right: Sí.
+      was: Sí, igual que a los peatones y a los ciclistas.
     - wrong: No, porque viajan en un vehículo de motor.
-    - wrong: Sí, únicamente mientras son conductores noveles.
+    - wrong: No, salvo mientras son conductores noveles.
   explanation: >-
-    Los grupos vulnerables son los más propensos a sufrir accidentes y a salir malparados de ellos. El
-    motorista no lleva carrocería que absorba el golpe, y eso no cambia por tener motor ni con los años
-    de experiencia.
-  frequent: true
-
-- id: accidentes-102
-  section: Dónde, cuándo y a quién
-  text: ¿En qué días tienden a concentrarse los accidentes mortales de motocicleta en carretera?
-  options:
-    - right: En los fines de semana y los festivos.
-    - wrong: En los días laborables de mitad de semana.
-    - wrong: En los días de lluvia del invierno.
-  explanation: >-
-    Los fines de semana, los festivos y las vacaciones traen más viajes de ocio, más largos y por
-    carreteras convencionales. La lluvia aumenta el riesgo de cada viaje, pero con ella salen muchas
-    menos motos: la mayoría de los accidentes ocurre con buen tiempo.
+    Lo son, igual que los peatones y los ciclistas. El motorista no lleva carrocería que absorba el
+    golpe, y eso no cambia por tener motor ni con los años de experiencia. De hecho, mueren más
+    motoristas que ciclistas o usuarios de ciclomotor.
 
 - id: accidentes-104
   section: Dónde, cuándo y a quién
@@ -266,9 +258,9 @@
 
 - id: accidentes-011
   section: Los riesgos de la moto
-  text: Una motocicleta y un turismo chocan. Si el motorista lleva casco de protección y traje integral, ¿corre el mismo riesgo de lesión que el otro conductor?
+  text: En un choque con un turismo, ¿corre un motorista con casco de protección y traje integral el mismo riesgo de lesión que el otro conductor?
   options:
-    - wrong: Sí, el equipo compensa la falta de carrocería.
+    - wrong: Sí.
     - wrong: Sí, cuando el choque se produce a velocidad de ciudad.
     - right: No, el riesgo del motorista sigue siendo mucho mayor.
   explanation: >-
@@ -351,7 +343,7 @@
 
 - id: accidentes-018
   section: La obligación de ayudar
-  text: Presencia un accidente con heridos en el que no está implicado y al que aún no ha llegado nadie. ¿Está obligado a ayudar?
+  text: ¿Está obligado a ayudar quien presencia, sin estar implicado, un accidente con heridos al que aún no ha llegado nadie?
   options:
     - wrong: No, salvo que sea sanitario o sepa primeros auxilios.
     - right: Sí, debe auxiliar a las víctimas o pedir auxilio.
@@ -365,7 +357,7 @@
 
 - id: accidentes-019
   section: La obligación de ayudar
-  text: Pasa junto a un accidente que ya atienden los agentes y una ambulancia. Si no le indican nada, ¿debe detenerse?
+  text: Si no le indican nada, ¿debe detenerse al pasar junto a un accidente que ya atienden los agentes y una ambulancia?
   options:
     - right: No, debe seguir sin entorpecer.
     - wrong: Sí, para preguntar si necesitan su colaboración.
@@ -375,11 +367,10 @@
     evidente que su ayuda no hace falta. Pararse, o frenar para mirar, estorba a los equipos de
     emergencia y puede causar otro accidente.
   sources: [RGC art. 129.3]
-  frequent: true
 
 - id: accidentes-026
   section: Proteger y avisar
-  text: Se detiene para ayudar en un accidente ocurrido en carretera. ¿Dónde debe dejar su vehículo?
+  text: ¿Dónde debe dejar su vehículo si se detiene para ayudar en un accidente en carretera?
   options:
     - wrong: Cruzado en el carril, como barrera que proteja a los heridos.
     - right: Donde no cree un nuevo peligro, a ser posible fuera de la calzada.
@@ -401,6 +392,7 @@
     Al tirar del casco se mueve el cuello y, si hay una vértebra rota, la médula puede dañarse y causar
     una parálisis o la muerte. Solo se retira cuando hace falta para que el herido respire: para
     reanimarlo o porque se ahoga con un vómito.
+  frequent: true
 
 - id: accidentes-031
   section: Socorrer al herido
@@ -429,24 +421,25 @@
 
 - id: accidentes-116
   section: Socorrer al herido
-  text: Un motorista herido ha quedado tendido en el arcén y respira con normalidad. ¿Conviene cambiarlo de sitio mientras llega la ambulancia?
+  text: Como norma general, ¿conviene cambiar de sitio a un motorista herido mientras llega la ambulancia?
   options:
     - wrong: Sí, para acostarlo en una superficie más blanda.
-    - wrong: No, salvo que lo pida él mismo.
-    - right: No, salvo que allí corra un peligro inmediato.
+    - wrong: Sí, cuando lo pide él mismo.
+    - right: No.
+      was: No, salvo que allí corra un peligro inmediato.
   explanation: >-
     Tras una caída de moto hay que contar con una lesión de columna, que cualquier movimiento puede
     agravar. Se protege el lugar y se deja al herido donde está. Solo un peligro inmediato, como el
     fuego o un atropello que no pueda evitarse, justifica llevárselo.
-  frequent: true
 
 - id: accidentes-117
   section: Socorrer al herido
-  text: Tras una caída, su acompañante está consciente y tiene fuertes dolores. ¿Puede darle un analgésico mientras llega la ambulancia?
+  text: ¿Puede dar un analgésico a un herido consciente y con fuertes dolores mientras llega la ambulancia?
   options:
-    - right: No, no debe ingerir medicamentos ni bebidas.
+    - right: No.
+      was: No, no debe ingerir medicamentos ni bebidas.
     - wrong: Sí, si se vende sin receta.
-    - wrong: No, pero sí puede darle agua o una bebida caliente.
+    - wrong: Sí, con unos sorbos de agua.
   explanation: >-
     A un accidentado no se le da nada por la boca. Puede tener lesiones internas, vomitar o necesitar
     una operación, y un calmante oculta síntomas que los sanitarios deben valorar. Lo que sí ayuda es
@@ -505,7 +498,7 @@
 
 - id: accidentes-113
   section: Si no respira
-  text: Mientras reanima a un herido, le traen un desfibrilador automático. ¿Puede utilizarlo sin ser sanitario?
+  text: ¿Puede utilizar un desfibrilador automático quien no es sanitario?
   options:
     - wrong: No, debe reservarlo para el personal de la ambulancia.
     - wrong: Sí, después de diez minutos de compresiones sin resultado.
@@ -517,7 +510,7 @@
 
 - id: accidentes-037
   section: Hemorragias, heridas y quemaduras
-  text: Un herido sangra de forma abundante por un corte en el antebrazo. ¿Qué debe hacer en primer lugar?
+  text: ¿Qué debe hacerse en primer lugar si un herido sangra de forma abundante por un corte en el antebrazo?
   options:
     - wrong: Hacer un torniquete con una venda o un pañuelo.
     - wrong: Lavar la herida con agua o con un desinfectante.
@@ -549,8 +542,8 @@
     - wrong: Aplicar una pomada y cubrir la zona con algodón.
   explanation: >-
     El agua corriente y fresca, durante 20 minutos, frena el daño y calma el dolor. La ropa adherida se
-    deja, porque al tirar de ella se arranca la piel. El hielo lesiona aún más el tejido, y las pomadas
-    y el algodón dificultan la cura.
+    deja, porque al tirar de ella se arranca la piel. Después se cubre con una gasa húmeda, sin apretar.
+    El hielo lesiona aún más el tejido, y las pomadas y el algodón dificultan la cura.
 
 - id: accidentes-114
   section: Hemorragias, heridas y quemaduras
@@ -584,12 +577,12 @@
   text: Tras un golpe sin heridos en una carretera, ¿está permitido rellenar el parte de accidente en el arcén?
   options:
     - wrong: Sí, si los conductores llevan el chaleco reflectante.
-    - wrong: No, debe hacerse en la calzada, antes de mover los vehículos.
+    - wrong: Sí, con la señal de emergencia encendida.
     - right: No, debe hacerse en un lugar seguro fuera de la vía.
   explanation: >-
     Está prohibido rellenar el parte en la plataforma de circulación, que incluye los carriles y los
-    arcenes. El chaleco ayuda a ser visto, pero no convierte el arcén en un lugar seguro ni levanta la
-    prohibición.
+    arcenes. El chaleco y las luces ayudan a ser visto, pero no convierten el arcén en un lugar seguro
+    ni levantan la prohibición.
   sources: [RGC art. 130.5, RGC art. 130.3]
   reform: true
 
@@ -623,7 +616,7 @@
 
 - id: accidentes-045
   section: Averías y golpes sin heridos
-  text: Circulando en su motocicleta, ve un turismo con una baliza V-16 que destella en amarillo sobre el techo. ¿Qué indica?
+  text: ¿Qué indica un turismo con una baliza V-16 que destella en amarillo sobre el techo?
   options:
     - right: Que ha quedado inmovilizado o ha perdido su carga.
     - wrong: Que circula despacio y puede ser adelantado.
@@ -658,3 +651,15 @@
     El vehículo que gira sin haber visto la moto, o creyéndola más lejana, causa muchas colisiones
     frontolaterales. La prioridad no protege del golpe: conviene llegar más despacio y listo para
     frenar. Acelerar o acercarse al turismo deja menos margen si arranca.
+
+- id: accidentes-123
+  section: Dónde, cuándo y a quién
+  text: Por lo general, el riesgo de sufrir un accidente grave es mayor...
+  options:
+    - wrong: en las madrugadas de los días laborables.
+    - wrong: en las mañanas de los fines de semana y los festivos.
+    - right: en las madrugadas de los fines de semana y los festivos.
+  explanation: >-
+    En las noches de ocio se juntan el alcohol, el sueño, la velocidad y muchos conductores jóvenes. Es
+    la respuesta que espera el examen cuando pregunta en general. Si habla de un día laborable, las
+    peores horas son las de entrada y salida del trabajo.

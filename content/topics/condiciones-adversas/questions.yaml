@@ -58,12 +58,11 @@
   options:
     - right: No; agarran menos, sobre todo si están mojadas.
     - wrong: Sí, porque la pintura vial es antideslizante.
-    - wrong: No; agarran menos en seco e igual en mojado.
+    - wrong: Sí, incluso cuando están mojadas.
   explanation: >-
     La pintura tapa la rugosidad del asfalto y deja una superficie más lisa, que con agua resbala mucho
     más. Por buena que sea, sobre líneas, flechas y letras hay que evitar frenar, acelerar o inclinar la
     moto.
-  frequent: true
 
 - id: condiciones-adversas-004
   section: Pintura, metal y raíles
@@ -82,10 +81,10 @@
 
 - id: condiciones-adversas-005
   section: Pintura, metal y raíles
-  text: Circula en motocicleta por una calle con raíles de tranvía en su mismo sentido. ¿Es seguro rodar pegado a uno de ellos?
+  text: ¿Es seguro rodar en motocicleta pegado a un raíl de tranvía que va en su mismo sentido?
   options:
     - right: No; la rueda puede encajarse en la ranura.
-    - wrong: No; es más seguro rodar por encima del raíl.
+    - wrong: Sí, mientras el raíl esté seco.
     - wrong: Sí, si lleva la moto vertical y no frena.
   explanation: >-
     La rueda de una moto es estrecha: puede resbalar sobre el raíl o quedar guiada por su ranura, y
@@ -154,7 +153,7 @@
   text: En una carretera seca pero muy bacheada, ¿basta con dejar la misma distancia de seguridad que con buen firme?
   options:
     - right: No; debe aumentarla, porque se frena peor.
-    - wrong: No; debe disminuirla, para seguir la trazada del de delante.
+    - wrong: Sí; la distancia se aumenta cuando el firme está mojado.
     - wrong: Sí, si la motocicleta está provista de ABS.
   explanation: >-
     Sobre un firme roto las ruedas rebotan y pierden contacto con el suelo, de modo que la frenada
@@ -165,7 +164,7 @@
 
 - id: condiciones-adversas-018
   section: Lluvia y charcos
-  text: Un charco ocupa parte de su carril. Si parece poco profundo, ¿conviene atravesarlo sin aminorar la marcha?
+  text: ¿Conviene atravesar sin aminorar la marcha un charco que parece poco profundo?
   options:
     - wrong: No; debe frenar con fuerza mientras lo cruza.
     - right: No; debe reducir siempre y, si es seguro, esquivarlo.
@@ -177,7 +176,7 @@
 
 - id: condiciones-adversas-019
   section: Lluvia y charcos
-  text: Va a pasar por un tramo encharcado junto a una acera con peatones. ¿Qué le exige la norma?
+  text: ¿Qué exige la norma al pasar por un tramo encharcado junto a una acera con peatones?
   options:
     - right: Moderar la velocidad para no salpicarlos.
     - wrong: Advertirles con señales acústicas antes de pasar.
@@ -190,7 +189,7 @@
 
 - id: condiciones-adversas-020
   section: Lluvia y charcos
-  text: Tras cruzar una zona inundada, nota que la motocicleta frena menos. Para recuperar la frenada debe...
+  text: Si la motocicleta frena menos tras cruzar una zona inundada, para recuperar la frenada debe...
   options:
     - right: frenar suavemente varias veces, en marcha.
     - wrong: circular un rato sin tocar los frenos.
@@ -203,7 +202,7 @@
 
 - id: condiciones-adversas-021
   section: Lluvia y charcos
-  text: Su motocicleta lleva varios días aparcada a la intemperie, con mucha humedad. ¿Pueden responder peor los frenos al salir?
+  text: ¿Pueden responder peor los frenos de una motocicleta que ha pasado varios días aparcada con mucha humedad?
   options:
     - wrong: No; la humedad solo les afecta en marcha.
     - right: Sí; conviene probarlos con suavidad en los primeros metros.
@@ -240,7 +239,7 @@
 
 - id: condiciones-adversas-024
   section: El aquaplaning
-  text: Llueve mucho y el agua se acumula en la calzada. ¿Qué medida previene mejor el aquaplaning?
+  text: Con agua acumulada en la calzada, ¿qué medida previene mejor el aquaplaning?
   options:
     - wrong: Circular en una marcha más larga.
     - right: Circular más despacio.
@@ -268,7 +267,7 @@
   options:
     - wrong: Sí; la niebla solo afecta a la visibilidad.
     - right: No, porque la niebla moja el pavimento.
-    - wrong: No, porque la niebla baja la presión de inflado.
+    - wrong: Sí, salvo que la temperatura baje de cero grados.
   explanation: >-
     La niebla está formada por gotas diminutas que se depositan en el asfalto y lo dejan
     resbaladizo, sin necesidad de que llueva o hiele. Se ve menos y se frena peor a la vez, por lo
@@ -303,7 +302,7 @@
 
 - id: condiciones-adversas-030
   section: Nieve y hielo
-  text: Le sorprende una nevada y otros vehículos han dejado rodadas que no están heladas. ¿Conviene circular por ellas?
+  text: Sobre nieve, ¿conviene circular por las rodadas de otros vehículos, si no están heladas?
   options:
     - right: Sí, despacio y sin movimientos bruscos.
     - wrong: Sí, en primera y con el motor revolucionado.
@@ -407,7 +406,7 @@
 
 - id: condiciones-adversas-040
   section: Frío y calor
-  text: Lleva una hora en la motocicleta y empieza a tiritar. ¿Se soluciona ingiriendo una bebida estimulante?
+  text: ¿Se remedia el frío en la motocicleta ingiriendo una bebida estimulante?
   options:
     - wrong: Sí, porque la cafeína compensa los efectos del frío.
     - wrong: No; debe aumentar el ritmo para acortar el viaje.
@@ -495,15 +494,15 @@
 
 - id: condiciones-adversas-101
   section: Nieve y hielo
-  text: Con la calzada nevada, ¿conviene llevar la motocicleta en una relación de marchas alta?
+  text: Con nieve o hielo en la calzada, ¿conviene llevar la motocicleta en una relación de marchas alta?
   options:
     - wrong: Sí, sobre todo en los descensos.
     - right: Sí, salvo en los descensos, donde se usa una más baja.
     - wrong: No, conviene la más baja, también en llano.
   explanation: >-
-    Una marcha alta, o larga, evita que la rueda patine al acelerar en llano o en subida. Cuesta abajo
-    dejaría correr la moto y obligaría a frenar sobre la nieve: se baja muy despacio, con una marcha más
-    corta puesta de antemano para que retenga el motor.
+    Una marcha alta, o larga, evita que la rueda patine sobre la nieve o el hielo, siempre a poca
+    velocidad. Cuesta abajo dejaría correr la moto y obligaría a frenar: se baja muy despacio, con una
+    marcha más corta puesta de antemano para que retenga el motor.
 
 - id: condiciones-adversas-102
   section: Pintura, metal y raíles
@@ -544,7 +543,7 @@
 
 - id: condiciones-adversas-106
   section: Frío y calor
-  text: Va a efectuar un viaje en motocicleta en un día de mucho calor. Para retrasar la fatiga sin perder seguridad, conviene...
+  text: Al efectuar un viaje en motocicleta con mucho calor, para retrasar la fatiga sin perder seguridad conviene...
   options:
     - wrong: cambiar la chaqueta por una prenda ligera de manga corta.
     - wrong: espaciar las paradas, para pasar menos horas al sol.

@@ -43,9 +43,10 @@
 
 - id: documentacion-002
   section: Los tres documentos
-  text: Su motocicleta es nueva y todavía no ha tenido que pasar la ITV. ¿Debe llevar la tarjeta de inspección técnica?
+  text: ¿Debe llevar la tarjeta de inspección técnica una motocicleta nueva, que aún no ha tenido que pasar la ITV?
   options:
-    - right: Sí, desde el primer día.
+    - right: Sí.
+      was: Sí, desde el primer día.
     - wrong: No, hasta que pase la primera inspección.
     - wrong: No, basta con el permiso de circulación.
   explanation: >-
@@ -73,7 +74,7 @@
   options:
     - wrong: Sí, basta con que se lean con claridad.
     - right: Sí, siempre que estén debidamente cotejadas.
-    - wrong: No, las fotocopias no valen aunque estén cotejadas.
+    - wrong: No.
   explanation: >-
     Los dos documentos del vehículo pueden sustituirse por fotocopias cotejadas, que son aquellas cuya
     coincidencia con el original se ha comprobado oficialmente. Una fotocopia simple no sirve, por muy
@@ -82,7 +83,7 @@
 
 - id: documentacion-005
   section: Los tres documentos
-  text: En un control en España le piden el permiso de conducción. ¿Puede acreditarlo con el teléfono móvil?
+  text: En España, ¿puede acreditar su permiso de conducción con el teléfono móvil?
   options:
     - right: Sí, con el permiso digital de la aplicación oficial.
     - wrong: Sí, con una fotografía de las dos caras del permiso.
@@ -96,7 +97,7 @@
 
 - id: documentacion-106
   section: Los tres documentos
-  text: Su motocicleta ya ha pasado varias inspecciones técnicas. ¿Pueden pedirle los agentes los informes que le entregaron en ellas?
+  text: ¿Pueden pedirle los agentes los informes de las inspecciones técnicas que ha pasado su motocicleta?
   options:
     - wrong: Sí, los de todas las inspecciones.
     - right: Sí, pero solo el de la última inspección.
@@ -150,7 +151,7 @@
 
 - id: documentacion-102
   section: Qué dice cada papel
-  text: Quiere calcular cuándo debe pasar su motocicleta la primera inspección técnica. ¿Dónde encuentra la fecha desde la que se cuenta el plazo?
+  text: ¿Dónde figura la fecha desde la que se cuenta el plazo de la primera inspección técnica de una motocicleta?
   options:
     - right: En el permiso de circulación.
     - wrong: En el distintivo V-19.
@@ -190,7 +191,7 @@
 
 - id: documentacion-013
   section: El titular y sus trámites
-  text: Una motocicleta que usa a diario alguien distinto de su titular tiene la ITV caducada. ¿Quién responde de esa infracción?
+  text: ¿Quién responde de que tenga la ITV caducada un vehículo que usa a diario alguien distinto de su titular?
   options:
     - wrong: El conductor habitual.
     - wrong: Los dos, a partes iguales.
@@ -234,7 +235,7 @@
 
 - id: documentacion-016
   section: Cuándo toca la ITV
-  text: Su motocicleta, de uso particular, tiene doce años de antigüedad. ¿Con qué frecuencia debe pasar la inspección técnica periódica?
+  text: ¿Con qué frecuencia debe pasar la inspección técnica periódica una motocicleta particular de doce años de antigüedad?
   options:
     - wrong: Cada año.
     - right: Cada dos años.
@@ -262,20 +263,20 @@
 
 - id: documentacion-021
   section: Cuándo toca la ITV
-  text: Unos agentes comprueban que su motocicleta circula con la ITV caducada. ¿Qué harán?
+  text: ¿Qué harán los agentes si comprueban que su motocicleta circula con la ITV caducada?
   options:
     - right: Formular denuncia y dar diez días para pasarla.
     - wrong: Formular denuncia y dar dos meses para pasarla.
     - wrong: Dar un mes para pasarla, sin denuncia.
   explanation: >-
-    Circular con la ITV caducada es una infracción, y además de denunciarla los agentes conceden diez
-    días para pasar la inspección. Si no se acredita, Tráfico inicia la baja del vehículo. Los dos meses
-    son para reparar los defectos encontrados en una inspección.
-  sources: [ITV art. 6.9, LSV art. 76.o]
+    Además de denunciar, conceden diez días para pasar la inspección; los dos meses son para reparar los
+    defectos hallados en ella. El examen da también por cierto que un vehículo sin la ITV puede ser
+    inmovilizado, algo que la ley prevé si sus deficiencias son un riesgo especialmente grave.
+  sources: [ITV art. 6.9, LSV art. 76.o, LSV art. 104.1.b]
 
 - id: documentacion-023
   section: El resultado de la ITV
-  text: En la ITV solo encuentran defectos leves en su motocicleta. ¿Puede seguir circulando con ella?
+  text: ¿Puede seguir circulando con su motocicleta si en la ITV solo le encuentran defectos leves?
   options:
     - wrong: Sí, pero debe volver a la ITV tras repararlos.
     - right: Sí, y debe repararlos, pero sin volver a inspección.
@@ -328,7 +329,7 @@
 
 - id: documentacion-105
   section: El resultado de la ITV
-  text: Su motocicleta lleva este distintivo. ¿Qué indican el mes perforado y el año?
+  text: ¿Qué indican el mes perforado y el año en este distintivo de su motocicleta?
   picture:
     name: doc-itv-sticker
     alt: Pegatina amarilla de la ITV con el número 29. Tiene doce casillas con los meses en números romanos, y la sexta está perforada.
@@ -370,7 +371,7 @@
 
 - id: documentacion-031
   section: Qué paga el seguro
-  text: Usted causa un accidente con su motocicleta, que solo tiene el seguro obligatorio. ¿Qué daños paga este seguro?
+  text: ¿Qué daños paga el seguro obligatorio de su motocicleta si usted causa un accidente?
   options:
     - right: Las lesiones y los daños materiales causados a terceros.
     - wrong: Las lesiones de terceros, pero no sus daños materiales.
@@ -394,7 +395,6 @@
     casco y sea o no el dueño de la moto. Para tenerlas cubiertas hay que contratar una garantía
     voluntaria, el llamado seguro del conductor.
   sources: [Seguro art. 5.1, Seguro art. 2.5]
-  frequent: true
 
 - id: documentacion-033
   section: Qué paga el seguro
@@ -411,11 +411,12 @@
 
 - id: documentacion-104
   section: Qué paga el seguro
-  text: En una caída de la que usted es responsable se rompe el ordenador que transportaba en la motocicleta. ¿Lo paga el seguro obligatorio?
+  text: ¿Paga el seguro obligatorio un ordenador que transportaba en su motocicleta y se rompe en una caída de la que usted es responsable?
   options:
     - wrong: Sí, si iba dentro de un baúl homologado.
-    - wrong: No, salvo que el ordenador sea de otra persona.
-    - right: No, las cosas transportadas están excluidas.
+    - wrong: Sí, cuando el ordenador es de otra persona.
+    - right: No.
+      was: No, las cosas transportadas están excluidas.
   explanation: >-
     El seguro obligatorio no cubre los daños de la moto asegurada ni los de las cosas que transporta,
     sean de quien sean y vayan donde vayan. Para tenerlos cubiertos hace falta una garantía voluntaria.
@@ -431,7 +432,7 @@
   explanation: >-
     La motocicleta lleva una única placa, en la parte posterior y en posición vertical o casi vertical,
     para que pueda leerse desde atrás. No se puede elegir otro sitio ni tumbarla bajo el colín, aunque
-    quede iluminada.
+    quede iluminada. Los test añaden que va centrada, en el eje de la moto.
   sources: [RGVeh art. 49.1, RGVeh anexo XVIII.III.2]
   frequent: true
 
@@ -477,11 +478,11 @@
 
 - id: documentacion-041
   section: Qué llevar en la moto
-  text: Desde 2026, los turismos deben llevar la baliza V-16 conectada. ¿Es obligatorio llevarla también en una motocicleta?
+  text: ¿Es obligatorio llevar la baliza V-16 conectada en una motocicleta?
   options:
     - wrong: Sí, cuando circule por vías interurbanas.
     - right: No, ni la baliza ni los triángulos.
-    - wrong: No, pero en su lugar debe llevar un triángulo.
+    - wrong: Sí.
   explanation: >-
     La baliza V-16 ha sustituido a los triángulos en turismos, furgonetas, camiones y autobuses, pero
     las motocicletas no están entre los vehículos obligados a llevarla. Tampoco necesitan triángulos.
@@ -508,7 +509,8 @@
   options:
     - wrong: Sí, si sus dos ruedas son del mismo tamaño.
     - wrong: Sí, cuando lleva sidecar.
-    - right: No, sea cual sea su modelo.
+    - right: No.
+      was: No, sea cual sea su modelo.
   explanation: >-
     Ninguna motocicleta está obligada a llevar rueda de repuesto, tenga o no sidecar y sean como sean
     sus ruedas. Esa rueda, o un sistema que la sustituya, forma parte de la dotación de los turismos.

@@ -1,14 +1,14 @@
 - id: estado-conductor-044
   section: Fatiga
-  text: Le quedan 40 kilómetros para llegar y se nota muy cansado. ¿Qué debe hacer?
+  text: ¿Qué debe hacer si se nota muy cansado cuando le quedan 40 kilómetros para llegar?
   options:
     - wrong: Tomar un café y continuar.
     - right: Parar en un lugar seguro y descansar.
     - wrong: Aminorar la velocidad y continuar hasta el destino.
   explanation: >-
-    Lo único que quita la fatiga es el descanso. El café y el aire en la cara despejan apenas un momento,
-    y rodar más despacio no devuelve la atención perdida. Estar cerca del destino invita a aguantar justo
-    cuando más cansancio se acumula.
+    Lo único que quita la fatiga es el descanso. El café y el aire en la cara despejan apenas un
+    momento, y rodar más despacio no devuelve la atención perdida. Aguantar por estar cerca del destino
+    es arriesgado: la fatiga puede pasar a sueño sin más aviso.
   frequent: true
 
 - id: estado-conductor-007
@@ -135,7 +135,7 @@
 
 - id: estado-conductor-008
   section: Cómo actúa el alcohol
-  text: Un motorista que ha ingerido alcohol ve un obstáculo y frena. ¿Qué distancia aumenta por haber bebido?
+  text: Al frenar ante un obstáculo, ¿qué distancia aumenta si el conductor ha ingerido alcohol?
   options:
     - wrong: La de frenado; la de reacción disminuye.
     - right: La de reacción y, con ella, la de detención.
@@ -172,7 +172,7 @@
 
 - id: estado-conductor-011
   section: Cómo actúa el alcohol
-  text: Tras un par de copas, un motorista se nota más seguro y hábil que de costumbre. ¿A qué se debe?
+  text: ¿A qué se debe que, tras un par de copas, un conductor se note más seguro y hábil que de costumbre?
   options:
     - wrong: A que una dosis pequeña puede agilizar los reflejos.
     - wrong: A que el alcohol estimula el sistema nervioso.
@@ -199,7 +199,7 @@
 
 - id: estado-conductor-012
   section: Cómo actúa el alcohol
-  text: La gráfica muestra cómo evoluciona la alcoholemia. ¿Cuándo suele alcanzarse el punto 2?
+  text: En esta curva de alcoholemia, ¿cuándo suele alcanzarse el punto 2?
   picture:
     name: driver-alcohol-curve
     alt: Gráfica de la tasa de alcohol a lo largo del tiempo. El punto 1 está en una subida empinada; el 2, en lo más alto, y el 3, en una bajada larga y suave.
@@ -215,10 +215,10 @@
 
 - id: estado-conductor-014
   section: Cómo actúa el alcohol
-  text: Ha bebido durante una cena. ¿Bajará antes su tasa de alcohol si toma café, bebe agua o hace ejercicio?
+  text: ¿Baja antes la tasa de alcohol si se toma café, se bebe agua o se hace ejercicio?
   options:
     - wrong: Sí; el ejercicio y el agua ayudan a expulsarlo por el sudor y la orina.
-    - wrong: No, hay que dormir para que baje.
+    - wrong: Sí, sobre todo con un café bien cargado.
     - right: No, solo baja con el paso del tiempo.
   explanation: >-
     Casi todo el alcohol lo elimina el hígado, a un ritmo que no aceleran estos trucos ni el sueño; por
@@ -240,9 +240,10 @@
 
 - id: estado-conductor-018
   section: Cómo actúa el alcohol
-  text: Un conductor bebe habitualmente antes de conducir y apenas nota los efectos. ¿Le protege esa costumbre de los accidentes?
+  text: ¿Protege de los accidentes estar acostumbrado a beber antes de conducir?
   options:
-    - right: No, repetirlo hace más probable acabar sufriendo uno.
+    - right: No.
+      was: No, repetirlo hace más probable acabar sufriendo uno.
     - wrong: Sí, en parte, porque la tolerancia conserva sus reflejos.
     - wrong: Sí, si es un trayecto corto o conocido.
   explanation: >-
@@ -252,15 +253,16 @@
 
 - id: estado-conductor-019
   section: Controles y sanciones
-  text: En un control preventivo, un agente le pide que sople en el etilómetro. Si no ha bebido, ¿está obligado a hacerlo?
+  text: En un control preventivo, ¿está obligado a soplar en el etilómetro un conductor que no ha bebido?
   options:
-    - right: Sí, siempre que se lo requieran.
-    - wrong: No, si no presenta síntomas.
-    - wrong: No, si no ha cometido una infracción.
+    - right: Sí.
+      was: Sí, siempre que se lo requieran.
+    - wrong: No, salvo que presente síntomas.
+    - wrong: No, salvo que haya cometido una infracción.
   explanation: >-
-    Los controles preventivos pueden afectar a cualquier conductor. Tener síntomas, cometer una
-    infracción o verse implicado en un accidente son otros motivos para hacer la prueba, pero en un
-    control no hace falta ninguno de ellos.
+    Los controles preventivos obligan a cualquier conductor al que se le pida la prueba. Tener síntomas,
+    cometer una infracción o verse implicado en un accidente son otros motivos para hacer la prueba,
+    pero en un control no hace falta ninguno de ellos.
   sources: [LSV art. 14.2, RGC art. 21.d]
 
 - id: estado-conductor-023
@@ -306,11 +308,11 @@
 
 - id: estado-conductor-029
   section: Drogas
-  text: Fumó cannabis en una fiesta. Ya no nota sus efectos, pero la droga sigue en su organismo. ¿Puede conducir?
+  text: ¿Puede conducir quien ha fumado cannabis y ya no nota sus efectos, si la droga sigue en su organismo?
   options:
     - right: No, está prohibida su mera presencia.
     - wrong: Sí, por debajo de la tasa máxima fijada para esa droga.
-    - wrong: No, salvo que hayan pasado 24 horas.
+    - wrong: Sí, pasadas 24 horas desde el consumo.
   explanation: >-
     Para las drogas no existe una tasa permitida ni un plazo de espera. Circular con ellas en el
     organismo ya es una infracción muy grave, se noten o no sus efectos; si además influyen en la
@@ -368,7 +370,7 @@
 
 - id: estado-conductor-036
   section: Medicamentos, salud y emociones
-  text: Va a empezar un tratamiento con un medicamento nuevo y usa la moto a diario. ¿Qué debe hacer?
+  text: ¿Qué debe hacer un conductor que empieza un tratamiento con un medicamento nuevo?
   options:
     - right: Preguntar al médico si puede conducir.
     - wrong: Reducir o saltarse la dosis si va a conducir.
@@ -395,9 +397,9 @@
   section: Medicamentos, salud y emociones
   text: Los analgésicos, ¿pueden disminuir la capacidad para conducir?
   options:
-    - right: 'Sí, pero no todos: algunos dan sueño o restan concentración.'
+    - right: "Sí, pero no todos: algunos dan sueño o restan concentración."
     - wrong: No; al quitar el dolor, mejoran la atención y los reflejos.
-    - wrong: Sí, pero solo al mezclarlos con alcohol.
+    - wrong: No, salvo que se mezclen con alcohol.
   explanation: >-
     Los analgésicos son los medicamentos contra el dolor. Algunos, sobre todo los más potentes, causan
     por sí solos somnolencia, mareo o falta de concentración. Tomarlos sin control, o en más dosis de la
@@ -419,7 +421,7 @@
 
 - id: estado-conductor-039
   section: Medicamentos, salud y emociones
-  text: Tiene un fuerte resfriado y no toma ninguna medicación. ¿Puede verse afectada su forma de conducir?
+  text: ¿Puede afectar a la conducción un fuerte resfriado, aunque no se tome medicación?
   options:
     - right: Sí, el malestar adormece y resta atención.
     - wrong: No; el riesgo del resfriado está en los medicamentos.
@@ -462,8 +464,8 @@
     - wrong: Reduce el tiempo de reacción y mejora la concentración.
   explanation: >-
     Quien sufre una depresión tiende a quedarse absorto en sus pensamientos, pasa por alto señales o
-    peligros y decide con más lentitud. Además, su tratamiento puede dar sueño, así que debe consultar al
-    médico si puede conducir.
+    peligros y decide con más lentitud. También puede estar más irritable y ansioso. Su tratamiento
+    puede dar sueño, así que debe consultar al médico si puede conducir.
 
 - id: estado-conductor-111
   section: Medicamentos, salud y emociones
@@ -474,21 +476,22 @@
     - wrong: más atenta, y que la fatiga se retrase.
   explanation: >-
     El estrés vuelve al conductor impaciente y agresivo: corre más, se acerca demasiado y respeta menos
-    las normas. Esa tensión continua no lo mantiene más atento, sino que lo agota y adelanta el
-    cansancio.
+    las normas. Esa tensión continua no lo mantiene más atento, sino que lo distrae y lo agota, y acaba
+    decidiendo más despacio y con más errores.
   frequent: true
 
 - id: estado-conductor-041
   section: Medicamentos, salud y emociones
-  text: Acaba de tener una fuerte discusión y está muy alterado. ¿Es aconsejable ponerse a conducir?
+  text: ¿Es aconsejable ponerse a conducir estando muy alterado por una discusión?
   options:
-    - right: No, es mejor calmarse antes.
+    - right: No.
+      was: No, es mejor calmarse antes.
     - wrong: Sí, si conoce la ruta.
-    - wrong: No, salvo que tome un tranquilizante.
+    - wrong: Sí, porque conducir ayuda a relajarse.
   explanation: >-
     El enfado ocupa la mente, empeora la concentración y empuja a una conducción más brusca e
-    imprudente. No lo remedian una ruta fácil ni un tranquilizante, que además adormece. Si surge en
-    marcha, lo correcto es parar hasta recuperar la calma.
+    imprudente, también en una ruta conocida. Conducir no relaja: hay que calmarse antes de salir y, si
+    la discusión surge en marcha, parar.
 
 - id: estado-conductor-042
   section: Fatiga
@@ -527,11 +530,10 @@
     La fatiga empieza antes de que se note, así que conviene descansar de 20 a 30 minutos al menos cada
     dos horas o 200 kilómetros. Tres o cuatro horas seguidas son demasiadas; en moto, con viento, frío o
     calor, suele ser buena idea parar incluso antes.
-  frequent: true
 
 - id: estado-conductor-046
   section: Fatiga
-  text: En ruta, nota los ojos pesados, el cuello rígido y necesita cambiar de postura a cada rato. ¿Es motivo para hacer una parada?
+  text: ¿Es motivo para hacer una parada notar los ojos pesados, el cuello rígido y la necesidad de cambiar de postura?
   options:
     - wrong: No; basta con corregir la postura en marcha.
     - wrong: Sí, pero puede esperar a cumplir las dos horas de conducción.
@@ -597,9 +599,9 @@
     - wrong: el diseño y la señalización de la vía.
     - right: el estado y la conducta del conductor.
   explanation: >-
-    El entorno también distrae, pero lo más frecuente es que la causa esté en la propia persona: el
-    móvil, las preocupaciones, las prisas o el cansancio. Por eso la mayoría de las distracciones se
-    pueden evitar.
+    El entorno también distrae, pero lo más frecuente es que la causa esté en la propia persona: sobre
+    todo el móvil, y también las preocupaciones, las prisas o el cansancio. Por eso la mayoría de las
+    distracciones se pueden evitar.
   frequent: true
 
 - id: estado-conductor-114
@@ -619,8 +621,9 @@
   text: ¿Puede conducir su motocicleta escuchando música con un auricular bajo el casco?
   options:
     - wrong: Sí, con el otro oído libre.
-    - right: No, en ningún tipo de vía.
-    - wrong: No, salvo que sea inalámbrico.
+    - right: No.
+      was: No, en ningún tipo de vía.
+    - wrong: Sí, cuando es inalámbrico.
   explanation: >-
     Está prohibido conducir con auriculares conectados a un móvil o a un reproductor, sean uno o dos, con
     cable o sin él, porque aíslan y restan atención. Un auricular suelto no es un intercomunicador
@@ -646,7 +649,7 @@
   text: ¿Está permitido hablar por un teléfono móvil ajustado entre el casco y la cabeza mientras se conduce una motocicleta?
   options:
     - wrong: Sí, porque las dos manos siguen en el manillar.
-    - wrong: No, salvo que la llamada se haya iniciado antes de arrancar.
+    - wrong: Sí, cuando la llamada se ha iniciado antes de arrancar.
     - right: No, es una infracción grave que resta puntos.
   explanation: >-
     Desde marzo de 2022 la ley cita expresamente el móvil encajado en el casco: es una infracción grave
@@ -690,3 +693,16 @@
     El hachís y la marihuana son cannabis, que por sí solo alarga el tiempo de reacción, da sueño y
     altera la percepción de distancias y colores. La sensación de percibir mejor es engañosa. Con
     alcohol, los efectos se agravan.
+
+- id: estado-conductor-020
+  section: Controles y sanciones
+  text: Si la primera prueba de alcohol en aire espirado da positivo, ¿cuánto tiempo debe pasar como mínimo hasta la segunda?
+  options:
+    - wrong: 30 minutos.
+    - wrong: 5 minutos.
+    - right: 10 minutos.
+  explanation: >-
+    Tras un positivo se hace una segunda prueba, como garantía para el conductor. Este tiene derecho a
+    comprobar, por sí mismo o mediante un acompañante o testigo, que entre ambas pasan al menos 10
+    minutos. No puede exigir una espera de media hora.
+  sources: [RGC art. 23.1, RGC art. 23.2]

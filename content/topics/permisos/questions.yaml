@@ -35,7 +35,8 @@
   options:
     - wrong: Sí, no puede rebasar los 80 km/h.
     - wrong: Sí, 20 km/h por debajo del límite de la vía.
-    - right: No, se le aplican los mismos límites.
+    - right: No.
+      was: No, se le aplican los mismos límites.
   explanation: >-
     La placa L avisa de la poca experiencia del conductor, pero no lleva consigo ningún límite de
     velocidad propio, en ninguna vía. En una autovía, por ejemplo, puede circular a 120 km/h, como
@@ -59,7 +60,7 @@
 
 - id: permisos-002
   section: Tipos de vehículo
-  text: Un vehículo de dos ruedas está provisto de un motor de explosión de 49 centímetros cúbicos y alcanza 60 km/h por construcción. ¿Qué es?
+  text: ¿Qué es un vehículo de dos ruedas provisto de un motor de explosión de 49 centímetros cúbicos que alcanza 60 km/h por construcción?
   options:
     - wrong: Un ciclomotor, porque no supera los 50 cm³.
     - right: Una motocicleta, porque supera los 45 km/h.
@@ -94,19 +95,6 @@
     llaman motocicleta de tres ruedas. Con sidecar las ruedas son asimétricas, y un ciclomotor de
     gasolina no pasa de ninguna de esas dos cifras.
   sources: [RGVeh anexo II.A, LSV anexo I.9.b, LSV anexo I.14.b]
-
-- id: permisos-112
-  section: Tipos de vehículo
-  text: Un vehículo de dos ruedas con motor de explosión es un ciclomotor cuando no supera...
-  options:
-    - wrong: los 50 cm³ ni los 60 km/h por construcción.
-    - right: los 50 cm³ ni los 45 km/h por construcción.
-    - wrong: los 125 cm³ ni los 45 km/h por construcción.
-  explanation: >-
-    El ciclomotor cumple los dos límites a la vez: 50 cm³ y 45 km/h. Aunque lleva motor, la ley no lo
-    considera vehículo de motor ni automóvil. Los 125 cm³ son el tope de las motocicletas del permiso
-    A1.
-  sources: [LSV anexo I.9.a, LSV anexo I.12]
 
 - id: permisos-004
   section: Permisos y edades
@@ -163,13 +151,14 @@
   section: El permiso A1
   text: Con el permiso de la clase A1, ¿puede conducir una motocicleta de dos ruedas de 125 centímetros cúbicos y 12 kilovatios?
   options:
-    - wrong: Sí, porque no supera la cilindrada máxima.
+    - wrong: Sí.
     - right: No, porque supera la potencia máxima.
     - wrong: Sí, si la motocicleta pesa más de 120 kg.
   explanation: >-
     Los tres límites del A1 se exigen a la vez. Esta moto cumple el de cilindrada, pero pasa de 11 kW, y
     un peso mayor no lo compensa. Para conducirla hace falta al menos el permiso A2.
   sources: [RGCond art. 4.2]
+  frequent: true
 
 - id: permisos-010
   section: El permiso A1
@@ -215,7 +204,7 @@
   options:
     - wrong: No, para llevar sidecar se exige como mínimo el permiso A2.
     - right: Sí, si cumple los límites de cilindrada, potencia y relación potencia/peso.
-    - wrong: Sí, a partir de los 18 años de edad.
+    - wrong: No, hasta cumplir los 18 años de edad.
   explanation: >-
     Una motocicleta con sidecar sigue siendo una motocicleta, así que entra en el A1 si no pasa de 125
     cm³, 11 kW y 0,1 kW/kg. El sidecar no exige un permiso superior ni una edad distinta.
@@ -280,7 +269,7 @@
   text: ¿Es posible conducir una motocicleta de 600 centímetros cúbicos con el permiso de la clase A2?
   options:
     - wrong: No, este permiso llega hasta los 500 cm³.
-    - wrong: Sí, una vez cumplidos dos años de antigüedad.
+    - wrong: No, hasta tener dos años de antigüedad.
     - right: Sí, porque este permiso no limita la cilindrada.
   explanation: >-
     El A2 no fija ninguna cilindrada máxima ni exige antigüedad. Una 600 vale si no pasa de 35 kW ni de
@@ -327,11 +316,11 @@
 
 - id: permisos-021
   section: El permiso A2
-  text: Ha obtenido el A2 sin examinarse antes de ningún otro permiso. ¿Puede conducir un triciclo de motor de 14 kW?
+  text: ¿Puede conducir un triciclo de motor de 14 kW quien solo se ha examinado del permiso de la clase A2?
   options:
     - wrong: No, los triciclos exigen el permiso A o el B.
     - right: Sí, porque el A2 incluye el A1.
-    - wrong: Sí, cuando haya cumplido los 21 años.
+    - wrong: No, hasta que cumpla los 21 años.
   explanation: >-
     Quien obtiene el A2 recibe también el A1, que autoriza los triciclos de motor de hasta 15 kW. La
     edad de 21 años y un permiso distinto hacen falta cuando el triciclo supera esa potencia.
@@ -388,18 +377,19 @@
     más de 15 kW deben esperar a los 21 cumplidos. Los 35 kW son un límite de las motos del A2, no de
     los triciclos.
   sources: [RGCond art. 4.2]
+  frequent: true
 
 - id: permisos-024
   section: Los permisos A y B
-  text: El permiso de la clase B con más de tres años de antigüedad autoriza a conducir las motocicletas del permiso...
+  text: El permiso de la clase B con más de tres años de antigüedad autoriza a conducir, con o sin sidecar, las motocicletas del permiso...
   options:
     - right: A1, solo dentro de España.
     - wrong: A1, en toda la Unión Europea.
     - wrong: A2, dentro de España.
   explanation: >-
-    Con más de tres años de permiso B se pueden llevar motos de hasta 125 cm³, 11 kW y 0,1 kW/kg. Es una
-    excepción que la norma española concede para el territorio nacional, y nunca alcanza a las motos del
-    A2.
+    Con más de tres años de permiso B se pueden llevar las mismas motos que con el A1, también con
+    sidecar: hasta 125 cm³, 11 kW y 0,1 kW/kg. Es una excepción que la norma española concede para el
+    territorio nacional, y nunca alcanza a las motos del A2.
   sources: [RGCond art. 4.2]
 
 - id: permisos-025
@@ -420,11 +410,12 @@
   options:
     - wrong: Sí, el de la clase A2, si no superan los 35 kW.
     - wrong: Sí, el de la clase A, a partir de los 21 años.
-    - right: No, ni siquiera el de la clase A.
+    - right: No.
+      was: No, ni siquiera el de la clase A.
   explanation: >-
     Los tractores y demás vehículos especiales agrícolas se conducen con el permiso B o, dentro de
-    ciertos límites, con una licencia propia. Los permisos de moto no sirven para ellos, sean cuales
-    sean su potencia y la edad del conductor.
+    ciertos límites, con una licencia propia. Los permisos de moto, incluido el A, no sirven para ellos,
+    sean cuales sean su potencia y la edad del conductor.
   sources: [RGCond art. 5.9, RGCond art. 4.2]
 
 - id: permisos-108
@@ -439,6 +430,7 @@
     cilindrada. Dos años de A2 permiten optar al A mediante una formación, pero no amplían por sí solos
     los límites del A2.
   sources: [RGCond art. 4.2, RGCond art. 5.4]
+  frequent: true
 
 - id: permisos-026
   section: Vigencia y renovación
@@ -455,7 +447,7 @@
 
 - id: permisos-027
   section: Vigencia y renovación
-  text: Un motorista de 67 años renueva su permiso de la clase A1. Como norma general, ¿cuándo tendrá que volver a renovarlo?
+  text: Como norma general, ¿cuándo debe volver a renovar su permiso de la clase A1 quien lo renueva con 67 años?
   options:
     - wrong: A los tres años.
     - right: A los cinco años.
@@ -481,7 +473,7 @@
 
 - id: permisos-029
   section: Vigencia y renovación
-  text: Su permiso de la clase A2 caducó hace un mes y aún no ha pedido la prórroga. ¿Puede conducir su motocicleta?
+  text: ¿Puede conducir si su permiso caducó hace un mes y aún no ha pedido la prórroga?
   options:
     - wrong: Sí, dispone de tres meses de margen desde que caducó.
     - wrong: No, y para renovarlo tendrá que examinarse de nuevo.
@@ -494,10 +486,10 @@
 
 - id: permisos-113
   section: Vigencia y renovación
-  text: El titular de un permiso de conducción cambia de domicilio. ¿Debe comunicarlo a la Jefatura Provincial de Tráfico?
+  text: ¿Debe el titular de un permiso de conducción comunicar su cambio de domicilio a la Jefatura Provincial de Tráfico?
   options:
     - wrong: Sí, en un plazo de treinta días.
-    - wrong: No, hasta que tenga que renovar el permiso.
+    - wrong: No.
     - right: Sí, en un plazo de quince días.
   explanation: >-
     El cambio de domicilio, como el de cualquier dato del permiso, se comunica en los quince días
@@ -549,9 +541,10 @@
 
 - id: permisos-038
   section: El conductor novel
-  text: Conduce turismos con el permiso B desde hace cuatro años y acaba de obtener el A2. ¿Puede circular en motocicleta sin la placa L?
+  text: Con cuatro años de permiso B y el A2 recién obtenido, ¿puede circular en motocicleta sin la placa L?
   options:
-    - right: Sí, porque ya ha tenido otro permiso más de un año.
+    - right: Sí.
+      was: Sí, porque ya ha tenido otro permiso más de un año.
     - wrong: No, debe llevarla durante su primer año en moto.
     - wrong: No, debe llevarla durante seis meses.
   explanation: >-
@@ -612,14 +605,14 @@
   sources: [LSV art. 63.5, LSV art. 65.4]
   reform: true
 
-- id: permisos-114
+- id: permisos-041
   section: Los puntos
-  text: Quien obtiene el A1 como primer permiso de conducción empieza con un saldo de...
+  text: Quien obtiene su primer permiso de conducción empieza con un saldo de...
   options:
     - wrong: doce puntos.
     - wrong: seis puntos.
     - right: ocho puntos.
   explanation: >-
-    Los conductores que estrenan permiso parten de ocho puntos, sea cual sea la clase. Los doce llegan a
-    los dos años, si en ese tiempo no han tenido ninguna sanción firme que reste puntos.
-  sources: [LSV art. 63.2]
+    Con el primer permiso se reciben ocho puntos, sea de la clase que sea. Los doce no se tienen desde
+    el principio: llegan tras dos años sin sanciones firmes que resten puntos.
+  sources: [LSV art. 63.2.a, LSV art. 65.2]
