@@ -1,6 +1,6 @@
 - id: adelantamiento-001
   section: Antes de adelantar
-  text: Antes de iniciar un adelantamiento, mira por el retrovisor y ve que el turismo que le sigue ya ha empezado a adelantarle. ¿Qué debe hacer?
+  text: ¿Qué debe hacer si, cuando va a adelantar, el turismo que le sigue ya ha empezado a adelantarle?
   options:
     - wrong: Señalizar y salir, pues tiene preferencia quien va delante.
     - right: Esperar a que termine y comprobar de nuevo.
@@ -10,7 +10,6 @@
     adelantamiento. Si lo ha hecho, se le deja terminar sin acelerar. El de delante solo tiene
     preferencia cuando avisa antes de que el otro empiece.
   sources: [RGC art. 84.3, RGC art. 86.2]
-  frequent: true
 
 - id: adelantamiento-002
   section: Durante el adelantamiento
@@ -24,11 +23,10 @@
     verse obligado a frenar ni a desviarse, y tampoco se puede seguir por el carril contrario porque
     esté libre.
   sources: [RGC art. 85.3]
-  frequent: true
 
 - id: adelantamiento-003
   section: Antes de adelantar
-  text: El conductor del turismo 1 quiere adelantar, pero el turismo 2 ya ha encendido este indicador de dirección. ¿Quién tiene preferencia?
+  text: Si el turismo 1 quiere adelantar y el 2 ya ha encendido este indicador de dirección, ¿quién tiene preferencia?
   picture:
     name: road-overtake-signal-ahead
     alt: Tres turismos en fila en una carretera de doble sentido. El 2, en medio, lleva encendido el intermitente izquierdo. El 1 va el último.
@@ -41,38 +39,22 @@
     preferencia es suya. Solo si pasa un tiempo prudencial y no sale se le puede adelantar,
     avisándole antes con el claxon o con luces.
   sources: [RGC art. 84.2]
-  frequent: true
 
 - id: adelantamiento-004
   section: Antes de adelantar
   text: ¿Está permitido adelantar a varios vehículos en una sola maniobra en una carretera de doble sentido?
   options:
     - right: Sí, si tiene total seguridad de poder volver a la derecha sin peligro.
-    - wrong: No, hay que regresar al carril derecho después de cada uno.
+    - wrong: No.
     - wrong: Sí, a dos como máximo.
   explanation: >-
     No hay un número máximo. La condición es estar completamente seguro de que, si aparece alguien
     de frente, se podrá volver a la derecha sin perjudicar a ninguno de los adelantados.
   sources: [RGC art. 84.1]
 
-- id: adelantamiento-005
-  section: Antes de adelantar
-  text: En esta calzada de doble sentido, ¿puede el turismo 1 iniciar ahora el adelantamiento al turismo 2?
-  picture:
-    name: road-overtake-three-lanes
-    alt: Calzada con tres carriles separados por líneas discontinuas. Los turismos 1 y 2 van por el derecho. De frente, el turismo 3 adelanta a otro por el central.
-  options:
-    - wrong: Sí, porque el turismo 3 está obligado a volver a su derecha.
-    - wrong: No, porque el carril central es solo para el sentido contrario.
-    - right: No, porque el turismo 3 ya ocupa el carril central.
-  explanation: >-
-    El carril central sirve para adelantar en los dos sentidos, pero solo cuando está libre. Si
-    alguien que viene de frente ya lo ha ocupado, hay que esperar a que termine.
-  sources: [RGC art. 84.1, RGC art. 30.1.b]
-
 - id: adelantamiento-006
   section: Por la izquierda o por la derecha
-  text: En esta calle de doble sentido, el tranvía marcha por la zona central y hay espacio suficiente. ¿Cómo debe adelantarlo el turismo?
+  text: En esta calle de doble sentido, con espacio suficiente, ¿cómo debe adelantar el turismo al tranvía que marcha por la zona central?
   picture:
     name: road-overtake-tram
     alt: Un tranvía circula por el centro de una calle de doble sentido. La trayectoria 1 del turismo lo pasa por la izquierda y la 2, por la derecha.
@@ -88,7 +70,7 @@
 
 - id: adelantamiento-007
   section: Por la izquierda o por la derecha
-  text: En una autovía saturada, con todos los carriles ocupados, la fila de la derecha avanza más deprisa que la de la izquierda. ¿Se considera adelantamiento?
+  text: En una autovía saturada, con todos los carriles ocupados, ¿se considera adelantamiento que la fila derecha avance más deprisa que la izquierda?
   options:
     - right: No, y no se debe cambiar de carril para ganar puestos.
     - wrong: Sí, y está prohibido por hacerse por la derecha.
@@ -102,7 +84,7 @@
 
 - id: adelantamiento-008
   section: Por la izquierda o por la derecha
-  text: Circula por un carril de deceleración y avanza más deprisa que un camión que sigue por la autopista. ¿Comete una infracción por ello?
+  text: ¿Comete una infracción quien, por un carril de deceleración, avanza más deprisa que un camión que sigue por la autopista?
   options:
     - wrong: Sí, porque lo adelanta por la derecha fuera de poblado.
     - right: No, porque no se considera adelantamiento.
@@ -112,6 +94,7 @@
     al revés, no es un adelantamiento. Por eso, tampoco en autopista se aplica la prohibición de
     pasar por la derecha.
   sources: [RGC art. 83.3]
+  frequent: true
 
 - id: adelantamiento-010
   section: Durante el adelantamiento
@@ -138,25 +121,24 @@
     cuanto más deprisa se vaya. Los 1,5 metros se exigen con ciclistas, peatones y similares, o cuando
     quien adelanta fuera de poblado va sobre dos ruedas.
   sources: [RGC art. 85.1, RGC art. 85.4, RGC art. 85.5]
-  frequent: true
 
 - id: adelantamiento-012
   section: Cuando te adelantan
-  text: Le están adelantando y aparece un vehículo de frente. Quien le adelanta sigue acelerando para terminar. ¿Qué debe hacer usted?
+  text: ¿Qué debe hacer si, mientras le adelantan, aparece un vehículo de frente y quien le adelanta sigue acelerando para terminar?
   options:
     - wrong: Mantener exactamente la misma velocidad.
     - right: Disminuir la velocidad.
     - wrong: Acelerar para dejarle hueco detrás.
   explanation: >-
-    Si durante el adelantamiento surge un peligro, el adelantado está obligado a reducir para que el
-    otro termine antes. Solo deja de estarlo si ve claramente que el otro desiste; entonces le
-    facilita la vuelta a su carril.
+    Si durante el adelantamiento surge un peligro, el adelantado está obligado a reducir para que el otro
+    termine antes. Solo queda libre de hacerlo cuando el otro desiste claramente y reducir sería
+    peligroso; aun así, debe facilitarle la vuelta a su carril.
   sources: [RGC art. 86.2]
   frequent: true
 
 - id: adelantamiento-013
   section: Cuando te adelantan
-  text: Se acerca a un camión que no puede ceñirse por completo al borde derecho. Su conductor, que no va a girar ni a parar, enciende el intermitente derecho. ¿Qué le indica?
+  text: ¿Qué le indica el conductor de un camión que no puede ceñirse por completo al borde derecho y, sin ir a girar ni a parar, enciende el intermitente derecho?
   options:
     - wrong: Que viene un vehículo de frente.
     - right: Que puede adelantarlo.
@@ -182,7 +164,7 @@
 
 - id: adelantamiento-015
   section: Dónde no se puede adelantar
-  text: El camión está adelantando y tapa la vista de la carretera. ¿Puede el turismo naranja adelantar detrás de él?
+  text: ¿Puede el turismo naranja adelantar detrás de este camión, que le tapa la vista de la carretera?
   picture:
     name: road-overtake-behind-lorry
     alt: Un camión adelanta a un turismo blanco por el carril contrario. Una flecha lleva al turismo naranja a colocarse detrás del camión.
@@ -195,7 +177,6 @@
     Cuando el camión vuelva a su carril puede aparecer alguien de frente, y ya no habría tiempo de
     desistir.
   sources: [RGC art. 87.1.a]
-  frequent: true
 
 - id: adelantamiento-016
   section: Dónde no se puede adelantar
@@ -212,11 +193,10 @@
     prioridad y una señal lo indique, como hace esta. En ese caso se puede adelantar a cualquier
     vehículo, si nada más lo impide.
   sources: [RGC art. 87.1.c, Señal P-1]
-  frequent: true
 
 - id: adelantamiento-017
   section: Dónde no se puede adelantar
-  text: Se acerca con su turismo a un cruce de dos carreteras, sin señales y con buena visibilidad. ¿Puede adelantar allí al vehículo que le precede y sigue recto?
+  text: En un cruce de dos carreteras, sin señales y con buena visibilidad, ¿puede adelantar con su turismo a un vehículo que sigue recto?
   options:
     - wrong: Sí, porque hay buena visibilidad.
     - right: No, salvo que sea un vehículo de dos ruedas.
@@ -227,22 +207,9 @@
     que apenas tapan la vista.
   sources: [RGC art. 87.1.c]
 
-- id: adelantamiento-018
-  section: Dónde no se puede adelantar
-  text: En las proximidades de una intersección con una vía para ciclistas, ¿está permitido adelantar?
-  options:
-    - wrong: Sí, a una velocidad que permita detenerse a tiempo.
-    - wrong: No, salvo a vehículos de dos ruedas.
-    - right: No, está prohibido.
-  explanation: >-
-    Los cruces con vías ciclistas se tratan como los pasos para peatones y los pasos a nivel: ni en
-    ellos ni cerca se adelanta, sin excepciones. La de los vehículos de dos ruedas vale solo para
-    las demás intersecciones.
-  sources: [RGC art. 87.1.b]
-
 - id: adelantamiento-019
   section: Rebasar con línea continua
-  text: Los dos turismos de delante esperan ante el semáforo. Si no viene nadie de frente, ¿puede el turismo naranja rebasarlos como indica la flecha?
+  text: Si no viene nadie de frente, ¿puede el turismo naranja rebasar como indica la flecha a los que esperan ante el semáforo?
   picture:
     name: road-overtake-queue
     alt: Dos turismos esperan ante un semáforo en rojo en una calle con línea continua. Una flecha lleva al turismo naranja por el carril contrario.
@@ -255,7 +222,6 @@
     un vehículo inmovilizado, por ejemplo averiado. La excepción no vale para los que están
     detenidos por el tráfico: se espera tras ellos.
   sources: [RGC art. 88.2]
-  frequent: true
 
 - id: maniobras-019
   section: Dónde no se puede adelantar
@@ -263,12 +229,14 @@
   options:
     - wrong: Sí, porque hay visibilidad suficiente.
     - wrong: Sí, si cabe sin invadir el sentido contrario.
-    - right: No, aunque tenga buena visibilidad.
+    - right: No.
+      was: No, aunque tenga buena visibilidad.
   explanation: >-
     En los túneles y pasos inferiores está prohibido adelantar cuando solo se dispone de un carril
     para el propio sentido. Ni la iluminación ni la estrechez de la moto lo cambian: harían falta al
     menos dos carriles en ese sentido.
   sources: [RGC art. 87.1.d, RGC art. 95.6]
+  frequent: true
 
 - id: maniobras-032
   section: Dónde no se puede adelantar
@@ -283,15 +251,15 @@
     del vehículo adelantado: ir en moto no da ese derecho.
   sources: [RGC art. 87.1.c]
 
-- id: maniobras-015
-  section: Separación lateral
-  text: A la hora de adelantarlos, varios ciclistas que circulan en grupo se consideran...
+- id: adelantamiento-020
+  section: Durante el adelantamiento
+  text: Durante un adelantamiento, ¿qué velocidad debe llevar respecto a la del vehículo adelantado?
   options:
-    - wrong: vehículos independientes, que se pasan de uno en uno.
-    - right: una única unidad móvil, que se adelanta entera.
-    - wrong: una sola unidad, pero solo si compiten en una prueba.
+    - wrong: Una ligeramente superior, para poder desistir con facilidad.
+    - right: Una notoriamente superior, sin rebasar el límite.
+    - wrong: Una superior en al menos 20 km/h, aunque rebase el límite.
   explanation: >-
-    Los ciclistas en grupo cuentan como una única unidad móvil, vayan de paseo o compitiendo. Antes de salir
-    hay que comprobar que queda espacio para rebasarlos a todos con la separación obligatoria, sin contar
-    con meterse entre ellos.
-  sources: [RGC art. 85.4]
+    Cuanto mayor es la diferencia de velocidad, menos tiempo se pasa en paralelo o en el carril contrario.
+    La norma no fija una cifra ni permite superar el límite: si dentro de él no se saca ventaja clara, no
+    se adelanta.
+  sources: [RGC art. 85.1, LSV art. 21.1]

@@ -1,15 +1,15 @@
 - { id: maniobras-017, section: Cuando te adelantan, frequent: true }
 - { id: maniobras-011, section: Por la izquierda o por la derecha }
 - { id: maniobras-012, section: Por la izquierda o por la derecha, frequent: true }
-- { id: maniobras-014, section: Durante el adelantamiento }
+- { id: maniobras-014, section: Durante el adelantamiento, frequent: true }
 - { id: velocidad-024, section: Durante el adelantamiento, frequent: true }
 - { id: velocidad-028, section: Durante el adelantamiento }
 - { id: maniobras-018, section: Separación lateral }
-- { id: maniobras-021, section: Separación lateral, frequent: true }
+- { id: maniobras-021, section: Separación lateral }
 - { id: maniobras-022, section: Separación lateral }
-- { id: maniobras-023, section: Separación lateral }
+- { id: maniobras-023, section: Separación lateral, frequent: true }
 - { id: maniobras-027, section: Separación lateral }
-- { id: maniobras-029, section: Dónde no se puede adelantar, frequent: true }
+- { id: maniobras-029, section: Dónde no se puede adelantar }
 - { id: maniobras-030, section: Dónde no se puede adelantar }
 - { id: maniobras-033, section: Dónde no se puede adelantar, frequent: true }
 - { id: maniobras-025, section: Rebasar con línea continua }

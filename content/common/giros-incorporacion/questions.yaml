@@ -1,6 +1,6 @@
 - id: giros-incorporacion-001
   section: Incorporarse a la circulación
-  text: Va a salir con su turismo de un estacionamiento junto a la acera y se acerca otro vehículo por detrás. ¿Quién debe ceder el paso?
+  text: Al salir con su turismo de un estacionamiento, ¿quién debe ceder el paso si se acerca otro vehículo por detrás?
   options:
     - wrong: El otro, si usted ya ha encendido el indicador de dirección.
     - wrong: El otro, porque usted queda a su derecha.
@@ -38,7 +38,6 @@
     arcén no forma parte de ella, y abrirse hacia el centro deja un hueco por el que puede colarse
     una bicicleta o una moto.
   sources: [RGC art. 75.1.b]
-  frequent: true
 
 - id: giros-incorporacion-004
   section: Incorporarse a la circulación
@@ -55,7 +54,7 @@
 
 - id: giros-incorporacion-005
   section: Incorporarse a la circulación
-  text: El turismo 1 sale de una finca privada y va a girar a la izquierda. ¿A quién debe ceder el paso?
+  text: ¿A quién debe ceder el paso el turismo 1, que sale de una finca privada para girar a la izquierda?
   picture:
     name: road-private-exit
     alt: El turismo 1 sale de una finca privada a una carretera de doble sentido. El turismo 2 se le acerca por la izquierda y el 3, por la derecha.
@@ -68,11 +67,10 @@
     en el sentido que vayan. No es un cruce entre iguales, así que no se aplica la prioridad de la
     derecha.
   sources: [RGC art. 72.2]
-  frequent: true
 
 - id: giros-incorporacion-006
   section: Incorporarse a la circulación
-  text: Tras repostar, va a salir de una estación de servicio a la carretera. No hay ninguna señal de prioridad. ¿Debe ceder el paso a un camión que se acerca por su izquierda?
+  text: Al salir de una estación de servicio a la carretera, sin señales de prioridad, ¿debe ceder el paso a un camión que se acerca por su izquierda?
   options:
     - right: Sí, porque se está incorporando a la circulación.
     - wrong: No, porque a falta de señales rige la prioridad de la derecha.
@@ -85,19 +83,20 @@
 
 - id: giros-incorporacion-007
   section: Incorporarse a la circulación
-  text: Circula por una vía y otro turismo quiere incorporarse a ella. ¿Está usted obligado a cederle el paso?
+  text: ¿Está obligado a ceder el paso a un turismo que quiere incorporarse a la vía por la que usted circula?
   options:
-    - wrong: Sí, desde que el otro enciende el indicador de dirección.
+    - wrong: Sí.
     - wrong: No, y tampoco tiene ninguna otra obligación hacia él.
     - right: No, pero debe facilitarle la maniobra en lo posible.
   explanation: >-
     La prioridad es de quien ya circula por la vía. Aun así, debe facilitar la incorporación en la
     medida de lo posible, por ejemplo aflojando la marcha o cambiando de carril si no hay peligro.
   sources: [RGC art. 72.1, RGC art. 73.1]
+  frequent: true
 
 - id: giros-incorporacion-008
   section: Carriles de aceleración y deceleración
-  text: El turismo va a entrar en una autovía. ¿En qué punto debe cerciorarse de que puede hacerlo sin peligro, deteniéndose si es necesario?
+  text: Para entrar en la autovía, ¿en qué punto debe cerciorarse de que puede hacerlo sin peligro, deteniéndose si es necesario?
   picture:
     name: road-acceleration-points
     alt: Un turismo llega a un carril de aceleración. El punto 1 está al principio del carril; el 2, en la mitad, y el 3, al final.
@@ -114,7 +113,7 @@
 
 - id: giros-incorporacion-009
   section: Carriles de aceleración y deceleración
-  text: Ya ha comprobado que tiene hueco para entrar en una autopista. Al llegar al final del carril de aceleración, debe...
+  text: Si tiene hueco para entrar en una autopista, al llegar al final del carril de aceleración debe...
   options:
     - right: haber alcanzado una velocidad adecuada a la de la vía.
     - wrong: detenerse y volver a mirar antes de entrar.
@@ -127,49 +126,34 @@
 
 - id: giros-incorporacion-010
   section: Cambios de carril y glorietas
-  text: El turismo 1 ha señalizado con antelación que va a pasar al carril izquierdo. ¿Tiene prioridad sobre el turismo 2?
+  text: El turismo 1, que ha señalizado con antelación su paso al carril izquierdo, ¿tiene prioridad sobre el turismo 2?
   picture:
     name: road-lane-change
     alt: El turismo 1 va por el carril derecho con el intermitente izquierdo encendido. El turismo 2 circula un poco más atrás por el carril izquierdo.
   options:
     - wrong: Sí, porque va por delante y ha avisado.
-    - right: No, la tiene quien circula por el carril que quiere ocupar.
-    - wrong: No, la tiene el más rápido.
+    - right: No.
+      was: No, la tiene quien circula por el carril que quiere ocupar.
+    - wrong: Sí, si circula más deprisa que él.
   explanation: >-
     En todo cambio de carril se respeta la prioridad de quien ya va por él, circule a la velocidad
     que circule. Ir por delante o haber puesto el intermitente no da derecho a obligarle a frenar.
   sources: [RGC art. 74.2]
   frequent: true
 
-- id: giros-incorporacion-011
-  section: Cambios de carril y glorietas
-  text: Como norma general, ¿qué trayectoria es correcta para abandonar esta glorieta por la salida de enfrente?
-  picture:
-    name: road-roundabout-exit-paths
-    alt: Glorieta de dos carriles. La trayectoria 1 entra en el carril interior y sale directamente desde él; la 2 recorre el exterior y sale desde él.
-  options:
-    - wrong: La 1.
-    - wrong: Las dos, indistintamente.
-    - right: La 2.
-  explanation: >-
-    Salir de una glorieta es girar a la derecha, y eso se hace desde el carril exterior. El interior
-    puede usarse, pero hay que dejarlo con antelación: salir directamente desde él corta el paso a
-    quien sigue girando por fuera.
-  sources: [RGC art. 75.1.b, RGC art. 74.2]
-
 - id: giros-incorporacion-012
   section: Avisar de las maniobras
-  text: Va a girar en una calle en la que no hay más vehículos, solo algunos peatones. ¿Debe señalizar la maniobra?
+  text: ¿Debe señalizar un giro si en la calle no hay más vehículos, sino solo peatones?
   options:
-    - right: Sí, la advertencia se dirige a todos los usuarios.
-    - wrong: Sí, pero únicamente si gira a la izquierda.
+    - right: Sí.
+      was: Sí, la advertencia se dirige a todos los usuarios.
+    - wrong: No, salvo que gire a la izquierda.
     - wrong: No, solo se advierte a otros conductores.
   explanation: >-
     Las maniobras se advierten al resto de los usuarios de la vía, y los peatones lo son: el
     intermitente les dice si pueden cruzar. La obligación es la misma para girar a un lado que al
     otro.
   sources: [RGC art. 108.1, RGC art. 109.1]
-  frequent: true
 
 - id: giros-incorporacion-013
   section: Avisar de las maniobras
@@ -192,14 +176,15 @@
     - wrong: Con el brazo o, en su defecto, con las luces del vehículo.
     - wrong: Con las luces del vehículo y, además, con señales acústicas.
   explanation: >-
-    Lo normal es avisar con los intermitentes y las demás luces. El brazo queda para cuando faltan o
-    fallan, aunque una señal de brazo bien hecha prevalece si las contradice. El claxon no sirve
-    para anunciar giros.
+    Lo normal es avisar con los intermitentes y las demás luces, de día y de noche. El brazo queda para
+    cuando faltan o fallan, aunque una señal de brazo bien hecha prevalece si las contradice. El claxon no
+    sirve para anunciar giros.
   sources: [RGC art. 108.2]
+  frequent: true
 
 - id: giros-incorporacion-015
   section: Señales con el brazo
-  text: Un conductor extiende el brazo horizontalmente, con la palma de la mano hacia atrás. ¿Qué advierte?
+  text: ¿Qué advierte un conductor que extiende el brazo horizontalmente, con la palma de la mano hacia atrás?
   options:
     - wrong: Que va a desplazarse hacia ese lado.
     - wrong: Que va a inmovilizar el vehículo.
@@ -209,6 +194,7 @@
     la palma hacia abajo avisaría de un desplazamiento hacia ese lado, y para detenerse se mueve el
     brazo de arriba abajo.
   sources: [RGC art. 109.2.b]
+  frequent: true
 
 - id: giros-incorporacion-016
   section: Claxon y ráfagas
@@ -259,23 +245,25 @@
 
 - id: giros-incorporacion-020
   section: Girar a la derecha o a la izquierda
-  text: Quiere tomar un camino situado a su izquierda, pero un cambio de rasante le impide ver si viene alguien de frente. ¿Puede girar?
+  text: ¿Puede girar a la izquierda si un cambio de rasante le impide ver si viene alguien de frente?
   options:
     - wrong: Sí, si lo advierte con señales acústicas.
-    - right: No, debe abstenerse de hacerlo.
-    - wrong: No, salvo que la línea central sea discontinua.
+    - right: No.
+      was: No, debe abstenerse de hacerlo.
+    - wrong: Sí, si la línea central es discontinua.
   explanation: >-
     Sin visibilidad suficiente no se gira a la izquierda, porque hay que atravesar el carril
     contrario sin saber si está libre. Ni el claxon ni una línea discontinua lo arreglan: se sigue
     hasta un lugar seguro.
   sources: [RGC art. 74.1]
+  frequent: true
 
 - id: giros-incorporacion-021
   section: Girar a la derecha o a la izquierda
   text: En esta vía interurbana, sin carril especial para el giro, ¿desde dónde debe iniciar el giro a la izquierda un ciclomotor de dos ruedas?
   picture:
     name: road-moped-left-turn
-    alt: Carretera de doble sentido con un desvío a la izquierda. La posición 1 está junto a la línea central; la 2, en el borde derecho de la calzada, y la 3, en el arcén derecho.
+    alt: Un ciclomotor llega a un desvío a la izquierda en una carretera de doble sentido. La posición 1 está junto a la línea central; la 2, en el borde derecho de la calzada, y la 3, en el arcén derecho.
   options:
     - wrong: Desde la posición 1, como los demás vehículos.
     - wrong: Desde la posición 2, sin salir en ningún caso de la calzada.
@@ -285,6 +273,7 @@
     calzada si pueden, y giran desde allí. Son demasiado lentos para esperar en el centro, que es
     donde se colocan turismos y motocicletas.
   sources: [RGC art. 76.2]
+  frequent: true
 
 - id: giros-incorporacion-022
   section: Cambio de sentido
@@ -297,20 +286,21 @@
     - wrong: Sí, en las rectas con buena visibilidad.
     - right: No, salvo que esté expresamente autorizado.
   explanation: >-
-    La señal prohíbe adelantar, y donde no se puede adelantar tampoco se puede cambiar de sentido,
-    por buena que sea la visibilidad. La única excepción es que esa maniobra esté autorizada de
-    forma expresa.
+    La señal prohíbe adelantar, y en esos tramos tampoco se cambia de sentido, salvo autorización expresa.
+    El examen no aplica esa regla a un cruce corriente: si ninguna señal ni marca lo prohíbe y hay
+    visibilidad, da por bueno cambiar de sentido en él con precaución.
   sources: [RGC art. 79.1, Señal R-305]
   frequent: true
 
 - id: giros-incorporacion-023
   section: Cambio de sentido
-  text: Llega al lugar que anuncia esta señal y las barreras están levantadas. ¿Puede aprovechar su anchura para invertir el sentido de la marcha?
+  text: ¿Puede invertir el sentido de la marcha en el lugar que anuncia esta señal, si las barreras están levantadas?
   picture:
     name: sign-p-7
     alt: Señal triangular de borde rojo con una valla negra.
   options:
-    - right: No, allí está prohibido.
+    - right: No.
+      was: No, allí está prohibido.
     - wrong: Sí, solo se prohíbe en los pasos sin barreras.
     - wrong: Sí, en un solo movimiento.
   explanation: >-
@@ -321,7 +311,7 @@
 
 - id: giros-incorporacion-024
   section: Cambio de sentido
-  text: Circula por una autovía, necesita volver por donde ha venido y ve esta señal. ¿Puede cambiar de sentido?
+  text: ¿Puede cambiar de sentido en una autovía en la que encuentra esta señal?
   picture:
     name: sign-s-25
     alt: Señal cuadrada azul con una flecha recta de la que sale por la derecha un ramal que la cruza y apunta hacia atrás.
@@ -345,8 +335,8 @@
     - right: se intercepte la vía el menor tiempo posible.
   explanation: >-
     Mientras se da la vuelta, el vehículo queda atravesado. Por eso se busca un sitio ancho y con
-    visibilidad, donde baste un solo giro. Donde no se puede adelantar, como en un paso para peatones,
-    tampoco se puede cambiar de sentido.
+    visibilidad, como una recta con línea discontinua, donde baste un solo giro. Donde no se puede
+    adelantar, como en un paso para peatones, tampoco se puede cambiar de sentido.
   sources: [RGC art. 78.1, RGC art. 79.1, RGC art. 87.1.b]
 
 - id: giros-incorporacion-026
@@ -361,6 +351,7 @@
     tapa la vista no es posible. Girar a la derecha o pasar a otro carril del mismo sentido no obligan a
     cruzar el contrario, y no están prohibidos.
   sources: [RGC art. 79.1, RGC art. 78.1]
+  frequent: true
 
 - id: giros-incorporacion-027
   section: Marcha atrás
@@ -378,7 +369,7 @@
 
 - id: giros-incorporacion-028
   section: Marcha atrás
-  text: El conductor del turismo naranja ha dejado atrás una plaza libre, a 12 metros. ¿Puede retroceder como indica la flecha para estacionar?
+  text: ¿Puede el turismo naranja retroceder 12 metros, como indica la flecha, para estacionar?
   picture:
     name: road-reverse-junction
     alt: Un turismo naranja acaba de pasar un cruce. Una flecha va desde su parte trasera hasta una plaza libre situada al otro lado del cruce.
@@ -390,10 +381,11 @@
     La marcha atrás para aparcar tiene dos límites, y hay que cumplir los dos: no pasar de 15 metros
     y no invadir un cruce. Quien llega por la otra calle no espera a un vehículo que retrocede.
   sources: [RGC art. 80.2]
+  frequent: true
 
 - id: giros-incorporacion-029
   section: Marcha atrás
-  text: El turismo acaba de pasarse su salida de la autopista por unos 10 metros. ¿Qué debe hacer su conductor?
+  text: ¿Qué debe hacer un conductor que se ha pasado su salida de la autopista por unos 10 metros?
   picture:
     name: road-missed-exit
     alt: Un turismo circula por el carril derecho de una autopista, poco después de una salida.
@@ -409,7 +401,7 @@
 
 - id: giros-incorporacion-030
   section: Marcha atrás
-  text: Ha entrado con su turismo en un callejón sin salida tan estrecho que no puede girar ni cambiar de sentido. ¿Puede retroceder 40 metros para salir?
+  text: ¿Puede retroceder 40 metros para salir de un callejón sin salida en el que no es posible girar ni cambiar de sentido?
   options:
     - right: Sí, si es el recorrido mínimo indispensable.
     - wrong: No, nunca pueden superarse los 15 metros.
@@ -419,33 +411,21 @@
     una cifra máxima. El tope de 15 metros es para la marcha atrás que acompaña a una parada, un
     estacionamiento o una incorporación.
   sources: [RGC art. 80.1, RGC art. 80.2]
+  frequent: true
 
 - id: giros-incorporacion-031
   section: Marcha atrás
-  text: Va a dar marcha atrás con una furgoneta y los espejos no le permiten ver lo que hay detrás. ¿Qué debe hacer?
+  text: ¿Qué debe hacer para dar marcha atrás con una furgoneta si los espejos no le permiten ver lo que hay detrás?
   options:
     - right: Apearse para comprobarlo o seguir las indicaciones de otra persona.
     - wrong: Retroceder despacio, haciendo advertencias acústicas continuas.
     - wrong: Encender la señal de emergencia y retroceder poco a poco.
   explanation: >-
-    Antes de retroceder hay que asegurarse de que no existe peligro, bajándose a mirar o dejándose
-    guiar si es necesario. Ir despacio y avisar no basta: detrás puede haber un niño que no entienda
-    la señal.
-  sources: [RGC art. 81.1]
+    Antes de retroceder hay que asegurarse de que no existe peligro, bajándose a mirar o dejándose guiar
+    si es necesario. Ir despacio y avisar no basta: detrás puede haber un niño que no entienda la señal.
+    Ante cualquier aviso, hay que detenerse de inmediato.
+  sources: [RGC art. 81.1, RGC art. 81.3]
   frequent: true
-
-- id: giros-incorporacion-032
-  section: Marcha atrás
-  text: Mientras da marcha atrás oye el claxon de otro vehículo, al que no ve. Debe...
-  options:
-    - wrong: terminar la maniobra cuanto antes.
-    - right: detenerse con toda rapidez.
-    - wrong: seguir más despacio hasta localizarlo.
-  explanation: >-
-    Ante un aviso, o si se nota cerca un vehículo, una persona o un animal, hay que detenerse de
-    inmediato e incluso renunciar a la maniobra. Hacia atrás se ve muy poco, y seguir, aunque sea
-    despacio, es avanzar a ciegas.
-  sources: [RGC art. 81.3]
 
 - id: luces-advertencias-053
   section: Señales con el brazo
@@ -459,6 +439,7 @@
     contradiga. El intermitente es la forma habitual de avisar, pero puede haberse quedado encendido por
     descuido.
   sources: [RGC art. 108.2]
+  frequent: true
 
 - id: luces-advertencias-060
   section: Claxon y ráfagas
@@ -475,7 +456,7 @@
 
 - id: maniobras-003
   section: Girar a la derecha o a la izquierda
-  text: En este cruce sin señales, conduce la motocicleta 1 y va a girar a la izquierda. ¿Debe dejar pasar al turismo 2?
+  text: En este cruce sin señales, ¿debe la motocicleta 1, que va a girar a la izquierda, dejar pasar al turismo 2?
   picture:
     name: road-left-turn-oncoming
     alt: Cruce sin señales. La moto 1 indica un giro a la izquierda. El turismo 2, ya junto al cruce, viene en sentido contrario y sigue recto.
@@ -491,7 +472,7 @@
 
 - id: maniobras-005
   section: Girar a la derecha o a la izquierda
-  text: En esta calle de doble sentido va a girar a la izquierda con su motocicleta. ¿Dónde debe colocarse?
+  text: En esta calle de doble sentido, ¿dónde debe colocarse con su motocicleta para girar a la izquierda?
   picture:
     name: road-left-turn-two-way
     alt: Calle de doble sentido con una bocacalle a la izquierda. La posición 1 está en el borde izquierdo; la 2, justo a la derecha de la línea central; la 3, en el borde derecho.
@@ -508,7 +489,7 @@
 
 - id: maniobras-006
   section: Girar a la derecha o a la izquierda
-  text: Observe las flechas de la calzada. Para tomar la calle de la izquierda, la motocicleta debe situarse...
+  text: En esta calzada, para tomar la calle de la izquierda, la motocicleta debe situarse...
   picture:
     name: road-left-turn-one-way
     alt: Calle con dos flechas pintadas en el mismo sentido, una en cada mitad, y una bocacalle a la izquierda. La posición 1 está en el borde izquierdo; la 2, en el centro; la 3, en el borde derecho.
@@ -540,7 +521,7 @@
 
 - id: maniobras-008
   section: Carriles de aceleración y deceleración
-  text: Va a abandonar una autovía por una salida que tiene carril de deceleración. ¿Cuándo debe entrar en él?
+  text: Para abandonar una autovía, ¿cuándo debe entrar en el carril de deceleración?
   options:
     - wrong: Al final, justo antes de la curva de salida.
     - wrong: Tras frenar bien en el carril derecho.
@@ -551,3 +532,32 @@
     un alcance.
   sources: [RGC art. 77]
   frequent: true
+
+- id: giros-incorporacion-033
+  section: Girar a la derecha o a la izquierda
+  text: En esta intersección, acondicionada para el giro pero sin señales, ¿qué trayectoria debe seguir el turismo para tomar la vía de su izquierda?
+  picture:
+    name: road-jughandle
+    alt: Carretera de doble sentido con otra vía a la izquierda. La trayectoria 1 del turismo gira desde su carril; la 2 sale por un desvío curvo a la derecha y después cruza la carretera.
+  options:
+    - wrong: La 1, ciñéndose al eje de la calzada.
+    - right: La 2, por el desvío de la derecha.
+    - wrong: Cualquiera de las dos, indistintamente.
+  explanation: >-
+    El desvío en forma de raqueta permite esperar fuera del carril y cruzar viendo los dos sentidos.
+    Cuando la vía está acondicionada para girar de una manera, hay que hacerlo así aunque ninguna señal lo
+    ordene. Ceñirse al eje es la regla para los cruces que no lo están.
+  sources: [RGC art. 75.1.b]
+
+- id: giros-incorporacion-034
+  section: Cambio de sentido
+  text: Si la vía tiene salida, pero es tan estrecha que para cambiar de sentido tendría que dar marcha atrás, ¿qué debe hacer?
+  options:
+    - wrong: Efectuar la maniobra, sin retroceder más de 15 metros.
+    - wrong: Efectuar la maniobra, con la señal de emergencia encendida.
+    - right: Continuar hasta un lugar donde pueda hacerlo sin retroceder.
+  explanation: >-
+    El cambio de sentido se hace de un solo giro, para cortar la vía el menor tiempo posible. Mientras se
+    pueda seguir adelante, no se recurre a la marcha atrás. Los 15 metros son para parar, estacionar o
+    incorporarse, no para dar la vuelta.
+  sources: [RGC art. 78.1, RGC art. 80.1, RGC art. 80.2]

@@ -1,4 +1,4 @@
-- { id: luces-advertencias-050, section: Señales con el brazo }
+- { id: luces-advertencias-050, section: Señales con el brazo, frequent: true }
 - { id: luces-advertencias-051, section: Señales con el brazo }
 - { id: luces-advertencias-054, section: Avisar de las maniobras }
 - { id: luces-advertencias-055, section: Avisar de las maniobras, frequent: true }
@@ -7,5 +7,5 @@
 - { id: maniobras-004, section: Carriles de aceleración y deceleración }
 - { id: maniobras-009, section: Cambio de sentido }
 - { id: maniobras-010, section: Cambio de sentido, frequent: true }
-- { id: maniobras-040, section: Cambio de sentido }
+- { id: maniobras-040, section: Cambio de sentido, frequent: true }
 - { id: maniobras-001, section: Avisar de las maniobras }

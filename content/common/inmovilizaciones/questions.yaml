@@ -6,8 +6,9 @@
     alt: Un turismo con los cuatro intermitentes encendidos está junto al bordillo, sobre unas bandas blancas anchas que van de acera a acera.
   options:
     - wrong: Sí, mientras no haya peatones cruzando.
-    - wrong: No, salvo que encienda la señal de emergencia.
-    - right: No, ahí no se puede parar ni estacionar.
+    - wrong: Sí, si enciende la señal de emergencia.
+    - right: No.
+      was: No, ahí no se puede parar ni estacionar.
   explanation: >-
     En los pasos para peatones, igual que en los de ciclistas y en los pasos a nivel, está prohibida
     incluso la parada más breve. El vehículo corta el paso y tapa a quien va a cruzar, y las luces
@@ -17,7 +18,7 @@
 
 - id: inmovilizaciones-002
   section: Al dejar el vehículo
-  text: Ha estacionado y va a salir del turismo naranja por el lado de la calzada. En esta situación, ¿qué debe hacer?
+  text: En esta situación, ¿qué debe hacer para salir del turismo naranja por el lado de la calzada?
   picture:
     name: road-door-cyclist
     alt: Un turismo naranja está aparcado junto a la acera, con el arco que recorrería su puerta marcado a trazos. Un ciclista se acerca por detrás, por el lado de la calzada.
@@ -30,25 +31,23 @@
     a nadie, sobre todo a los ciclistas. Una puerta entreabierta no es un aviso: basta para tirarlo
     o hacer que se desvíe hacia el tráfico.
   sources: [RGC art. 114.1]
-  frequent: true
 
 - id: inmovilizaciones-003
   section: Avería o accidente
-  text: Nota que se ha pinchado una rueda de su turismo en una carretera. ¿Dónde debe inmovilizarlo?
+  text: ¿Dónde debe inmovilizar su turismo si se le pincha una rueda en una carretera?
   options:
     - right: Fuera de la calzada, siempre que sea factible.
     - wrong: En el propio carril, lo antes posible, para no dañar la rueda.
     - wrong: En la calzada, junto al borde derecho y sin ocupar el arcén.
   explanation: >-
-    Un vehículo averiado debe salir de la calzada cuanto antes y quedar, si se puede, bien
-    estacionado a la derecha. Estropear un neumático importa mucho menos que quedarse quieto en un
-    carril.
+    Un vehículo averiado debe salir de la calzada cuanto antes y quedar, si se puede, bien estacionado a
+    la derecha. Estropear un neumático importa mucho menos que quedarse quieto en un carril. Si lo que cae
+    a la calzada es la carga, hay que señalizarla y hacer que se retire cuanto antes.
   sources: [RGC art. 130.1, RGC art. 90.1]
-  frequent: true
 
 - id: inmovilizaciones-004
   section: Tres formas de inmovilizarse
-  text: Permanece cinco minutos inmovilizado ante un paso a nivel cerrado. ¿Cómo se considera esa inmovilización?
+  text: ¿Cómo se considera una inmovilización de cinco minutos ante un paso a nivel cerrado?
   options:
     - wrong: Un estacionamiento, por superar los dos minutos.
     - right: Una detención.
@@ -58,7 +57,6 @@
     dure lo que dure. El límite de dos minutos solo sirve para distinguir las voluntarias: parada o
     estacionamiento.
   sources: [LSV anexo I.80, LSV anexo I.81, LSV anexo I.82]
-  frequent: true
 
 - id: inmovilizaciones-005
   section: Tres formas de inmovilizarse
@@ -86,19 +84,6 @@
     En una calle de doble sentido se para y se estaciona lo más cerca posible del borde derecho,
     según el sentido de la marcha. El lado izquierdo solo vale en las calles de sentido único.
   sources: [RGC art. 90.2]
-  frequent: true
-
-- id: inmovilizaciones-007
-  section: Dónde y cómo colocarse
-  text: ¿Puede estacionar en el arcén de una vía urbana, si nada lo prohíbe en ese tramo?
-  options:
-    - wrong: No, en el arcén únicamente se permite parar.
-    - right: Sí, pero lo más cerca posible del borde derecho.
-    - wrong: No, su parte transitable debe quedar siempre libre.
-  explanation: >-
-    En vías urbanas se puede parar y estacionar en la calzada o en el arcén, arrimándose al borde
-    derecho. Dejar libre la parte transitable del arcén es la regla de las vías interurbanas.
-  sources: [RGC art. 90.1, RGC art. 90.2]
 
 - id: inmovilizaciones-008
   section: Dónde y cómo colocarse
@@ -115,7 +100,7 @@
 
 - id: inmovilizaciones-009
   section: Dónde y cómo colocarse
-  text: Una autocaravana está en una plaza de la vía pública con el toldo extendido sobre la acera y las patas estabilizadoras bajadas. ¿Está bien estacionada?
+  text: ¿Está bien estacionada en la vía pública una autocaravana con el toldo extendido sobre la acera y las patas estabilizadoras bajadas?
   options:
     - right: No, no puede extender el toldo ni apoyarse en las patas.
     - wrong: Sí, mientras no vierta líquidos del habitáculo.
@@ -145,7 +130,8 @@
   section: Dónde no parar ni estacionar
   text: ¿Puede parar un momento en un paso inferior urbano bien iluminado para recoger a una persona?
   options:
-    - right: No, está prohibido igual que en un túnel.
+    - right: No.
+      was: No, está prohibido igual que en un túnel.
     - wrong: Sí, por estar dentro de poblado.
     - wrong: Sí, ahí solo se prohíbe estacionar.
   explanation: >-
@@ -161,7 +147,7 @@
     alt: Señal rectangular azul con un autobús negro sobre un recuadro blanco.
   options:
     - wrong: Sí, para recoger o dejar viajeros y sin bajarse.
-    - wrong: No, si se acerca un autobús; en otro caso, sí.
+    - wrong: Sí, mientras no se acerque ningún autobús.
     - right: No, ni parar ni estacionar.
   explanation: >-
     La señal marca una parada de autobuses. En las zonas de uso exclusivo del transporte público
@@ -183,7 +169,6 @@
     obligan al ciclista a salir al tráfico.
   sources: [RGC art. 94.1.h, LSV art. 76.d]
   reform: true
-  frequent: true
 
 - id: inmovilizaciones-014
   section: Dónde no parar ni estacionar
@@ -197,22 +182,9 @@
     parada. No son como las zonas de carga y descarga, donde lo prohibido es estacionar.
   sources: [RGC art. 94.1.j, RGC art. 94.2.d]
 
-- id: inmovilizaciones-015
-  section: Dónde no parar ni estacionar
-  text: Al parar su furgón junto al bordillo taparía una señal de stop a los demás conductores. ¿Puede parar ahí?
-  options:
-    - right: No, porque impediría ver la señalización.
-    - wrong: Sí, porque eso solo impide estacionar.
-    - wrong: Sí, con la señal de emergencia.
-  explanation: >-
-    Está prohibido parar, y por tanto estacionar, donde se oculte una señal a quienes deben
-    obedecerla. Un furgón, que es un vehículo de carga alto y cerrado, la tapa con facilidad, y un
-    minuto basta para que alguien se salte el stop.
-  sources: [RGC art. 94.1.f]
-
 - id: inmovilizaciones-017
   section: Dónde no parar ni estacionar
-  text: El turismo ha quedado a esta distancia de la línea continua. ¿Se considera que obstaculiza gravemente la circulación?
+  text: A esta distancia de la línea continua, ¿se considera que el turismo estacionado obstaculiza gravemente la circulación?
   picture:
     name: road-park-narrow
     alt: Un turismo está aparcado junto al bordillo. Entre él y la línea continua del centro de la calzada hay 2,5 metros.
@@ -253,7 +225,6 @@
     Un vado es un acceso de vehículos a un inmueble. Ante él está prohibido estacionar, también a su
     titular. La parada se permite mientras no estorbe a quien vaya a entrar o salir.
   sources: [RGC art. 94.2.f, RGC art. 91.2.c, Señal R-308e]
-  frequent: true
 
 - id: inmovilizaciones-020
   section: Dónde solo se prohíbe estacionar
@@ -271,7 +242,7 @@
 
 - id: inmovilizaciones-021
   section: Dónde solo se prohíbe estacionar
-  text: Deja su turismo con dos ruedas sobre la acera para no estrechar la calzada. ¿Es correcto ese estacionamiento?
+  text: ¿Es correcto estacionar un turismo con dos ruedas sobre la acera para no estrechar la calzada?
   options:
     - wrong: Sí, dejando 1,5 metros libres de acera.
     - wrong: Sí, en las calles de sentido único.
@@ -282,22 +253,9 @@
     ruedas.
   sources: [RGC art. 94.2.e, RGC art. 156.2]
 
-- id: inmovilizaciones-022
-  section: Dónde solo se prohíbe estacionar
-  text: Estaciona en una zona con limitación horaria sin obtener el tique que lo autoriza. ¿Puede la grúa retirar su turismo?
-  options:
-    - right: Sí, aunque no obstaculice la circulación.
-    - wrong: No, solo pueden denunciarle.
-    - wrong: Sí, pero no antes de veinticuatro horas.
-  explanation: >-
-    En las zonas de estacionamiento limitado, el vehículo puede ser retirado si no tiene tique o si
-    rebasa el triple del tiempo pagado, aunque no estorbe. También se retira el que crea un peligro
-    u obstaculiza el tráfico.
-  sources: [LSV art. 105.1.g, RGC art. 94.2.b]
-
 - id: inmovilizaciones-023
   section: Al dejar el vehículo
-  text: Estaciona así un turismo con cambio manual. Además de accionar el freno de estacionamiento, ¿qué debe dejar colocado?
+  text: Al estacionar así un turismo con cambio manual, además de accionar el freno de estacionamiento, ¿qué debe dejar colocado?
   picture:
     name: car-slope-up
     alt: Un turismo en una calle en cuesta, con la parte delantera más alta que la trasera.
@@ -310,7 +268,6 @@
     coche si falla el freno de mano. La marcha atrás es para las bajadas, y en punto muerto las
     ruedas quedan libres.
   sources: [RGC art. 92.3.b, RGC art. 92.3.c]
-  frequent: true
 
 - id: inmovilizaciones-024
   section: Al dejar el vehículo
@@ -327,11 +284,10 @@
     freno de estacionamiento se acciona siempre, también en llano. Con cambio automático se usa la
     posición P.
   sources: [RGC art. 92.3.b, RGC art. 92.3.c]
-  frequent: true
 
 - id: inmovilizaciones-025
   section: Al dejar el vehículo
-  text: Estaciona un turismo con remolque en una pendiente pronunciada. ¿Puede calzarlo con piedras?
+  text: ¿Puede calzar con piedras un turismo con remolque estacionado en una pendiente pronunciada?
   options:
     - wrong: Sí, retirándolas al reanudar la marcha.
     - wrong: No, solo se calzan los camiones y los autobuses.
@@ -357,7 +313,7 @@
 
 - id: inmovilizaciones-027
   section: Al dejar el vehículo
-  text: Va a dejar su puesto de conducción un momento para sacar una maleta, sin alejarse del turismo. ¿Debe parar el motor?
+  text: ¿Debe parar el motor si deja un momento su puesto de conducción, sin alejarse del turismo?
   options:
     - right: Sí, y accionar el freno de estacionamiento.
     - wrong: No, salvo que tarde más de dos minutos.
@@ -375,14 +331,15 @@
     - wrong: Por el que cada uno tenga más cerca.
     - right: Por el más próximo al borde de la vía.
   explanation: >-
-    Se entra y se sale por el lado que da a la acera o al borde de la vía, lejos del tráfico, y solo
-    con el vehículo parado. Si se ha aparcado a la izquierda en una calle de sentido único, ese lado
-    es el izquierdo.
-  sources: [RGC art. 114.2]
+    Se entra y se sale por el lado que da a la acera o al borde de la vía, y solo con el vehículo parado.
+    Es una norma general: el examen da por bueno que el conductor de un coche aparcado a la derecha use su
+    puerta, la izquierda, sin entretenerse y tras comprobar que no hay peligro.
+  sources: [RGC art. 114.1, RGC art. 114.2]
+  frequent: true
 
 - id: inmovilizaciones-029
   section: Baliza V-16 y chaleco
-  text: Su turismo ha quedado averiado en la calzada. ¿Dónde debe colocar el dispositivo luminoso V-16?
+  text: ¿Dónde debe colocar el dispositivo luminoso V-16 si su turismo queda averiado en la calzada?
   picture:
     name: car-beacon-places
     alt: "Un turismo visto de lado y tres balizas amarillas: la 1 en el suelo, detrás del coche; la 2 en el techo, y la 3 sobre el capó."
@@ -414,7 +371,7 @@
 
 - id: inmovilizaciones-031
   section: Baliza V-16 y chaleco
-  text: De noche, con su turismo averiado en la calzada, ya ha activado la baliza V-16. ¿Debe encender también luces del vehículo?
+  text: De noche, con su turismo averiado en la calzada y la baliza V-16 activada, ¿debe encender también luces del vehículo?
   options:
     - wrong: Sí, pero únicamente las de posición.
     - right: Sí, la de emergencia y las de posición.
@@ -428,7 +385,7 @@
 
 - id: inmovilizaciones-032
   section: Baliza V-16 y chaleco
-  text: En un turismo averiado en el arcén de una vía interurbana viajan el conductor y dos pasajeros. Si salen al arcén, ¿quién está obligado a llevar el chaleco reflectante?
+  text: Si el conductor y los pasajeros de un turismo salen al arcén de una vía interurbana, ¿quién está obligado a llevar el chaleco reflectante?
   options:
     - wrong: Todos ellos.
     - wrong: De día, ninguno.
@@ -456,7 +413,7 @@
 
 - id: inmovilizaciones-034
   section: Avería o accidente
-  text: Su turismo se ha averiado en la carretera y un amigo se ofrece a remolcarlo con el suyo hasta el taller. ¿Está permitido?
+  text: ¿Está permitido que un particular remolque con su turismo a otro averiado hasta el taller?
   options:
     - right: No, debe retirarlo un vehículo de auxilio en vías públicas.
     - wrong: Sí, si emplean una barra rígida y la señal de emergencia.
@@ -466,10 +423,11 @@
     servicio e inscrito en su registro, es decir, una grúa. No importan la distancia ni el tipo de
     enganche.
   sources: [V16 art. 8.4]
+  frequent: true
 
 - id: inmovilizaciones-035
   section: Túneles
-  text: Una retención le obliga a quedar inmovilizado varios minutos dentro de un túnel. ¿Qué debe hacer?
+  text: ¿Qué debe hacer si una retención le deja inmovilizado varios minutos dentro de un túnel?
   options:
     - wrong: Apagar el motor y dirigirse a pie al refugio más próximo.
     - right: Apagar el motor y seguir dentro, con las luces de posición.
@@ -495,6 +453,7 @@
     Si la avería permite la marcha, lo primero es salir del túnel. El apartadero con teléfono que
     indica la señal queda para cuando no se puede llegar; desde él se pide auxilio por el poste SOS.
   sources: [RGC art. 97.3.f, Señal S-34a]
+  frequent: true
 
 - id: accidentes-046
   section: Túneles
@@ -508,6 +467,7 @@
     un túnel en muy poco tiempo, así que no se espera: se va deprisa al refugio o a la salida más
     cercanos, en sentido contrario al fuego.
   sources: [RGC art. 97.3]
+  frequent: true
 
 - id: luces-advertencias-036
   section: Túneles
@@ -524,14 +484,82 @@
 
 - id: inmovilizaciones-037
   section: Dónde no parar ni estacionar
-  text: Un carril de uso exclusivo del transporte público urbano está delimitado por una línea discontinua. ¿Puede un turismo particular parar en él?
+  text: ¿Puede un turismo particular parar en un carril de uso exclusivo del transporte público urbano, delimitado por una línea discontinua?
   options:
     - wrong: Sí, si el conductor no abandona el vehículo.
-    - right: No, aunque no se acerque ningún autobús.
-    - wrong: No, salvo para que suba o baje un pasajero.
+    - right: No.
+      was: No, aunque no se acerque ningún autobús.
+    - wrong: Sí, el tiempo justo para que suba o baje un pasajero.
   explanation: >-
     En un carril bus está prohibido parar y estacionar, y hacerlo es una infracción grave. La línea
     discontinua permite entrar en él para una maniobra como girar, pero no para dejar o recoger a alguien,
     por breve que sea la parada.
   sources: [RGC art. 94.1.h, RGC art. 94.3]
   frequent: true
+
+- id: inmovilizaciones-038
+  section: Dónde solo se prohíbe estacionar
+  text: ¿Cuál de estos estacionamientos figura expresamente entre los que obstaculizan gravemente la circulación?
+  options:
+    - wrong: El efectuado en una zona de carga y descarga, fuera de sus horas de utilización.
+    - wrong: El efectuado en una zona de tiempo limitado, sin tique.
+    - right: El efectuado en doble fila, sin conductor.
+  explanation: >-
+    Estacionar en doble fila está prohibido siempre, y sin conductor cuenta como obstáculo grave, igual
+    que hacerlo en medio de la calzada. La zona de carga y descarga solo cuenta durante su horario. No
+    poner el tique es otra infracción, aunque la grúa también puede llevarse el vehículo.
+  sources: [RGC art. 91.2.g, RGC art. 91.2.h, RGC art. 91.2.l, LSV art. 105.1.g]
+  frequent: true
+
+- id: inmovilizaciones-039
+  section: Dónde no parar ni estacionar
+  text: Se considera que una parada obstaculiza gravemente la circulación siempre que...
+  options:
+    - right: dificulta el uso de un paso rebajado para personas con discapacidad.
+    - wrong: se efectúa en doble fila, aunque el conductor siga al volante.
+    - wrong: deja menos de cinco metros hasta el borde opuesto de la calzada.
+  explanation: >-
+    Tapar el rebaje del bordillo deja sin paso a quien va en silla de ruedas, y es infracción grave aunque
+    sea un momento. La doble fila solo figura en esa lista cuando se estaciona sin conductor, y el espacio
+    libre exigido es de tres metros.
+  sources: [RGC art. 91.2.a, RGC art. 91.2.d, RGC art. 91.2.h, RGC art. 91.3]
+
+- id: inmovilizaciones-040
+  section: Túneles
+  text: ¿Qué debe hacer si el semáforo situado a la entrada de un túnel tiene encendida una luz roja circular?
+  options:
+    - wrong: Detenerse y, si no ve humo ni vehículos parados, entrar despacio.
+    - right: Detenerse fuera y no entrar mientras siga encendida.
+    - wrong: Entrar con la señal de emergencia y esperar en el primer apartadero.
+  explanation: >-
+    La luz roja cierra el túnel: dentro puede haber un accidente o un incendio que no se ve desde la boca.
+    Se espera fuera hasta que deje de lucir. Algunos de estos semáforos no pasan a verde, sino que
+    simplemente se apagan.
+  sources: [RGC art. 95.7, RGC anexo I.4.2.a]
+  frequent: true
+
+- id: inmovilizaciones-041
+  section: Avería o accidente
+  text: En una autopista, si una avería le impide llegar al arcén derecho, ¿puede detener el vehículo en la mediana?
+  options:
+    - wrong: No; debe dejarlo en el carril, con la baliza encendida.
+    - wrong: No; en la mediana no cabe ni una detención de emergencia.
+    - right: Sí, si es el lugar donde menos obstaculiza.
+  explanation: >-
+    Lo primero es el arcén derecho, pero si no se alcanza hay que dejar el vehículo donde cause menor
+    obstáculo, y eso puede ser la mediana. Lo prohibido en ella es parar o estacionar por voluntad propia.
+    Quedarse en un carril es lo más peligroso.
+  sources: [RGC art. 130.1, RGC art. 130.2, RGC art. 91.2.e]
+
+- id: inmovilizaciones-042
+  section: Baliza V-16 y chaleco
+  text: Para salir de un turismo averiado al arcén de una vía interurbana, ¿qué prenda debe llevar el conductor?
+  options:
+    - wrong: Cualquier prenda que tenga bandas reflectantes.
+    - wrong: Un chaleco reflectante, que ha de ser de color amarillo.
+    - right: Un chaleco reflectante de alta visibilidad certificado.
+  explanation: >-
+    Debe cumplir los requisitos de los equipos de protección individual: no sirve cualquier prenda, y no
+    se impone un color concreto. Conviene llevarlo a mano y ponérselo antes de salir. Si el examen
+    pregunta a qué distancia debe verse, espera los 150 metros de los peatones.
+  sources: [RGC art. 118.4, RGC art. 123.1]

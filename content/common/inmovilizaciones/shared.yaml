@@ -1,15 +1,14 @@
-- { id: maniobras-035, section: Tres formas de inmovilizarse }
 - { id: maniobras-036, section: Dónde y cómo colocarse, frequent: true }
 - { id: maniobras-037, section: Dónde y cómo colocarse }
 - { id: maniobras-038, section: Al dejar el vehículo }
-- { id: maniobras-044, section: Dónde no parar ni estacionar }
-- { id: maniobras-102, section: Dónde no parar ni estacionar }
+- { id: maniobras-044, section: Dónde no parar ni estacionar, frequent: true }
+- { id: maniobras-102, section: Dónde no parar ni estacionar, frequent: true }
 - { id: maniobras-041, section: Dónde solo se prohíbe estacionar }
-- { id: maniobras-042, section: Dónde solo se prohíbe estacionar }
-- { id: maniobras-101, section: Dónde solo se prohíbe estacionar, frequent: true }
+- { id: maniobras-042, section: Dónde solo se prohíbe estacionar, frequent: true }
+- { id: maniobras-101, section: Dónde solo se prohíbe estacionar }
 - { id: accidentes-042, section: Avería o accidente }
 - { id: accidentes-043, section: Avería o accidente }
-- { id: accidentes-044, section: Avería o accidente, frequent: true }
+- { id: accidentes-044, section: Avería o accidente }
 - { id: accidentes-045, section: Baliza V-16 y chaleco }
 - { id: documentacion-040, section: Baliza V-16 y chaleco }
 - { id: documentacion-041, section: Baliza V-16 y chaleco }

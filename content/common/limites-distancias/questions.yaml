@@ -24,10 +24,11 @@
     con el firme mojado o con frenos y neumáticos gastados. Importa la velocidad a la que se circula, no
     el límite de la vía.
   sources: [RGC art. 54.1]
+  frequent: true
 
 - id: limites-distancias-003
   section: Límites fuera de poblado
-  text: Fuera de poblado, este turismo circula por una autovía con un remolque ligero. ¿Cuál es su velocidad máxima?
+  text: Fuera de poblado, ¿cuál es la velocidad máxima de este turismo, con remolque ligero, en una autovía?
   picture:
     name: road-car-trailer
     alt: Un turismo arrastra un remolque pequeño por el carril derecho de una calzada de dos carriles.
@@ -40,7 +41,6 @@
     Da igual que el remolque sea ligero, es decir, de hasta 750 kg de masa máxima autorizada. Los 108 km/h
     son para la moto con remolque.
   sources: [RGC art. 48.1.a, RGC art. 12.3.b, LSV anexo I.21]
-  frequent: true
 
 - id: limites-distancias-002
   section: Límites fuera de poblado
@@ -77,31 +77,27 @@
     - wrong: Cualquiera comprendida entre la mínima y la máxima de la vía.
   explanation: >-
     Es la que se adapta al conductor, al vehículo, a la vía, al tiempo y al tráfico, y permite detenerse
-    dentro de lo que se ve. Estar entre la mínima y la máxima no basta: con niebla puede ser demasiado. La
-    que supera el límite se llama excesiva.
+    dentro de lo que se ve, antes de llegar a un obstáculo. Estar entre la mínima y la máxima no basta:
+    con niebla puede ser demasiado. La que supera el límite se llama excesiva.
   sources: [RGC art. 45]
   frequent: true
 
-- id: limites-distancias-004
+- id: limites-distancias-024
   section: Límites fuera de poblado
-  text: Conduce un vehículo derivado de turismo y, fuera de poblado, pasa esta señal. ¿Qué velocidad no debe rebasar?
-  picture:
-    name: sign-s-1
-    alt: Señal rectangular azul con dos calzadas blancas que pasan bajo un puente.
+  text: Fuera de poblado y sin señales de velocidad, un vehículo derivado de turismo no debe rebasar los...
   options:
-    - wrong: 120 km/h.
-    - right: 100 km/h.
-    - wrong: 90 km/h.
+    - wrong: 90 km/h en autopista y 80 km/h en carretera convencional.
+    - wrong: 100 km/h en autopista y 80 km/h en carretera convencional.
+    - right: 100 km/h en autopista y 90 km/h en carretera convencional.
   explanation: >-
-    La señal indica autopista. El derivado de turismo conserva la carrocería de un coche, pero tiene una
-    sola fila de asientos y se dedica a mercancías o servicios. Su límite es el de los autobuses, 100
-    km/h: ni los 120 del turismo ni los 90 de la furgoneta.
-  sources: [RGC art. 48.1.a, Señal S-1]
-  frequent: true
+    El derivado de turismo tiene carrocería de coche y una sola fila de asientos, y se dedica a mercancías
+    o servicios. Sus límites son los del autobús: 100 km/h en autopista y autovía y 90 en convencional.
+    Los 90 y 80 km/h son de las furgonetas.
+  sources: [RGC art. 48.1.a]
 
 - id: limites-distancias-014
   section: Reacción, frenado y detención
-  text: Un conductor está fatigado o distraído. A igual velocidad, ¿qué ocurre con su tiempo de reacción?
+  text: A igual velocidad, ¿qué ocurre con el tiempo de reacción de un conductor fatigado o distraído?
   options:
     - wrong: Disminuye, y con él la distancia de detención.
     - right: Aumenta, y con él la distancia de detención.
@@ -110,7 +106,6 @@
     Cansado o distraído se tarda más en pisar el freno: crece la distancia de reacción y, por tanto, la de
     detención. La de frenado no cambia, porque empieza después. Que el tiempo de reacción disminuya
     significaría reaccionar antes.
-  frequent: true
 
 - id: limites-distancias-005
   section: Límites fuera de poblado
@@ -137,6 +132,7 @@
     más que puede pesar cargada, tiene los límites del turismo, igual que un pick-up. Por encima tiene los
     del camión: 90 km/h en autopista.
   sources: [RGC art. 48.1.a]
+  frequent: true
 
 - id: limites-distancias-007
   section: Velocidad mínima
@@ -152,7 +148,7 @@
 
 - id: limites-distancias-008
   section: Vehículos con límite propio
-  text: Un autobús lleva pasajeros de pie, porque así está autorizado. Fuera de poblado, su velocidad máxima es de...
+  text: Fuera de poblado, la velocidad máxima de un autobús que lleva pasajeros de pie, porque así está autorizado, es de...
   options:
     - wrong: 80 km/h en carretera convencional y 100 km/h en autovía.
     - wrong: 80 km/h en carretera convencional y 90 km/h en autovía.
@@ -162,19 +158,6 @@
     vía fuera de poblado. Antes de octubre de 2026 ese tope regía solo en las carreteras convencionales.
   sources: [RGC art. 48.1.b]
   reform: true
-
-- id: limites-distancias-009
-  section: Vehículos con límite propio
-  text: Cuando un autobús efectúa transporte escolar, su velocidad máxima genérica fuera de poblado...
-  options:
-    - right: disminuye en 10 km/h.
-    - wrong: disminuye en 20 km/h.
-    - wrong: es la misma que en cualquier otro servicio.
-  explanation: >-
-    El transporte escolar y de menores rebaja en 10 km/h el límite del vehículo: el autobús se queda en 90
-    km/h en autopista y autovía y en 80 en carretera convencional. La misma rebaja se aplica a las
-    mercancías peligrosas.
-  sources: [RGC art. 48.1.b, RGC art. 48.1.a]
 
 - id: limites-distancias-010
   section: Vehículos con límite propio
@@ -196,7 +179,7 @@
   section: Vehículos con límite propio
   text: Fuera de poblado, ¿puede el conductor de una bicicleta superar los 45 km/h?
   options:
-    - wrong: No, ni siquiera en los descensos prolongados.
+    - wrong: No.
     - right: Sí, si las circunstancias de la vía lo permiten.
     - wrong: Sí, si circula en grupo y por el arcén.
   explanation: >-
@@ -213,10 +196,11 @@
     - wrong: No, ni siquiera por el estado de la vía; solo lo justifica una avería.
     - wrong: Sí, si circula por el carril derecho y no entorpece a los vehículos que le siguen.
   explanation: >-
-    Ir por debajo de la mínima sin causa justificada está prohibido incluso con la vía vacía. Una avería
-    es una causa, pero no la única: también lo son un atasco, el hielo o ir acompañando a un transporte
-    especial.
+    Ir por debajo de la mínima sin causa justificada está prohibido incluso con la vía vacía, porque
+    entorpece y provoca alcances y adelantamientos arriesgados. Una avería es una causa, pero no la única:
+    también lo son un atasco, el hielo o ir acompañando a un transporte especial.
   sources: [RGC art. 49.1, RGC art. 49.2]
+  frequent: true
 
 - id: limites-distancias-015
   section: La velocidad adecuada
@@ -229,6 +213,7 @@
     Cuanto más deprisa se va, más información llega en menos tiempo: las señales se leen peor, los
     peligros se descubren tarde y cuesta más corregir un error. Además se alarga la frenada, y la tensión
     no mejora la atención, sino que fatiga antes.
+  frequent: true
 
 - id: limites-distancias-016
   section: La velocidad adecuada
@@ -250,50 +235,38 @@
     - wrong: la seguridad, a costa de la fluidez de la circulación.
     - wrong: sobre todo el ahorro de carburante.
   explanation: >-
-    Los límites reducen los accidentes y su gravedad, y además igualan las velocidades, con lo que hay
-    menos frenazos y el tráfico fluye mejor. Por eso existe también una velocidad mínima. El ahorro de
-    gasolina es un efecto añadido.
+    Los límites se fijan según el trazado y el tráfico de cada vía. Reducen los accidentes y su gravedad,
+    y además igualan las velocidades, con lo que hay menos frenazos y el tráfico fluye mejor. Por eso
+    existe también una velocidad mínima. El ahorro de gasolina es un efecto añadido.
 
 - id: limites-distancias-019
   section: Hueco para quien adelanta
-  text: El camión 1, de más de 3.500 kg, sigue al 2 por esta carretera y no pretende adelantarlo. ¿Qué separación mínima debe guardar?
+  text: Fuera de poblado, en esta carretera de doble sentido, ¿qué separación mínima debe guardar el camión 1, de más de 3.500 kg, si no pretende adelantar al 2?
   picture:
     name: road-lorries-gap
-    alt: Carretera de doble sentido con línea discontinua. El camión 1 sigue al camión 2, y el espacio entre ambos está marcado con un interrogante.
+    alt: Carretera con un carril para cada sentido y línea discontinua; viene un turismo de frente. El camión 1 sigue al camión 2, y el espacio entre ambos está marcado con un interrogante.
   options:
     - wrong: 100 metros.
     - right: 50 metros.
     - wrong: 150 metros.
   explanation: >-
-    Los vehículos de más de 3.500 kg de masa máxima autorizada, y los de más de 10 metros, deben dejar al
-    menos 50 metros para que quien les adelante tenga dónde meterse. Los 100 y los 150 metros son
-    distancias de los túneles.
-  sources: [RGC art. 54.2]
-
-- id: limites-distancias-020
-  section: Distancia en túneles
-  text: Dentro de un túnel, un camión de 12.000 kg de masa máxima autorizada sigue a un turismo sin intención de adelantarlo. Debe dejar al menos...
-  options:
-    - wrong: 100 metros o cuatro segundos.
-    - wrong: 50 metros o tres segundos.
-    - right: 150 metros o seis segundos.
-  explanation: >-
-    En túneles y pasos inferiores, los vehículos de más de 3.500 kg guardan 150 metros o seis segundos.
-    Cuenta el vehículo que se conduce, no el de delante. Los 100 metros o cuatro segundos son para
-    turismos, motos y demás vehículos ligeros.
-  sources: [RGC art. 95.6]
+    Los vehículos de más de 3.500 kg de masa máxima autorizada, y los de más de 10 metros, dejan al menos
+    50 metros para que quien les adelante pueda meterse. No se exige con más de un carril en su sentido,
+    en poblado, donde está prohibido adelantar ni con tráfico saturado. Los 100 y los 150 metros son de
+    los túneles.
+  sources: [RGC art. 54.2, RGC art. 54.3]
 
 - id: limites-distancias-021
   section: Cuándo moderar la velocidad
-  text: Fuera de poblado, se acerca con su turismo a un vehículo inmovilizado en la calzada. ¿Es obligatorio moderar la velocidad?
+  text: Fuera de poblado, ¿es obligatorio moderar la velocidad al acercarse a un vehículo inmovilizado en la calzada?
   options:
     - right: Sí, e incluso detenerse si las circunstancias lo exigen.
     - wrong: Sí de noche o con mala visibilidad; de día es opcional.
     - wrong: No, si está señalizado y es posible rebasarlo con seguridad.
   explanation: >-
-    Junto a un vehículo parado puede aparecer alguien de pronto, así que hay que ir a velocidad moderada
-    y detenerse si hace falta, de día y de noche, esté o no señalizado. Si está averiado en el propio
-    carril, se le rebasa además al menos 20 km/h por debajo del límite.
+    Hay que ir a velocidad moderada y detenerse si hace falta, de día y de noche. La norma cita este caso
+    solo fuera de poblado, y eso es lo que espera el examen si pregunta dónde. Es una regla distinta de la
+    de rebasar a un averiado en el propio carril, que exige bajar 20 km/h respecto al límite en toda vía.
   sources: [RGC art. 46.1.f, RGC art. 88.1]
 
 - id: limites-distancias-022
@@ -311,7 +284,7 @@
 
 - id: velocidad-004
   section: Cuándo moderar la velocidad
-  text: En una carretera de 90 km/h se aproxima a una intersección debidamente señalizada, con visibilidad prácticamente nula. ¿Qué velocidad máxima fija la norma para ese caso?
+  text: En una carretera de 90 km/h, ¿qué velocidad máxima fija la norma al aproximarse a una intersección debidamente señalizada, con visibilidad prácticamente nula?
   options:
     - wrong: 30 km/h.
     - right: 50 km/h.
@@ -324,7 +297,7 @@
 
 - id: velocidad-022
   section: Límites en poblado
-  text: Una autovía discurre por dentro de un poblado. Si ninguna señal indica otra cosa, ¿cuál es la velocidad máxima de un turismo?
+  text: Si ninguna señal indica otra cosa, ¿cuál es la velocidad máxima de un turismo en una autovía que discurre por dentro de poblado?
   options:
     - wrong: 50 km/h.
     - right: 80 km/h.
@@ -334,3 +307,4 @@
     poblado. Puede ampliarse con señales, sin pasar de los 120 km/h que rigen fuera. Los 50 km/h son
     para travesías y calles de varios carriles por sentido.
   sources: [RGC art. 50.6]
+  frequent: true

@@ -1,8 +1,8 @@
-- { id: velocidad-017, section: Límites en poblado, frequent: true }
+- { id: velocidad-017, section: Límites en poblado }
 - { id: velocidad-035, section: Distancia de seguridad, frequent: true }
 - { id: velocidad-031, section: Velocidad mínima, frequent: true }
 - { id: velocidad-001, section: La velocidad adecuada, frequent: true }
-- { id: velocidad-021, section: Límites en poblado, frequent: true }
+- { id: velocidad-021, section: Límites en poblado }
 - { id: velocidad-032, section: Velocidad mínima, frequent: true }
 - { id: velocidad-003, section: La velocidad adecuada, frequent: true }
 - { id: velocidad-042, section: Distancia en túneles, frequent: true }
@@ -10,12 +10,12 @@
 - { id: frenada-curvas-017, section: "Reacción, frenado y detención" }
 - { id: frenada-curvas-018, section: "Reacción, frenado y detención" }
 - { id: frenada-curvas-019, section: "Reacción, frenado y detención" }
-- { id: luces-advertencias-056, section: Velocidad mínima }
+- { id: luces-advertencias-056, section: Velocidad mínima, frequent: true }
 - { id: velocidad-010, section: Límites fuera de poblado }
 - { id: velocidad-012, section: Límites fuera de poblado }
 - { id: velocidad-016, section: Límites en poblado }
-- { id: velocidad-018, section: Límites en poblado }
+- { id: velocidad-018, section: Límites en poblado, frequent: true }
 - { id: velocidad-029, section: Vehículos con límite propio }
-- { id: velocidad-039, section: Hueco para quien adelanta }
+- { id: velocidad-039, section: Hueco para quien adelanta, frequent: true }
 - { id: velocidad-040, section: Distancia de seguridad }
 - { id: velocidad-027, section: Límites fuera de poblado }

@@ -1,6 +1,6 @@
 - id: usuarios-vulnerables-001
   section: Niños y personas mayores
-  text: Se aproxima a este autobús de transporte escolar, del que están bajando niños. ¿Qué debe hacer?
+  text: ¿Qué debe hacer al aproximarse a este autobús de transporte escolar, del que están bajando niños?
   picture:
     name: road-school-bus-stopped
     alt: Un turismo se acerca por detrás a un autobús parado junto a la acera, en la que hay varios niños.
@@ -13,7 +13,6 @@
     acercarse a velocidad moderada y detenerse si hace falta. No está prohibido rebasarlo, pero
     separarse de él no sustituye a ir despacio.
   sources: [RGC art. 46.1.e]
-  frequent: true
 
 - id: usuarios-vulnerables-002
   section: Peatones en carretera
@@ -42,23 +41,6 @@
   explanation: >-
     Una bicicleta guarda peor el equilibrio cuanto más despacio va. Las cuestas, el viento, la lluvia
     o llevar a un pasajero la hacen oscilar, así que hay que aminorar y dejarle más espacio lateral.
-  frequent: true
-
-- id: usuarios-vulnerables-004
-  section: Niños y personas mayores
-  text: Circula con el turismo azul y ve salir una pelota. No hay nadie a la vista. ¿Qué debe hacer?
-  picture:
-    name: road-ball-between-cars
-    alt: Una pelota rueda hacia el centro de la calle entre dos coches estacionados.
-  options:
-    - wrong: Desviarse lo necesario para esquivarla, sin frenar.
-    - wrong: Advertir con la bocina y seguir, atento a la acera.
-    - right: Frenar, preparado para detenerse.
-  explanation: >-
-    Tras una pelota suele venir un niño, que actúa por impulso y queda oculto por los coches. Cuando
-    es previsible que alguien irrumpa en la calzada hay que moderar la velocidad; esquivar o pitar no
-    acorta la frenada.
-  sources: [RGC art. 46.1.a]
 
 - id: usuarios-vulnerables-005
   section: Niños y personas mayores
@@ -71,7 +53,6 @@
     Los niños son impulsivos y aún no conocen las normas; los mayores perciben peor el tráfico, cruzan
     más despacio y soportan peor un golpe. Los jóvenes destacan como grupo de riesgo al volante, no a
     pie.
-  frequent: true
 
 - id: usuarios-vulnerables-006
   section: Niños y personas mayores
@@ -95,7 +76,6 @@
     Con la edad se ve y se oye menos, se estiman peor velocidades y distancias y es más fácil
     desorientarse. Hay que darles tiempo para terminar de cruzar. Salir corriendo sin mirar es lo
     propio de los niños.
-  frequent: true
 
 - id: usuarios-vulnerables-008
   section: Niños y personas mayores
@@ -116,10 +96,10 @@
     - wrong: Subir o bajar de un vehículo en marcha.
     - right: Cruzar fuera de los pasos para peatones.
   explanation: >-
-    Los fallos más repetidos son cruzar sin usar el paso e irrumpir o caminar en la calzada por donde
-    no se debe. Por eso el conductor ha de esperar peatones en cualquier punto de la calle, y no solo
-    en los pasos.
-  frequent: true
+    Los fallos más repetidos son cruzar sin usar el paso e irrumpir o caminar en la calzada por donde no
+    se debe. Por eso el conductor ha de esperar peatones en cualquier punto de la calle, y no solo en los
+    pasos. Incluso en un paso, el peatón solo debe entrar si la distancia y la velocidad de los vehículos
+    lo permiten.
 
 - id: usuarios-vulnerables-010
   section: Atropellos
@@ -135,10 +115,10 @@
 
 - id: usuarios-vulnerables-011
   section: Atropellos
-  text: Conduce el turismo 1 y un peatón espera para cruzar donde no hay paso. ¿Conviene hacerle señas para que cruce?
+  text: ¿Conviene que el conductor del turismo 1 haga señas al peatón para que cruce donde no hay paso?
   picture:
     name: road-waving-across
-    alt: Calle con dos carriles del mismo sentido. El turismo 1 está junto a un peatón que espera en la acera; el 2 se acerca por el otro carril.
+    alt: Calle con dos carriles del mismo sentido. El turismo 1 está junto a un peatón que espera en la acera; el turismo 2 se acerca por el otro carril.
   options:
     - right: No, podría confiarse y no ver al turismo 2.
     - wrong: Sí, si se ha detenido por completo y el gesto es claro.
@@ -167,7 +147,7 @@
 
 - id: usuarios-vulnerables-013
   section: Peatones en carretera
-  text: Fuera de poblado, esta persona camina empujando su bicicleta. ¿Va por el lado correcto?
+  text: Fuera de poblado, ¿va por el lado correcto esta persona, que camina empujando su bicicleta?
   picture:
     name: road-pushing-bicycle
     alt: Una persona a pie lleva una bicicleta por el arcén de su derecha, en el mismo sentido que los vehículos de ese lado.
@@ -179,6 +159,7 @@
     Quien empuja una bicicleta, un ciclomotor de dos ruedas o un patinete es un peatón, pero debe ir
     siempre por la derecha. Lo mismo se exige a los grupos de peatones dirigidos por una persona.
   sources: [RGC art. 122.2.a]
+  frequent: true
 
 - id: usuarios-vulnerables-014
   section: Peatones en carretera
@@ -193,6 +174,7 @@
     por la derecha.
   sources: [RGC art. 122.1, RGC art. 122.2]
   reform: true
+  frequent: true
 
 - id: usuarios-vulnerables-015
   section: Peatones en carretera
@@ -202,31 +184,17 @@
     - right: 150 metros.
     - wrong: 100 metros.
   explanation: >-
-    Entre el ocaso y la salida del sol, y también con niebla o lluvia intensa, el peatón debe poder
-    ser visto a 150 metros. Con ropa oscura, un conductor con la luz de corto alcance lo descubre
-    demasiado tarde.
-  sources: [RGC art. 123.1]
-  frequent: true
-
-- id: usuarios-vulnerables-016
-  section: Peatones en carretera
-  text: Un grupo de peatones camina de noche por una carretera. ¿Qué luces debe llevar en el lado más próximo al centro de la calzada?
-  options:
-    - right: Blancas o amarillas hacia delante y rojas hacia atrás.
-    - wrong: Rojas hacia delante y blancas o amarillas hacia atrás.
-    - wrong: Ninguna, si todos llevan un elemento reflectante.
-  explanation: >-
-    Además del elemento luminoso o reflectante de cada peatón, el grupo lleva luces que muestren su
-    situación y su tamaño. Los colores siguen la lógica de los vehículos: claras por delante y rojas
-    por detrás.
-  sources: [RGC art. 123.2]
+    Entre el ocaso y la salida del sol, y también con niebla o lluvia intensa, el peatón debe poder ser
+    visto a 150 metros. Con ropa oscura, un conductor con la luz de corto alcance lo descubre demasiado
+    tarde. Los grupos llevan además luces: blancas o amarillas hacia delante y rojas hacia atrás.
+  sources: [RGC art. 123.1, RGC art. 123.2]
 
 - id: usuarios-vulnerables-017
   section: Ciclistas en carretera
   text: ¿Es aconsejable tocar la bocina cuando ya se está muy cerca de un ciclista?
   options:
     - wrong: Sí, para que se arrime lo más posible al borde de la calzada.
-    - wrong: No, salvo que falte espacio para dejarle 1,5 metros.
+    - wrong: Sí, si falta espacio para dejarle 1,5 metros.
     - right: No, puede sobresaltarse y perder el equilibrio.
   explanation: >-
     Un bocinazo a poca distancia puede hacer que gire la cabeza, se desvíe o caiga. Lo que lo protege
@@ -246,6 +214,7 @@
     Lo más común es que el frontal de uno golpee el costado del otro en una intersección o un giro,
     porque el conductor no vio la bicicleta o calculó mal su velocidad. Las lesiones más graves del
     ciclista son las de la cabeza.
+  frequent: true
 
 - id: usuarios-vulnerables-019
   section: Ciclistas en carretera
@@ -265,33 +234,20 @@
   reform: true
   frequent: true
 
-- id: usuarios-vulnerables-020
-  section: Ciclistas en carretera
-  text: En una carretera convencional con arcén transitable, ¿puede un ciclista abandonarlo en un descenso prolongado con curvas?
-  options:
-    - right: Sí, si la seguridad lo permite, usando la parte derecha de la calzada.
-    - wrong: Sí, y puede ocupar el sentido contrario para trazar las curvas.
-    - wrong: No, el arcén es obligatorio en todo el recorrido.
-  explanation: >-
-    En las bajadas largas con curvas la bicicleta va deprisa y precisa más espacio, así que puede usar
-    la parte derecha de la calzada que necesite. En las autovías no: allí debe seguir siempre por el
-    arcén.
-  sources: [RGC art. 36.1]
-
 - id: usuarios-vulnerables-021
   section: Casco, luces y pasajeros de la bicicleta
   text: En una vía interurbana, ¿puede un ciclista adulto quitarse el casco de protección durante una subida prolongada?
   options:
-    - right: No, debe llevarlo en todo el recorrido.
-    - wrong: No, salvo que haga un calor extremo.
+    - right: No.
+      was: No, debe llevarlo en todo el recorrido.
+    - wrong: Sí, si hace un calor extremo.
     - wrong: Sí, mientras circule por el arcén.
   explanation: >-
-    Fuera de poblado el casco es obligatorio a cualquier edad. Desde octubre de 2026 han desaparecido
-    las excepciones por subidas prolongadas, calor extremo o razones médicas, que aún figuran en tests
-    antiguos.
+    Fuera de poblado el casco es obligatorio a cualquier edad. Desde octubre de 2026 han desaparecido las
+    excepciones por subidas prolongadas, calor extremo o razones médicas, que aún figuran en tests
+    antiguos. El casco reduce mucho las lesiones en la cabeza, aunque no las evita todas.
   sources: [RGC art. 118.2]
   reform: true
-  frequent: true
 
 - id: usuarios-vulnerables-022
   section: Casco, luces y pasajeros de la bicicleta
@@ -327,10 +283,10 @@
     - right: pese hasta 22 kg y se siente por sí solo.
     - wrong: tenga hasta doce años y lleve casco.
   explanation: >-
-    Desde octubre de 2026 el límite depende del peso, 22 kg, y el niño debe ser capaz de sentarse
-    solo. Los siete años eran el límite anterior. Como todo menor de 16 años, el pasajero debe llevar
-    casco.
-  sources: [RGC art. 154.1, RGC art. 154.2, RGC art. 118.2]
+    Desde octubre de 2026 el límite ya no son los siete años, sino el peso, 22 kg, y el niño debe ser
+    capaz de sentarse solo y llevar casco. En vías interurbanas solo se le puede llevar de día y con buena
+    visibilidad.
+  sources: [RGC art. 154.1, RGC art. 154.2, RGC art. 154.5, RGC art. 118.2]
   reform: true
 
 - id: usuarios-vulnerables-025
@@ -374,7 +330,6 @@
     cosa: hasta esa edad, los ciclistas deben llevar casco también en ciudad.
   sources: [RGC art. 155.3, RGC art. 118.3, RGC art. 118.2]
   reform: true
-  frequent: true
 
 - id: usuarios-vulnerables-026
   section: Vehículos de movilidad personal
@@ -401,19 +356,18 @@
     Un vehículo de dos ruedas es estrecho, aparece deprisa y cabe en el ángulo muerto. Hay que
     buscarlo en los espejos y guardar distancia, por si cae o frena. Circular en paralelo lo deja sin
     espacio para esquivar.
-  frequent: true
 
 - id: usuarios-vulnerables-028
   section: Atropellos
-  text: Va a salir marcha atrás de un estacionamiento con un turismo, en una calle con muchos peatones. ¿Basta con mirar por los retrovisores?
+  text: Para salir marcha atrás de un estacionamiento con un turismo, en una calle con muchos peatones, ¿basta con mirar por los retrovisores?
   options:
     - wrong: Sí, si los tres retrovisores están bien reglados.
     - right: No, un niño puede quedar oculto detrás del vehículo.
     - wrong: Sí, si además conecta la luz de emergencia y retrocede despacio.
   explanation: >-
-    Justo detrás del coche queda una zona baja que ningún espejo muestra, y en ella cabe un niño. Hay
-    que mirar también directamente, retroceder muy despacio y, si hay dudas, bajarse a comprobarlo o
-    pedir ayuda.
+    Muchos atropellos ocurren marcha atrás: justo detrás del coche queda una zona baja que ningún espejo
+    muestra, y en ella cabe un niño. Hay que mirar también directamente, retroceder muy despacio y, si hay
+    dudas, bajarse a comprobarlo o pedir ayuda.
 
 - id: accidentes-014
   section: Motos y ciclomotores
@@ -432,7 +386,7 @@
 
 - id: usuarios-vulnerables-030
   section: Animales en la vía
-  text: A falta de vía pecuaria, un rebaño avanza por esta carretera con su pastor. ¿Puede ocuparla como en la imagen?
+  text: A falta de vía pecuaria, ¿puede un rebaño, con su pastor, ocupar la carretera como en la imagen?
   picture:
     name: road-flock-whole-width
     alt: Un rebaño de ovejas se extiende por los dos carriles de una carretera de doble sentido.
@@ -455,5 +409,30 @@
     - right: Porque actúan por impulso y su campo visual es más reducido.
   explanation: >-
     Un niño puede echar a correr tras una pelota o un amigo sin mirar. Además, capta peor que un adulto lo
-    que llega por los lados y aún no conoce bien las normas. Cerca de niños, aminore y no dé por hecho que
-    le han visto.
+    que llega por los lados y aún no conoce bien las normas. La salida del colegio es un momento de
+    especial riesgo.
+
+- id: usuarios-vulnerables-032
+  section: Animales en la vía
+  text: ¿Pueden transitar animales, aislados o en rebaño, por una carretera convencional?
+  options:
+    - wrong: Sí, siempre que vayan custodiados, aunque haya una vía pecuaria.
+    - wrong: No; lo tienen prohibido, igual que en las autovías.
+    - right: Sí, custodiados y solo si no hay una vía pecuaria practicable.
+  explanation: >-
+    Una vía pecuaria es un camino para el ganado, y si hay una practicable debe usarse. Solo a falta de
+    ella pueden ir los animales por la carretera, siempre a cargo de una persona. La prohibición total es
+    la de autopistas y autovías.
+  sources: [RGC art. 126, RGC art. 128]
+
+- id: usuarios-vulnerables-033
+  section: Atropellos
+  text: ¿Se consideran obstáculos en la calzada los resaltos de los pasos para peatones y las bandas transversales?
+  options:
+    - wrong: Sí.
+    - right: No, si cumplen su regulación y garantizan la seguridad de los usuarios.
+    - wrong: No en poblado, pero sí en las travesías y en las carreteras.
+  explanation: >-
+    Se instalan para que se circule más despacio, y en ninguna vía cuentan como obstáculos si cumplen la
+    regulación básica y son seguros para todos los usuarios, en particular para los ciclistas.
+  sources: [RGC art. 5.2]

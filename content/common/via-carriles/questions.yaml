@@ -1,6 +1,6 @@
 - id: via-carriles-001
   section: El arcén
-  text: Hay una retención en la autovía y su salida está a 200 metros. ¿Puede avanzar con su turismo por el arcén para tomarla?
+  text: En una retención en una autovía, ¿puede avanzar con su turismo por el arcén para tomar una salida cercana?
   options:
     - wrong: Sí, sin sobrepasar los 30 km/h.
     - right: No; debe seguir en su carril hasta llegar a ella.
@@ -14,7 +14,7 @@
 
 - id: via-carriles-018
   section: Por la derecha
-  text: El turismo azul se acerca a este cambio de rasante en una carretera de doble sentido sin marcas viales. ¿Por dónde debe circular?
+  text: En un cambio de rasante como este, en una carretera de doble sentido sin marcas viales, ¿por dónde debe circular?
   picture:
     name: road-crest
     alt: Una loma vista de lado. Un turismo azul sube por una ladera y otro por la opuesta; la cima impide que se vean.
@@ -24,14 +24,14 @@
     - right: Por la derecha, lo más cerca posible del borde de la calzada.
   explanation: >-
     Un cambio de rasante es el punto donde cambia la pendiente; en lo alto de una cuesta oculta a quien
-    viene de frente. Hay que ceñirse al borde derecho, sin salir al arcén, y dejar completamente libre la
-    otra mitad de la calzada.
+    viene de frente. Como en cualquier vía, pero aquí con más motivo, hay que ceñirse al borde derecho,
+    sin salir al arcén, y dejar completamente libre la otra mitad de la calzada.
   sources: [RGC art. 29.1, RGC art. 30.1]
   frequent: true
 
 - id: via-carriles-009
   section: El arcén
-  text: Por una avería, su turismo no pasa de 40 km/h en una autopista y perturba gravemente la circulación. ¿Qué debe hacer?
+  text: ¿Qué debe hacer si, por una avería, su turismo no pasa de 40 km/h en una autopista y perturba gravemente la circulación?
   options:
     - right: Circular por el arcén derecho y abandonarla por la primera salida.
     - wrong: Circular por el arcén derecho hasta la salida más próxima a su destino.
@@ -72,7 +72,6 @@
     derecho y pueden usar el de al lado sin entorpecer a quien les sigue. Los demás carriles los tienen
     prohibidos, también para adelantar.
   sources: [RGC art. 31.2]
-  frequent: true
 
 - id: via-carriles-004
   section: Quién puede ir por autopistas y autovías
@@ -81,7 +80,7 @@
     name: sign-s-1a
     alt: Señal rectangular azul con la palabra «Autovía» sobre dos calzadas de dos carriles.
   options:
-    - wrong: No; lo tienen prohibido, igual que los ciclomotores.
+    - wrong: No.
     - right: Sí, si son mayores de 14 años y ninguna señal lo prohíbe.
     - wrong: Sí, a cualquier edad, cuando les acompaña un adulto.
   explanation: >-
@@ -103,7 +102,6 @@
     urbanas. La carretera que lo rodea es una variante y, si el tramo tiene acceso a una, deja de
     considerarse travesía.
   sources: [LSV anexo I.71, LSV anexo I.73]
-  frequent: true
 
 - id: via-carriles-005
   section: Quién puede ir por autopistas y autovías
@@ -118,8 +116,9 @@
   explanation: >-
     Es una autopista, reservada a los automóviles, con remolque o sin él. No admite, ni por el arcén,
     ciclomotores, bicicletas, patinetes, carros, animales ni vehículos para personas de movilidad
-    reducida. El permiso a los ciclistas es solo para autovías.
-  sources: [RGC art. 38.1, RGC art. 128, Señal S-1]
+    reducida. El permiso a los ciclistas es solo para autovías. Tampoco es para un vehículo que no alcance
+    los 60 km/h en llano.
+  sources: [RGC art. 38.1, RGC art. 38.3, RGC art. 49.1, RGC art. 128, Señal S-1]
   frequent: true
 
 - id: via-carriles-003
@@ -128,7 +127,7 @@
   options:
     - right: Sí, si el conjunto no mide más de 7 metros.
     - wrong: Sí, si el conjunto no mide más de 10 metros.
-    - wrong: No; con remolque ese carril está prohibido en todo caso.
+    - wrong: No.
   explanation: >-
     El coche y su remolque forman un conjunto de vehículos. Si mide más de 7 metros, debe quedarse en los
     dos carriles de la derecha; si no, puede usarlos todos. Los 10 metros pertenecen a otra regla, la de
@@ -145,12 +144,13 @@
   explanation: >-
     Los peatones no pueden circular por autopistas ni autovías, ni pedir que los lleven en ningún tramo de
     ellas. La prohibición incluye las explanadas de los peajes, aunque allí los vehículos vayan despacio,
-    y el chaleco no la levanta.
-  sources: [RGC art. 125.1]
+    y el chaleco no la levanta. Tampoco se puede parar allí para recoger a nadie.
+  sources: [RGC art. 125.1, RGC art. 94.1.g]
+  frequent: true
 
 - id: via-carriles-008
   section: El arcén
-  text: El arcén derecho de una carretera convencional no es transitable. ¿Por dónde debe circular un ciclomotor?
+  text: ¿Por dónde debe circular un ciclomotor si el arcén derecho de la carretera no es transitable?
   options:
     - wrong: Por el centro del carril derecho, como un turismo.
     - wrong: Por el arcén izquierdo, cuando esté en buen estado.
@@ -160,6 +160,7 @@
     la parte de la calzada que necesitan, junto al borde derecho. Por el arcén izquierdo irían en sentido
     contrario.
   sources: [RGC art. 36.1, RGC art. 29.1]
+  frequent: true
 
 - id: via-carriles-010
   section: Carril bus y carril VAO
@@ -172,10 +173,10 @@
     - wrong: Sí, si los demás carriles están detenidos por una retención.
     - right: Sí, si ostenta la tarjeta de estacionamiento por movilidad reducida.
   explanation: >-
-    Es un carril VAO, que aquí exige dos ocupantes o más, haya o no atasco. Puede ir solo el conductor si
-    el vehículo lleva la señal V-15, de persona con discapacidad, o, desde octubre de 2026, la tarjeta de
-    estacionamiento para personas con movilidad reducida.
-  sources: [RGC art. 35.2.a, Señal S-51b]
+    Es un carril VAO, que aquí exige a un turismo dos ocupantes, haya o no atasco. Basta el conductor si
+    lleva la señal V-15, de persona con discapacidad, o, desde octubre de 2026, la tarjeta de
+    estacionamiento por movilidad reducida. Una motocicleta no necesita ni pasajero ni tarjeta.
+  sources: [RGC art. 35.2.a, RGC art. 35.2.d, Señal S-51b]
   reform: true
 
 - id: via-carriles-011
@@ -193,7 +194,7 @@
 
 - id: via-carriles-013
   section: Carriles reversibles y con conos
-  text: Circula con un turismo por el carril adicional circunstancial de la imagen. Si no hay otras señales, ¿cómo debe hacerlo?
+  text: Si no hay otras señales, ¿cómo debe circular un turismo por el carril adicional circunstancial de la imagen?
   picture:
     name: road-extra-lane
     alt: Carretera con dos filas de conos que forman un carril central, por el que va un turismo azul. Otros dos turismos circulan a los lados, pisando los arcenes.
@@ -222,22 +223,9 @@
     formada por los carriles, y el arcén, la franja pegada a su borde.
   sources: [LSV anexo I.55, LSV anexo I.61, RGC art. 44.1]
 
-- id: via-carriles-016
-  section: Clases de vías
-  text: Las propiedades colindantes, ¿tienen acceso directo a las autopistas y a las autovías?
-  options:
-    - right: A las autopistas, no; a las autovías, de forma limitada.
-    - wrong: A las autovías, no; a las autopistas, de forma limitada.
-    - wrong: A las dos, de forma limitada.
-  explanation: >-
-    Las propiedades colindantes son las fincas que lindan con la vía. No tienen ningún acceso a una
-    autopista, y a una autovía lo tienen limitado. Las dos coinciden en tener calzadas separadas y ningún
-    cruce al mismo nivel.
-  sources: [LSV anexo I.66, LSV anexo I.67]
-
 - id: via-carriles-017
   section: Por la derecha
-  text: Esta vía está dividida en tres calzadas. Como norma general, ¿en qué sentido se circula por ellas?
+  text: En una vía dividida en tres calzadas, como esta, ¿en qué sentido se circula por ellas como norma general?
   picture:
     name: road-three-carriageways
     alt: Avenida con tres calzadas separadas por franjas con árboles. La 2 es la central; la 1 y la 3, las laterales.
@@ -306,7 +294,7 @@
 
 - id: uso-via-008
   section: Qué carril usar
-  text: Una calle tiene, para su sentido, dos carriles de uso general y un carril bus. Al aplicar las normas de utilización de carriles, se cuentan...
+  text: Al aplicar las normas de utilización de carriles en una calle que tiene, para su sentido, dos de uso general y un carril bus, se cuentan...
   options:
     - wrong: tres, porque todos están en la calzada.
     - right: dos, porque el reservado no cuenta.
@@ -317,25 +305,9 @@
     en ese sentido.
   sources: [RGC art. 34]
 
-- id: uso-via-018
-  section: Carril bus y carril VAO
-  text: Con su motocicleta puede entrar en este carril, reservado a los autobuses, para...
-  picture:
-    name: road-bus-lane-broken
-    alt: Calle con un carril marcado «BUS» tras una línea ancha discontinua y una bocacalle a la derecha. La motocicleta sigue a un turismo por el otro carril.
-  options:
-    - right: girar a la derecha, dando preferencia a los autobuses.
-    - wrong: adelantar al turismo, cuando no venga ningún autobús.
-    - wrong: hacer una parada breve, sin bajarse del vehículo.
-  explanation: >-
-    Si la línea es discontinua, los demás vehículos pueden usar el carril reservado para una maniobra como
-    el giro, respetando la preferencia de los autorizados. Quedan excluidos el adelantamiento, la parada, el
-    estacionamiento y el cambio de sentido.
-  sources: [Señal S-51a, RGC anexo I.M-1.7]
-
 - id: uso-via-025
   section: Carriles reversibles y con conos
-  text: Un carril en sentido contrario al habitual se ha abierto por obras. ¿Puede usarlo una motocicleta que arrastra un remolque?
+  text: ¿Puede una motocicleta con remolque usar un carril abierto por obras en sentido contrario al habitual?
   options:
     - right: Sí, salvo prohibición expresa.
     - wrong: No; con remolque está prohibido usarlo.
@@ -345,19 +317,6 @@
     vía, a menos que se prohíba expresamente. La limitación a motocicletas y turismos sin remolque es para
     el carril que se abre por fluidez del tráfico.
   sources: [RGC art. 41.1]
-
-- id: uso-via-026
-  section: Carriles reversibles y con conos
-  text: En una carretera de doble sentido se ha montado con conos un carril adicional circunstancial. ¿Se utilizan los arcenes para circular?
-  options:
-    - wrong: No; quedan libres para los vehículos prioritarios.
-    - wrong: Sí, pero solo las motocicletas, a 30 km/h.
-    - right: Sí, los dos, con un límite máximo de 80 km/h.
-  explanation: >-
-    El carril adicional se consigue aprovechando ambos arcenes: quedan dos carriles en un sentido y uno en
-    el otro. Por él y por los arcenes se va a entre 60 y 80 km/h, salvo límites inferiores, y con luz de
-    cruce. Los 30 km/h son del arcén habilitado en atascos.
-  sources: [RGC art. 42.1]
 
 - id: uso-via-039
   section: Atascos y nieve
@@ -375,3 +334,55 @@
     carril de emergencia no es el arcén.
   sources: [RGC art. 32.1]
   reform: true
+
+- id: via-carriles-021
+  section: Carril bus y carril VAO
+  text: Un turismo con el distintivo ambiental 0, ocupado solo por su conductor, ¿puede utilizar un carril para vehículos con alta ocupación (VAO)?
+  options:
+    - wrong: Sí, en todo momento.
+    - wrong: No; el distintivo ambiental no lo permite en ningún caso.
+    - right: Sí, cuando lo indiquen los paneles de mensaje variable.
+  explanation: >-
+    El distintivo no basta por sí solo. Un turismo con etiqueta 0, ECO, C o B puede entrar con solo su
+    conductor cuando los paneles del acceso admiten esa etiqueta; si no, necesita los ocupantes exigidos.
+    Así lo fija la resolución de la DGT de 2026.
+  sources: [RGC art. 35.2.b, RGC art. 35.2.d]
+
+- id: via-carriles-022
+  section: Carriles reversibles y con conos
+  text: Junto a un carril habilitado en sentido contrario al habitual, ¿cuándo deben circular entre 60 y 80 km/h quienes siguen en el sentido normal?
+  options:
+    - right: Cuando les queda un solo carril para su sentido.
+    - wrong: En todos los casos, tengan los carriles que tengan.
+    - wrong: En ningún caso; ese límite es solo para el carril habilitado.
+  explanation: >-
+    Con un solo carril, pegado a los conos, rigen las mismas velocidades que en el carril habilitado: de
+    60 a 80 km/h, si no hay señalizadas otras inferiores. Con más de uno se mantienen los límites normales
+    de la vía.
+  sources: [RGC art. 41.1]
+
+- id: via-carriles-023
+  section: Carriles reversibles y con conos
+  text: Como norma general, ¿puede un turismo con remolque utilizar un carril adicional circunstancial?
+  options:
+    - wrong: No; está reservado a motocicletas y turismos sin remolque.
+    - right: Sí.
+    - wrong: No, salvo que el remolque sea ligero.
+  explanation: >-
+    La norma del carril adicional, el que se gana con conos aprovechando los arcenes, fija la velocidad y
+    el alumbrado, pero no nombra a ningún vehículo excluido. El que se cierra a los turismos con remolque
+    es otro: el abierto en sentido contrario al habitual para dar fluidez.
+  sources: [RGC art. 42.1, RGC art. 41.1]
+
+- id: via-carriles-024
+  section: Qué carril usar
+  text: En una travesía con dos carriles para su sentido, delimitados por marcas viales, ¿por cuál debe circular un turismo?
+  options:
+    - wrong: Por el derecho, y por el izquierdo solo para adelantar.
+    - wrong: Por el izquierdo si va de paso, y por el derecho si se queda en el poblado.
+    - right: Por el que mejor convenga a su destino, sin ser un obstáculo.
+  explanation: >-
+    La travesía es un tramo de carretera, pero está en poblado, así que con dos o más carriles pintados se
+    elige el más conveniente, como en una calle. Ir por el derecho es la regla fuera de poblado y en
+    autopistas y autovías.
+  sources: [RGC art. 33, LSV anexo I.71]

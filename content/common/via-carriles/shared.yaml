@@ -1,16 +1,20 @@
 - { id: uso-via-002, section: Qué carril usar, frequent: true }
 - { id: uso-via-005, section: Qué carril usar, frequent: true }
-- { id: uso-via-015, section: Por la derecha, frequent: true }
+- { id: uso-via-015, section: Por la derecha }
 - { id: uso-via-022, section: Carriles reversibles y con conos, frequent: true }
-- { id: uso-via-023, section: Carriles reversibles y con conos, frequent: true }
+- { id: uso-via-023, section: Carriles reversibles y con conos }
 - { id: uso-via-020, section: Carril bus y carril VAO, frequent: true }
-- { id: uso-via-038, section: Atascos y nieve, frequent: true }
-- { id: uso-via-105, section: Por la derecha, frequent: true }
+- { id: uso-via-038, section: Atascos y nieve }
+- { id: uso-via-105, section: Por la derecha }
 - { id: condiciones-adversas-032, section: Atascos y nieve }
 - { id: frenada-curvas-042, section: Por la derecha }
-- { id: uso-via-003, section: Qué carril usar }
+- { id: uso-via-003, section: Qué carril usar, frequent: true }
 - { id: uso-via-009, section: Qué carril usar }
 - { id: uso-via-024, section: Carriles reversibles y con conos }
 - { id: uso-via-028, section: El arcén }
 - { id: uso-via-031, section: El arcén }
 - { id: uso-via-033, section: Atascos y nieve }
+- { id: uso-via-109, section: Carril bus y carril VAO, frequent: true }
+- { id: uso-via-018, section: Carril bus y carril VAO, frequent: true }
+- { id: uso-via-026, section: Carriles reversibles y con conos }
+- { id: uso-via-007, section: Qué carril usar }

@@ -1,6 +1,6 @@
 - id: maniobras-001
   section: Antes de cualquier maniobra
-  text: Va a cambiar de carril con su motocicleta. ¿En qué orden debe actuar?
+  text: ¿En qué orden debe actuar para cambiar de carril con su motocicleta?
   options:
     - wrong: Señalizar, observar el tráfico y desplazarse.
     - right: Observar el tráfico, señalizar y desplazarse.
@@ -14,7 +14,7 @@
 
 - id: maniobras-013
   section: Cómo se adelanta
-  text: Un camión circula despacio por una carretera con un arcén ancho y despejado. ¿Puede adelantarlo por el arcén con su motocicleta?
+  text: ¿Puede adelantar con su motocicleta a un camión lento por un arcén ancho y despejado?
   options:
     - wrong: Sí, dejando 1,5 metros de separación.
     - wrong: Sí, sin superar los 30 km/h.
@@ -28,7 +28,7 @@
 
 - id: maniobras-018
   section: Separación y velocidad al adelantar
-  text: Fuera de poblado adelanta a este turismo con su motocicleta de dos ruedas. ¿Qué separación lateral mínima debe dejar?
+  text: Fuera de poblado, ¿qué separación lateral mínima debe dejar al adelantar a este turismo con su motocicleta de dos ruedas?
   picture:
     name: road-pass-car
     alt: Una motocicleta adelanta a un turismo en una carretera de doble sentido. La separación lateral entre ambos está marcada con una interrogación.
@@ -58,7 +58,7 @@
 
 - id: maniobras-004
   section: Antes de cualquier maniobra
-  text: Conduce la motocicleta 1 y quiere incorporarse a la autovía cuando se acerca el turismo 2. ¿Qué debe hacer?
+  text: ¿Qué debe hacer el conductor de la motocicleta 1 para incorporarse a la autovía cuando se acerca el turismo 2?
   picture:
     name: road-acceleration-lane
     alt: La motocicleta 1 va por un carril de aceleración con el intermitente izquierdo encendido. El turismo 2 se acerca por el carril derecho de la autovía.
@@ -74,7 +74,7 @@
 
 - id: maniobras-103
   section: Antes de cualquier maniobra
-  text: Para adelantar con su motocicleta le basta con desplazarse lateralmente dentro de su carril. ¿Debe utilizar el indicador de dirección?
+  text: Si para adelantar le basta con desplazar la motocicleta dentro de su carril, ¿debe utilizar el indicador de dirección?
   options:
     - wrong: No, solo se exige al cambiar de carril.
     - right: Sí, todo desplazamiento lateral debe advertirse.
@@ -102,18 +102,18 @@
   text: Como norma general, ¿puede efectuar un cambio de sentido en un paso para peatones señalizado?
   options:
     - wrong: Sí, porque ahí solo se prohíbe adelantar.
-    - right: No, ahí está prohibido.
+    - right: No.
+      was: No, ahí está prohibido.
     - wrong: Sí, a paso de persona y señalizando.
   explanation: >-
     El cambio de sentido está prohibido, salvo autorización expresa, allí donde lo está el
     adelantamiento, y eso incluye los pasos para peatones y sus proximidades. No importa que el paso
     esté vacío ni que se gire muy despacio.
   sources: [RGC art. 79.1, RGC art. 87.1.b]
-  frequent: true
 
 - id: maniobras-010
   section: Giros y cambio de sentido
-  text: Espera en la calzada para cambiar de sentido e impide avanzar a los vehículos que le siguen. En ese caso debe...
+  text: Si al esperar en la calzada para cambiar de sentido impide avanzar a los vehículos que le siguen, debe...
   options:
     - wrong: permanecer junto al eje con el intermitente puesto.
     - wrong: cruzar al arcén izquierdo y esperar allí a tener hueco.
@@ -126,11 +126,12 @@
 
 - id: maniobras-040
   section: Giros y cambio de sentido
-  text: En un túnel de doble sentido, recto y bien iluminado, advierte que se ha equivocado de ruta. ¿Puede cambiar de sentido?
+  text: ¿Puede cambiar de sentido en un túnel de doble sentido, recto y bien iluminado?
   options:
-    - right: No, debe continuar hasta salir del túnel.
+    - right: No.
+      was: No, debe continuar hasta salir del túnel.
     - wrong: Sí, porque hay buena visibilidad.
-    - wrong: No, salvo que la línea central sea discontinua.
+    - wrong: Sí, si la línea central es discontinua.
   explanation: >-
     En los túneles y pasos inferiores está prohibido cambiar de sentido, igual que parar, estacionar o dar
     marcha atrás. No importa que haya buena visibilidad ni que la línea sea discontinua: hay que salir y
@@ -169,7 +170,7 @@
 
 - id: maniobras-014
   section: Cómo se adelanta
-  text: Acaba de adelantar en una autovía y enseguida va a adelantar a otro vehículo. ¿Puede permanecer en el carril izquierdo?
+  text: En una autovía, ¿puede permanecer en el carril izquierdo tras un adelantamiento si enseguida va a efectuar otro?
   options:
     - right: Sí, si no molesta a quienes le siguen más deprisa.
     - wrong: No, debe volver al derecho tras cada vehículo.
@@ -182,7 +183,7 @@
 
 - id: maniobras-017
   section: Cómo se adelanta
-  text: Circula por una carretera y advierte que un turismo se dispone a adelantarle. ¿A qué está obligado?
+  text: ¿A qué está obligado cuando advierte que un turismo se dispone a adelantarle?
   options:
     - wrong: A salir al arcén, si es transitable, para dejarle sitio.
     - right: A ceñirse al borde derecho de la calzada y no acelerar.
@@ -223,7 +224,6 @@
     es 70 km/h.
   sources: [RGC art. 85.4]
   reform: true
-  frequent: true
 
 - id: maniobras-022
   section: Separación y velocidad al adelantar
@@ -244,7 +244,7 @@
 
 - id: maniobras-023
   section: Separación y velocidad al adelantar
-  text: En una calle de un carril por sentido va a adelantar a un coche de caballos. ¿Qué separación lateral debe dejar?
+  text: En una calle de un carril por sentido, ¿qué separación lateral debe dejar al adelantar a un coche de caballos?
   options:
     - wrong: Una proporcional a su velocidad, sin mínimo fijo.
     - right: Al menos 1,5 metros, igual que en carretera.
@@ -258,7 +258,7 @@
 
 - id: maniobras-025
   section: Separación y velocidad al adelantar
-  text: Un turismo averiado ocupa su carril en esta carretera limitada a 90 km/h. ¿Cómo debe rebasarlo?
+  text: En esta carretera limitada a 90 km/h, ¿cómo debe rebasar al turismo averiado que ocupa su carril?
   picture:
     name: road-broken-down-car
     alt: Un turismo con las luces de emergencia y una baliza en el techo está inmovilizado en el carril. Una motocicleta va a rodearlo por el carril contrario.
@@ -268,8 +268,8 @@
     - right: A 1,5 metros como mínimo y a 70 km/h como máximo.
   explanation: >-
     Ante un vehículo averiado o accidentado que ocupa el carril se exigen dos cosas: 1,5 metros de
-    separación y circular al menos 20 km/h por debajo del límite. Ya no basta con apartarse, porque
-    puede haber personas a su alrededor.
+    separación y circular al menos 20 km/h por debajo del límite. Ya no basta con apartarse, porque puede
+    haber personas a su alrededor y hay que estar listo para detenerse.
   sources: [RGC art. 88.1]
   reform: true
 
@@ -313,22 +313,11 @@
     vehículo, también en autopista y aunque vayan por carriles distintos. El margen sin cifra solo
     vale en poblado.
   sources: [RGC art. 85.5]
-
-- id: maniobras-106
-  section: Separación y velocidad al adelantar
-  text: Al cruzarse en su motocicleta con un turismo que circula en sentido contrario, ¿qué separación lateral debe dejar?
-  options:
-    - wrong: 1,50 metros como mínimo, en toda vía.
-    - right: La suficiente para cruzarse con seguridad.
-    - wrong: 1,50 metros fuera de poblado y 1 metro dentro.
-  explanation: >-
-    Para cruzarse con otro vehículo no hay una cifra: se circula por la derecha y se deja el margen
-    necesario para pasar con seguridad. Los 1,50 metros son una regla del adelantamiento.
-  sources: [RGC art. 29.1]
+  frequent: true
 
 - id: maniobras-029
   section: Dónde no se puede adelantar
-  text: El turismo circula muy despacio y no se ve a ningún peatón. ¿Puede adelantarlo en este lugar?
+  text: ¿Puede adelantar al turismo en este lugar, si circula muy despacio y no se ve a ningún peatón?
   picture:
     name: road-overtake-zebra
     alt: Una motocicleta se dispone a adelantar a un turismo que está llegando a unas bandas blancas anchas pintadas de acera a acera. La línea central es discontinua.
@@ -342,11 +331,10 @@
     tiempo a detenerse ha desaparecido.
   sources: [RGC art. 87.1.b]
   reform: true
-  frequent: true
 
 - id: maniobras-030
   section: Dónde no se puede adelantar
-  text: Ha dejado atrás esta señal y está llegando al lugar que anuncia. ¿A qué vehículos puede adelantar allí?
+  text: ¿A qué vehículos puede adelantar al llegar al lugar que anuncia esta señal?
   picture:
     name: sign-p-8
     alt: Señal triangular de borde rojo con un tren negro visto de frente.
@@ -355,15 +343,15 @@
     - wrong: A cualquiera, si no se acerca ningún tren.
     - right: A ninguno, ni siquiera a los de dos ruedas.
   explanation: >-
-    La señal anuncia un paso a nivel sin barreras. En los pasos a nivel y sus proximidades está
-    prohibido adelantar, venga o no un tren. Antes se permitía pasar a vehículos de dos ruedas tras
-    avisarles, pero esa excepción se ha suprimido.
+    La señal anuncia un paso a nivel sin barreras. En los pasos a nivel y sus proximidades está prohibido
+    adelantar, venga o no un tren. Antes se permitía pasar a vehículos de dos ruedas tras avisarles, pero
+    esa excepción se ha suprimido. Tampoco se adelanta en los cruces con vías ciclistas.
   sources: [RGC art. 87.1.b, Señal P-8]
   reform: true
 
 - id: maniobras-031
   section: Dónde no se puede adelantar
-  text: En una recta con línea continua sigue a un tractor agrícola muy lento. Si comprueba que no hay riesgo, ¿puede invadir el sentido contrario para adelantarlo?
+  text: En una recta con línea continua, ¿puede invadir el sentido contrario para adelantar a un tractor agrícola muy lento, si comprueba que no hay riesgo?
   options:
     - right: Sí, la norma lo permite con los vehículos agrícolas.
     - wrong: No, esa excepción no incluye a los tractores.
@@ -380,8 +368,8 @@
   text: En una curva de visibilidad reducida, con dos carriles para su sentido y los sentidos bien delimitados, ¿puede adelantar?
   options:
     - right: Sí, sin invadir el sentido contrario.
-    - wrong: No, en esas curvas nunca se adelanta.
-    - wrong: Sí, pero únicamente a vehículos de dos ruedas.
+    - wrong: No.
+    - wrong: No, salvo a vehículos de dos ruedas.
   explanation: >-
     En curvas y cambios de rasante sin visibilidad, el peligro es encontrarse con alguien de frente.
     Por eso se permite adelantar, a cualquier vehículo, si los sentidos están claramente delimitados
@@ -400,11 +388,10 @@
     entrar en la tienda falla la segunda, así que es un estacionamiento. La detención la imponen el
     tráfico, una emergencia o una norma.
   sources: [LSV anexo I.80, LSV anexo I.81, LSV anexo I.82]
-  frequent: true
 
 - id: maniobras-036
   section: Parada y estacionamiento
-  text: En una carretera convencional, fuera de poblado, quiere parar para consultar el navegador. ¿Dónde debe situar la motocicleta?
+  text: ¿Dónde debe situar la motocicleta para efectuar una parada en una carretera convencional, fuera de poblado?
   options:
     - wrong: En la parte transitable del arcén derecho, con la señal de emergencia.
     - right: A la derecha, fuera de la calzada y del arcén transitable.
@@ -445,7 +432,7 @@
 
 - id: maniobras-107
   section: Parada y estacionamiento
-  text: Estaciona cuesta arriba una motocicleta provista de caja de cambios. ¿Cómo debe dejar el cambio?
+  text: Al estacionar cuesta arriba una motocicleta provista de caja de cambios, ¿cómo debe dejar el cambio?
   options:
     - wrong: En punto muerto.
     - right: Con la primera velocidad engranada.
@@ -488,7 +475,7 @@
 
 - id: maniobras-042
   section: Dónde no parar ni estacionar
-  text: Quiere esperar diez minutos a un amigo en esta posición, sin bajarse de la motocicleta. ¿Está permitido?
+  text: ¿Está permitido esperar diez minutos a un amigo en esta posición, sin bajarse de la motocicleta?
   picture:
     name: road-double-parking
     alt: Una motocicleta con su conductor y los cuatro intermitentes encendidos está inmóvil en el carril, al lado de una fila de coches aparcados.
@@ -497,10 +484,10 @@
     - right: No, porque estaría estacionado en doble fila.
     - wrong: Sí, con la señal de emergencia encendida.
   explanation: >-
-    Una espera voluntaria de dos minutos o más es un estacionamiento, aunque el conductor siga
-    sentado, y estacionar en doble fila está prohibido. Ahí solo cabría una parada breve que no
-    obstaculizara. Las luces de emergencia no cambian nada.
-  sources: [RGC art. 94.2.g, RGC art. 91.1, LSV anexo I.81, LSV anexo I.82]
+    Una espera voluntaria de dos minutos o más es un estacionamiento, aunque el conductor siga sentado, y
+    estacionar en doble fila está prohibido. Ahí solo cabría una parada breve que no obstaculizara. Las
+    luces de emergencia no cambian nada. Sin el conductor, cuenta además como obstáculo grave.
+  sources: [RGC art. 94.2.g, RGC art. 91.1, RGC art. 91.2.h, LSV anexo I.81, LSV anexo I.82]
 
 - id: maniobras-043
   section: Dónde no parar ni estacionar
@@ -533,27 +520,27 @@
 
 - id: maniobras-101
   section: Dónde no parar ni estacionar
-  text: En una vía urbana, ¿está permitido efectuar una parada en doble fila para que baje un acompañante?
+  text: En una vía urbana sin sitio libre junto al bordillo, ¿está permitido efectuar una parada en doble fila para que baje un acompañante?
   options:
     - wrong: No, ni siquiera si el conductor sigue en su puesto.
     - wrong: Sí, si no pasa de cinco minutos y enciende la señal de emergencia.
     - right: Sí, si no obstaculiza la circulación ni crea peligro.
   explanation: >-
-    Lo que se prohíbe en doble fila es estacionar. Una parada, de menos de dos minutos y sin
-    abandonar el vehículo, se permite mientras no estorbe ni suponga un riesgo. Las luces de
-    emergencia no alargan ese tiempo.
-  sources: [RGC art. 94.2.g, RGC art. 91.1, LSV anexo I.81]
+    Lo que se prohíbe en doble fila es estacionar. Una parada, de menos de dos minutos y sin abandonar el
+    vehículo, se permite si no estorba ni supone un riesgo. Pero si hay sitio junto al bordillo hay que
+    arrimarse a él, y el examen da entonces por incorrecta la doble fila.
+  sources: [RGC art. 94.2.g, RGC art. 91.1, RGC art. 90.2, LSV anexo I.81]
   frequent: true
 
 - id: maniobras-102
   section: Dónde no parar ni estacionar
-  text: En poblado, ¿en qué caso prohíbe expresamente el Reglamento General de Circulación parar en las proximidades de una intersección?
+  text: En poblado, ¿en qué caso prohíbe expresamente el Reglamento General de Circulación parar y estacionar en las proximidades de una intersección?
   options:
     - right: Cuando se dificulta el giro a otros vehículos.
     - wrong: Cuando la circulación está regulada por semáforos.
     - wrong: Cuando el vehículo queda a menos de 25 metros de ella.
   explanation: >-
-    El Reglamento lo prohíbe si se dificulta el giro y, en vías interurbanas, si se crea peligro por
-    falta de visibilidad. No habla de metros ni de semáforos. La Ley de Tráfico prohíbe parar en los
-    cruces y cerca de ellos sin poner condiciones: lo prudente es no hacerlo.
-  sources: [RGC art. 94.1.d, LSV art. 40.1.d]
+    El Reglamento prohíbe las dos cosas si se dificulta el giro y, en vías interurbanas, si se crea
+    peligro por falta de visibilidad. No habla de metros ni de semáforos. La Ley de Tráfico no pone
+    condiciones: si el examen pregunta sin más si se puede parar o estacionar en un cruce, espera un no.
+  sources: [RGC art. 94.1.d, RGC art. 94.2.a, LSV art. 40.1.d]

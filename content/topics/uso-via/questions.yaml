@@ -1,6 +1,6 @@
 - id: uso-via-002
   section: Qué carril usar
-  text: Circula por esta autopista, fuera de poblado y sin tráfico. ¿Qué carril debe utilizar normalmente con su motocicleta?
+  text: Fuera de poblado y sin tráfico, ¿qué carril de esta autopista debe utilizar normalmente con su motocicleta?
   picture:
     name: road-motorway-three-lanes
     alt: "Autopista vacía con tres carriles en el mismo sentido: el 1 es el izquierdo, el 2 el central y el 3 el derecho. La motocicleta va por el 2."
@@ -17,7 +17,7 @@
 
 - id: uso-via-027
   section: El arcén y la acera
-  text: Conduce una motocicleta de 125 centímetros cúbicos por una carretera con arcén transitable y suficiente. Como norma general, debe circular por...
+  text: En una carretera con arcén transitable y suficiente, una motocicleta de 125 centímetros cúbicos debe circular, como norma general, por...
   options:
     - wrong: el arcén, igual que un ciclomotor.
     - wrong: el arcén, cuando le siga otro vehículo.
@@ -52,7 +52,7 @@
   options:
     - right: Sí, por el derecho, si es transitable y suficiente.
     - wrong: No, salvo en los tramos señalizados para motocicletas.
-    - wrong: No; debe seguir por el centro de su carril.
+    - wrong: No.
   explanation: >-
     Quien por una emergencia circula a velocidad anormalmente reducida y perturba gravemente el tráfico debe
     ir por el arcén derecho o, si no sirve, por la parte imprescindible de la calzada. Los tramos
@@ -76,7 +76,7 @@
 
 - id: uso-via-022
   section: Carriles reversibles y con conos
-  text: Para dar fluidez al tráfico se abre un carril en sentido contrario al habitual. ¿Qué vehículos pueden utilizarlo?
+  text: ¿Qué vehículos pueden utilizar un carril abierto en sentido contrario al habitual para dar fluidez al tráfico?
   options:
     - wrong: Los turismos y los autobuses, pero no las motocicletas.
     - wrong: Todos los que puedan circular por esa vía.
@@ -90,7 +90,7 @@
 
 - id: uso-via-023
   section: Carriles reversibles y con conos
-  text: Circula por este carril, habilitado en sentido contrario al habitual en una autovía. Si no hay otros límites señalizados, debe ir a...
+  text: Si no hay otros límites señalizados, por este carril de una autovía, habilitado en sentido contrario al habitual, debe circular...
   picture:
     name: road-contraflow-cones
     alt: Vía de dos calzadas. La motocicleta circula por un carril de la calzada opuesta, separado por conos del carril por el que viene un turismo.
@@ -105,40 +105,56 @@
   sources: [RGC art. 41.1]
   frequent: true
 
+- id: uso-via-109
+  section: Carriles reservados
+  text: Como norma general, ¿puede circular con su motocicleta, sin pasajero, por el carril que indica esta señal?
+  picture:
+    name: sign-s-51b
+    alt: Señal azul con un coche visto de frente, dos ocupantes y el texto «2+», sobre un carril.
+  options:
+    - wrong: No; debe llevar un acompañante.
+    - right: Sí.
+    - wrong: No, salvo que tenga el distintivo ambiental 0 o ECO.
+  explanation: >-
+    Es un carril VAO, y una motocicleta puede usarlo con solo su conductor, tenga el distintivo ambiental
+    que tenga. El «2+» es lo que se exige a los turismos. Las condiciones de estos carriles las fija cada
+    año la DGT; Cataluña y el País Vasco dictan las suyas.
+  sources: [RGC art. 35.2.a, RGC art. 35.2.d, Señal S-51b]
+  frequent: true
+
 - id: uso-via-020
   section: Carriles reservados
-  text: Si se cumplen las condiciones fijadas para el tramo, el carril para vehículos con alta ocupación (VAO) puede ser utilizado por...
+  text: El carril para vehículos con alta ocupación (VAO) puede ser utilizado por...
   options:
     - wrong: los ciclomotores ocupados por dos personas.
     - right: las motocicletas de cualquier cilindrada.
     - wrong: los turismos que arrastren un remolque ligero.
   explanation: >-
-    La motocicleta es uno de los tipos de vehículo admitidos en el carril VAO, sin cilindrada mínima. Los
-    ciclomotores lo tienen prohibido aunque lleven pasajero, igual que los turismos con remolque,
-    por ligero que sea.
-  sources: [RGC art. 35.2.a]
+    La motocicleta puede usar el carril VAO sea cual sea su cilindrada, y no necesita llevar pasajero. Los
+    ciclomotores lo tienen prohibido aunque vayan dos personas, igual que los turismos con remolque, por
+    ligero que sea.
+  sources: [RGC art. 35.2.a, RGC art. 35.2.d]
   frequent: true
 
-- id: uso-via-017
+- id: uso-via-018
   section: Carriles reservados
-  text: El tráfico está retenido y el carril de la derecha se reserva a los autobuses. ¿Puede utilizarlo con su motocicleta para avanzar?
+  text: Con su motocicleta puede entrar en este carril, reservado a los autobuses, para...
   picture:
-    name: road-bus-lane
-    alt: Calle con un carril marcado «BUS» tras una línea ancha continua. La motocicleta está en el otro carril, detrás de dos turismos.
+    name: road-bus-lane-broken
+    alt: Calle con un carril marcado «BUS» tras una línea ancha discontinua y una bocacalle a la derecha. La motocicleta sigue a un turismo por el otro carril.
   options:
-    - wrong: No para circular; sí para efectuar un adelantamiento.
-    - wrong: Sí, mientras el otro carril esté detenido.
-    - right: No; debe seguir en su carril.
+    - right: girar a la derecha, dando preferencia a los autobuses.
+    - wrong: adelantar al turismo, cuando no venga ningún autobús.
+    - wrong: hacer una parada breve, sin bajarse del vehículo.
   explanation: >-
-    Un carril reservado es para los vehículos que indica su señalización, y la línea continua prohíbe
-    entrar en él. Ni la retención ni el poco espacio que ocupa una moto crean una excepción, y tampoco
-    sirve para adelantar.
-  sources: [RGC art. 35.1, RGC anexo I.M-2.4, Señal S-51a]
-  frequent: true
+    Con línea discontinua se puede entrar en el carril reservado para una maniobra como el giro,
+    respetando la preferencia de los autorizados. Nunca para adelantar, parar, estacionar o cambiar de
+    sentido, aunque no venga ningún autobús. Con línea continua no se entra, ni siquiera en un atasco.
+  sources: [Señal S-51a, RGC anexo I.M-1.7, RGC anexo I.M-2.4]
 
 - id: uso-via-030
   section: El arcén y la acera
-  text: Se queda sin carburante en una calle y empuja a pie su motocicleta. ¿Qué consideración tiene usted?
+  text: ¿Qué consideración tiene quien empuja a pie su motocicleta por una calle?
   options:
     - wrong: La de peatón, por lo que debe ir por la acera.
     - wrong: La de peatón, si la motocicleta no supera los 125 cm³.
@@ -176,7 +192,7 @@
   options:
     - wrong: Sí, si no supera los 30 km/h.
     - right: No, porque el tramo no está habilitado.
-    - wrong: No; las motocicletas deben avanzar por el arcén izquierdo.
+    - wrong: Sí, en columna de a uno y extremando la precaución.
   explanation: >-
     La reforma de 2026 no abrió todos los arcenes a las motocicletas, sino los tramos del arcén derecho
     habilitados con señales verticales fijas y marcas viales. En los demás, un atasco no permite usar
@@ -187,7 +203,7 @@
 
 - id: uso-via-038
   section: El carril de emergencia
-  text: El tráfico se ha detenido en esta autovía de dos carriles. ¿Dónde debe dejarse el espacio libre para la ambulancia?
+  text: Con el tráfico detenido en esta autovía, ¿dónde debe dejarse el espacio libre para la ambulancia?
   picture:
     name: road-corridor-two-lanes
     alt: "Atasco en dos carriles, con una ambulancia detrás. Hay tres pasos marcados: el 1 por el borde izquierdo, el 2 entre las dos filas y el 3 por el arcén derecho."
@@ -201,7 +217,6 @@
     ambulancia pase por el arcén.
   sources: [RGC art. 32.1]
   reform: true
-  frequent: true
 
 - id: uso-via-004
   section: Qué carril usar
@@ -218,15 +233,15 @@
 
 - id: uso-via-007
   section: Qué carril usar
-  text: Una calle ancha de doble sentido no tiene carriles pintados. ¿Puede circular por la zona de su mitad que más convenga a su destino?
+  text: En una calle ancha de doble sentido y sin carriles pintados, ¿puede circular por la zona de su mitad que más convenga a su destino?
   options:
     - wrong: Sí, como en cualquier calle ancha.
-    - wrong: No; debe circular cerca del eje de la calzada.
+    - wrong: Sí, si no es un obstáculo para los demás.
     - right: No; debe circular cerca del borde derecho.
   explanation: >-
     La libre elección en poblado exige al menos dos carriles para el mismo sentido delimitados por marcas
     viales. Sin ellas, por ancha que sea la calle, rige la norma general: por la derecha y lo más cerca
-    posible del borde de la calzada.
+    posible del borde de la calzada. Solo se deja para maniobras como adelantar o girar a la izquierda.
   sources: [RGC art. 29.1, RGC art. 33]
 
 - id: uso-via-009
@@ -240,9 +255,9 @@
     - right: Solo para adelantar o para girar a la izquierda.
     - wrong: Para adelantar, pero no para girar a la izquierda.
   explanation: >-
-    El carril central de una calzada de doble sentido con tres carriles lo comparten ambos sentidos. Por eso
-    se reserva a los adelantamientos precisos y a los giros a la izquierda, y no se circula por él aunque
-    esté vacío.
+    El carril central de una calzada de doble sentido con tres carriles lo comparten ambos sentidos. Por
+    eso se reserva a los adelantamientos precisos y a los giros a la izquierda, y no se circula por él
+    aunque esté vacío. El de más a la izquierda no se usa nunca, ni para adelantar ni para girar.
   sources: [RGC art. 30.1.b]
 
 - id: uso-via-011
@@ -276,14 +291,15 @@
     circula sobre la línea. Cualquier coche puede moverse o abrir una puerta sin haber visto la moto.
     Los 30 km/h son el límite de los arcenes habilitados.
   sources: [RGC art. 83.2, RGC anexo I.M-1.1, RGC art. 36.3]
+  frequent: true
 
 - id: uso-via-014
   section: El arcén y la acera
-  text: La carretera por la que circula se convierte en travesía al cruzar un pueblo. ¿Pueden circular por ella los patinetes eléctricos?
+  text: ¿Pueden circular los patinetes eléctricos por una travesía?
   options:
     - right: No, tienen prohibidas las travesías.
     - wrong: Sí, porque está dentro de poblado.
-    - wrong: No, tienen prohibidas todas las vías del poblado.
+    - wrong: Sí, si se ciñen al borde derecho de la calzada.
   explanation: >-
     Los vehículos de movilidad personal no pueden circular por travesías, autopistas ni autovías. Estar en
     poblado no basta, porque la travesía sigue siendo un tramo de carretera. Por las calles del pueblo sí
@@ -292,7 +308,7 @@
 
 - id: uso-via-016
   section: Isletas y medianas
-  text: En esta calle de sentido único no hay señales junto a la isleta. ¿Puede pasar por el lado izquierdo?
+  text: En esta calle de sentido único, sin señales, ¿puede pasar por el lado izquierdo de la isleta?
   picture:
     name: road-one-way-island
     alt: Calle con dos carriles cuyas flechas apuntan en el mismo sentido. Delante de la motocicleta hay una isleta entre ambos.
@@ -308,14 +324,15 @@
 
 - id: uso-via-019
   section: Carriles reservados
-  text: Un carril está reservado con esta señal. ¿Puede circular por él con su motocicleta?
+  text: ¿Puede circular con su motocicleta por un carril reservado con esta señal?
   picture:
     name: sign-s-51a
     alt: Señal azul con un autobús, una motocicleta y la palabra «TAXI».
   options:
     - wrong: No, salvo para girar en la siguiente calle.
-    - right: Sí, con normalidad.
-    - wrong: Sí, pero solo con los demás carriles detenidos.
+    - right: Sí.
+      was: Sí, con normalidad.
+    - wrong: No; solo pueden usarlo los autobuses y los taxis.
   explanation: >-
     La señal de carril reservado muestra los tipos de vehículo que pueden utilizarlo, y desde el catálogo de
     2025 prevé expresamente las motocicletas. Si figuran en ella, circulan por el carril sin necesidad de
@@ -325,10 +342,11 @@
 
 - id: uso-via-024
   section: Carriles reversibles y con conos
-  text: Circula por un carril en sentido contrario al habitual, detrás de un turismo lento. ¿Puede pasar entre los conos para adelantarlo?
+  text: Desde un carril habilitado en sentido contrario al habitual, ¿puede pasar entre los conos para adelantar a un turismo lento?
   options:
-    - wrong: No de noche; de día y con visibilidad, sí.
-    - right: No, aunque el carril contiguo esté libre.
+    - wrong: Sí, de día y si el carril contiguo está libre.
+    - right: No.
+      was: No, aunque el carril contiguo esté libre.
     - wrong: Sí, cuando el turismo no alcanza los 60 km/h.
   explanation: >-
     Quien usa este carril no puede invadir los del sentido normal, ni siquiera para adelantar a un vehículo
@@ -338,7 +356,7 @@
 
 - id: uso-via-031
   section: El arcén y la acera
-  text: Dos ciclomotores circulan por el arcén de una carretera convencional. ¿Cómo deben colocarse?
+  text: ¿Cómo deben circular dos ciclomotores por el arcén de una carretera convencional?
   options:
     - wrong: En fila o en paralelo, indistintamente.
     - wrong: En fila, salvo que el arcén sea lo bastante ancho.
@@ -365,7 +383,7 @@
 
 - id: uso-via-034
   section: El arcén en un atasco
-  text: Circula por un tramo con el arcén habilitado para motocicletas. ¿Cuándo puede utilizarlo para avanzar?
+  text: ¿Cuándo puede avanzar por un tramo de arcén habilitado para motocicletas?
   options:
     - wrong: Cuando haya tráfico denso, aunque se pueda avanzar.
     - wrong: Cuando los demás vehículos circulen a menos de 30 km/h.
@@ -379,7 +397,7 @@
 
 - id: uso-via-036
   section: El arcén en un atasco
-  text: En un atasco, varias motocicletas avanzan por un tramo habilitado para que usen el arcén. Deben circular...
+  text: En un atasco, las motocicletas que avanzan por un tramo habilitado para que usen el arcén deben circular...
   options:
     - wrong: en columna de a uno, por cualquiera de los arcenes.
     - right: en columna de a uno, por el arcén derecho.
@@ -392,7 +410,7 @@
 
 - id: uso-via-042
   section: El carril de emergencia
-  text: En un atasco en una autovía se ha formado el carril de emergencia. ¿Puede avanzar por él con su motocicleta?
+  text: ¿Puede avanzar con su motocicleta por el carril de emergencia que se forma en un atasco en una autovía?
   options:
     - right: No; es para los vehículos prioritarios.
     - wrong: Sí, en columna de a uno y a 30 km/h como máximo.
@@ -413,9 +431,9 @@
     - wrong: El situado más a la derecha, cuando circulan camiones por él.
   explanation: >-
     No se cuentan los carriles reservados a ciertas maniobras, como el de aceleración, ni a determinados
-    vehículos, como el carril bus. El derecho y el izquierdo son de uso general y cuentan, aunque por
-    uno vayan camiones y por el otro se adelante.
-  sources: [RGC art. 34, RGC art. 35.1]
+    vehículos, como el carril bus. El derecho y el izquierdo son de uso general y cuentan. Los test suelen
+    contar también el de tráfico lento: la Ley de Tráfico lo excluye, pero el Reglamento no.
+  sources: [RGC art. 34, RGC art. 35.1, LSV art. 16.2]
 
 - id: uso-via-102
   section: Carriles reversibles y con conos
@@ -464,7 +482,7 @@
 
 - id: uso-via-105
   section: Isletas y medianas
-  text: Llega a esta plaza y quiere salir por la calle de su izquierda. Si ninguna señal indica otra cosa, ¿qué trayectoria debe seguir?
+  text: En esta plaza, donde se cruzan calles de doble sentido y no hay señales, ¿qué trayectoria debe seguir para salir por la de su izquierda?
   picture:
     name: road-square-paths
     alt: Plaza con un jardín central. La motocicleta llega desde abajo. La trayectoria 1 va directa a la calle de la izquierda; la 2 rodea el jardín por la derecha.
@@ -478,22 +496,6 @@
     isletas de una calle de sentido único.
   sources: [RGC art. 43.2, RGC art. 43.3]
 
-- id: uso-via-106
-  section: Tu sitio dentro del carril
-  text: En esta carretera, con un carril para cada sentido, ¿qué posición debe adoptar normalmente con su motocicleta?
-  picture:
-    name: road-lane-positions
-    alt: "Carretera de doble sentido con tres motocicletas: la 1 sobre la línea central, la 2 dentro del carril y hacia su derecha y la 3 en el arcén."
-  options:
-    - wrong: La 1, para ver mejor y poder adelantar.
-    - wrong: La 3, para no entorpecer a los turismos.
-    - right: La 2, para cruzarse con seguridad.
-  explanation: >-
-    Con un carril por sentido se va dentro de él y hacia la derecha, lo que deja separación con quien
-    viene de frente. Sobre la línea central no se circula, y el arcén no es para motocicletas. El centro
-    del carril se aconseja cuando hay varios en el mismo sentido.
-  sources: [RGC art. 29.1, RGC art. 30.1]
-
 - id: uso-via-108
   section: Tu sitio dentro del carril
   text: En una autovía con el firme limpio, ¿por qué parte de su carril es aconsejable que circule una motocicleta?
@@ -504,4 +506,17 @@
   explanation: >-
     Con varios carriles para el mismo sentido, por el centro del suyo la moto se ve mejor y conserva
     margen a los dos lados. Pegarse a una línea invita a otros a pasar por el mismo carril y acerca las
-    ruedas a la pintura, que resbala.
+    ruedas a la pintura, que resbala. Con un solo carril por sentido se va más hacia la derecha.
+
+- id: uso-via-026
+  section: Carriles reversibles y con conos
+  text: Cuando se monta con conos un carril adicional circunstancial en una carretera de doble sentido, ¿se circula por los arcenes?
+  options:
+    - wrong: No; quedan libres para los vehículos prioritarios.
+    - wrong: Sí, pero solo las motocicletas, a 30 km/h.
+    - right: Sí, por los dos, entre 60 y 80 km/h.
+  explanation: >-
+    El carril adicional se consigue aprovechando ambos arcenes: quedan dos carriles en un sentido y uno en
+    el otro. Por él y por los arcenes se va a entre 60 y 80 km/h, salvo límites inferiores, y con luz de
+    cruce. Los 30 km/h son del arcén habilitado en atascos.
+  sources: [RGC art. 42.1]

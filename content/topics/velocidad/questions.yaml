@@ -1,6 +1,6 @@
 - id: velocidad-007
   section: Límites fuera de poblado
-  text: Fuera de poblado, entra con su motocicleta en la vía que indica esta señal. ¿Cuál es su velocidad máxima genérica?
+  text: Fuera de poblado, ¿cuál es la velocidad máxima genérica de una motocicleta en la vía que indica esta señal?
   picture:
     name: sign-s-1
     alt: Señal rectangular azul con dos calzadas blancas que pasan bajo un puente.
@@ -17,7 +17,7 @@
 
 - id: velocidad-010
   section: Límites fuera de poblado
-  text: Circula en motocicleta por esta carretera convencional, con arcén pavimentado de 1,50 metros. ¿Cuál es su límite genérico?
+  text: ¿Cuál es el límite genérico de una motocicleta en esta carretera convencional, con arcén pavimentado de 1,50 metros?
   picture:
     name: road-wide-shoulder
     alt: Una motocicleta en una carretera con un carril para cada sentido, línea discontinua y arcenes anchos.
@@ -35,7 +35,7 @@
 
 - id: velocidad-017
   section: Límites en poblado
-  text: Circula por esta vía urbana, con aceras elevadas y sin señales de velocidad. ¿A qué velocidad máxima puede ir?
+  text: ¿A qué velocidad máxima puede circular por esta vía urbana, con aceras elevadas y sin señales de velocidad?
   picture:
     name: road-street-one-lane
     alt: Una motocicleta en una calle con aceras y dos carriles, cuyas flechas apuntan en sentidos opuestos.
@@ -53,7 +53,7 @@
 
 - id: velocidad-035
   section: Distancia de seguridad
-  text: Circula con su motocicleta detrás de un turismo, como en la imagen. ¿Qué separación debe dejar con él?
+  text: ¿Qué separación debe dejar con su motocicleta respecto al turismo que le precede?
   picture:
     name: road-following-gap
     alt: Una motocicleta sigue a un turismo por una carretera. El espacio entre ambos está marcado con un interrogante.
@@ -73,8 +73,9 @@
   text: En una carretera convencional, ¿puede una motocicleta rebasar en 20 km/h el límite genérico para adelantar?
   options:
     - wrong: Sí, si el otro vehículo circula por debajo del límite.
-    - wrong: No; el margen para efectuar el adelantamiento es de 10 km/h.
-    - right: No, el límite tampoco puede superarse mientras se adelanta.
+    - wrong: Sí, pero solo en las rectas con buena visibilidad.
+    - right: No.
+      was: No, el límite tampoco puede superarse mientras se adelanta.
   explanation: >-
     El margen de 20 km/h que tenían turismos y motocicletas en las carreteras convencionales se suprimió
     en marzo de 2022. Hoy el límite rige también durante el adelantamiento; si no basta para completarlo
@@ -162,7 +163,7 @@
 
 - id: velocidad-025
   section: Otros vehículos y adelantamientos
-  text: En una autopista, el turismo que le precede circula a 120 km/h. ¿Le está permitido adelantarlo con su motocicleta?
+  text: En una autopista, ¿le está permitido adelantar con su motocicleta a un turismo que circula a 120 km/h?
   options:
     - right: No, porque tendría que superar la velocidad máxima.
     - wrong: Sí, sin sobrepasar los 140 km/h durante la maniobra.
@@ -172,10 +173,11 @@
     permitido a una motocicleta. El límite de 120 km/h rige también durante la maniobra: no existe ningún
     margen para adelantar.
   sources: [RGC art. 48.1.a, LSV art. 21.1]
+  frequent: true
 
 - id: velocidad-016
   section: Límites en poblado
-  text: En esta calle la calzada y la acera están al mismo nivel, en una plataforma única. ¿Cuál es el límite genérico de velocidad?
+  text: ¿Cuál es el límite genérico de velocidad en esta calle, de plataforma única de calzada y acera?
   picture:
     name: road-street-single-platform
     alt: Una motocicleta y tres peatones en una calle enlosada de fachada a fachada, sin bordillos.
@@ -189,6 +191,23 @@
     con la acera a distinto nivel y un carril por sentido.
   sources: [RGC art. 50.1.a, RGC art. 50.1.b]
   reform: true
+  frequent: true
+
+- id: velocidad-104
+  section: Límites fuera de poblado
+  text: Fuera de poblado, ¿cuál es el límite genérico de una motocicleta en esta carretera asfaltada, estrecha y sin arcenes ni marcas viales?
+  picture:
+    name: road-narrow-unmarked
+    alt: Una motocicleta en una carretera asfaltada y estrecha, entre campos, sin líneas pintadas ni arcenes.
+  options:
+    - wrong: 30 km/h.
+    - wrong: 70 km/h.
+    - right: 90 km/h.
+  explanation: >-
+    Por estrecha que sea, sigue siendo una carretera convencional, y su límite genérico no depende de
+    arcenes ni de líneas. Los 30 km/h son para las vías sin pavimentar. Otra cosa es la velocidad
+    adecuada, que aquí será bastante menor.
+  sources: [RGC art. 48.1.a, RGC art. 48.1.f, LSV anexo I.69]
   frequent: true
 
 - id: velocidad-003
@@ -206,7 +225,7 @@
 
 - id: velocidad-042
   section: Distancia en túneles
-  text: Circula con su motocicleta por este túnel y no pretende adelantar. ¿Qué separación mínima debe guardar con el vehículo de delante?
+  text: En este túnel, si no pretende adelantar, ¿qué separación mínima debe guardar con su motocicleta respecto al vehículo de delante?
   picture:
     name: road-tunnel
     alt: Una motocicleta sigue a un turismo dentro de un túnel. El espacio entre ambos está marcado con un interrogante.
@@ -236,32 +255,16 @@
 
 - id: velocidad-001
   section: La velocidad adecuada
-  text: Circula con su motocicleta sin sobrepasar el límite de la vía. ¿Puede ser inadecuada su velocidad?
+  text: ¿Puede ser inadecuada una velocidad que no sobrepasa el límite de la vía?
   options:
     - wrong: No; solo es inadecuada la que rebasa el límite.
     - right: Sí, si no se adapta a las circunstancias.
-    - wrong: Sí; lo es toda la que queda por debajo del límite.
+    - wrong: No, salvo que sea inferior a la mínima.
   explanation: >-
-    El límite es un techo, no una garantía. Con lluvia, gravilla, tráfico denso o cansancio, una
-    velocidad inferior a la máxima puede ser demasiado alta para controlar la moto. Rebasar el límite es
-    velocidad excesiva; no adaptarse a las circunstancias, inadecuada.
+    El límite es un techo, no una garantía. Con lluvia, gravilla, tráfico denso o cansancio, una velocidad
+    inferior a la máxima puede ser demasiado alta para controlar el vehículo, y agrava cualquier
+    accidente. Rebasar el límite es velocidad excesiva; no adaptarse a las circunstancias, inadecuada.
   sources: [RGC art. 45]
-
-- id: velocidad-006
-  section: La velocidad adecuada
-  text: Se acerca a un estrechamiento de la calzada y no hay señal de velocidad máxima. ¿Está obligado a aminorar la marcha hasta una velocidad moderada?
-  picture:
-    name: sign-p-17
-    alt: Señal triangular de borde rojo con dos franjas negras que se acercan entre sí.
-  options:
-    - wrong: No, si tiene prioridad y espacio suficiente.
-    - wrong: Sí, pero solo si se acerca otro vehículo de frente.
-    - right: Sí, y a detenerse si fuera preciso.
-  explanation: >-
-    Los estrechamientos están entre los lugares donde es obligatorio circular a velocidad moderada,
-    igual que las glorietas, los pasos a nivel y los puntos con poca visibilidad. No depende de que haya
-    una señal, de quién tenga prioridad ni de que venga alguien de frente.
-  sources: [RGC art. 46.1.h, Señal P-17]
 
 - id: velocidad-009
   section: Límites fuera de poblado
@@ -316,7 +319,6 @@
     81 en carretera convencional. Es un porcentaje; los 10 km/h menos son para el transporte escolar y el
     de mercancías peligrosas.
   sources: [RGC art. 12.3.b, RGC art. 48.1.b]
-  frequent: true
 
 - id: velocidad-014
   section: Límites fuera de poblado
@@ -381,7 +383,7 @@
 
 - id: velocidad-027
   section: Otros vehículos y adelantamientos
-  text: Quiere adelantar en autopista a un autobús. Como norma general, ese vehículo tiene un límite genérico de...
+  text: En autopista, como norma general, un autobús tiene un límite genérico de...
   options:
     - right: 100 km/h, inferior al de su motocicleta.
     - wrong: 90 km/h, el mismo que tienen los camiones.
@@ -408,7 +410,7 @@
 
 - id: velocidad-029
   section: Otros vehículos y adelantamientos
-  text: Tiene el permiso de la clase A2 y conduce un ciclomotor por una carretera convencional. ¿Puede circular a 60 km/h?
+  text: Con el permiso de la clase A2, ¿puede conducir un ciclomotor a 60 km/h por una carretera convencional?
   options:
     - wrong: Sí, porque su permiso le autoriza a conducir motocicletas.
     - wrong: No, su velocidad máxima en carretera es de 50 km/h.
@@ -421,20 +423,20 @@
 
 - id: velocidad-033
   section: Velocidad mínima
-  text: No hay más vehículos en la autovía y quiere disfrutar del paisaje. ¿Puede circular a 50 km/h con su motocicleta?
+  text: ¿Puede circular a 50 km/h con su motocicleta por una autovía vacía, para disfrutar del paisaje?
   options:
     - right: No, aunque no entorpezca a otros vehículos.
     - wrong: Sí; la velocidad mínima obliga cuando hay tráfico.
     - wrong: Sí, con la señal de emergencia encendida.
   explanation: >-
-    Circular por una autovía a menos de 60 km/h sin causa justificada está prohibido aunque no haya
-    otros vehículos. La señal de emergencia sirve para avisar cuando no se puede alcanzar la mínima; no
-    da permiso para ir despacio por gusto.
+    Circular por una autovía a menos de 60 km/h sin causa justificada está prohibido aunque no haya otros
+    vehículos. La señal de emergencia sirve para avisar cuando no se puede alcanzar la mínima; no da
+    permiso para ir despacio por gusto.
   sources: [RGC art. 49.1, RGC art. 49.3]
 
 - id: velocidad-034
   section: Velocidad mínima
-  text: En una autopista encuentra la vía saturada y el tráfico avanza muy despacio. ¿Está permitido circular por debajo de la velocidad mínima?
+  text: En una autopista saturada, donde el tráfico avanza muy despacio, ¿está permitido circular por debajo de la velocidad mínima?
   options:
     - wrong: No, debe abandonarla por la primera salida.
     - right: Sí, porque ir más deprisa supondría un riesgo.
@@ -451,16 +453,17 @@
   options:
     - right: Sí, siempre, igual que cuando circula fuera de poblado.
     - wrong: No, en poblado es solo una recomendación.
-    - wrong: Sí en las travesías; en las demás calles, no.
+    - wrong: No, salvo en las travesías.
   explanation: >-
     El espacio para detenerse sin chocar es obligatorio en todas las vías y a cualquier velocidad. Lo
     que no se exige en poblado es otra cosa: el hueco adicional para que quien viene detrás pueda
     adelantar.
   sources: [RGC art. 54.1, RGC art. 54.3.a]
+  frequent: true
 
 - id: velocidad-037
   section: Distancia de seguridad
-  text: Circula detrás de un camión que le protege del viento. ¿Es correcto acercarse a él más que a un turismo?
+  text: Para protegerse del viento, ¿es correcto acercarse a un camión más que a un turismo?
   picture:
     name: road-following-lorry
     alt: Una motocicleta circula detrás de un camión por una carretera de doble sentido. Un turismo viene de frente.
@@ -514,7 +517,7 @@
 
 - id: velocidad-041
   section: Distancia de seguridad
-  text: Sigue a otro vehículo y llega a un tramo con el firme mojado. Si mantiene la misma velocidad, la distancia de seguridad debe ser...
+  text: A igual velocidad, con el firme mojado la distancia de seguridad debe ser...
   options:
     - wrong: la misma, si su motocicleta tiene ABS.
     - wrong: mayor, porque aumenta el tiempo de reacción.
@@ -541,7 +544,7 @@
 
 - id: velocidad-102
   section: Límites en poblado
-  text: Entra con su motocicleta en el tramo de una autopista que transcurre dentro de poblado. ¿Cuál es allí el límite genérico de velocidad?
+  text: ¿Cuál es el límite genérico de una motocicleta en el tramo de una autopista que transcurre dentro de poblado?
   options:
     - wrong: 50 km/h.
     - right: 80 km/h.
@@ -551,6 +554,7 @@
     ampliarse con señales. Los 50 km/h son para las travesías y para las calles con dos o más carriles
     por sentido.
   sources: [RGC art. 50.6]
+  frequent: true
 
 - id: velocidad-103
   section: Otros vehículos y adelantamientos
