@@ -1,6 +1,7 @@
 import { Component, inject } from '@angular/core';
 import { mdiDeleteOutline, mdiTrayArrowUp } from '@mdi/js';
 import { Backups } from '../../common/state/backups';
+import { Store } from '../../common/state/store';
 import { couldNot, type ActionResult, refusal } from '../../common/ui/action-status';
 import { Confirm } from '../../common/ui/confirm';
 import { Icon } from '../../common/ui/icon';
@@ -26,6 +27,7 @@ import { RestoreBackup } from '../../common/ui/restore-backup';
 })
 export class DataSettings {
   protected readonly backups = inject(Backups);
+  private readonly settings = inject(Store).settings;
   private readonly confirm = inject(Confirm);
 
   protected readonly icons = { export: mdiTrayArrowUp, reset: mdiDeleteOutline };
@@ -39,7 +41,11 @@ export class DataSettings {
   };
 
   protected readonly reset = async (): Promise<ActionResult | null> => {
-    const message = 'Se borrarán tus respuestas, tus simulacros y tu racha. No se puede deshacer.';
+    const { outcome, commonOutcome } = this.settings();
+    const message =
+      'Se borrarán tus respuestas, tus simulacros, tu racha, las etapas hechas, las lecciones leídas y tu avance en las señales.' +
+      (outcome || commonOutcome ? ' También si aprobaste o suspendiste el examen.' : '') +
+      ' Tus fechas y ajustes se conservan. No se puede deshacer.';
     if (!(await this.confirm.ask({ header: '¿Borrar el progreso?', message, yes: 'Borrar', destructive: true })))
       return null;
     const result = await this.backups.reset();
