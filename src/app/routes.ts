@@ -85,6 +85,7 @@ const SCREENS: Routes = [
   },
   { path: 'search', loadChildren: () => import('./screens/search/search-routes') },
   { path: 'signs', loadChildren: () => import('./screens/signs/signs-routes') },
+  { path: 'exam-guide', loadChildren: () => import('./screens/theory/exam-guide-routes') },
   { path: 'glossary', loadChildren: () => import('./screens/glossary/glossary-routes') },
   { path: 'plan', loadComponent: () => import('./screens/plan/plan-page') },
   { path: 'practice', resolve: withQuestions, loadChildren: () => import('./screens/practice/practice-routes') },

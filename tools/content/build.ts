@@ -31,6 +31,7 @@ const data = {
     questionIds: questionsAsked([source]).map(({ id }) => id),
   })),
   'signs.json': signs,
+  'exam-guide.json': content.examGuide,
   'glossary.json': glossary.terms,
   'synonyms.json': glossary.synonyms,
 };

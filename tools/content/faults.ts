@@ -2,7 +2,7 @@ import { TEST_IDS } from '../../src/app/models/theory-test';
 import { falseTricks, guessingScores, nearRepeats } from './giveaways';
 import { lessonFaults } from './lesson-faults';
 import { type Content, questionsAsked, questionsWritten, type TopicSource } from './read-content';
-import { glossaryProse, misspellings, signsProse, topicProse } from './spelling';
+import { examGuideProse, glossaryProse, misspellings, signsProse, topicProse } from './spelling';
 
 const BEST_GUESS = 0.41;
 const POSITION =
@@ -32,8 +32,11 @@ export function contentFaults(content: Content, topics = content.topics): string
     ...matching(POSITION).map((id) => `${id} refers to an option's letter or position`),
     ...matching(/https?:|www\./).map((id) => `${id} has a web address`),
     ...topics.flatMap(({ topic }) => lessonFaults(topic)),
-    ...misspellings([...topics.map(topicProse), signsProse(content), glossaryProse(content)]).map(
-      (word) => `unknown word in ${word}`,
-    ),
+    ...misspellings([
+      ...topics.map(topicProse),
+      signsProse(content),
+      glossaryProse(content),
+      examGuideProse(content),
+    ]).map((word) => `unknown word in ${word}`),
   ];
 }

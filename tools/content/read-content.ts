@@ -8,6 +8,7 @@ import { ContentError } from './content-error';
 import { drawingNames } from './drawings';
 import { type GlossarySource, readGlossary } from './read-glossary';
 import { readLesson, withIncludes } from './lesson';
+import { readExamGuide } from './read-exam-guide';
 import { readSigns } from './read-signs';
 import { readQuestionList, readYaml } from './read-yaml';
 import { toQuestion, WrittenPlacement, WrittenQuestion, WrittenTopic } from './schema';
@@ -27,6 +28,8 @@ export interface Content {
   readonly topics: readonly TopicSource[];
   readonly signs: readonly SignFamily[];
   readonly glossary: GlossarySource;
+  /** The Markdown of "Cómo es el examen". */
+  readonly examGuide: string;
   /** Ids of the questions on recent reforms. */
   readonly reforms: readonly string[];
   /** Names of the drawings that questions, lessons and the catalogue show. */
@@ -109,5 +112,5 @@ export function readContent(root = 'content'): Content {
     topics.push(...sources.sort((a, b) => a.topic.order - b.topic.order));
   }
   const signs = readSigns(root, usePicture);
-  return { topics, signs, glossary: readGlossary(root), reforms, pictures };
+  return { topics, signs, glossary: readGlossary(root), examGuide: readExamGuide(root, usePicture), reforms, pictures };
 }

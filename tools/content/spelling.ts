@@ -29,6 +29,8 @@ export const glossaryProse = ({ glossary: { terms, synonyms } }: Content): Prose
   texts: [...terms.flatMap(({ name, meaning, wordings }) => [name, meaning, ...wordings]), ...synonyms.flat()],
 });
 
+export const examGuideProse = ({ examGuide }: Content): Prose => ({ folder: 'content/exam-guide', texts: [examGuide] });
+
 /** Words that neither the Spanish dictionary nor their folder's `words.txt` knows, as `folder: word`. */
 export function misspellings(folders: readonly Prose[]): string[] {
   const dictionary = nspell(Buffer.from(spanish.aff), Buffer.from(spanish.dic));

@@ -21,6 +21,8 @@ export const readQuestions = (test: TestId): Promise<Question[]> => bundled(`${F
 /** Where the common test puts the specific test's questions that it asks too. */
 export const readSharedPlacements = (): Promise<Placement[]> => bundled('common/shared');
 export const readTopics = (test: TestId): Promise<Topic[]> => bundled(`${FOLDERS[test]}topics`);
+/** In Markdown. */
+export const readExamGuide = (): Promise<string> => bundled('exam-guide');
 export const readSigns = (): Promise<SignFamily[]> => bundled('signs');
 /** In alphabetical order. */
 export const readTerms = (): Promise<Term[]> => bundled('glossary');
