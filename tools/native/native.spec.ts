@@ -133,6 +133,13 @@ describe('Android', () => {
     expect(gradle).toContain(`versionName "${version}"`);
   });
 
+  it('lets R8 optimise, with the rules that its plugins are built with', () => {
+    const rulesIn = (path: string): string[] => captures(text(path), /getDefaultProguardFile\('([^']+)'/g);
+    expect(rulesIn('android/app/build.gradle')).toEqual(
+      rulesIn('node_modules/@capacitor/local-notifications/android/build.gradle'),
+    );
+  });
+
   it('names on its error page the Chrome version that it asks for', () => {
     const activity = text(`${MAIN}/java/es/teoricamoto/app/MainActivity.java`);
     expect(captures(activity, /MIN_CHROME_VERSION = (\d+)/g)).toEqual([
