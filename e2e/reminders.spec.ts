@@ -72,8 +72,10 @@ test.describe('what is scheduled', () => {
     expect(phone.notifications.cancelled).toEqual([]);
   });
 
-  test('reminders that a force stop removed return at the next start', async ({ app, phone }) => {
+  test('reminders are exact on Android 8 to 11, and return at the start after a force stop', async ({ app, phone }) => {
+    phone.notifications.allowsExactAlarms = true;
     await openAllowed(app, phone, ON);
+    expect(first(phone).isExact).toBe(true);
     await app.kill();
     phone.notifications.forceStop();
     await app.open();
@@ -211,7 +213,11 @@ test.describe('permission', () => {
     await app.open('/settings');
     await app.tap('Abrir los ajustes del sistema');
     await expect.poll(() => phone.settingsOpened).toEqual([{ option: 'application_details' }]);
-    await phone.whileAway(() => (phone.notifications.permission = 'granted'));
+    // The system may end the app while its settings are open.
+    await app.saved();
+    await app.kill();
+    phone.notifications.permission = 'granted';
+    await app.open('/settings');
     await expect(toggle(app)).toBeChecked();
     await expect.poll(() => times(phone)).toHaveLength(4);
   });
@@ -241,11 +247,16 @@ test.describe('permission', () => {
     await expect.poll(() => times(phone)).toHaveLength(30);
   });
 
-  test('a failing schedule shows reminders as off, and the toggle tries again', async ({ app, phone }) => {
-    Object.assign(phone.notifications, { permission: 'granted', scheduleFails: 'rejects' });
-    await app.openOnboarded(ON, '/settings');
+  test('a failing schedule shows reminders as off and leaves none, and the toggle tries again', async ({
+    app,
+    phone,
+  }) => {
+    await openAllowed(app, phone, ON);
+    phone.notifications.scheduleFails = 'rejects';
+    await app.open('/settings');
     await expect(toggle(app)).toContainText('no se han podido programar');
     await expect(toggle(app)).not.toBeChecked();
+    await expect.poll(() => times(phone)).toEqual([]);
 
     phone.notifications.scheduleFails = null;
     await app.tap(toggle(app));

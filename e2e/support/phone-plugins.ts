@@ -2,7 +2,7 @@
 // call's options and the phone's time, and throws where the plugin rejects.
 
 /** iOS drops the rest without a word. */
-const MOST_PENDING = 64;
+const MOST_PENDING_ON_IOS = 64;
 
 export class Notifications {
   permission = 'prompt';
@@ -13,6 +13,8 @@ export class Notifications {
   scheduleFails = null;
   /** Scheduled for a time already past, and so shown at once. */
   shown = [];
+  /** Android 8 to 11. From 12 on it needs a permission that the app does not declare. */
+  allowsExactAlarms = false;
   openedAlarmSettings = false;
   /** Android: the learner has silenced the app's channels, and left its permission alone. */
   areChannelsBlocked = false;
@@ -31,7 +33,7 @@ export class Notifications {
     return [...this.#held.values()]
       .filter(({ hasNoAlarm }) => !hasNoAlarm)
       .filter(({ channelId }) => this.#platform === 'ios' || !channelId || this.#channels.has(channelId))
-      .map(({ id, title, body, schedule }) => ({ id, title, body, at: new Date(schedule.at) }))
+      .map(({ id, title, body, schedule, isExact }) => ({ id, title, body, at: new Date(schedule.at), isExact }))
       .sort((a, b) => a.at - b.at);
   }
 
@@ -57,6 +59,10 @@ export class Notifications {
   methods = {
     checkPermissions: () => ({ display: this.permission }),
     requestPermissions: () => this.#ask(),
+    checkExactNotificationSetting: () => {
+      if (this.#platform === 'ios') throw new Error('not implemented');
+      return { exact_alarm: this.allowsExactAlarms ? 'granted' : 'denied' };
+    },
     createChannel: ({ id }) => {
       if (this.#platform === 'ios') throw new Error('not implemented');
       this.#channels.add(id);
@@ -71,9 +77,11 @@ export class Notifications {
       for (const notification of this.scheduleFails ? [] : notifications) {
         const { id, schedule, isExactNotification } = notification;
         if (id !== (id | 0)) throw new Error('The identifier should be a Java int');
-        if (this.#platform === 'android' && isExactNotification !== false) this.openedAlarmSettings = true;
+        const isExact = this.#platform === 'android' && isExactNotification !== false;
+        if (isExact && !this.allowsExactAlarms) this.openedAlarmSettings = true;
+        const hasRoom = this.#platform !== 'ios' || this.#held.has(id) || this.#held.size < MOST_PENDING_ON_IOS;
         if (Date.parse(schedule.at) <= now) this.shown.push(notification);
-        else if (this.#held.has(id) || this.#held.size < MOST_PENDING) this.#held.set(id, notification);
+        else if (hasRoom) this.#held.set(id, { ...notification, isExact });
       }
       return { notifications: notifications.map(({ id }) => ({ id })) };
     },
@@ -136,6 +144,7 @@ export class Files {
   };
 }
 
+/** iOS's. The Android app declares no file provider, so it could share no file. */
 export class ShareSheet {
   isDismissed = false;
   /** What the receiving app got. */
@@ -150,8 +159,6 @@ export class ShareSheet {
     share: ({ files }) => {
       if (this.isDismissed) throw new Error('Share canceled');
       for (const path of files.map((uri) => uri.replace('file:///', ''))) {
-        // Android's file provider offers only the cache.
-        if (!path.startsWith('CACHE/')) throw new Error('Failed to find configured root');
         this.received.push({ name: path.split('/').at(-1), text: this.#files.texts.get(path) });
       }
       return { activityType: '' };

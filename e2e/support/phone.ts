@@ -60,11 +60,11 @@ class Phone {
     this.plugins = {
       LocalNotifications: this.notifications.methods,
       Filesystem: this.files.methods,
-      Share: this.shareSheet.methods,
       App: { minimizeApp: leave, exitApp: leave },
       Haptics: { impact: vibrate },
       TextToSpeech: this.speech.methods,
       TextZoom: { getPreferred: () => ({ value: this.fontScale }) },
+      ...(platform === 'ios' && { Share: this.shareSheet.methods }),
       ...(platform === 'android' && {
         SaveFile: this.saveAs.methods,
         NativeSettings: { openAndroid: (options) => ({ status: this.settingsOpened.push(options) > 0 }) },

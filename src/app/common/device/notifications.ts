@@ -50,6 +50,13 @@ export async function cancel(ids: readonly number[]): Promise<void> {
 }
 
 /**
+ * Android 8 to 11 need no permission for an exact alarm, and put no bound on how late an inexact one comes. Where it
+ * is not granted, asking for one would open the "Alarms & reminders" screen on every call.
+ */
+const mayBeExact = async (): Promise<boolean> =>
+  PLATFORM === 'android' && (await LocalNotifications.checkExactNotificationSetting()).exact_alarm === 'granted';
+
+/**
  * Each replaces any that has its id. Call it only with permission, or the plugin asks for it.
  * Rejects unless the system now holds them all.
  */
@@ -58,13 +65,13 @@ export async function schedule(reminders: readonly Reminder[]): Promise<void> {
   // In a browser the plugin would keep the old one beside the new.
   if (PLATFORM === 'web') await cancel(reminders.map(({ id }) => id));
   if (PLATFORM === 'android') await LocalNotifications.createChannel(CHANNEL);
+  const isExactNotification = await mayBeExact();
   await LocalNotifications.schedule({
     notifications: reminders.map(({ at, ...text }) => ({
       ...text,
       channelId: CHANNEL.id,
       schedule: { at, allowWhileIdle: true },
-      // An exact alarm would open Android's "Alarms & reminders" screen on every call.
-      isExactNotification: false,
+      isExactNotification,
       // iOS is silent without a sound, and plays its own for a name that it does not find.
       ...(PLATFORM === 'ios' && { sound: 'default' }),
     })),
