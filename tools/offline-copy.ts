@@ -7,7 +7,7 @@ import { buildSync } from 'esbuild';
 import type { PicturePack, Release, ReleaseFile } from '../src/worker/release';
 import { filesUnder } from './files-under';
 
-/** Browsers that hold release 1.0 look for its successor under this name. */
+/** Browsers look for the next release under the name that theirs had, so it never changes. */
 const WORKER = 'ngsw-worker.js';
 /** Not `.gz`, which some servers would have the browser unpack on the way. */
 const PICTURE_PACK = 'pictures.pack';

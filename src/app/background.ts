@@ -3,7 +3,6 @@ import { NavigationEnd, Router } from '@angular/router';
 import { debounceTime, filter } from 'rxjs';
 import { ExamRunner } from './common/state/exam-runner';
 import { Figures } from './common/state/figures';
-import { OfflineReadiness } from './common/state/offline-readiness';
 import { PassOutlook } from './common/state/pass-outlook';
 import { Reference } from './common/state/reference';
 import { Reminders } from './common/state/reminders';
@@ -58,7 +57,6 @@ export function startBackgroundWork(injector: Injector): void {
     .glossary.load()
     .catch(() => undefined);
   prepareHome(injector);
-  injector.get(OfflineReadiness).prepare();
   void injector.get(Store).loadOlderExams();
   // Whatever fails here is loaded again, and reported, by the screen that needs it.
   warmUp(injector).catch(() => undefined);

@@ -1,6 +1,7 @@
 import { effect, inject, Injectable, Injector, untracked } from '@angular/core';
 import { Router, type UrlTree } from '@angular/router';
 import { ExamRunner } from './common/state/exam-runner';
+import { OfflineReadiness } from './common/state/offline-readiness';
 import { QuestionBank } from './common/state/question-bank';
 import { Store } from './common/state/store';
 import { TextSizing } from './common/state/text-sizing';
@@ -44,6 +45,8 @@ export class StartUp {
     this.hasShown = true;
     setTimeout(() => {
       document.getElementById('shell')?.remove();
+      // Not with the rest, because it must be able to say that the network has gone.
+      this.injector.get(OfflineReadiness).prepare();
       void import('./background').then(({ startBackgroundWork }) => startBackgroundWork(this.injector));
     }, SETTLING_MS);
   }

@@ -1,6 +1,6 @@
 // The web version's offline copy. Each release has a cache of its own, and takes over only when that is complete.
 // A page keeps the release that it opened with, so an update never mixes two releases on one screen.
-import type { PicturePack, Release, ReleaseFile } from './release';
+import type { OfflineState, PicturePack, Release, ReleaseFile } from './release';
 
 declare const self: ServiceWorkerGlobalScope;
 /** Filled in by tools/offline-copy.ts. */
@@ -9,8 +9,6 @@ declare const RELEASE: Release;
 const { scope } = self.registration;
 const CACHE_PREFIX = `release:${scope}:`;
 const CACHE = CACHE_PREFIX + RELEASE.id;
-/** Release 1.0 kept its copy with Angular's worker. */
-const FIRST_RELEASE_PREFIX = `ngsw:${new URL(scope).pathname}:`;
 
 /** Rejects if the server answers with anything but this release's file. */
 const download = ({ path, integrity }: ReleaseFile): Promise<Response> => fetch(path, { integrity, cache: 'no-cache' });
@@ -26,12 +24,28 @@ async function storePictures(cache: Cache): Promise<void> {
   const pack = (await new Response(body?.pipeThrough(new DecompressionStream('gzip'))).json()) as PicturePack;
   const headers = { 'Content-Type': 'image/svg+xml' };
   await Promise.all(Object.entries(pack).map(([path, svg]) => cache.put(path, new Response(svg, { headers }))));
+  // The pack itself is not kept. This stands for all of its pictures.
+  await cache.put(RELEASE.picturePack.path, new Response());
 }
 
-async function install(): Promise<void> {
+/** Downloads what the cache lacks: all of it at first, and again if the browser clears the cache and keeps the worker. */
+async function fill(onDownloadStart?: () => void): Promise<void> {
   const cache = await caches.open(CACHE);
-  await Promise.all([storePictures(cache), ...RELEASE.files.map((file) => storeFile(cache, file))]);
-  await self.skipWaiting();
+  const held = new Set((await cache.keys()).map(({ url }) => url));
+  const missing = [RELEASE.picturePack, ...RELEASE.files].filter(({ path }) => !held.has(new URL(path, scope).href));
+  if (missing.length > 0) onDownloadStart?.();
+  await Promise.all(
+    missing.map((file) => (file === RELEASE.picturePack ? storePictures(cache) : storeFile(cache, file))),
+  );
+}
+
+/** A page asks with a port, on which it is told how the copy stands. */
+function fillFor(page: MessagePort | undefined): Promise<void> {
+  const tell = (state: OfflineState): void => page?.postMessage(state);
+  return fill(() => tell('downloading')).then(
+    () => tell('ready'),
+    () => tell('failed'),
+  );
 }
 
 /** A worker forgets its variables when idle, so each page's release is noted in that release's cache, under this key. */
@@ -40,7 +54,7 @@ const pageKey = (pageId: string): string => `pages/${pageId}`;
 const notePage = async (pageId: string): Promise<void> =>
   (await caches.open(CACHE)).put(pageKey(pageId), new Response(CACHE));
 
-/** Undefined for a page that came from the network or from release 1.0's worker. */
+/** Undefined for a page that came from the network. */
 const cacheOfPage = async (pageId: string): Promise<string | undefined> =>
   (await caches.match(pageKey(pageId)))?.text();
 
@@ -51,10 +65,7 @@ async function deleteUnusedReleases(newPageId: string): Promise<void> {
   if (inUse.some((name) => name !== CACHE)) return;
   // Caches are listed oldest first. One that follows ours is the next release, still arriving.
   const names = await caches.keys();
-  const earlier = names.filter(
-    (name, index) =>
-      name.startsWith(FIRST_RELEASE_PREFIX) || (name.startsWith(CACHE_PREFIX) && index < names.indexOf(CACHE)),
-  );
+  const earlier = names.slice(0, Math.max(0, names.indexOf(CACHE))).filter((name) => name.startsWith(CACHE_PREFIX));
   await Promise.all(earlier.map((name) => caches.delete(name)));
 }
 
@@ -77,7 +88,8 @@ async function findFile({ request, clientId }: FetchEvent): Promise<Response | u
   return (await find(request, cacheName)) ?? find(request);
 }
 
-self.addEventListener('install', (event) => event.waitUntil(install()));
+self.addEventListener('install', (event) => event.waitUntil(fill().then(() => self.skipWaiting())));
+self.addEventListener('message', (event) => event.waitUntil(fillFor(event.ports[0])));
 self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
 self.addEventListener('fetch', (event) => {
   const stored = event.request.mode === 'navigate' ? findPage(event) : findFile(event);

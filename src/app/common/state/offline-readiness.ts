@@ -1,8 +1,9 @@
 import { Injectable, isDevMode, signal } from '@angular/core';
+import type { OfflineState } from '../../../worker/release';
 import { keepOfflineCopy } from '../device/offline-copy';
 import { IS_PHONE_APP } from '../device/platform';
 
-export type OfflineState = 'downloading' | 'ready' | 'failed';
+export type { OfflineState };
 
 /** Whether the web version would open with no network. */
 @Injectable({ providedIn: 'root' })
@@ -20,9 +21,6 @@ export class OfflineReadiness {
   }
 
   private download(): void {
-    keepOfflineCopy(() => this.currentState.set('downloading')).then(
-      () => this.currentState.set('ready'),
-      () => this.currentState.set('failed'),
-    );
+    void keepOfflineCopy((state) => this.currentState.set(state));
   }
 }
