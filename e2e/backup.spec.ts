@@ -75,7 +75,9 @@ test('a file is described first, and replaces the progress only if the learner a
   await expect(status(app).getByText(/./)).toHaveCount(0);
   expect(await app.saved()).toEqual(before);
 
+  await page.locator('#new-per-day').fill('999');
   await restore(app, file);
+  await expect(page.locator('#new-per-day')).toHaveValue('20');
   await expect(page.getByRole('radio', { name: 'A1' })).toBeChecked();
   const after = await app.saved();
   expect(logOf(after)).toEqual(other.answers);
@@ -144,6 +146,36 @@ test('while reads fail, the present count is called unknown, and an export does 
   await expect(page.getByRole('alertdialog')).toContainText('no se sabe cuántas respuestas tiene');
 });
 
+test('changes that only a reload would let be saved are exported first, and added afterwards', async ({
+  app,
+  page,
+}) => {
+  const setFaults = await faultyStorage(page);
+  await app.openStudied({ answers: 700 }, '/practice/endless');
+  await app.saved();
+  await setFaults({ open: 'fails until reload', read: 'fails until reload' });
+  await app.answer([true, false]);
+  const asked = page.waitForEvent('dialog');
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  expect((await asked).type()).toBe('beforeunload');
+  await (await asked).dismiss();
+
+  await app.tap('Reintentar');
+  const downloading = page.waitForEvent('download');
+  await app.tap(/^Exportar$/);
+  const text = await readFile(await (await downloading).path(), 'utf8');
+  const reloaded = page.waitForEvent('load');
+  await app.tap('Volver a cargar');
+  await reloaded;
+
+  await app.open('/settings');
+  await pick(app, aFile(text));
+  await expect(page.getByRole('alertdialog')).toContainText('2 respuestas');
+  await app.tap('Sumar');
+  await expect(status(app)).toHaveText('Cambios sumados.');
+  expect(logOf(await app.saved())).toHaveLength(702);
+});
+
 for (const name of ['copia.txt', 'DOC-20270105-WA0001'])
   phoneTest(
     `a new phone restores ${name} from the welcome screen, and asks to remind`,
@@ -156,6 +188,7 @@ for (const name of ['copia.txt', 'DOC-20270105-WA0001'])
       await expect(page.getByRole('alertdialog')).not.toContainText('Sustituirá');
       await app.tap(/^Restaurar$/);
       await expect(app.id('streak')).toHaveText('2');
+      await expect(app.id('restored')).toContainText('Copia restaurada.');
       await expect.poll(() => phone.notifications.pending.length).toBeGreaterThan(0);
       expect([phone.notifications.timesAsked, logOf(await app.saved())]).toEqual([1, profile.answers]);
     },

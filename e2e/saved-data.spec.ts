@@ -55,20 +55,24 @@ for (const count of [100, 20_000]) {
   });
 }
 
-test('a profile that release 1.0 made in a browser opens in its running exam, with every record', async ({
-  app,
-  page,
-}) => {
-  const { database } = JSON.parse(readFileSync('src/testing/fixtures/device-1.json', 'utf8'));
-  await page.clock.setSystemTime(new Date('2027-01-07T10:05:00+01:00'));
-  await app.seed(database);
-  await app.open();
-  await expect(app.id('position')).toHaveText('Pregunta 8 de 20');
-  await expect(warning(app)).toHaveCount(0);
-  const saved = await app.saved();
-  expect([logOf(saved), saved.cardStates]).toEqual([logOf(database), database.cardStates]);
-  expect(saved.examAttempts).toMatchObject(database.examAttempts.map(({ id, choices }) => ({ id, choices })));
-});
+for (const [release, fixture, time, position] of [
+  ['1.0', 'device-1', '2027-01-07T10:05:00+01:00', 'Pregunta 8 de 20'],
+  ['1.1', 'device-2', '2027-01-07T12:10:00+01:00', 'Pregunta 8 de 30'],
+])
+  test(`a profile that release ${release} made in a browser opens in its running exam, with every record`, async ({
+    app,
+    page,
+  }) => {
+    const { database } = JSON.parse(readFileSync(`src/testing/fixtures/${fixture}.json`, 'utf8'));
+    await page.clock.setSystemTime(new Date(time));
+    await app.seed(database);
+    await app.open();
+    await expect(app.id('position')).toHaveText(position);
+    await expect(warning(app)).toHaveCount(0);
+    const saved = await app.saved();
+    expect([logOf(saved), saved.cardStates]).toEqual([logOf(database), database.cardStates]);
+    expect(saved.examAttempts).toMatchObject(database.examAttempts.map(({ id, choices }) => ({ id, choices })));
+  });
 
 test('damage costs the damaged records alone, and the learner is told until they have seen it', async ({
   app,
@@ -181,11 +185,23 @@ test.describe('when storage fails', () => {
     await expectNothingLost(app, 301);
   });
 
-  test('a database that will not open is not swapped for an empty localStorage', async ({ app, page }) => {
+  test('a database that will not open is not swapped for an empty localStorage, or for the defaults', async ({
+    app,
+    page,
+  }) => {
     const setFaults = await openWithFaults(app, { open: 'fails' });
     await practise(app, [true, false]);
     await expect(warning(app)).toBeVisible();
     expect(await page.evaluate(() => localStorage.length)).toBe(0);
+    const expectNothingClaimed = async () => {
+      await expect(app.id('unknown-progress')).toHaveCount(1);
+      await expect(app.text(/Sin fecha|Poner fecha|Desactivado|Vistas \d|Aún no hay datos/)).toHaveCount(0);
+    };
+    await expectNothingClaimed();
+    await app.tap('Ajustes');
+    await app.expectScreen('Ajustes');
+    await expectNothingClaimed();
+    await expect(page.getByRole('switch')).toHaveCount(0);
 
     await setFaults({});
     await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
@@ -302,22 +318,30 @@ test('the browser is asked to keep the data', async ({ app, page }) => {
   await expect.poll(() => page.evaluate(() => window.askedToPersist)).toBe(true);
 });
 
-phoneTest('on a phone, answers given while the database fails outlive a kill', async ({ app, page, phone }) => {
-  const setFaults = await faultyStorage(page);
-  await app.seed(storedValuesOf(aLearner(300)));
-  await setFaults({ read: 'fails' });
-  await app.open();
-  await practise(app, [true, false]);
-  await expect(warning(app)).toContainText('Puedes seguir: lo que hagas se apunta aparte');
-  await phone.pause();
+phoneTest(
+  'a phone whose database fails shows its copy, and reloads with nothing lost',
+  async ({ app, page, phone }) => {
+    const setFaults = await faultyStorage(page);
+    await app.openStudied({ answers: 300, settings: { examDate: '2027-01-26', textSize: 150 } });
+    await app.saved();
+    await phone.pause();
+    await expect.poll(() => [...phone.files.texts.keys()].join()).toContain('head-');
+    await setFaults({ read: 'fails' });
+    await app.open();
+    await expect(warning(app)).toContainText(/ves su última copia.*lo que hagas se apunta aparte/);
+    await expect(app.id('countdown')).toHaveText('Faltan 21 días');
+    await expect(page.locator('html')).toHaveCSS('font-size', '24px');
+    await practise(app, [true, false]);
 
-  await app.kill();
-  await setFaults({});
-  await app.open();
-  await expect(app.id('streak')).toHaveText('4');
-  expect(logOf(await app.saved())).toHaveLength(302);
-  await expect.poll(() => [...phone.files.texts.keys()].filter((path) => path.includes('waiting'))).toEqual([]);
-});
+    await setFaults({ read: 'fails until reload' });
+    const reloaded = page.waitForEvent('load');
+    await app.tap('Reintentar');
+    await reloaded;
+    await expect(app.id('streak')).toHaveText('4');
+    expect(logOf(await app.saved())).toHaveLength(302);
+    await expect.poll(() => [...phone.files.texts.keys()].filter((path) => path.includes('waiting'))).toEqual([]);
+  },
+);
 
 phoneTest.describe("when the phone evicts the WebView's database", () => {
   const inFiles = (phone) => [...phone.files.texts.values()].join();

@@ -18,7 +18,7 @@ const stored = storedValuesOf({ ...profile, examAttempts: [...earlier, ...profil
 writeFileSync(pathOf(`store-${FORMAT_VERSION}`), `${JSON.stringify(stored)}\n`);
 
 const reading = await readBackup(new Blob([readFileSync(pathOf('backup-1'))]));
-if ('fault' in reading) throw new Error(`backup-1.json is refused as ${reading.fault}`);
+if (!('backup' in reading)) throw new Error('backup-1.json is not read as a backup');
 const { settings, cardStates, answers, examAttempts } = restoredProfile(reading.backup);
 const records = { settings, cardStates, answers: [...answers], examAttempts: [...examAttempts] };
 writeFileSync(pathOf(`backup-${FORMAT_VERSION}`), writeBackup(records, new Date(reading.backup.exportedAt)));

@@ -2,6 +2,8 @@
 
 function installFaults() {
   const faults = () => JSON.parse(sessionStorage.getItem('faults') ?? '{}');
+  const lasting = Object.entries(faults()).filter(([, fault]) => fault !== 'fails until reload');
+  sessionStorage.setItem('faults', JSON.stringify(Object.fromEntries(lasting)));
   /** The request never reports, and its transaction, if it has one, stays open until it is aborted. */
   const hang = (request) => {
     request.addEventListener('success', (event) => event.stopImmediatePropagation());
@@ -24,7 +26,10 @@ function installFaults() {
   intercept(IDBObjectStore, 'put', 'write', 'QuotaExceededError');
 }
 
-/** Returns a function that sets the faults: `open`, `read` or `write`, each `fails`, `fails once` or `hangs`. */
+/**
+ * Returns a function that sets the faults: `open`, `read` or `write`, each `fails`, `fails once`, `hangs` or, as WebKit's
+ * lost connection does, `fails until reload`.
+ */
 export async function faultyStorage(page) {
   await page.addInitScript(installFaults);
   return (faults) => page.evaluate((json) => sessionStorage.setItem('faults', json), JSON.stringify(faults));

@@ -1,29 +1,33 @@
 import { Component, effect, inject, signal } from '@angular/core';
-import { NavigationError, Router } from '@angular/router';
+import { NavigationEnd, NavigationError, Router } from '@angular/router';
 import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { Store } from './common/state/store';
 import { TextSizing } from './common/state/text-sizing';
 import { BACK_PRIORITY, onBackButton } from './common/ui/back-button';
 import { ignoreDoubleTaps } from './common/ui/double-tap';
+import { LoadFailure } from './common/ui/load-failure';
 import { HOME, Navigation } from './common/ui/navigation';
 import { StartUp } from './start-up';
 import { StorageWarning } from './storage-warning';
 
 @Component({
   selector: 'app-root',
-  imports: [IonApp, IonRouterOutlet],
+  imports: [IonApp, IonRouterOutlet, LoadFailure],
   template: `
     <ion-app>
       <div role="alert">
         @if (failedToLoad()) {
-          <div class="notice spread">
-            No se ha podido cargar esta parte de la app.
-            <button class="link" (click)="reload()">Volver a cargar</button>
-          </div>
+          <app-load-failure class="spread" />
         } @else if (warning(); as warning) {
           <div class="notice spread" data-testid="storage-warning">
             {{ warning.text }}
             <button class="link" (click)="warning.act()">{{ warning.button }}</button>
+          </div>
+        } @else if (hasJustRestored()) {
+          <div class="notice spread" data-testid="restored">
+            Copia restaurada.
+            <button class="link" (click)="hasJustRestored.set(false)">Entendido</button>
           </div>
         }
       </div>
@@ -35,11 +39,14 @@ import { StorageWarning } from './storage-warning';
       flex-flow: row nowrap;
       padding: calc(6px + var(--ion-safe-area-top, 0px)) var(--gutter) 6px;
       border: 0;
-      font-size: min(0.875rem, 16px);
+      /* It sits above every screen, so it grows less than their text does. */
+      font-size: min(0.875rem, 15px);
+      line-height: 1.25;
     }
-    .link {
+    .notice ::ng-deep .link {
       flex: none;
       align-self: center;
+      font-size: inherit;
     }
     ion-router-outlet {
       position: relative;
@@ -53,13 +60,17 @@ import { StorageWarning } from './storage-warning';
 export class App {
   protected readonly startUp = inject(StartUp);
   protected readonly failedToLoad = signal(false);
+  protected readonly hasJustRestored = inject(Store).hasJustRestored;
   protected readonly warning = inject(StorageWarning).current;
 
   constructor() {
     const router = inject(Router);
     const textSizing = inject(TextSizing);
     const navigation = inject(Navigation);
-    router.events.subscribe((event) => this.failedToLoad.set(event instanceof NavigationError));
+    router.events.subscribe((event) => {
+      this.failedToLoad.set(event instanceof NavigationError);
+      if (event instanceof NavigationEnd && event.urlAfterRedirects !== HOME) this.hasJustRestored.set(false);
+    });
     ignoreDoubleTaps();
     onBackButton(BACK_PRIORITY.app, () => {
       if (router.url !== HOME && router.url !== '/welcome') navigation.home();
@@ -68,9 +79,5 @@ export class App {
     effect(() => {
       document.documentElement.style.fontSize = `${textSizing.size()}%`;
     });
-  }
-
-  protected reload(): void {
-    location.reload();
   }
 }

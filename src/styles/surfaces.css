@@ -124,6 +124,21 @@ footer {
   }
 }
 
+/* A sheet's buttons, which stay in view while a tall picker scrolls behind them. */
+.sheet-actions {
+  position: sticky;
+  z-index: 2;
+  bottom: var(--ion-safe-area-bottom, 0px);
+  margin-block: -8px;
+  padding-block: 8px;
+  background: var(--panel);
+
+  .button {
+    padding-inline: 8px;
+    font-size: min(1.25rem, 22px);
+  }
+}
+
 /* A drawing, or the placeholder that stands in for it. All drawings are 320 by 200. */
 .picture {
   display: grid;

@@ -2,6 +2,7 @@ import { PrivateCopy } from '../app/common/device/private-copy';
 import { WaitingFile } from '../app/common/device/waiting-file';
 import { Autosave } from '../app/common/state/autosave';
 import { recordAnswers } from '../app/models/profile/profile';
+import { aBank } from './builders';
 import { Faults } from './device';
 
 export const PHONE = { isPhone: true };
@@ -12,16 +13,20 @@ export const PHONE = { isPhone: true };
  */
 export async function openTab(
   device,
-  { plan = undefined, isPhone = false, beforeListing = async () => undefined } = {},
+  { plan = undefined, isPhone = false, beforeListing = async () => undefined, bank = aBank(20, 10) } = {},
 ) {
   const faults = new Faults();
   faults.follow(plan);
   const { database, closeSilently } = await device.database(faults);
   const folder = device.folder(faults);
-  const waitingFile = new WaitingFile({ ...folder, list: () => beforeListing().then(folder.list) });
+  const waitingFile = new WaitingFile(
+    { ...folder, list: () => beforeListing().then(folder.list) },
+    async () => () => bank,
+  );
   const files = { privateCopy: new PrivateCopy(folder), waitingFile };
   const autosave = new Autosave(database, isPhone ? async () => files : undefined);
   await autosave.sync();
+  if (autosave.problem.value === 'unreadable') await autosave.showCopy();
   return {
     autosave,
     faults,

@@ -6,7 +6,7 @@ import { TEXT_SIZES } from './text-size';
 export const NEW_PER_DAY = { min: 5, max: 50 } as const;
 export const MINUTES_PER_DAY = { min: 5, max: 180 } as const;
 
-const wholeNumberIn = ({ min, max }: { min: number; max: number }): v.GenericSchema<number> =>
+export const wholeNumberIn = ({ min, max }: { min: number; max: number }): v.GenericSchema<number> =>
   v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 
 /** How a real exam went. Null until the learner says. */

@@ -1,4 +1,7 @@
 import { Directory, Encoding, Filesystem } from '@capacitor/filesystem';
+import { unpackSyllabus } from '../../models/bank/syllabus';
+import type { BankOf } from '../../models/profile/waiting-changes';
+import { readSyllabuses } from './bundled-content';
 import type { Folder } from './folder';
 import { PrivateCopy } from './private-copy';
 import { WaitingFile } from './waiting-file';
@@ -21,5 +24,10 @@ const progressFolder: Folder = {
   delete: (name) => Filesystem.deleteFile({ directory, path: `${FOLDER}/${name}` }),
 };
 
+async function readBanks(): Promise<BankOf> {
+  const packed = await readSyllabuses();
+  return (test) => unpackSyllabus(test, packed[test]);
+}
+
 export const privateCopy = new PrivateCopy(progressFolder);
-export const waitingFile = new WaitingFile(progressFolder);
+export const waitingFile = new WaitingFile(progressFolder, readBanks);

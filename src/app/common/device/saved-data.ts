@@ -152,6 +152,14 @@ export class SavedData {
     await (await this.copy()).write(revision, head, readPages);
   }
 
+  /** The profile in the phone's private copy, to show while the database cannot be read. Undefined unless it is whole. */
+  async profileInCopy(): Promise<Profile | undefined> {
+    const { losses: _losses, ...copy } = await this.readCopy();
+    if (revisionsIn(copy).length === 0 || formatOf(copy) > FORMAT_VERSION) return undefined;
+    const profile = (await import('../../models/profile/repair')).repair(copy);
+    return profile.losses ? undefined : profile;
+  }
+
   private async open(known?: Snapshot): Promise<Snapshot> {
     const { values, keys } = await this.database.readHead();
     // On a phone, the system may have evicted the database, or brought the private copy from another phone.

@@ -1,6 +1,6 @@
 import { BehaviorSubject, firstValueFrom, from, Subject, timeout } from 'rxjs';
 import { type Change, NEW_PROFILE, type Profile } from '../../models/profile/profile';
-import type { Records } from '../../models/profile/records';
+import type { Fields, Records } from '../../models/profile/records';
 import type { StorageProblem } from '../../models/profile/storage-problem';
 import { newId } from '../device/chance';
 import type { Database } from '../device/database';
@@ -10,7 +10,7 @@ import { DamagedPage, NewerData, SavedData } from '../device/saved-data';
 import type { KeptChanges, WaitingChange, WaitingFile } from '../device/waiting-file';
 
 /** How long start-up waits for the phone's files. */
-const FILES_PATIENCE_MS = 3000;
+export const FILES_PATIENCE_MS = 3000;
 
 export class StorageFailure extends Error {
   constructor(
@@ -29,6 +29,9 @@ function problemOf(error: unknown): StorageProblem {
 /** What a phone keeps outside the database. Loaded apart, to keep its plugin out of the web version's start-up. */
 export type PhoneFiles = () => Promise<{ readonly privateCopy: PrivateCopy; readonly waitingFile: WaitingFile }>;
 
+/** What the profile on show rests on. Until the database has been read, that is the phone's copy or only the defaults. */
+export type Source = 'defaults' | 'copy' | 'database';
+
 /**
  * Shows each change at once, and saves it afterwards. The profile on show is always the stored one plus the changes
  * still to be saved. That one rule covers a failed read, a failed write and a second tab: when storage is next read,
@@ -36,6 +39,7 @@ export type PhoneFiles = () => Promise<{ readonly privateCopy: PrivateCopy; read
  */
 export class Autosave {
   readonly profile = new BehaviorSubject(NEW_PROFILE);
+  readonly source = new BehaviorSubject<Source>('defaults');
   readonly problem = new BehaviorSubject<StorageProblem | null>(null);
   /** Whether changes that the database would not take outlive a kill: on a phone, while its files can be written. */
   readonly keepsWaitingChanges: BehaviorSubject<boolean>;
@@ -49,6 +53,7 @@ export class Autosave {
   private waiting: WaitingChange[] = [];
   /** A sync that has yet to start. It will serve whoever else asks meanwhile. */
   private nextSync?: Promise<boolean>;
+  private copyReading?: Promise<void>;
   private hasStarted = false;
   private wasAskedToReplace = false;
 
@@ -62,6 +67,10 @@ export class Autosave {
     );
     this.keepsWaitingChanges = new BehaviorSubject(!!phoneFiles);
     database.onStall = (mode): void => this.report(mode === 'readonly' ? 'unreadable' : 'unsaved');
+  }
+
+  get hasWaitingChanges(): boolean {
+    return this.waiting.length > 0;
   }
 
   /** Resolves to whether the change has been saved. If not, it waits for the next attempt. */
@@ -112,7 +121,7 @@ export class Autosave {
     await this.updateCopy();
   }
 
-  /** The whole history, with what is unsaved. Rejects with a `StorageFailure` if it cannot be read. */
+  /** The whole history on show, with what is unsaved. Rejects with a `StorageFailure` if it cannot be read. */
   async records(): Promise<Records> {
     const readAll = async (): Promise<Records> => {
       await this.read();
@@ -125,10 +134,30 @@ export class Autosave {
         ),
       );
     } catch (error) {
-      throw new StorageFailure(problemOf(error), error);
+      if (this.source.value !== 'copy') throw new StorageFailure(problemOf(error), error);
+      const { settings, cardStates, answers, examAttempts } = this.profile.value;
+      return { settings, cardStates, answers: [...answers], examAttempts: [...examAttempts] };
     } finally {
       if (this.data.needsWriting) void this.sync();
     }
+  }
+
+  /** What is waiting, as data. */
+  async waitingChanges(): Promise<Fields> {
+    const { describeChanges } = await import('../../models/profile/waiting-changes');
+    return describeChanges(this.stored, this.profile.value);
+  }
+
+  /** While the database has not been read, shows the phone's copy in its place. Nothing is written from that. */
+  showCopy(): Promise<void> {
+    const show = async (): Promise<void> => {
+      if (this.source.value !== 'defaults') return;
+      const copy = await this.data.profileInCopy().catch(() => undefined);
+      if (!copy || this.source.value !== 'defaults') return;
+      this.rebase(copy, 0);
+      this.source.next('copy');
+    };
+    return (this.copyReading ??= show().finally(() => (this.copyReading = undefined)));
   }
 
   /** A failure leaves the earlier copy whole, and the next call catches up. */
@@ -178,6 +207,7 @@ export class Autosave {
     const stored = await this.data.read();
     const landed = this.waiting.findLastIndex(({ id }) => this.data.revisions.includes(id));
     if (stored !== this.stored || landed >= 0) this.rebase(stored, landed + 1);
+    if (this.source.value !== 'database') this.source.next('database');
     this.reads.next();
   }
 
@@ -226,6 +256,7 @@ export class Autosave {
 
   private report(problem: StorageProblem | null): void {
     if (problem !== this.problem.value) this.problem.next(problem);
+    if (problem === 'unreadable') void this.showCopy();
     if (problem || this.waiting.length === 0) void this.keepWaitingChanges();
   }
 }

@@ -1,13 +1,30 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { type Backup, backupFileName, restoredProfile, writeBackup } from '../../models/profile/backup';
+import {
+  type Backup,
+  backupFileName,
+  missingFrom,
+  restoredProfile,
+  type Unsaved,
+  unsavedFileName,
+  writeBackup,
+  writeUnsaved,
+} from '../../models/profile/backup';
+import type { Fields } from '../../models/profile/records';
 import type { StorageProblem } from '../../models/profile/storage-problem';
 import { type Change, resetProgress } from '../../models/profile/profile';
+import { takeInChanges } from '../../models/profile/waiting-changes';
 import { Clock } from '../device/clock';
 import { exportFile, forgetExports, isOutOfSpace } from '../device/exported-files';
 import { PLATFORM } from '../device/platform';
 import { StorageFailure } from './autosave';
+import { QuestionBank } from './question-bank';
 import { Reminders } from './reminders';
 import { Store } from './store';
+
+type ExportResult = 'done' | 'cancelled' | StorageProblem;
+
+const outcomeOf = (saving: Promise<boolean>): Promise<ExportResult> =>
+  saving.then((isSaved) => (isSaved ? 'done' : 'cancelled'), causeOf);
 
 function causeOf(error: unknown): StorageProblem {
   if (error instanceof StorageFailure) return error.problem;
@@ -20,6 +37,7 @@ export class Backups {
   private readonly clock = inject(Clock);
   private readonly store = inject(Store);
   private readonly reminders = inject(Reminders);
+  private readonly content = inject(QuestionBank);
 
   /**
    * No filter, because a messenger may rename a backup or drop its extension. With no types iOS would offer the camera,
@@ -29,21 +47,36 @@ export class Backups {
   readonly answerCount = computed(() => (this.store.isComplete() ? this.store.profile().totals.answerCount : null));
   readonly isNewLearner = computed(() => this.answerCount() === 0 && !this.store.settings().onboardingDone);
 
-  async export(): Promise<'done' | 'cancelled' | StorageProblem> {
-    try {
-      const now = this.clock.now();
-      const isSaved = await exportFile(backupFileName(now), writeBackup(await this.store.records(), now));
-      return isSaved ? 'done' : 'cancelled';
-    } catch (error) {
-      return causeOf(error);
-    }
+  export(): Promise<ExportResult> {
+    const now = this.clock.now();
+    return outcomeOf(
+      this.store.records().then((records) => exportFile(backupFileName(now), writeBackup(records, now))),
+    );
+  }
+
+  exportUnsaved(changes: Fields): Promise<ExportResult> {
+    const now = this.clock.now();
+    return outcomeOf(exportFile(unsavedFileName(now), writeUnsaved(changes, now)));
   }
 
   async restore(backup: Backup): Promise<'done' | StorageProblem> {
+    const leavesWelcome = this.isNewLearner();
     const result = await this.replace(() => restoredProfile(backup));
+    if (result !== 'done') return result;
+    this.store.hasJustRestored.set(leavesWelcome);
     // The permission belongs to the phone, not to the backup. A browser may leave the question unanswered for ever.
-    if (result === 'done' && backup.settings.remindersOn) void this.reminders.turnOn();
+    if (backup.settings.remindersOn || backup.settings.remindersAwaited) void this.reminders.turnOn();
     return result;
+  }
+
+  async addUnsaved(unsaved: Unsaved): Promise<'done' | StorageProblem> {
+    try {
+      const changes = missingFrom(await this.store.records(), unsaved);
+      this.store.apply((profile) => takeInChanges(profile, changes, (test) => this.content.syllabus(test)));
+      return 'done';
+    } catch (error) {
+      return causeOf(error);
+    }
   }
 
   async reset(): Promise<'done' | StorageProblem> {

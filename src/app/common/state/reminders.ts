@@ -23,8 +23,6 @@ export class Reminders {
   private readonly scheduled = signal<readonly Reminder[] | undefined>(undefined);
   private readonly hasFailed = signal(false);
   private queue = Promise.resolve();
-  /** The learner asked for reminders and was refused, so they start as soon as the system allows them. */
-  private awaitingPermission = false;
   private hasAsked = false;
 
   readonly status = computed(() =>
@@ -44,7 +42,7 @@ export class Reminders {
     const settings = computed(this.store.settings, { equal: sameButForLessons });
     effect(() => {
       settings();
-      this.store.isComplete();
+      this.store.isKnown();
       examsGraded();
       untracked(() => this.refresh());
     });
@@ -57,18 +55,17 @@ export class Reminders {
     const permission = await (await notifications()).requestPermission();
     this.permission.set(permission);
     this.scheduled.set(undefined);
-    this.awaitingPermission = permission !== 'granted';
-    this.store.changeSettings({ remindersOn: permission === 'granted' });
+    this.store.changeSettings({ remindersOn: permission === 'granted', remindersAwaited: permission !== 'granted' });
     this.refresh();
   }
 
   turnOff(): void {
-    this.awaitingPermission = false;
-    this.store.changeSettings({ remindersOn: false });
+    this.store.changeSettings({ remindersOn: false, remindersAwaited: false });
   }
 
   async openSystemSettings(): Promise<void> {
-    this.awaitingPermission = true;
+    // Saved, because the system may end the app while its settings are open.
+    this.store.changeSettings({ remindersAwaited: true });
     await (await import('../device/system-settings')).openAppSettings();
   }
 
@@ -81,19 +78,25 @@ export class Reminders {
       .then(() => this.reschedule())
       .then(
         () => this.hasFailed.set(false),
-        () => this.hasFailed.set(true),
+        () => this.giveUp(),
       );
+  }
+
+  /** The switch will read off, so no daily reminder may stay behind it. The next refresh tries again. */
+  private async giveUp(): Promise<void> {
+    this.hasFailed.set(true);
+    this.scheduled.set(undefined);
+    await notifications()
+      .then(async ({ pendingIds, cancel }) => cancel((await pendingIds()).filter((id) => !isPostExamPrompt(id))))
+      .catch(() => undefined);
   }
 
   private async reschedule(): Promise<void> {
     const permission = await (await notifications()).checkPermission();
     this.permission.set(permission);
-    if (permission === 'unavailable') return;
-    if (permission === 'granted' && this.awaitingPermission) {
-      this.awaitingPermission = false;
-      this.store.changeSettings({ remindersOn: true });
-    }
-    if (!this.store.isComplete()) return;
+    if (permission === 'unavailable' || !this.store.isKnown()) return;
+    if (permission === 'granted' && this.store.settings().remindersAwaited)
+      this.store.changeSettings({ remindersOn: true, remindersAwaited: false });
     // Progress that came over from another phone has reminders on, but this phone has never been asked.
     const isUnasked = IS_PHONE_APP && permission === 'prompt' && !this.hasAsked;
     if (isUnasked && this.store.settings().remindersOn) return this.turnOn();

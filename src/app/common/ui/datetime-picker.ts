@@ -53,6 +53,24 @@ function translate(root: ShadowRoot, observer: MutationObserver): void {
       --background: var(--panel);
       --wheel-fade-background-rgb: var(--ion-background-color-rgb, 255, 255, 255);
       --wheel-highlight-background: var(--pressed);
+      font-size: min(1rem, 20px);
+    }
+    /* Seven columns have to fit, whatever the size of the text. */
+    ion-datetime::part(calendar-day) {
+      width: min(42px, 11.5vw);
+      min-width: 0;
+      height: min(42px, 11.5vw);
+      font-size: min(1rem, 20px);
+    }
+    ion-datetime::part(calendar-days-of-week) {
+      font-size: min(0.875rem, 18px);
+    }
+    ion-datetime::part(navigation-button) {
+      font-size: 14px;
+    }
+    ion-datetime::part(month-year-button) {
+      padding-inline: 8px 0;
+      font-size: min(1rem, 18px);
     }
   `,
 })

@@ -4,6 +4,7 @@ import { type Day, dayAfter } from '../../models/time/day';
 import { isValidExamDate } from '../../models/settings';
 import { DatetimePicker } from './datetime-picker';
 import { Icon } from './icon';
+import { LoadFailure } from './load-failure';
 import { Sheet } from './sheet';
 import { longDate } from './words';
 
@@ -13,7 +14,7 @@ const FURTHEST_DAYS = 730;
 /** Shows the exam date, and lets the learner pick one from today on, or clear it. */
 @Component({
   selector: 'app-exam-date-field',
-  imports: [DatetimePicker, Icon, Sheet],
+  imports: [DatetimePicker, Icon, LoadFailure, Sheet],
   template: `
     <button type="button" class="row" (click)="open()">
       <app-icon [path]="icons.calendar" />
@@ -32,9 +33,11 @@ const FURTHEST_DAYS = 730;
             [(value)]="draft"
             (valueChange)="error.set('')"
           />
+        } @error {
+          <app-load-failure />
         }
         <p class="wrong" role="alert">{{ error() }}</p>
-        <div class="pair">
+        <div class="pair sheet-actions">
           @if (date()) {
             <button type="button" class="button" (click)="close(null)">Quitar fecha</button>
           }

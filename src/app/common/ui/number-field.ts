@@ -1,6 +1,8 @@
-import { Component, computed, effect, input, output, signal } from '@angular/core';
-import { type AbstractControl, Validators } from '@angular/forms';
+import { Component, computed, effect, inject, input, output, signal } from '@angular/core';
 import { mdiMinus, mdiPlus } from '@mdi/js';
+import * as v from 'valibot';
+import { wholeNumberIn } from '../../models/settings';
+import { Store } from '../state/store';
 import { Icon } from './icon';
 
 const STEP = 5;
@@ -76,20 +78,19 @@ export class NumberField {
 
   protected readonly icons = { less: mdiMinus, more: mdiPlus };
   protected readonly text = signal('');
-  /** The validators read only a value. A real `FormControl` would end up in the start-up bundle, by way of Ionic. */
-  protected readonly isValid = computed(() => {
-    const { min, max } = this.limits();
-    const control = { value: this.text() } as AbstractControl;
-    const validators = [Validators.pattern(/^\s*\d+\s*$/), Validators.min(min), Validators.max(max)];
-    return !Validators.required(control) && validators.every((validate) => !validate(control));
-  });
+  protected readonly isValid = computed(
+    () => /^\s*\d+\s*$/.test(this.text()) && v.is(wholeNumberIn(this.limits()), Number(this.text())),
+  );
   /** The value when the field took the focus. Typing "55" passes through "5", which must not be what stays. */
   protected beforeTyping?: number;
   /** What typing last saved. `value` catches up only at the next render, which a quick second key beats. */
   protected typed?: number;
 
   constructor() {
+    const { settings } = inject(Store);
     effect(() => {
+      // A restore may bring the same value, and must still clear what was typed.
+      settings();
       const text = String(this.value());
       if (this.beforeTyping === undefined) this.text.set(text);
     });

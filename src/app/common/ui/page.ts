@@ -1,14 +1,16 @@
 import { Component, ElementRef, inject, input, output, viewChild } from '@angular/core';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { mdiArrowLeft, mdiClose } from '@mdi/js';
+import { Store } from '../state/store';
 import { BACK_PRIORITY, onBackButton } from './back-button';
 import { Icon } from './icon';
 import { Navigation } from './navigation';
+import { UnknownProgress } from './unknown-progress';
 
 /** A screen's frame: a header, a scrolling column, and a `<footer>` within reach of the thumb. */
 @Component({
   selector: 'app-page',
-  imports: [Icon],
+  imports: [Icon, UnknownProgress],
   template: `
     <header>
       @if (leave(); as kind) {
@@ -21,7 +23,13 @@ import { Navigation } from './navigation';
     </header>
     <ng-content select="[slot=below-header]" />
     <!-- Focusable, so that a keyboard can scroll a page with no controls. -->
-    <main #scroller tabindex="0"><ng-content /></main>
+    <main #scroller tabindex="0">
+      @if (isPersonal() && !store.isKnown()) {
+        <app-unknown-progress />
+      } @else {
+        <ng-content />
+      }
+    </main>
     <ng-content select="footer" />
   `,
   host: { '(focusin)': 'forgetReturnPoint($event)' },
@@ -33,12 +41,15 @@ export class Page {
   private readonly outlet = inject(IonRouterOutlet);
   private readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
   private readonly title = viewChild.required<ElementRef<HTMLElement>>('title');
+  protected readonly store = inject(Store);
   protected readonly icons = { back: mdiArrowLeft, close: mdiClose, step: mdiArrowLeft };
 
   readonly heading = input.required<string>();
   /** `back` returns to the screen before. `close` and `step` only emit `leaving`, for the screen to act on. */
   readonly leave = input<'back' | 'close' | 'step' | null>(null);
   readonly leaveLabel = input('Volver');
+  /** For a screen that is all the learner's own figures or settings. It waits until they are known. */
+  readonly isPersonal = input(false);
   readonly leaving = output();
 
   constructor() {

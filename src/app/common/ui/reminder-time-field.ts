@@ -2,11 +2,12 @@ import { Component, input, output, signal } from '@angular/core';
 import { mdiChevronRight, mdiClockOutline } from '@mdi/js';
 import { DatetimePicker } from './datetime-picker';
 import { Icon } from './icon';
+import { LoadFailure } from './load-failure';
 import { Sheet } from './sheet';
 
 @Component({
   selector: 'app-reminder-time-field',
-  imports: [DatetimePicker, Icon, Sheet],
+  imports: [DatetimePicker, Icon, LoadFailure, Sheet],
   template: `
     <button type="button" class="row" (click)="draft.set(time()); sheet.open()">
       <app-icon [path]="icons.clock" />
@@ -19,10 +20,14 @@ import { Sheet } from './sheet';
       @if (sheet.isOpen()) {
         @defer (on immediate) {
           <app-datetime-picker kind="time" [(value)]="draft" />
+        } @error {
+          <app-load-failure />
         }
-        <button type="button" class="button main" (click)="timeChange.emit(draft() ?? time()); sheet.close()">
-          Guardar
-        </button>
+        <div class="pair sheet-actions">
+          <button type="button" class="button main" (click)="timeChange.emit(draft() ?? time()); sheet.close()">
+            Guardar
+          </button>
+        </div>
       }
     </app-sheet>
   `,

@@ -1,21 +1,11 @@
-import { Component, inject, input, viewChild } from '@angular/core';
+import { Component, inject, viewChild } from '@angular/core';
 import { mdiTrayArrowDown } from '@mdi/js';
-import { type Backup, type BackupFault, MAX_BACKUP_MB, readBackup } from '../../models/profile/backup';
-import type { StorageProblem } from '../../models/profile/storage-problem';
+import { type Backup, type BackupFault, MAX_BACKUP_MB, readBackup, type Unsaved } from '../../models/profile/backup';
+import { Backups } from '../state/backups';
 import { ActionStatus, couldNot, type ActionResult, refusal } from './action-status';
 import { Confirm } from './confirm';
 import { Icon } from './icon';
 import { counted, dateAndTime } from './words';
-
-/** What the component needs of the `Backups` service. */
-export interface Restorer {
-  /** For the file picker's `accept`. */
-  readonly fileTypes: string | null;
-  /** How many answers a restore would replace, or null if they cannot be read. */
-  answerCount(): number | null;
-  isNewLearner(): boolean;
-  restore(backup: Backup): Promise<'done' | StorageProblem>;
-}
 
 const FAULTS: Readonly<Record<BackupFault, string>> = {
   empty: 'El archivo está vacío.',
@@ -25,6 +15,11 @@ const FAULTS: Readonly<Record<BackupFault, string>> = {
   newer: 'La copia es de una versión más nueva de la app. Actualiza la app para restaurarla.',
   damaged: 'La copia está dañada: parte de sus datos no son válidos.',
 };
+
+function contentsOf({ exportedAt, answers, examAttempts }: Backup | Unsaved): string {
+  const contents = `${counted(answers.length, 'respuesta')} y ${counted(examAttempts.length, 'simulacro')}`;
+  return `Es del ${dateAndTime(new Date(exportedAt))} y tiene ${contents}.`;
+}
 
 /** The row "Restaurar una copia", with all that follows a tap: the picker, the question and the outcome. */
 @Component({
@@ -39,26 +34,24 @@ const FAULTS: Readonly<Record<BackupFault, string>> = {
           Restaurar una copia
           <small>
             {{
-              backups().isNewLearner()
-                ? 'Si ya usabas la app en otro móvil'
-                : 'Sustituye el progreso de este dispositivo'
+              backups.isNewLearner() ? 'Si ya usabas la app en otro móvil' : 'Sustituye el progreso de este dispositivo'
             }}
           </small>
         </span>
       </button>
       <ng-content select="[after]" />
     </div>
-    <input #picker type="file" hidden [attr.accept]="backups().fileTypes" (change)="pick(picker)" />
+    <input #picker type="file" hidden [attr.accept]="backups.fileTypes" (change)="pick(picker)" />
     <app-action-status />
   `,
   host: { class: 'stack' },
 })
 export class RestoreBackup {
-  readonly backups = input.required<Restorer>();
   /** Rows that a screen adds, marked `before` or `after`, report here too. */
   readonly status = viewChild.required(ActionStatus);
 
   private readonly confirm = inject(Confirm);
+  protected readonly backups = inject(Backups);
   protected readonly icon = mdiTrayArrowDown;
 
   protected pick(picker: HTMLInputElement): void {
@@ -73,22 +66,29 @@ export class RestoreBackup {
     if (!reading) return refusal('No se ha podido abrir el archivo.');
     if ('fault' in reading)
       return refusal(`${FAULTS[reading.fault]}${reading.at ? ` El primer error está en «${reading.at}».` : ''}`);
+    if ('unsaved' in reading) return this.add(reading.unsaved);
     const question = {
       header: '¿Restaurar esta copia?',
       message: this.describe(reading.backup),
       yes: 'Restaurar',
-      destructive: !this.backups().isNewLearner(),
+      destructive: !this.backups.isNewLearner(),
     };
     if (!(await this.confirm.ask(question))) return null;
-    const result = await this.backups().restore(reading.backup);
+    const result = await this.backups.restore(reading.backup);
     return result === 'done' ? { text: 'Copia restaurada.' } : refusal(couldNot('restaurar la copia', result));
   }
 
-  private describe({ exportedAt, answers, examAttempts }: Backup): string {
-    const contents = `${counted(answers.length, 'respuesta')} y ${counted(examAttempts.length, 'simulacro')}`;
-    const backup = `Es del ${dateAndTime(new Date(exportedAt))} y tiene ${contents}.`;
-    if (this.backups().isNewLearner()) return backup;
-    const count = this.backups().answerCount();
+  private async add(unsaved: Unsaved): Promise<ActionResult | null> {
+    const message = `${contentsOf(unsaved)} Son los cambios que no se pudieron guardar: no sustituyen tu progreso.`;
+    if (!(await this.confirm.ask({ header: '¿Sumar este archivo a tu progreso?', message, yes: 'Sumar' }))) return null;
+    const result = await this.backups.addUnsaved(unsaved);
+    return result === 'done' ? { text: 'Cambios sumados.' } : refusal(couldNot('sumar los cambios', result));
+  }
+
+  private describe(file: Backup): string {
+    const backup = contentsOf(file);
+    if (this.backups.isNewLearner()) return backup;
+    const count = this.backups.answerCount();
     const present =
       count === null
         ? ', que ahora no se puede leer: no se sabe cuántas respuestas tiene'

@@ -3,10 +3,13 @@ import { describe, expect, it } from 'vitest';
 import { aBank, anAnswer } from '../../../testing/builders';
 import { figuresOf } from '../../../testing/figures';
 import { Device } from '../../../testing/device';
-import { openTab, PHONE, recordsOn } from '../../../testing/tab';
-import { readBackup, restoredProfile } from './backup';
-import { gradeExam } from './profile';
+import { storedValuesOf } from '../../../testing/history';
+import { failingDatabase, openTab, PHONE, recordsOf, recordsOn } from '../../../testing/tab';
+import { DEFAULT_SETTINGS } from '../settings';
+import { readBackup, restoredProfile, writeBackup } from './backup';
+import { gradeExam, NEW_PROFILE, recordAnswers } from './profile';
 import { FORMAT_VERSION } from './records';
+import { repair } from './repair';
 
 // Learners have data like these files. Never change them: add a pair for each new format.
 const fixture = (name) => readFileSync(`src/testing/fixtures/${name}.json`, 'utf8');
@@ -107,6 +110,71 @@ describe('format 1', () => {
     expect(figures).toMatchObject({ seen: 18, mistakes: 4, mastered: 0, readiness: 2, due: 18, streak: 3 });
     expect(lastAccuracies(figures)).toEqual([100, 50, 80, null]);
     expect(figures.exams[0]).toEqual({ score: 12, missed: 8, blanks: 5, timeUsedMs: 20 * 60_000 });
+  });
+});
+
+describe('format 2', () => {
+  const ADDED = { isExempt: false, remindersAwaited: false, slowSpeech: false, bankAnnounced: 1583, stagesDone: [] };
+  const recordsIn = (stored) => ({
+    settings: { ...stored.settings, ...ADDED },
+    cardStates: stored.cardStates,
+    answers: [...(stored['answers.0'] ?? []), ...stored.answers],
+    examAttempts: [...(stored['examAttempts.0'] ?? []), ...stored.examAttempts],
+  });
+
+  it.each([
+    ['', {}],
+    [', even without its version key', { schemaVersion: null }],
+  ])('as a saved store keeps every record%s', async (_, damage) => {
+    const stored = JSON.parse(fixture('store-2'));
+    const device = new Device({ ...stored, ...damage });
+    expect((await openTab(device)).profile.losses).toBeNull();
+    expect((await device.stored()).schemaVersion).toBe(FORMAT_VERSION);
+    expect(await recordsOn(device)).toMatchObject(recordsIn(stored));
+  });
+
+  it('as a backup keeps every record', async () => {
+    const { backup } = await readBackup(new Blob([fixture('backup-2')]));
+    expect(backup).toMatchObject(recordsIn(JSON.parse(fixture('backup-2'))));
+  });
+
+  it('as release 1.1 left it in a browser, and in the files of a phone, keeps every record', async () => {
+    const { database, files } = JSON.parse(fixture('device-2'));
+    expect(database).toMatchObject({ schemaVersion: 2, settings: { commonTest: true, outcome: 'passed' } });
+    // The time last seen was noted once more after the copy was made.
+    const examAttempts = database.examAttempts.map(({ seenAt: _seenAt, ...attempt }) => attempt);
+    const starts = [
+      [new Device(database), PHONE],
+      [new Device({}, files), PHONE],
+      [new Device(database, files), { ...PHONE, plan: failingDatabase }],
+    ];
+    for (const [device, options] of starts) {
+      const tab = await openTab(device, options);
+      expect(tab.profile.losses).toBeNull();
+      expect(await tab.autosave.records()).toMatchObject(recordsIn({ ...database, examAttempts }));
+      expect(tab.profile.settings.sharedDate).toBe(true);
+    }
+  });
+});
+
+describe("format 3's settings and sign answers", () => {
+  const settings = {
+    ...DEFAULT_SETTINGS,
+    ...{ onboardingDone: true, sharedDate: true, isExempt: true, remindersAwaited: true, slowSpeech: true },
+    ...{ timeNoticeDeclined: true, bankAnnounced: 1700, stagesDone: ['one'] },
+  };
+  const answers = [{ ...anAnswer('q0', true, NOW), afterReading: true }, anAnswer('R-101', false, NOW, 'signs')];
+  const profile = recordAnswers({ ...NEW_PROFILE, settings }, answers);
+
+  it('come back from a backup', async () => {
+    const { backup } = await readBackup(new Blob([writeBackup(recordsOf(profile), NOW)]));
+    expect(restoredProfile(backup)).toEqual(profile);
+  });
+
+  it.each(['cardStates', 'totals', 'schemaVersion'])('outlive the loss of %s, and a sign gets no card', (key) => {
+    const { [key]: _lost, ...stored } = storedValuesOf(profile);
+    expect(repair(stored)).toEqual(profile);
+    expect(Object.keys(repair(stored).cardStates)).toEqual(['q0']);
   });
 });
 

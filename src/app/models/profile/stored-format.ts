@@ -42,9 +42,9 @@ const countsOf = ({ answers, examAttempts, cardStates, archive }: Profile): Coun
   cards: Object.keys(cardStates).length,
 });
 
-/** Should the version key be lost, `counts` shows that the store is not one of format 0 or 1. */
+/** Should the version key be lost, `counts` shows format 2 or later. Upgrading a later one from 2 changes nothing. */
 export const formatOf = ({ schemaVersion, counts }: StoredValues): number =>
-  v.is(Count, schemaVersion) ? schemaVersion : counts ? FORMAT_VERSION : 0;
+  v.is(Count, schemaVersion) ? schemaVersion : counts ? 2 : 0;
 
 const Head = v.object({
   schemaVersion: v.literal(FORMAT_VERSION),

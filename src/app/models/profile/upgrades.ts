@@ -86,3 +86,14 @@ export function upgrade(records: Fields, format: number): Fields {
   const withDefaults: Upgrade = { settings: (settings) => ({ ...defaults, ...settings }) };
   return [...UPGRADES.slice(format), withDefaults].reduce(applyStep, records);
 }
+
+/** The same for waiting changes, whose settings are only those that changed: they gain none that they did not imply. */
+export function upgradeChanges(changes: Fields, format: number): Fields {
+  const steps = UPGRADES.slice(format);
+  const upgraded = steps.reduce(applyStep, changes);
+  const fromNothing = steps.reduce<Fields>((settings, step) => step.settings?.(settings) ?? settings, {});
+  const settings = changed(upgraded['settings'], (all) =>
+    Object.fromEntries(Object.entries(all).filter(([name, value]) => value !== fromNothing[name])),
+  );
+  return { ...upgraded, settings };
+}

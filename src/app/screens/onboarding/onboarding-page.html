@@ -9,7 +9,7 @@
         <h2 class="headline">A por el teórico de moto</h2>
         <p>Los dos test del A1 y el A2, el de moto y el común, con lecciones y simulacros.</p>
       </section>
-      <app-restore-backup [backups]="backups" />
+      <app-restore-backup />
       <ul class="rows points">
         <li><b>Cada pregunta, explicada</b> Con las últimas reformas y, en las de normativa, su artículo.</li>
         <li><b>Un plan hasta tu examen</b> Lo que toca cada día y una estimación de si ya aprobarías.</li>

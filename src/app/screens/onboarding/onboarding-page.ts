@@ -9,7 +9,6 @@ import {
   untracked,
   viewChild,
 } from '@angular/core';
-import { Backups } from '../../common/state/backups';
 import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Reminders } from '../../common/state/reminders';
@@ -59,7 +58,6 @@ export default class OnboardingPage {
   /** Nothing is saved until the last step. */
   private readonly chosen = signal<Partial<Settings>>({});
   protected readonly reminders = inject(Reminders);
-  protected readonly backups = inject(Backups);
   protected readonly figures = inject(Figures);
 
   protected readonly tests = TESTS;

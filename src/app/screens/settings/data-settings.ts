@@ -12,7 +12,7 @@ import { RestoreBackup } from '../../common/ui/restore-backup';
   imports: [Icon, RestoreBackup],
   template: `
     <h2>Tus datos</h2>
-    <app-restore-backup #rows [backups]="backups">
+    <app-restore-backup #rows>
       <button before class="row" (click)="rows.status().run(export)">
         <app-icon [path]="icons.export" />
         <span class="text">Exportar una copia <small>Para guardarla o cambiar de móvil</small></span>
@@ -26,7 +26,7 @@ import { RestoreBackup } from '../../common/ui/restore-backup';
   host: { class: 'stack' },
 })
 export class DataSettings {
-  protected readonly backups = inject(Backups);
+  private readonly backups = inject(Backups);
   private readonly settings = inject(Store).settings;
   private readonly confirm = inject(Confirm);
 

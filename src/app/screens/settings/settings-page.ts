@@ -5,6 +5,7 @@ import { Store } from '../../common/state/store';
 import { Icon } from '../../common/ui/icon';
 import { NumberField } from '../../common/ui/number-field';
 import { Page } from '../../common/ui/page';
+import { UnknownProgress } from '../../common/ui/unknown-progress';
 import { NEW_PER_DAY } from '../../models/settings';
 import { DataSettings } from './data-settings';
 import { ReadAloudSettings } from './read-aloud-settings';
@@ -24,6 +25,7 @@ import { TextSizeSettings } from './text-size-settings';
     RouterLink,
     TestSettings,
     TextSizeSettings,
+    UnknownProgress,
   ],
   templateUrl: './settings-page.html',
 })

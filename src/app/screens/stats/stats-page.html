@@ -1,4 +1,4 @@
-<app-page heading="Progreso">
+<app-page heading="Progreso" [isPersonal]="true">
   @if (!hasData()) {
     <app-empty-state [icon]="icons.empty" heading="Aún no hay datos">
       <p>Responde tus primeras preguntas y aquí verás cómo avanzas en cada tema.</p>
