@@ -16,6 +16,3 @@ export interface ReleaseFile {
 
 /** Each picture's SVG text, by its path. */
 export type PicturePack = Readonly<Record<string, string>>;
-
-/** Whether the browser holds the whole release, as the worker tells a page that asks. */
-export type OfflineState = 'downloading' | 'ready' | 'failed';

@@ -1,6 +1,7 @@
 // The web version's offline copy. Each release has a cache of its own, and takes over only when that is complete.
 // A page keeps the release that it opened with, so an update never mixes two releases on one screen.
-import type { OfflineState, PicturePack, Release, ReleaseFile } from './release';
+import type { OfflineState } from '../app/models/offline-state';
+import type { PicturePack, Release, ReleaseFile } from './release';
 
 declare const self: ServiceWorkerGlobalScope;
 /** Filled in by tools/offline-copy.ts. */

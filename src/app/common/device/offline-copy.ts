@@ -1,4 +1,4 @@
-import type { OfflineState } from '../../../worker/release';
+import type { OfflineState } from '../../models/offline-state';
 
 /**
  * Has the service worker (`src/worker/`) download whatever it lacks of the app, and reports how that goes. It fails

@@ -1,9 +1,7 @@
 import { Injectable, isDevMode, signal } from '@angular/core';
-import type { OfflineState } from '../../../worker/release';
+import type { OfflineState } from '../../models/offline-state';
 import { keepOfflineCopy } from '../device/offline-copy';
 import { IS_PHONE_APP } from '../device/platform';
-
-export type { OfflineState };
 
 /** Whether the web version would open with no network. */
 @Injectable({ providedIn: 'root' })

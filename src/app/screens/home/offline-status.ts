@@ -1,7 +1,8 @@
 import { Component, effect, inject, linkedSignal } from '@angular/core';
 import { mdiCloudAlertOutline, mdiCloudCheckOutline, mdiCloudDownloadOutline } from '@mdi/js';
-import { OfflineReadiness, type OfflineState } from '../../common/state/offline-readiness';
+import { OfflineReadiness } from '../../common/state/offline-readiness';
 import { Icon } from '../../common/ui/icon';
+import type { OfflineState } from '../../models/offline-state';
 
 const MESSAGES: Readonly<Record<OfflineState, { icon: string; text: string }>> = {
   downloading: { icon: mdiCloudDownloadOutline, text: 'Descargando para usarla sin conexión…' },
