@@ -4,11 +4,13 @@ import { debounceTime, filter } from 'rxjs';
 import { ExamRunner } from './common/state/exam-runner';
 import { Figures } from './common/state/figures';
 import { PassOutlook } from './common/state/pass-outlook';
+import { PlanOutlook } from './common/state/plan-outlook';
 import { Reference } from './common/state/reference';
 import { Reminders } from './common/state/reminders';
 import { Store } from './common/state/store';
 import { SETTLING_MS } from './common/ui/gradually';
 import { Navigation } from './common/ui/navigation';
+import { stepLink } from './common/ui/step-link';
 import { warmUp } from './warm-up';
 
 /** The plan's first suggestion becomes the learner's own minutes, so that they never change overnight. */
@@ -16,7 +18,7 @@ function keepSuggestedMinutes(injector: Injector): void {
   const [store, figures] = [injector.get(Store), injector.get(Figures)];
   effect(
     () => {
-      const plan = store.settings().minutesPerDay === null && store.isComplete() && figures.plan();
+      const plan = store.settings().minutesPerDay === null && store.isComplete() && figures.plan()?.dated;
       if (plan) untracked(() => store.changeSettings({ minutesPerDay: plan.minutesPerDay }));
     },
     { injector },
@@ -36,7 +38,7 @@ function prepareHome(injector: Injector): void {
     )
     .subscribe(() => {
       figures.overall();
-      outlook.outline();
+      injector.get(PlanOutlook).fit();
       for (const { test } of figures.studied()) outlook.estimates[test.id]();
     });
 }
@@ -46,10 +48,9 @@ export function startBackgroundWork(injector: Injector): void {
   keepSuggestedMinutes(injector);
   injector.get(Reminders).whenTapped((kind) => {
     if (injector.get(ExamRunner).attempt()) return;
-    const plan = injector.get(Figures).plan();
-    // Home has the post-exam card, and what is left of a plan whose questions are done.
-    const staysHome = kind === 'post-exam' || plan?.queue.length === 0;
-    injector.get(Navigation).home(staysHome ? undefined : plan ? '/practice/plan' : '/practice/smart');
+    const step = kind === 'study' ? injector.get(Figures).plan()?.next : undefined;
+    // A mock's time would start to run, so it waits on Home for a tap, like the post-exam card.
+    injector.get(Navigation).home(step && step.kind !== 'mock' ? stepLink(step).url : undefined);
   });
   // Until the glossary has loaded, or if it cannot, texts are shown with no term marked.
   injector

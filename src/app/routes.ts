@@ -70,6 +70,11 @@ const SCREENS: Routes = [
     loadComponent: () => import('./screens/theory/topic-page'),
   },
   {
+    path: 'stage/:topicId/:number',
+    resolve: withLessons,
+    loadComponent: () => import('./screens/theory/stage-page'),
+  },
+  {
     path: 'final-review/:id',
     canActivate: [
       unless(

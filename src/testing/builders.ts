@@ -22,11 +22,17 @@ export const aQuestion = (id, overrides = {}) =>
     ...overrides,
   });
 
-/** A test's syllabus, with whatever text these questions have. */
+/** A test's syllabus, with whatever text these questions have. Its stages have twelve, and two minutes of reading. */
 export function aSyllabus(questions, test = 'specific') {
   const bank = indexBank(questions);
   const topics = [...bank.byTopic.keys()].map((id, index) => ({ id, title: id, order: index + 1 }));
-  return { ...bank, test: TESTS[test], topics };
+  const stages = [...bank.byTopic].flatMap(([topicId, all]) =>
+    Array.from({ length: Math.ceil(all.length / 12) }, (_, part) => ({
+      ...{ id: `${topicId}/${part}`, test, topicId, number: part + 1, title: 'Uno', headings: ['Uno'], words: 300 },
+      questions: all.slice(12 * part, 12 * part + 12).map((question) => ({ serial: 1, ...question })),
+    })),
+  );
+  return { ...bank, test: TESTS[test], topics, stages };
 }
 
 /** The specific test, with topics of these sizes. Its questions are q0, q1… and the first option is always right. */

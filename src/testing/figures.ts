@@ -4,6 +4,8 @@ import { NEVER } from 'rxjs';
 import { Clock } from '../app/common/device/clock';
 import { Figures } from '../app/common/state/figures';
 import { PassOutlook } from '../app/common/state/pass-outlook';
+import { PlanOutlook } from '../app/common/state/plan-outlook';
+import { undatedWork } from '../app/models/plan/undated-day';
 import { QuestionBank } from '../app/common/state/question-bank';
 import { Store } from '../app/common/state/store';
 import { accuracyByDay } from '../app/models/figures/accuracy';
@@ -22,24 +24,26 @@ export function wiredFigures(profile, syllabuses, at) {
       { provide: QuestionBank, useValue: { syllabuses: signal(syllabuses), syllabus } },
       Figures,
       PassOutlook,
+      PlanOutlook,
     ],
     Injector.NULL,
   );
-  return { figures: injector.get(Figures), outlook: injector.get(PassOutlook) };
+  return { figures: injector.get(Figures), outlook: injector.get(PassOutlook), ahead: injector.get(PlanOutlook) };
 }
 
 /** Every figure that the screens show to someone who sits the specific test. */
 export function figuresOf(profile, bank, at) {
-  const { figures, outlook } = wiredFigures(profile, [bank], at);
+  const { figures, outlook, ahead } = wiredFigures(profile, [bank], at);
   const overall = figures.overall();
+  const work = undatedWork(figures.planInput());
   return {
     ...overall,
     unseen: overall.total - overall.seen,
-    due: figures.smartWork().reviews,
-    allowance: figures.smartWork().fresh,
+    due: work.reviews,
+    allowance: work.fresh,
     streak: figures.streak(),
     countdown: countdown(figures.sittings()[0].date, figures.now()),
-    forecast: forecast(figures.deck(), figures.today(), outlook.outline()),
+    forecast: forecast(figures.deck(), figures.today(), ahead.reviews()),
     accuracy: accuracyByDay(figures.days(), figures.today()),
     reminders: planReminders(figures.planInput()),
     exams: profile.examAttempts.map((attempt) => ({

@@ -3,9 +3,10 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import type { Placement } from '../../src/app/models/bank/question';
-import { type PackedTopic, packTopic } from '../../src/app/models/bank/syllabus';
+import type { PackedTopic } from '../../src/app/models/bank/syllabus';
 import { drawingBuilder } from './drawings';
-import { checkOptionOrder, OPTION_ORDER_FILE, recordedOptionOrder } from './option-order';
+import { checkOptionOrder, OPTION_ORDER_FILE, recordedOptionOrder, serialsIn } from './option-order';
+import { packTopic } from './pack-topic';
 import { questionsAsked, questionsWritten, readContent, topicsOf, type TopicSource } from './read-content';
 import { pictureAsset } from './schema';
 
@@ -13,11 +14,13 @@ const { out } = parseArgs({ options: { out: { type: 'string', default: 'src/asse
 const content = readContent();
 const { topics, signs, glossary, pictures } = content;
 const questions = questionsWritten(topics);
-writeFileSync(OPTION_ORDER_FILE, checkOptionOrder(recordedOptionOrder(), questions));
+const record = checkOptionOrder(recordedOptionOrder(), questions);
+writeFileSync(OPTION_ORDER_FILE, record);
+const serials = serialsIn(record);
 
 const [specific, common] = [topicsOf(content, 'specific'), topicsOf(content, 'common')];
 const packed = (sources: readonly TopicSource[]): PackedTopic[] =>
-  sources.map((source) => packTopic(source.topic, questionsAsked([source])));
+  sources.map((source) => packTopic(source.topic, questionsAsked([source]), (id) => serials.get(id) ?? 0));
 const data = {
   'syllabus.json': { specific: packed(specific), common: packed(common) },
   'questions.json': questionsWritten(specific),

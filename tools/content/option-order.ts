@@ -27,3 +27,7 @@ export function checkOptionOrder(record: string, questions: readonly Question[])
   }
   return [...known].map(([id, prints]) => `${id} ${prints.join(' ')}\n`).join('');
 }
+
+/** Each question's line in the record. New ones are appended, so a higher number is a later question. */
+export const serialsIn = (record: string): Map<string, number> =>
+  new Map(record.split('\n').map((line, index) => [line.split(' ')[0] ?? '', index + 1]));

@@ -1,2 +1,2 @@
 title: Accidentes y primeros auxilios
-order: 16
+order: 14

@@ -1,2 +1,2 @@
 title: Firme, clima y conducción nocturna
-order: 6
+order: 4

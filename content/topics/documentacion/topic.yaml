@@ -1,2 +1,2 @@
 title: Documentación, ITV y seguro
-order: 2
+order: 16

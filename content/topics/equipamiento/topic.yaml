@@ -1,2 +1,2 @@
 title: Casco y equipamiento
-order: 3
+order: 1

@@ -1,2 +1,2 @@
 title: Alcohol, drogas, fatiga y distracciones
-order: 15
+order: 13

@@ -1,2 +1,2 @@
 title: Frenada y curvas
-order: 5
+order: 3

@@ -1,2 +1,2 @@
 title: Luces, espejos y advertencias
-order: 9
+order: 11

@@ -1,2 +1,2 @@
 title: Mandos, postura y conducción eficiente
-order: 4
+order: 2

@@ -1,2 +1,2 @@
 title: Adelantamiento, maniobras y estacionamiento
-order: 12
+order: 10

@@ -1,2 +1,2 @@
 title: Mecánica y mantenimiento
-order: 8
+order: 12

@@ -1,2 +1,2 @@
 title: Pasajero, carga y circulación en grupo
-order: 7
+order: 5

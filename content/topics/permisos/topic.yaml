@@ -1,2 +1,2 @@
 title: Permisos y conductor novel
-order: 1
+order: 15

@@ -1,2 +1,2 @@
 title: Prioridad y usuarios vulnerables
-order: 13
+order: 9

@@ -1,2 +1,2 @@
 title: Señales
-order: 14
+order: 8

@@ -1,2 +1,2 @@
 title: Carriles y arcén
-order: 11
+order: 6

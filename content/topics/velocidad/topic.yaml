@@ -1,2 +1,2 @@
 title: Velocidad y distancia de seguridad
-order: 10
+order: 7

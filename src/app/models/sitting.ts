@@ -31,6 +31,10 @@ export const sittingsOf = (settings: Settings): Sitting[] =>
 export const testsPending = (settings: Settings): TestId[] =>
   sittingsOf(settings).flatMap(({ test, outcome }) => (outcome === 'passed' ? [] : test.id));
 
+/** The tests that practice draws on: those still to be passed, or all of them once none is. */
+export const testsStudied = (settings: Settings): TestId[] =>
+  testsPending(settings).length ? testsPending(settings) : testsSat(settings);
+
 /** Neither sat nor reported, whether or not it has a date. */
 export const isToCome = ({ date, outcome }: Sitting, now: Date): boolean => !outcome && !isExamOver(date, now);
 
@@ -39,6 +43,12 @@ export const sittingsAhead = (settings: Settings, now: Date): DatedSitting[] =>
   sittingsOf(settings)
     .filter((sitting): sitting is DatedSitting => !!sitting.date && isToCome(sitting, now))
     .sort((a, b) => daysBetween(b.date, a.date));
+
+/** Those that are still to come: the nearest first, and one with no date last. */
+export const sittingsToCome = (settings: Settings, now: Date): Sitting[] => [
+  ...sittingsAhead(settings, now),
+  ...sittingsOf(settings).filter((sitting) => !sitting.date && isToCome(sitting, now)),
+];
 
 /** What Home counts down to: the nearest sittings ahead, or else those that have no date. */
 export function nextSittings(settings: Settings, now: Date): Sitting[] {

@@ -2,14 +2,14 @@ import { computed, inject, Injectable } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { joinBanks } from '../../models/bank/bank';
 import { type Deck, deckOf } from '../../models/card-state';
-import { NO_WORK, smartWork, syllabusesStudied } from '../../models/plan/daily-work';
-import { localDay } from '../../models/time/day';
-import { dayAhead } from '../../models/plan/day-ahead';
+import { courseOf, type StageProgress } from '../../models/course/course';
+import type { Stage } from '../../models/course/stage';
+import { paceOn } from '../../models/history/pace';
+import { dayNumber, localDay } from '../../models/time/day';
 import { givesSamePlan, type PlanInput } from '../../models/plan/plan-input';
-import { todaysPlan, type Work } from '../../models/plan/study-plan';
-import { runningExam } from '../../models/profile/profile';
+import { syllabusesToCome, todaysPlan } from '../../models/plan/todays-plan';
 import { type Standing, standing } from '../../models/figures/readiness';
-import { nextSittings, sittingsOf, testsPending } from '../../models/sitting';
+import { nextSittings, sittingsOf, sittingsToCome, testsPending, testsStudied } from '../../models/sitting';
 import { streak } from '../../models/figures/streak';
 import { studyDay } from '../../models/time/study-day';
 import type { TestId } from '../../models/theory-test';
@@ -42,9 +42,10 @@ export class Figures {
   readonly sitsBoth = computed(() => this.sittings().length > 1);
   /** Empty while every test is passed, or has just been sat. The app then asks for no work. */
   readonly nextSittings = computed(() => nextSittings(this.store.settings(), this.now()));
+  readonly sittingsToCome = computed(() => sittingsToCome(this.store.settings(), this.now()));
   readonly hasPassedAll = computed(() => testsPending(this.store.settings()).length === 0);
   /** The tests that practice draws on, their questions together, and the cards of those. */
-  readonly studied = computed(() => syllabusesStudied(this.content.syllabuses(), this.store.settings()), {
+  readonly studied = computed(() => testsStudied(this.store.settings()).map((test) => this.content.syllabus(test)), {
     equal: (a, b) => a.length === b.length && a[0] === b[0],
   });
   readonly bank = computed(() => joinBanks(this.studied()));
@@ -58,16 +59,16 @@ export class Figures {
     return { syllabuses: this.content.syllabuses(), profile: this.plannedProfile(), now: this.clock.now() };
   });
   readonly plan = computed(() => todaysPlan(this.planInput()));
-  readonly smartWork = computed(() => smartWork(this.bank(), this.deck(), this.store.profile(), this.now()));
-  /** "Para hoy": the one amount of work that the app asks for. */
-  readonly work = computed<Work>(() => (this.nextSittings().length ? (this.plan() ?? this.smartWork()) : NO_WORK));
-  readonly dayAhead = computed(() =>
-    dayAhead({
-      work: this.nextSittings().length ? this.work() : null,
-      plan: this.plan(),
-      isExamRunning: !!runningExam(this.store.profile()),
-    }),
-  );
+  readonly toCome = computed(() => syllabusesToCome(this.planInput()));
+  readonly pace = computed(() => paceOn(this.plannedProfile().totals.pace, dayNumber(this.today())));
+
+  courseOf(test: TestId): StageProgress[] {
+    return courseOf(this.content.syllabus(test), this.plannedProfile());
+  }
+
+  progressOf(stage: Stage): StageProgress | undefined {
+    return courseOf({ stages: [stage] }, this.plannedProfile())[0];
+  }
 
   /** One test's cards, even if it has been passed. */
   deckOf(test: TestId): Deck {

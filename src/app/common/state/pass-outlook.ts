@@ -1,6 +1,5 @@
 import { computed, inject, Injectable, type Signal } from '@angular/core';
 import { estimatePass, type PassEstimate } from '../../models/estimate/pass-estimate';
-import { planOutline } from '../../models/plan/plan-outline';
 import type { TestId } from '../../models/theory-test';
 import { Figures } from './figures';
 import { QuestionBank } from './question-bank';
@@ -20,18 +19,11 @@ export class PassOutlook {
     common: this.estimateOf('common'),
   };
 
-  /** A learner who is told "Listo" is not also told that time is short. */
-  readonly outline = computed(() => {
-    const plan = this.figures.plan();
-    const ready = plan?.start.goals.map(({ test }) => test.id).filter((test) => this.isReady(test));
-    return plan && planOutline(plan, ready);
-  });
-
   private estimateOf(test: TestId): Signal<PassEstimate> {
     return computed(() => estimatePass(this.content.syllabus(test), this.recall(), this.figures.today()));
   }
 
-  private isReady(test: TestId): boolean {
+  isReady(test: TestId): boolean {
     const estimate = this.estimates[test]();
     return estimate.kind === 'known' && estimate.verdict === 'ready';
   }

@@ -1,6 +1,7 @@
 import { computed, inject, Injectable, type Signal, signal } from '@angular/core';
 import { indexBank, joinBanks, type WordedBank } from '../../models/bank/bank';
 import { placed, type Question } from '../../models/bank/question';
+import type { Stage } from '../../models/course/stage';
 import { testsSat } from '../../models/sitting';
 import { type PackedSyllabuses, type Syllabus, unpackSyllabus } from '../../models/bank/syllabus';
 import type { TestId } from '../../models/theory-test';
@@ -52,6 +53,13 @@ export class QuestionBank {
       if (topic) return { ...topic, test: test.id };
     }
     return undefined;
+  }
+
+  /** By its lesson and its number there, as a URL names it. */
+  stage(topicId: string | null, number: string | null): Stage | undefined {
+    return this.syllabuses()
+      .flatMap(({ stages }) => stages)
+      .find((stage) => stage.topicId === topicId && stage.number === Number(number));
   }
 
   async loadQuestions(tests: readonly TestId[] = this.tests()): Promise<void> {

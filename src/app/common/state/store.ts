@@ -2,6 +2,7 @@ import { computed, inject, Injectable, signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { auditTime, filter, firstValueFrom, fromEvent, interval, merge, take, timer } from 'rxjs';
 import { createAnswer, type PracticeMode } from '../../models/answer';
+import { hasRead } from '../../models/lesson/lesson-progress';
 import { type Change, recordAnswers } from '../../models/profile/profile';
 import type { OptionIndex, Question } from '../../models/bank/question';
 import type { Fields, Records } from '../../models/profile/records';
@@ -69,8 +70,11 @@ export class Store {
     void this.retry();
   }
 
-  answer(question: Question, option: OptionIndex, mode: PracticeMode): void {
-    const answer = createAnswer(question, option, { id: newId(), mode, at: this.clock.now() });
+  /** A stage's reading was at least on show, and a glance cannot be told from a skip, so it always counts as read. */
+  answer(question: Question, option: OptionIndex, mode: PracticeMode, { isInStage = false } = {}): void {
+    const { cardStates, settings } = this.profile();
+    const afterReading = !cardStates[question.id] && (isInStage || hasRead(settings.lessons, question));
+    const answer = createAnswer(question, option, { id: newId(), mode, at: this.clock.now(), afterReading });
     this.apply((profile) => recordAnswers(profile, [answer]));
     void lightTap();
   }

@@ -1,44 +1,60 @@
 import { Component, computed, input, output } from '@angular/core';
-import type { PlanOutline } from '../../models/plan/plan-outline';
-import { counted } from './words';
+import type { TimeFit } from '../../models/plan/time-fit';
+import type { TestId } from '../../models/theory-test';
+import { counted, listed, testName } from './words';
 
-const HEADINGS = { enough: 'Llegas a tiempo', tight: 'Vas con lo justo', short: 'Falta tiempo' } as const;
-
-function achievement({ fit, unseenAtExam }: PlanOutline): string {
-  if (fit === 'enough') return 'te da tiempo a prepararte bien';
-  if (fit === 'tight') return 'ves todo el temario, pero con pocos repasos';
-  return unseenAtExam ? `dejarías ${counted(unseenAtExam, 'pregunta')} sin ver` : 'apenas podrás repasar';
-}
-
-/** What the learner's minutes a day will achieve and, if that is too little, the minutes that would do. */
+/** What the learner's minutes a day will achieve and, if more would help, the offer of them. */
 @Component({
   selector: 'app-plan-fit',
   template: `
     <h2 data-testid="fit" [class.headline]="isHeadline()">{{ heading() }}</h2>
-    <p>
-      Con {{ minutesPerDay() }} minutos al día {{ achievement() }}.
-      @if (outline().unseenAtExam) {
-        El plan empieza por las que más caen.
+    <p>{{ text() }}</p>
+    <div class="pair">
+      <ng-content />
+      @if (fit().offer; as minutes) {
+        <button class="button" data-testid="take-minutes" (click)="minutesChange.emit(minutes)">
+          Subir a {{ minutes }} min
+        </button>
       }
-      @if (outline().fit !== 'enough' && !offer() && outline().days.length > 1) {
-        Si puedes, estudia más rato o retrasa el examen.
-      }
-    </p>
-    @if (offer(); as minutes) {
-      <button class="button" data-testid="take-minutes" (click)="minutesChange.emit(minutes)">
-        Subir a {{ minutes }} minutos al día
-      </button>
+    </div>
+  `,
+  styles: `
+    .pair:empty {
+      display: none;
     }
   `,
   host: { 'aria-live': 'polite' },
 })
 export class PlanFit {
-  readonly outline = input.required<PlanOutline>();
-  readonly minutesPerDay = input.required<number>();
+  readonly fit = input.required<TimeFit>();
+  readonly sitsBoth = input.required<boolean>();
   readonly isHeadline = input(false);
   readonly minutesChange = output<number>();
 
-  protected readonly heading = computed(() => HEADINGS[this.outline().fit]);
-  protected readonly achievement = computed(() => achievement(this.outline()));
-  protected readonly offer = computed(() => (this.outline().fit === 'enough' ? null : this.outline().minutesNeeded));
+  /** With nothing better to offer, it says what the plan does and not what it lacks. */
+  protected readonly heading = computed(() => {
+    const { short, offer, dated, undated } = this.fit();
+    if (!short.length) return `Llegas a tiempo${undated.length && dated[0] ? ` al ${testName(dated[0])}` : ''}`;
+    return offer ? 'Vas con lo justo' : 'A por lo que más cae';
+  });
+
+  protected readonly text = computed(() => {
+    const { minutesPerDay, short, offer, undated } = this.fit();
+    const ofTest = (test: TestId): string => (this.sitsBoth() ? ` del ${testName(test)}` : '');
+    const unseen = short.filter((one) => one.unseen).map((one) => counted(one.unseen, 'pregunta') + ofTest(one.test));
+    const tight = short.length === 1 && short[0] ? ofTest(short[0].test) : '';
+    const outcome = unseen.length
+      ? `quedarían sin ver ${listed(unseen)}. El plan pone por delante las que más caen.`
+      : short.length
+        ? `terminas el curso${tight}, aunque no da para repasarlo entero.`
+        : 'te da para prepararte bien.';
+    const plain =
+      !offer && unseen.length
+        ? 'no da para el curso entero, así que el plan pone por delante lo más preguntado.'
+        : outcome;
+    const later = undated.map(
+      (test) => ` El ${testName(test)} no tiene fecha: entra en el plan después, o cuando se la pongas.`,
+    );
+    return `Con ${minutesPerDay} minutos al día ${plain}${later.join('')}`;
+  });
 }

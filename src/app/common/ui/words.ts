@@ -8,6 +8,13 @@ export const noun = (count: number, one: string, many = `${one}s`): string => (c
 /** "1 pregunta", "20 preguntas". */
 export const counted = (count: number, one: string, many?: string): string => `${count} ${noun(count, one, many)}`;
 
+/** "A, B y C", leaving out what is empty or 0. */
+export const listed = (parts: readonly (string | number)[]): string =>
+  parts
+    .filter(Boolean)
+    .join(', ')
+    .replace(/, (?!.*, )/, ' y ');
+
 /** mm:ss, rounded up, so that 00:00 shows only when time is out. */
 export function clockTime(ms: number): string {
   const seconds = Math.ceil(ms / 1000);
@@ -23,6 +30,7 @@ export function dateWording(options: Intl.DateTimeFormatOptions): (date: Day | D
 
 export const longDate = dateWording({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' });
 export const weekdayDate = dateWording({ weekday: 'short', day: 'numeric', month: 'short' });
+const dayAndMonth = dateWording({ day: 'numeric', month: 'long' });
 export const dateAndTime = dateWording({
   day: 'numeric',
   month: 'short',
@@ -62,6 +70,5 @@ export function countdownWords(countdown: Countdown): string {
   return { none: 'Sin fecha', today: 'Hoy', tomorrow: 'Mañana', past: '' }[countdown.kind];
 }
 
-/** On the button that starts the day's mock. */
-export const mockLabel = (test: TestId, sitsBoth: boolean): string =>
-  sitsBoth ? `Simulacro del ${testName(test)}` : 'Hacer el simulacro';
+export const finishingWords = (day: Day, today: Day): string =>
+  `A este ritmo terminas el curso ${day === today ? 'hoy' : `hacia el ${dayAndMonth(day)}`}.`;

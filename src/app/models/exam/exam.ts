@@ -137,6 +137,10 @@ export const passMargin = ({ test, score }: ExamAttempt): number => score - TEST
 
 export const blankCount = ({ choices }: ExamAttempt): number => choices.filter((choice) => choice === null).length;
 
+/** One that was left more than half blank, or of which an update annulled any part, counts in no tally or estimate. */
+export const wasSat = (attempt: ExamAttempt): boolean =>
+  !isRunning(attempt) && !attempt.annulled && blankCount(attempt) <= attempt.questionIds.length / 2;
+
 /** Whether today's key would score this choice otherwise than the key of its day did. */
 export const hasKeyChanged = (question: Question, chosen: OptionIndex | null, scored: boolean): boolean =>
   chosen !== null && scored !== (chosen === question.correctIndex);

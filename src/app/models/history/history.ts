@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 import { type Answer, isBlank } from '../answer';
 import type { QuestionEntry } from '../bank/question';
+import { type CardStates, isMistake } from '../card-state';
 import { dayNumber } from '../time/day';
+import { studyDay } from '../time/study-day';
 import { daysSinceAnswer } from '../time/wrong-clock';
 
 // The app remembers a question in two ways, and each decides its own things.
@@ -89,4 +91,17 @@ export function addToHistories(
     next[answer.questionId] = withAnswer(next[answer.questionId], answer);
   }
   return next;
+}
+
+/** A card whose answers the log has lost still shows that its question was seen, and how it last went. */
+export function withUnloggedCards(histories: Histories, cards: CardStates): Histories {
+  const unlogged = Object.values(cards).filter(({ questionId }) => !histories[questionId]);
+  const fromCards = unlogged.map((card): [string, History] => {
+    const days = [dayNumber(studyDay(new Date(card.lastAnsweredAt)))];
+    return [
+      card.questionId,
+      { days, missedOn: isMistake(card) ? days : [], afterReading: true, key: card.key ?? null },
+    ];
+  });
+  return { ...Object.fromEntries(fromCards), ...histories };
 }

@@ -1,7 +1,7 @@
 import { type Deck, isMistake } from '../card-state';
-import { type Section, sectionsOf } from './lesson-sections';
-import { sortedBy } from '../ordering';
-import type { Goal } from '../plan/plan-day';
+import { readingSeconds, type Section, sectionsOf, wordCount } from './lesson-sections';
+import { sortedBy, sum } from '../ordering';
+import type { Goal } from '../plan/goal';
 import type { QuestionEntry } from '../bank/question';
 import type { TestId } from '../theory-test';
 import type { Topic } from './topic';
@@ -14,7 +14,6 @@ export const CLOSING = {
 } as const;
 
 const MOST_MISSED = 10;
-const WORDS_A_MINUTE = 150;
 
 export interface TopicReview {
   readonly id: string;
@@ -40,8 +39,8 @@ export function topicReview({ id, title, lessonMarkdown }: Topic): TopicReview {
     const text = [body ?? '', ...(callOut ? callOuts(others, callOut) : [])].join('\n\n').trim();
     return text ? { heading, markdown: `## ${heading}\n\n${text}` } : [];
   });
-  const words = parts.flatMap(({ markdown }) => markdown.match(/[^\s|>#*-]+/g) ?? []).length;
-  return { id, title, parts, minutes: Math.max(1, Math.round(words / WORDS_A_MINUTE)) };
+  const words = sum(parts, ({ markdown }) => wordCount(markdown));
+  return { id, title, parts, minutes: Math.max(1, Math.round(readingSeconds(words) / 60)) };
 }
 
 /** The questions missed most often. Among equals, those still pending come first. */

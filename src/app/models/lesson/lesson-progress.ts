@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { Placement } from '../bank/question';
 
 /** How far a learner has got in one lesson. Sections go by their headings, so a rewritten lesson keeps what it can. */
 export const LessonProgress = v.object({
@@ -11,6 +12,10 @@ export type LessonProgress = v.InferOutput<typeof LessonProgress>;
 
 export const progressIn = (all: readonly LessonProgress[], topicId: string): LessonProgress =>
   all.find((lesson) => lesson.topicId === topicId) ?? { topicId, place: null, read: [] };
+
+/** Whether the section that teaches a question is ticked. */
+export const hasRead = (all: readonly LessonProgress[], { topicId, lessonSection }: Placement): boolean =>
+  progressIn(all, topicId).read.includes(lessonSection);
 
 /** Moves a lesson's place, and adds to what was read. Returns `all` itself if that changes nothing. */
 export function withProgress(all: LessonProgress[], { topicId, place, read }: LessonProgress): LessonProgress[] {

@@ -1,10 +1,10 @@
-import { groupedBy, interleaved } from '../ordering';
 import type { Placement } from '../bank/question';
+import { groupedBy, interleaved } from '../ordering';
 
-/** The order in which a learner meets new questions: the frequent ones first, with the topics mixed evenly. */
-export function introductionOrder<T>(items: readonly T[], questionOf: (item: T) => Placement): T[] {
-  return [true, false].flatMap((frequent) => {
-    const alike = items.filter((item) => questionOf(item).frequent === frequent);
-    return interleaved([...groupedBy(alike, (item) => questionOf(item).topicId).values()]);
+/** The order of new questions outside the course: the frequent ones first, with the topics mixed evenly. */
+export function introductionOrder<Q extends Placement>(questions: readonly Q[]): Q[] {
+  return [true, false].flatMap((isFrequent) => {
+    const alike = questions.filter(({ frequent }) => frequent === isFrequent);
+    return interleaved([...groupedBy(alike, ({ topicId }) => topicId).values()]);
   });
 }

@@ -1,8 +1,10 @@
 import { bankWithout, type WordedBank } from '../bank/bank';
 import { type ExamAttempt, isRunning } from '../exam/exam';
 import { introductionOrder } from './introduction-order';
-import { type CardState, type Deck, dueCards, isDue, isMistake } from '../card-state';
+import { type CardState, type Deck, dueCards, isMistake } from '../card-state';
 import type { Question } from '../bank/question';
+import { sortedBy } from '../ordering';
+import { firstRound } from './round';
 import { pickOne, type Random, shuffled } from '../random';
 
 /** A missed question returns after this many others. */
@@ -45,7 +47,7 @@ export function nextSmart(state: SessionState, random: Random): Question | undef
   if (missed && asked.length - turn(missed) > RETRY_GAP) return question(missed);
   return (
     question(pickOne(longestOverdue(due.filter((card) => turn(card) < 0)), random)) ??
-    (state.allowance > 0 ? unseenAmong(state.bank.questions, state.deck)[0] : undefined) ??
+    (state.allowance > 0 ? introductionOrder(state.bank.questions).find(({ id }) => !state.deck.has(id)) : undefined) ??
     question(missed)
   );
 }
@@ -59,24 +61,8 @@ export function nextEndless({ bank, asked }: SessionState, random: Random): Ques
   );
 }
 
-/** Those of `questions` that have not been seen, in the order in which to meet them. */
-export const unseenAmong = (questions: readonly Question[], deck: Deck): Question[] =>
-  introductionOrder(questions, (question) => question).filter(({ id }) => !deck.has(id));
-
-/** Those of `questions` whose last answer was wrong. */
-export function mistakesAmong(questions: readonly Question[], deck: Deck, random: Random): Question[] {
-  return shuffled(
-    questions.filter(({ id }) => isMistake(deck.get(id))),
-    random,
-  );
-}
-
-/** All of a topic's questions: the due ones, then the unseen, then the rest from the least well known. */
-export function topicQueue(questions: readonly Question[], deck: Deck, now: Date, random: Random): Question[] {
-  const rank = ({ id }: Question): number => {
-    const card = deck.get(id);
-    if (!card) return -1;
-    return isDue(card, now) ? -2 : card.intervalDays;
-  };
-  return shuffled(questions, random).sort((a, b) => rank(a) - rank(b));
+/** A round of those of `questions` whose last answer was wrong: the ones that have waited longest, shuffled. */
+export function mistakesRound(questions: readonly Question[], deck: Deck, random: Random): Question[] {
+  const mistakes = questions.filter(({ id }) => isMistake(deck.get(id)));
+  return shuffled(firstRound(sortedBy(mistakes, ({ id }) => Date.parse(deck.get(id)?.lastAnsweredAt ?? ''))), random);
 }

@@ -61,7 +61,7 @@ export function profileOf({ settings, cardStates, answers, examAttempts }: Recor
     cardStates,
     answers,
     examAttempts: [...examAttempts.filter((attempt) => !isRunning(attempt)), ...examAttempts.filter(isRunning)],
-    totals: totalsOf(answers),
+    totals: totalsOf(answers, cardStates),
   };
 }
 

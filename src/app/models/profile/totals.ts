@@ -3,7 +3,7 @@ import { type Answer, isDrill } from '../answer';
 import type { CardStates } from '../card-state';
 import { Count } from '../time/day';
 import { addToDays, DayTotals } from '../figures/day-totals';
-import { addToHistories, Histories } from '../history/history';
+import { addToHistories, Histories, withUnloggedCards } from '../history/history';
 import { addToPace, NO_PACE_RECORD, PaceRecord } from '../history/pace';
 import { addToSignResults, SignResults } from '../signs/sign-results';
 import { addToRecall, NO_RECALL, Recall } from '../recall/recall';
@@ -48,4 +48,7 @@ export function addToTotals(totals: Totals, answers: readonly Answer[], cards: C
   };
 }
 
-export const totalsOf = (log: readonly Answer[]): Totals => addToTotals(NO_TOTALS, log, {});
+export function totalsOf(log: readonly Answer[], cards: CardStates = {}): Totals {
+  const totals = addToTotals(NO_TOTALS, log, {});
+  return { ...totals, histories: withUnloggedCards(totals.histories, cards) };
+}

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
 import { type Answer, isBlank } from '../answer';
-import { addToPace, Pace, USUAL_PACE } from './pace';
 import { type Past, type Trace, traceAfter } from './trace';
 
 /**
@@ -33,13 +32,12 @@ export const Recall = v.pipe(
     traces: Integers,
     /** The latest `Trial`s, oldest first. */
     trials: Integers,
-    pace: Pace,
   }),
   v.check(({ ids, traces, trials }) => traces.length === ids.length * TRACE_LENGTH && !(trials.length % TRIAL_LENGTH)),
 );
 export type Recall = Readonly<v.InferOutput<typeof Recall>>;
 
-export const NO_RECALL: Recall = { ids: [], traces: [], trials: [], pace: USUAL_PACE };
+export const NO_RECALL: Recall = { ids: [], traces: [], trials: [] };
 
 export function placesOf(ids: readonly string[]): Map<string, number> {
   const places = new Map<string, number>();
@@ -116,7 +114,6 @@ export function addToRecall(recall: Recall, answers: readonly Answer[]): Recall 
   const places = placesOf(ids);
   const traces = [...recall.traces];
   const trials = [...recall.trials];
-  let { pace } = recall;
   for (const answer of answers) {
     if (isBlank(answer)) continue;
     const seen = ids.length;
@@ -126,8 +123,7 @@ export function addToRecall(recall: Recall, answers: readonly Answer[]): Recall 
     ids[place] = answer.questionId;
     traceRow(trace).forEach((value, field) => (traces[place * TRACE_LENGTH + field] = value));
     if (tried) trials.push(...trialRow({ ...tried, place, seen, correct: answer.correct }));
-    pace = addToPace(pace, answer, seen);
   }
   dropOldTrials(trials, ids);
-  return { ids, traces, trials, pace };
+  return { ids, traces, trials };
 }

@@ -1,12 +1,8 @@
-import { deckOf } from '../card-state';
 import { postExamMoment } from '../figures/countdown';
-import { amountOf, bankStudied, smartWork } from '../plan/daily-work';
-import { atTime, type Day, daysFrom, localDay } from '../time/day';
 import type { PlanInput } from '../plan/plan-input';
-import { plannedWorkAhead } from '../plan/work-ahead';
-import type { Work } from '../plan/study-plan';
+import { type DayAhead, workAhead } from '../plan/work-ahead';
 import { nextSittings, sittingsAhead } from '../sitting';
-import { studyDay } from '../time/study-day';
+import { atTime, type Day, daysFrom, localDay } from '../time/day';
 import { TEST_IDS } from '../theory-test';
 
 /** iOS keeps 64 pending notifications. The list is topped up whenever the app opens. */
@@ -23,9 +19,9 @@ export interface Reminder {
 
 export const isPostExamPrompt = (id: number): boolean => id <= TEST_IDS.length;
 
-function reminderText({ reviews }: Work, unseen: number): string {
+function reminderText({ reviews, hasUnseen }: DayAhead): string {
   if (reviews > 0) return reviews === 1 ? 'Tienes 1 repaso pendiente hoy' : `Tienes ${reviews} repasos pendientes hoy`;
-  return unseen > 0 ? 'Practica unas preguntas nuevas' : 'Ponte a prueba con un simulacro de examen';
+  return hasUnseen ? 'Practica unas preguntas nuevas' : 'Ponte a prueba con un simulacro de examen';
 }
 
 /** Each says what Home will say when it fires, if nothing is studied until then. */
@@ -33,18 +29,15 @@ function studyReminders(input: PlanInput): Reminder[] {
   const { profile, now } = input;
   const { settings } = profile;
   const count = sittingsAhead(settings, now).length ? MOST_REMINDERS : REMINDERS_WITHOUT_DATE;
-  const bank = bankStudied(input);
-  const deck = deckOf(profile.cardStates, bank);
-  const plannedAt = plannedWorkAhead(input);
+  const workAt = workAhead(input);
   return daysFrom(localDay(now), count + 1)
     .map((day): [Day, Date] => [day, atTime(day, settings.reminderTime)])
     .filter(([, at]) => at > now && nextSittings(settings, at).length > 0)
     .slice(0, count)
     .flatMap(([day, at]) => {
-      const work = plannedAt(at) ?? smartWork(bank, deck, profile, at);
-      // A day that asked for nothing is not a day whose work is done, and gets the suggestion of a mock exam.
-      if (amountOf(work) === 0 && profile.totals.days[studyDay(at)]) return [];
-      const body = reminderText(work, bank.questions.length - deck.size);
+      const work = workAt(at);
+      if (work.isDone) return [];
+      const body = reminderText(work);
       return { id: Number(day.replaceAll('-', '')), title: 'Hora de estudiar', body, at };
     });
 }

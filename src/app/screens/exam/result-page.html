@@ -2,7 +2,10 @@
   @if (attempt(); as attempt) {
     <app-result-board [attempt]="attempt" [testLabel]="testLabel()">
       @if (misses().free; as free) {
-        <a class="button main" [routerLink]="['/practice/redo', { exam: attempt.id }]">
+        <a
+          class="button main"
+          [routerLink]="['/practice/chosen', { ids: missedIds(attempt).join(), title: 'Fallos del simulacro' }]"
+        >
           {{ misses().heldBack ? 'Practicar ' + words.counted(free, 'fallo') : words.practiseMisses(free) }}
         </a>
       }

@@ -69,6 +69,7 @@ export default class ResultPage {
   readonly id = input.required<string>();
 
   protected readonly words = { counted, heldBackWords, practiseMisses };
+  protected readonly missedIds = missedIds;
   protected readonly icons = { right: mdiCheckBold, wrong: mdiCloseThick, doubt: mdiFlag };
   protected readonly attempt = computed(() => this.store.profile().examAttempts.findLast(({ id }) => id === this.id()));
   protected readonly test = computed(() => this.attempt()?.test ?? 'specific');

@@ -1,5 +1,4 @@
 @let overall = figures.overall();
-@let running = exams.attempt();
 <app-page heading="Teórica Moto">
   <a slot="end" class="icon-button settings" routerLink="/settings" aria-label="Ajustes"
     ><app-icon [path]="icons.settings"
@@ -10,13 +9,21 @@
       <app-post-exam-card [sitting]="sitting" [leads]="true" />
     }
   }
-  @if (figures.nextSittings().length) {
-    <app-today-board />
-    @defer (on immediate) {
-      <app-home-outlook />
-    } @placeholder {
-      <div class="verdicts" [style.--tests]="figures.studied().length"></div>
+  @if (figures.plan(); as plan) {
+    <div class="rows">
+      <app-today-board [plan]="plan" />
+      @for (row of rows(); track $index) {
+        <app-step-row [steps]="row" />
+      }
+    </div>
+  }
+  <div class="rows">
+    @for (sitting of sittings(); track sitting.test.id) {
+      <app-test-panel [sitting]="sitting" />
     }
+  </div>
+  @defer (on immediate) {
+    <app-home-notice />
   }
   @for (sitting of reports().others; track sitting.test.id) {
     @defer (on immediate) {
@@ -24,53 +31,21 @@
     }
   }
 
-  <nav class="rows" aria-label="Formas de estudiar">
-    @for (sitting of figures.sittings(); track sitting.test.id) {
-      @let test = sitting.test;
-      <button
-        class="row"
-        [attr.data-testid]="test.id === 'common' ? 'start-exam-common' : 'start-exam'"
-        [disabled]="!!running && running.test !== test.id"
-        (click)="navigation.open('/start-exam/' + test.id)"
-      >
-        <app-icon [path]="icons.exam" />
-        <span class="text">
-          {{ figures.sitsBoth() ? 'Simulacro del ' + words.testName(test.id) : 'Simulacro de examen' }}
-          <small>
-            @if (!running) {
-              {{ test.questions }} preguntas en {{ test.minutes }} minutos
-            } @else {
-              {{ running.test === test.id ? 'Lo tienes a medias' : 'Termina antes el que tienes a medias' }}
-            }
-          </small>
-        </span>
-        <app-icon [path]="icons.more" />
-      </button>
-    }
-    <a class="row" routerLink="/practice/mistakes" data-testid="start-mistakes">
-      <app-icon [path]="icons.mistakes" />
-      <span class="text">
-        Repasar errores
-        <small>{{ overall.mistakes ? words.counted(overall.mistakes, 'pendiente') : 'Ninguno pendiente' }}</small>
-      </span>
-      <app-icon [path]="icons.more" />
+  <nav aria-label="Otras formas de practicar">
+    <a routerLink="/practice/mistakes" data-testid="start-mistakes">
+      <app-icon [path]="icons.mistakes" /> Repasar errores
+      <small>{{ overall.mistakes ? counted(overall.mistakes, 'pendiente') : 'Ninguno pendiente' }}</small>
     </a>
-    @if (!smartLeads()) {
-      <a class="row" routerLink="/practice/smart" data-testid="start-smart">
-        <app-icon [path]="icons.smart" />
-        <span class="text">Práctica inteligente <small>Repasos y unas cuantas nuevas</small></span>
-        <app-icon [path]="icons.more" />
-      </a>
-    }
-    <a class="row" routerLink="/practice/endless" data-testid="start-endless">
-      <app-icon [path]="icons.endless" />
-      <span class="text">Modo sin fin <small>Al azar, hasta que tú digas</small></span>
-      <app-icon [path]="icons.more" />
+    <a routerLink="/practice/smart" data-testid="start-smart">
+      <app-icon [path]="icons.smart" /> Práctica inteligente <small>Repasos y nuevas</small>
+    </a>
+    <a routerLink="/practice/endless" data-testid="start-endless">
+      <app-icon [path]="icons.endless" /> Modo sin fin <small>Al azar</small>
     </a>
   </nav>
 
   <div class="rows">
-    <app-week-card />
+    <app-week-card [showsStreak]="!figures.plan()" />
     <div class="panel memory small">
       <p class="spread">
         <span>Memoria a largo plazo</span> <b data-testid="readiness">{{ overall.readiness }}%</b>
@@ -78,11 +53,9 @@
       <p class="muted">
         <span>Vistas {{ overall.seen }} de {{ overall.total }}</span>
         @if (figures.sitsBoth()) {
-          {{
-            figures.studied().length > 1 ? 'entre los dos test' : 'del ' + words.testName(figures.studied()[0]!.test.id)
-          }}
+          {{ figures.studied().length > 1 ? 'entre los dos test' : 'del ' + testName(figures.studied()[0]!.test.id) }}
         }
-        · Tarda semanas en subir, y no es tu nota.
+        · Sube al acertar en días distintos, y no es tu nota.
       </p>
     </div>
   </div>

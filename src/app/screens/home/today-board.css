@@ -1,9 +1,10 @@
 :host {
   gap: 8px;
+  padding-block: 12px 14px;
 }
 
 .date {
-  padding-bottom: 10px;
+  padding-bottom: 8px;
   border-bottom: 1px solid var(--line);
 }
 
@@ -22,14 +23,17 @@
   gap: 4px 14px;
 }
 
-.work .headline {
-  font-size: min(3.4rem, 76px);
-}
-
 .work > div {
-  flex: 1 1 10rem;
+  flex: 1 1 9rem;
+  line-height: 1.3;
 }
 
 .work span {
   white-space: nowrap;
+}
+
+.tick {
+  width: 48px;
+  height: 48px;
+  color: var(--accent);
 }

@@ -1,17 +1,20 @@
-import { Component, computed, inject } from '@angular/core';
+import { Component, computed, inject, input } from '@angular/core';
 import { Figures } from '../../common/state/figures';
-import { counted, noun } from '../../common/ui/words';
+import { counted } from '../../common/ui/words';
 import { mistakesFixedOn, weekOf } from '../../models/figures/small-wins';
+import { Streak } from './streak';
 
-/** The small wins: the streak, this week's days, and the mistakes put right today. */
+/** The small wins: this week's days, and the mistakes put right today. */
 @Component({
   selector: 'app-week-card',
+  imports: [Streak],
   template: `
     <div class="spread">
-      <p class="streak">
-        <span class="display" data-testid="streak">{{ figures.streak() }}</span>
-        <span class="small">{{ words.noun(figures.streak(), 'día', 'días') }} de racha</span>
-      </p>
+      @if (showsStreak()) {
+        <app-streak />
+      } @else {
+        <span class="small">Esta semana</span>
+      }
       <div class="week" role="img" [attr.aria-label]="'Esta semana has estudiado ' + words.counted(studied(), 'día')">
         @for (day of week(); track $index) {
           <span [class.studied]="day.studied" [class.today]="day.day === figures.today()">{{ letters[$index] }}</span>
@@ -27,14 +30,6 @@ import { mistakesFixedOn, weekOf } from '../../models/figures/small-wins';
     :host {
       gap: 4px;
       padding-block: 10px;
-    }
-    .streak {
-      display: flex;
-      align-items: baseline;
-      gap: 6px;
-    }
-    .display {
-      font-size: 1.6rem;
     }
     .week {
       display: flex;
@@ -62,8 +57,11 @@ import { mistakesFixedOn, weekOf } from '../../models/figures/small-wins';
 export class WeekCard {
   protected readonly figures = inject(Figures);
 
+  /** For a Home with no board to show it. */
+  readonly showsStreak = input.required<boolean>();
+
   protected readonly letters = 'LMXJVSD';
-  protected readonly words = { counted, noun };
+  protected readonly words = { counted };
   protected readonly week = computed(() => weekOf(this.figures.days(), this.figures.today()));
   protected readonly studied = computed(() => this.week().filter(({ studied }) => studied).length);
   protected readonly fixed = computed(() => mistakesFixedOn(this.figures.today(), this.figures.deck()));

@@ -52,23 +52,17 @@
       <div class="rows">
         <app-exam-dates [settings]="settings()" [today]="figures.calendarDay()" (settingsChange)="choose($event)" />
         @if (preview(); as preview) {
-          <app-number-field
-            name="minutes-per-day"
-            label="Minutos al día"
-            [limits]="minutes"
-            [value]="preview.minutesPerDay"
-            (valueChange)="choose({ minutesPerDay: $event })"
-          />
+          <app-minutes-field [minutes]="preview.minutesPerDay" (minutesChange)="choose({ minutesPerDay: $event })" />
           <app-plan-fit
             class="panel"
-            [outline]="preview.outline"
-            [minutesPerDay]="preview.minutesPerDay"
+            [fit]="preview"
+            [sitsBoth]="settings().commonTest"
             (minutesChange)="choose({ minutesPerDay: $event })"
           />
         }
       </div>
       @if (!preview()) {
-        <p class="muted small">Con una fecha tendrás un plan día a día. Puedes ponerla o cambiarla más tarde.</p>
+        <p class="muted small">¿Aún sin fecha? Empiezas el curso igual, y la pones cuando te la den.</p>
       }
     }
     @case (3) {

@@ -17,14 +17,15 @@ import { ExamDates } from '../../common/ui/exam-dates';
 import { LicenceField } from '../../common/ui/licence-field';
 import { Meter } from '../../common/ui/meter';
 import { Navigation } from '../../common/ui/navigation';
-import { NumberField } from '../../common/ui/number-field';
+import { MinutesField } from '../../common/ui/minutes-field';
 import { Page } from '../../common/ui/page';
 import { PlanFit } from '../../common/ui/plan-fit';
 import { ReminderTimeField } from '../../common/ui/reminder-time-field';
 import { RestoreBackup } from '../../common/ui/restore-backup';
-import { planOutline } from '../../models/plan/plan-outline';
-import { todaysPlan } from '../../models/plan/study-plan';
-import { MINUTES_PER_DAY, type Settings } from '../../models/settings';
+import { outlineAt } from '../../models/plan/outline';
+import { timeFit } from '../../models/plan/time-fit';
+import { todaysPlan } from '../../models/plan/todays-plan';
+import type { Settings } from '../../models/settings';
 import { testsSat, withCommonTest } from '../../models/sitting';
 import { type Held, TESTS, testsRequired } from '../../models/theory-test';
 import { HeldField } from './held-field';
@@ -33,7 +34,7 @@ const HEADINGS = ['Teórica Moto', 'Tu permiso', 'Tu examen', 'Un aviso al día'
 
 @Component({
   selector: 'app-onboarding-page',
-  imports: [ExamDates, HeldField, LicenceField, Meter, NumberField, Page, PlanFit, ReminderTimeField, RestoreBackup],
+  imports: [ExamDates, HeldField, LicenceField, Meter, MinutesField, Page, PlanFit, ReminderTimeField, RestoreBackup],
   templateUrl: './onboarding-page.html',
   styles: `
     .points li {
@@ -61,7 +62,6 @@ export default class OnboardingPage {
   protected readonly figures = inject(Figures);
 
   protected readonly tests = TESTS;
-  protected readonly minutes = MINUTES_PER_DAY;
   protected readonly steps = HEADINGS.length;
   protected readonly step = signal(0);
   protected readonly heading = computed(() => HEADINGS[this.step()] ?? '');
@@ -80,8 +80,9 @@ export default class OnboardingPage {
   protected readonly preview = computed(() => {
     const settings = this.settings();
     const syllabuses = testsSat(settings).map((test) => this.content.syllabus(test));
-    const plan = todaysPlan({ syllabuses, profile: { ...this.store.profile(), settings }, now: this.figures.now() });
-    return plan && { minutesPerDay: plan.minutesPerDay, outline: planOutline(plan) };
+    const input = { syllabuses, profile: { ...this.store.profile(), settings }, now: this.figures.now() };
+    const dated = todaysPlan(input)?.dated;
+    return dated && timeFit(input, dated, outlineAt(input, dated.start)(dated.minutesPerDay));
   });
 
   constructor() {

@@ -1,22 +1,25 @@
 import { Component, computed, inject, signal } from '@angular/core';
 import { mdiCalendar } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
-import { PassOutlook } from '../../common/state/pass-outlook';
+import { PlanOutlook } from '../../common/state/plan-outlook';
 import { Store } from '../../common/state/store';
 import { EmptyState } from '../../common/ui/empty-state';
 import { ExamDates } from '../../common/ui/exam-dates';
-import { NumberField } from '../../common/ui/number-field';
+import { onceSettled } from '../../common/ui/gradually';
+import { MinutesField } from '../../common/ui/minutes-field';
+import { NewPerDayField } from '../../common/ui/new-per-day-field';
 import { Page } from '../../common/ui/page';
 import { PlanFit } from '../../common/ui/plan-fit';
-import { counted, testName, weekdayDate } from '../../common/ui/words';
-import type { PlanDay } from '../../models/plan/plan-outline';
-import { MINUTES_PER_DAY } from '../../models/settings';
+import { StepRow } from '../../common/ui/step-row';
+import { doneHeading } from '../../common/ui/step-words';
+import { counted, finishingWords, testName, weekdayDate } from '../../common/ui/words';
+import type { PlanDay } from '../../models/plan/plan-days';
 import type { TestId } from '../../models/theory-test';
 
 const DAYS_SHOWN = { atFirst: 7, more: 30 } as const;
 
 const PHASES: Readonly<Record<PlanDay['phase'], string>> = {
-  cover: 'Ver todo el temario',
+  course: 'El curso',
   review: 'Repasar y afinar',
   eve: 'La víspera',
   exam: 'El día del examen',
@@ -24,22 +27,25 @@ const PHASES: Readonly<Record<PlanDay['phase'], string>> = {
 
 @Component({
   selector: 'app-plan-page',
-  imports: [EmptyState, ExamDates, NumberField, Page, PlanFit],
+  imports: [EmptyState, ExamDates, MinutesField, NewPerDayField, Page, PlanFit, StepRow],
   templateUrl: './plan-page.html',
 })
 export default class PlanPage {
   protected readonly store = inject(Store);
   protected readonly figures = inject(Figures);
-  protected readonly outline = inject(PassOutlook).outline;
+  protected readonly outlook = inject(PlanOutlook);
 
   protected readonly calendarIcon = mdiCalendar;
-  protected readonly limits = MINUTES_PER_DAY;
+  protected readonly doneHeading = doneHeading;
+  protected readonly finishingWords = finishingWords;
+  protected readonly weekdayDate = weekdayDate;
+  protected readonly isSettled = onceSettled();
   protected readonly daysShown = signal<number>(DAYS_SHOWN.atFirst);
 
   /** Every phase is listed however far away the exam is; a long one is cut short until the learner asks for more. */
   protected readonly phases = computed(() => {
     const phases: { title: string; days: PlanDay[] }[] = [];
-    for (const day of this.outline()?.days ?? []) {
+    for (const day of this.outlook.days() ?? []) {
       const title = PHASES[day.phase] + this.ofTests(day.exams, ':');
       if (phases.at(-1)?.title !== title) phases.push({ title, days: [] });
       phases.at(-1)?.days.push(day);
@@ -47,15 +53,15 @@ export default class PlanPage {
     return phases;
   });
 
-  /** By the study day, as on Home: at 01:00, yesterday's work is still "Hoy". */
-  protected dayName({ day }: PlanDay): string {
-    return day === this.figures.today() ? 'Hoy' : weekdayDate(day);
-  }
-
-  protected describe({ fresh, reviews, mockExams }: PlanDay): string {
-    const mock = mockExams.length ? `, con simulacro${this.ofTests(mockExams, ' del')}` : '';
-    const parts = [reviews && counted(reviews, 'repaso') + mock, fresh && counted(fresh, 'nueva')];
-    return parts.filter(Boolean).join(' · ') || 'Hecho';
+  protected describe({ phase, reviews, stages, frequent, mocks }: PlanDay): string {
+    if (phase === 'exam') return reviews ? `Calentamiento de ${counted(reviews, 'pregunta')}` : 'Nada que estudiar';
+    const parts = [
+      reviews && counted(reviews, 'repaso'),
+      mocks.length && `simulacro${this.ofTests(mocks, ' del')}`,
+      stages && counted(stages, 'etapa'),
+      frequent && `${frequent} de lo más preguntado`,
+    ];
+    return parts.filter(Boolean).join(' · ') || 'Descanso';
   }
 
   protected showMore(): void {

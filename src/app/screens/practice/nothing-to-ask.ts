@@ -3,12 +3,10 @@ import { mdiFlagCheckered } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
 import { EmptyState } from '../../common/ui/empty-state';
 import { Navigation } from '../../common/ui/navigation';
-import { counted, heldBackWords } from '../../common/ui/words';
-import { UP_TO_DATE } from './practice-kinds';
+import { ENDLESS, NextStep } from '../../common/ui/next-step';
+import { stepName } from '../../common/ui/step-words';
+import { heldBackWords } from '../../common/ui/words';
 import { PracticeSession } from './practice-session';
-import { nextStepLink, type StepLink } from './step-link';
-
-const ENDLESS: StepLink = { label: 'Practicar sin fin', url: '/practice/endless' };
 
 /** Says why a practice has no questions, and what to do instead. */
 @Component({
@@ -17,30 +15,28 @@ const ENDLESS: StepLink = { label: 'Practicar sin fin', url: '/practice/endless'
   template: `
     <app-empty-state [icon]="icon" [heading]="reason().heading">
       <p>{{ reason().text }}</p>
-      <button class="button main" (click)="go()">{{ step().label }}</button>
+      <button class="button main" (click)="navigation.replace(step().url)">{{ step().label }}</button>
     </app-empty-state>
   `,
 })
 export class NothingToAsk {
   private readonly session = inject(PracticeSession);
-  private readonly figures = inject(Figures);
-  private readonly navigation = inject(Navigation);
+  private readonly plan = inject(Figures).plan;
+  private readonly nextStep = inject(NextStep);
+  protected readonly navigation = inject(Navigation);
 
   protected readonly icon = mdiFlagCheckered;
-  protected readonly step = computed(() => nextStepLink(this.figures) ?? ENDLESS);
+  protected readonly step = computed(() => this.nextStep.link() ?? ENDLESS);
   protected readonly reason = computed(() => {
     const { heldBack, kind } = this.session;
     if (heldBack) return { heading: 'Primero, el simulacro', text: heldBackWords(heldBack) };
-    const { heading, left } = this.figures.dayAhead();
-    const isDayDone = heading && !left;
-    if (isDayDone || kind.nothing.heading !== UP_TO_DATE.heading) return kind.nothing;
-    const text = left
-      ? `Para hoy aún tienes ${counted(left, 'pregunta')}.`
+    if (kind.nothing) return kind.nothing;
+    const plan = this.plan();
+    if (plan && !plan.next)
+      return { heading: 'Todo al día', text: 'No te quedan repasos ni preguntas nuevas por hoy.' };
+    const text = plan?.next
+      ? `Tu día sigue con «${stepName(plan.next)}».`
       : 'Sin un examen a la vista, no hay tarea para hoy.';
     return { heading: 'Aquí no queda nada', text };
   });
-
-  protected go(): void {
-    this.navigation.replace(this.step().url);
-  }
 }

@@ -1,70 +1,78 @@
+import type { ParamMap } from '@angular/router';
+import { STEP_NAMES } from '../../common/ui/step-words';
 import type { PracticeMode } from '../../models/answer';
 import { questionsWithIds, type WordedBank } from '../../models/bank/bank';
-import { dueCards } from '../../models/card-state';
-import { type ExamAttempt, missedIds } from '../../models/exam/exam';
-import {
-  mistakesAmong,
-  nextEndless,
-  nextSmart,
-  type SessionState,
-  topicQueue,
-  unseenAmong,
-} from '../../models/practice/practice-queue';
 import type { Question, QuestionEntry } from '../../models/bank/question';
+import { dueCards } from '../../models/card-state';
+import { questionsToAsk, type StageProgress } from '../../models/course/course';
+import type { Histories } from '../../models/history/history';
+import type { Step } from '../../models/plan/step';
+import type { TodaysPlan } from '../../models/plan/todays-plan';
+import { mistakesRound, nextEndless, nextSmart, type SessionState } from '../../models/practice/practice-queue';
+import { mostNeededFirst } from '../../models/practice/priority';
+import { firstRound, withReturns } from '../../models/practice/round';
 import type { Random } from '../../models/random';
-import { historiesOf } from '../../models/recall/question-history';
-import type { Recall } from '../../models/recall/recall';
+import { dayNumber } from '../../models/time/day';
 import { studyDay } from '../../models/time/study-day';
-import { shakiestFirst } from '../../models/plan/plan-order';
-import { nextRound, type TodaysPlan } from '../../models/plan/study-plan';
 
 /** What a session starts from. */
 export interface SessionStart {
+  readonly params: ParamMap;
   readonly bank: WordedBank;
   /** The whole bank, or the topic or the ids named in the URL. */
   readonly scope: readonly Question[];
-  readonly attempt?: ExamAttempt;
+  /** The stage named in the URL. */
+  readonly stage: StageProgress | undefined;
   /** As it is at the time of asking. Its deck is as large as the bank, so a fixed list asks only once. */
   readonly state: () => SessionState;
   readonly plan: () => TodaysPlan | null;
-  readonly recall: Recall;
+  readonly histories: Histories;
   readonly random: Random;
 }
 
+/** `results` tell whether each answer so far was right. */
 export interface QuestionSource {
-  next(answered: number): Question | undefined;
+  /** In place of its kind's. */
+  readonly heading?: string;
+  next(results: readonly boolean[]): Question | undefined;
   /** Null when there is no total to show. */
-  remaining(answered: number): number | null;
+  remaining(results: readonly boolean[]): number | null;
 }
 
-interface PracticeKind {
+export interface PracticeKind {
   readonly heading: string;
   readonly mode: PracticeMode;
-  /** What to say when there is nothing to ask. */
-  readonly nothing: { readonly heading: string; readonly text: string };
+  /** What to say when there is nothing to ask. Left out where that depends on the rest of the day. */
+  readonly nothing?: { readonly heading: string; readonly text: string };
+  /** On the summary's button, for a kind that goes in rounds of its own. */
+  readonly again?: string;
   open(start: SessionStart): QuestionSource;
 }
 
 const inOrder = (questions: readonly Question[]): QuestionSource => ({
-  next: (answered) => questions[answered],
-  remaining: (answered) => questions.length - answered,
+  next: ({ length }) => questions[length],
+  remaining: ({ length }) => questions.length - length,
 });
 
-const roundOf = (entries: readonly QuestionEntry[], bank: WordedBank): QuestionSource =>
-  inOrder(
-    nextRound(
-      questionsWithIds(
-        bank,
-        entries.map(({ id }) => id),
-      ),
-    ),
+/** For new questions: a miss comes back later in the round. */
+const untilRight = (questions: readonly Question[]): QuestionSource => ({
+  next: (results) => withReturns(questions, results)[results.length],
+  remaining: (results) => withReturns(questions, results).length - results.length,
+});
+
+const worded = (entries: readonly QuestionEntry[], bank: WordedBank): Question[] =>
+  questionsWithIds(
+    bank,
+    entries.map(({ id }) => id),
   );
 
-export const UP_TO_DATE = { heading: 'Todo al día', text: 'No te quedan repasos ni preguntas nuevas por hoy.' };
-const NO_MISTAKES = {
-  heading: 'Sin errores pendientes',
-  text: 'Las preguntas que falles te esperarán aquí hasta que las aciertes.',
-};
+/** The step that the URL names, or else the first that has questions left. */
+function stepNamed({ plan, params }: SessionStart): Step | undefined {
+  const isNamed = ({ kind, tests }: Step): boolean =>
+    [null, kind].includes(params.get('step') as Step['kind']) && [null, ...tests].includes(params.get('test') as null);
+  return plan()?.steps.find((step) => step.questions.length > 0 && isNamed(step));
+}
+
 const NO_QUESTIONS = { heading: 'No hay preguntas', text: 'Este tema no está en el temario.' };
 
 /** By the last part of the URL. */
@@ -72,10 +80,9 @@ export const PRACTICE_KINDS = {
   smart: {
     heading: 'Práctica inteligente',
     mode: 'smart',
-    nothing: UP_TO_DATE,
     open: ({ state, plan, random }): QuestionSource => {
-      // With a plan, "Para hoy" is the plan's, and a second total would contradict it.
-      const showsTotal = !plan();
+      // With a date, "Para hoy" is the plan's, and a second total would contradict it.
+      const showsTotal = !plan()?.dated;
       return {
         next: () => nextSmart(state(), random),
         remaining: () => (showsTotal ? dueCards(state().deck, state().now).length + state().allowance : null),
@@ -85,35 +92,28 @@ export const PRACTICE_KINDS = {
   plan: {
     heading: 'Plan de hoy',
     mode: 'smart',
-    nothing: { ...UP_TO_DATE, text: 'El plan no tiene más preguntas para hoy.' },
-    open: ({ plan, bank }) => roundOf(plan()?.queue ?? [], bank),
-  },
-  unseen: {
-    heading: 'Preguntas nuevas',
-    mode: 'smart',
-    nothing: { heading: 'Ya las has visto todas', text: 'No te queda ninguna pregunta nueva.' },
-    open: ({ scope, state }) => inOrder(nextRound(unseenAmong(scope, state().deck))),
-  },
-  shaky: {
-    heading: 'Repaso',
-    mode: 'smart',
-    nothing: { heading: 'Nada que repasar', text: 'Aún no has visto ninguna pregunta.' },
-    open: ({ scope, bank, recall, state }): QuestionSource => {
-      const shakiest = shakiestFirst(historiesOf(scope, recall, studyDay(state().now))).map(({ question }) => question);
-      return roundOf(shakiest, bank);
+    open: (start): QuestionSource => {
+      const step = stepNamed(start);
+      const questions = worded(step?.questions ?? [], start.bank);
+      const source = step && 'answered' in step ? inOrder(firstRound(questions)) : untilRight(questions);
+      return { ...source, heading: step && STEP_NAMES[step.kind] };
     },
+  },
+  stage: {
+    heading: 'Etapa',
+    mode: 'smart',
+    nothing: { ...NO_QUESTIONS, text: 'Esta etapa no está en tu curso.' },
+    open: ({ stage, bank }) => untilRight(worded(stage ? questionsToAsk(stage) : [], bank)),
   },
   mistakes: {
     heading: 'Repasar errores',
     mode: 'mistakes',
-    nothing: NO_MISTAKES,
-    open: ({ scope, state, random }) => inOrder(mistakesAmong(scope, state().deck, random)),
-  },
-  redo: {
-    heading: 'Fallos del simulacro',
-    mode: 'mistakes',
-    nothing: NO_MISTAKES,
-    open: ({ attempt, bank }) => inOrder(questionsWithIds(bank, attempt ? missedIds(attempt) : [])),
+    nothing: {
+      heading: 'Sin errores pendientes',
+      text: 'Las preguntas que falles te esperarán aquí hasta que las aciertes.',
+    },
+    again: 'Otra ronda',
+    open: ({ scope, state, random }) => inOrder(mistakesRound(scope, state().deck, random)),
   },
   endless: {
     heading: 'Modo sin fin',
@@ -125,7 +125,7 @@ export const PRACTICE_KINDS = {
     heading: 'Práctica del tema',
     mode: 'topic',
     nothing: NO_QUESTIONS,
-    open: ({ scope, state, random }) => inOrder(topicQueue(scope, state().deck, state().now, random)),
+    open: ({ scope, state, histories }) => inOrder(mostNeededFirst(scope, histories, dayNumber(studyDay(state().now)))),
   },
   chosen: {
     heading: 'Práctica',

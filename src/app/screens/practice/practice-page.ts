@@ -25,7 +25,7 @@ import { SpeakButton } from '../../common/ui/speak-button';
 import { heldBackWords, testLabel } from '../../common/ui/words';
 import { NothingToAsk } from './nothing-to-ask';
 import { PracticeSession } from './practice-session';
-import { LastSummary } from './summary-page';
+import { LastSummary } from './summary';
 
 /** The share of the explanation that holds its text. Its sources and its link come last. */
 const MOSTLY = 0.5;

@@ -3,7 +3,8 @@ import { type CanActivateFn, Router, type Routes } from '@angular/router';
 import { HOME } from '../../common/ui/navigation';
 import { PRACTICE_KINDS } from './practice-kinds';
 import { PracticePage } from './practice-page';
-import { LastSummary, SummaryPage } from './summary-page';
+import { LastSummary } from './summary';
+import { SummaryPage } from './summary-page';
 
 const hasSummary: CanActivateFn = () => !!inject(LastSummary).summary || inject(Router).parseUrl(HOME);
 

@@ -1,5 +1,5 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
-import { ActivatedRoute } from '@angular/router';
+import { ActivatedRoute, Router } from '@angular/router';
 import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
@@ -10,27 +10,11 @@ import { newAllowance } from '../../models/figures/day-totals';
 import { bankToPractise, type SessionState } from '../../models/practice/practice-queue';
 import type { OptionIndex, Question } from '../../models/bank/question';
 import type { TestId } from '../../models/theory-test';
-import { PRACTICE_KINDS, type PracticeKindName, type QuestionSource } from './practice-kinds';
+import { PRACTICE_KINDS, type PracticeKind, type PracticeKindName, type QuestionSource } from './practice-kinds';
+import type { GivenAnswer, Summary } from './summary';
 
 /** The feedback has been painted by then. */
 const FEEDBACK_MS = 100;
-
-interface GivenAnswer {
-  readonly question: Question;
-  readonly chosen: OptionIndex;
-  /** Of the order in which the options were shown. */
-  readonly seed: string;
-}
-
-export interface Summary {
-  readonly kind: PracticeKindName;
-  readonly bank: WordedBank;
-  readonly answered: number;
-  readonly correct: number;
-  readonly newlyMastered: readonly Question[];
-  /** The last wrong choice for each question that was missed. */
-  readonly missed: readonly GivenAnswer[];
-}
 
 /** One session of practice, of the kind that the URL names. Every answer is saved as it is given. */
 @Injectable()
@@ -39,12 +23,16 @@ export class PracticeSession {
   private readonly figures = inject(Figures);
   private readonly content = inject(QuestionBank);
   private readonly route = inject(ActivatedRoute).snapshot;
-  private readonly kindName = this.route.data['kind'] as PracticeKindName;
+  private readonly router = inject(Router);
   private readonly atStart = this.store.profile();
   private readonly given = signal<readonly GivenAnswer[]>([]);
 
-  readonly kind = PRACTICE_KINDS[this.kindName];
-  readonly heading = this.route.paramMap.get('title') ?? this.kind.heading;
+  private readonly results = computed(() =>
+    this.given().map(({ question, chosen }) => chosen === question.correctIndex),
+  );
+  private readonly stage = this.content.stage(this.route.paramMap.get('topic'), this.route.paramMap.get('stage'));
+
+  readonly kind: PracticeKind = PRACTICE_KINDS[this.route.data['kind'] as PracticeKindName];
   readonly tests = this.testsNamed();
 
   private readonly wholeBank =
@@ -53,16 +41,17 @@ export class PracticeSession {
   private readonly source = this.openSource(this.bank);
   private upcoming?: { question: Question | undefined; picture: HTMLImageElement | undefined };
 
-  readonly question = signal(this.source.next(0));
+  readonly heading = this.route.paramMap.get('title') ?? this.source.heading ?? this.kind.heading;
+  readonly question = signal(this.source.next([]));
   /** New at each showing, for the order of the options. */
   readonly seed = signal(this.newSeed());
   readonly chosen = signal<OptionIndex | null>(null);
   readonly answered = computed(() => this.given().length);
   /** The questions answered plus those to come, or null if there is no total to show. A miss can add one. */
-  readonly total = signal(this.source.remaining(0));
+  readonly total = signal(this.source.remaining([]));
   /** How many fewer questions it asks because they are in an exam that was left running. */
   readonly heldBack =
-    this.bank === this.wholeBank ? 0 : (this.openSource(this.wholeBank).remaining(0) ?? 0) - (this.total() ?? 0);
+    this.bank === this.wholeBank ? 0 : (this.openSource(this.wholeBank).remaining([]) ?? 0) - (this.total() ?? 0);
 
   answer(chosen: OptionIndex): void {
     const question = this.question();
@@ -70,7 +59,7 @@ export class PracticeSession {
     this.chosen.set(chosen);
     this.upcoming = undefined;
     this.given.update((given) => [...given, { question, chosen, seed: this.seed() }]);
-    this.store.answer(question, chosen, this.kind.mode);
+    this.store.answer(question, chosen, this.kind.mode, { isInStage: !!this.stage });
     setTimeout(() => this.pickUpcoming(), FEEDBACK_MS);
   }
 
@@ -87,19 +76,21 @@ export class PracticeSession {
   summary(): Summary {
     const given = this.given();
     const wrong = given.filter(({ question, chosen }) => chosen !== question.correctIndex);
+    const questions = [...new Set(given.map(({ question }) => question))];
+    const missed = [...new Map(wrong.map((miss) => [miss.question, miss])).values()];
+    const { again } = this.kind;
     const [before, after] = [
       deckOf(this.atStart.cardStates, this.bank),
       deckOf(this.store.profile().cardStates, this.bank),
     ];
     return {
-      kind: this.kindName,
+      stage: this.stage,
       bank: this.bank,
-      answered: given.length,
-      correct: given.length - wrong.length,
-      newlyMastered: [...new Set(given.map(({ question }) => question))].filter(
-        ({ id }) => isMastered(after.get(id)) && !isMastered(before.get(id)),
-      ),
-      missed: [...new Map(wrong.map((miss) => [miss.question, miss])).values()],
+      answered: questions.length,
+      correct: questions.length - missed.length,
+      newlyMastered: questions.filter(({ id }) => isMastered(after.get(id)) && !isMastered(before.get(id))),
+      missed,
+      again: again && this.openSource(this.bank).next([]) ? { label: again, url: this.router.url } : null,
     };
   }
 
@@ -110,21 +101,20 @@ export class PracticeSession {
   /** Once per answer, after the feedback. Picking early lets the picture load while the explanation is read. */
   private pickUpcoming(): Question | undefined {
     if (!this.upcoming) {
-      const question = this.source.next(this.answered());
-      const remaining = this.source.remaining(this.answered());
+      const question = this.source.next(this.results());
+      const remaining = this.source.remaining(this.results());
       this.total.set(remaining === null ? null : this.answered() + remaining);
       this.upcoming = { question, picture: preloadPicture(question?.imageAsset) };
     }
     return this.upcoming.question;
   }
 
-  /** The test that the URL names, by itself or by a topic or an exam. Listed ids may be of any; else those studied. */
+  /** The test that the URL names, by itself or by a topic. Listed ids may be of any; else those studied. */
   private testsNamed(): readonly TestId[] {
     const { paramMap } = this.route;
     const named =
       this.content.tests().find((test) => test === paramMap.get('test')) ??
-      this.content.topic(paramMap.get('topic'))?.test ??
-      this.atStart.examAttempts.findLast(({ id }) => id === paramMap.get('exam'))?.test;
+      this.content.topic(paramMap.get('topic'))?.test;
     if (named) return [named];
     return paramMap.has('ids') ? this.content.tests() : this.figures.studied().map(({ test }) => test.id);
   }
@@ -148,15 +138,14 @@ export class PracticeSession {
   }
 
   private openSource(bank: WordedBank): QuestionSource {
-    const examId = this.route.paramMap.get('exam');
     return this.kind.open({
+      params: this.route.paramMap,
       bank,
       scope: this.scopeIn(bank),
-      // A running exam has no mistakes yet, and must not give its answers away.
-      attempt: this.atStart.examAttempts.find(({ id, marks }) => id === examId && marks),
+      stage: this.stage && this.figures.progressOf(this.stage),
       state: computed(() => this.stateIn(bank)),
       plan: this.figures.plan,
-      recall: this.atStart.totals.recall,
+      histories: this.atStart.totals.histories,
       random: this.store.random,
     });
   }

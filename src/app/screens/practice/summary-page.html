@@ -1,29 +1,40 @@
 @let plan = figures.plan();
-@let day = figures.dayAhead();
-@let step = nextStep();
+@let next = step();
 <app-page heading="Resumen" leave="back">
   @if (summary) {
     <section class="board">
-      <h2 class="headline">{{ summary.correct }} de {{ summary.answered }} bien</h2>
-      <app-meter [value]="summary.correct" [of]="summary.answered" />
+      @if (stage(); as progress) {
+        <p class="muted small">{{ progress.stage.title }}</p>
+        <h2 class="headline">{{ progress.status === 'done' ? 'Etapa hecha' : 'Etapa a medias' }}</h2>
+        <p>{{ summary.correct }} de {{ summary.answered }} a la primera.</p>
+        <app-course-meter [test]="progress.stage.test">{{
+          figures.sitsBoth() ? 'Curso del ' + words.testName(progress.stage.test) : 'Curso'
+        }}</app-course-meter>
+      } @else {
+        <h2 class="headline">{{ summary.correct }} de {{ summary.answered }} bien</h2>
+        <app-meter [value]="summary.correct" [of]="summary.answered" />
+      }
       @if (pending().length) {
-        <button class="button" [class.main]="!step" (click)="practisePending()">
+        <button class="button" [class.main]="!next" (click)="practisePending()">
           {{ words.practiseMisses(pending().length) }}
         </button>
       } @else {
         <p>{{ summary.missed.length ? 'Ya has acertado todo lo que fallaste.' : 'Ni un fallo. Sigue así.' }}</p>
       }
     </section>
-    @if (day.heading) {
-      <section class="panel" data-testid="day-progress">
-        <div class="spread">
-          <h2>{{ day.heading }}{{ day.left ? ': ' + day.left : '' }}</h2>
-          @if (plan) {
-            <p class="muted small">Llevas {{ plan.done }} de {{ plan.total }}</p>
-          }
-        </div>
-        @if (plan) {
-          <app-meter [value]="plan.done" [of]="plan.total" />
+    @if (plan) {
+      <section class="panel day" data-testid="day-progress">
+        @if (plan.next; as step) {
+          <h2>Para hoy: {{ plan.minutesLeft }} min más</h2>
+          <p class="small">
+            Ahora toca: <b>{{ words.stepName(step) }}</b>
+            @if (words.testLabel(step.tests, content.tests()); as label) {
+              · {{ label }}
+            }
+          </p>
+        } @else {
+          <h2>{{ words.doneHeading(plan) }}</h2>
+          <p class="small">{{ words.whatWasDone(plan) }}</p>
         }
       </section>
     }
@@ -62,16 +73,21 @@
     }
   }
   <footer class="pair">
+    @if (extra(); as link) {
+      <button class="button" (click)="navigation.replace(link.url)">{{ link.label }}</button>
+    }
     <button
       class="button"
       aria-label="Volver al inicio"
-      [class.main]="!step && !pending().length"
+      [class.main]="!next && !pending().length"
       (click)="navigation.home()"
     >
-      {{ step ? 'Inicio' : 'Volver al inicio' }}
+      {{ next || extra() ? 'Inicio' : 'Volver al inicio' }}
     </button>
-    @if (step) {
-      <button class="button main" (click)="navigation.replace(step.url)">{{ step.label }}</button>
+    @if (next) {
+      <button class="button main" data-testid="next-step" (click)="navigation.replace(next.url)">
+        {{ next.label }}
+      </button>
     }
   </footer>
 </app-page>

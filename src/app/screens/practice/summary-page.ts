@@ -1,44 +1,51 @@
-import { Component, computed, inject, Injectable } from '@angular/core';
+import { Component, computed, inject } from '@angular/core';
 import { Figures } from '../../common/state/figures';
+import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
 import { AnswerReview } from '../../common/ui/answer-review';
+import { CourseMeter } from '../../common/ui/course-meter';
 import { gradually } from '../../common/ui/gradually';
 import { Meter } from '../../common/ui/meter';
 import { Navigation } from '../../common/ui/navigation';
+import { NextStep } from '../../common/ui/next-step';
 import { Page } from '../../common/ui/page';
-import { SectionLink } from '../../common/ui/section-link';
-import { counted, practiseMisses } from '../../common/ui/words';
+import { doneHeading, stepName, whatWasDone } from '../../common/ui/step-words';
+import { counted, practiseMisses, testLabel, testName } from '../../common/ui/words';
 import { deckOf, isMistake } from '../../models/card-state';
-import { sectionBehind } from '../../models/plan/section-to-read';
 import { percent } from '../../models/figures/readiness';
-import type { Summary } from './practice-session';
-import { nextStepLink, PLAN_URL } from './step-link';
-
-/** Carries a session's summary to its page. It is not stored: after a reload the page leads Home. */
-@Injectable({ providedIn: 'root' })
-export class LastSummary {
-  private count = 0;
-  summary?: Summary;
-
-  /** Returns its URL. Each has its own, or Ionic would bring back an older summary that is still in its stack. */
-  keep(summary: Summary): string {
-    this.summary = summary;
-    return `/practice/summary;n=${++this.count}`;
-  }
-}
+import { sectionBehind } from '../../models/lesson/section-to-read';
+import { SectionLink } from './section-link';
+import { LastSummary } from './summary';
 
 @Component({
   selector: 'app-summary-page',
-  imports: [AnswerReview, Meter, Page, SectionLink],
+  imports: [AnswerReview, CourseMeter, Meter, Page, SectionLink],
   templateUrl: './summary-page.html',
+  styles: `
+    .day {
+      gap: 2px;
+      padding-block: 12px;
+    }
+  `,
 })
 export class SummaryPage {
   private readonly store = inject(Store);
+  private readonly nextStep = inject(NextStep);
+  protected readonly content = inject(QuestionBank);
   protected readonly figures = inject(Figures);
   protected readonly navigation = inject(Navigation);
   protected readonly summary = inject(LastSummary).summary;
 
-  protected readonly words = { counted, percent, practiseMisses };
+  protected readonly words = {
+    counted,
+    doneHeading,
+    percent,
+    practiseMisses,
+    stepName,
+    testLabel,
+    testName,
+    whatWasDone,
+  };
   private readonly deck = computed(() => this.summary && deckOf(this.store.profile().cardStates, this.summary.bank));
   /** The misses that have not been put right since. */
   protected readonly pending = computed(
@@ -48,17 +55,17 @@ export class SummaryPage {
     const [deck, missed] = [this.deck(), this.pending().map(({ question }) => question)];
     return this.summary && deck && sectionBehind(missed, this.summary.bank.questions, deck);
   });
-  protected readonly nextStep = computed(() => {
-    const step = nextStepLink(this.figures);
-    return step?.url === PLAN_URL && this.summary?.kind === 'plan' ? { ...step, label: 'Otra ronda' } : step;
+  protected readonly stage = computed(() => {
+    const stage = this.summary?.stage;
+    return stage && this.figures.progressOf(stage);
   });
+  protected readonly step = computed(() => this.summary?.again ?? this.nextStep.link());
+  /** Whoever ends the day with a stage may want one more. */
+  protected readonly extra = computed(() => (this.stage() && !this.step() ? this.nextStep.extra() : null));
   protected readonly rendered = gradually(1, () => this.pending().length);
 
   protected practisePending(): void {
-    this.navigation.replace(
-      `/practice/mistakes;ids=${this.pending()
-        .map(({ question }) => question.id)
-        .join()}`,
-    );
+    const ids = this.pending().map(({ question }) => question.id);
+    this.navigation.replace(`/practice/mistakes;ids=${ids.join()}`);
   }
 }

@@ -1,19 +1,10 @@
-@let settings = store.settings();
 <app-page heading="Ajustes" leave="back">
   @if (store.isKnown()) {
     <section class="stack">
       <h2>Estudio</h2>
       <div class="rows">
         <app-test-settings />
-        <app-number-field
-          name="new-per-day"
-          label="Preguntas nuevas al día"
-          [limits]="newPerDay"
-          [value]="settings.newPerDay"
-          (valueChange)="store.changeSettings({ newPerDay: $event })"
-        >
-          Solo limita la práctica inteligente; el plan lleva su propio ritmo.
-        </app-number-field>
+        <app-new-per-day-field name="new-per-day" />
       </div>
     </section>
 

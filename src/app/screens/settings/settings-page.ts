@@ -3,10 +3,9 @@ import { RouterLink } from '@angular/router';
 import { mdiChevronRight, mdiInformationOutline } from '@mdi/js';
 import { Store } from '../../common/state/store';
 import { Icon } from '../../common/ui/icon';
-import { NumberField } from '../../common/ui/number-field';
+import { NewPerDayField } from '../../common/ui/new-per-day-field';
 import { Page } from '../../common/ui/page';
 import { UnknownProgress } from '../../common/ui/unknown-progress';
-import { NEW_PER_DAY } from '../../models/settings';
 import { DataSettings } from './data-settings';
 import { ReadAloudSettings } from './read-aloud-settings';
 import { ReminderSettings } from './reminder-settings';
@@ -18,7 +17,7 @@ import { TextSizeSettings } from './text-size-settings';
   imports: [
     DataSettings,
     Icon,
-    NumberField,
+    NewPerDayField,
     Page,
     ReadAloudSettings,
     ReminderSettings,
@@ -32,6 +31,5 @@ import { TextSizeSettings } from './text-size-settings';
 export default class SettingsPage {
   protected readonly store = inject(Store);
 
-  protected readonly newPerDay = NEW_PER_DAY;
   protected readonly icons = { about: mdiInformationOutline, more: mdiChevronRight };
 }

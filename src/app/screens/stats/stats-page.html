@@ -2,18 +2,12 @@
   @if (!hasData()) {
     <app-empty-state [icon]="icons.empty" heading="Aún no hay datos">
       <p>Responde tus primeras preguntas y aquí verás cómo avanzas en cada tema.</p>
-      <a class="button main" [routerLink]="figures.plan() ? '/practice/plan' : '/practice/smart'"
-        >Empezar a practicar</a
-      >
+      <button class="button main" (click)="start()">Empezar a practicar</button>
     </app-empty-state>
   } @else {
     @let outlook = estimate();
     <app-test-tabs name="stats-test" [tests]="content.tests()" [(chosen)]="test" />
-    <app-verdict-card
-      [heading]="figures.sitsBoth() ? testTitle(test()) : '¿Aprobarías hoy?'"
-      [estimate]="outlook"
-      [topics]="topics()"
-    >
+    <app-verdict-card [heading]="figures.sitsBoth() ? testTitle(test()) : '¿Aprobarías hoy?'" [estimate]="outlook">
       @if (outlook.kind === 'known') {
         <div class="chance">
           <p>
@@ -104,7 +98,11 @@
     @if (figures.nextSittings().length) {
       <section class="panel" data-testid="forecast">
         <h2>
-          {{ figures.plan() ? 'Próximos repasos de tu plan' : 'Repasos de los próximos ' + spans.forecast + ' días' }}
+          {{
+            figures.plan()?.dated
+              ? 'Próximos repasos de tu plan'
+              : 'Repasos de los próximos ' + spans.forecast + ' días'
+          }}
         </h2>
         <div class="by-day">
           @defer (when partsShown() > 2) {

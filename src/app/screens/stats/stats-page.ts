@@ -3,6 +3,9 @@ import { RouterLink } from '@angular/router';
 import { mdiChartBar, mdiChevronRight } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
 import { PassOutlook } from '../../common/state/pass-outlook';
+import { PlanOutlook } from '../../common/state/plan-outlook';
+import { Navigation } from '../../common/ui/navigation';
+import { ENDLESS, NextStep } from '../../common/ui/next-step';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
 import { TextSizing } from '../../common/state/text-sizing';
@@ -33,6 +36,9 @@ import { ExamHistory } from './exam-history';
 export default class StatsPage {
   private readonly profile = inject(Store).profile;
   private readonly outlook = inject(PassOutlook);
+  private readonly planOutlook = inject(PlanOutlook);
+  private readonly navigation = inject(Navigation);
+  private readonly nextStep = inject(NextStep);
   protected readonly content = inject(QuestionBank);
   protected readonly figures = inject(Figures);
   protected readonly textSize = inject(TextSizing).size;
@@ -64,6 +70,10 @@ export default class StatsPage {
     accuracyChart(accuracyByDay(this.figures.days(), this.figures.today())),
   );
   protected readonly forecastChart = computed(() =>
-    forecastChart(forecast(this.figures.deck(), this.figures.today(), this.outlook.outline())),
+    forecastChart(forecast(this.figures.deck(), this.figures.today(), this.planOutlook.reviews())),
   );
+
+  protected start(): void {
+    this.navigation.open((this.nextStep.link() ?? ENDLESS).url);
+  }
 }

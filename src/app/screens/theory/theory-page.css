@@ -29,9 +29,19 @@ app-test-tabs {
   margin-bottom: -6px;
 }
 
-li {
+.board {
+  gap: 0;
+  padding-block: 4px 14px;
+}
+
+.board .spread {
+  min-height: 44px;
+}
+
+.lesson-row {
   display: flex;
   gap: 2px;
+  margin-bottom: 2px;
 }
 
 .row {

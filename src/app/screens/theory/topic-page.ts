@@ -24,13 +24,17 @@ import { Sheet } from '../../common/ui/sheet';
 import { StandingBar } from '../../common/ui/standing-bar';
 import { counted, testTitle } from '../../common/ui/words';
 import { progressIn, withProgress } from '../../models/lesson/lesson-progress';
-import { sectionQuestionIds, sectionsOf } from '../../models/lesson/lesson-sections';
+import { sectionsOf } from '../../models/lesson/lesson-sections';
 import { afterLook, LOOK_MS, NEW_VISIT, sectionsRead } from '../../models/lesson/lesson-visit';
+import { mostNeededFirst } from '../../models/practice/priority';
+import { dayNumber } from '../../models/time/day';
 import { recordLesson } from '../../models/profile/profile';
 import { LessonIndex } from './lesson-index';
 import { LessonScroll } from './lesson-scroll';
 import { LessonSection } from './lesson-section';
 
+/** How many of its own questions a section offers. */
+const OFFERED = 5;
 const SHOWS_A_QUESTION = /^\/(practice|result|search\/question)\b/;
 
 @Component({
@@ -112,8 +116,10 @@ export default class TopicPage {
   protected readonly showsBoard = computed(() => !!this.excerpt() || this.shown()[0] === this.sections()[0]);
   protected readonly questionIds = computed(() => {
     const questions = this.content.syllabus(this.test()).byTopic.get(this.id()) ?? [];
-    const deck = this.figures.deckOf(this.test());
-    return new Map(this.headings().map((heading) => [heading, sectionQuestionIds(questions, heading, deck)]));
+    const ranked = mostNeededFirst(questions, this.store.profile().totals.histories, dayNumber(this.figures.today()));
+    const idsUnder = (heading: string): string[] =>
+      ranked.flatMap(({ id, lessonSection }) => (lessonSection === heading ? id : [])).slice(0, OFFERED);
+    return new Map(this.headings().map((heading) => [heading, idsUnder(heading)]));
   });
 
   constructor() {

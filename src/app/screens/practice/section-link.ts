@@ -1,8 +1,8 @@
 import { Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { mdiBookOpenVariant, mdiChevronRight } from '@mdi/js';
-import type { SectionToRead } from '../../models/plan/section-to-read';
-import { Icon } from './icon';
+import type { SectionToRead } from '../../models/lesson/section-to-read';
+import { Icon } from '../../common/ui/icon';
 
 /** Offers the lesson section behind a cluster of mistakes. */
 @Component({

@@ -14,7 +14,7 @@ export interface SectionToRead {
 const sectionOf = ({ topicId, lessonSection }: QuestionEntry): string => `${topicId} ${lessonSection}`;
 
 /** The lesson section behind the most pending mistakes among `questions`, if they cluster in one. */
-export function sectionToRead(questions: readonly QuestionEntry[], deck: Deck): SectionToRead | null {
+function sectionToRead(questions: readonly QuestionEntry[], deck: Deck): SectionToRead | null {
   const missed = questions.filter(({ id }) => isMistake(deck.get(id)));
   const clusters = groupedBy(missed, sectionOf);
   const [largest = []] = [...clusters.values()].sort((a, b) => b.length - a.length);

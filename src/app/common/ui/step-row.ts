@@ -1,0 +1,105 @@
+import { Component, computed, inject, input } from '@angular/core';
+import { mdiBookOpenVariant, mdiCheckBold, mdiFire, mdiReplay, mdiStarOutline, mdiTimerOutline } from '@mdi/js';
+import { sum } from '../../models/ordering';
+import { minutesIn, type Step } from '../../models/plan/step';
+import { TESTS } from '../../models/theory-test';
+import { QuestionBank } from '../state/question-bank';
+import { Store } from '../state/store';
+import { Icon } from './icon';
+import { Navigation } from './navigation';
+import { stepLink } from './step-link';
+import { STEP_NAMES, stepName } from './step-words';
+import { counted, listed, testLabel } from './words';
+
+const ICONS: Readonly<Record<Step['kind'], string>> = {
+  review: mdiReplay,
+  'warm-up': mdiFire,
+  stage: mdiBookOpenVariant,
+  frequent: mdiStarOutline,
+  mock: mdiTimerOutline,
+};
+
+/** One of the day's steps, or several of a kind. It opens the first that is not done. */
+@Component({
+  selector: 'app-step-row',
+  imports: [Icon],
+  template: `
+    <button class="row" [attr.data-testid]="testId()" [disabled]="!next()" (click)="open()">
+      <app-icon [class.tick]="!next()" [path]="icon()" />
+      <span class="text">
+        {{ title() }} <small>{{ details() }}</small>
+      </span>
+      <span class="muted small end">{{ next() ? minutes() + ' min' : 'Hecho' }}</span>
+    </button>
+  `,
+  styles: `
+    .row {
+      min-height: 52px;
+      padding-block: 5px;
+    }
+    small {
+      margin-top: 0;
+    }
+    .tick {
+      color: var(--accent);
+    }
+    .end {
+      flex: none;
+      font-size: min(0.875rem, 18px);
+    }
+  `,
+})
+export class StepRow {
+  private readonly content = inject(QuestionBank);
+  private readonly profile = inject(Store).profile;
+  private readonly navigation = inject(Navigation);
+
+  readonly steps = input.required<readonly Step[]>();
+  readonly testId = input('day-step');
+
+  protected readonly next = computed(() => this.steps().find(({ isDone }) => !isDone));
+  private readonly step = computed(() => this.next() ?? (this.steps().at(-1) as Step));
+  protected readonly icon = computed(() => (this.next() ? ICONS[this.step().kind] : mdiCheckBold));
+  protected readonly minutes = computed(() => minutesIn(sum(this.steps(), ({ secondsLeft }) => secondsLeft)));
+
+  /** "Etapa 2 de 6: Tipos de casco". */
+  protected readonly title = computed(() => {
+    const [steps, step] = [this.steps(), this.step()];
+    const name = stepName(step);
+    if (steps.length === 1) return step.kind === 'stage' ? `Etapa: ${name}` : name;
+    const done = steps.filter(({ isDone }) => isDone).length;
+    const isMixed = steps.some(({ kind }) => kind !== step.kind);
+    const unit = isMixed ? 'Paso' : step.kind === 'frequent' ? 'Ronda' : STEP_NAMES[step.kind];
+    if (!this.next()) return `${unit}s: ${done} de ${steps.length}`;
+    return `${unit} ${done + 1} de ${steps.length}${step.kind === 'mock' ? '' : `: ${name}`}`;
+  });
+
+  protected readonly details = computed(() => {
+    const isAllDone = !this.next() && this.steps().length > 1;
+    const tests = isAllDone ? [...new Set(this.steps().flatMap((step) => step.tests))] : this.step().tests;
+    return [testLabel(tests, this.content.tests()), !isAllDone && this.describe(this.step())]
+      .filter(Boolean)
+      .join(' · ');
+  });
+
+  protected open(): void {
+    this.navigation.open(stepLink(this.step()).url);
+  }
+
+  private describe(step: Step): string {
+    const { length } = step.questions;
+    switch (step.kind) {
+      case 'stage':
+        return this.content.topic(step.stage.topicId)?.title ?? '';
+      case 'mock':
+        return counted(TESTS[step.tests[0] ?? 'specific'].questions, 'pregunta');
+      case 'frequent':
+        return length ? counted(length, 'pregunta') : '';
+      default: {
+        const fresh = step.questions.filter(({ id }) => !this.profile().totals.histories[id]).length;
+        if (!fresh) return counted(length || step.answered, 'pregunta');
+        return listed([length - fresh && counted(length - fresh, 'repaso'), counted(fresh, 'nueva')]);
+      }
+    }
+  }
+}

@@ -1,0 +1,29 @@
+import { sum } from '../../models/ordering';
+import type { Step } from '../../models/plan/step';
+import type { TodaysPlan } from '../../models/plan/todays-plan';
+import { counted, listed } from './words';
+
+export const STEP_NAMES: Readonly<Record<Step['kind'], string>> = {
+  review: 'Repaso',
+  'warm-up': 'Calentamiento',
+  stage: 'Etapa',
+  frequent: 'Lo más preguntado',
+  mock: 'Simulacro',
+};
+
+export const stepName = (step: Step): string => (step.kind === 'stage' ? step.stage.title : STEP_NAMES[step.kind]);
+
+/** "14 repasos, 2 etapas y 1 simulacro", of the steps that are done. */
+export function whatWasDone({ steps }: TodaysPlan): string {
+  const count = (kind: Step['kind']): number => steps.filter((step) => step.kind === kind && step.isDone).length;
+  const reviews = sum(steps, (step) => ('answered' in step ? step.answered : 0));
+  return listed([
+    reviews && counted(reviews, 'repaso'),
+    count('stage') && counted(count('stage'), 'etapa'),
+    count('frequent') && `${counted(count('frequent'), 'ronda')} de lo más preguntado`,
+    count('mock') && counted(count('mock'), 'simulacro'),
+  ]);
+}
+
+/** Of a day with no step left. */
+export const doneHeading = ({ steps }: TodaysPlan): string => (steps.length ? 'Hecho por hoy' : 'Todo al día');

@@ -1,0 +1,29 @@
+import type { Syllabus } from '../bank/syllabus';
+import type { Profile } from '../profile/profile';
+import { courseOf, isPending } from './course';
+import type { StageQuestion } from './stage';
+
+const questionsOf = (syllabuses: readonly Syllabus[]): StageQuestion[] =>
+  syllabuses.flatMap(({ stages }) => stages.flatMap(({ questions }) => questions));
+
+/**
+ * How many questions of these tests have come in since the learner was last told. Each replaces another, as a bank
+ * keeps its size. Null if there is nothing to note, and 0 for someone who knew no other bank.
+ */
+export function bankNews(syllabuses: readonly Syllabus[], { settings, cardStates }: Profile): number | null {
+  const { bankAnnounced } = settings;
+  if (bankAnnounced === null) return 0;
+  const added = new Set(questionsOf(syllabuses).flatMap(({ id, serial }) => (serial > bankAnnounced ? id : [])));
+  if (!added.size) return null;
+  return Object.keys(cardStates).length ? added.size : 0;
+}
+
+/** Notes the bank of `syllabuses`, which are both tests', and so the stages that its new questions must not reopen. */
+export function withBankAnnounced(profile: Profile, syllabuses: readonly Syllabus[]): Profile {
+  const done = syllabuses.flatMap((syllabus) => courseOf(syllabus, profile)).filter((stage) => !isPending(stage));
+  const bankAnnounced = Math.max(0, ...questionsOf(syllabuses).map(({ serial }) => serial));
+  return {
+    ...profile,
+    settings: { ...profile.settings, bankAnnounced, stagesDone: done.map(({ stage }) => stage.id) },
+  };
+}

@@ -1,0 +1,34 @@
+import { type ExamAttempt, wasSat } from '../exam/exam';
+import type { Profile } from '../profile/profile';
+import type { TestId } from '../theory-test';
+import { dayNumber } from '../time/day';
+import { studyDay } from '../time/study-day';
+import { daysSinceAnswer } from '../time/wrong-clock';
+
+const WEEK = 7;
+const GAP_IN_LAST_WEEK = 3;
+
+/** A mock a week; in the last week one every third day, and one on the eve. `daysLeft` is Infinity with no date. */
+export function isMockDay(daysSinceMock: number, daysLeft: number): boolean {
+  if (daysLeft <= 2) return daysLeft === 1;
+  return daysSinceMock >= (daysLeft <= WEEK ? GAP_IN_LAST_WEEK : WEEK);
+}
+
+const dayOf = ({ startedAt }: ExamAttempt): number => dayNumber(studyDay(new Date(startedAt)));
+
+/** The exams, of either test, that were begun on `day`. It looks no further back than it must. */
+export const examsOn = ({ examAttempts }: Profile, day: number): ExamAttempt[] =>
+  examAttempts.slice(examAttempts.findLastIndex((attempt) => dayOf(attempt) !== day) + 1);
+
+export const satMockOn = (profile: Profile, test: TestId, day: number): boolean =>
+  examsOn(profile, day).some((attempt) => attempt.test === test && wasSat(attempt));
+
+/** The days before `day` on which a question was answered. */
+export const daysStudied = ({ totals }: Profile, day: number): number =>
+  Object.entries(totals.days).filter(([other, { answered }]) => answered && dayNumber(other) < day).length;
+
+/** As `day` began. Until the first mock only the days studied count, so that it does not greet someone who was away. */
+export function daysSinceMock(profile: Profile, test: TestId, day: number): number {
+  const last = profile.examAttempts.findLast((one) => one.test === test && wasSat(one) && dayOf(one) !== day);
+  return last ? daysSinceAnswer(dayOf(last), day) : daysStudied(profile, day) + 1;
+}

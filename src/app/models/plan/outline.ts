@@ -1,0 +1,89 @@
+import type { Pace } from '../history/pace';
+import { sum } from '../ordering';
+import type { TestId } from '../theory-test';
+import { leftOf, type PlanStart } from './dated-day';
+import { type Amounts, dayShares, REVIEWS, type Share } from './day-shares';
+import { type Goal, goalsOn } from './goal';
+import type { PlanInput } from './plan-input';
+
+/** The plan never suggests more than a person will keep up, nor less than makes a habit. */
+export const SUGGESTED_MINUTES = { min: 10, max: 90, step: 5 } as const;
+
+/** Where one test will stand on the day of its exam. */
+export interface Arrival {
+  readonly test: TestId;
+  readonly unseen: number;
+  /** For each question: those of the last month, and those to come. */
+  readonly reviews: number;
+}
+
+/** The days up to the last exam, for a learner who does what is left of today and every day after it. */
+export interface Outline {
+  /** From tomorrow. */
+  readonly days: readonly (readonly Share[])[];
+  readonly arrivals: readonly Arrival[];
+}
+
+/** A goal once `amounts` have been done, with the misses to expect from them. */
+function after(goal: Goal, { reviews, hasMock, stages, frequent }: Amounts, pace: Pace): Goal {
+  const met = sum(goal.stages.slice(0, stages), ({ own }) => own) + frequent;
+  const ofFrequent = frequent && frequent / sum(goal.stages, (stage) => stage.frequent);
+  const missed = Math.round(met * pace.missShare);
+  return {
+    ...goal,
+    reviewable: Math.round(goal.reviewable + met),
+    owed: Math.max(0, goal.owed - reviews) + missed,
+    missedYesterday: Math.max(0, goal.missedYesterday - reviews) + missed,
+    recentReviews: goal.recentReviews + reviews + (hasMock ? (goal.test.questions * goal.reviewable) / goal.size : 0),
+    stages: goal.stages.slice(stages).map(({ words, own, frequent: all }) => {
+      const left = own - all * Math.min(1, ofFrequent);
+      return { words, unseen: left, own: left, frequent: all - (own - left) };
+    }),
+    daysSinceMock: hasMock ? 1 : goal.daysSinceMock,
+  };
+}
+
+/** Returns a function that plays the days out at any minutes. It starts from what has really been done today. */
+export function outlineAt(input: PlanInput, start: PlanStart): (minutes: number) => Outline {
+  const { pace } = start;
+  const tomorrow = goalsOn(input, start.today + 1);
+  return (minutes) => {
+    const today = dayShares({ ...start, minutes });
+    let goals = today.flatMap((share, index) =>
+      tomorrow.slice(index, index + 1).map((goal) => after(goal, leftOf(share), pace)),
+    );
+    const days: Share[][] = [];
+    const arrivals: Arrival[] = [];
+    for (;;) {
+      for (const { test, daysLeft, stages, recentReviews, size } of goals) {
+        const unseen = Math.round(sum(stages, ({ own }) => own));
+        if (daysLeft < 0) arrivals.push({ test: test.id, unseen, reviews: recentReviews / (size || 1) });
+      }
+      goals = goals.filter(({ daysLeft }) => daysLeft >= 0);
+      if (!goals.length) return { days, arrivals };
+      const shares = dayShares({ goals, minutes, pace, daysStudied: start.daysStudied + days.length + 1 });
+      days.push(shares);
+      goals = shares.map(({ goal, ...amounts }) =>
+        after({ ...goal, daysLeft: goal.daysLeft - 1, daysSinceMock: goal.daysSinceMock + 1 }, amounts, pace),
+      );
+    }
+  };
+}
+
+/**
+ * The fewest minutes a day that finish the course and review each question twice, or else the most that are ever
+ * suggested. A test in `ready` needs no more than it gets.
+ */
+export function suggestedMinutes(input: PlanInput, start: PlanStart, ready: readonly TestId[] = []): number {
+  const { min, max, step } = SUGGESTED_MINUTES;
+  const outline = outlineAt(input, start);
+  const isServed = ({ test, unseen, reviews }: Arrival): boolean =>
+    ready.includes(test) || (!unseen && reviews >= REVIEWS.aim);
+  let [low, high] = [min / step, max / step];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (outline(middle * step).arrivals.every(isServed)) high = middle;
+    else low = middle + 1;
+  }
+  return high * step;
+}

@@ -1,0 +1,39 @@
+import { sum } from '../ordering';
+import type { TestId } from '../theory-test';
+import { type Day, dayAfter } from '../time/day';
+import { secondsOf, type Share } from './day-shares';
+import type { Pace } from '../history/pace';
+import type { Outline } from './outline';
+import { minutesIn } from './step';
+
+/** One of the days after today, as the plan expects it. */
+export interface PlanDay {
+  readonly day: Day;
+  readonly phase: 'course' | 'review' | 'eve' | 'exam';
+  readonly minutes: number;
+  readonly reviews: number;
+  readonly stages: number;
+  /** Questions of "Lo más preguntado". */
+  readonly frequent: number;
+  readonly mocks: readonly TestId[];
+  /** The tests that are sat for real on this day. */
+  readonly exams: readonly TestId[];
+}
+
+function phaseOf(shares: readonly Share[]): PlanDay['phase'] {
+  const daysLeft = Math.min(...shares.map(({ goal }) => goal.daysLeft));
+  if (daysLeft <= 1) return daysLeft === 1 ? 'eve' : 'exam';
+  return shares.some(({ goal }) => goal.stages.length) ? 'course' : 'review';
+}
+
+export const planDays = ({ days }: Outline, today: Day, pace: Pace): PlanDay[] =>
+  days.map((shares, index) => ({
+    day: dayAfter(today, index + 1),
+    phase: phaseOf(shares),
+    minutes: minutesIn(sum(shares, (share) => secondsOf(share, pace))),
+    reviews: sum(shares, (share) => share.reviews),
+    stages: sum(shares, (share) => share.stages),
+    frequent: sum(shares, (share) => share.frequent),
+    mocks: shares.flatMap(({ goal, hasMock }) => (hasMock ? goal.test.id : [])),
+    exams: shares.flatMap(({ goal }) => (goal.daysLeft ? [] : goal.test.id)),
+  }));

@@ -1,0 +1,97 @@
+import { Component, computed, effect, inject, signal, untracked } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { mdiChevronRight, mdiFlagCheckered } from '@mdi/js';
+import { Figures } from '../../common/state/figures';
+import { PassOutlook } from '../../common/state/pass-outlook';
+import { PlanOutlook } from '../../common/state/plan-outlook';
+import { QuestionBank } from '../../common/state/question-bank';
+import { Store } from '../../common/state/store';
+import { Icon } from '../../common/ui/icon';
+import { PlanFit } from '../../common/ui/plan-fit';
+import { counted, finishingWords, testName } from '../../common/ui/words';
+import { bankNews, withBankAnnounced } from '../../models/course/bank-news';
+import { testToReview } from '../../models/lesson/final-review';
+import { needsTimeNotice } from '../../models/plan/time-fit';
+import { TEST_IDS } from '../../models/theory-test';
+
+/** The one notice that Home may have, under the tests. It loads just after the rest has shown. */
+@Component({
+  selector: 'app-home-notice',
+  imports: [Icon, PlanFit, RouterLink],
+  template: `
+    @if (news(); as count) {
+      <div class="notice" data-testid="bank-news">
+        <p>
+          <b>Hemos puesto al día las preguntas:</b> {{ words.counted(count, 'nueva sustituye', 'nuevas sustituyen') }} a
+          otras. Tu historial se conserva entero, y las nuevas te irán saliendo en las etapas y los repasos.
+        </p>
+        <button class="link" (click)="news.set(0)">Entendido</button>
+      </div>
+    } @else if (toReview(); as test) {
+      <a class="row" data-testid="final-review" [routerLink]="['/final-review', test]">
+        <app-icon [path]="icons.review" />
+        <span class="text">Repaso final <small>Cifras, trampas y lo que más fallas</small></span>
+        <app-icon [path]="icons.more" />
+      </a>
+    } @else if (shortage(); as fit) {
+      <app-plan-fit
+        class="notice"
+        data-testid="time-notice"
+        [fit]="fit"
+        [sitsBoth]="figures.sitsBoth()"
+        (minutesChange)="store.changeSettings({ minutesPerDay: $event })"
+      >
+        <button class="button" (click)="store.changeSettings({ timeNoticeDeclined: true })">Seguir así</button>
+      </app-plan-fit>
+    } @else if (toBook(); as tests) {
+      <p class="notice" data-testid="ask-for-date">Ya estás a punto: pide fecha en tu autoescuela{{ tests }}</p>
+    } @else if (outlook.finishingDay(); as day) {
+      <p class="muted small" data-testid="finishing-day">{{ words.finishingWords(day, figures.today()) }}</p>
+    }
+  `,
+  styles: `
+    :host {
+      display: contents;
+    }
+  `,
+})
+export class HomeNotice {
+  private readonly content = inject(QuestionBank);
+  private readonly estimates = inject(PassOutlook);
+  protected readonly figures = inject(Figures);
+  protected readonly store = inject(Store);
+  protected readonly outlook = inject(PlanOutlook);
+
+  protected readonly icons = { review: mdiFlagCheckered, more: mdiChevronRight };
+  protected readonly words = { counted, finishingWords };
+  /** It is noted as soon as it shows, and stays until it is dismissed or the app is closed. */
+  protected readonly news = signal(0);
+  protected readonly toReview = computed(() => testToReview(this.figures.plan()?.dated?.start.goals ?? []));
+  protected readonly shortage = computed(() => {
+    const fit = this.outlook.fit();
+    return fit && needsTimeNotice(fit, this.store.profile()) ? fit : null;
+  });
+  /** Ends the sentence for a learner who is "Listo" in a test that has no date. */
+  protected readonly toBook = computed(() => {
+    const undated = this.figures.sittingsToCome().filter(({ date }) => !date);
+    const [first, second] = undated.filter(({ test }) => this.estimates.isReady(test.id));
+    if (!first) return null;
+    return this.figures.sitsBoth() ? ` para ${second ? 'los dos test' : `el ${testName(first.test.id)}`}.` : '.';
+  });
+
+  constructor() {
+    const count = computed(() =>
+      this.store.isComplete() ? bankNews(this.content.syllabuses(), this.figures.planInput().profile) : null,
+    );
+    effect(() => {
+      const added = count();
+      if (added !== null) untracked(() => this.announce(added));
+    });
+  }
+
+  private announce(added: number): void {
+    this.news.set(added);
+    const syllabuses = TEST_IDS.map((test) => this.content.syllabus(test));
+    this.store.apply((profile) => withBankAnnounced(profile, syllabuses));
+  }
+}

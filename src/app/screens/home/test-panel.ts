@@ -1,0 +1,76 @@
+import { Component, computed, inject, input } from '@angular/core';
+import { mdiTimerOutline } from '@mdi/js';
+import { ExamRunner } from '../../common/state/exam-runner';
+import { Figures } from '../../common/state/figures';
+import { CourseMeter } from '../../common/ui/course-meter';
+import { Icon } from '../../common/ui/icon';
+import { Navigation } from '../../common/ui/navigation';
+import { mockUrl } from '../../common/ui/step-link';
+import { testName, testTitle } from '../../common/ui/words';
+import { isToCome, type Sitting } from '../../models/sitting';
+import { TestVerdict } from './test-verdict';
+
+/** One test on Home: its expected mark, how much of its course is done, and its mock. */
+@Component({
+  selector: 'app-test-panel',
+  imports: [CourseMeter, Icon, TestVerdict],
+  template: `
+    @let id = sitting().test.id;
+    @let running = exams.attempt();
+    @if (isToCome()) {
+      @defer (on immediate) {
+        <app-test-verdict [sitting]="sitting()" />
+      } @placeholder {
+        <div class="verdict"></div>
+      }
+    } @else if (figures.sitsBoth()) {
+      <h2>{{ words.testTitle(id) }}</h2>
+    }
+    <div class="course">
+      <app-course-meter [test]="id" />
+      <button
+        class="link small"
+        [attr.data-testid]="id === 'common' ? 'start-exam-common' : 'start-exam'"
+        [attr.aria-label]="figures.sitsBoth() ? 'Simulacro del ' + words.testName(id) : 'Simulacro de examen'"
+        [disabled]="!!running && running.test !== id"
+        (click)="navigation.open(url())"
+      >
+        <app-icon [path]="icon" /> Simulacro
+      </button>
+    </div>
+  `,
+  host: { class: 'panel' },
+  styles: `
+    :host {
+      gap: 0;
+      padding-block: 8px 2px;
+    }
+    .verdict {
+      height: 3.25rem;
+    }
+    .course {
+      display: flex;
+      flex-wrap: wrap;
+      align-items: center;
+      gap: 0 14px;
+    }
+    app-course-meter {
+      flex: 1 1 10rem;
+    }
+    :disabled {
+      color: var(--muted);
+    }
+  `,
+})
+export class TestPanel {
+  protected readonly figures = inject(Figures);
+  protected readonly exams = inject(ExamRunner);
+  protected readonly navigation = inject(Navigation);
+
+  readonly sitting = input.required<Sitting>();
+
+  protected readonly icon = mdiTimerOutline;
+  protected readonly words = { testName, testTitle };
+  protected readonly isToCome = computed(() => isToCome(this.sitting(), this.figures.now()));
+  protected readonly url = computed(() => mockUrl(this.sitting().test.id));
+}
