@@ -28,7 +28,7 @@ const sourceOf = (own, lessonMarkdown = '## Trampas habituales', folder = 'topic
 });
 const bankOf = (questions, lesson) => ({
   topics: [sourceOf(questions, lesson)],
-  signs: [],
+  signs: { families: [], drill: [] },
   glossary: { terms: [], synonyms: [] },
 });
 

@@ -1,7 +1,6 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Question } from '../../src/app/models/bank/question';
-import type { SignFamily } from '../../src/app/models/signs/sign';
 import type { TestId } from '../../src/app/models/theory-test';
 import type { Topic } from '../../src/app/models/lesson/topic';
 import { ContentError } from './content-error';
@@ -9,7 +8,7 @@ import { drawingNames } from './drawings';
 import { type GlossarySource, readGlossary } from './read-glossary';
 import { readLesson, withIncludes } from './lesson';
 import { readExamGuide } from './read-exam-guide';
-import { readSigns } from './read-signs';
+import { readSigns, type SignsSource } from './read-signs';
 import { readQuestionList, readYaml } from './read-yaml';
 import { toQuestion, WrittenPlacement, WrittenQuestion, WrittenTopic } from './schema';
 
@@ -26,7 +25,7 @@ export interface TopicSource {
 export interface Content {
   /** The specific test's first, each test's in order. */
   readonly topics: readonly TopicSource[];
-  readonly signs: readonly SignFamily[];
+  readonly signs: SignsSource;
   readonly glossary: GlossarySource;
   /** The Markdown of "Cómo es el examen". */
   readonly examGuide: string;

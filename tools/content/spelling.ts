@@ -2,6 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import spanish from 'dictionary-es';
 import nspell from 'nspell';
+import { signsOf } from '../../src/app/models/signs/sign';
 import type { Content, TopicSource } from './read-content';
 
 /** The texts written in one folder, which may have a `words.txt`. */
@@ -21,7 +22,11 @@ export const topicProse = ({ folder, topic, own }: TopicSource): Prose => ({
 
 export const signsProse = ({ signs }: Content): Prose => ({
   folder: 'content/signs',
-  texts: signs.flatMap((family) => [family.title, ...family.signs.flatMap(({ name, meaning }) => [name, meaning])]),
+  texts: [
+    ...signs.families.map(({ title }) => title),
+    ...signsOf(signs.families).flatMap(({ name, meaning, look, nicknames }) => [name, meaning, look, ...nicknames]),
+    ...signs.drill.flatMap(({ options }) => options),
+  ],
 });
 
 export const glossaryProse = ({ glossary: { terms, synonyms } }: Content): Prose => ({

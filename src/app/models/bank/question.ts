@@ -26,6 +26,8 @@ export interface Question extends QuestionEntry {
   /** Relative to the content folder. */
   readonly imageAsset: string | null;
   readonly imageAlt: string | null;
+  /** On a question of the sign drill, which has a sign's page in place of a topic and a lesson. */
+  readonly signId?: string;
 }
 
 export function fingerprint(text: string): number {

@@ -14,13 +14,27 @@ export interface Sign {
   readonly isNew: boolean;
   /** Relative to the content folder. */
   readonly imageAsset: string;
+  /** The ids of the two signs that it is most easily taken for. */
+  readonly like: readonly string[];
 }
 
 export interface SignFamily {
   /** The name of its file in the content. */
   readonly id: string;
   readonly title: string;
+  /** False for markings, lights and the like, few of which are known by a code. */
+  readonly isVertical: boolean;
   readonly signs: readonly Sign[];
 }
 
 export const signsOf = (families: readonly SignFamily[]): Sign[] => families.flatMap(({ signs }) => signs);
+
+/** The law's families, and then the new signs of them all together. */
+export const familiesListed = (families: readonly SignFamily[]): SignFamily[] => [
+  ...families,
+  { id: 'nuevas', title: 'Nuevas en 2025', isVertical: true, signs: signsOf(families).filter(({ isNew }) => isNew) },
+];
+
+/** The signs that it is taken for, and those that are taken for it. */
+export const lookAlikesOf = (sign: Sign, all: readonly Sign[]): Sign[] =>
+  all.filter((other) => sign.like.includes(other.id) || other.like.includes(sign.id));

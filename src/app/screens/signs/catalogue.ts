@@ -1,18 +1,17 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { Reference } from '../../common/state/reference';
-import { type Sign, type SignFamily, signsOf } from '../../models/signs/sign';
+import { Store } from '../../common/state/store';
+import { familiesListed, type Sign, type SignFamily, signsOf } from '../../models/signs/sign';
 
-/** The signs as the catalogue's screens list them. */
+/** The signs as the catalogue's screens list them, and which of them the learner knows. */
 @Injectable({ providedIn: 'root' })
 export class Catalogue {
   private readonly bundled = inject(Reference).signFamilies;
+  private readonly store = inject(Store);
 
   readonly signs = computed(() => signsOf(this.bundled.value()));
-  /** The law's families, and then the new signs of them all together. */
-  readonly families = computed((): SignFamily[] => [
-    ...this.bundled.value(),
-    { id: 'nuevas', title: 'Nuevas en 2025', signs: this.signs().filter(({ isNew }) => isNew) },
-  ]);
+  readonly families = computed(() => familiesListed(this.bundled.value()));
+  readonly results = computed(() => this.store.profile().totals.signs);
 
   family(id: string): SignFamily | undefined {
     return this.families().find((family) => family.id === id);

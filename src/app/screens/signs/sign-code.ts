@@ -1,7 +1,7 @@
 import { Component, input } from '@angular/core';
 import type { Sign } from '../../models/signs/sign';
 
-/** A sign's code, with a mark if it is new. */
+/** A sign's code if it has one, with a mark if it is new. */
 @Component({
   selector: 'app-sign-code',
   template: `

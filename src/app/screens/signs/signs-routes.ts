@@ -20,7 +20,7 @@ const routes: Routes = [
     children: [
       { path: '', component: SignsPage },
       { path: 'family/:id', canActivate: [ifListed((catalogue, id) => catalogue.family(id))], component: FamilyPage },
-      { path: ':id', canActivate: [ifListed((catalogue, code) => catalogue.sign(code))], component: SignPage },
+      { path: ':id', canActivate: [ifListed((catalogue, id) => catalogue.sign(id))], component: SignPage },
     ],
   },
 ];
