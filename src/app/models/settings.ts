@@ -15,7 +15,7 @@ export type Outcome = v.InferOutput<typeof Outcome>;
 
 export const Settings = v.object({
   licenceClass: v.picklist(['A1', 'A2']),
-  /** Of the specific test. `sitting.ts` reads and changes these seven. */
+  /** Of the specific test. `sitting.ts` reads these seven, and `sitting-changes.ts` changes them. */
   examDate: v.nullable(Day),
   outcome: Outcome,
   commonTest: v.boolean(),

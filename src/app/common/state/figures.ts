@@ -9,7 +9,8 @@ import { dayNumber, localDay } from '../../models/time/day';
 import { givesSamePlan, type PlanInput } from '../../models/plan/plan-input';
 import { syllabusesToCome, todaysPlan } from '../../models/plan/todays-plan';
 import { type Standing, standing } from '../../models/figures/readiness';
-import { nextSittings, sittingsOf, sittingsToCome, testsPending, testsStudied } from '../../models/sitting';
+import { type ExamStanding, standingOf } from '../../models/exam-standing';
+import { nextSittings, sittingOf, sittingsOf, sittingsToCome, testsPending, testsStudied } from '../../models/sitting';
 import { streak } from '../../models/figures/streak';
 import { studyDay } from '../../models/time/study-day';
 import type { TestId } from '../../models/theory-test';
@@ -44,6 +45,8 @@ export class Figures {
   readonly nextSittings = computed(() => nextSittings(this.store.settings(), this.now()));
   readonly sittingsToCome = computed(() => sittingsToCome(this.store.settings(), this.now()));
   readonly hasPassedAll = computed(() => testsPending(this.store.settings()).length === 0);
+  /** An A1 holder who has set no date follows the course, and is told nothing of an exam. */
+  readonly isExempt = computed(() => this.nextSittings().some(({ test }) => this.examStanding(test.id) === 'exempt'));
   /** The tests that practice draws on, their questions together, and the cards of those. */
   readonly studied = computed(() => testsStudied(this.store.settings()).map((test) => this.content.syllabus(test)), {
     equal: (a, b) => a.length === b.length && a[0] === b[0],
@@ -61,6 +64,10 @@ export class Figures {
   readonly plan = computed(() => todaysPlan(this.planInput()));
   readonly toCome = computed(() => syllabusesToCome(this.planInput()));
   readonly pace = computed(() => paceOn(this.plannedProfile().totals.pace, dayNumber(this.today())));
+
+  examStanding(test: TestId): ExamStanding {
+    return standingOf(sittingOf(this.store.settings(), test), this.now());
+  }
 
   courseOf(test: TestId): StageProgress[] {
     return courseOf(this.content.syllabus(test), this.plannedProfile());

@@ -1,82 +1,54 @@
-import { Component, computed, input, output, signal, viewChild } from '@angular/core';
-import { mdiCalendar, mdiChevronRight } from '@mdi/js';
-import { type Day, dayAfter } from '../../models/time/day';
-import { isValidExamDate } from '../../models/settings';
-import { DatetimePicker } from './datetime-picker';
+import { Component, computed, inject, input, output } from '@angular/core';
+import { mdiCalendar, mdiChevronRight, mdiFlagCheckered } from '@mdi/js';
+import type { Settings } from '../../models/settings';
+import type { Sitting } from '../../models/sitting';
+import { earliestDate, withExamDate, withResit } from '../../models/sitting-changes';
+import type { Day } from '../../models/time/day';
+import { Figures } from '../state/figures';
+import { Confirm } from './confirm';
+import { ExamDateSheet } from './exam-date-sheet';
 import { Icon } from './icon';
-import { LoadFailure } from './load-failure';
-import { Sheet } from './sheet';
-import { longDate } from './words';
+import { passWithdrawal, sittingWords } from './standing-words';
 
-/** The calendar needs a last day. */
-const FURTHEST_DAYS = 730;
-
-/** Shows the exam date, and lets the learner pick one from today on, or clear it. */
+/** Shows a test's date or its standing, and lets the learner pick a date or clear it. */
 @Component({
   selector: 'app-exam-date-field',
-  imports: [DatetimePicker, Icon, LoadFailure, Sheet],
+  imports: [ExamDateSheet, Icon],
   template: `
-    <button type="button" class="row" (click)="open()">
-      <app-icon [path]="icons.calendar" />
+    <button type="button" class="row" (click)="sheet.open(sitting().date)">
+      <app-icon [path]="isPassed() ? icons.passed : icons.calendar" />
       <span class="text"
         >{{ label() }} <small>{{ wording() }}</small></span
       >
       <app-icon [path]="icons.more" />
     </button>
-    <app-sheet #sheet [heading]="label()">
-      @if (sheet.isOpen()) {
-        @defer (on immediate) {
-          <app-datetime-picker
-            kind="date"
-            [min]="today()"
-            [max]="furthest()"
-            [(value)]="draft"
-            (valueChange)="error.set('')"
-          />
-        } @error {
-          <app-load-failure />
-        }
-        <p class="wrong" role="alert">{{ error() }}</p>
-        <div class="pair sheet-actions">
-          @if (date()) {
-            <button type="button" class="button" (click)="close(null)">Quitar fecha</button>
-          }
-          <button type="button" class="button main" (click)="save()">Guardar</button>
-        </div>
-      }
-    </app-sheet>
+    <app-exam-date-sheet
+      #sheet
+      [heading]="label()"
+      [earliest]="earliest()"
+      [clearLabel]="sitting().date && !isPassed() ? 'Quitar fecha' : ''"
+      (picked)="setDate($event)"
+    />
   `,
 })
 export class ExamDateField {
-  private readonly sheet = viewChild.required(Sheet);
+  private readonly now = inject(Figures).now;
+  private readonly confirm = inject(Confirm);
 
   readonly label = input.required<string>();
-  readonly date = input.required<Day | null>();
-  readonly today = input.required<Day>();
-  readonly dateChange = output<Day | null>();
+  readonly sitting = input.required<Sitting>();
+  readonly settings = input.required<Settings>();
+  readonly settingsChange = output<Partial<Settings>>();
 
-  protected readonly icons = { calendar: mdiCalendar, more: mdiChevronRight };
-  protected readonly draft = signal<Day | null>(null);
-  protected readonly error = signal('');
-  protected readonly furthest = computed(() => dayAfter(this.today(), FURTHEST_DAYS));
-  protected readonly wording = computed(() => {
-    const date = this.date();
-    return date ? longDate(date) : 'Sin fecha';
-  });
+  protected readonly icons = { calendar: mdiCalendar, passed: mdiFlagCheckered, more: mdiChevronRight };
+  protected readonly isPassed = computed(() => this.sitting().outcome === 'passed');
+  protected readonly earliest = computed(() => earliestDate(this.sitting(), this.now()));
+  protected readonly wording = computed(() => sittingWords(this.sitting(), this.now()));
 
-  open(): void {
-    this.draft.set(isValidExamDate(this.date(), this.today()) ? this.date() : null);
-    this.error.set('');
-    this.sheet().open();
-  }
-
-  protected save(): void {
-    if (isValidExamDate(this.draft(), this.today())) this.close(this.draft());
-    else this.error.set('Elige un día de hoy en adelante.');
-  }
-
-  protected close(date: Day | null): void {
-    this.dateChange.emit(date);
-    this.sheet().close();
+  protected async setDate(date: Day | null): Promise<void> {
+    const test = this.sitting().test.id;
+    if (!this.isPassed()) this.settingsChange.emit(withExamDate(this.settings(), test, date));
+    else if (await this.confirm.ask(passWithdrawal(test, this.settings().commonTest)))
+      this.settingsChange.emit(withResit(test, date));
   }
 }

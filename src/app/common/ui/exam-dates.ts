@@ -1,36 +1,67 @@
-import { Component, computed, input, output } from '@angular/core';
-import type { Day } from '../../models/time/day';
+import { Component, computed, inject, input, output } from '@angular/core';
+import { mdiLinkVariant } from '@mdi/js';
 import type { Settings } from '../../models/settings';
-import { sittingsOf, withExamDate } from '../../models/sitting';
-import type { TestId } from '../../models/theory-test';
+import { sittingsOf } from '../../models/sitting';
+import { dateToShare, offersSharedDate, sharesDate, withSharedDate } from '../../models/sitting-changes';
+import { Figures } from '../state/figures';
 import { ExamDateField } from './exam-date-field';
-import { testName } from './words';
+import { Icon } from './icon';
+import { examName } from './standing-words';
+import { weekdayDate } from './words';
 
-/** A date field for each test that the learner sits. */
+/** A date field for each test that the learner sits, or one for both if they choose so. */
 @Component({
   selector: 'app-exam-dates',
-  imports: [ExamDateField],
+  imports: [ExamDateField, Icon],
   template: `
-    @for (sitting of sittings(); track sitting.test.id) {
+    @if (offersSharing()) {
+      <button class="row" role="switch" data-testid="shared-date" [attr.aria-checked]="isShared()" (click)="toggle()">
+        <app-icon [path]="icon" />
+        <span class="text">
+          Misma fecha para los dos
+          @if (!isShared() && dateOfBoth(); as date) {
+            <small>Los dos pasarían al {{ weekdayDate(date) }}</small>
+          }
+        </span>
+        <span class="switch"></span>
+      </button>
+    }
+    @for (field of fields(); track field.sitting.test.id) {
       <app-exam-date-field
-        [label]="sittings().length > 1 ? 'Fecha del ' + testName(sitting.test.id) : 'Fecha del examen'"
-        [date]="sitting.date"
-        [today]="today()"
-        (dateChange)="setDate(sitting.test.id, $event)"
+        [label]="field.label"
+        [sitting]="field.sitting"
+        [settings]="settings()"
+        (settingsChange)="settingsChange.emit($event)"
       />
     }
   `,
   host: { class: 'rows' },
 })
 export class ExamDates {
+  private readonly now = inject(Figures).now;
+
   readonly settings = input.required<Settings>();
-  readonly today = input.required<Day>();
   readonly settingsChange = output<Partial<Settings>>();
 
-  protected readonly testName = testName;
-  protected readonly sittings = computed(() => sittingsOf(this.settings()));
+  protected readonly icon = mdiLinkVariant;
+  protected readonly weekdayDate = weekdayDate;
+  protected readonly isShared = computed(() => sharesDate(this.settings()));
+  protected readonly offersSharing = computed(() => offersSharedDate(this.settings(), this.now()));
+  /** Null if sharing would move no date. */
+  protected readonly dateOfBoth = computed(() => {
+    const settings = this.settings();
+    return settings.examDate === settings.commonExamDate ? null : dateToShare(settings, this.now());
+  });
+  protected readonly fields = computed(() => {
+    const settings = this.settings();
+    const fields = sittingsOf(settings).map((sitting) => ({
+      sitting,
+      label: this.isShared() ? 'Fecha de los dos test' : `Fecha del ${examName(sitting.test.id, settings.commonTest)}`,
+    }));
+    return this.isShared() ? fields.slice(0, 1) : fields;
+  });
 
-  protected setDate(test: TestId, date: Day | null): void {
-    this.settingsChange.emit(withExamDate(this.settings(), test, date));
+  protected toggle(): void {
+    this.settingsChange.emit(withSharedDate(this.settings(), !this.isShared(), this.now()));
   }
 }

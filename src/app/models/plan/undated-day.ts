@@ -9,6 +9,7 @@ import { paceOn } from '../history/pace';
 import { sortedBy } from '../ordering';
 import { mostNeededFirst } from '../practice/priority';
 import type { Profile } from '../profile/profile';
+import { sittingOf } from '../sitting';
 import { type Day, dayAfter, dayNumber } from '../time/day';
 import { studyDay } from '../time/study-day';
 import { daysSinceMock, examsOn, isMockDay, satMockOn } from './mock-days';
@@ -66,7 +67,7 @@ function reviewParts({ syllabuses, profile, now }: UndatedInput, added: readonly
   });
 }
 
-/** The due cards, a mock once a week, and stages until the allowance is spent. */
+/** The due cards, a mock once a week for whoever has an exam to sit, and stages until the allowance is spent. */
 export function undatedSteps(input: UndatedInput, { fresh }: Work): Step[] {
   const { syllabuses, profile, now } = input;
   const today = dayNumber(studyDay(now));
@@ -79,7 +80,10 @@ export function undatedSteps(input: UndatedInput, { fresh }: Work): Step[] {
   const finished = course.filter((progress) => !isPending(progress) && wasPending.has(progress.stage));
   const pending = course.filter(isPending);
 
-  const mocked = syllabuses.find(({ test }) => isMockDay(daysSinceMock(profile, test.id, today), Infinity));
+  const mocked = syllabuses.find(
+    ({ test }) =>
+      !sittingOf(profile.settings, test.id).isExempt && isMockDay(daysSinceMock(profile, test.id, today), Infinity),
+  );
   const mocks = mocked ? [mockStep(mocked.test, satMockOn(profile, mocked.test.id, today), pace)] : [];
   // A mock's first sights spend the allowance too, so they are set aside from the start.
   const unseenShare = mocked?.questions.filter(({ id }) => !profile.totals.histories[id]).length;

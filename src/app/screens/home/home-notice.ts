@@ -1,6 +1,6 @@
 import { Component, computed, effect, inject, signal, untracked } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { mdiChevronRight, mdiFlagCheckered } from '@mdi/js';
+import { mdiChevronRight, mdiClipboardTextOutline, mdiFlagCheckered } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
 import { PassOutlook } from '../../common/state/pass-outlook';
 import { PlanOutlook } from '../../common/state/plan-outlook';
@@ -28,11 +28,18 @@ import { TEST_IDS } from '../../models/theory-test';
         <button class="link" (click)="news.set(0)">Entendido</button>
       </div>
     } @else if (toReview(); as test) {
-      <a class="row" data-testid="final-review" [routerLink]="['/final-review', test]">
-        <app-icon [path]="icons.review" />
-        <span class="text">Repaso final <small>Cifras, trampas y lo que más fallas</small></span>
-        <app-icon [path]="icons.more" />
-      </a>
+      <div class="rows">
+        <a class="row" data-testid="final-review" [routerLink]="['/final-review', test]">
+          <app-icon [path]="icons.review" />
+          <span class="text">Repaso final <small>Cifras, trampas y lo que más fallas</small></span>
+          <app-icon [path]="icons.more" />
+        </a>
+        <a class="row" data-testid="exam-guide" routerLink="/exam-guide">
+          <app-icon [path]="icons.guide" />
+          <span class="text">Cómo es el examen <small>Qué llevar y qué te vas a encontrar</small></span>
+          <app-icon [path]="icons.more" />
+        </a>
+      </div>
     } @else if (shortage(); as fit) {
       <app-plan-fit
         class="notice"
@@ -62,7 +69,7 @@ export class HomeNotice {
   protected readonly store = inject(Store);
   protected readonly outlook = inject(PlanOutlook);
 
-  protected readonly icons = { review: mdiFlagCheckered, more: mdiChevronRight };
+  protected readonly icons = { review: mdiFlagCheckered, guide: mdiClipboardTextOutline, more: mdiChevronRight };
   protected readonly words = { counted, finishingWords };
   /** It is noted as soon as it shows, and stays until it is dismissed or the app is closed. */
   protected readonly news = signal(0);
@@ -73,7 +80,7 @@ export class HomeNotice {
   });
   /** Ends the sentence for a learner who is "Listo" in a test that has no date. */
   protected readonly toBook = computed(() => {
-    const undated = this.figures.sittingsToCome().filter(({ date }) => !date);
+    const undated = this.figures.sittings().filter(({ test }) => this.figures.examStanding(test.id) === 'undated');
     const [first, second] = undated.filter(({ test }) => this.estimates.isReady(test.id));
     if (!first) return null;
     return this.figures.sitsBoth() ? ` para ${second ? 'los dos test' : `el ${testName(first.test.id)}`}.` : '.';

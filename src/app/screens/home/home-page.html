@@ -6,7 +6,7 @@
 
   @for (sitting of reports().leading; track sitting.test.id) {
     @defer (on immediate) {
-      <app-post-exam-card [sitting]="sitting" [leads]="true" />
+      <app-post-exam-card [sitting]="sitting" [leads]="true" [(justReported)]="justReported" />
     }
   }
   @if (figures.plan(); as plan) {
@@ -17,24 +17,28 @@
       }
     </div>
   }
-  <div class="rows">
-    @for (sitting of sittings(); track sitting.test.id) {
-      <app-test-panel [sitting]="sitting" />
-    }
-  </div>
+  @if (pending().length) {
+    <div class="rows">
+      @for (sitting of pending(); track sitting.test.id) {
+        <app-test-panel [sitting]="sitting" />
+      }
+    </div>
+  }
   @defer (on immediate) {
     <app-home-notice />
   }
-  @for (sitting of reports().others; track sitting.test.id) {
+  @for (sitting of reports().today; track sitting.test.id) {
     @defer (on immediate) {
-      <app-post-exam-card [sitting]="sitting" [leads]="false" />
+      <app-post-exam-card [sitting]="sitting" [(justReported)]="justReported" />
     }
   }
 
   <nav aria-label="Otras formas de practicar">
     <a routerLink="/practice/mistakes" data-testid="start-mistakes">
       <app-icon [path]="icons.mistakes" /> Repasar errores
-      <small>{{ overall.mistakes ? counted(overall.mistakes, 'pendiente') : 'Ninguno pendiente' }}</small>
+      @if (!figures.hasPassedAll()) {
+        <small>{{ overall.mistakes ? counted(overall.mistakes, 'pendiente') : 'Ninguno pendiente' }}</small>
+      }
     </a>
     <a routerLink="/practice/smart" data-testid="start-smart">
       <app-icon [path]="icons.smart" /> Práctica inteligente <small>Repasos y nuevas</small>
@@ -59,6 +63,21 @@
       </p>
     </div>
   </div>
+
+  @if (atFoot().length) {
+    <div class="rows">
+      @for (sitting of atFoot(); track sitting.test.id) {
+        @if (sitting.outcome === 'passed') {
+          <app-test-panel [sitting]="sitting" />
+        }
+        @if (reports().others.includes(sitting)) {
+          @defer (on immediate) {
+            <app-post-exam-card [sitting]="sitting" [(justReported)]="justReported" />
+          }
+        }
+      }
+    </div>
+  }
 
   @defer (when isSettled()) {
     <app-offline-status />

@@ -1,14 +1,16 @@
-import { Component, computed, inject } from '@angular/core';
+import { Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { mdiCog, mdiInfinity, mdiLightningBolt, mdiReplay } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
 import { onceSettled } from '../../common/ui/gradually';
 import { Icon } from '../../common/ui/icon';
+import { onLeavingScreen } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
 import { StepRow } from '../../common/ui/step-row';
 import { counted, testName } from '../../common/ui/words';
+import { reportsOf } from '../../models/exam-standing';
 import { stepsInRows } from '../../models/plan/step';
-import { reportsOf } from '../../models/sitting';
+import type { TestId } from '../../models/theory-test';
 import { HomeNotice } from './home-notice';
 import { OfflineStatus } from './offline-status';
 import { PostExamCard } from './post-exam-card';
@@ -29,14 +31,29 @@ export class HomePage {
   protected readonly testName = testName;
   protected readonly icons = { settings: mdiCog, smart: mdiLightningBolt, mistakes: mdiReplay, endless: mdiInfinity };
   protected readonly isSettled = onceSettled();
-  protected readonly reports = computed(() => reportsOf(this.figures.sittings(), this.figures.now()));
+  protected readonly justReported = signal<TestId | null>(null);
+  protected readonly reports = computed(() =>
+    reportsOf(this.figures.sittings(), this.figures.now(), this.justReported()),
+  );
   /** The board of a finished day says what was done. */
   protected readonly rows = computed(() => {
     const plan = this.figures.plan();
     return plan?.next ? stepsInRows(plan.steps) : [];
   });
-  protected readonly sittings = computed(() => {
+  /** The tests that are still to be passed, the nearest first. */
+  protected readonly pending = computed(() => {
     const toCome = this.figures.sittingsToCome();
-    return [...toCome, ...this.figures.sittings().filter(({ test }) => !toCome.some((other) => other.test === test))];
+    const sat = this.figures.sittings().filter(({ test }) => !toCome.some((other) => other.test === test));
+    return [...toCome, ...sat.filter(({ outcome }) => outcome !== 'passed')];
   });
+  /** Those that were passed, or that may have been with no date. */
+  protected readonly atFoot = computed(() =>
+    this.figures
+      .sittings()
+      .filter((sitting) => sitting.outcome === 'passed' || this.reports().others.includes(sitting)),
+  );
+
+  constructor() {
+    onLeavingScreen(() => this.justReported.set(null));
+  }
 }

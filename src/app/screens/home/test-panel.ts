@@ -5,9 +5,10 @@ import { Figures } from '../../common/state/figures';
 import { CourseMeter } from '../../common/ui/course-meter';
 import { Icon } from '../../common/ui/icon';
 import { Navigation } from '../../common/ui/navigation';
+import { standingTitle } from '../../common/ui/standing-words';
 import { mockUrl } from '../../common/ui/step-link';
 import { testName, testTitle } from '../../common/ui/words';
-import { isToCome, type Sitting } from '../../models/sitting';
+import type { Sitting } from '../../models/sitting';
 import { TestVerdict } from './test-verdict';
 
 /** One test on Home: its expected mark, how much of its course is done, and its mock. */
@@ -17,17 +18,21 @@ import { TestVerdict } from './test-verdict';
   template: `
     @let id = sitting().test.id;
     @let running = exams.attempt();
-    @if (isToCome()) {
+    @if (standing() === 'dated' || standing() === 'undated') {
       @defer (on immediate) {
         <app-test-verdict [sitting]="sitting()" />
       } @placeholder {
         <div class="verdict"></div>
       }
-    } @else if (figures.sitsBoth()) {
+    } @else if (figures.sitsBoth() && standing() !== 'passed') {
       <h2>{{ words.testTitle(id) }}</h2>
     }
     <div class="course">
-      <app-course-meter [test]="id" />
+      @if (standing() === 'passed') {
+        <b class="passed" data-testid="exam-standing">{{ words.standingTitle(id, 'passed', figures.sitsBoth()) }}</b>
+      } @else {
+        <app-course-meter [test]="id" />
+      }
       <button
         class="link small"
         [attr.data-testid]="id === 'common' ? 'start-exam-common' : 'start-exam'"
@@ -54,7 +59,8 @@ import { TestVerdict } from './test-verdict';
       align-items: center;
       gap: 0 14px;
     }
-    app-course-meter {
+    app-course-meter,
+    .passed {
       flex: 1 1 10rem;
     }
     :disabled {
@@ -70,7 +76,7 @@ export class TestPanel {
   readonly sitting = input.required<Sitting>();
 
   protected readonly icon = mdiTimerOutline;
-  protected readonly words = { testName, testTitle };
-  protected readonly isToCome = computed(() => isToCome(this.sitting(), this.figures.now()));
+  protected readonly words = { standingTitle, testName, testTitle };
+  protected readonly standing = computed(() => this.figures.examStanding(this.sitting().test.id));
   protected readonly url = computed(() => mockUrl(this.sitting().test.id));
 }

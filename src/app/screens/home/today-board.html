@@ -1,11 +1,15 @@
 @let day = plan();
 <div class="date">
   <div class="spread">
-    <p class="muted small">{{ next().title }}</p>
-    <a class="link small" routerLink="/plan">{{ day.dated ? 'Ver plan' : 'Plan y fecha' }}</a>
+    <p class="muted small">{{ figures.isExempt() ? 'Teoría de moto' : next().title }}</p>
+    <a class="link small" routerLink="/plan">{{ day.dated || figures.isExempt() ? 'Ver plan' : 'Plan y fecha' }}</a>
   </div>
   <div class="spread">
-    <p class="display countdown" data-testid="countdown">{{ next().countdown }}</p>
+    @if (figures.isExempt()) {
+      <p class="display countdown">A tu ritmo</p>
+    } @else {
+      <p class="display countdown" data-testid="countdown">{{ next().countdown }}</p>
+    }
     <app-streak />
   </div>
 </div>

@@ -23,7 +23,7 @@ import { Streak } from './streak';
 })
 export class TodayBoard {
   private readonly settings = inject(Store).settings;
-  private readonly figures = inject(Figures);
+  protected readonly figures = inject(Figures);
   protected readonly exams = inject(ExamRunner);
   protected readonly navigation = inject(Navigation);
   protected readonly nextStep = inject(NextStep);

@@ -31,7 +31,9 @@
         @switch (required().length) {
           @case (0) {
             <h2>No tienes examen teórico</h2>
-            <p>Con el A1, para el A2 te libras de los dos test. Aun así, puedes seguir y repasar el de moto.</p>
+            <p>
+              Con el A1, para el A2 te libras de los dos test. Aun así, puedes repasar la teoría de moto a tu ritmo.
+            </p>
           }
           @case (1) {
             <h2>Te toca un solo test</h2>
@@ -49,20 +51,22 @@
           }
         }
       </section>
-      <div class="rows">
-        <app-exam-dates [settings]="settings()" [today]="figures.calendarDay()" (settingsChange)="choose($event)" />
-        @if (preview(); as preview) {
-          <app-minutes-field [minutes]="preview.minutesPerDay" (minutesChange)="choose({ minutesPerDay: $event })" />
-          <app-plan-fit
-            class="panel"
-            [fit]="preview"
-            [sitsBoth]="settings().commonTest"
-            (minutesChange)="choose({ minutesPerDay: $event })"
-          />
+      @if (required().length) {
+        <div class="rows">
+          <app-exam-dates [settings]="settings()" (settingsChange)="choose($event)" />
+          @if (preview(); as preview) {
+            <app-minutes-field [minutes]="preview.minutesPerDay" (minutesChange)="choose({ minutesPerDay: $event })" />
+            <app-plan-fit
+              class="panel"
+              [fit]="preview"
+              [sitsBoth]="settings().commonTest"
+              (minutesChange)="choose({ minutesPerDay: $event })"
+            />
+          }
+        </div>
+        @if (!preview()) {
+          <p class="muted small">¿Aún sin fecha? Empiezas el curso igual, y la pones cuando te la den.</p>
         }
-      </div>
-      @if (!preview()) {
-        <p class="muted small">¿Aún sin fecha? Empiezas el curso igual, y la pones cuando te la den.</p>
       }
     }
     @case (3) {
@@ -78,7 +82,7 @@
   }
   <footer class="stack">
     @if (step() < steps - 1) {
-      <button class="button main" (click)="step.set(step() + 1)">{{ step() ? 'Continuar' : 'Empezar' }}</button>
+      <button class="button main" (click)="next()">{{ step() ? 'Continuar' : 'Empezar' }}</button>
     } @else {
       <button class="button" (click)="finish(false)">Ahora no</button>
       <button class="button main" (click)="finish(true)">Activar recordatorios</button>

@@ -26,7 +26,8 @@ import { outlineAt } from '../../models/plan/outline';
 import { timeFit } from '../../models/plan/time-fit';
 import { todaysPlan } from '../../models/plan/todays-plan';
 import type { Settings } from '../../models/settings';
-import { testsSat, withCommonTest } from '../../models/sitting';
+import { testsSat } from '../../models/sitting';
+import { withLicenceHeld } from '../../models/sitting-changes';
 import { type Held, TESTS, testsRequired } from '../../models/theory-test';
 import { HeldField } from './held-field';
 
@@ -59,7 +60,7 @@ export default class OnboardingPage {
   /** Nothing is saved until the last step. */
   private readonly chosen = signal<Partial<Settings>>({});
   protected readonly reminders = inject(Reminders);
-  protected readonly figures = inject(Figures);
+  private readonly figures = inject(Figures);
 
   protected readonly tests = TESTS;
   protected readonly steps = HEADINGS.length;
@@ -71,12 +72,7 @@ export default class OnboardingPage {
     computation: (licence, previous) => (previous && previous.value !== licence ? previous.value : 'nothing'),
   });
   protected readonly required = computed(() => testsRequired(this.held()));
-  protected readonly settings = computed<Settings>(() => {
-    const settings = { ...this.store.settings(), ...this.chosen() };
-    const common = withCommonTest(settings, this.required().includes('common'), this.figures.now());
-    // The learner's choices come last, so that a date that they cleared stays cleared.
-    return { ...settings, ...common, ...this.chosen() };
-  });
+  protected readonly settings = computed<Settings>(() => ({ ...this.store.settings(), ...this.chosen() }));
   protected readonly preview = computed(() => {
     const settings = this.settings();
     const syllabuses = testsSat(settings).map((test) => this.content.syllabus(test));
@@ -98,10 +94,14 @@ export default class OnboardingPage {
     this.chosen.update((chosen) => ({ ...chosen, ...change }));
   }
 
+  protected next(): void {
+    this.choose(withLicenceHeld(this.settings(), this.held()));
+    this.step.update((step) => step + 1);
+  }
+
   /** It does not wait for the system's question, which a browser may leave unanswered for ever. */
   protected finish(wantsReminders: boolean): void {
-    const { commonTest, commonExamDate } = this.settings();
-    this.store.changeSettings({ ...this.chosen(), commonTest, commonExamDate, onboardingDone: true });
+    this.store.changeSettings({ ...this.chosen(), onboardingDone: true });
     if (wantsReminders) void this.reminders.turnOn();
   }
 }

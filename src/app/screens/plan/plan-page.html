@@ -16,23 +16,27 @@
         {{
           finish
             ? finishingWords(finish, figures.today())
-            : 'Cada día repasas lo que toca, con un simulacro a la semana.'
+            : 'Cada día repasas lo que toca' + (figures.isExempt() ? '.' : ', con un simulacro a la semana.')
         }}
-        Cuando tengas fecha de examen, ponla aquí y el plan se ajustará a ella.
+        @if (!figures.isExempt()) {
+          Cuando tengas fecha de examen, ponla aquí y el plan se ajustará a ella.
+        }
       </p>
     </section>
+  } @else if (figures.hasPassedAll()) {
+    <app-empty-state [icon]="icons.passed" heading="Teórico aprobado">
+      <p>Ya no necesitas un plan.</p>
+    </app-empty-state>
   } @else {
-    <app-empty-state [icon]="calendarIcon" heading="Sin examen a la vista">
+    <app-empty-state [icon]="icons.calendar" heading="Sin examen a la vista">
       <p>Con la fecha de tu examen, el plan reparte las etapas, los repasos y los simulacros día a día.</p>
     </app-empty-state>
   }
 
   <div class="rows">
-    <app-exam-dates
-      [settings]="store.settings()"
-      [today]="figures.calendarDay()"
-      (settingsChange)="store.changeSettings($event)"
-    />
+    @if (!figures.isExempt()) {
+      <app-exam-dates [settings]="store.settings()" (settingsChange)="store.changeSettings($event)" />
+    }
     @if (plan?.dated; as dated) {
       <app-minutes-field
         [minutes]="dated.minutesPerDay"

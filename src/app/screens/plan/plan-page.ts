@@ -1,5 +1,5 @@
 import { Component, computed, inject, signal } from '@angular/core';
-import { mdiCalendar } from '@mdi/js';
+import { mdiCalendar, mdiFlagCheckered } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
 import { PlanOutlook } from '../../common/state/plan-outlook';
 import { Store } from '../../common/state/store';
@@ -35,7 +35,7 @@ export default class PlanPage {
   protected readonly figures = inject(Figures);
   protected readonly outlook = inject(PlanOutlook);
 
-  protected readonly calendarIcon = mdiCalendar;
+  protected readonly icons = { calendar: mdiCalendar, passed: mdiFlagCheckered };
   protected readonly doneHeading = doneHeading;
   protected readonly finishingWords = finishingWords;
   protected readonly weekdayDate = weekdayDate;

@@ -5,18 +5,20 @@
 
 nav {
   display: flex;
+  flex-wrap: wrap;
   gap: 2px;
   margin-bottom: -6px;
 
   a {
     display: flex;
-    flex: 1 1 auto;
+    flex: 1 1 min-content;
     flex-direction: column;
     align-items: center;
     padding: 7px 4px 6px;
     background: var(--panel);
     font-size: min(0.875rem, 18px);
     font-weight: 600;
+    line-height: 1.2;
     text-align: center;
   }
 

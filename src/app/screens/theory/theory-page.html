@@ -4,12 +4,15 @@
     <a routerLink="/signs"><app-icon [path]="icons.signs" /> Señales</a>
     <a routerLink="/glossary"><app-icon [path]="icons.glossary" /> Glosario</a>
     <a [routerLink]="['/final-review', test()]"><app-icon [path]="icons.review" /> Repaso final</a>
+    <a routerLink="/exam-guide"><app-icon [path]="icons.guide" /> Cómo es el examen</a>
   </nav>
   <app-test-tabs name="theory-test" [tests]="content.tests()" [(chosen)]="test" />
   <section class="board">
     <div class="spread">
       <h2 data-testid="stages-done">{{ stagesDone() }} de {{ course().length }} etapas</h2>
-      @if (next(); as stage) {
+      @if (figures.examStanding(test()) === 'passed') {
+        <b class="right small" data-testid="exam-standing">{{ passedTitle() }}</b>
+      } @else if (next(); as stage) {
         <a class="link small" data-testid="next-stage" [routerLink]="stageUrl(stage)">Ir a la siguiente</a>
       }
     </div>

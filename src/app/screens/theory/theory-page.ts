@@ -1,6 +1,13 @@
 import { Component, computed, inject, linkedSignal } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { mdiAlertOutline, mdiBookAlphabet, mdiFlagCheckered, mdiMagnify, mdiPlay } from '@mdi/js';
+import {
+  mdiAlertOutline,
+  mdiBookAlphabet,
+  mdiClipboardTextOutline,
+  mdiFlagCheckered,
+  mdiMagnify,
+  mdiPlay,
+} from '@mdi/js';
 import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
 import { CourseMeter } from '../../common/ui/course-meter';
@@ -8,6 +15,7 @@ import { gradually } from '../../common/ui/gradually';
 import { Icon } from '../../common/ui/icon';
 import { Page } from '../../common/ui/page';
 import { StandingBar } from '../../common/ui/standing-bar';
+import { standingTitle } from '../../common/ui/standing-words';
 import { stageUrl } from '../../common/ui/step-link';
 import { TestTabs } from '../../common/ui/test-tabs';
 import { isPending } from '../../models/course/course';
@@ -22,7 +30,7 @@ import { StageList } from './stage-list';
   styleUrl: './theory-page.css',
 })
 export default class TheoryPage {
-  private readonly figures = inject(Figures);
+  protected readonly figures = inject(Figures);
   protected readonly content = inject(QuestionBank);
 
   protected readonly icons = {
@@ -30,11 +38,13 @@ export default class TheoryPage {
     signs: mdiAlertOutline,
     glossary: mdiBookAlphabet,
     review: mdiFlagCheckered,
+    guide: mdiClipboardTextOutline,
     practise: mdiPlay,
   };
   protected readonly stageUrl = stageUrl;
   private readonly nearest = computed(() => (this.figures.toCome()[0] ?? this.figures.studied()[0])?.test.id);
   protected readonly test = linkedSignal<TestId>(() => this.nearest() ?? 'specific');
+  protected readonly passedTitle = computed(() => standingTitle(this.test(), 'passed', this.figures.sitsBoth()));
   protected readonly topics = computed(() => this.figures.topicsOf(this.test()));
   protected readonly course = computed(() => this.figures.courseOf(this.test()));
   protected readonly stagesByTopic = computed(() => groupedBy(this.course(), ({ stage }) => stage.topicId));
