@@ -4,8 +4,8 @@
   wordings: []
   sources: [LSV anexo I.58]
 - name: Apartadero
-  meaning: Ensanche junto a la calzada para apartar el vehículo en una emergencia y dejar libre el paso.
-  sources: [Señal S-34]
+  meaning: Ensanche junto a la calzada para apartar el vehículo y dejar libre el paso, en una emergencia o al cruzarse con otro en un tramo estrecho.
+  sources: [Señal S-34, RGC art. 63.1]
 - name: Arcén
   meaning: "Franja con suelo firme que hay al lado de la calzada. No es un carril: motos y coches solo la usan en casos excepcionales."
   sources: [LSV anexo I.61]
@@ -113,7 +113,7 @@
 
 # Driving
 - name: Adelantamiento
-  meaning: Pasar delante de un vehículo que circula en tu mismo sentido, más despacio que tú. No lo es que, con tráfico denso, tu fila avance más que la de al lado.
+  meaning: Pasar delante de un vehículo que circula en tu mismo sentido, más despacio que tú. No lo es que, con la calzada llena de vehículos, tu fila avance más que la de al lado.
   wordings: []
   sources: [RGC art. 83.2]
 - name: Advertencia acústica
@@ -229,7 +229,7 @@
   wordings: []
   sources: [LSV anexo I.14]
 - name: Peatón
-  meaning: Quien va a pie sin ser conductor. Lo es quien va al paso en silla de ruedas o empuja una bicicleta o un ciclomotor de dos ruedas. Quien empuja una motocicleta o guía animales es conductor.
+  meaning: Quien va a pie sin ser conductor. También quien va al paso en silla de ruedas o empuja una bicicleta o un ciclomotor de dos ruedas. Quien empuja una motocicleta o guía animales es conductor.
   wordings: []
   sources: [LSV anexo I.4, LSV anexo I.1]
 - name: Remolque

@@ -535,7 +535,7 @@
     La luz roja cierra el túnel: dentro puede haber un accidente o un incendio que no se ve desde la boca.
     Se espera fuera hasta que deje de lucir. Algunos de estos semáforos no pasan a verde, sino que
     simplemente se apagan.
-  sources: [RGC art. 95.7, RGC anexo I.4.2.a]
+  sources: [RGC art. 96.3, RGC art. 95.7, RGC anexo I.4.2.a]
   frequent: true
 
 - id: inmovilizaciones-041
@@ -562,4 +562,4 @@
     Debe cumplir los requisitos de los equipos de protección individual: no sirve cualquier prenda, y no
     se impone un color concreto. Conviene llevarlo a mano y ponérselo antes de salir. Si el examen
     pregunta a qué distancia debe verse, espera los 150 metros de los peatones.
-  sources: [RGC art. 118.4, RGC art. 123.1]
+  sources: [RGC art. 118.4, RGVeh anexo XII, RGC art. 123.1]

@@ -298,7 +298,7 @@
 
 - id: documentacion-039
   section: Matrículas y remolques
-  text: Si viaja en una motocicleta prestada, ¿quién debe comprobar que nada dificulta la lectura de la matrícula?
+  text: Si le prestan una motocicleta para que la conduzca, ¿quién debe comprobar que nada dificulta la lectura de la matrícula?
   options:
     - wrong: El titular de la motocicleta.
     - wrong: El tomador del seguro.

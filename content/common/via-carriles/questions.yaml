@@ -369,9 +369,10 @@
     - right: Sí.
     - wrong: No, salvo que el remolque sea ligero.
   explanation: >-
-    La norma del carril adicional, el que se gana con conos aprovechando los arcenes, fija la velocidad y
-    el alumbrado, pero no nombra a ningún vehículo excluido. El que se cierra a los turismos con remolque
-    es otro: el abierto en sentido contrario al habitual para dar fluidez.
+    La norma del carril adicional, el que se gana con conos aprovechando los arcenes, fija la velocidad
+    y el alumbrado, pero no excluye expresamente a ningún vehículo, y el examen lo da por permitido. El
+    que se cierra a los turismos con remolque es otro: el abierto en sentido contrario al habitual para
+    dar fluidez.
   sources: [RGC art. 42.1, RGC art. 41.1]
 
 - id: via-carriles-024

@@ -199,7 +199,7 @@
   explanation: >-
     El titular responde de las infracciones relativas a la documentación del vehículo, a sus
     inspecciones periódicas y a su estado de conservación cuando afecta a la seguridad. Que otra persona
-    conduzca la moto todos los días no le traslada esa responsabilidad.
+    lo conduzca todos los días no le traslada esa responsabilidad.
   sources: [LSV art. 82.f, ITV art. 4.2]
   frequent: true
 
@@ -381,7 +381,6 @@
     y a sus bienes, hasta los límites legales. La moto asegurada y lo que transporta quedan fuera: para
     eso hace falta una cobertura voluntaria.
   sources: [Seguro art. 1.1, Seguro art. 2.1, Seguro art. 5.2]
-  frequent: true
 
 - id: documentacion-032
   section: Qué paga el seguro
@@ -461,7 +460,6 @@
     igual que las motocicletas y los ciclomotores. No se puede elegir el sitio, y las dos placas son
     cosa de los turismos.
   sources: [RGVeh anexo XVIII.III.2]
-  frequent: true
 
 - id: documentacion-109
   section: La matrícula

@@ -224,6 +224,7 @@
     es 70 km/h.
   sources: [RGC art. 85.4]
   reform: true
+  frequent: true
 
 - id: maniobras-022
   section: Separación y velocidad al adelantar
@@ -331,6 +332,7 @@
     tiempo a detenerse ha desaparecido.
   sources: [RGC art. 87.1.b]
   reform: true
+  frequent: true
 
 - id: maniobras-030
   section: Dónde no se puede adelantar

@@ -316,7 +316,7 @@
 
 - id: permisos-021
   section: El permiso A2
-  text: ¿Puede conducir un triciclo de motor de 14 kW quien solo se ha examinado del permiso de la clase A2?
+  text: ¿Puede conducir un triciclo de motor de 14 kW quien ha obtenido el de la clase A2 como primer permiso?
   options:
     - wrong: No, los triciclos exigen el permiso A o el B.
     - right: Sí, porque el A2 incluye el A1.
@@ -350,7 +350,6 @@
     El A2 admite hasta 0,2 kW por kilo, el doble que el A1, así que una moto de 35 kW debe pesar al
     menos 175 kg. El número 35 corresponde a la potencia máxima, no a la relación entre potencia y peso.
   sources: [RGCond art. 4.2]
-  frequent: true
 
 - id: permisos-022
   section: Los permisos A y B

@@ -217,6 +217,7 @@
     ambulancia pase por el arcén.
   sources: [RGC art. 32.1]
   reform: true
+  frequent: true
 
 - id: uso-via-004
   section: Qué carril usar
@@ -239,9 +240,10 @@
     - wrong: Sí, si no es un obstáculo para los demás.
     - right: No; debe circular cerca del borde derecho.
   explanation: >-
-    La libre elección en poblado exige al menos dos carriles para el mismo sentido delimitados por marcas
-    viales. Sin ellas, por ancha que sea la calle, rige la norma general: por la derecha y lo más cerca
-    posible del borde de la calzada. Solo se deja para maniobras como adelantar o girar a la izquierda.
+    La libre elección en poblado exige al menos dos carriles para el mismo sentido delimitados por
+    marcas viales. Sin ellas, por ancha que sea la calle, rige la norma general: por la derecha y lo más
+    cerca posible del borde de la calzada. Uno se aparta de él para maniobras como adelantar o girar a
+    la izquierda.
   sources: [RGC art. 29.1, RGC art. 33]
 
 - id: uso-via-009
