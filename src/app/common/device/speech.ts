@@ -70,5 +70,5 @@ export async function hush(): Promise<void> {
   const reported = currentLine && openCalls.size > 0 && Promise.race([...openCalls, wait(CANCEL_REPORT_MS)]);
   currentLine = undefined;
   // With no engine there is nothing to stop.
-  await (lastStop = Promise.allSettled([lastStop, TextToSpeech.stop(), reported]));
+  await (lastStop = Promise.allSettled([lastStop, TextToSpeech.stop(), reported]).then(() => undefined));
 }
