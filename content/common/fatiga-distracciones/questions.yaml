@@ -531,7 +531,7 @@
 
 - id: fatiga-distracciones-040
   section: Emociones y edad
-  text: ¿Desaparece el riesgo al volante de una depresión cuando se toman antidepresivos?
+  text: Si un conductor con depresión toma antidepresivos, ¿desaparece el riesgo al volante?
   options:
     - wrong: Sí.
     - wrong: No, y hay que reducir o suspender la dosis para conducir.

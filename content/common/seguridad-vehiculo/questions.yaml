@@ -666,15 +666,15 @@
 
 - id: seguridad-vehiculo-061
   section: Ayudas a la conducción
-  text: ¿Qué hace el aviso de frenada de emergencia, que el examen llama EBD?
+  text: ¿Qué hace el aviso de frenada de emergencia (EBD)?
   options:
     - wrong: Hace sonar una alarma cuando el conductor debe frenar.
     - wrong: Hace sonar el claxon para alertar a los peatones.
     - right: Hace parpadear las luces de frenado para alertar a quien va detrás.
   explanation: >-
     Cuando el conductor frena muy fuerte, las luces de frenado destellan para que quienes lo siguen reaccionen
-    antes. El sistema no detecta obstáculos ni frena: eso lo hace el AEBS. En los catálogos de coches, las
-    siglas EBD suelen nombrar otra cosa, el reparto electrónico de la frenada.
+    antes. El sistema no detecta obstáculos ni frena: eso lo hace el AEBS. Los test lo llaman EBD, aunque en
+    los catálogos de coches esas siglas suelen nombrar otra cosa, el reparto electrónico de la frenada.
 
 - id: seguridad-vehiculo-062
   section: Ayudas a la conducción

@@ -626,10 +626,11 @@
     - wrong: No, únicamente pueden hacerlo las que llevan sidecar.
     - right: Sí, si no supera el 50 % de la masa en vacío de la motocicleta.
   explanation: >-
-    Motocicletas, vehículos de tres ruedas y ciclomotores pueden llevar un remolque que no pase de la mitad
-    de su masa en vacío, es decir, sin ocupantes ni carga. La masa máxima autorizada, mucho mayor, no es la
-    referencia.
-  sources: [RGC art. 12.3]
+    El límite es la mitad de la masa en vacío, sin ocupantes ni carga, y no de la máxima autorizada, mucho
+    mayor. La regla vale también para los vehículos de tres ruedas y los ciclomotores. El Reglamento de
+    Vehículos aún dice que un ciclomotor no puede llevar remolque, pero prevalece el de Circulación, que es
+    posterior.
+  sources: [RGC art. 12.3, RGVeh art. 21.3]
   frequent: true
 
 - id: pasajero-carga-108
