@@ -3,7 +3,7 @@ import { createAnswer } from '../../src/app/models/answer';
 import { NEW_PROFILE, recordAnswers } from '../../src/app/models/profile/profile';
 import { DEFAULT_SETTINGS } from '../../src/app/models/settings';
 import { aStudiedProfile, storedValuesOf } from '../../src/testing/history';
-import { allQuestions, bank } from './content';
+import { askable, bank } from './content';
 import { readKeys, writeKeys } from './database';
 
 /** A file on the app's origin that runs none of its code. */
@@ -174,7 +174,7 @@ export class App {
   /** The bank's record of the question on show. */
   async question() {
     const card = this.page.locator('app-question-card').filter({ visible: true });
-    return allQuestions.byId.get(await card.getAttribute('data-question'));
+    return askable.byId.get(await card.getAttribute('data-question'));
   }
 
   /** The option on show that has this index in the bank, wherever it was shuffled to. */
@@ -239,9 +239,9 @@ export class App {
       }
       return ids;
     };
-    const keys = Object.fromEntries(allQuestions.questions.map(({ id, correctIndex }) => [id, correctIndex]));
+    const keys = Object.fromEntries(askable.questions.map(({ id, correctIndex }) => [id, correctIndex]));
     const ids = await this.page.evaluate(run, [JSON.stringify(keys), results]);
-    return ids.map((id) => allQuestions.byId.get(id));
+    return ids.map((id) => askable.byId.get(id));
   }
 
   /** From Home. */

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { indexBank, joinBanks } from '../../src/app/models/bank/bank';
 import { placed } from '../../src/app/models/bank/question';
 import { unpackSyllabus } from '../../src/app/models/bank/syllabus';
+import { drillBank } from '../../src/app/models/signs/drill';
 
 /** The built app under test. */
 export const WWW = process.env.WWW ?? 'www';
@@ -20,3 +21,5 @@ export const allQuestions = joinBanks([bank, commonBank]);
 export const topics = built('topics');
 export const commonTopics = built('common/topics');
 export const signs = built('signs');
+/** Whatever a screen can ask. */
+export const askable = joinBanks([allQuestions, drillBank(signs, built('sign-drill'))]);

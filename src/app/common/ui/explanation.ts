@@ -6,7 +6,7 @@ import { citations } from '../../models/bank/source';
 import { Icon } from './icon';
 import { MarkedTerms } from './marked-terms';
 
-/** Why the answer is what it is, the provisions behind it, and the way to its lesson. */
+/** Why the answer is what it is, the provisions behind it, and the way to its lesson or its sign. */
 @Component({
   selector: 'app-explanation',
   imports: [Icon, MarkedTerms, RouterLink],
@@ -19,9 +19,16 @@ import { MarkedTerms } from './marked-terms';
         }
       </ul>
     }
-    <a class="link" [routerLink]="['/topic', question().topicId, { section: question().lessonSection }]">
-      <app-icon [path]="bookIcon" /> Ver en la teoría
-    </a>
+    @if (question().signId; as signId) {
+      <!-- Its own URL, or Ionic would close the round to go back to the sign's page that it began on. -->
+      <a class="link" [routerLink]="['/signs', signId, { from: 'drill' }]">
+        <app-icon [path]="bookIcon" /> Ver la señal y sus parecidas
+      </a>
+    } @else {
+      <a class="link" [routerLink]="['/topic', question().topicId, { section: question().lessonSection }]">
+        <app-icon [path]="bookIcon" /> Ver en la teoría
+      </a>
+    }
   `,
   host: { class: 'panel' },
   styles: `

@@ -51,9 +51,10 @@ export class QuestionTerms {
   readonly isAnswered = input.required<boolean>();
 
   protected readonly icon = mdiBookAlphabet;
-  protected readonly terms = computed(() =>
-    this.isAnswered()
-      ? this.glossary.value().termsOf(this.question())
-      : this.glossary.value().termsBeforeAnswer(this.question()),
-  );
+  protected readonly terms = computed(() => {
+    const [glossary, question] = [this.glossary.value(), this.question()];
+    if (this.isAnswered()) return glossary.termsOf(question);
+    // A term's meaning may describe the sign on show.
+    return question.signId ? [] : glossary.termsBeforeAnswer(question);
+  });
 }

@@ -12,6 +12,9 @@ import { mistakesRound, nextEndless, nextSmart, type SessionState } from '../../
 import { mostNeededFirst } from '../../models/practice/priority';
 import { firstRound, withReturns } from '../../models/practice/round';
 import type { Random } from '../../models/random';
+import { drillRound } from '../../models/signs/drill';
+import type { SignFamily } from '../../models/signs/sign';
+import type { SignResults } from '../../models/signs/sign-results';
 import { dayNumber } from '../../models/time/day';
 import { studyDay } from '../../models/time/study-day';
 
@@ -27,6 +30,7 @@ export interface SessionStart {
   readonly state: () => SessionState;
   readonly plan: () => TodaysPlan | null;
   readonly histories: Histories;
+  readonly signs: { readonly families: readonly SignFamily[]; readonly results: SignResults };
   readonly random: Random;
 }
 
@@ -132,6 +136,16 @@ export const PRACTICE_KINDS = {
     mode: 'topic',
     nothing: { ...NO_QUESTIONS, text: 'Estas preguntas no están en tu temario.' },
     open: ({ scope }) => inOrder(scope),
+  },
+  signs: {
+    heading: 'Señales',
+    mode: 'signs',
+    nothing: { ...NO_QUESTIONS, text: 'Esas señales no están en el catálogo.' },
+    again: 'Otra ronda',
+    open: ({ params, signs, bank, random }): QuestionSource => {
+      const scope = { sign: params.get('sign'), family: params.get('family') };
+      return inOrder(questionsWithIds(bank, drillRound(signs.families, scope, signs.results, random)));
+    },
   },
 } as const satisfies Record<string, PracticeKind>;
 

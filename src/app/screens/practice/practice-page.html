@@ -25,12 +25,14 @@
     @if (session.heldBack && position() === 1) {
       <p class="notice small" data-testid="held-back">{{ heldBackWords(session.heldBack) }}</p>
     }
-    <p class="muted about" [class.names-test]="testLabel()">
-      @if (testLabel()) {
-        <b data-testid="test-name">{{ testLabel() }}</b> ·
-      }
-      {{ content.topic(question.topicId)?.title }}
-    </p>
+    @if (!question.signId) {
+      <p class="muted about" [class.names-test]="testLabel()">
+        @if (testLabel()) {
+          <b data-testid="test-name">{{ testLabel() }}</b> ·
+        }
+        {{ content.topic(question.topicId)?.title }}
+      </p>
+    }
     <app-question-card
       [question]="question"
       [seed]="session.seed()"

@@ -2,6 +2,7 @@ import { computed, inject, Injectable, signal } from '@angular/core';
 import { ActivatedRoute, Router } from '@angular/router';
 import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
+import { SignDrill } from '../../common/state/sign-drill';
 import { Store } from '../../common/state/store';
 import { preloadPicture } from '../../common/ui/content-image';
 import { questionsWithIds, type WordedBank } from '../../models/bank/bank';
@@ -22,6 +23,7 @@ export class PracticeSession {
   private readonly store = inject(Store);
   private readonly figures = inject(Figures);
   private readonly content = inject(QuestionBank);
+  private readonly drill = inject(SignDrill);
   private readonly route = inject(ActivatedRoute).snapshot;
   private readonly router = inject(Router);
   private readonly atStart = this.store.profile();
@@ -35,8 +37,8 @@ export class PracticeSession {
   readonly kind: PracticeKind = PRACTICE_KINDS[this.route.data['kind'] as PracticeKindName];
   readonly tests = this.testsNamed();
 
-  private readonly wholeBank =
-    this.tests.length > 1 ? this.content.allQuestions() : this.content.questions(this.tests[0] ?? 'specific');
+  private readonly isDrill = this.kind.mode === 'signs';
+  private readonly wholeBank = this.isDrill ? this.drill.bank.value() : this.bankOfTests();
   private readonly bank = bankToPractise(this.wholeBank, this.atStart.examAttempts);
   private readonly source = this.openSource(this.bank);
   private upcoming?: { question: Question | undefined; picture: HTMLImageElement | undefined };
@@ -86,6 +88,7 @@ export class PracticeSession {
     return {
       stage: this.stage,
       bank: this.bank,
+      isDrill: this.isDrill,
       answered: questions.length,
       correct: questions.length - missed.length,
       newlyMastered: questions.filter(({ id }) => isMastered(after.get(id)) && !isMastered(before.get(id))),
@@ -119,6 +122,10 @@ export class PracticeSession {
     return paramMap.has('ids') ? this.content.tests() : this.figures.studied().map(({ test }) => test.id);
   }
 
+  private bankOfTests(): WordedBank {
+    return this.tests.length > 1 ? this.content.allQuestions() : this.content.questions(this.tests[0] ?? 'specific');
+  }
+
   private scopeIn(bank: WordedBank): readonly Question[] {
     const [ids, topicId] = [this.route.paramMap.get('ids'), this.route.paramMap.get('topic')];
     if (ids !== null) return questionsWithIds(bank, ids.split(','));
@@ -146,6 +153,7 @@ export class PracticeSession {
       state: computed(() => this.stateIn(bank)),
       plan: this.figures.plan,
       histories: this.atStart.totals.histories,
+      signs: { families: this.drill.families.value(), results: this.atStart.totals.signs },
       random: this.store.random,
     });
   }

@@ -1,4 +1,4 @@
-@let plan = figures.plan();
+@let plan = summary?.isDrill ? null : figures.plan();
 @let next = step();
 <app-page heading="Resumen" leave="back">
   @if (summary) {
@@ -14,7 +14,9 @@
         <h2 class="headline">{{ summary.correct }} de {{ summary.answered }} bien</h2>
         <app-meter [value]="summary.correct" [of]="summary.answered" />
       }
-      @if (pending().length) {
+      @if (pending().length && summary.isDrill) {
+        <p>Las señales que falles vuelven a salir hasta que las aciertes.</p>
+      } @else if (pending().length) {
         <button class="button" [class.main]="!next" (click)="practisePending()">
           {{ words.practiseMisses(pending().length) }}
         </button>
@@ -50,10 +52,12 @@
         <dt>Aciertos</dt>
         <dd class="display" data-testid="accuracy">{{ words.percent(summary.correct, summary.answered) }}%</dd>
       </div>
-      <div>
-        <dt>Recién dominadas</dt>
-        <dd class="display" data-testid="mastered">{{ summary.newlyMastered.length }}</dd>
-      </div>
+      @if (!summary.isDrill) {
+        <div>
+          <dt>Recién dominadas</dt>
+          <dd class="display" data-testid="mastered">{{ summary.newlyMastered.length }}</dd>
+        </div>
+      }
     </dl>
     @if (summary.newlyMastered.length) {
       <section class="stack">

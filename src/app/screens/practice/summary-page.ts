@@ -49,11 +49,14 @@ export class SummaryPage {
   private readonly deck = computed(() => this.summary && deckOf(this.store.profile().cardStates, this.summary.bank));
   /** The misses that have not been put right since. */
   protected readonly pending = computed(
-    () => this.summary?.missed.filter(({ question }) => isMistake(this.deck()?.get(question.id))) ?? [],
+    () =>
+      this.summary?.missed.filter(
+        ({ question }) => this.summary?.isDrill || isMistake(this.deck()?.get(question.id)),
+      ) ?? [],
   );
   protected readonly reading = computed(() => {
     const [deck, missed] = [this.deck(), this.pending().map(({ question }) => question)];
-    return this.summary && deck && sectionBehind(missed, this.summary.bank.questions, deck);
+    return this.summary?.isDrill === false && deck && sectionBehind(missed, this.summary.bank.questions, deck);
   });
   protected readonly stage = computed(() => {
     const stage = this.summary?.stage;

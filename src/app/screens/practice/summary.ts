@@ -13,6 +13,8 @@ export interface GivenAnswer {
 
 export interface Summary {
   readonly bank: WordedBank;
+  /** The sign drill has no cards, and is no part of the day's work. */
+  readonly isDrill: boolean;
   /** If the practice was a stage's. */
   readonly stage: Stage | undefined;
   /** Questions, each counted once, and those of them that were right at the first try. */
