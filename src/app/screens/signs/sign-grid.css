@@ -1,6 +1,7 @@
 ul {
   --thumbnail-width: 100%;
-  --tile-width: 5.5rem;
+  /* Two to a row, even with the largest text. */
+  --tile-width: min(5.5rem, 45%);
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(var(--tile-width), 100%), 1fr));
   gap: 6px;
