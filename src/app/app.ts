@@ -15,7 +15,7 @@ import { StorageWarning } from './storage-warning';
   selector: 'app-root',
   imports: [IonApp, IonRouterOutlet, LoadFailure],
   template: `
-    <ion-app>
+    <ion-app [attr.data-progress]="store.isKnown() ? 'known' : 'unknown'">
       <div role="alert">
         @if (failedToLoad()) {
           <app-load-failure class="spread" />
@@ -24,10 +24,10 @@ import { StorageWarning } from './storage-warning';
             {{ warning.text }}
             <button class="link" (click)="warning.act()">{{ warning.button }}</button>
           </div>
-        } @else if (hasJustRestored()) {
+        } @else if (store.hasJustRestored()) {
           <div class="notice spread" data-testid="restored">
             Copia restaurada.
-            <button class="link" (click)="hasJustRestored.set(false)">Entendido</button>
+            <button class="link" (click)="store.hasJustRestored.set(false)">Entendido</button>
           </div>
         }
       </div>
@@ -60,7 +60,7 @@ import { StorageWarning } from './storage-warning';
 export class App {
   protected readonly startUp = inject(StartUp);
   protected readonly failedToLoad = signal(false);
-  protected readonly hasJustRestored = inject(Store).hasJustRestored;
+  protected readonly store = inject(Store);
   protected readonly warning = inject(StorageWarning).current;
 
   constructor() {
@@ -69,7 +69,7 @@ export class App {
     const navigation = inject(Navigation);
     router.events.subscribe((event) => {
       this.failedToLoad.set(event instanceof NavigationError);
-      if (event instanceof NavigationEnd && event.urlAfterRedirects !== HOME) this.hasJustRestored.set(false);
+      if (event instanceof NavigationEnd && event.urlAfterRedirects !== HOME) this.store.hasJustRestored.set(false);
     });
     ignoreDoubleTaps();
     onBackButton(BACK_PRIORITY.app, () => {

@@ -121,3 +121,8 @@ h3 {
 main > * {
   flex-shrink: 0;
 }
+
+/* A figure of the learner's inside a screen that is of use without it. The defaults must not pass for theirs. */
+[data-progress='unknown'] .personal {
+  display: none !important;
+}

@@ -14,6 +14,7 @@ import { Meter } from './meter';
     </p>
     <app-meter [value]="seen()" [of]="total()" />
   `,
+  host: { class: 'personal' },
   styles: `
     :host {
       display: flex;

@@ -20,6 +20,7 @@ import { counted } from './words';
       <ng-content />
     </span>
   `,
+  host: { class: 'personal' },
   styles: `
     :host,
     .words {

@@ -7,9 +7,13 @@
   @for (sitting of reports().leading; track sitting.test.id) {
     @defer (on immediate) {
       <app-post-exam-card [sitting]="sitting" [leads]="true" [(justReported)]="justReported" />
+    } @error {
+      <app-load-failure />
     }
   }
-  @if (figures.plan(); as plan) {
+  @if (!isKnown()) {
+    <app-unknown-progress />
+  } @else if (figures.plan(); as plan) {
     <div class="rows">
       <app-today-board [plan]="plan" />
       @for (row of rows(); track $index) {
@@ -24,8 +28,10 @@
       }
     </div>
   }
-  @defer (on immediate) {
-    <app-home-notice />
+  @if (isKnown()) {
+    @defer (on immediate) {
+      <app-home-notice />
+    }
   }
   @for (sitting of reports().today; track sitting.test.id) {
     @defer (on immediate) {
@@ -36,7 +42,7 @@
   <nav aria-label="Otras formas de practicar">
     <a routerLink="/practice/mistakes" data-testid="start-mistakes">
       <app-icon [path]="icons.mistakes" /> Repasar errores
-      @if (!figures.hasPassedAll()) {
+      @if (isKnown() && !figures.hasPassedAll()) {
         <small>{{ overall.mistakes ? counted(overall.mistakes, 'pendiente') : 'Ninguno pendiente' }}</small>
       }
     </a>
@@ -48,23 +54,25 @@
     </a>
   </nav>
 
-  <div class="rows">
-    <app-week-card [showsStreak]="!figures.plan()" />
-    <div class="panel memory small">
-      <p class="spread">
-        <span>Memoria a largo plazo</span> <b data-testid="readiness">{{ overall.readiness }}%</b>
-      </p>
-      <p class="muted">
-        <span>Vistas {{ overall.seen }} de {{ overall.total }}</span>
-        @if (figures.sitsBoth()) {
-          {{ figures.studied().length > 1 ? 'entre los dos test' : 'del ' + testName(figures.studied()[0]!.test.id) }}
-        }
-        · Sube al acertar en días distintos, y no es tu nota.
-      </p>
+  @if (isKnown()) {
+    <div class="rows">
+      <app-week-card [showsStreak]="!figures.plan()" />
+      <div class="panel memory small">
+        <p class="spread">
+          <span>Memoria a largo plazo</span> <b data-testid="readiness">{{ overall.readiness }}%</b>
+        </p>
+        <p class="muted">
+          <span>Vistas {{ overall.seen }} de {{ overall.total }}</span>
+          @if (figures.sitsBoth()) {
+            {{ figures.studied().length > 1 ? 'entre los dos test' : 'del ' + testName(figures.studied()[0]!.test.id) }}
+          }
+          · Sube al acertar en días distintos, y no es tu nota.
+        </p>
+      </div>
     </div>
-  </div>
+  }
 
-  @if (atFoot().length) {
+  @if (isKnown() && atFoot().length) {
     <div class="rows">
       @for (sitting of atFoot(); track sitting.test.id) {
         @if (sitting.outcome === 'passed') {
@@ -79,7 +87,5 @@
     </div>
   }
 
-  @defer (when isSettled()) {
-    <app-offline-status />
-  }
+  <app-offline-status />
 </app-page>

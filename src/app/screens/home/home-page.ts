@@ -2,11 +2,13 @@ import { Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { mdiCog, mdiInfinity, mdiLightningBolt, mdiReplay } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
-import { onceSettled } from '../../common/ui/gradually';
+import { Store } from '../../common/state/store';
 import { Icon } from '../../common/ui/icon';
+import { LoadFailure } from '../../common/ui/load-failure';
 import { onLeavingScreen } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
 import { StepRow } from '../../common/ui/step-row';
+import { UnknownProgress } from '../../common/ui/unknown-progress';
 import { counted, testName } from '../../common/ui/words';
 import { reportsOf } from '../../models/exam-standing';
 import { stepsInRows } from '../../models/plan/step';
@@ -20,17 +22,30 @@ import { WeekCard } from './week-card';
 
 @Component({
   selector: 'app-home-page',
-  imports: [HomeNotice, Icon, OfflineStatus, Page, PostExamCard, RouterLink, StepRow, TestPanel, TodayBoard, WeekCard],
+  imports: [
+    HomeNotice,
+    Icon,
+    LoadFailure,
+    OfflineStatus,
+    Page,
+    PostExamCard,
+    RouterLink,
+    StepRow,
+    TestPanel,
+    TodayBoard,
+    UnknownProgress,
+    WeekCard,
+  ],
   templateUrl: './home-page.html',
   styleUrl: './home-page.css',
 })
 export class HomePage {
   protected readonly figures = inject(Figures);
+  protected readonly isKnown = inject(Store).isKnown;
 
   protected readonly counted = counted;
   protected readonly testName = testName;
   protected readonly icons = { settings: mdiCog, smart: mdiLightningBolt, mistakes: mdiReplay, endless: mdiInfinity };
-  protected readonly isSettled = onceSettled();
   protected readonly justReported = signal<TestId | null>(null);
   protected readonly reports = computed(() =>
     reportsOf(this.figures.sittings(), this.figures.now(), this.justReported()),

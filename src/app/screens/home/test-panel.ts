@@ -4,6 +4,7 @@ import { ExamRunner } from '../../common/state/exam-runner';
 import { Figures } from '../../common/state/figures';
 import { CourseMeter } from '../../common/ui/course-meter';
 import { Icon } from '../../common/ui/icon';
+import { LoadFailure } from '../../common/ui/load-failure';
 import { Navigation } from '../../common/ui/navigation';
 import { standingTitle } from '../../common/ui/standing-words';
 import { mockUrl } from '../../common/ui/step-link';
@@ -14,15 +15,17 @@ import { TestVerdict } from './test-verdict';
 /** One test on Home: its expected mark, how much of its course is done, and its mock. */
 @Component({
   selector: 'app-test-panel',
-  imports: [CourseMeter, Icon, TestVerdict],
+  imports: [CourseMeter, Icon, LoadFailure, TestVerdict],
   template: `
     @let id = sitting().test.id;
     @let running = exams.attempt();
     @if (standing() === 'dated' || standing() === 'undated') {
       @defer (on immediate) {
-        <app-test-verdict [sitting]="sitting()" />
+        <app-test-verdict class="personal" [sitting]="sitting()" />
       } @placeholder {
-        <div class="verdict"></div>
+        <div class="verdict personal"></div>
+      } @error {
+        <app-load-failure />
       }
     } @else if (figures.sitsBoth() && standing() !== 'passed') {
       <h2>{{ words.testTitle(id) }}</h2>

@@ -1,5 +1,5 @@
 @let plan = figures.plan();
-<app-page heading="Tu plan" leave="back">
+<app-page heading="Tu plan" leave="back" [isPersonal]="true">
   @if (outlook.fit(); as fit) {
     <app-plan-fit
       class="board"

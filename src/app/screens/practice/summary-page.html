@@ -25,7 +25,7 @@
       }
     </section>
     @if (plan) {
-      <section class="panel day" data-testid="day-progress">
+      <section class="panel day personal" data-testid="day-progress">
         @if (plan.next; as step) {
           <h2>Para hoy: {{ plan.minutesLeft }} min más</h2>
           <p class="small">

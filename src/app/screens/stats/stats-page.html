@@ -70,6 +70,8 @@
       <div class="by-topic" [style.--topics]="topics().length">
         @defer (when partsShown() > 3) {
           <app-chart [spec]="topicChart()" [textSize]="textSize()" />
+        } @error {
+          <app-load-failure />
         }
       </div>
     </section>
@@ -92,6 +94,8 @@
       <div class="by-day">
         @defer (when partsShown() > 1) {
           <app-chart [spec]="accuracyChart()" [textSize]="textSize()" />
+        } @error {
+          <app-load-failure />
         }
       </div>
     </section>
@@ -107,6 +111,8 @@
         <div class="by-day">
           @defer (when partsShown() > 2) {
             <app-chart [spec]="forecastChart()" [textSize]="textSize()" />
+          } @error {
+            <app-load-failure />
           }
         </div>
       </section>

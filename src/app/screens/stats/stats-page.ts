@@ -12,6 +12,7 @@ import { TextSizing } from '../../common/state/text-sizing';
 import { EmptyState } from '../../common/ui/empty-state';
 import { gradually } from '../../common/ui/gradually';
 import { Icon } from '../../common/ui/icon';
+import { LoadFailure } from '../../common/ui/load-failure';
 import { Page } from '../../common/ui/page';
 import { StandingBar } from '../../common/ui/standing-bar';
 import { TestTabs } from '../../common/ui/test-tabs';
@@ -29,7 +30,18 @@ import { ExamHistory } from './exam-history';
 
 @Component({
   selector: 'app-stats-page',
-  imports: [ChartView, EmptyState, ExamHistory, Icon, Page, RouterLink, StandingBar, TestTabs, VerdictCard],
+  imports: [
+    ChartView,
+    EmptyState,
+    ExamHistory,
+    Icon,
+    LoadFailure,
+    Page,
+    RouterLink,
+    StandingBar,
+    TestTabs,
+    VerdictCard,
+  ],
   templateUrl: './stats-page.html',
   styleUrl: './stats-page.css',
 })

@@ -22,12 +22,12 @@ import { stageFacts } from './stage-facts';
         [attr.data-status]="progress.status"
         [routerLink]="stageUrl(progress.stage)"
       >
-        <app-icon [class]="progress.status" [path]="icons[progress.status]" />
+        <app-icon class="personal" [class]="progress.status" [path]="icons[progress.status]" />
         <span class="text">
           {{ progress.stage.title }} <small>{{ stageFacts(progress, pace()) }}</small>
         </span>
         @if (isNext) {
-          <span class="display mark">Siguiente</span>
+          <span class="display mark personal">Siguiente</span>
         }
       </a>
     }

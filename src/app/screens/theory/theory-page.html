@@ -7,7 +7,7 @@
     <a routerLink="/exam-guide"><app-icon [path]="icons.guide" /> Cómo es el examen</a>
   </nav>
   <app-test-tabs name="theory-test" [tests]="content.tests()" [(chosen)]="test" />
-  <section class="board">
+  <section class="board personal">
     <div class="spread">
       <h2 data-testid="stages-done">{{ stagesDone() }} de {{ course().length }} etapas</h2>
       @if (figures.examStanding(test()) === 'passed') {
