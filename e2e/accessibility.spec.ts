@@ -78,9 +78,9 @@ const TOURS = {
 
   async 'search, the signs and the glossary'(app, settings, check) {
     await app.openOnboarded({ ...settings, commonTest: true }, '/search');
-    await check('empty search', app.control('rotonda'));
-    await app.tap('rotonda');
-    await check('results', app.text(/^\s*\d+ resultados/));
+    await check('empty search', app.control('luces cortas'));
+    await app.tap('luces cortas');
+    await check('results', app.text('Mejores resultados'));
     await app.tap(app.page.locator('[data-kind=question]').first());
     await check('a question', app.id('explanation'));
     await app.open('/glossary;term=Arcén');

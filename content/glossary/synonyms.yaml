@@ -1,65 +1,228 @@
-# Wordings that search takes for one another: the everyday ones, then the law's.
-- [rotonda, redonda, glorieta]
-- [coche, turismo]
+# Wordings that search takes for one another: the everyday ones, then the law's. With `typed` and `finds` it goes one way only.
+# A wording may be in several lines. Search joins a word's regular forms by itself, so list only the irregular ones.
+
+# Vehicles and people
+- [coche, carro, buga, auto, turismo, automóvil]
 - [moto, motocicleta]
+- [motero, motorista]
+- [moto de 49, moto de 50, ciclomotor]
 - [scooter, escúter]
-- [bici, bicicleta]
-- [patinete, patinete eléctrico, VMP, vehículo de movilidad personal]
+- [bici, bicicleta, ciclista, ciclo]
+- [patinete, patín, patinete eléctrico, VMP, vehículo de movilidad personal]
 - [bus, guagua, autocar, autobús]
 - [furgo, furgón, furgoneta]
 - [tráiler, vehículo articulado]
+- [tractor, vehículo agrícola]
 - [cuadriciclo, microcoche, cuatriciclo]
-- [carné, carnet, carné de conducir, carnet de conducir, permiso]
-- [papeles, documentación]
-- [multa, sanción]
-- [policía, guardia, guardia civil, agente]
-- [aparcar, aparcamiento, parking, estacionar, estacionamiento]
-- [atasco, embotellamiento, retención, congestión]
-- [paso de cebra, paso de peatones, paso para peatones]
+- { typed: [ambulancia, bomberos, sirena], finds: [vehículo prioritario] }
+- [policía, poli, pasma, madero, picoleto, guardia, guardia civil, urbano, agente]
+- [paquete, copiloto, pasajero, acompañante, llevar a alguien, alguien detrás, ir dos, dos personas]
+- { typed: [novia, amigo, colega, hermano, primo], finds: [pasajero, acompañante] }
+- [niño, niña, crío, chaval, peque, hijo, bebé, hermano pequeño, hermana pequeña, menor]
+- [menor de edad, menor de 18, 16 años, 17 años]
+- [abuelo, viejo, anciano, persona mayor]
+- [novato, principiante, recién sacado, acabo de sacar, nuevo conductor, novel]
+- [L, placa L, V-13, novel]
+- [minusválido, discapacitado, silla de ruedas, movilidad reducida, discapacidad]
+- { typed: [perro, gato, mascota, bicho, jabalí, ciervo], finds: [animal] }
+
+# Papers and penalties
+- [carné, carnet, carné de conducir, carnet de conducir, licencia, permiso]
+- [papeles, documentación, documento]
+- [ficha técnica, tarjeta ITV]
+- [ITV, inspección técnica, inspección]
+- { typed: [no paso, no pasa, suspender, me la tiran], finds: [desfavorable, negativa] }
+- { typed: [cuánto dura, caduca, caducidad, vence, validez], finds: [vigencia, caducidad, duran] }
+- { typed: [cuántos años, qué edad], finds: [edad, edad mínima, años] }
+- { typed: [cada cuánto, cuándo toca], finds: [periodicidad, periódica, frecuencia, cada, plazo] }
+- [sacar, saco, obtener]
+- [multa, sanción, denuncia, infracción, castigo]
+- { typed: [cuánto cuesta, dinero, pagar], finds: [euros, multa] }
+- [quitar, perder, pierdo, restar, retirar]
+- { typed: [empiezo, al principio], finds: [empezar, saldo inicial] }
+- [cárcel, prisión, delito]
+- [pillar, pillan, cazar, sorprender]
+- [saltarse, salto, no respetar, rebasar]
+- { typed: [encima, conmigo, olvidar, en casa], finds: [consigo, encima, enseñar, exhibir] }
+- [descuento, pronto pago, reducción, mitad]
+- [fallos, errores, fallar]
+- [examen, teórico, test]
+- [radar, cinemómetro]
+- [sin seguro, no tener seguro, no tengo seguro, carecer de seguro]
+- [a terceros, seguro obligatorio, responsabilidad civil]
+- { typed: [vender, comprar, segunda mano], finds: [transferencia, cambio de titular, venta, comprador] }
+- [mudarse, mudo, cambio de casa, cambio de domicilio]
+- [dueño, propietario, titular]
+- [pegatina, etiqueta, etiqueta ambiental, distintivo ambiental, distintivo]
+- [ZBE, zona de bajas emisiones]
+- [trucar, tunear, modificar, reforma]
+- [obligatorio, obligado, obligación, obligar, necesario, necesito]
+- [prohibido, prohibición, no se puede, no puedo, no puedes, no se permite, ilegal]
+
+# The road
+- [rotonda, redonda, glorieta]
 - [cruce, intersección]
-- [preferencia, prioridad]
-- [dar la vuelta, media vuelta, cambio de sentido]
-- [dirección prohibida, entrada prohibida]
-- [ciudad, pueblo, poblado, vía urbana]
+- [ciudad, pueblo, poblado, vía urbana, calle]
+- [nacional, comarcal, secundaria, carretera normal, carretera convencional]
+- [fuera de ciudad, fuera de la ciudad, fuera de poblado, interurbana]
+- [autovía, autopista]
+- [camino de tierra, sin asfaltar, sin pavimentar]
+- [manda, prevalece, orden de prioridad, hacer caso]
+- [suelo, asfalto, pavimento, firme]
 - [cuesta, rampa, pendiente]
+- [cuesta abajo, bajar un puerto, bajada larga, bajadas prolongadas, descenso, pendiente descendente]
+- [cuesta arriba, pendiente ascendente]
+- [agujero, socavón, bache]
+- [arena, piedrecitas, grava, gravilla]
 - [guardarraíl, quitamiedos, barrera de seguridad]
-- [tren, paso a nivel]
+- [paso de cebra, paso de peatones, paso para peatones]
+- [tren, vías del tren, ferrocarril, paso a nivel]
+- [atasco, caravana, embotellamiento, retención, congestión]
 - [raya, línea]
-- [luces cortas, luz de cruce, corto alcance]
-- [luces largas, luz de carretera, largo alcance]
-- [intermitente, indicador de dirección]
-- [warning, cuatro intermitentes, luces de emergencia, señal de emergencia]
-- [pito, pitar, bocina, claxon, advertencia acústica, señal acústica]
-- [espejo, retrovisor]
-- [rueda, goma, neumático]
-- [gasolina, combustible, carburante]
-- [chivato, testigo]
-- [pata de cabra, caballete]
-- [estribera, reposapiés]
-- [visera, pantalla]
-- [paquete, copiloto, pasajero, acompañante]
-- [maletas, equipaje]
-- [peso, masa]
-- [peso máximo, MMA, masa máxima autorizada]
-- [cc, centímetros cúbicos, cm³, cilindrada]
-- [caballos, kilovatios, potencia]
-- [móvil, celular, teléfono]
-- [GPS, navegador]
-- [cascos de música, auriculares]
-- [beber, borracho, cerveza, alcohol]
-- [soplar, alcoholímetro, etilómetro, alcoholemia]
-- [porro, marihuana, hachís, cannabis]
-- [medicina, fármaco, medicamento]
-- [cansancio, fatiga]
-- [sueño, somnolencia]
-- [choque, siniestro, accidente]
-- [RCP, masaje cardíaco, reanimación]
-- [sangrar, hemorragia]
+- [cortada, a trozos, a trazos, discontinua]
+- [naranja, ámbar, amarillo]
+- [parpadea, parpadeando, intermitente]
+- { typed: [colegio, cole, escuela], finds: [escolar, niños] }
+- [gasolinera, surtidor, estación de servicio, repostar, echar gasolina]
+
+# Riding
+- { typed: [a cuánto, a qué velocidad, cómo de rápido, cuánto puedo correr, cuánto se puede correr], finds: [velocidad máxima, límite genérico, límite de velocidad, límites] }
+- [km/h, por hora, kilómetros por hora]
+- [máximo, tope, límite]
+- [correr, ir rápido, muy rápido, demasiado rápido, pasarse de velocidad, exceso de velocidad]
+- [despacio, lento, velocidad mínima, anormalmente reducida]
+- [conducir, conduzco, conducción, pilotar, manejar, circular]
+- [preferencia, prioridad, pasa primero, pasa antes, va primero, quién pasa]
+- [dejar pasar, ceder el paso, cedo el paso, ceda]
+- [aparcar, aparcamiento, parking, estacionar, dejar la moto]
+- [dar la vuelta, doy la vuelta, media vuelta, cambio de sentido, giro en U]
+- [torcer, tuerzo, doblar, girar]
+- [meterse, meto, entrar, incorporarse, incorporación]
+- [salgo, salir, abandonar]
+- [entre coches, entre los coches, colarse, cuelo, filtrar, zigzag, entre filas, entre carriles, entre vehículos]
+- [dirección prohibida, entrada prohibida, prohibido el paso, prohibido pasar, prohibido entrar]
+- [contramano, dirección contraria, sentido contrario]
+- [distancia, separación, separarse, hueco, espacio, cuántos metros]
+- { typed: [coger, cojo], finds: [tomar, usar, utilizar] }
+- [tumbar, inclinar, inclinación]
+- { typed: [caballito, hacer el loco], finds: [una sola rueda, temeraria] }
+- [pique, picarse, carrera, competición]
+- [patinar, resbalar, se me va, derrapar, deslizar]
+- [frenazo, de golpe, en seco, brusco, frenada de emergencia]
+- [clavar, bloquear]
+- [caerse, caigo, cae, cayendo, caída]
 - [agarre, adherencia]
 - [acuaplaning, hidroplaneo, aquaplaning]
-- [novato, principiante, novel]
-- [niño, menor]
+- [llueve, llover, lloviendo, lluvia, mojado]
+- [nieva, nevar, nevando, nieve]
+- [hiela, helada, hielo]
+- { typed: [aire, vendaval], finds: [viento] }
+- [noche, oscuro, nocturno]
+- [ciega, cegar, deslumbrar]
+- [punto ciego, punto muerto del espejo, ángulo muerto]
+- [gastar, ahorrar, consumo, consumir]
+
+# The machine and the gear
+- [luces cortas, las cortas, luz de cruce, corto alcance]
+- [luces largas, las largas, luz de carretera, largo alcance]
+- [luz, faro, foco, alumbrado]
+- [enciendo, encender, prender]
+- [fundida, funde, avería del alumbrado, lámpara, bombilla]
+- [intermitente, indicador de dirección]
+- [warning, cuatro intermitentes, luces de emergencia, señal de emergencia]
+- [baliza, V-16]
+- [pito, pitar, bocina, claxon, advertencia acústica, señal acústica]
+- [espejo, retrovisor]
+- [rueda, goma, cubierta, neumático]
+- { typed: [hinchar, inflar, aire], finds: [presión, inflado] }
+- [deshinchada, desinflada, poco aire, presión baja, poca presión]
+- [gastada, lisa, desgaste]
+- [pincho, pinchazo, revienta, reventón]
+- [de delante, de alante, de adelante, delantero]
+- [de atrás, de detrás, trasero]
+- [tensar, tensión, floja, holgura]
+- [engrasar, grasa, lubricar]
+- [gasolina, gasofa, combustible, carburante]
+- [tubo de escape, tubarro, escape, silenciador]
+- [chivato, luz del cuadro, luz del salpicadero, testigo]
+- [cuentakilómetros, velocímetro]
+- [gas, puño, acelerador]
+- [se rompe, estropea, tirado, se para, avería]
+- [calienta, recalienta, sobrecalentamiento, temperatura]
+- [pata, pata de cabra, patilla, caballete]
+- [estribera, reposapiés]
+- [maletas, mochila, baúl, bultos, equipaje]
+- [peso, kilos, masa]
+- [peso máximo, MMA, masa máxima autorizada]
+- [cc, centímetros cúbicos, cm³, cilindrada]
+- [caballos, CV, kilovatios, kW, potencia]
+- [visera, pantalla]
+- [atar, abrochar, correa]
+- [ropa, vestir, indumentaria, equipamiento]
+- [chupa, cazadora, chaqueta]
+- { typed: [chanclas, sandalias, zapatillas, zapatos, descalzo, botas], finds: [calzado] }
+- [lentillas, gafas]
 - [sillita, sistema de retención infantil]
-- [pegatina, etiqueta ambiental, distintivo ambiental]
-- [ITV, inspección técnica]
-- [ropa, indumentaria, equipamiento]
+
+# The rider's state, and first aid
+- [móvil, celular, whatsapp, wasap, teléfono]
+- [GPS, maps, navegador]
+- { typed: [música, cascos de música, con cascos, los cascos, airpods, pinganillo], finds: [auriculares] }
+- { typed: [beber, borracho, borrachera, resaca, pedo, cerveza, birra, cubata, copa], finds: [alcohol] }
+- [soplar, dar positivo, control de alcohol, alcoholímetro, etilómetro, alcoholemia]
+- { typed: [bajar el alcohol, baja el alcohol, pasa el alcohol, quita la borrachera, bajar la borrachera], finds: [eliminar el alcohol, baja la tasa, hígado] }
+- [niego, negarse, negativa]
+- { typed: [porro, peta, fumado, fumar porros, maría, marihuana, hachís], finds: [cannabis, droga] }
+- { typed: [coca, farlopa], finds: [cocaína, droga] }
+- { typed: [pastillas, medicina, ibuprofeno, fármaco], finds: [medicamento] }
+- [cansado, cansancio, fatiga]
+- [sueño, duermo, dormir, somnolencia]
+- [despiste, distraer, distracción]
+- { typed: [enfadado, cabreado, nervioso], finds: [estrés, emociones, enfado] }
+- [choque, chocar, piñazo, hostia, leche, colisión, siniestro, accidente]
+- { typed: [hacer, hago], finds: [hacer, actuar, actuación, orden] }
+- { typed: [golpe, toque, roce], finds: [choque, accidente, impacto] }
+- [ayudar, socorrer, auxilio, auxiliar]
+- [herido, accidentado, víctima]
+- [desmayado, no responde, sin conocimiento, inconsciente]
+- { typed: [llamar, número de emergencias, teléfono de emergencias], finds: ['112'] }
+- [RCP, masaje cardíaco, boca a boca, reanimación, compresiones]
+- { typed: [sangre, sangra mucho], finds: [hemorragia] }
+- [quemo, quemar, quemadura]
+- [fuego, arde, incendio]
+- [huir, fuga, irse sin ayudar, omisión de socorro]
+
+# What a sign looks like
+- [círculo, redonda, redondel, circular, disco, aro]
+- [triángulo, triangular]
+- [cuadrado, rectángulo, rectangular, cartel]
+- [rombo, diamante]
+- [octógono, octogonal, hexágono, ocho lados]
+- [al revés, boca abajo, invertido, punta hacia abajo]
+- [raya, barra, franja, banda, palo, guion]
+- { typed: [tachado, atravesado, torcida], finds: [tachado, cruzado, diagonal] }
+- [X, equis, aspa, cruz]
+- [borde, aro, anillo, orla]
+- { typed: [suelo, asfalto], finds: [pintada, marcas viales, calzada] }
+- { typed: [cuadrícula, cuadros, cuadriculado], finds: [rejilla, cuadritos, damero] }
+- { typed: [porcentaje, por ciento], finds: [rampa] }
+- { typed: [Z, S, eses], finds: [zigzag, ondulada] }
+- { typed: [un 10, un 20, un 30, un 40, un 50, un 60, un 70, un 80, un 90, un 100, un 120], finds: [número] }
+- { typed: [dando vueltas, en círculo, girando], finds: [giran en círculo, giran] }
+- { typed: [una H], finds: [hospital] }
+- [gorda, gruesa, ancha]
+- [fina, delgada]
+- [ondas, olas, agua, mar]
+- [vacío, sin nada, nada dentro, en blanco]
+- [exclamación, admiración]
+- { typed: [tío, señor, hombre, muñeco, monigote, gente], finds: [persona, peatón, hombre, figura] }
+- [andando, caminando, a pie]
+- [número, cifra]
+- [bulto, montaña, joroba, chepa, montículo, resalto]
+- [valla, verja, barrera]
+- [piedras, rocas, desprendimiento]
+- [trompeta, corneta, bocina]
+- [ciervo, reno, venado, corzo]
+- [vaca, toro, ganado]
+- [cavando, pala, obrero, obras]
+- [tren, locomotora]

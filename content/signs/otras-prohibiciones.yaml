@@ -79,7 +79,7 @@ signs:
     meaning: No puedes estacionar en este lado de la calzada, pero sí parar. Si no se indica otra cosa, vale desde la señal
       hasta el próximo cruce.
     look: Círculo azul de borde rojo con una sola raya roja en diagonal.
-    nicknames: [prohibido aparcar]
+    nicknames: [prohibido aparcar, círculo azul con raya roja]
     answer: Prohibido estacionar, aunque se puede parar.
     like: [R-307, R-309]
   - code: R-308c

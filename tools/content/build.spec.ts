@@ -85,16 +85,7 @@ describe('the glossary', () => {
       glossaryOf([{ name: 'Arcén' }, { name: 'Orilla', wordings: ['arcenes'] }]),
       /terms.yaml.*"arcenes" is listed twice/,
     ],
-    [
-      glossaryOf(
-        [],
-        [
-          ['coche', 'turismo'],
-          ['auto', 'coches'],
-        ],
-      ),
-      /synonyms.yaml.*"coches" is listed twice/,
-    ],
+    [glossaryOf([], [['coche', 'turismo', 'coches']]), /synonyms.yaml.*"coches" is listed twice/],
     [glossaryOf([{ name: 'Arcén', meaning: '' }]), /terms.yaml.*meaning/],
   ])('refuses a faulty glossary: %#', (files, message) => {
     expect(() => readContent(aContentFolder(files))).toThrow(message);

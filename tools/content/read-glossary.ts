@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import * as v from 'valibot';
 import type { Term } from '../../src/app/models/lookup/glossary';
-import type { Synonyms } from '../../src/app/models/lookup/search-index';
-import { stemsIn } from '../../src/app/models/lookup/stems';
+import type { Synonyms } from '../../src/app/models/lookup/query';
+import { singularsIn } from '../../src/app/models/lookup/words';
 import { ContentError } from './content-error';
 import { readYaml } from './read-yaml';
 import { WrittenSynonyms, WrittenTerm } from './schema';
@@ -16,7 +16,7 @@ export interface GlossarySource {
 
 /** A wording in two places would lead to only one of them. */
 function refuseRepeats(wordings: readonly string[], file: string): void {
-  const stemmed = wordings.map((wording) => stemsIn(wording).join(' '));
+  const stemmed = wordings.map((wording) => singularsIn(wording).join(' '));
   const repeat = stemmed.findIndex((stems, position) => stemmed.indexOf(stems) < position);
   if (repeat >= 0) throw new ContentError(file, `"${wordings[repeat]}" is listed twice`);
 }
@@ -28,7 +28,9 @@ export function readGlossary(root: string): GlossarySource {
   const terms = readYaml(v.array(WrittenTerm), termsFile)
     .map(({ name, meaning, wordings = [name], except }): Term => ({ name, meaning, wordings, except }))
     .sort((a, b) => a.name.localeCompare(b.name, 'es'));
-  const synonyms = readYaml(WrittenSynonyms, synonymsFile);
+  const synonyms = readYaml(WrittenSynonyms, synonymsFile).map((line) =>
+    Array.isArray(line) ? { typed: line, finds: line } : line,
+  );
   refuseRepeats(
     terms.map(({ name }) => name),
     termsFile,
@@ -37,6 +39,6 @@ export function readGlossary(root: string): GlossarySource {
     terms.flatMap(({ wordings, except }) => [...wordings, ...except]),
     termsFile,
   );
-  refuseRepeats(synonyms.flat(), synonymsFile);
+  for (const { typed } of synonyms) refuseRepeats(typed, synonymsFile);
   return { terms, synonyms };
 }

@@ -53,7 +53,12 @@ export const WrittenTerm = v.strictObject({
 });
 
 /** `glossary/synonyms.yaml`. */
-export const WrittenSynonyms = v.array(v.pipe(v.array(text(2, 50)), v.minLength(2)));
+export const WrittenSynonyms = v.array(
+  v.union([
+    v.pipe(v.array(text(1, 50)), v.minLength(2)),
+    v.strictObject({ typed: v.array(text(1, 50)), finds: v.array(text(1, 50)) }),
+  ]),
+);
 
 /** A topic's `topic.yaml`. */
 export const WrittenTopic = v.strictObject({ title: text(3, 60), order: v.pipe(v.number(), v.integer()) });

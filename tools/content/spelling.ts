@@ -31,7 +31,10 @@ export const signsProse = ({ signs }: Content): Prose => ({
 
 export const glossaryProse = ({ glossary: { terms, synonyms } }: Content): Prose => ({
   folder: 'content/glossary',
-  texts: [...terms.flatMap(({ name, meaning, wordings }) => [name, meaning, ...wordings]), ...synonyms.flat()],
+  texts: [
+    ...terms.flatMap(({ name, meaning, wordings }) => [name, meaning, ...wordings]),
+    ...synonyms.flatMap(({ finds }) => finds),
+  ],
 });
 
 export const examGuideProse = ({ examGuide }: Content): Prose => ({ folder: 'content/exam-guide', texts: [examGuide] });

@@ -1,5 +1,5 @@
 import type { Term } from '../../models/lookup/glossary';
-import type { Synonyms } from '../../models/lookup/search-index';
+import type { Synonyms } from '../../models/lookup/query';
 import type { Placement, Question } from '../../models/bank/question';
 import type { DrillEntry } from '../../models/signs/drill';
 import type { SignFamily } from '../../models/signs/sign';

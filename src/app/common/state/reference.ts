@@ -1,6 +1,6 @@
 import { Injectable } from '@angular/core';
 import { Glossary } from '../../models/lookup/glossary';
-import type { Synonyms } from '../../models/lookup/search-index';
+import type { Synonyms } from '../../models/lookup/query';
 import type { SignFamily } from '../../models/signs/sign';
 import { readExamGuide, readSigns, readSynonyms, readTerms } from '../device/bundled-content';
 import { OnDemand } from './on-demand';

@@ -1,7 +1,7 @@
 import { groupedBy } from '../ordering';
 import type { Question } from '../bank/question';
 import { PhraseBook } from './phrase-book';
-import { folded, isTelling, stemsIn, wordsIn } from './stems';
+import { FILLERS, folded, singularOf, singularsIn, spellingsIn, wordsIn } from './words';
 
 export interface Term {
   readonly name: string;
@@ -26,20 +26,26 @@ const ASKS_FOR_A_DEFINITION = /qué (es|son) (?!lo )|se (llama|denomina|entiende
 
 /** Whether a text says much of what a term means: at least two of its telling words, and a third of them. */
 function echoes(text: string, { meaning }: Term): boolean {
-  const tellingIn = (words: string): Set<string> => new Set(stemsIn(words).filter(isTelling));
+  const tellingIn = (words: string): Set<string> =>
+    new Set(
+      spellingsIn(words)
+        .filter((word) => !FILLERS.has(word))
+        .map(singularOf),
+    );
   const [said, meant] = [tellingIn(text), tellingIn(meaning)];
   const shared = [...said].filter((stem) => meant.has(stem)).length;
   return shared >= 2 && shared * 3 >= Math.min(said.size, meant.size);
 }
 
+/** It matches a wording and its plural, and not its stem: "calzado" is no mention of the calzada. */
 export class Glossary {
   private readonly phrases: PhraseBook<Term | null>;
 
   constructor(readonly terms: readonly Term[]) {
     this.phrases = new PhraseBook(
       terms.flatMap((term) => [
-        ...term.wordings.map((wording) => [wording, term] as const),
-        ...term.except.map((wording) => [wording, null] as const),
+        ...term.wordings.map((wording) => [singularsIn(wording), term] as const),
+        ...term.except.map((wording) => [singularsIn(wording), null] as const),
       ]),
     );
   }
@@ -52,7 +58,8 @@ export class Glossary {
   mentionsIn(text: string): Mention[] {
     const words = wordsIn(text);
     const mentions: Mention[] = [];
-    for (const { from, to, value: term } of this.phrases.split(words.map(({ stem }) => stem))) {
+    for (const { from, to, values } of this.phrases.split(words.map(({ spelling }) => singularOf(spelling)))) {
+      const [term] = values;
       if (!term || mentions.some((earlier) => earlier.term === term)) continue;
       mentions.push({ term, start: words[from]?.start ?? 0, end: words[to - 1]?.end ?? 0 });
     }

@@ -1,34 +1,32 @@
-import { stemsIn } from './stems';
-
 /** The words from `from` up to, but not including, `to`. */
 export interface Stretch<T> {
   readonly from: number;
   readonly to: number;
-  /** Undefined for a word that starts no phrase. */
-  readonly value: T | undefined;
+  /** One for each time that the phrase is listed, so none for a word that starts no phrase. */
+  readonly values: readonly T[];
 }
 
 /** Phrases of one word or more, each with a value, to be recognised in a text. */
 export class PhraseBook<T> {
-  private readonly values = new Map<string, T>();
+  private readonly values = new Map<string, T[]>();
   private readonly longest: number = 1;
 
-  constructor(entries: readonly (readonly [phrase: string, value: T])[]) {
-    for (const [phrase, value] of entries) {
-      const stems = stemsIn(phrase);
-      this.values.set(stems.join(' '), value);
-      this.longest = Math.max(this.longest, stems.length);
+  constructor(entries: readonly (readonly [phrase: readonly string[], value: T])[]) {
+    for (const [words, value] of entries) {
+      const phrase = words.join(' ');
+      this.values.set(phrase, [...(this.values.get(phrase) ?? []), value]);
+      this.longest = Math.max(this.longest, words.length);
     }
   }
 
   /** Splits the words into phrases and single words. The longest phrase wins: "luz de gálibo" over "gálibo". */
-  split(stems: readonly string[]): Stretch<T>[] {
+  split(words: readonly string[]): Stretch<T>[] {
     const stretches: Stretch<T>[] = [];
-    for (let from = 0; from < stems.length;) {
-      const phraseUpTo = (end: number): string => stems.slice(from, end).join(' ');
-      let to = Math.min(from + this.longest, stems.length);
+    for (let from = 0; from < words.length;) {
+      const phraseUpTo = (end: number): string => words.slice(from, end).join(' ');
+      let to = Math.min(from + this.longest, words.length);
       while (to > from + 1 && !this.values.has(phraseUpTo(to))) to--;
-      stretches.push({ from, to, value: this.values.get(phraseUpTo(to)) });
+      stretches.push({ from, to, values: this.values.get(phraseUpTo(to)) ?? [] });
       from = to;
     }
     return stretches;

@@ -1,47 +1,44 @@
-/** A word of a text, and where it is. */
-export interface Word {
-  readonly stem: string;
-  readonly start: number;
-  readonly end: number;
-}
+import { stemmer } from '@orama/stemmers/spanish';
+import { FILLERS, remembered, singularOf, spellingsIn } from './words';
 
-/** A code (`R-104`, `r 104`), a figure (`0,25`, `1.000`) or a plain word. */
-const WORD = /(?:\p{L}-|[prsv] )\d+\p{L}?(?![\p{L}\d])|\d+(?:[,.]\d+)+|[\p{L}\p{M}\p{N}]+/giu;
+/** The stemmer would join each of these to an unrelated word: "círculo" to "circular", "seguro" to "seguridad". */
+const KEPT_APART: ReadonlySet<string> = new Set(
+  spellingsIn(`adelante barro calzado cámara casa círculo como copo cruz cuadro larga libro mando marco mediana modo pared
+    partido paso plazo puerto punta rayo seguro sentido sueño tarde`),
+);
 
-/** Without capitals or accents. */
-export const folded = (text: string): string => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+/** From two up: "uno" is more often an article. */
+const NUMBERS = spellingsIn(
+  'dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince dieciséis diecisiete dieciocho',
+);
 
-/** The same few thousand words come up again and again, and working out their stems would be most of a search's cost. */
-const stemsBySpelling = new Map<string, string>();
+/** Too short for the stemmer to take an ending from: "vías", "años". */
+const SHORT_WORD = 4;
 
 /**
- * What a word's spellings have in common: "Arcén" and "arcenes" give `arcen`, "luz" and "luces" give `luc`, and "R-104"
- * and "r104" give `r104`.
+ * What the forms of a word have in common: "frenar", "frenada" and "frenos" give `fren`. Learners leave accents out, so it
+ * works on spellings without them, and puts back the one that the stemmer needs.
  */
-export function stemOf(word: string): string {
-  const known = stemsBySpelling.get(word);
-  if (known !== undefined) return known;
-  const plain = folded(word).replace(/[- ]/, '');
-  const stem = /\d/.test(plain) ? plain : plain.replace(/^(.{3,}?)[es]+$/, '$1').replace(/z$/, 'c');
-  stemsBySpelling.set(word, stem);
-  return stem;
-}
-
-/** The words of a text as they are written. */
-export const spellingsIn = (text: string): string[] => text.match(WORD) ?? [];
+export const stemOf = remembered((spelling) => {
+  if (FILLERS.has(spelling)) return `(${spelling})`;
+  if (/\d/.test(spelling)) return spelling;
+  if (NUMBERS.includes(spelling)) return String(NUMBERS.indexOf(spelling) + 2);
+  const apart = [spelling, spelling.replace(/s$/, '')].find((word) => KEPT_APART.has(word));
+  if (apart) return `=${apart}`;
+  const word = spelling.length > SHORT_WORD ? spelling.replace(/cion$/, 'ción') : singularOf(spelling);
+  return stemmer(word).replace(/z$/, 'c');
+});
 
 export const stemsIn = (text: string): string[] => spellingsIn(text).map(stemOf);
 
-export const wordsIn = (text: string): Word[] =>
-  [...text.matchAll(WORD)].map(({ 0: word, index }) => ({
-    stem: stemOf(word),
-    start: index,
-    end: index + word.length,
-  }));
+/** False for a filler's. */
+export const isTelling = (stem: string): boolean => !stem.startsWith('(');
 
-/** Words that say nothing of what is sought. */
-const FILLERS = new Set(
-  stemsIn(`a al como con cual cuando cuanto cuanta cuantos de debe debo del donde e el en es esta este hay la las le lo los me mi
-    o para por puede puedo que se ser si significa son su sus te tengo tu un una unas uno unos y`),
+/** Words that most questions are put in. They only choose between results that the other words have found. */
+const WEAK: ReadonlySet<string> = new Set(
+  stemsIn(`cómo cuándo cuánto dónde quién hacer hago llevar poner pongo dar usar ver mucho más menos poco no ni todo otro mismo
+    solo siempre bueno malo mejor normal dentro encima medio conducir conduzco pasar venir viene señal color forma`),
 );
-export const isTelling = (stem: string): boolean => !FILLERS.has(stem);
+export const isWeak = (stem: string): boolean => WEAK.has(stem);
+
+export const tellingStemsIn = (text: string): string[] => stemsIn(text).filter(isTelling);

@@ -3,42 +3,69 @@ import { sortedBy } from '../ordering';
 
 /** An unfinished word stands for this many whole ones at most, which keeps the first letters as quick as the rest. */
 const COMPLETIONS = 8;
+const LONGEST_WORD = 24;
+
+/** Letters that sound alike are written alike: "belozidad" and "velocidad" give `belosidad`. */
+const soundOf = (spelling: string): string =>
+  spelling
+    .replace(/c(?=[ei])|z/g, 's')
+    .replace(/qu?|k/g, 'c')
+    .replace(/g(?=[ei])/g, 'j')
+    .replace(/ll|y/g, 'i')
+    .replace(/(^|[^c])h/g, '$1')
+    .replace(/v/g, 'b')
+    .replace(/(\D)\1+/g, '$1');
 
 /** How many letters may be wrong. A short word has too many neighbours, and a figure or a code is never a slip. */
-const slipsAllowed = (stem: string): number => (stem.length < 4 || /\d/.test(stem) ? 0 : stem.length < 7 ? 1 : 2);
+const slipsAllowed = ({ length }: string): number => (length < 4 || length > LONGEST_WORD ? 0 : length < 8 ? 1 : 2);
 
 /** The word with each pair of neighbouring letters swapped, which is one slip of the thumbs. */
-const swaps = (stem: string): string[] =>
-  [...stem.slice(1)].map((letter, index) => stem.slice(0, index) + letter + stem.charAt(index) + stem.slice(index + 2));
+const swaps = (word: string): string[] =>
+  [...word.slice(1)].map((letter, index) => word.slice(0, index) + letter + word.charAt(index) + word.slice(index + 2));
 
-/** The stems that search knows, and how often each is used. */
+export interface Correction {
+  readonly spelling: string;
+  /** 0 for a word that sounds the same. */
+  readonly slips: number;
+}
+
+/** The spellings that search knows, and how often each is used. */
 export class Vocabulary {
   private readonly uses = new Map<string, number>();
-  private readonly tree = new SearchableMap<true>();
+  private readonly spellings = new SearchableMap<true>();
+  private readonly bySound = new SearchableMap<string[]>();
 
-  add(stem: string): void {
-    const uses = this.uses.get(stem) ?? 0;
-    this.uses.set(stem, uses + 1);
-    if (!uses) this.tree.set(stem, true);
+  add(spelling: string): void {
+    const uses = this.uses.get(spelling) ?? 0;
+    this.uses.set(spelling, uses + 1);
+    if (uses) return;
+    this.spellings.set(spelling, true);
+    this.bySound.fetch(soundOf(spelling), () => []).push(spelling);
   }
 
-  /** The most used stems that start like this. A whole word goes on only to commoner ones: "moto" is not "motor". */
+  has(spelling: string): boolean {
+    return this.uses.has(spelling);
+  }
+
+  /** The most used words that start like this. */
   completions(start: string): string[] {
-    const least = this.uses.get(start) ?? 0;
-    const likely = [...this.tree.atPrefix(start).keys()].filter((stem) => (this.uses.get(stem) ?? 0) >= least);
-    return this.mostUsedFirst(likely).slice(0, COMPLETIONS);
+    return this.mostUsedFirst([...this.spellings.atPrefix(start).keys()]).slice(0, COMPLETIONS);
   }
 
-  /** The stem itself if it is known, so that "casco" never finds "caso". Otherwise the nearest one, if any is near. */
-  corrected(stem: string): string {
-    const slips = slipsAllowed(stem);
-    if (!slips || this.uses.has(stem)) return stem;
-    const within = (distance: number): string[] => [...this.tree.fuzzyGet(stem, distance).keys()];
-    const nearest = [...swaps(stem).filter((swapped) => this.uses.has(swapped)), ...within(1)];
-    return this.mostUsedFirst(nearest.length ? nearest : within(slips))[0] ?? stem;
+  /** The nearest known word, if any is near. */
+  corrected(spelling: string): Correction | undefined {
+    if (/\d/.test(spelling)) return undefined;
+    const sound = soundOf(spelling);
+    for (let slips = 0; slips <= slipsAllowed(spelling); slips++) {
+      const swapped = slips ? swaps(spelling).flatMap((word) => this.bySound.get(soundOf(word)) ?? []) : [];
+      const near = [...this.bySound.fuzzyGet(sound, slips).values()].flatMap(([spellings]) => spellings);
+      const [nearest] = this.mostUsedFirst([...swapped, ...near]);
+      if (nearest) return { spelling: nearest, slips };
+    }
+    return undefined;
   }
 
-  private mostUsedFirst(stems: readonly string[]): string[] {
-    return sortedBy(stems, (stem) => -(this.uses.get(stem) ?? 0));
+  private mostUsedFirst(spellings: readonly string[]): string[] {
+    return sortedBy(spellings, (spelling) => -(this.uses.get(spelling) ?? 0));
   }
 }

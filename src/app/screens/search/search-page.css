@@ -33,6 +33,7 @@ input::-webkit-search-cancel-button {
 }
 
 [role='status'] {
+  margin-bottom: -8px;
   overflow-wrap: anywhere;
 }
 
@@ -51,8 +52,4 @@ input::-webkit-search-cancel-button {
 
 .examples button:active {
   background: var(--pressed);
-}
-
-h2 {
-  margin-bottom: 6px;
 }

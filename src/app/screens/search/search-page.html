@@ -6,7 +6,8 @@
       type="search"
       data-testid="search"
       aria-label="Buscar en la teoría, las señales y las preguntas"
-      placeholder="Palabra o señal"
+      placeholder="Tu duda, o una señal"
+      [maxLength]="longest"
       enterkeyhint="search"
       autocomplete="off"
       autocapitalize="off"
@@ -29,16 +30,19 @@
     </div>
   }
   <p class="muted small" role="status">
+    @if (typed().length >= longest) {
+      Solo caben {{ longest }} caracteres.
+    }
     @if (!findings()) {
-      Busca en la teoría, las señales, el glosario y las preguntas. Por ejemplo:
+      Pregunta con tus palabras, o describe una señal. Por ejemplo:
     } @else if (searcher.stage() === 'building') {
       Buscando…
-    } @else if (!total()) {
-      No hay nada sobre «{{ typed().trim() }}». Prueba con otra palabra, o con el código de una señal.
+    } @else if (!hits().length) {
+      No hay nada sobre «{{ typed().trim() }}». Prueba con otras palabras.
     } @else if (findings()?.isPartial) {
-      Nada tiene todas esas palabras. Esto es lo más parecido:
+      Nada coincide del todo. Esto es lo más parecido:
     } @else {
-      {{ counted(total(), 'resultado') }}
+      Mejores resultados:
     }
   </p>
   @if (!findings()) {
@@ -48,18 +52,13 @@
       }
     </div>
   }
-  <!-- Tracked by position, so that a keystroke rewrites the rows instead of making new ones. -->
-  @for (group of drawn(); track $index) {
-    <section class="rows">
-      <h2>{{ group.heading }}</h2>
-      @for (hit of group.shown; track $index) {
-        <app-search-result [hit]="hit" [testsSat]="tests()" />
-      }
-      @if (group.left; as left) {
-        <button class="link" (click)="showMore(group.kind)">
-          Ver más <span class="screen-reader-only">de {{ group.heading }}</span> ({{ left }})
-        </button>
-      }
-    </section>
-  }
+  <div class="rows">
+    <!-- Tracked by position, so that a keystroke rewrites the rows instead of making new ones. -->
+    @for (hit of shown(); track $index) {
+      <app-search-result [hit]="hit" [sought]="findings()?.stems ?? []" [testsSat]="tests()" />
+    }
+    @if (shown().length < hits().length) {
+      <button class="link" (click)="showMore()">Ver más resultados</button>
+    }
+  </div>
 </app-page>

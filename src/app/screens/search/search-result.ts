@@ -2,16 +2,24 @@ import { Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { Thumbnail } from '../../common/ui/thumbnail';
 import { testLabel } from '../../common/ui/words';
-import { excerpt, highlighted } from '../../models/lookup/excerpt';
+import { anchorOf } from '../../models/lesson/anchor';
+import { highlighted } from '../../models/lookup/highlight';
 import type { EntryKind, SearchEntry } from '../../models/lookup/search-entries';
 import type { Hit } from '../../models/lookup/search-index';
 import type { TestId } from '../../models/theory-test';
 
-const LINKS: Readonly<Record<EntryKind, (entry: SearchEntry) => unknown[]>> = {
-  term: ({ id }) => ['/glossary', { term: id }],
-  sign: ({ id }) => ['/signs', id],
-  section: ({ id, title }) => ['/topic', id, { section: title }],
-  question: ({ id }) => ['/search/question', id],
+interface Kind {
+  readonly name: string;
+  /** `at` is the anchor of the sentence on show. */
+  readonly link: (entry: SearchEntry, at: string) => unknown[];
+}
+
+const KINDS: Readonly<Record<EntryKind, Kind>> = {
+  term: { name: 'Glosario', link: ({ id }) => ['/glossary', { term: id }] },
+  sign: { name: 'Señal', link: ({ id }) => ['/signs', id] },
+  section: { name: 'Teoría', link: ({ id, title }, at) => ['/topic', id, { section: title, at }] },
+  guide: { name: 'Cómo es el examen', link: ({ title }, at) => ['/exam-guide', { section: title, at }] },
+  question: { name: 'Pregunta', link: ({ id }) => ['/search/question', id] },
 };
 
 @Component({
@@ -20,9 +28,7 @@ const LINKS: Readonly<Record<EntryKind, (entry: SearchEntry) => unknown[]>> = {
   template: `
     <a class="row" data-testid="search-result" [attr.data-kind]="entry().kind" [routerLink]="link()">
       <span class="text">
-        @if (origin()) {
-          <small>{{ origin() }}</small>
-        }
+        <small>{{ origin() }}</small>
         @for (line of lines(); track $index) {
           <span class="line" [class.body]="$index">
             @for (piece of line; track $index) {
@@ -68,18 +74,21 @@ const LINKS: Readonly<Record<EntryKind, (entry: SearchEntry) => unknown[]>> = {
 })
 export class SearchResult {
   readonly hit = input.required<Hit>();
+  /** The stems to highlight. */
+  readonly sought = input.required<readonly string[]>();
   readonly testsSat = input.required<readonly TestId[]>();
 
   protected readonly entry = computed(() => this.hit().entry);
-  protected readonly link = computed(() => LINKS[this.entry().kind](this.entry()));
+  private readonly answer = computed(() => this.hit().answer());
+  protected readonly link = computed(() =>
+    KINDS[this.entry().kind].link(this.entry(), anchorOf(this.answer()[0] ?? '')),
+  );
   protected readonly origin = computed(() => {
-    const { kind, id, topic, tests } = this.entry();
-    return [kind === 'sign' && id, testLabel(tests, this.testsSat()), topic].filter(Boolean).join(' · ');
+    const { kind, code, topic, tests } = this.entry();
+    const name = [KINDS[kind].name, code].filter(Boolean).join(' ');
+    return [name, testLabel(tests, this.testsSat()), topic].filter(Boolean).join(' · ');
   });
-  /** The title, and then an excerpt of the body. A term's meaning is shown whole, which often saves opening it. */
-  protected readonly lines = computed(() => {
-    const { entry, stems } = this.hit();
-    const body = entry.kind === 'term' ? entry.body : excerpt(entry.body, stems);
-    return [entry.title, body].map((text) => highlighted(text, stems));
-  });
+  protected readonly lines = computed(() =>
+    [this.entry().title, this.answer().join(' ')].map((text) => highlighted(text, this.sought())),
+  );
 }

@@ -3,6 +3,7 @@ import { QuestionBank } from '../../common/state/question-bank';
 import { Reference } from '../../common/state/reference';
 import { Store } from '../../common/state/store';
 import {
+  guideEntries,
   questionEntries,
   type SearchEntry,
   sectionEntries,
@@ -10,8 +11,8 @@ import {
   termEntries,
 } from '../../models/lookup/search-entries';
 import { type Findings, SearchIndex } from '../../models/lookup/search-index';
+import { sum } from '../../models/ordering';
 import { heldBackIds } from '../../models/practice/practice-queue';
-import { signsOf } from '../../models/signs/sign';
 import type { TestId } from '../../models/theory-test';
 
 /** How much text is indexed between two chances to handle a key: a few milliseconds on a slow phone. */
@@ -59,10 +60,11 @@ export class Searcher {
 
   private async build(tests: readonly TestId[], publish: (index: SearchIndex) => void): Promise<void> {
     const { content, reference } = this;
-    const [synonyms, glossary, families] = await Promise.all([
+    const [synonyms, glossary, families, examGuide] = await Promise.all([
       reference.synonyms.load(),
       reference.glossary.load(),
       reference.signFamilies.load(),
+      reference.examGuide.load(),
     ]);
     const index = new SearchIndex(synonyms);
     const addInSlices = async (entries: Iterable<SearchEntry>): Promise<void> => {
@@ -73,13 +75,14 @@ export class Searcher {
           await pause();
         }
         index.add(entry);
-        characters += entry.title.length + entry.body.length;
+        characters += entry.title.length + sum(entry.sentences, ({ length }) => length);
       }
       publish(index);
       await pause();
     };
     await addInSlices(termEntries(glossary.terms));
-    await addInSlices(signEntries(signsOf(families)));
+    await addInSlices(signEntries(families));
+    await addInSlices(guideEntries(examGuide));
     await Promise.all([content.loadLessons(tests), content.loadQuestions(tests)]);
     const contents = tests.map((test) => ({
       test,
