@@ -2,12 +2,11 @@ import { readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { aBank, aSyllabus, anAnswer } from '../../../testing/builders';
-import { figuresOf } from '../../../testing/figures';
+import { figuresOf, wiredFigures } from '../../../testing/figures';
 import { aStudiedProfile, storedValuesOf } from '../../../testing/history';
 import { Device } from '../../../testing/device';
 import { openTab, recordsOf, recordsOn } from '../../../testing/tab';
 import { backupFileName, MAX_BACKUP_MB, readBackup, restoredProfile, writeBackup } from './backup';
-import { planOutline } from '../plan/plan-outline';
 import { gradeExam, resetProgress, runningExam } from './profile';
 import { FORMAT_VERSION } from './records';
 
@@ -171,7 +170,7 @@ describe('the importer, fed damaged files', () => {
       ...others,
       plan,
       estimate: { ...estimate, change: 0 },
-      outline: plan && planOutline(plan).days.slice(0, 30),
+      outline: wiredFigures(profile, [bank], NOW).ahead.days()?.slice(0, 30),
     };
     expect(
       entriesIn(figures).filter(([, value]) => typeof value === 'number' && !(value >= 0 && value < Infinity)),

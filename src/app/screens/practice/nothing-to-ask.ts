@@ -1,6 +1,7 @@
 import { Component, computed, inject } from '@angular/core';
 import { mdiFlagCheckered } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
+import { Store } from '../../common/state/store';
 import { EmptyState } from '../../common/ui/empty-state';
 import { Navigation } from '../../common/ui/navigation';
 import { ENDLESS, NextStep } from '../../common/ui/next-step';
@@ -22,6 +23,7 @@ import { PracticeSession } from './practice-session';
 export class NothingToAsk {
   private readonly session = inject(PracticeSession);
   private readonly plan = inject(Figures).plan;
+  private readonly isKnown = inject(Store).isKnown;
   private readonly nextStep = inject(NextStep);
   protected readonly navigation = inject(Navigation);
 
@@ -30,6 +32,8 @@ export class NothingToAsk {
   protected readonly reason = computed(() => {
     const { heldBack, kind } = this.session;
     if (heldBack) return { heading: 'Primero, el simulacro', text: heldBackWords(heldBack) };
+    if (!this.isKnown())
+      return { heading: 'Ahora no se puede saber', text: 'Depende de tu progreso, que no se ha podido leer.' };
     if (kind.nothing) return kind.nothing;
     const plan = this.plan();
     if (plan && !plan.next)

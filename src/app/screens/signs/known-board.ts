@@ -13,7 +13,7 @@ import { Catalogue } from './catalogue';
     <p class="display" data-testid="signs-known">{{ known() }} de {{ signs().length }} acertadas</p>
     <app-meter [value]="known()" [of]="signs().length" />
   `,
-  host: { class: 'board' },
+  host: { class: 'board personal' },
   styles: `
     :host {
       gap: 8px;

@@ -27,7 +27,7 @@ const FAMILIES_IN_VIEW = 7;
               }
               <span class="text">
                 {{ family.title }}
-                <small
+                <small class="personal"
                   >{{ knownAmong(family.signs, catalogue.results()) }} de {{ family.signs.length }} acertadas</small
                 >
               </span>
