@@ -72,9 +72,9 @@ test('onboarding says what the minutes will achieve, and keeps the choices when 
   await app.tap('Continuar');
   await app.tap(/^Fecha del examen/);
   await app.tap('Guardar');
-  await expect(app.text('Elige un día de hoy en adelante.')).toBeVisible();
+  await expect(app.text('Elige un día en el calendario.')).toBeVisible();
   await app.tap(page.locator('.datetime-ready [data-day="20"][data-month="1"]'));
-  await expect(app.text('Elige un día de hoy en adelante.')).toHaveCount(0);
+  await expect(app.text('Elige un día en el calendario.')).toHaveCount(0);
   await app.tap('Cerrar');
   await app.pickExamDate('2027-02-10');
   await expect(app.id('fit')).toHaveText('Llegas a tiempo');

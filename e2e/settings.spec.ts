@@ -31,7 +31,7 @@ test('the exam date can be set, changed and cleared, but not saved unpicked', as
   await app.tap(/^Fecha del examen/);
   await expect(page.locator('.datetime-ready')).toBeVisible();
   await app.tap('Guardar');
-  await expect(page.getByRole('dialog').getByRole('alert')).toHaveText('Elige un día de hoy en adelante.');
+  await expect(page.getByRole('dialog').getByRole('alert')).toHaveText('Elige un día en el calendario.');
   await app.tap('Cerrar');
 
   for (const [day, countdown] of [

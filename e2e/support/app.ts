@@ -165,7 +165,8 @@ export class App {
     await this.tap('Empezar');
     await this.page.getByRole('radio', { name: held, exact: true }).check();
     await this.tap('Continuar');
-    if (examDate) await this.pickExamDate(examDate, /^Fecha del (examen|test específico)/);
+    if (examDate && held === 'Ninguno') await this.tap(this.id('shared-date'));
+    if (examDate) await this.pickExamDate(examDate, /^Fecha de(l examen| los dos test)/);
     await this.tap('Continuar');
     await this.tap(reminders ? 'Activar recordatorios' : 'Ahora no');
     await expect(this.id('readiness')).toBeVisible();
