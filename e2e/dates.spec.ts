@@ -14,7 +14,12 @@ test('a pass gets the flag, asks for nothing more, and is taken back only after 
   await app.reopenAt('2027-01-06T10:00');
   await expect(app.id('post-exam')).toContainText('¡Enhorabuena!');
   await expect(page.getByRole('img', { name: 'Bandera a cuadros' })).toBeInViewport();
-  await expect(app.id('for-today').or(app.id('pass-verdict')).or(app.text(/pendiente/))).toHaveCount(0);
+  await expect(
+    app
+      .id('for-today')
+      .or(app.id('pass-verdict'))
+      .or(app.text(/pendiente/)),
+  ).toHaveCount(0);
   await app.tap('Cambiar mi respuesta');
   await app.tap('Quitarlo');
   await expect(app.id('post-exam')).toContainText('¿Qué tal el examen?');
@@ -33,7 +38,7 @@ test('a passed test reads as passed everywhere, and nothing erases it without sa
 
   await app.tap('Ajustes');
   await app.tap(/^Borrar el progreso/);
-  await expect(app.page.getByRole('alertdialog')).toContainText(/etapas.*lecciones.*señales.*aprobaste/);
+  await expect(app.page.getByRole('alertdialog')).toContainText(/etapas.*lecciones.*señales.*aprobado/);
   await app.tap('Cancelar');
   const field = /^Fecha del test específico/;
   await app.pickExamDate('2027-01-20', field);
@@ -107,7 +112,7 @@ test('"Cómo es el examen" is offered on the eve, listed in Teoría and found by
   await expect(app.text('Qué llevar al examen')).toBeVisible();
   await app.tap('Volver');
   await app.tab('Teoría');
-  await expect(app.control('Cómo es el examen')).toBeVisible();
+  await expect(app.control(/^\s*Cómo es el examen\s*$/)).toBeVisible();
   await app.tap('Buscar');
   await app.page.getByRole('searchbox').fill('qué llevar al examen');
   await app.tap(app.id('search-result').filter({ hasText: 'Qué llevar al examen' }));

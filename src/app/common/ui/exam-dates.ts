@@ -7,7 +7,7 @@ import { Figures } from '../state/figures';
 import { ExamDateField } from './exam-date-field';
 import { Icon } from './icon';
 import { examName } from './standing-words';
-import { weekdayDate } from './words';
+import { dayAndMonth } from './words';
 
 /** A date field for each test that the learner sits, or one for both if they choose so. */
 @Component({
@@ -20,7 +20,7 @@ import { weekdayDate } from './words';
         <span class="text">
           Misma fecha para los dos
           @if (!isShared() && dateOfBoth(); as date) {
-            <small>Los dos pasarían al {{ weekdayDate(date) }}</small>
+            <small>Sería el {{ dayAndMonth(date) }}</small>
           }
         </span>
         <span class="switch"></span>
@@ -44,7 +44,7 @@ export class ExamDates {
   readonly settingsChange = output<Partial<Settings>>();
 
   protected readonly icon = mdiLinkVariant;
-  protected readonly weekdayDate = weekdayDate;
+  protected readonly dayAndMonth = dayAndMonth;
   protected readonly isShared = computed(() => sharesDate(this.settings()));
   protected readonly offersSharing = computed(() => offersSharedDate(this.settings(), this.now()));
   /** Null if sharing would move no date. */

@@ -30,7 +30,7 @@ export function dateWording(options: Intl.DateTimeFormatOptions): (date: Day | D
 
 export const longDate = dateWording({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' });
 export const weekdayDate = dateWording({ weekday: 'short', day: 'numeric', month: 'short' });
-const dayAndMonth = dateWording({ day: 'numeric', month: 'long' });
+export const dayAndMonth = dateWording({ day: 'numeric', month: 'long' });
 export const dateAndTime = dateWording({
   day: 'numeric',
   month: 'short',

@@ -72,19 +72,10 @@
     </div>
   }
 
-  @if (isKnown() && atFoot().length) {
-    <div class="rows">
-      @for (sitting of atFoot(); track sitting.test.id) {
-        @if (sitting.outcome === 'passed') {
-          <app-test-panel [sitting]="sitting" />
-        }
-        @if (reports().others.includes(sitting)) {
-          @defer (on immediate) {
-            <app-post-exam-card [sitting]="sitting" [(justReported)]="justReported" />
-          }
-        }
-      }
-    </div>
+  @if (isKnown()) {
+    @defer (on immediate) {
+      <app-other-reports [others]="reports().others" [(justReported)]="justReported" />
+    }
   }
 
   <app-offline-status />

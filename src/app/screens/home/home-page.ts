@@ -15,6 +15,7 @@ import { stepsInRows } from '../../models/plan/step';
 import type { TestId } from '../../models/theory-test';
 import { HomeNotice } from './home-notice';
 import { OfflineStatus } from './offline-status';
+import { OtherReports } from './other-reports';
 import { PostExamCard } from './post-exam-card';
 import { TestPanel } from './test-panel';
 import { TodayBoard } from './today-board';
@@ -27,6 +28,7 @@ import { WeekCard } from './week-card';
     Icon,
     LoadFailure,
     OfflineStatus,
+    OtherReports,
     Page,
     PostExamCard,
     RouterLink,
@@ -61,12 +63,6 @@ export class HomePage {
     const sat = this.figures.sittings().filter(({ test }) => !toCome.some((other) => other.test === test));
     return [...toCome, ...sat.filter(({ outcome }) => outcome !== 'passed')];
   });
-  /** Those that were passed, or that may have been with no date. */
-  protected readonly atFoot = computed(() =>
-    this.figures
-      .sittings()
-      .filter((sitting) => sitting.outcome === 'passed' || this.reports().others.includes(sitting)),
-  );
 
   constructor() {
     onLeavingScreen(() => this.justReported.set(null));

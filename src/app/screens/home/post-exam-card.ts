@@ -25,6 +25,7 @@ import { ChequeredFlag } from './chequered-flag';
     :host {
       display: block;
       outline: none;
+      scroll-margin-top: 16px;
     }
     .headline {
       font-size: min(2.2rem, 12vw, 56px);
@@ -35,8 +36,8 @@ import { ChequeredFlag } from './chequered-flag';
     app-chequered-flag + .headline {
       font-size: min(2.9rem, 13vw, 64px);
     }
-    .link {
-      margin-block: -8px;
+    :not(.spread) > .link {
+      margin-block: min(0px, 1.5rem - 32px);
     }
     /* It continues the test's panel above it. */
     .undo {
@@ -85,7 +86,7 @@ export class PostExamCard {
       this.standing();
       if (!this.leads() || this.justReported() !== this.test()) return;
       host.focus({ preventScroll: true });
-      host.scrollIntoView({ block: 'end' });
+      host.scrollIntoView({ block: 'start' });
     });
   }
 

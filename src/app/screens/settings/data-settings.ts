@@ -44,8 +44,8 @@ export class DataSettings {
     const { outcome, commonOutcome } = this.settings();
     const message =
       'Se borrarán tus respuestas, tus simulacros, tu racha, las etapas hechas, las lecciones leídas y tu avance en las señales.' +
-      (outcome || commonOutcome ? ' También si aprobaste o suspendiste el examen.' : '') +
-      ' Tus fechas y ajustes se conservan. No se puede deshacer.';
+      (outcome || commonOutcome ? ' También el aprobado o el suspenso que anotaste.' : '') +
+      ' No se puede deshacer.';
     if (!(await this.confirm.ask({ header: '¿Borrar el progreso?', message, yes: 'Borrar', destructive: true })))
       return null;
     const result = await this.backups.reset();

@@ -22,6 +22,10 @@ nav {
     text-align: center;
   }
 
+  a:last-child {
+    flex-basis: 5.5rem;
+  }
+
   a:active {
     background: var(--pressed);
   }
