@@ -23,3 +23,4 @@ export const commonTopics = built('common/topics');
 export const signs = built('signs');
 /** Whatever a screen can ask. */
 export const askable = joinBanks([allQuestions, drillBank(signs, built('sign-drill'))]);
+export const scenes = built('scenes');

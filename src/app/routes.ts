@@ -42,6 +42,9 @@ const withExamQuestions: ResolveData = {
     inject(QuestionBank).loadQuestions([attemptWith(paramMap.get('id'))?.test ?? 'specific']),
 };
 
+/** Scenes are decoration, so an exam opens without them if they cannot be read. */
+const withScenes = { scenes: (): Promise<unknown> => Promise.allSettled([inject(QuestionBank).scenes.load()]) };
+
 /** The one way to start a mock exam. Its time starts only once its questions have loaded. */
 const startExam: CanActivateFn = async ({ paramMap }) => {
   const [content, exams, router] = [inject(QuestionBank), inject(ExamRunner), inject(Router)];
@@ -98,7 +101,7 @@ const SCREENS: Routes = [
   {
     path: 'exam',
     canActivate: [unless(() => !inject(ExamRunner).attempt(), HOME)],
-    resolve: withExamQuestions,
+    resolve: { ...withExamQuestions, ...withScenes },
     loadComponent: () => import('./screens/exam/exam-page'),
   },
   {

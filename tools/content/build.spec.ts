@@ -5,9 +5,11 @@ import { dirname, join, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { stringify } from 'yaml';
+import { sceneOf } from '../../src/app/models/bank/scene';
 import { unpackSyllabus } from '../../src/app/models/bank/syllabus';
 import { drawingBuilder } from './drawings';
 import { questionsAsked, questionsWritten, readContent, topicsOf } from './read-content';
+import { readScenes } from './read-scenes';
 
 const QUESTIONS = 'topics/casco/questions.yaml';
 const LESSON = 'topics/casco/lesson.md';
@@ -25,6 +27,9 @@ const written = (changes = {}) => ({
   ...changes,
 });
 const withQuestions = (...questions) => ({ [QUESTIONS]: stringify(questions) });
+const withScenes = (topics, scenes = { day: 'Una carretera de día.', night: 'Una carretera de noche.' }) => ({
+  'scenes.yaml': stringify({ scenes, topics }),
+});
 
 /** A sound content folder, but for `changes`. */
 function aContentFolder(changes = {}) {
@@ -35,6 +40,9 @@ function aContentFolder(changes = {}) {
     [LESSON]: '## El casco\n\n![Un casco](casco)',
     [DRAWING]: svg('<use href="#calota"/>'),
     'drawings/parts/casco.svg': svg('<circle id="calota" r="47"/>'),
+    'drawings/scene-day.svg': svg('<circle r="1"/>'),
+    'drawings/scene-night.svg': svg('<circle r="2"/>'),
+    ...withScenes({ casco: { sections: { 'El casco': 'day' } } }),
     ...withQuestions(written()),
     ...changes,
   };
@@ -89,6 +97,39 @@ describe('the glossary', () => {
     [glossaryOf([{ name: 'Arcén', meaning: '' }]), /terms.yaml.*meaning/],
   ])('refuses a faulty glossary: %#', (files, message) => {
     expect(() => readContent(aContentFolder(files))).toThrow(message);
+  });
+});
+
+describe('the scenes', () => {
+  const sections = { 'El casco': 'day' };
+
+  it('are built beside the questions, which still have no picture', () => {
+    const { out } = build(
+      aContentFolder({
+        ...withQuestions(...['casco-001', 'casco-002'].map((id) => written({ id, picture: undefined }))),
+        ...withScenes({ casco: { sections, questions: { 'casco-002': 'night' } } }),
+      }),
+    );
+    const [scenes, questions] = ['scenes', 'questions'].map((name) =>
+      JSON.parse(readFileSync(join(out, `${name}.json`))),
+    );
+    expect(questions.map((question) => [question.imageAsset, sceneOf(scenes, question)])).toEqual([
+      [null, 'img/scene-day.svg'],
+      [null, 'img/scene-night.svg'],
+    ]);
+    expect(readFileSync(join(out, 'img/scene-night.svg'), 'utf8')).toContain('r="2"');
+  });
+
+  it.each([
+    ['casco needs a scene for the section "El casco"', withScenes({})],
+    ['casco has no section "Otra"', withScenes({ casco: { sections: { ...sections, Otra: 'day' } } })],
+    ['casco has no question "casco-009"', withScenes({ casco: { sections, questions: { 'casco-009': 'day' } } })],
+    ['there is no scene named "fog"', withScenes({ casco: { sections: { 'El casco': 'fog' } } })],
+    ['there is no topic "luces"', withScenes({ casco: { sections }, luces: {} })],
+    ['there is no drawing named "scene-fog"', withScenes({}, { fog: 'Una carretera con niebla.' })],
+  ])('are refused when %s', (message, files) => {
+    const root = aContentFolder(files);
+    expect(() => readScenes(readContent(root).topics, root)).toThrow(`scenes.yaml: ${message}`);
   });
 });
 
@@ -177,6 +218,7 @@ describe('a topic of the common test', () => {
       'common/normas/lesson.md': '## Protección\n\n@include casco: El casco',
       'common/normas/questions.yaml': stringify([written({ id: 'normas-001', section: 'Protección' })]),
       [SHARED]: stringify([{ id: 'casco-001', section: 'Protección', frequent: true }]),
+      ...withScenes({ casco: { sections: { 'El casco': 'day' } }, normas: { sections: { Protección: 'day' } } }),
       ...changes,
     });
 
@@ -194,6 +236,7 @@ describe('a topic of the common test', () => {
     expect(unpackSyllabus('common', built('syllabus.json').common).questions[0]).toEqual({
       ...built('common/shared.json')[0],
       correctIndex: 1,
+      serial: 1,
       key: built('questions.json')[0].key,
     });
   });

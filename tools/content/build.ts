@@ -8,11 +8,14 @@ import { drawingBuilder } from './drawings';
 import { checkOptionOrder, OPTION_ORDER_FILE, recordedOptionOrder, serialsIn } from './option-order';
 import { packTopic } from './pack-topic';
 import { questionsAsked, questionsWritten, readContent, topicsOf, type TopicSource } from './read-content';
+import { readScenes } from './read-scenes';
 import { pictureAsset } from './schema';
 
 const { out } = parseArgs({ options: { out: { type: 'string', default: 'src/assets/content' } } }).values;
 const content = readContent();
 const { topics, signs, glossary, pictures } = content;
+const { scenes, pictures: scenePictures } = readScenes(topics);
+const drawings = new Set([...pictures, ...scenePictures]);
 const questions = questionsWritten(topics);
 const record = checkOptionOrder(recordedOptionOrder(), questions);
 writeFileSync(OPTION_ORDER_FILE, record);
@@ -35,6 +38,7 @@ const data = {
   })),
   'signs.json': signs.families,
   'sign-drill.json': signs.drill,
+  'scenes.json': scenes,
   'exam-guide.json': content.examGuide,
   'glossary.json': glossary.terms,
   'synonyms.json': glossary.synonyms,
@@ -42,10 +46,10 @@ const data = {
 const draw = drawingBuilder('content');
 const files = [
   ...Object.entries(data).map(([name, value]) => ({ name, text: JSON.stringify(value) })),
-  ...[...pictures].map((name) => ({ name: pictureAsset(name), text: draw(name) })),
+  ...[...drawings].map((name) => ({ name: pictureAsset(name), text: draw(name) })),
 ];
 
 rmSync(join(out, 'img'), { recursive: true, force: true });
 for (const folder of ['img', 'common']) mkdirSync(join(out, folder), { recursive: true });
 for (const { name, text } of files) writeFileSync(join(out, name), text);
-console.log(`${questions.length} questions, ${topics.length} lessons and ${pictures.size} pictures in ${out}`);
+console.log(`${questions.length} questions, ${topics.length} lessons and ${drawings.size} pictures in ${out}`);

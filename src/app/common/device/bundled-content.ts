@@ -2,6 +2,7 @@ import type { Term } from '../../models/lookup/glossary';
 import type { Synonyms } from '../../models/lookup/query';
 import type { Placement, Question } from '../../models/bank/question';
 import type { DrillEntry } from '../../models/signs/drill';
+import type { Scenes } from '../../models/bank/scene';
 import type { SignFamily } from '../../models/signs/sign';
 import type { PackedSyllabuses } from '../../models/bank/syllabus';
 import type { TestId } from '../../models/theory-test';
@@ -24,6 +25,7 @@ export const readSharedPlacements = (): Promise<Placement[]> => bundled('common/
 export const readTopics = (test: TestId): Promise<Topic[]> => bundled(`${FOLDERS[test]}topics`);
 /** In Markdown. */
 export const readExamGuide = (): Promise<string> => bundled('exam-guide');
+export const readScenes = (): Promise<Scenes> => bundled('scenes');
 export const readSigns = (): Promise<SignFamily[]> => bundled('signs');
 export const readSignDrill = (): Promise<DrillEntry[]> => bundled('sign-drill');
 /** In alphabetical order. */

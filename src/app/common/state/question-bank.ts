@@ -2,11 +2,13 @@ import { computed, inject, Injectable, type Signal, signal } from '@angular/core
 import { indexBank, joinBanks, type WordedBank } from '../../models/bank/bank';
 import { placed, type Question } from '../../models/bank/question';
 import type { Stage } from '../../models/course/stage';
+import { NO_SCENES } from '../../models/bank/scene';
 import { testsSat } from '../../models/sitting';
 import { type PackedSyllabuses, type Syllabus, unpackSyllabus } from '../../models/bank/syllabus';
 import type { TestId } from '../../models/theory-test';
 import type { Topic, TopicHeading } from '../../models/lesson/topic';
-import { readQuestions, readSharedPlacements, readSyllabuses, readTopics } from '../device/bundled-content';
+import { readQuestions, readScenes, readSharedPlacements, readSyllabuses, readTopics } from '../device/bundled-content';
+import { OnDemand } from './on-demand';
 import { PerTest } from './per-test';
 import { Store } from './store';
 
@@ -26,6 +28,7 @@ export class QuestionBank {
   private readonly lessonLists = new PerTest<readonly Topic[]>([], readTopics);
 
   readonly ready: Promise<void> = readSyllabuses().then((packed) => this.packed.set(packed));
+  readonly scenes = new OnDemand(NO_SCENES, readScenes);
   /** The tests that the learner sits. */
   readonly tests = computed(() => testsSat(this.settings()), { equal: (a, b) => a.length === b.length });
   readonly syllabuses = computed(() => this.tests().map((test) => this.syllabus(test)));

@@ -9,11 +9,12 @@
 
 /* It takes any height that the screen gives the card, which brings the options towards the thumb. */
 .stem {
+  --stem-gap: 14px;
   display: flex;
   flex: 1 0 auto;
   flex-direction: column;
   justify-content: center;
-  gap: 14px;
+  gap: var(--stem-gap);
   padding: 16px;
   background: var(--panel);
 }
@@ -105,7 +106,7 @@ small {
 
 @media (max-height: 640px) {
   .stem {
-    gap: 10px;
+    --stem-gap: 10px;
     padding: 12px;
   }
 

@@ -4,6 +4,7 @@
   @for (asset of question().imageAsset ? [question().imageAsset!] : []; track asset) {
     <app-content-image [asset]="asset" [alt]="question().imageAlt ?? ''" />
   }
+  <ng-content />
 </div>
 <div class="options" role="group" aria-label="Respuestas">
   @for (option of options(); track option.letter) {

@@ -6,7 +6,10 @@ import { ContentImage } from './content-image';
 import { Icon } from './icon';
 import { optionLetter } from './words';
 
-/** A question with its picture and options. Once `revealed`, it points out the right option and a wrong choice. */
+/**
+ * A question with its picture and options. Once `revealed`, it points out the right option and a wrong choice.
+ * Its content goes under the question's text.
+ */
 @Component({
   selector: 'app-question-card',
   imports: [ContentImage, Icon],

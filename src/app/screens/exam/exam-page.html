@@ -50,7 +50,11 @@
       [seed]="id"
       [chosen]="current?.choices?.[position()] ?? null"
       (choose)="exams.choose(position(), $event)"
-    />
+    >
+      @if (scenes[position()]; as scene) {
+        <app-road-scene [asset]="scene" />
+      }
+    </app-question-card>
   } @else {
     <p class="notice">Esta pregunta se ha retirado en una actualización. Contará como acierto.</p>
   }

@@ -15,14 +15,16 @@ import { Sheet } from '../../common/ui/sheet';
 import { questionSpeech } from '../../common/ui/question-speech';
 import { SpeakButton } from '../../common/ui/speak-button';
 import { clockTime, counted, testLabel } from '../../common/ui/words';
+import { sceneOf } from '../../models/bank/scene';
 import { blankCount, isRunning, resumePosition } from '../../models/exam/exam';
 import { ExamGrid } from './exam-grid';
+import { RoadScene } from './road-scene';
 
 const LAST_MINUTES_MS = 2 * 60_000;
 
 @Component({
   selector: 'app-exam-page',
-  imports: [ExamGrid, Icon, Page, QuestionCard, Sheet, SpeakButton],
+  imports: [ExamGrid, Icon, Page, QuestionCard, RoadScene, Sheet, SpeakButton],
   templateUrl: './exam-page.html',
   styleUrl: './exam-page.css',
 })
@@ -44,6 +46,9 @@ export default class ExamPage {
   /** It stays on show after grading, until the result has slid in. */
   protected readonly attempt = computed(() => this.store.profile().examAttempts.findLast(({ id }) => id === this.id));
   protected readonly questions = this.attempt()?.questionIds.map((id) => this.bank.byId.get(id)) ?? [];
+  protected readonly scenes = this.questions.map(
+    (question) => question && sceneOf(this.content.scenes.value(), question),
+  );
   /** Held so that they stay loaded. */
   private readonly pictures = new Map<string, HTMLImageElement | undefined>();
 
@@ -106,7 +111,7 @@ export default class ExamPage {
 
   /** One at a time, once the screen has opened: a drawing is parsed on the main thread. */
   private preloadPictures(): void {
-    const assets = this.questions.flatMap((question) => question?.imageAsset ?? []);
+    const assets = this.questions.flatMap((question, position) => question?.imageAsset ?? this.scenes[position] ?? []);
     const count = gradually(0, () => assets.length);
     effect(() => {
       for (const asset of assets.slice(0, count()))
