@@ -1,5 +1,6 @@
 import { choose, createAttempt } from '../app/models/exam/exam';
 import { drawExam } from '../app/models/exam/exam-draw';
+import { todaysPlan } from '../app/models/plan/todays-plan';
 import { gradeExam, NEW_PROFILE, recordAnswers, startExam } from '../app/models/profile/profile';
 import { seeded } from './seeded';
 import { anAnswer } from './builders';
@@ -30,4 +31,24 @@ export function afterExam(profile, syllabus, when, right = syllabus.test.questio
     syllabus,
     at,
   );
+}
+
+/** Does one step as the app would ask it, but for the returns of its misses. */
+export function afterStep(profile, banks, step, at, options = {}) {
+  if (step.kind !== 'mock') return afterSitting(profile, step.questions, at, options);
+  return afterExam(
+    profile,
+    [banks].flat().find(({ test }) => step.tests.includes(test.id)),
+    at,
+  );
+}
+
+/** Takes the next step until the day is done. `watch` is given the plan before each step, and at the end. */
+export function afterDay(profile, banks, day, { watch = (_plan) => undefined, ...options } = {}) {
+  for (let at = new Date(`${day}T09:00`).getTime(); ; at += 20 * 60_000) {
+    const plan = todaysPlan(planInput(banks, profile, at));
+    watch(plan);
+    if (!plan?.next) return profile;
+    profile = afterStep(profile, banks, plan.next, at, { seconds: 1, ...options });
+  }
 }

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { fingerprint } from '../../src/app/models/bank/question';
 import { drawingBuilder, drawingNames } from './drawings';
 import { contentFaults } from './faults';
+import { packTopic } from './pack-topic';
 import { questionsAsked, questionsWritten, readContent, topicsOf } from './read-content';
 
 const content = readContent();
@@ -18,6 +19,16 @@ describe.each([
     expect(questions.length).toBe(size);
     expect(new Set(questions.map(({ topicId }) => topicId)).size).toBe(lessons);
     expect(topics.map(({ topic }) => topic.order)).toEqual(Array.from({ length: lessons }, (_, index) => index + 1));
+  });
+
+  it('is cut into stages of 5 to 20 questions, most of them 8 to 16, which ask each question once', () => {
+    const stages = topics.flatMap((source) => packTopic(source.topic, questionsAsked([source]), () => 0).stages);
+    const sizes = stages.map(({ entries }) => entries.length);
+    expect(sizes.filter((each) => each < 5 || each > 20)).toEqual([]);
+    expect(sizes.filter((each) => each >= 8 && each <= 16).length).toBeGreaterThan(0.9 * sizes.length);
+    expect(stages.flatMap(({ entries }) => entries.map(([id]) => id)).sort()).toEqual(
+      questions.map(({ id }) => id).sort(),
+    );
   });
 
   it(`has at least ${reforms} questions on reforms and ${pictured} with a picture, and about ${frequent} frequent`, () => {

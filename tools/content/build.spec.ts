@@ -235,6 +235,7 @@ describe('a topic of the common test', () => {
     expect(built('common/topics.json')[0].questionIds).toEqual(['casco-001', 'normas-001']);
     expect(unpackSyllabus('common', built('syllabus.json').common).questions[0]).toEqual({
       ...built('common/shared.json')[0],
+      serial: 1,
       correctIndex: 1,
       serial: 1,
       key: built('questions.json')[0].key,

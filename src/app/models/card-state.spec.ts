@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { describe, expect, it } from 'vitest';
 import { aBank, anAnswer, aQuestion } from '../../testing/builders';
 import { logs } from '../../testing/logs';
+import { inZone } from '../../testing/zones';
 import { createAnswer } from './answer';
 import { indexBank } from './bank/bank';
 import { CardState, deckOf, dueCards, isDue, isMastered, schedule, scheduleAll } from './card-state';
@@ -67,8 +68,8 @@ describe('the scheduler', () => {
     expect(schedule(card, anAnswer('q0', true, '2027-01-09T10:00')).intervalDays).toBeGreaterThan(0);
   });
 
-  it('keeps every card valid and in range, and due straight away only after a miss', () => {
-    fc.assert(
+  it('keeps every card valid and in range, and due straight away only after a miss', async () => {
+    await fc.assert(
       fc.property(logs, (log) => {
         for (const card of Object.values(scheduleAll({}, log))) {
           const given = log.filter((answer) => answer.questionId === card.questionId && answer.chosenIndex !== null);
@@ -121,5 +122,14 @@ describe('the deck', () => {
     const relearnt = scheduleAll(cards, [createAnswer(corrected, 1, { id: 'a', mode: 'smart', at: now })]);
     const card = deckOf(relearnt, indexBank([corrected])).get('q0');
     expect([card.intervalDays, isDue(card, now)]).toEqual([1, false]);
+  });
+});
+
+it('a card answered right in the Canaries, where it fell due before 04:00, is not left due', () => {
+  const inMadrid = scheduleAll({}, [anAnswer('q0', true, '2027-01-05T11:00')]);
+  inZone('Atlantic/Canary', () => {
+    const night = new Date('2027-01-06T03:10');
+    const { q0 } = scheduleAll(inMadrid, [anAnswer('q0', true, night)]);
+    expect([isDue(inMadrid.q0, night), isDue(q0, night), q0.reps]).toEqual([true, false, 1]);
   });
 });

@@ -1,5 +1,5 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { courseOf, isPending } from '../../models/course/course';
+import { coursesInTurn, isPending } from '../../models/course/course';
 import { runningExam } from '../../models/profile/profile';
 import { Figures } from '../state/figures';
 import { Store } from '../state/store';
@@ -24,9 +24,11 @@ export class NextStep {
   readonly extra = computed<StepLink | null>(() => {
     const plan = this.figures.plan();
     if (!plan || plan.dated?.start.goals[0]?.daysLeft === 0) return null;
-    const courses = this.figures.toCome().map((syllabus) => courseOf(syllabus, this.profile()).filter(isPending));
-    // With no date, the longer course goes first, so that the two keep level.
-    const [next] = (plan.dated ? courses : courses.sort((a, b) => b.length - a.length)).flat();
+    const toCome = this.figures.toCome();
+    const next = coursesInTurn(
+      plan.dated ? toCome.slice(0, plan.dated.start.goals.length) : toCome,
+      this.profile(),
+    ).find(isPending);
     return next ? { label: 'Otra etapa', url: stageUrl(next.stage) } : ENDLESS;
   });
 }

@@ -46,7 +46,7 @@ export class PlanFit {
     const outcome = unseen.length
       ? `quedarían sin ver ${listed(unseen)}. El plan pone por delante las que más caen.`
       : short.length
-        ? `terminas el curso${tight}, aunque no da para repasarlo entero.`
+        ? `terminas el curso${tight}, pero con pocos repasos.`
         : 'te da para prepararte bien.';
     const plain =
       !offer && unseen.length

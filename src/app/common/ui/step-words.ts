@@ -26,4 +26,7 @@ export function whatWasDone({ steps }: TodaysPlan): string {
 }
 
 /** Of a day with no step left. */
-export const doneHeading = ({ steps }: TodaysPlan): string => (steps.length ? 'Hecho por hoy' : 'Todo al día');
+export function doneHeading({ steps, dated }: TodaysPlan): string {
+  if (dated?.start.goals[0]?.daysLeft === 0) return '¡Suerte en el examen!';
+  return steps.length ? 'Hecho por hoy' : 'Todo al día';
+}

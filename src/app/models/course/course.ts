@@ -2,6 +2,7 @@ import type { QuestionEntry } from '../bank/question';
 import type { Syllabus } from '../bank/syllabus';
 import { atDawn, type Histories } from '../history/history';
 import type { Pace } from '../history/pace';
+import { interleaved } from '../ordering';
 import type { Profile } from '../profile/profile';
 import { type Stage, stageSeconds } from './stage';
 
@@ -41,6 +42,10 @@ export function courseOf(
     return { stage, unseen, wasRead, status: isDone ? 'done' : isBegun ? 'begun' : 'not-begun' };
   });
 }
+
+/** The stages of one course, or of two that take turns so as to end together. */
+export const coursesInTurn = (syllabuses: readonly Syllabus[], profile: Profile, dawnOf?: number): StageProgress[] =>
+  interleaved(syllabuses.map((syllabus) => courseOf(syllabus, profile, dawnOf)));
 
 export const isPending = ({ status }: StageProgress): boolean => status !== 'done';
 

@@ -15,8 +15,8 @@ describe('the forecast', () => {
     expect([bars[0].day, bars[13].day]).toEqual(['2027-01-05', '2027-01-18']);
   });
 
-  it('adds up, day by day, to the due count that Home will show', () => {
-    fc.assert(
+  it('adds up, day by day, to the due count that Home will show', async () => {
+    await fc.assert(
       fc.property(logs, (log) => {
         const deck = deckOf(scheduleAll({}, log), aBank(6));
         let sum = 0;

@@ -32,13 +32,13 @@ describe('readiness', () => {
     expect(standing([], new Map())).toMatchObject({ mastery: 0, readiness: 0 });
   });
 
-  it('lies between mastery and 100, and never falls on a new question or a right answer', () => {
+  it('lies between mastery and 100, and never falls on a new question or a right answer', async () => {
     const bank = aBank(7);
     const nextAnswers = fc.oneof(
       fc.boolean().map((correct) => anAnswer('q6', correct, AFTER_LOGS)),
       fc.nat(5).map((question) => anAnswer(`q${question}`, true, AFTER_LOGS)),
     );
-    fc.assert(
+    await fc.assert(
       fc.property(logs, nextAnswers, (log, next) => {
         const { readiness, mastery } = standingAfter(log, bank);
         expect(mastery <= readiness && readiness <= 100).toBe(true);

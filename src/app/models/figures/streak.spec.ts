@@ -46,9 +46,9 @@ describe('the streak', () => {
     expect(inZone('America/Bogota', () => streakAt(now, [...log, answerAt(now)]))).toBe(4);
   });
 
-  it('never breaks for a traveller who studies every 20 hours', () => {
+  it('never breaks for a traveller who studies every 20 hours', async () => {
     const zones = fc.constantFrom('Europe/Madrid', 'America/Los_Angeles', 'Pacific/Auckland', 'Asia/Kolkata');
-    fc.assert(
+    await fc.assert(
       fc.property(fc.nat(365 * 24), fc.tuple(zones, zones), fc.nat(8), (firstHour, [from, to], flight) => {
         const at = (visit) => Date.parse('2027-01-01') + (firstHour + visit * 20) * 3_600_000;
         const log = Array.from({ length: 8 }, (_, visit) =>
@@ -59,8 +59,8 @@ describe('the streak', () => {
     );
   });
 
-  it('agrees with counting back over a calendar, as does the best streak', () => {
-    fc.assert(
+  it('agrees with counting back over a calendar, as does the best streak', async () => {
+    await fc.assert(
       fc.property(fc.array(fc.boolean(), { minLength: 1, maxLength: 30, size: 'max' }), (studied) => {
         const noon = (index) => `${dayAfter('2027-03-15', index)}T12:00`;
         const { totals, settings } = profileWith(studied.flatMap((did, index) => (did ? [answerAt(noon(index))] : [])));

@@ -35,6 +35,8 @@ export const Histories = v.custom<Histories>((histories) => typeof histories ===
 
 export const lastDayOf = ({ days }: History): number => days.at(-1) ?? 0;
 
+export const wasAnsweredOn = (history: History | undefined, day: number): boolean => history?.days.at(-1) === day;
+
 /** Whether it was missed on the last day that it was answered. */
 export const isMissed = (history: History): boolean => history.missedOn.at(-1) === lastDayOf(history);
 

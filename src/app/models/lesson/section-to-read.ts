@@ -13,25 +13,21 @@ export interface SectionToRead {
 
 const sectionOf = ({ topicId, lessonSection }: QuestionEntry): string => `${topicId} ${lessonSection}`;
 
-/** The lesson section behind the most pending mistakes among `questions`, if they cluster in one. */
-function sectionToRead(questions: readonly QuestionEntry[], deck: Deck): SectionToRead | null {
-  const missed = questions.filter(({ id }) => isMistake(deck.get(id)));
-  const clusters = groupedBy(missed, sectionOf);
-  const [largest = []] = [...clusters.values()].sort((a, b) => b.length - a.length);
-  const [first] = largest;
-  if (!first || largest.length < CLUSTER) return null;
-  return { topicId: first.topicId, section: first.lessonSection, mistakes: largest.length };
-}
-
-/** As `sectionToRead`, among the sections in which a session has just missed something. Earlier mistakes count too. */
+/**
+ * Of the lesson sections in which a session has just missed something, the one behind the most pending mistakes among
+ * `questions`, if they cluster in it. Earlier mistakes count too.
+ */
 export function sectionBehind(
   missed: readonly QuestionEntry[],
   questions: readonly QuestionEntry[],
   deck: Deck,
 ): SectionToRead | null {
   const sections = new Set(missed.map(sectionOf));
-  return sectionToRead(
-    questions.filter((question) => sections.has(sectionOf(question))),
-    deck,
+  const mistakes = questions.filter(
+    (question) => sections.has(sectionOf(question)) && isMistake(deck.get(question.id)),
   );
+  const [largest = []] = [...groupedBy(mistakes, sectionOf).values()].sort((a, b) => b.length - a.length);
+  const [first] = largest;
+  if (!first || largest.length < CLUSTER) return null;
+  return { topicId: first.topicId, section: first.lessonSection, mistakes: largest.length };
 }

@@ -1,7 +1,7 @@
 import type { QuestionEntry } from '../bank/question';
 import { courseOf, isPending, type StageProgress } from '../course/course';
 import { newQuestionSeconds } from '../course/stage';
-import { atDawn, type History, historyOf, isMissed, lastDayOf } from '../history/history';
+import { atDawn, type History, historyOf, isMissed, wasAnsweredOn } from '../history/history';
 import { paceOn } from '../history/pace';
 import { introductionOrder } from '../practice/introduction-order';
 import { mostNeededFirst } from '../practice/priority';
@@ -11,7 +11,7 @@ import { dayNumber } from '../time/day';
 import { studyDay } from '../time/study-day';
 import { type Amounts, dayShares, type DayStart, type Share } from './day-shares';
 import { type GoalInFull, goalsOn } from './goal';
-import { daysStudied, examsOn, satMockOn } from './mock-days';
+import { daysStudied, practisedOn, satMockOn } from './mock-days';
 import type { PlanInput } from './plan-input';
 import { inDayOrder, mockStep, type ReviewPart, reviewSteps, stageStep, type Step } from './step';
 
@@ -27,16 +27,10 @@ export interface PlanStart extends Omit<DayStart<GoalToday>, 'minutes'> {
   readonly today: number;
 }
 
-function isAnsweredOn(day: number, { totals }: Profile, { id }: QuestionEntry): boolean {
-  const history = totals.histories[id];
-  return !!history && lastDayOf(history) === day;
-}
-
 function withDone(goal: GoalInFull, profile: Profile, today: number): GoalToday {
-  // A mock is a step of its own, and takes nothing off the others.
-  const inMocks = new Set(examsOn(profile, today).flatMap(({ questionIds }) => questionIds));
+  const wasPractised = practisedOn(profile, today);
   const practised = (questions: readonly QuestionEntry[]): number =>
-    questions.filter((question) => isAnsweredOn(today, profile, question) && !inMocks.has(question.id)).length;
+    questions.filter(({ id }) => wasPractised(id)).length;
   const wasPending = new Set(goal.pending.map(({ stage }) => stage));
   const stagesNow = courseOf(goal.syllabus, profile).filter(({ stage }) => wasPending.has(stage));
   const done = {
@@ -67,37 +61,34 @@ export function leftOf({ goal, reviews, hasMock, stages, frequent }: Share<GoalT
   };
 }
 
-/** Nothing stands in for a miss, though. */
-function reviewPart(share: Share<GoalToday>, profile: Profile, today: number): ReviewPart {
-  const { goal, reviews } = share;
-  if (!reviews) return { test: goal.test.id, questions: [], answered: 0 };
-  const atStart = (question: QuestionEntry): History | undefined =>
-    atDawn(historyOf(profile.totals.histories, question), today);
-  const isWaiting = (question: QuestionEntry): boolean => !isAnsweredOn(today, profile, question);
-  const wasMissed = (question: QuestionEntry): boolean => [atStart(question)].some((h) => h && isMissed(h));
-  const ranked = mostNeededFirst(
-    goal.daysLeft ? goal.toReview : goal.toReview.filter(atStart),
-    profile.totals.histories,
-    today,
-    (history) => atDawn(history, today),
-  );
-  const planned = ranked.slice(0, reviews);
-  // A review of misses alone is not filled up when a mock happens to ask some of them.
-  const waiting = (reviews > goal.owed ? ranked : planned).filter(isWaiting);
-  const count = Math.max(leftOf(share).reviews, planned.filter(isWaiting).filter(wasMissed).length);
-  const questions = waiting.slice(0, count);
-  return { test: goal.test.id, questions, answered: Math.min(goal.done.reviews, reviews - questions.length) };
+/** What is left of the first `count` of `ranked`. Each other one that was practised today takes one off its end. */
+function stillToAsk(ranked: readonly QuestionEntry[], count: number, profile: Profile, today: number): QuestionEntry[] {
+  const wasPractised = practisedOn(profile, today);
+  const waiting = ranked.slice(0, count).filter(({ id }) => !wasAnsweredOn(profile.totals.histories[id], today));
+  const others = ranked.slice(count).filter(({ id }) => wasPractised(id)).length;
+  const isMiss = (question: QuestionEntry): boolean => {
+    const history = historyOf(profile.totals.histories, question);
+    return !!history && isMissed(history);
+  };
+  // Nothing stands in for a miss, and the misses are at the start.
+  return waiting.slice(0, Math.max(waiting.length - others, waiting.filter(isMiss).length));
 }
 
-function frequentSteps(share: Share<GoalToday>, profile: Profile, { pace }: PlanStart): Step[] {
-  if (!share.frequent) return [];
-  const { goal } = share;
-  const waiting = introductionOrder(goal.toMeet.filter(({ frequent }) => frequent)).filter(
-    ({ id }) => !profile.totals.histories[id],
-  );
-  const left = waiting.slice(0, leftOf(share).frequent);
-  const done = share.frequent - left.length;
-  return Array.from({ length: Math.ceil(share.frequent / ROUND) }, (_, round) => {
+function reviewPart({ goal, reviews }: Share<GoalToday>, profile: Profile, today: number): ReviewPart {
+  if (!reviews) return { test: goal.test.id, questions: [], answered: 0 };
+  const { histories } = profile.totals;
+  const asAtDawn = (history: History | undefined): History | undefined => atDawn(history, today);
+  // Exam day has nothing new, not even what an update added.
+  const askable = goal.daysLeft ? goal.toReview : goal.toReview.filter(({ id }) => asAtDawn(histories[id]));
+  const questions = stillToAsk(mostNeededFirst(askable, histories, today, asAtDawn), reviews, profile, today);
+  return { test: goal.test.id, questions, answered: goal.done.reviews };
+}
+
+function frequentSteps({ goal, frequent }: Share<GoalToday>, profile: Profile, { pace, today }: PlanStart): Step[] {
+  if (!frequent) return [];
+  const left = stillToAsk(introductionOrder(goal.toMeet), frequent, profile, today);
+  const done = frequent - left.length;
+  return Array.from({ length: Math.ceil(frequent / ROUND) }, (_, round) => {
     const questions = left.slice(Math.max(0, round * ROUND - done), Math.max(0, (round + 1) * ROUND - done));
     const secondsLeft = questions.length * newQuestionSeconds(pace);
     return { kind: 'frequent', tests: [goal.test.id], isDone: !questions.length, questions, secondsLeft };

@@ -6,8 +6,6 @@ import type { Goal } from './goal';
 import { isMockDay } from './mock-days';
 import { mockSeconds } from './step';
 
-/** The reviews of each question that the plan aims for, and the fewest with which the time is enough. */
-export const REVIEWS = { aim: 2, least: 1 } as const;
 /** The share of the minutes on a learner's first days, unless time is short. */
 const LIGHT_DAYS = [1 / 3, 2 / 3];
 
@@ -32,6 +30,9 @@ export type Share<G extends Goal = Goal> = Amounts & { readonly goal: G };
 
 const NOTHING: Amounts = { reviews: 0, hasMock: false, stages: 0, frequent: 0 };
 
+/** The plan aims to review each question twice, and once more for each month that it has to last. */
+export const reviewsWanted = ({ size, daysLeft }: Goal): number => size * (2 + daysLeft / 30);
+
 /** The stages left, and the next day's review of what is missed in them. */
 const courseSeconds = ({ stages }: Goal, pace: Pace): number =>
   sum(
@@ -52,7 +53,7 @@ function claimsOf<G extends Goal>({
   const needs = goals.map((goal) => {
     const course = courseSeconds(goal, pace);
     const alone = 60 * minutes * Math.max(0, goal.daysLeft - together - 1);
-    return { goal, course, alone, claim: Math.max(0, course + REVIEWS.aim * goal.size * pace.reviewSeconds - alone) };
+    return { goal, course, alone, claim: Math.max(0, course + reviewsWanted(goal) * pace.reviewSeconds - alone) };
   });
   const claimed = sum(needs, ({ claim }) => claim) || 1;
   return needs.map(({ goal, course, alone, claim }) => {

@@ -1,4 +1,5 @@
 import { type ExamAttempt, wasSat } from '../exam/exam';
+import { wasAnsweredOn } from '../history/history';
 import type { Profile } from '../profile/profile';
 import type { TestId } from '../theory-test';
 import { dayNumber } from '../time/day';
@@ -17,11 +18,21 @@ export function isMockDay(daysSinceMock: number, daysLeft: number): boolean {
 const dayOf = ({ startedAt }: ExamAttempt): number => dayNumber(studyDay(new Date(startedAt)));
 
 /** The exams, of either test, that were begun on `day`. It looks no further back than it must. */
-export const examsOn = ({ examAttempts }: Profile, day: number): ExamAttempt[] =>
+const examsOn = ({ examAttempts }: Profile, day: number): ExamAttempt[] =>
   examAttempts.slice(examAttempts.findLastIndex((attempt) => dayOf(attempt) !== day) + 1);
 
 export const satMockOn = (profile: Profile, test: TestId, day: number): boolean =>
   examsOn(profile, day).some((attempt) => attempt.test === test && wasSat(attempt));
+
+/** Returns a function that tells whether a question was answered on `day`. A mock is a step of its own, and does not count. */
+export function practisedOn(profile: Profile, day: number): (questionId: string) => boolean {
+  const inMocks = new Set(examsOn(profile, day).flatMap(({ questionIds }) => questionIds));
+  // The newest answers tell which of a mock's questions were practised as well.
+  for (const { mode, questionId, studyDay: on } of inMocks.size ? profile.answers : []) {
+    if (mode !== 'exam' && dayNumber(on) === day) inMocks.delete(questionId);
+  }
+  return (id) => wasAnsweredOn(profile.totals.histories[id], day) && !inMocks.has(id);
+}
 
 /** The days before `day` on which a question was answered. */
 export const daysStudied = ({ totals }: Profile, day: number): number =>

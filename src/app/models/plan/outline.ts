@@ -2,7 +2,7 @@ import type { Pace } from '../history/pace';
 import { sum } from '../ordering';
 import type { TestId } from '../theory-test';
 import { leftOf, type PlanStart } from './dated-day';
-import { type Amounts, dayShares, REVIEWS, type Share } from './day-shares';
+import { type Amounts, dayShares, reviewsWanted, type Share } from './day-shares';
 import { type Goal, goalsOn } from './goal';
 import type { PlanInput } from './plan-input';
 
@@ -13,8 +13,8 @@ export const SUGGESTED_MINUTES = { min: 10, max: 90, step: 5 } as const;
 export interface Arrival {
   readonly test: TestId;
   readonly unseen: number;
-  /** For each question: those of the last month, and those to come. */
-  readonly reviews: number;
+  /** The share of the reviews wanted that the last month and the days to come give. */
+  readonly reviewed: number;
 }
 
 /** The days up to the last exam, for a learner who does what is left of today and every day after it. */
@@ -47,6 +47,7 @@ function after(goal: Goal, { reviews, hasMock, stages, frequent }: Amounts, pace
 export function outlineAt(input: PlanInput, start: PlanStart): (minutes: number) => Outline {
   const { pace } = start;
   const tomorrow = goalsOn(input, start.today + 1);
+  const wanted = new Map(start.goals.map((goal) => [goal.test, reviewsWanted(goal)]));
   return (minutes) => {
     const today = dayShares({ ...start, minutes });
     let goals = today.flatMap((share, index) =>
@@ -55,9 +56,9 @@ export function outlineAt(input: PlanInput, start: PlanStart): (minutes: number)
     const days: Share[][] = [];
     const arrivals: Arrival[] = [];
     for (;;) {
-      for (const { test, daysLeft, stages, recentReviews, size } of goals) {
+      for (const { test, daysLeft, stages, recentReviews } of goals) {
         const unseen = Math.round(sum(stages, ({ own }) => own));
-        if (daysLeft < 0) arrivals.push({ test: test.id, unseen, reviews: recentReviews / (size || 1) });
+        if (daysLeft < 0) arrivals.push({ test: test.id, unseen, reviewed: recentReviews / (wanted.get(test) || 1) });
       }
       goals = goals.filter(({ daysLeft }) => daysLeft >= 0);
       if (!goals.length) return { days, arrivals };
@@ -71,14 +72,13 @@ export function outlineAt(input: PlanInput, start: PlanStart): (minutes: number)
 }
 
 /**
- * The fewest minutes a day that finish the course and review each question twice, or else the most that are ever
+ * The fewest minutes a day that finish the course and give the reviews wanted, or else the most that are ever
  * suggested. A test in `ready` needs no more than it gets.
  */
 export function suggestedMinutes(input: PlanInput, start: PlanStart, ready: readonly TestId[] = []): number {
   const { min, max, step } = SUGGESTED_MINUTES;
   const outline = outlineAt(input, start);
-  const isServed = ({ test, unseen, reviews }: Arrival): boolean =>
-    ready.includes(test) || (!unseen && reviews >= REVIEWS.aim);
+  const isServed = ({ test, unseen, reviewed }: Arrival): boolean => ready.includes(test) || (!unseen && reviewed >= 1);
   let [low, high] = [min / step, max / step];
   while (low < high) {
     const middle = Math.floor((low + high) / 2);

@@ -3,13 +3,14 @@ import type { Profile } from '../profile/profile';
 import { sittingsToCome } from '../sitting';
 import type { TestId } from '../theory-test';
 import type { PlanStart } from './dated-day';
-import { REVIEWS } from './day-shares';
 import { type Outline, suggestedMinutes } from './outline';
 import type { PlanInput } from './plan-input';
 
+/** Of the reviews wanted. The rest is the margin that keeps a bad week from bringing up a notice. */
+const ENOUGH_REVIEWS = 1 / 2;
 const MOCKS_THAT_PROVE = 3;
 
-/** What the learner's minutes achieve. The time is enough if it finishes the course and reviews each question once. */
+/** What the learner's minutes achieve. The time is enough if it finishes the course and gives half of the reviews wanted. */
 export interface TimeFit {
   readonly minutesPerDay: number;
   /** The tests that it speaks of, and those that it leaves out because they have no date. */
@@ -34,7 +35,7 @@ export function timeFit(
   ready: readonly TestId[] = [],
 ): TimeFit {
   const short = arrivals
-    .filter(({ test, unseen, reviews }) => !ready.includes(test) && (unseen > 0 || reviews < REVIEWS.least))
+    .filter(({ test, unseen, reviewed }) => !ready.includes(test) && (unseen > 0 || reviewed < ENOUGH_REVIEWS))
     .map(({ test, unseen }) => ({ test, unseen }));
   const suggested = short.length && !isLastStretch(start) ? suggestedMinutes(input, start, ready) : 0;
   const undated = sittingsToCome(input.profile.settings, input.now).flatMap(({ test, date }) => (date ? [] : test.id));

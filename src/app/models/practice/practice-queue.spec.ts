@@ -6,7 +6,7 @@ import { AFTER_LOGS, logs } from '../../../testing/logs';
 import { deckOf, dueCards } from '../card-state';
 import { newAllowance } from '../figures/day-totals';
 import { createAttempt, grade } from '../exam/exam';
-import { bankToPractise, mistakesAmong, nextEndless, nextSmart, topicQueue } from './practice-queue';
+import { bankToPractise, mistakesRound, nextEndless, nextSmart } from './practice-queue';
 import { recordAnswers } from '../profile/profile';
 import { studyDay } from '../time/study-day';
 
@@ -61,9 +61,9 @@ describe('Smart practice', () => {
     expect(asked.slice(5)).toEqual([asked[3]]);
   });
 
-  it('always ends, having asked every due card, the allowance, and each miss again', () => {
+  it('always ends, having asked every due card, the allowance, and each miss again', async () => {
     const bank = aBank(6, 10);
-    fc.assert(
+    await fc.assert(
       fc.property(logs, fc.uniqueArray(fc.nat(4)), fc.nat(), (log, misses, seed) => {
         const due = dueCards(deckAfter(log, bank), AFTER_LOGS).map(({ questionId }) => questionId);
         const asked = session(nextSmart, bank, { log, misses, seed, newPerDay: 5, now: AFTER_LOGS });
@@ -107,18 +107,14 @@ describe('the fixed queues', () => {
   it('Mistakes holds the questions whose last answer was wrong, blanks aside', () => {
     const results = { q0: [true, false], q1: [false, true], q2: [null], q3: [false, null], gone: [false] };
     const log = Object.entries(results).flatMap(([id, all]) => all.map((correct) => anAnswer(id, correct, NOW)));
-    const queue = mistakesAmong(bank.questions, deckAfter(log, bank), seeded(1));
+    const queue = mistakesRound(bank.questions, deckAfter(log, bank), seeded(1));
     expect(queue.map(({ id }) => id).toSorted()).toEqual(['q0', 'q3']);
   });
 
-  it('a topic asks the due, then the unseen, then the least well known', () => {
-    const log = [anAnswer('q0', true, '2027-01-04T10:00'), ...['q0', 'q1'].map((id) => anAnswer(id, true, NOW))];
-    const deck = deckAfter([...log, anAnswer('q3', false, NOW)], bank);
-    expect(topicQueue(bank.questions.slice(0, 4), deck, NOW, seeded(1)).map(({ id }) => id)).toEqual([
-      'q3',
-      'q2',
-      'q1',
-      'q0',
-    ]);
+  it('Mistakes goes in rounds, starting with those that have waited longest', () => {
+    const large = aBank(45);
+    const log = large.questions.map(({ id }, index) => anAnswer(id, false, NOW.getTime() - index * 1000));
+    const round = mistakesRound(large.questions, deckAfter(log, large), seeded(1));
+    expect(new Set(round)).toEqual(new Set(large.questions.slice(30)));
   });
 });

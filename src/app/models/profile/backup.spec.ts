@@ -168,7 +168,7 @@ describe('the importer, fed damaged files', () => {
     const { estimate, plan, ...others } = figuresOf(profile, bank, NOW);
     const figures = {
       ...others,
-      plan,
+      plan: plan && { ...plan, dated: plan.dated?.minutesPerDay },
       estimate: { ...estimate, change: 0 },
       outline: wiredFigures(profile, [bank], NOW).ahead.days()?.slice(0, 30),
     };

@@ -36,8 +36,8 @@ describe('recording answers', () => {
     expect(recordAnswers(masteredAll, [anAnswer('q0', true, '2027-02-01T10:00')]).settings.bestStreak).toBe(5);
   });
 
-  it('gives the same profile one by one as from the whole log', () => {
-    fc.assert(
+  it('gives the same profile one by one as from the whole log', async () => {
+    await fc.assert(
       fc.property(logs, (log) => {
         expect(log.reduce((profile, answer) => recordAnswers(profile, [answer]), NEW_PROFILE)).toEqual(
           profileWith(log),

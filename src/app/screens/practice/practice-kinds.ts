@@ -72,8 +72,9 @@ const worded = (entries: readonly QuestionEntry[], bank: WordedBank): Question[]
 
 /** The step that the URL names, or else the first that has questions left. */
 function stepNamed({ plan, params }: SessionStart): Step | undefined {
-  const isNamed = ({ kind, tests }: Step): boolean =>
-    [null, kind].includes(params.get('step') as Step['kind']) && [null, ...tests].includes(params.get('test') as null);
+  const [kind, test] = [params.get('step'), params.get('test')];
+  const isNamed = (step: Step): boolean =>
+    (!kind || step.kind === kind) && (!test || step.tests.some((id) => id === test));
   return plan()?.steps.find((step) => step.questions.length > 0 && isNamed(step));
 }
 
