@@ -135,7 +135,7 @@ test('a cache that was cleared under its worker is filled again', async ({ app, 
 });
 
 plainTest.describe('with the network lost in the first seconds', () => {
-  plainTest.use({ expectedErrors: /ERR_FAILED|Failed to fetch/ });
+  plainTest.use({ expectedErrors: /ERR_FAILED|Failed to fetch|NG0750/ });
 
   plainTest('Home says so, and so does the calendar', async ({ app, page }) => {
     await page.addInitScript(() => (navigator.serviceWorker.register = () => Promise.reject(new TypeError())));

@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
-import { packTopic } from '../src/app/models/bank/syllabus';
 import { storedValuesOf } from '../src/testing/history';
 import { App, rightThenWrong } from './support/app';
-import { bank } from './support/content';
+import { bank, WWW } from './support/content';
 import { logOf } from './support/database';
 import { aLearner, homeFigures, practise, resetProgress } from './support/learner';
 import { test as phoneTest } from './support/phone';
@@ -112,12 +111,11 @@ test('an update that drops, adds and corrects a question keeps the figures and o
     { ...gone, id: 'q9998', text: '¿Es nueva esta pregunta?' },
   ];
   await page.route('**/questions.json', (route) => route.fulfill({ json: questions }));
-  const specific = bank.topics.map((topic) =>
-    packTopic(
-      topic,
-      questions.filter(({ topicId }) => topicId === topic.id),
-    ),
-  );
+  const { specific } = JSON.parse(readFileSync(`${WWW}/assets/content/syllabus.json`, 'utf8'));
+  for (const entry of specific.flatMap(({ stages }) => stages.flatMap(({ entries }) => entries))) {
+    if (entry[0] === gone.id) entry[0] = 'q9998';
+    if (entry[0] === corrected.id) entry.splice(1, 2, (corrected.correctIndex + 1) % 3, corrected.key + 1);
+  }
   await page.route('**/syllabus.json', (route) => route.fulfill({ json: { specific, common: [] } }));
   await app.open();
 

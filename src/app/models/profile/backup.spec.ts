@@ -164,7 +164,9 @@ describe('the importer, fed damaged files', () => {
     .tuple(fc.nat(GOOD.length), fc.nat(3), fc.string({ maxLength: 2 }))
     .map(([at, removed, inserted]) => GOOD.slice(0, at) + inserted + GOOD.slice(at + removed));
 
-  function expectSoundFigures(profile) {
+  function expectSoundFigures(restored) {
+    // There is no bank here for the common test.
+    const profile = { ...restored, settings: { ...restored.settings, commonTest: false } };
     const { estimate, plan, ...others } = figuresOf(profile, bank, NOW);
     const figures = {
       ...others,
