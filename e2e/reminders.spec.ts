@@ -322,13 +322,15 @@ test.describe('tapping a notification', () => {
     const prompt = phone.notifications.pending.at(-1);
     await phone.whileAway(() => page.clock.setSystemTime(prompt.at));
     await phone.tapNotification(prompt);
+    // With no date, a learner who has not passed gets thirty.
+    await app.tap('Se ha aplazado');
+    await app.tap('Aún sin fecha');
+    await expect.poll(() => times(phone).length).toBe(30);
+
+    await app.tap('¿Ya has aprobado el examen?');
     await app.tap('He aprobado');
     await expect(app.id('post-exam')).toContainText('Enhorabuena');
-
-    // With no date, a learner who had not passed would get thirty.
     await app.tap('Ajustes');
-    await app.tap(/^Fecha del examen/);
-    await app.tap('Quitar fecha');
     await expect(toggle(app)).toContainText('Sin avisos por delante');
     expect((await app.saved()).settings).toMatchObject({ examDate: null, outcome: 'passed' });
     expect(times(phone)).toEqual([]);
