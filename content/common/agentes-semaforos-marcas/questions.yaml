@@ -62,14 +62,14 @@
 
 - id: agentes-semaforos-marcas-005
   section: Qué señal manda
-  text: ¿Qué debe hacer en esta intersección, donde la señal vertical y la marca vial no coinciden?
+  text: ¿Qué debe hacer en esta intersección?
   picture:
-    name: mark-give-way-with-stop-sign
-    alt: Acceso a un cruce con un triángulo pintado en el carril y, al lado, una señal de stop.
+    name: view-stop-and-give-way-marks
+    alt: Desde la moto, un cruce con una señal de stop. En el carril hay pintados un triángulo con la punta hacia usted y una línea transversal discontinua.
   options:
     - right: Detenerse siempre y ceder el paso.
     - wrong: Ceder el paso, deteniéndose solo si es preciso.
-    - wrong: Aplicar la prioridad de la derecha, pues las dos se anulan.
+    - wrong: Aplicar la prioridad de la derecha, pues señal y marca se anulan.
   explanation: >-
     Las señales verticales prevalecen sobre las marcas viales, que ocupan el último puesto. Manda el
     stop, que exige detenerse aunque no venga nadie; el triángulo pintado, por sí solo, obligaría
@@ -287,10 +287,10 @@
 
 - id: agentes-semaforos-marcas-022
   section: Semáforos circulares
-  text: Con los semáforos como en la imagen, ¿qué conductores pueden continuar?
+  text: En esta calle de sentido único, ¿qué conductores pueden continuar?
   picture:
-    name: light-left-green-right-red
-    alt: A la izquierda de la calzada, un semáforo en verde. A la derecha, otro en rojo.
+    name: view-green-left-red-right
+    alt: "Desde la moto, un cruce con un semáforo a cada lado de la calle: el de la izquierda está en verde y el de la derecha, en rojo."
   options:
     - wrong: Solo los que giran a la izquierda.
     - right: Los que siguen de frente y los que giran a la izquierda.
@@ -337,10 +337,10 @@
 
 - id: agentes-semaforos-marcas-025
   section: Semáforos circulares
-  text: ¿Puede cruzar un paso a nivel con las barreras aún levantadas si estas luces se encienden alternativamente?
+  text: ¿Puede cruzar este paso a nivel mientras las luces se encienden alternativamente?
   picture:
-    name: light-two-red-flashing
-    alt: Dos luces rojas, una junto a otra, que parpadean por turnos.
+    name: view-level-crossing-lights
+    alt: Desde la moto, un paso a nivel con las barreras levantadas. A la derecha hay dos luces rojas, una de ellas encendida.
   options:
     - wrong: Sí, hasta que las barreras empiecen a bajar.
     - wrong: Sí, después de detenerse y comprobar que no viene el tren.
@@ -451,12 +451,12 @@
 
 - id: agentes-semaforos-marcas-034
   section: Líneas longitudinales
-  text: ¿Qué significan las dos líneas del centro de esta calzada?
+  text: ¿Qué significa la marca del centro de esta calzada?
   picture:
-    name: mark-double-continuous
-    alt: Un turismo sigue a un camión por una carretera con dos líneas continuas juntas en el centro.
+    name: view-double-continuous
+    alt: Desde la moto, una carretera de doble sentido con dos líneas blancas continuas y paralelas en el centro.
   options:
-    - wrong: Que no pueden cruzarse ni para adelantar a un ciclista.
+    - wrong: Que no puede cruzarse ni para adelantar a un ciclista.
     - wrong: Que el carril contiguo es reversible.
     - right: Lo mismo que una sola línea continua.
   explanation: >-
@@ -543,10 +543,10 @@
 
 - id: agentes-semaforos-marcas-040
   section: Marcas transversales
-  text: Con el semáforo en verde y el cruce despejado, ¿debe detenerse ante la línea que atraviesa su carril?
+  text: En este cruce, ¿debe detenerse ante la línea que atraviesa su carril?
   picture:
-    name: mark-stop-line
-    alt: Un turismo se acerca a una línea blanca continua pintada a lo ancho de su carril, junto a un semáforo en verde.
+    name: view-green-and-stop-line
+    alt: Desde la moto, un cruce despejado, con el semáforo en verde. Una línea blanca continua atraviesa el carril.
   options:
     - wrong: Sí, porque equivale a una señal de stop.
     - right: No, solo marca dónde hacerlo cuando algo lo exige.
@@ -560,10 +560,10 @@
 
 - id: agentes-semaforos-marcas-041
   section: Marcas transversales
-  text: Ante estas marcas viales, ¿es obligatorio detenerse?
+  text: En este cruce, ¿es obligatorio detenerse?
   picture:
-    name: mark-give-way
-    alt: Un triángulo pintado en el carril y, tras él, una línea transversal discontinua a la entrada de un cruce.
+    name: view-give-way-marks
+    alt: Desde la moto, un cruce sin señales verticales. En el carril hay pintados un triángulo con la punta hacia usted y una línea transversal discontinua.
   options:
     - right: Solo si es preciso para ceder el paso.
     - wrong: Sí, siempre, ante la línea discontinua.
@@ -606,10 +606,10 @@
 
 - id: agentes-semaforos-marcas-044
   section: Flechas y señales pintadas
-  text: Según estas marcas viales, el turismo 1...
+  text: Según estas marcas viales, mientras siga por el carril izquierdo, usted...
   picture:
-    name: mark-speed-one-lane
-    alt: Dos carriles del mismo sentido. En el del turismo 1 está pintado el número 50; en el del 2, el 30.
+    name: view-painted-limits
+    alt: Desde la moto, dos carriles del mismo sentido. El izquierdo tiene pintado el número 50, y el derecho, el 30.
   options:
     - wrong: no debe rebasar los 30 km/h.
     - right: no debe rebasar los 50 km/h.
@@ -622,10 +622,10 @@
 
 - id: agentes-semaforos-marcas-046
   section: Marcas amarillas
-  text: Por sí sola, esta marca vial prohíbe...
+  text: Por sí sola, la marca amarilla de esta calle prohíbe...
   picture:
-    name: mark-yellow-zigzag
-    alt: Una línea amarilla en zigzag pintada junto al bordillo.
+    name: view-yellow-zigzag
+    alt: Desde la moto, una línea amarilla en zigzag pintada en el lado derecho de la calzada.
   options:
     - right: estacionar, pero no parar.
     - wrong: parar y estacionar.
@@ -777,10 +777,10 @@
 
 - id: senales-011
   section: Semáforos circulares
-  text: En un cruce con señal de stop, ¿tiene que detenerse si el semáforo muestra esta luz intermitente?
+  text: En este cruce, con la luz del semáforo intermitente, ¿tiene que detenerse?
   picture:
-    name: light-amber-flashing
-    alt: Un semáforo con la luz amarilla parpadeando.
+    name: view-flashing-amber-and-stop
+    alt: Desde la moto, un cruce despejado con un semáforo cuya luz amarilla destella y, a su lado, una señal de stop.
   options:
     - wrong: No, el semáforo anula la señal.
     - wrong: No, basta con ceder el paso si se acerca alguien.
@@ -794,10 +794,10 @@
 
 - id: senales-014
   section: Semáforos circulares
-  text: Con el semáforo como en la imagen, ¿puede girar a la derecha?
+  text: En este cruce, ¿puede girar a la derecha?
   picture:
-    name: light-red-green-arrow
-    alt: Un semáforo en rojo y, a su lado, una flecha verde hacia la derecha iluminada sobre fondo negro.
+    name: view-red-and-green-arrow
+    alt: Desde la moto, un semáforo con la luz roja encendida y, a su lado, una flecha verde iluminada que apunta a la derecha.
   options:
     - right: Sí, dejando pasar a quienes van por el carril al que entra.
     - wrong: Sí, con prioridad sobre quienes van por el carril al que entra.
@@ -811,10 +811,10 @@
 
 - id: maniobras-034
   section: Líneas longitudinales
-  text: Con estas marcas viales, ¿puede utilizar el carril contrario para adelantar al turismo?
+  text: En este tramo, ¿puede utilizar el carril contrario para adelantar al turismo?
   picture:
-    name: mark-continuous-own-side
-    alt: "Una motocicleta sigue a un turismo. En el centro de la calzada hay dos líneas juntas: la más cercana a la moto es continua y la otra, discontinua."
+    name: view-continuous-own-side
+    alt: "Desde la moto, un turismo delante. En el centro de la calzada hay dos líneas juntas: la más cercana es continua y la otra, discontinua."
   options:
     - wrong: Sí, porque una de las líneas es discontinua.
     - right: No, porque la línea de su lado es continua.
@@ -828,10 +828,10 @@
 
 - id: maniobras-016
   section: Flechas y señales pintadas
-  text: ¿Qué le indican estas flechas si las encuentra mientras adelanta?
+  text: ¿Qué le indican estas flechas mientras adelanta al turismo?
   picture:
-    name: mark-return-arrows
-    alt: Una motocicleta adelanta a un turismo en una carretera de doble sentido. Sobre la línea central hay dos flechas blancas curvadas hacia la derecha.
+    name: view-return-arrows
+    alt: La moto va por el carril izquierdo, y un turismo, por el derecho. Sobre la línea central hay dos flechas blancas curvadas hacia la derecha.
   options:
     - wrong: Que se acerca a una curva peligrosa a la derecha.
     - wrong: Que debe tomar la próxima salida.
@@ -845,12 +845,12 @@
 
 - id: uso-via-029
   section: Flechas y señales pintadas
-  text: ¿Qué debe hacer si llega a este cruce por el carril 1, pero quería seguir de frente?
+  text: ¿Qué debe hacer si llega así a este cruce, pero quería seguir de frente?
   picture:
-    name: mark-lane-arrows
-    alt: Tres carriles separados por líneas continuas, con flechas pintadas hacia la izquierda en el 1, de frente en el 2 y hacia la derecha en el 3. La moto va por el 1.
+    name: view-left-turn-lane
+    alt: Desde la moto, dos carriles separados por una línea continua. El suyo tiene pintada una flecha que dobla a la izquierda, y el de la derecha, una flecha recta.
   options:
-    - wrong: Pasar al carril 2, avisando y cediendo el paso.
+    - wrong: Pasar al carril derecho, avisando y cediendo el paso.
     - right: Girar a la izquierda, como indica su flecha.
     - wrong: Seguir de frente, si puede hacerlo sin peligro.
   explanation: >-
@@ -862,10 +862,10 @@
 
 - id: senales-048
   section: Marcas amarillas
-  text: ¿Qué prohíbe a su motocicleta la línea amarilla pintada junto al bordillo?
+  text: ¿Qué prohíbe a su motocicleta la marca pintada junto al bordillo?
   picture:
-    name: mark-yellow-continuous
-    alt: Una moto circula por una calle con una línea amarilla continua junto al bordillo derecho.
+    name: view-yellow-line
+    alt: Desde la moto, una calle con una línea amarilla continua junto al bordillo derecho.
   options:
     - wrong: Estacionar, pero puede parar.
     - wrong: Estacionar durante más de dos minutos.
@@ -877,10 +877,10 @@
 
 - id: senales-047
   section: Marcas transversales
-  text: En este paso sin semáforo, ¿qué debe hacer si un peatón empieza a cruzar?
+  text: ¿Qué debe hacer ante este peatón?
   picture:
-    name: mark-zebra-crossing
-    alt: Una moto se acerca a una línea blanca transversal, seguida de unas bandas blancas que cruzan la calle. Un peatón pisa la primera banda.
+    name: view-zebra-pedestrian
+    alt: Desde la moto, un peatón que empieza a cruzar por unas bandas blancas, sin semáforo. Antes de ellas, una línea continua atraviesa el carril.
   options:
     - wrong: Pasar antes que él, si aún queda hueco en el carril.
     - right: Dejarle pasar, deteniéndose antes de la línea transversal.

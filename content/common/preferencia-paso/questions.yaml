@@ -17,10 +17,10 @@
 
 - id: prioridad-011
   section: Cruces sin señales
-  text: En esta glorieta, la preferencia de paso corresponde...
+  text: Llega con su motocicleta a esta intersección. La preferencia de paso corresponde...
   picture:
-    name: road-roundabout-entry
-    alt: La moto 1 está ante la línea discontinua de entrada a una glorieta. El turismo 2 se acerca por el anillo, desde su izquierda.
+    name: view-roundabout-car
+    alt: Desde la moto, la entrada a una glorieta, con su señal azul de tres flechas en círculo. Un turismo que ya la rodea se acerca por la izquierda.
   options:
     - wrong: a la motocicleta, por estar a la derecha del turismo.
     - right: al turismo, por hallarse dentro de la vía circular.
@@ -50,7 +50,10 @@
 
 - id: prioridad-031
   section: Vehículos prioritarios y autobuses
-  text: Si en una calle de doble sentido se le acerca por detrás una ambulancia con luces de prioritario y sirena, como norma general debe...
+  text: En esta calle de doble sentido, el vehículo que ve por el retrovisor se acerca haciendo sonar la sirena. Como norma general, usted debe...
+  picture:
+    name: view-ambulance-in-mirror
+    alt: En el retrovisor de la moto, una ambulancia con las luces azules encendidas.
   options:
     - wrong: detenerse en el centro del carril y esperar a que pase.
     - right: apartarse a su derecha y, si es preciso, detenerse.
@@ -126,10 +129,10 @@
 
 - id: prioridad-006
   section: Cruces con señales
-  text: Con el semáforo en verde, ¿puede entrar en el cruce si es previsible que la retención le deje detenido en él?
+  text: Los vehículos que le preceden están detenidos. ¿Puede entrar con su motocicleta en este cruce?
   picture:
-    name: road-box-junction
-    alt: Una moto ante un cruce con una cuadrícula amarilla y el semáforo en verde. Al otro lado, una fila de turismos ocupa su carril.
+    name: view-blocked-junction
+    alt: Desde la moto, un cruce con el semáforo en verde y una cuadrícula amarilla. Una fila de vehículos ocupa la salida, y el último sigue sobre la cuadrícula.
   options:
     - wrong: Sí, porque la luz verde le da prioridad.
     - right: No, debe esperar hasta tener la salida libre.
@@ -155,10 +158,10 @@
 
 - id: prioridad-009
   section: Cruces sin señales
-  text: En este cruce sin señalizar, ¿debe la motocicleta ceder el paso al tractor?
+  text: En este cruce sin señalizar, ¿debe ceder el paso al tractor?
   picture:
-    name: road-dirt-track
-    alt: La moto 1 circula por una carretera asfaltada. Por su derecha, el tractor 2 va a salir de un camino de tierra.
+    name: view-tractor-on-track
+    alt: La moto va por una carretera asfaltada. Un tractor llega por un camino de tierra, a la derecha.
   options:
     - wrong: Sí, porque el tractor llega por su derecha.
     - wrong: Sí, porque el tractor maniobra con más dificultad.
@@ -172,10 +175,10 @@
 
 - id: prioridad-010
   section: Cruces sin señales
-  text: En un cruce sin señalizar, ¿tiene usted prioridad sobre un tranvía que se aproxima por su izquierda?
+  text: En este cruce sin señalizar, ¿tiene usted prioridad de paso?
   picture:
-    name: road-tram-crossing
-    alt: El tranvía 1 llega por la izquierda a la calle por la que avanza la moto 2. Sus trayectorias se cortan.
+    name: view-tram-from-left
+    alt: Desde la moto, un cruce sin señales ni semáforos. Por la izquierda se acerca un tranvía.
   options:
     - wrong: Sí, porque usted llega por su derecha.
     - right: No, los vehículos sobre raíles pasan primero.
@@ -422,10 +425,10 @@
 
 - id: prioridad-033
   section: Vehículos prioritarios y autobuses
-  text: En poblado, ¿está obligado a facilitar la maniobra al autobús que indica que va a salir de su parada señalizada?
+  text: En esta vía urbana, ¿está obligado a facilitar la maniobra que indica el autobús?
   picture:
-    name: road-bus-leaving-stop
-    alt: Un autobús con el intermitente izquierdo encendido empieza a salir de su parada. Una moto se acerca por detrás.
+    name: view-bus-leaving-stop
+    alt: Desde la moto, un autobús detenido a la derecha, junto a una señal de parada de autobuses, con el intermitente izquierdo encendido.
   options:
     - right: Sí, desplazándose o reduciendo la velocidad.
     - wrong: No, es aconsejable, pero no obligatorio.

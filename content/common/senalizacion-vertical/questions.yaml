@@ -937,10 +937,10 @@
 
 - id: prioridad-003
   section: Prioridad
-  text: En una calzada con esta señal, ¿debe ceder el paso en el próximo cruce a un turismo que llega por otra calzada, a su derecha?
+  text: En este cruce, ¿debe ceder el paso al turismo?
   picture:
-    name: sign-r-3
-    alt: Señal en forma de rombo amarillo con un ancho borde blanco.
+    name: view-priority-road
+    alt: Desde la moto, un turismo que llega por una calzada a la derecha. Antes del cruce hay una señal con forma de rombo, amarilla y de borde blanco.
   options:
     - right: No.
       was: No, la preferencia es de usted.

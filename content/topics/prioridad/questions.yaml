@@ -17,10 +17,13 @@
 
 - id: prioridad-022
   section: Niños y zonas de incertidumbre
-  text: ¿Debe moderar la velocidad si unos niños juegan en la acera, junto al bordillo?
+  text: En esta situación, ¿debe moderar la velocidad?
+  picture:
+    name: view-children
+    alt: Desde la moto, una calle despejada. En la acera derecha, junto al bordillo, dos niños juegan con un balón.
   options:
     - wrong: No, si hace señales acústicas.
-    - wrong: No, salvo que alguno de ellos baje a la calzada.
+    - wrong: No, salvo que alguien baje a la calzada.
     - right: Sí, y detenerse si llega a ser preciso.
   explanation: >-
     Hay que ir despacio en cuanto sea previsible que un peatón irrumpa en la calzada, sobre todo si es
@@ -48,7 +51,10 @@
 
 - id: prioridad-014
   section: Estrechamientos y pendientes
-  text: Si ya ha entrado con su motocicleta en un estrechamiento llano y sin señalizar, ¿tiene preferencia sobre un turismo que llega de frente?
+  text: En este estrechamiento, llano y sin señalizar, ¿tiene preferencia su motocicleta sobre el turismo?
+  picture:
+    name: view-on-the-bridge
+    alt: La moto ya va por un puente de un solo carril. De frente viene un turismo que todavía no ha llegado al puente.
   options:
     - right: Sí, por haber entrado primero.
     - wrong: No, el turismo la tiene sobre la motocicleta.
@@ -131,7 +137,10 @@
 
 - id: prioridad-032
   section: Emergencias y autobuses
-  text: Un vehículo policial, con sus señales de prioritario, se sitúa detrás de usted y enciende además una luz roja intermitente hacia delante. ¿Qué debe hacer?
+  text: El vehículo que ve por el retrovisor le sigue con estas luces intermitentes encendidas. ¿Qué debe hacer?
+  picture:
+    name: view-police-in-mirror
+    alt: En el retrovisor de la moto, un coche de policía con las luces azules encendidas y, además, una luz roja que destella hacia delante.
   options:
     - wrong: Dejarlo pasar y detenerse a la derecha, detrás de él.
     - wrong: Apartarse a la derecha y continuar la marcha.
@@ -146,10 +155,10 @@
 
 - id: prioridad-005
   section: Cruces con señales
-  text: En la intersección que anuncia esta señal, ¿a qué vehículos debe ceder el paso?
+  text: En esta intersección, ¿a qué vehículos debe ceder el paso?
   picture:
-    name: sign-p-2
-    alt: Señal triangular con borde rojo y un aspa negra en el centro.
+    name: view-priority-to-the-right
+    alt: Desde la moto, un cruce al que llega un turismo por cada lado. Antes hay una señal triangular de borde rojo con un aspa negra.
   options:
     - right: A los que se aproximen por su derecha.
     - wrong: A los que se aproximen por cualquiera de los dos lados.
@@ -162,10 +171,10 @@
 
 - id: prioridad-012
   section: Estrechamientos y pendientes
-  text: Ante un paso estrecho con esta señal, ¿puede entrar si con ello obliga a detenerse a un turismo que viene de frente?
+  text: ¿Puede entrar en este paso estrecho si con ello obliga a detenerse al turismo?
   picture:
-    name: sign-r-5
-    alt: Señal redonda blanca con borde rojo. A la izquierda, una flecha negra hacia abajo; a la derecha, una roja hacia arriba.
+    name: view-give-way-to-oncoming
+    alt: Desde la moto, un puente estrecho al que se acerca un turismo de frente. La señal es un círculo de borde rojo con una flecha negra hacia abajo y otra roja hacia arriba.
   options:
     - right: No.
       was: No, la prioridad es del sentido contrario.
@@ -179,10 +188,10 @@
 
 - id: prioridad-013
   section: Estrechamientos y pendientes
-  text: En un paso estrecho con esta señal, ¿quién tiene prioridad si su motocicleta y un autobús que viene de frente llegan a la vez?
+  text: Si su motocicleta y el autobús llegan a la vez a este paso estrecho, ¿quién tiene prioridad?
   picture:
-    name: sign-r-6
-    alt: Señal cuadrada azul. A la izquierda, una flecha roja hacia abajo; a la derecha, una blanca hacia arriba.
+    name: view-priority-over-oncoming
+    alt: Desde la moto, un puente estrecho al que se acerca un autobús de frente. La señal es un cuadrado azul con una flecha roja hacia abajo y otra blanca hacia arriba.
   options:
     - wrong: El autobús, porque maniobra con más dificultad.
     - wrong: El autobús, porque así lo indica la señal.
@@ -251,7 +260,10 @@
 
 - id: prioridad-027
   section: Ciclistas y patinetes
-  text: En una calle sin carril bici, ¿es correcto que un ciclista circule por el centro del carril?
+  text: En esta calle, ¿es correcto que el ciclista circule por esa parte del carril?
+  picture:
+    name: view-cyclist-mid-lane
+    alt: Desde la moto, una calle de ciudad sin carril bici. Un ciclista va delante, por el centro del carril.
   options:
     - wrong: No, debe ir lo más cerca posible del borde derecho.
     - wrong: No, aunque puede hacerlo para girar a la izquierda.

@@ -49,10 +49,10 @@
 
 - id: senales-001
   section: Qué señal manda
-  text: Con este semáforo en verde junto a esta señal, ¿está obligado a detenerse?
+  text: En esta intersección, ¿está obligado a detenerse?
   picture:
-    name: light-green-with-stop-sign
-    alt: Un semáforo con la luz verde encendida y, a su lado, una señal de stop.
+    name: view-green-and-stop
+    alt: Desde la moto, un cruce despejado. A la derecha hay un semáforo en verde y, a su lado, una señal de stop.
   options:
     - right: No, porque el semáforo prevalece sobre la señal.
     - wrong: Sí, porque prevalece la señal más restrictiva.
@@ -66,10 +66,10 @@
 
 - id: senales-002
   section: Qué señal manda
-  text: ¿Qué debe hacer si, al acercarse a un cruce con el semáforo en verde, un agente hace esta señal?
+  text: ¿Qué debe hacer al acercarse a este cruce?
   picture:
-    name: officer-arm-raised
-    alt: Un agente, de frente, con un brazo levantado verticalmente.
+    name: view-officer-and-green
+    alt: Desde la moto, un cruce con el semáforo en verde. En el centro, un agente de frente a usted tiene un brazo levantado en vertical.
   options:
     - right: Detenerse antes de entrar en el cruce.
     - wrong: Pasar con precaución, porque manda el semáforo.
@@ -97,10 +97,10 @@
 
 - id: senales-004
   section: Qué señal manda
-  text: ¿Puede pasar con su motocicleta entre los conos para adelantar al camión?
+  text: En este tramo, ¿puede cambiar de carril con su motocicleta para adelantar al camión?
   picture:
-    name: mark-cones-on-broken-line
-    alt: Dos carriles del mismo sentido con una fila de conos sobre la línea discontinua. La moto va detrás de un camión y el carril izquierdo está vacío.
+    name: view-cones
+    alt: Desde la moto, un camión delante, en su carril. Sobre la línea discontinua que lo separa del carril izquierdo hay una hilera de conos, con huecos entre ellos.
   options:
     - wrong: Sí, porque prevalece la marca vial.
     - right: No, los conos prohíben atravesar la línea que los une.
@@ -127,10 +127,10 @@
 
 - id: senales-010
   section: Semáforos
-  text: ¿Qué debe hacer si se enciende esta luz fija cuando aún puede frenar con seguridad?
+  text: Al acercarse a este cruce se enciende esta luz fija. Si aún puede frenar con seguridad, ¿qué debe hacer?
   picture:
-    name: light-amber
-    alt: Un semáforo con la luz amarilla encendida de forma fija.
+    name: view-amber
+    alt: Desde la moto, un cruce con un semáforo que tiene encendida la luz amarilla.
   options:
     - wrong: Pasar extremando la precaución.
     - wrong: Aminorar la marcha y pasar si no hay peatones.
@@ -159,14 +159,15 @@
 
 - id: senales-015
   section: Semáforos
-  text: Ante estos semáforos, ¿qué debe hacer si circula por el carril 2?
+  text: Ante estos semáforos, ¿qué debe hacer si circula por el carril derecho?
   picture:
-    name: light-lane-signals
-    alt: Tres carriles numerados de izquierda a derecha. Sobre el 1, un aspa roja; sobre el 2, una flecha amarilla oblicua hacia abajo y a la derecha; sobre el 3, una flecha verde hacia abajo.
+    name: view-lane-slanting-arrow
+    alt: Desde la moto, un túnel de dos carriles. Sobre el derecho hay una flecha amarilla oblicua, hacia abajo y a la izquierda; sobre el izquierdo, una flecha verde hacia abajo.
   options:
-    - wrong: Seguir por el carril 2, extremando la precaución.
-    - right: Irse incorporando al carril 3, porque el suyo se va a cerrar.
-    - wrong: Abandonar la vía por la próxima salida a la derecha.
+    - wrong: Seguir por el mismo carril, extremando la precaución.
+    - right: Irse incorporando al otro carril, porque el suyo se va a cerrar.
+      was: Irse incorporando al carril 3, porque el suyo se va a cerrar.
+    - wrong: Abandonar la vía por la próxima salida a la izquierda.
   explanation: >-
     La flecha oblicua, amarilla o blanca, avisa de que el carril quedará cerrado en poco espacio y
     señala a cuál hay que pasar. No es un simple aviso de precaución ni anuncia una salida.
@@ -207,10 +208,10 @@
 
 - id: senales-025
   section: Señales de prioridad
-  text: Ante esta señal, si no hay línea de detención, ¿dónde debe detenerse?
+  text: En este cruce, ¿dónde debe detenerse?
   picture:
-    name: sign-r-2
-    alt: Señal octogonal roja con la palabra «STOP».
+    name: view-stop-without-line
+    alt: Desde la moto, una señal de stop colocada bastantes metros antes de un cruce. Ninguna línea atraviesa el carril.
   options:
     - wrong: A la altura del poste de la señal.
     - right: Justo antes de la intersección.
@@ -338,10 +339,10 @@
 
 - id: senales-036
   section: Otras prohibiciones
-  text: En una calzada con dos carriles para su sentido, ¿le prohíbe esta señal adelantar a un turismo por el izquierdo de los dos?
+  text: En esta vía, ¿le prohíbe la señal adelantar al turismo azul por el carril contiguo?
   picture:
-    name: sign-r-305
-    alt: "Señal circular blanca con borde rojo y dos coches en paralelo: rojo el de la izquierda y negro el de la derecha."
+    name: view-no-overtaking-two-lanes
+    alt: Desde la moto, un turismo azul delante. A la izquierda hay otro carril del mismo sentido y, más allá, una doble línea continua. La señal es un círculo de borde rojo con un coche rojo a la izquierda de otro negro.
   options:
     - right: No, porque no invade el sentido contrario.
     - wrong: Sí, prohíbe adelantar a todo vehículo de motor.
@@ -489,10 +490,10 @@
 
 - id: senales-049
   section: Marcas viales
-  text: Con el semáforo en rojo, ¿puede esperar con su motocicleta entre las dos líneas transversales, donde hay motos pintadas?
+  text: Ante este semáforo, ¿puede esperar con su motocicleta entre las dos líneas transversales?
   picture:
-    name: mark-advanced-stop-box
-    alt: Antes de un semáforo en rojo y un paso de peatones, dos líneas transversales continuas encierran un espacio con motos pintadas. Los coches esperan detrás y una moto se acerca.
+    name: view-advanced-stop-box
+    alt: Desde la moto, un semáforo en rojo ante un paso para peatones. Dos líneas continuas atraviesan el carril y entre ellas hay pintada una motocicleta.
   options:
     - wrong: No, debe quedarse antes de la primera línea.
     - wrong: No, es una zona para estacionar motocicletas.
@@ -565,14 +566,18 @@
 
 - id: senales-105
   section: Qué señal manda
-  text: ¿Prohíbe el paso un panel direccional provisional, con franjas rojas y blancas en forma de flecha?
+  text: ¿Prohíbe el paso el panel que encuentra en su carril?
+  picture:
+    name: view-chevron-board
+    alt: Desde la moto, un panel sobre caballetes en mitad del carril, con franjas rojas y blancas en forma de flecha hacia la izquierda.
   options:
     - right: Sí, y además informa del sentido de la circulación.
     - wrong: No, marca el trazado de una curva y su sentido.
     - wrong: Sí, si hay operarios trabajando; en otro caso, no.
   explanation: >-
-    El panel provisional hace dos cosas: cierra el paso, haya o no operarios, e indica hacia dónde seguir.
-    El que solo marca el trazado de una curva, sin prohibir nada, es el panel direccional permanente.
+    Es un panel direccional provisional, y hace dos cosas: cierra el paso, haya o no operarios, e indica
+    hacia dónde seguir. El que solo marca el trazado de una curva, sin prohibir nada, es el panel
+    direccional permanente.
   sources: [RGC anexo I.3.1.1.3, RGC anexo I.3.1.2.3]
   frequent: true
 
@@ -607,10 +612,10 @@
 
 - id: senales-108
   section: Semáforos
-  text: ¿A qué le obliga la luz encendida sobre el carril 1, si circula por él con su motocicleta?
+  text: Circula con su motocicleta por el carril derecho. ¿A qué le obliga la luz encendida sobre él?
   picture:
-    name: light-lane-signals
-    alt: Tres carriles numerados de izquierda a derecha. Sobre el 1, un aspa roja; sobre el 2, una flecha amarilla oblicua hacia abajo y a la derecha; sobre el 3, una flecha verde hacia abajo.
+    name: view-lane-cross
+    alt: Desde la moto, un pórtico sobre dos carriles, con un aspa roja sobre el derecho y una flecha verde hacia abajo sobre el izquierdo.
   options:
     - wrong: A detenerse en el carril hasta que se apague.
     - wrong: A aminorar la marcha, sin cambiar de carril.
@@ -754,18 +759,18 @@
 
 - id: senales-117
   section: Marcas viales
-  text: Estas marcas viales, llamadas «dientes de dragón», le advierten de que se aproxima a...
+  text: Estas marcas viales le advierten de que se aproxima a...
   picture:
-    name: mark-dragons-teeth
-    alt: Dos hileras de triángulos blancos, a ambos lados del carril, apuntan hacia su interior.
+    name: view-dragons-teeth
+    alt: Desde la moto, dos filas de triángulos blancos, pintados en los bordes del carril, que apuntan hacia su centro.
   options:
     - wrong: una curva o un puente.
     - wrong: un peaje o una zona de frenado de emergencia.
     - right: una travesía o una vía urbana.
   explanation: >-
-    Los dientes de dragón avisan de que llega una travesía o una calle, donde hay que reducir mucho la
-    velocidad y extremar la precaución. Las curvas de especial riesgo se anuncian con las marcas de guiado
-    para motoristas.
+    Estos triángulos, llamados «dientes de dragón», avisan de que llega una travesía o una calle, donde
+    hay que reducir mucho la velocidad y extremar la precaución. Las curvas de especial riesgo se
+    anuncian con las marcas de guiado para motoristas.
   sources: [RGC anexo I.M-8.1, RGC anexo I.M-8.4]
   reform: true
 
@@ -804,10 +809,10 @@
 
 - id: senales-120
   section: Marcas viales
-  text: Ante estas líneas de borde quebradas debe disminuir la velocidad, porque se acerca a...
+  text: Ante estas marcas viales debe disminuir la velocidad, porque se acerca a...
   picture:
-    name: mark-jagged-edges
-    alt: Dos líneas blancas en zigzag, una a cada lado del carril.
+    name: view-jagged-edges
+    alt: Desde la moto, una calle en la que los dos bordes del carril son líneas blancas quebradas, en zigzag.
   options:
     - wrong: un estrechamiento de la calzada o del arcén.
     - wrong: un paso a nivel o un puente.
