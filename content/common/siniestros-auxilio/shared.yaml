@@ -8,7 +8,7 @@
 - { id: accidentes-003, section: Los factores de riesgo, frequent: true }
 - { id: accidentes-107, section: Los factores de riesgo }
 - { id: accidentes-004, section: Lo que cuestan los accidentes, frequent: true }
-- { id: accidentes-005, section: Dónde y cuándo ocurren, frequent: true }
+- { id: accidentes-005, section: Dónde y cuándo ocurren }
 - { id: accidentes-007, section: Dónde y cuándo ocurren, frequent: true }
 - { id: accidentes-106, section: Dónde y cuándo ocurren }
 - { id: accidentes-008, section: Los jóvenes, frequent: true }

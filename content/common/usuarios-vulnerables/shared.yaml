@@ -2,7 +2,7 @@
 - { id: prioridad-104, section: Niños y personas mayores }
 - { id: accidentes-006, section: Atropellos, frequent: true }
 - { id: condiciones-adversas-019, section: Atropellos }
-- { id: prioridad-026, section: Bicicletas y patinetes en ciudad }
+- { id: prioridad-026, section: Bicicletas y patinetes en ciudad, frequent: true }
 - { id: prioridad-027, section: Bicicletas y patinetes en ciudad }
 - { id: prioridad-028, section: Bicicletas y patinetes en ciudad }
 - { id: accidentes-009, section: Motos y ciclomotores, frequent: true }
