@@ -56,6 +56,12 @@ siteTest('offline, each kind of result opens, and Back returns to the results', 
     await search(app, typed);
     await expect(app.id('search-result').first()).toContainText(first);
   }
+  await page.setViewportSize({ width: 360, height: 480 });
+  await search(app, 'que pasa si no paso la itv');
+  await app.tap(results(app, 'section').filter({ hasText: 'El resultado de la ITV' }));
+  await expect(page.locator('.pointed-out')).toContainText('Desfavorable');
+  await expect(page.locator('.pointed-out')).toBeInViewport({ ratio: 1 });
+  await app.tap(/^Volver$/);
   await search(app, '<zzqx>&zzqy;');
   await expect(app.text('No hay nada sobre «<zzqx>&zzqy;»')).toBeVisible();
   await search(app, 'a'.repeat(17_000));

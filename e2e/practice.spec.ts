@@ -164,9 +164,11 @@ for (const [width, height, textSize, withStem] of [
       await expect(app.id('next')).toBeInViewport();
       const parts = [app.option(correctIndex), ...(withStem ? [app.id('question-text')] : [])];
       inView += Number((await Promise.all(parts.map((part) => part.evaluate(isInView)))).every(Boolean));
-      if (turn === 0) {
-        await app.control('Ver por qué').or(app.id('explanation')).last().click();
+      if (turn === 0 && !withStem) {
+        const why = page.locator('footer .main', { hasText: 'Ver por qué' });
+        await why.click();
         await expect(app.id('explanation')).toBeInViewport();
+        await expect(app.id('next')).toHaveClass(/main/);
       }
       await app.id('next').dispatchEvent('click');
       await expect(app.id('explanation')).toHaveCount(0);
@@ -257,6 +259,8 @@ test('a legal answer names its norm in full, and one on technique cites nothing'
   await app.openWith(missed(legal, technique), '/practice/mistakes');
   for (let turn = 0; turn < 2; turn++) {
     const question = await app.choose();
+    await expect(app.id('sources')).toHaveCount(0);
+    if (question === legal) await app.tap('Fuente');
     await expect(app.id('sources')).toHaveText(question === legal ? [citation] : []);
     await app.next();
   }

@@ -66,6 +66,29 @@ test('the setting reads questions, explanations and the section behind them with
   await expect.poll(() => speech.texts.slice(-4)).toEqual(await questionOnShow(app));
 });
 
+test('the voice can be slower, and is stopped from anywhere in a lesson, or by a dialog', async ({
+  app,
+  page,
+  phone,
+}) => {
+  const { speech } = phone;
+  await app.openOnboarded({}, '/settings');
+  await app.tap(page.getByRole('switch', { name: 'Voz más lenta' }));
+  await expect.poll(() => speech.said.map(({ rate }) => rate)).toEqual([0.75]);
+
+  speech.isSlow = true;
+  await page.goto(`${app.url}#/topic/${topics[0].id}`);
+  for (const control of ['Parar la voz', 'Índice']) {
+    await app.tap('Escuchar la introducción');
+    await expect.poll(() => speech.isSpeaking).toBe(true);
+    await page.getByRole('main').evaluate((main) => main.scrollBy(0, 3000));
+    await expect(app.control('Parar la voz')).toBeInViewport();
+    await app.tap(control);
+    await expect.poll(() => speech.isSpeaking).toBe(false);
+    await expect(app.text('Parar la voz')).toHaveCount(0);
+  }
+});
+
 test("a section's table is read row by row, with no markup or symbols", async ({ app, phone }) => {
   const topic = topics.find(({ lessonMarkdown }) => /## Qué ha cambiado[^#]*\| Antes \| Ahora \|/.test(lessonMarkdown));
   await app.openOnboarded({}, `/topic/${topic.id};section=${encodeURIComponent('Qué ha cambiado')}`);

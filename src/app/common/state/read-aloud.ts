@@ -1,6 +1,6 @@
-import { computed, inject, Injectable, signal } from '@angular/core';
+import { computed, DOCUMENT, inject, Injectable, signal, untracked } from '@angular/core';
 import { NavigationStart, Router } from '@angular/router';
-import { filter, merge } from 'rxjs';
+import { filter, fromEvent, merge } from 'rxjs';
 import { spoken } from '../../models/speech';
 import { Clock } from '../device/clock';
 import { PLATFORM } from '../device/platform';
@@ -8,7 +8,10 @@ import { Store } from './store';
 
 const speech = (): Promise<typeof import('../device/speech')> => import('../device/speech');
 
-/** The app's one voice. It says one text at a time, and stops when the screen or the app is left. */
+/** Of the voice's usual speed. */
+const SLOW_RATE = 0.75;
+
+/** The app's one voice. It says one text at a time, and stops when a dialog opens, or the screen or the app is left. */
 @Injectable({ providedIn: 'root' })
 export class ReadAloud {
   private readonly settings = inject(Store).settings;
@@ -19,7 +22,11 @@ export class ReadAloud {
 
   constructor() {
     const leaves = inject(Router).events.pipe(filter((event) => event instanceof NavigationStart));
-    merge(leaves, inject(Clock).pauses).subscribe(() => this.stop());
+    // A dialog covers the buttons that would stop it.
+    const dialogs = fromEvent(inject(DOCUMENT), 'focusin').pipe(
+      filter(({ target }) => target instanceof Element && !!target.closest('dialog, ion-alert')),
+    );
+    merge(leaves, dialogs, inject(Clock).pauses).subscribe(() => this.stop());
   }
 
   isReadingFor(owner: object): boolean {
@@ -35,7 +42,8 @@ export class ReadAloud {
       const { findVoice, say } = await speech();
       const voice = await findVoice();
       if (!voice) return !isCurrent();
-      for (const line of lines) if (isCurrent()) await say(spoken(line), voice);
+      for (const line of lines)
+        if (isCurrent()) await say(spoken(line), voice, this.settings().slowSpeech ? SLOW_RATE : 1);
       return true;
     } catch {
       return !isCurrent();
@@ -45,7 +53,8 @@ export class ReadAloud {
   }
 
   stop(): void {
-    if (!this.reading()) return;
+    // An effect that opens a dialog gets here, and must not come to depend on the voice.
+    if (!untracked(this.reading)) return;
     this.reading.set(null);
     void speech().then(({ hush }) => hush());
   }

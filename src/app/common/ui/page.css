@@ -40,3 +40,19 @@ main {
 main:not(:last-child) {
   padding-bottom: 16px;
 }
+
+.voice {
+  display: flex;
+  min-height: 44px;
+  flex: none;
+  align-items: center;
+  justify-content: center;
+  gap: 6px;
+  background: var(--ink);
+  color: var(--ground);
+  font-weight: 600;
+}
+
+.voice:last-child {
+  padding-bottom: var(--ion-safe-area-bottom, 0px);
+}

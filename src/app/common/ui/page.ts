@@ -1,6 +1,6 @@
-import { Component, ElementRef, inject, input, output, viewChild } from '@angular/core';
+import { Component, ElementRef, inject, input, output, signal, viewChild } from '@angular/core';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
-import { mdiArrowLeft, mdiClose } from '@mdi/js';
+import { mdiArrowLeft, mdiClose, mdiStop } from '@mdi/js';
 import { Store } from '../state/store';
 import { BACK_PRIORITY, onBackButton } from './back-button';
 import { Icon } from './icon';
@@ -30,6 +30,9 @@ import { UnknownProgress } from './unknown-progress';
         <ng-content />
       }
     </main>
+    @if (stopVoice(); as stop) {
+      <button class="voice" (click)="stop()"><app-icon [path]="icons.stop" /> Parar la voz</button>
+    }
     <ng-content select="footer" />
   `,
   host: { '(focusin)': 'forgetReturnPoint($event)' },
@@ -42,7 +45,7 @@ export class Page {
   private readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
   private readonly title = viewChild.required<ElementRef<HTMLElement>>('title');
   protected readonly store = inject(Store);
-  protected readonly icons = { back: mdiArrowLeft, close: mdiClose, step: mdiArrowLeft };
+  protected readonly icons = { back: mdiArrowLeft, close: mdiClose, step: mdiArrowLeft, stop: mdiStop };
 
   readonly heading = input.required<string>();
   /** `back` returns to the screen before. `close` and `step` only emit `leaving`, for the screen to act on. */
@@ -51,6 +54,8 @@ export class Page {
   /** For a screen that is all the learner's own figures or settings. It waits until they are known. */
   readonly isPersonal = input(false);
   readonly leaving = output();
+  /** Set while something in the column is being read aloud. */
+  readonly stopVoice = signal<(() => void) | null>(null);
 
   constructor() {
     const isOnShow = (): boolean => !this.host.closest('.ion-page-hidden');

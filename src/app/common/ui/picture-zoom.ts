@@ -1,7 +1,10 @@
 import { Component, type ElementRef, signal, viewChild } from '@angular/core';
 import { Sheet } from './sheet';
 
-/** Shows a picture wider than a phone, to be dragged around. */
+/** A picture that fills less of the screen's width than this is enlarged enough when it is shown whole. */
+const SMALL = 0.6;
+
+/** Shows a picture whole, or wider than a phone, to be dragged around. */
 @Component({
   selector: 'app-picture-zoom',
   imports: [Sheet],
@@ -26,14 +29,22 @@ import { Sheet } from './sheet';
   styles: `
     :host {
       --sheet-width: 960px;
+      /* What the heading and the button leave. */
+      --room: min(65vh, 100vh - 170px);
       display: contents;
+      text-align: start;
     }
     .frame {
-      max-height: 65vh;
+      max-height: var(--room);
       margin: 0 -16px;
       overflow: auto;
     }
+    img {
+      max-height: var(--room);
+      object-fit: contain;
+    }
     .enlarged {
+      max-height: none;
       width: max(100%, min(160%, 960px));
     }
   `,
@@ -44,7 +55,8 @@ export class PictureZoom {
   protected readonly picture = signal<{ src: string; alt: string } | null>(null);
   protected readonly isEnlarged = signal(true);
 
-  show({ src, alt }: HTMLImageElement): void {
+  show({ src, alt, width }: HTMLImageElement): void {
+    this.isEnlarged.set(width >= SMALL * innerWidth);
     this.picture.set({ src, alt });
     this.sheet().open();
     this.centre();

@@ -1,18 +1,22 @@
-import { afterRenderEffect, Component, computed, effect, input, signal, untracked, viewChild } from '@angular/core';
+import {
+  afterRenderEffect,
+  Component,
+  computed,
+  effect,
+  ElementRef,
+  inject,
+  input,
+  signal,
+  untracked,
+  viewChild,
+} from '@angular/core';
 import { mdiStop, mdiVolumeHigh } from '@mdi/js';
+import { ReadAloud } from '../state/read-aloud';
 import { Icon } from './icon';
+import { Page } from './page';
 import { Sheet } from './sheet';
 
-/** What the button needs of `ReadAloud`, which the screen hands to it. */
-export interface Speaker {
-  readonly platform: 'android' | 'ios' | 'web';
-  isAutomatic(): boolean;
-  isReadingFor(owner: object): boolean;
-  read(lines: readonly string[], owner: object): Promise<boolean>;
-  stop(): void;
-}
-
-const HOW_TO_GET_A_VOICE: Readonly<Record<Speaker['platform'], string>> = {
+const HOW_TO_GET_A_VOICE: Readonly<Record<ReadAloud['platform'], string>> = {
   android: 'En los ajustes del móvil, busca «texto a voz» o «síntesis de voz» y descarga la voz de español (España).',
   ios: 'En los ajustes del iPhone, entra en Accesibilidad, busca «Voces» y descarga una de español (España).',
   web: 'Instala una voz en español desde los ajustes de idioma de tu dispositivo y vuelve a abrir el navegador.',
@@ -34,7 +38,7 @@ const HOW_TO_GET_A_VOICE: Readonly<Record<Speaker['platform'], string>> = {
     @if (failures()) {
       <app-sheet heading="Falta una voz">
         <p>Para leer en voz alta hace falta una voz en español que funcione sin conexión.</p>
-        <p>{{ help[speaker().platform] }}</p>
+        <p>{{ help }}</p>
       </app-sheet>
     }
   `,
@@ -49,9 +53,9 @@ const HOW_TO_GET_A_VOICE: Readonly<Record<Speaker['platform'], string>> = {
   `,
 })
 export class SpeakButton {
+  private readonly voice = inject(ReadAloud);
   private readonly sheet = viewChild(Sheet);
 
-  readonly speaker = input.required<Speaker>();
   /** A pause follows each. */
   readonly lines = input.required<readonly string[]>();
   /** Completes "Escuchar…". */
@@ -60,9 +64,9 @@ export class SpeakButton {
   readonly automatic = input(false);
 
   protected readonly icons = { speak: mdiVolumeHigh, stop: mdiStop };
-  protected readonly help = HOW_TO_GET_A_VOICE;
+  protected readonly help = HOW_TO_GET_A_VOICE[this.voice.platform];
   protected readonly failures = signal(0);
-  protected readonly isReading = computed(() => this.speaker().isReadingFor(this));
+  protected readonly isReading = computed(() => this.voice.isReadingFor(this));
 
   constructor() {
     const text = computed(() => this.lines().join('\n'));
@@ -70,20 +74,28 @@ export class SpeakButton {
       text();
       untracked(() => {
         // With no voice this stays silent: only a tap is worth interrupting the learner for.
-        if (this.automatic() && this.speaker().isAutomatic()) void this.speaker().read(this.lines(), this);
+        if (this.automatic() && this.voice.isAutomatic()) void this.voice.read(this.lines(), this);
       });
-      onCleanup(() => this.isReading() && this.speaker().stop());
+      onCleanup(() => this.isReading() && this.voice.stop());
+    });
+    const [page, host] = [inject(Page), inject<ElementRef<HTMLElement>>(ElementRef).nativeElement];
+    effect((onCleanup) => {
+      // One in the header is always in reach. Any other can be scrolled away.
+      if (!this.isReading() || !page.column().contains(host)) return;
+      const stop = (): void => this.voice.stop();
+      page.stopVoice.set(stop);
+      onCleanup(() => page.stopVoice.update((current) => (current === stop ? null : current)));
     });
     afterRenderEffect(() => this.failures() && this.sheet()?.open());
   }
 
   async read(): Promise<void> {
-    const hasVoice = await this.speaker().read(this.lines(), this);
+    const hasVoice = await this.voice.read(this.lines(), this);
     if (!hasVoice) this.failures.update((count) => count + 1);
   }
 
   protected toggle(): void {
-    if (this.isReading()) this.speaker().stop();
+    if (this.isReading()) this.voice.stop();
     else void this.read();
   }
 }

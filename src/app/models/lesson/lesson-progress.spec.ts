@@ -15,6 +15,12 @@ describe('progress in a lesson', () => {
     expect(progressIn(all, 'speed')).toBe(speed);
   });
 
+  it('keeps the paragraph within the place, until the learner is at the start of a section', () => {
+    const within = withProgress([lights], { ...lights, at: 'elfaro' });
+    expect(within).toEqual([{ ...lights, at: 'elfaro' }]);
+    expect(withProgress(within, { ...lights, at: undefined })).toStrictEqual([lights]);
+  });
+
   it('is left as it is by a visit that adds nothing', () => {
     const all = [lights];
     expect(withProgress(all, { ...lights, read: [] })).toBe(all);

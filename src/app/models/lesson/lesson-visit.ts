@@ -10,6 +10,8 @@ export interface Span {
   readonly heading: string;
   readonly top: number;
   readonly bottom: number;
+  /** The anchor of the paragraph at the top of the screen, if that is one of its own. */
+  readonly at?: string;
 }
 
 /** What has been on show since a lesson was opened. */
@@ -18,6 +20,8 @@ export interface Visit {
   readonly endsSeen: ReadonlySet<string>;
   /** Null at the top of the lesson, and at its end: a finished lesson opens at the top again. */
   readonly place: string | null;
+  /** The anchor of the paragraph within that section. */
+  readonly at?: string;
   /** Whether the place was the same at the look before. */
   readonly isSettled: boolean;
 }
@@ -27,8 +31,9 @@ export const NEW_VISIT: Visit = { looks: new Map(), endsSeen: new Set(), place: 
 export function afterLook(visit: Visit, spans: readonly Span[], lastHeading: string | undefined): Visit {
   const onShow = spans.filter(({ heading, top, bottom }) => heading && top < 1 && bottom > 0);
   const ends = onShow.filter(({ bottom }) => bottom <= 1).map(({ heading }) => heading);
-  const leading = spans.find(({ bottom }) => bottom > PLACE_SHARE)?.heading;
-  const place = !leading || ends.includes(lastHeading ?? '') ? null : leading;
+  const leading = spans.find(({ bottom }) => bottom > PLACE_SHARE);
+  const place = !leading?.heading || ends.includes(lastHeading ?? '') ? null : leading.heading;
+  const at = place ? leading?.at : undefined;
   return {
     looks: new Map([
       ...visit.looks,
@@ -36,7 +41,8 @@ export function afterLook(visit: Visit, spans: readonly Span[], lastHeading: str
     ]),
     endsSeen: new Set([...visit.endsSeen, ...ends]),
     place,
-    isSettled: place === visit.place,
+    at,
+    isSettled: place === visit.place && at === visit.at,
   };
 }
 

@@ -37,6 +37,11 @@ describe('the glossary', () => {
     ['¿Qué es el arcén?', ['El borde.', 'Un carril.', 'La calzada.'], []],
     ['El arcén es...', ['La franja lateral de la vía.', 'Un carril.', 'La calzada.'], ['Calzada']],
     ['La franja lateral de la vía es...', ['Arcén.', 'Calzada.', 'Mediana.'], []],
+    [
+      '¿Cuándo hay arcén?',
+      ['Si la vía tiene franja lateral.', 'Si la franja lateral es ancha en la vía.', 'Nunca.'],
+      ['Arcén'],
+    ],
     ['¿Puedes ir por el arcén?', ['Solo en una avería.', 'Sí.', 'No, por la calzada.'], ['Arcén', 'Calzada']],
   ])('before "%s" is answered, with %j, explains only %j', (text, options, names) => {
     const defining = new Glossary([{ ...aTerm('Arcén'), meaning: 'Franja lateral de la vía.' }, aTerm('Calzada')]);

@@ -1,7 +1,8 @@
 import { groupedBy } from '../ordering';
 import type { Question } from '../bank/question';
 import { PhraseBook } from './phrase-book';
-import { FILLERS, folded, singularOf, singularsIn, spellingsIn, wordsIn } from './words';
+import { isWeak, tellingStemsIn } from './stems';
+import { folded, singularOf, singularsIn, wordsIn } from './words';
 
 export interface Term {
   readonly name: string;
@@ -24,17 +25,13 @@ export const MARKS_IN_A_PARAGRAPH = 3;
 
 const ASKS_FOR_A_DEFINITION = /qué (es|son) (?!lo )|se (llama|denomina|entiende por)|en qué consiste/i;
 
-/** Whether a text says much of what a term means: at least two of its telling words, and a third of them. */
-function echoes(text: string, { meaning }: Term): boolean {
-  const tellingIn = (words: string): Set<string> =>
-    new Set(
-      spellingsIn(words)
-        .filter((word) => !FILLERS.has(word))
-        .map(singularOf),
-    );
-  const [said, meant] = [tellingIn(text), tellingIn(meaning)];
+const keyStemsIn = (text: string): Set<string> => new Set(tellingStemsIn(text).filter((stem) => !isWeak(stem)));
+
+/** How many words a text takes from what a term means, if that is much: at least two, and a third of them. Otherwise 0. */
+function echo(text: string, { meaning }: Term): number {
+  const [said, meant] = [keyStemsIn(text), keyStemsIn(meaning)];
   const shared = [...said].filter((stem) => meant.has(stem)).length;
-  return shared >= 2 && shared * 3 >= Math.min(said.size, meant.size);
+  return shared >= 2 && shared * 3 >= Math.min(said.size, meant.size) ? shared : 0;
 }
 
 /** It matches a wording and its plural, and not its stem: "calzado" is no mention of the calzada. */
@@ -75,7 +72,7 @@ export class Glossary {
 
   /**
    * Those that can be read before answering: none, if the question asks what something is or is called. Otherwise a
-   * term of the stem is left out if the right option echoes its meaning. If the stem echoes the meaning of an option's
+   * term of the stem is left out if the right option echoes its meaning more than the wrong ones. If the stem echoes the meaning of an option's
    * term, all the options' terms go, as the one missing would be a hint.
    */
   termsBeforeAnswer(question: Pick<Question, 'text' | 'options' | 'correctIndex'>): Term[] {
@@ -83,9 +80,13 @@ export class Glossary {
     if (ASKS_FOR_A_DEFINITION.test(text)) return [];
     const inStem = this.mentionsIn(text).map(({ term }) => term);
     const inOptions = this.termsOf(question).filter((term) => !inStem.includes(term));
+    const pointsAtTheAnswer = (term: Term): boolean =>
+      options.every(
+        (option, index) => index === correctIndex || echo(option, term) < echo(options[correctIndex], term),
+      );
     return [
-      ...inStem.filter((term) => !echoes(options[correctIndex], term)),
-      ...(inOptions.some((term) => echoes(text, term)) ? [] : inOptions),
+      ...inStem.filter((term) => !pointsAtTheAnswer(term)),
+      ...(inOptions.some((term) => echo(text, term) > 0) ? [] : inOptions),
     ];
   }
 

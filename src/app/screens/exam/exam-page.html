@@ -33,12 +33,7 @@
       <span class="muted" data-testid="position">Pregunta {{ position() + 1 }} de {{ questions.length }}</span>
     </p>
     @if (question) {
-      <app-speak-button
-        subject="la pregunta"
-        [speaker]="speaker"
-        [lines]="questionSpeech(question, id)"
-        [automatic]="true"
-      />
+      <app-speak-button subject="la pregunta" [lines]="questionSpeech(question, id)" [automatic]="true" />
     }
     <button class="link doubt" [attr.aria-pressed]="isDoubtful()" (click)="exams.setDoubt(position(), !isDoubtful())">
       <app-icon [path]="isDoubtful() ? icons.doubt : icons.sure" /> Dudosa

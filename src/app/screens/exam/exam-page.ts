@@ -2,7 +2,6 @@ import { afterRenderEffect, Component, computed, effect, inject, signal, untrack
 import { mdiArrowLeft, mdiFlag, mdiFlagOutline, mdiViewGrid } from '@mdi/js';
 import { ExamRunner } from '../../common/state/exam-runner';
 import { QuestionBank } from '../../common/state/question-bank';
-import { ReadAloud } from '../../common/state/read-aloud';
 import { Store } from '../../common/state/store';
 import { Confirm } from '../../common/ui/confirm';
 import { preloadPicture } from '../../common/ui/content-image';
@@ -34,7 +33,6 @@ export default class ExamPage {
   private readonly page = viewChild.required(Page);
   private readonly card = viewChild(QuestionCard);
   protected readonly exams = inject(ExamRunner);
-  protected readonly speaker = inject(ReadAloud);
   protected readonly questionSpeech = questionSpeech;
 
   private readonly content = inject(QuestionBank);

@@ -48,7 +48,6 @@
                 }
                 <app-speak-button
                   [subject]="'la pregunta ' + (item.position + 1)"
-                  [speaker]="speaker"
                   [lines]="reviewSpeech(item.question, attempt.id, item.chosen)"
                 />
               </div>

@@ -14,7 +14,6 @@ import { RouterLink } from '@angular/router';
 import { mdiCheckBold, mdiCloseThick, mdiFlag } from '@mdi/js';
 import { ExamRunner } from '../../common/state/exam-runner';
 import { QuestionBank } from '../../common/state/question-bank';
-import { ReadAloud } from '../../common/state/read-aloud';
 import { Store } from '../../common/state/store';
 import { AnswerReview } from '../../common/ui/answer-review';
 import { gradually } from '../../common/ui/gradually';
@@ -63,7 +62,6 @@ export default class ResultPage {
   private readonly places = viewChildren<ElementRef<HTMLElement>>('place');
   protected readonly navigation = inject(Navigation);
   protected readonly exams = inject(ExamRunner);
-  protected readonly speaker = inject(ReadAloud);
   protected readonly reviewSpeech = reviewSpeech;
 
   readonly id = input.required<string>();

@@ -24,6 +24,7 @@ export class NothingToAsk {
   private readonly session = inject(PracticeSession);
   private readonly plan = inject(Figures).plan;
   private readonly isKnown = inject(Store).isKnown;
+  private readonly sitsBoth = inject(Figures).sitsBoth;
   private readonly nextStep = inject(NextStep);
   protected readonly navigation = inject(Navigation);
 
@@ -34,6 +35,10 @@ export class NothingToAsk {
     if (heldBack) return { heading: 'Primero, el simulacro', text: heldBackWords(heldBack) };
     if (!this.isKnown())
       return { heading: 'Ahora no se puede saber', text: 'Depende de tu progreso, que no se ha podido leer.' };
+    if (this.session.namesOtherContent()) {
+      const hint = this.sitsBoth() ? '' : ' Si son del test común, puedes activarlo en Ajustes.';
+      return { heading: 'No hay preguntas', text: `Estas preguntas no están en tu temario.${hint}` };
+    }
     if (kind.nothing) return kind.nothing;
     const plan = this.plan();
     if (plan && !plan.next)

@@ -73,6 +73,22 @@ footer .button {
   font-size: min(1.25rem, 7vw);
 }
 
+/* Three things share the row, and it keeps its height, or the right option would be pushed out of view. */
+.leads-to-why .verdict {
+  margin-right: 8px;
+  font-size: min(1.4rem, 5.4vw);
+}
+
+.leads-to-why .button {
+  font-size: min(1.25rem, 5.8vw);
+  white-space: nowrap;
+}
+
+.leads-to-why .button:not(.main) {
+  flex: 0 0 48px;
+  margin-left: 6px;
+}
+
 .hint {
   line-height: 52px;
   font-size: min(0.9375rem, 22px);

@@ -6,7 +6,6 @@
   @if (question) {
     <app-speak-button
       slot="end"
-      [speaker]="speaker"
       [lines]="speech()"
       [subject]="isAnswered() ? 'la explicación' : 'la pregunta'"
       [automatic]="true"
@@ -48,7 +47,7 @@
   }
 
   @if (question) {
-    <footer [class.waiting]="!isAnswered()">
+    <footer [class.waiting]="!isAnswered()" [class.leads-to-why]="leadsToWhy()">
       <div>
         <p role="status" data-testid="verdict">
           @if (isAnswered()) {
@@ -63,13 +62,16 @@
             }
           }
         </p>
-        @if (isExplanationCut()) {
+        @if (isExplanationCut() && isRight()) {
           <button class="why" (click)="showExplanation()">Ver por qué <app-icon [path]="icons.down" /></button>
         }
       </div>
+      @if (leadsToWhy()) {
+        <button class="button main" (click)="showExplanation()">Ver por qué</button>
+      }
       @if (isAnswered()) {
-        <button class="button main" data-testid="next" (click)="next()">
-          Siguiente <app-icon [path]="icons.next" />
+        <button class="button" data-testid="next" [class.main]="!leadsToWhy()" (click)="next()">
+          <span [class.screen-reader-only]="leadsToWhy()">Siguiente</span> <app-icon [path]="icons.next" />
         </button>
       } @else {
         <p class="muted hint">Elige una respuesta</p>

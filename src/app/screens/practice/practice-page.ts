@@ -11,7 +11,6 @@ import {
 import { mdiArrowRight, mdiCheckBold, mdiChevronDown, mdiCloseThick } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
-import { ReadAloud } from '../../common/state/read-aloud';
 import { Reminders } from '../../common/state/reminders';
 import { Explanation } from '../../common/ui/explanation';
 import { Icon } from '../../common/ui/icon';
@@ -27,8 +26,8 @@ import { NothingToAsk } from './nothing-to-ask';
 import { PracticeSession } from './practice-session';
 import { LastSummary } from './summary';
 
-/** The share of the explanation that holds its text. Its sources and its link come last. */
-const MOSTLY = 0.5;
+/** The share of the explanation's text that must have been on show for it to count as seen. */
+const SEEN = 0.9;
 
 @Component({
   selector: 'app-practice-page',
@@ -41,11 +40,11 @@ export class PracticePage {
   private readonly lastSummary = inject(LastSummary);
   private readonly page = viewChild.required(Page);
   private readonly card = viewChild(QuestionCard);
-  private readonly explanation = viewChild<Explanation, ElementRef<HTMLElement>>(Explanation, { read: ElementRef });
+  private readonly explanation = viewChild(Explanation);
+  private readonly panel = viewChild<Explanation, ElementRef<HTMLElement>>(Explanation, { read: ElementRef });
   private readonly navigation = inject(Navigation);
   protected readonly content = inject(QuestionBank);
   protected readonly session = inject(PracticeSession);
-  protected readonly speaker = inject(ReadAloud);
 
   protected readonly icons = { right: mdiCheckBold, wrong: mdiCloseThick, next: mdiArrowRight, down: mdiChevronDown };
   protected readonly isAnswered = computed(() => this.session.chosen() !== null);
@@ -65,6 +64,8 @@ export class PracticePage {
   });
   /** On a short screen the explanation may lie below the fold, where nothing else would point to it. */
   protected readonly isExplanationCut = signal(false);
+  /** After a miss, the main button leads to the explanation until it has been seen. */
+  protected readonly leadsToWhy = computed(() => this.isExplanationCut() && !this.isRight());
 
   constructor() {
     const reminders = inject(Reminders);
@@ -74,16 +75,21 @@ export class PracticePage {
     // "Nothing to ask" holds for one study day only.
     this.navigation.homeWhen(() => !this.session.question() && today() !== openedOn);
     afterRenderEffect((onCleanup) => {
-      const explanation = this.explanation()?.nativeElement;
-      if (explanation) {
+      const text = this.explanation()?.text().nativeElement;
+      if (text) {
         // As much of the explanation as leaves the question and its answer in view.
-        explanation.scrollIntoView({ block: 'nearest' });
+        this.panel()?.nativeElement.scrollIntoView({ block: 'nearest' });
         this.card()?.showAnswer();
         const observer = new IntersectionObserver(
-          (entries) => this.isExplanationCut.set((entries.at(-1)?.intersectionRatio ?? 1) < MOSTLY),
-          { threshold: MOSTLY },
+          (entries) => {
+            const isSeen = entries.some(({ intersectionRatio }) => intersectionRatio >= SEEN);
+            this.isExplanationCut.set(!isSeen);
+            if (isSeen) observer.disconnect();
+          },
+          // What has scrolled off the top counts, or a text taller than the screen would never be seen.
+          { root: this.page().column(), rootMargin: '1000% 0px 0px', threshold: SEEN },
         );
-        observer.observe(explanation);
+        observer.observe(text);
         onCleanup(() => observer.disconnect());
       } else {
         this.page().startOver(() => this.card()?.announce());
@@ -98,7 +104,9 @@ export class PracticePage {
   }
 
   protected showExplanation(): void {
-    this.explanation()?.nativeElement.scrollIntoView({ block: 'nearest' });
+    this.isExplanationCut.set(false);
+    this.panel()?.nativeElement.scrollIntoView({ block: 'nearest' });
+    this.explanation()?.text().nativeElement.focus({ preventScroll: true });
   }
 
   protected finish(): void {

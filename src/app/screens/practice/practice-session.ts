@@ -17,6 +17,9 @@ import type { GivenAnswer, Summary } from './summary';
 /** The feedback has been painted by then. */
 const FEEDBACK_MS = 100;
 
+/** The header has room for two short lines. A longer `;title=` is ignored. */
+const LONGEST_TITLE = 30;
+
 /** One session of practice, of the kind that the URL names. Every answer is saved as it is given. */
 @Injectable()
 export class PracticeSession {
@@ -43,7 +46,7 @@ export class PracticeSession {
   private readonly source = this.openSource(this.bank);
   private upcoming?: { question: Question | undefined; picture: HTMLImageElement | undefined };
 
-  readonly heading = this.route.paramMap.get('title') ?? this.source.heading ?? this.kind.heading;
+  readonly heading = this.titleNamed() ?? this.source.heading ?? this.kind.heading;
   readonly question = signal(this.source.next([]));
   /** New at each showing, for the order of the options. */
   readonly seed = signal(this.newSeed());
@@ -95,6 +98,17 @@ export class PracticeSession {
       missed,
       again: again && this.openSource(this.bank).next([]) ? { label: again, url: this.router.url } : null,
     };
+  }
+
+  /** Whether the URL names a test, a topic or questions that the learner does not have, as when a test was switched off. */
+  namesOtherContent(): boolean {
+    const test = this.route.paramMap.get('test');
+    return (test !== null && !this.tests.some((id) => id === test)) || this.scopeIn(this.wholeBank).length === 0;
+  }
+
+  private titleNamed(): string | undefined {
+    const title = this.route.paramMap.get('title')?.trim();
+    return title && title.length <= LONGEST_TITLE ? title : undefined;
   }
 
   private newSeed(): string {

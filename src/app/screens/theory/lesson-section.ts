@@ -1,5 +1,4 @@
-import { Component, computed, inject, input, ViewEncapsulation } from '@angular/core';
-import { ReadAloud } from '../../common/state/read-aloud';
+import { Component, computed, input, ViewEncapsulation } from '@angular/core';
 import { ContentImage } from '../../common/ui/content-image';
 import { MarkedTerms } from '../../common/ui/marked-terms';
 import { SpeakButton } from '../../common/ui/speak-button';
@@ -10,7 +9,6 @@ import { parseLesson } from './lesson-blocks';
   imports: [ContentImage, SpeakButton],
   template: `
     <app-speak-button
-      [speaker]="speaker"
       [lines]="parsed().speech"
       [subject]="heading() ? '«' + heading() + '»' : 'la introducción'"
       [automatic]="isAlone()"
@@ -46,8 +44,6 @@ import { parseLesson } from './lesson-blocks';
   encapsulation: ViewEncapsulation.None,
 })
 export class LessonSection {
-  protected readonly speaker = inject(ReadAloud);
-
   readonly markdown = input.required<string>();
   readonly heading = input.required<string>();
   /** A section that is opened by itself is read aloud at once, if the learner has asked for that. */

@@ -36,6 +36,22 @@
   background: var(--doubt-ground);
 }
 
+/* The sentence that search found. */
+.lesson .pointed-out {
+  background: var(--doubt-ground);
+  box-shadow: 0 0 0 4px var(--doubt-ground);
+}
+
+.lesson :is(blockquote .pointed-out, tr.pointed-out) {
+  box-shadow: none;
+  outline: 2px solid var(--doubt);
+  outline-offset: 2px;
+}
+
+.lesson tr.pointed-out {
+  outline-offset: -2px;
+}
+
 /* Two pictures to a row on a small phone, or three signs, and fewer as the text grows. */
 .lesson .gallery {
   display: grid;
@@ -51,13 +67,14 @@
   --cell: 96px;
 }
 
-.lesson .narrow .picture {
+.lesson .narrow app-content-image > * > .picture,
+.lesson .narrow app-content-image > .picture {
   aspect-ratio: 6 / 5;
   object-fit: cover;
 }
 
 /* On a picture this small, the magnifier would cover part of the sign. */
-.lesson .gallery button > app-icon {
+.lesson .gallery app-content-image > button > app-icon {
   display: none;
 }
 

@@ -11,12 +11,13 @@ import { counted, testLabel } from '../../common/ui/words';
 import { questionsToAsk } from '../../models/course/course';
 import { sectionsOf } from '../../models/lesson/lesson-sections';
 import { LessonSection } from './lesson-section';
+import { Reading } from './reading';
 import { stageFacts } from './stage-facts';
 
 /** A stage's reading, with the way to its questions always under the thumb. */
 @Component({
   selector: 'app-stage-page',
-  imports: [Icon, LessonSection, Page],
+  imports: [Icon, LessonSection, Page, Reading],
   template: `
     <app-page heading="Etapa" leave="back">
       @if (progress(); as progress) {
@@ -26,7 +27,7 @@ import { stageFacts } from './stage-facts';
           <p class="small" data-testid="stage-facts">{{ facts() }}</p>
         </div>
       }
-      <article class="stack">
+      <article class="stack" [appReading]="topicId()">
         @for (section of sections().slice(0, rendered()); track section.heading) {
           <section [attr.data-heading]="section.heading">
             <app-lesson-section [markdown]="section.markdown" [heading]="section.heading" />

@@ -1,6 +1,6 @@
 @let standing = topic();
 @let returnsToQuestion = cameFromQuestion && !!section();
-<app-page #page [heading]="'Tema ' + standing?.order" leave="back">
+<app-page #page [heading]="'Tema ' + (standing?.order ?? '')" leave="back">
   <button slot="end" class="link" (click)="index.open()"><app-icon [path]="icons.index" /> Índice</button>
   @if (testTitle(); as title) {
     <p slot="below-header" class="muted" data-testid="lesson-test">{{ title }}</p>
@@ -15,7 +15,12 @@
       </app-standing-bar>
     </div>
   }
-  <article class="stack">
+  <article
+    class="stack"
+    [appReading]="id()"
+    [lastHeading]="excerpt() ? undefined : headings().at(-1)"
+    [sought]="{ section: section(), at: at() }"
+  >
     @for (part of shown(); track part.markdown) {
       <section tabindex="-1" [attr.data-heading]="part.heading">
         <app-lesson-section [markdown]="part.markdown" [heading]="part.heading" [isAlone]="!!excerpt()" />
@@ -54,7 +59,7 @@
     <app-lesson-index
       [headings]="headings()"
       [read]="read()"
-      [place]="visit().place"
+      [place]="place()"
       (chosen)="index.close(); jumpTo($event)"
     />
   }

@@ -2,14 +2,12 @@ import {
   afterRenderEffect,
   Component,
   computed,
-  DestroyRef,
   inject,
   input,
   linkedSignal,
   signal,
   untracked,
   viewChild,
-  viewChildren,
 } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { mdiChevronRight, mdiFormatListChecks } from '@mdi/js';
@@ -18,28 +16,33 @@ import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
 import { gradually } from '../../common/ui/gradually';
 import { Icon } from '../../common/ui/icon';
-import { onLeavingScreen } from '../../common/ui/navigation';
+import { Navigation } from '../../common/ui/navigation';
 import { Page } from '../../common/ui/page';
 import { Sheet } from '../../common/ui/sheet';
 import { StandingBar } from '../../common/ui/standing-bar';
 import { counted, testTitle } from '../../common/ui/words';
-import { progressIn, withProgress } from '../../models/lesson/lesson-progress';
+import { progressIn } from '../../models/lesson/lesson-progress';
 import { sectionsOf } from '../../models/lesson/lesson-sections';
-import { afterLook, LOOK_MS, NEW_VISIT, sectionsRead } from '../../models/lesson/lesson-visit';
 import { mostNeededFirst } from '../../models/practice/priority';
 import { dayNumber } from '../../models/time/day';
-import { recordLesson } from '../../models/profile/profile';
 import { LessonIndex } from './lesson-index';
-import { LessonScroll } from './lesson-scroll';
 import { LessonSection } from './lesson-section';
+import { Reading } from './reading';
 
 /** How many of its own questions a section offers. */
 const OFFERED = 5;
 const SHOWS_A_QUESTION = /^\/(practice|result|search\/question)\b/;
 
+interface Target {
+  readonly place: string | null;
+  readonly at?: string;
+  /** It is on show already, and needs no jump. */
+  readonly stays?: boolean;
+}
+
 @Component({
   selector: 'app-topic-page',
-  imports: [Icon, LessonIndex, LessonSection, Page, RouterLink, Sheet, StandingBar],
+  imports: [Icon, LessonIndex, LessonSection, Page, Reading, RouterLink, Sheet, StandingBar],
   templateUrl: './topic-page.html',
   styles: `
     .headline {
@@ -69,13 +72,13 @@ export default class TopicPage {
   private readonly content = inject(QuestionBank);
   private readonly figures = inject(Figures);
   private readonly store = inject(Store);
-  private readonly page = viewChild.required(Page);
-  private readonly onScreen = viewChildren(LessonSection);
-  private readonly scroll = computed(() => new LessonScroll(this.page().column()));
+  private readonly reading = viewChild.required(Reading);
 
   readonly id = input.required<string>();
   /** The heading of a section to show by itself, such as the one that teaches a question. */
   readonly section = input<string>();
+  /** The anchor of a sentence in it to point out. */
+  readonly at = input<string>();
 
   protected readonly counted = counted;
   protected readonly icons = { index: mdiFormatListChecks, more: mdiChevronRight };
@@ -92,12 +95,14 @@ export default class TopicPage {
   protected readonly headings = computed(() => this.sections().flatMap(({ heading }) => heading || []));
   private readonly progress = computed(() => progressIn(this.store.settings().lessons, this.id()));
   protected readonly read = computed(() => this.headings().filter((heading) => this.progress().read.includes(heading)));
-  protected readonly visit = signal(NEW_VISIT);
+  protected readonly place = computed(() => this.reading().visit().place);
 
   /** Where the lesson was opened or last jumped to. It is a new object for each jump, even to the same place. */
-  private readonly target = linkedSignal(() => ({
-    heading: this.section() ? null : progressIn(untracked(this.store.settings).lessons, this.id()).place,
-  }));
+  private readonly target = linkedSignal((): Target => {
+    const section = this.section();
+    if (section) return { place: section, stays: true };
+    return progressIn(untracked(this.store.settings).lessons, this.id());
+  });
   private readonly wantsWhole = signal(false);
   protected readonly excerpt = computed(() =>
     this.wantsWhole() ? undefined : this.sections().find(({ heading }) => heading && heading === this.section()),
@@ -109,7 +114,7 @@ export default class TopicPage {
     if (excerpt) return [excerpt];
     const start = Math.max(
       0,
-      sections.findIndex(({ heading }) => heading === this.target().heading),
+      sections.findIndex(({ heading }) => heading === this.target().place),
     );
     return sections.slice(Math.max(0, start + 2 - this.reach()), start + this.reach());
   });
@@ -124,37 +129,23 @@ export default class TopicPage {
 
   constructor() {
     afterRenderEffect(() => {
-      this.onScreen();
-      this.scroll().hold();
+      const { place, at, stays } = this.target();
+      if (place && !stays) this.reading().scroll().jumpTo(place, at);
     });
-    afterRenderEffect(() => {
-      const { heading } = this.target();
-      if (heading) this.scroll().jumpTo(heading);
-    });
-    const timer = setInterval(() => this.trackReading(), LOOK_MS);
-    inject(DestroyRef).onDestroy(() => clearInterval(timer));
-    onLeavingScreen(() => this.trackReading({ isLeaving: true }));
+    // Its test can be switched off in another tab.
+    inject(Navigation).homeWhen(() => !this.content.topic(this.id()));
   }
 
-  protected jumpTo(heading: string): void {
+  protected jumpTo(place: string): void {
     this.wantsWhole.set(true);
-    this.target.set({ heading });
+    this.target.set({ place });
   }
 
+  /** The rest of the lesson appears around the section, which stays where it is. */
   protected showWhole(): void {
     this.wantsWhole.set(true);
-    this.page().announce();
-  }
-
-  /** Saves only once the learner has stopped on a section or leaves, and only if there is something new. */
-  private trackReading({ isLeaving = false } = {}): void {
-    if (!this.scroll().isOnShow()) return;
-    const visit = afterLook(this.visit(), this.scroll().spans(), this.headings().at(-1));
-    this.visit.set(visit);
-    if (!visit.isSettled && !isLeaving) return;
-    const place = this.excerpt() ? this.progress().place : visit.place;
-    const progress = { topicId: this.id(), place, read: sectionsRead(visit) };
-    const { lessons } = this.store.settings();
-    if (withProgress(lessons, progress) !== lessons) this.store.apply((profile) => recordLesson(profile, progress));
+    this.reading()
+      .scroll()
+      .focus(this.section() ?? '');
   }
 }
