@@ -28,7 +28,7 @@ export class Journey {
 
   /** Takes this many of the day's steps, or all of them. */
   study(steps = Infinity) {
-    for (let step; steps-- > 0 && (step = this.plan()?.next); ) {
+    for (let step; steps-- > 0 && (step = this.plan()?.next);) {
       if (step.kind === 'mock') this.sitMock(this.syllabuses.find(({ test }) => step.tests.includes(test.id)));
       else this.practise(step);
     }
@@ -44,7 +44,7 @@ export class Journey {
   practise({ kind, questions }) {
     const results = [];
     const round = () => (kind === 'stage' || kind === 'frequent' ? withReturns(questions, results) : questions);
-    for (let question; (question = round()[results.length]); ) {
+    for (let question; (question = round()[results.length]);) {
       const choice = this.pick(question);
       const context = { id: this.now.toISOString(), mode: 'smart', at: this.now, afterReading: kind === 'stage' };
       this.profile = recordAnswers(this.profile, [createAnswer(question, choice, context)]);
@@ -58,6 +58,11 @@ export class Journey {
       (running, id, position) => choose(running, position, this.pick(syllabus.byId.get(id)), this.now),
       createAttempt(this.now.toISOString(), syllabus.test.id, ids, this.now),
     );
-    this.profile = gradeExam(startExam(this.profile, attempt, () => syllabus), attempt.id, syllabus, this.now);
+    this.profile = gradeExam(
+      startExam(this.profile, attempt, () => syllabus),
+      attempt.id,
+      syllabus,
+      this.now,
+    );
   }
 }

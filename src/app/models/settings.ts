@@ -45,7 +45,7 @@ export const Settings = v.object({
   lessons: v.array(LessonProgress),
   /** The highest `serial` of the bank that the learner was last told of. Null until they have met one. */
   bankAnnounced: v.nullable(Count),
-  /** Ids of the stages that were done when the bank last changed. Whether any other is done follows from the log. */
+  /** Ids of the done stages to which the last update added questions. Whether any other is done follows from the log. */
   stagesDone: v.array(v.string()),
 });
 export type Settings = Readonly<v.InferOutput<typeof Settings>>;

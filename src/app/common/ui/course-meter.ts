@@ -10,7 +10,10 @@ import { Meter } from './meter';
   imports: [Meter],
   template: `
     <p class="small" data-testid="course-progress">
-      <ng-content>Curso</ng-content>: <b>{{ seen() }} de {{ total() }}</b> preguntas
+      Curso: <b>{{ percent() }}%</b>
+      @if (!isBrief()) {
+        · {{ seen() }} de {{ total() }} preguntas
+      }
     </p>
     <app-meter [value]="seen()" [of]="total()" />
   `,
@@ -31,10 +34,13 @@ export class CourseMeter {
   private readonly profile = inject(Store).profile;
 
   readonly test = input.required<TestId>();
+  readonly isBrief = input(false);
 
   private readonly questions = computed(() => this.content.syllabus(this.test()).questions);
   private readonly cards = computed(() => this.profile().cardStates);
   protected readonly total = computed(() => this.questions().length);
+  /** Rounded down, so that it is 100 only at the end. */
+  protected readonly percent = computed(() => Math.floor((100 * this.seen()) / this.total()));
   protected readonly seen = computed(() => {
     const cards = this.cards();
     return this.questions().filter(({ id }) => cards[id]).length;

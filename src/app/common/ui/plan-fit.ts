@@ -35,7 +35,8 @@ export class PlanFit {
   protected readonly heading = computed(() => {
     const { short, offer, dated, undated } = this.fit();
     if (!short.length) return `Llegas a tiempo${undated.length && dated[0] ? ` al ${testName(dated[0])}` : ''}`;
-    return offer ? 'Vas con lo justo' : 'A por lo que más cae';
+    if (!short.some(({ unseen }) => unseen)) return 'Vas con lo justo';
+    return offer ? 'No da tiempo a todo' : 'A por lo que más cae';
   });
 
   protected readonly text = computed(() => {

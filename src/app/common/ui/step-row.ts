@@ -62,24 +62,28 @@ export class StepRow {
   protected readonly icon = computed(() => (this.next() ? ICONS[this.step().kind] : mdiCheckBold));
   protected readonly minutes = computed(() => minutesIn(sum(this.steps(), ({ secondsLeft }) => secondsLeft)));
 
-  /** "Etapa 2 de 6: Tipos de casco". */
-  protected readonly title = computed(() => {
-    const [steps, step] = [this.steps(), this.step()];
-    const name = stepName(step);
-    if (steps.length === 1) return step.kind === 'stage' ? `Etapa: ${name}` : name;
+  private readonly isFinishedGroup = computed(() => !this.next() && this.steps().length > 1);
+  /** "Etapa 2 de 6". Empty for a step that is the only one of its kind. */
+  private readonly place = computed(() => {
+    const [steps, { kind }] = [this.steps(), this.step()];
+    const unit = steps.some((step) => step.kind !== kind) ? 'Paso' : kind === 'frequent' ? 'Ronda' : STEP_NAMES[kind];
+    if (steps.length === 1) return kind === 'stage' ? unit : '';
     const done = steps.filter(({ isDone }) => isDone).length;
-    const isMixed = steps.some(({ kind }) => kind !== step.kind);
-    const unit = isMixed ? 'Paso' : step.kind === 'frequent' ? 'Ronda' : STEP_NAMES[step.kind];
-    if (!this.next()) return `${unit}s: ${done} de ${steps.length}`;
-    return `${unit} ${done + 1} de ${steps.length}${step.kind === 'mock' ? '' : `: ${name}`}`;
+    return this.next() ? `${unit} ${done + 1} de ${steps.length}` : `${unit}s: ${done} de ${steps.length}`;
   });
 
+  protected readonly title = computed(() =>
+    this.isFinishedGroup() || this.step().kind === 'mock' ? this.place() || STEP_NAMES.mock : stepName(this.step()),
+  );
+
   protected readonly details = computed(() => {
-    const isAllDone = !this.next() && this.steps().length > 1;
-    const tests = isAllDone ? [...new Set(this.steps().flatMap((step) => step.tests))] : this.step().tests;
-    return [testLabel(tests, this.content.tests()), !isAllDone && this.describe(this.step())]
-      .filter(Boolean)
-      .join(' · ');
+    const step = this.step();
+    const tests = this.isFinishedGroup() ? [...new Set(this.steps().flatMap((one) => one.tests))] : step.tests;
+    const whose = testLabel(tests, this.content.tests());
+    if (this.isFinishedGroup()) return whose;
+    // One line has room for two of the three.
+    const parts = [step.kind !== 'mock' && this.place(), whose, this.describe(step)];
+    return parts.filter(Boolean).slice(0, 2).join(' · ');
   });
 
   protected open(): void {

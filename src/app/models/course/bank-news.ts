@@ -20,7 +20,8 @@ export function bankNews(syllabuses: readonly Syllabus[], { settings, cardStates
 
 /** Notes the bank of `syllabuses`, which are both tests', and so the stages that its new questions must not reopen. */
 export function withBankAnnounced(profile: Profile, syllabuses: readonly Syllabus[]): Profile {
-  const done = syllabuses.flatMap((syllabus) => courseOf(syllabus, profile)).filter((stage) => !isPending(stage));
+  const course = syllabuses.flatMap((syllabus) => courseOf(syllabus, profile));
+  const done = course.filter((progress) => !isPending(progress) && progress.unseen.length > 0);
   const bankAnnounced = Math.max(0, ...questionsOf(syllabuses).map(({ serial }) => serial));
   return {
     ...profile,

@@ -43,6 +43,16 @@ describe('after an update that replaces a question in each stage', () => {
     expect([aLearner(), aLearner({ bankAnnounced: 1 })].map((one) => bankNews([updated], one))).toEqual([0, 0]);
   });
 
+  it('being told changes nothing of a day that is under way', () => {
+    const busy = afterSitting(
+      aLearner({ examDate: '2027-01-12', minutesPerDay: 60 }),
+      bank.questions.slice(0, 12),
+      NOW,
+    );
+    const [before, after] = [busy, withBankAnnounced(busy, [bank])].map((one) => todaysPlan(planInput(bank, one, NOW)));
+    expect(after.steps).toEqual(before.steps);
+  });
+
   it('a stage that was done stays done, until a reset', () => {
     for (const profile of [learner, told]) expect(statuses(updated, profile)).toEqual(['done', 'begun', 'not-begun']);
     expect(statuses(updated, resetProgress(told))).toEqual(Array(3).fill('not-begun'));

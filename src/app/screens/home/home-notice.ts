@@ -1,4 +1,4 @@
-import { Component, computed, effect, inject, signal, untracked } from '@angular/core';
+import { Component, computed, effect, inject, linkedSignal, untracked } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { mdiChevronRight, mdiClipboardTextOutline, mdiFlagCheckered } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
@@ -8,25 +8,20 @@ import { QuestionBank } from '../../common/state/question-bank';
 import { Store } from '../../common/state/store';
 import { Icon } from '../../common/ui/icon';
 import { PlanFit } from '../../common/ui/plan-fit';
-import { counted, finishingWords, testName } from '../../common/ui/words';
+import { finishingWords, testName } from '../../common/ui/words';
 import { bankNews, withBankAnnounced } from '../../models/course/bank-news';
 import { testToReview } from '../../models/lesson/final-review';
 import { needsTimeNotice } from '../../models/plan/time-fit';
 import { TEST_IDS } from '../../models/theory-test';
+import { BankNews } from './bank-news';
 
 /** The one notice that Home may have, under the tests. It loads just after the rest has shown. */
 @Component({
   selector: 'app-home-notice',
-  imports: [Icon, PlanFit, RouterLink],
+  imports: [BankNews, Icon, PlanFit, RouterLink],
   template: `
     @if (news(); as count) {
-      <div class="notice" data-testid="bank-news">
-        <p>
-          <b>Hemos puesto al día las preguntas:</b> {{ words.counted(count, 'nueva sustituye', 'nuevas sustituyen') }} a
-          otras. Tu historial se conserva entero, y las nuevas te irán saliendo en las etapas y los repasos.
-        </p>
-        <button class="link" (click)="news.set(0)">Entendido</button>
-      </div>
+      <app-bank-news [count]="count" (seen)="announce()" (dismissed)="announce(); news.set(0)" />
     } @else if (toReview(); as test) {
       <div class="rows">
         <a class="row" data-testid="final-review" [routerLink]="['/final-review', test]">
@@ -53,7 +48,7 @@ import { TEST_IDS } from '../../models/theory-test';
     } @else if (toBook(); as tests) {
       <p class="notice" data-testid="ask-for-date">Ya estás a punto: pide fecha en tu autoescuela{{ tests }}</p>
     } @else if (outlook.finishingDay(); as day) {
-      <p class="muted small" data-testid="finishing-day">{{ words.finishingWords(day, figures.today()) }}</p>
+      <p class="muted small" data-testid="finishing-day">{{ finishingWords(day, figures.today()) }}</p>
     }
   `,
   styles: `
@@ -70,9 +65,15 @@ export class HomeNotice {
   protected readonly outlook = inject(PlanOutlook);
 
   protected readonly icons = { review: mdiFlagCheckered, guide: mdiClipboardTextOutline, more: mdiChevronRight };
-  protected readonly words = { counted, finishingWords };
-  /** It is noted as soon as it shows, and stays until it is dismissed or the app is closed. */
-  protected readonly news = signal(0);
+  protected readonly finishingWords = finishingWords;
+  private readonly unannounced = computed(() =>
+    this.store.isComplete() ? bankNews(this.content.syllabuses(), this.figures.planInput().profile) : null,
+  );
+  /** Once seen it is noted, and stays until it is dismissed or the app is closed. */
+  protected readonly news = linkedSignal<number | null, number>({
+    source: this.unannounced,
+    computation: (count, previous) => count ?? previous?.value ?? 0,
+  });
   protected readonly toReview = computed(() => testToReview(this.figures.plan()?.dated?.start.goals ?? []));
   protected readonly shortage = computed(() => {
     const fit = this.outlook.fit();
@@ -87,17 +88,11 @@ export class HomeNotice {
   });
 
   constructor() {
-    const count = computed(() =>
-      this.store.isComplete() ? bankNews(this.content.syllabuses(), this.figures.planInput().profile) : null,
-    );
-    effect(() => {
-      const added = count();
-      if (added !== null) untracked(() => this.announce(added));
-    });
+    effect(() => this.unannounced() === 0 && untracked(() => this.announce()));
   }
 
-  private announce(added: number): void {
-    this.news.set(added);
+  protected announce(): void {
+    if (this.unannounced() === null) return;
     const syllabuses = TEST_IDS.map((test) => this.content.syllabus(test));
     this.store.apply((profile) => withBankAnnounced(profile, syllabuses));
   }

@@ -34,7 +34,7 @@ import { TestVerdict } from './test-verdict';
       @if (standing() === 'passed') {
         <b class="passed" data-testid="exam-standing">{{ words.standingTitle(id, 'passed', figures.sitsBoth()) }}</b>
       } @else {
-        <app-course-meter [test]="id" />
+        <app-course-meter [test]="id" [isBrief]="true" />
       }
       <button
         class="link small"
@@ -64,7 +64,7 @@ import { TestVerdict } from './test-verdict';
     }
     app-course-meter,
     .passed {
-      flex: 1 1 10rem;
+      flex: 1 1 7rem;
     }
     :disabled {
       color: var(--muted);

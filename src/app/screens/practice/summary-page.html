@@ -4,12 +4,11 @@
   @if (summary) {
     <section class="board">
       @if (stage(); as progress) {
-        <p class="muted small">{{ progress.stage.title }}</p>
+        @let whose = words.testLabel([progress.stage.test], content.tests());
+        <p class="muted small">{{ whose ? whose + ' · ' : '' }}{{ progress.stage.title }}</p>
         <h2 class="headline">{{ progress.status === 'done' ? 'Etapa hecha' : 'Etapa a medias' }}</h2>
         <p>{{ summary.correct }} de {{ summary.answered }} a la primera.</p>
-        <app-course-meter [test]="progress.stage.test">{{
-          figures.sitsBoth() ? 'Curso del ' + words.testName(progress.stage.test) : 'Curso'
-        }}</app-course-meter>
+        <app-course-meter [test]="progress.stage.test" />
       } @else {
         <h2 class="headline">{{ summary.correct }} de {{ summary.answered }} bien</h2>
         <app-meter [value]="summary.correct" [of]="summary.answered" />

@@ -10,7 +10,7 @@ import { Navigation } from '../../common/ui/navigation';
 import { NextStep } from '../../common/ui/next-step';
 import { Page } from '../../common/ui/page';
 import { doneHeading, stepName, whatWasDone } from '../../common/ui/step-words';
-import { counted, practiseMisses, testLabel, testName } from '../../common/ui/words';
+import { counted, practiseMisses, testLabel } from '../../common/ui/words';
 import { deckOf, isMistake } from '../../models/card-state';
 import { percent } from '../../models/figures/readiness';
 import { sectionBehind } from '../../models/lesson/section-to-read';
@@ -43,7 +43,6 @@ export class SummaryPage {
     practiseMisses,
     stepName,
     testLabel,
-    testName,
     whatWasDone,
   };
   private readonly deck = computed(() => this.summary && deckOf(this.store.profile().cardStates, this.summary.bank));
