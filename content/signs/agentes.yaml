@@ -22,7 +22,7 @@ signs:
   - id: brazo-arriba-y-abajo
     picture: officer-arm-waving
     name: Brazo extendido que se mueve de arriba abajo
-    meaning: Reduce la velocidad si te acercas al agente por el lado de ese brazo.
+    meaning: Reduce la velocidad si te acercas al agente por el lado de ese brazo y lo ves atravesado a tu marcha.
     look: Un policía o guardia que sube y baja un brazo estirado.
     answer: Deben reducir la velocidad quienes llegan por ese lado.
     like: [brazos-extendidos, brazo-inclinado]
@@ -32,7 +32,7 @@ signs:
     meaning: Detente si el agente dirige la luz hacia ti, sea roja o amarilla.
     look: De noche, un policía o guardia mueve de lado a lado una linterna roja.
     answer: Deben detenerse aquellos hacia quienes se dirige el agente.
-    like: [brazo-arriba-y-abajo, bandera-amarilla]
+    like: [brazo-arriba-y-abajo, luz-roja-de-calzada]
   - id: bandera-roja
     picture: officer-flag-red
     name: Bandera roja
@@ -70,4 +70,4 @@ signs:
       instrucciones que te den por megafonía.
     look: En el retrovisor, un coche de policía con una luz roja que parpadea.
     answer: Hay que detenerse a la derecha, delante del vehículo policial.
-    like: [bandera-amarilla, brazo-arriba-y-abajo]
+    like: [bandera-roja, brazo-arriba-y-abajo]

@@ -16,7 +16,7 @@ signs:
     meaning: No puedes pasar a través de la línea imaginaria que las une.
     look: De noche, una fila de luces amarillas sobre la calzada.
     nicknames: [luces de obra]
-    answer: Prohibido cruzar la línea imaginaria que las une.
+    answer: Prohibido cruzar la línea imaginaria que forman.
     like: [hitos-de-arista, M-7.12]
   - id: luz-roja-de-calzada
     picture: beacon-red-lamp
@@ -25,7 +25,7 @@ signs:
     look: De noche, una sola luz roja sobre un trípode en medio de la carretera.
     nicknames: [carretera cortada]
     answer: La calzada está totalmente cerrada al tránsito.
-    like: [bandera-amarilla, V-16]
+    like: [hito-de-vertice, V-16]
   - id: panel-provisional
     picture: mark-temporary-chevrons
     name: Panel direccional provisional

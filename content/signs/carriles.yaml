@@ -47,8 +47,8 @@ signs:
     like: [S-51b, S-18]
   - code: S-51b
     name: Carril reservado para vehículos con alta ocupación (VAO)
-    meaning: Carril solo para vehículos con al menos tantos ocupantes como dice la cifra. Si admite además otros vehículos,
-      pueden aparecer dibujados.
+    meaning: Carril para coches con al menos tantos ocupantes como dice la cifra. En motocicleta puedes usarlo aunque no
+      lleves pasajero; en ciclomotor, no. Si admite además otros vehículos, pueden aparecer dibujados.
     look: Cuadrado azul con un coche con dos personas dentro, el texto 2+ y una flecha.
     nicknames: [carril VAO, bus-VAO]
     answer: Carril reservado a vehículos con alta ocupación.
@@ -67,14 +67,14 @@ signs:
       que cambiar de carril.
     look: Rectángulo azul con una flecha que baja y otra que sube, a la que se junta una raya desde la derecha.
     answer: En una calzada de doble sentido, se acaba el carril derecho.
-    like: [S-52b, P-1c]
+    like: [S-52b, S-50b]
   - code: S-52b
     name: Final de carril destinado a la circulación
     meaning: En una calzada de doble sentido, se acaba el izquierdo de los dos carriles de tu sentido. Si vas por él,
       tendrás que cambiar de carril.
     look: Rectángulo azul con una flecha que baja y otra que sube, a la que se junta una raya desde la izquierda.
     answer: En una calzada de doble sentido, se acaba el carril izquierdo.
-    like: [S-52a, P-1d]
+    like: [S-52a, S-50a]
   - code: S-53
     name: Paso de uno a dos carriles de circulación
     meaning: Tu sentido va a pasar de tener un carril a tener dos.

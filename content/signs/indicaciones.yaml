@@ -133,27 +133,31 @@ signs:
     like: [P-20a, R-410]
   - code: S-14a
     name: Paso superior para peatones
-    meaning: Aquí hay un paso para que los peatones crucen por encima de la vía.
+    meaning: Aquí hay un paso para que los peatones crucen por encima de la vía. La figura camina hacia la izquierda, y
+      sube.
     look: Rectángulo azul con una persona que sube unos escalones.
     nicknames: [pasarela]
     answer: Paso superior para peatones, por escaleras.
     like: [S-14b, S-14d]
   - code: S-14b
     name: Paso inferior para peatones
-    meaning: Aquí hay un paso para que los peatones crucen por debajo de la vía.
+    meaning: Aquí hay un paso para que los peatones crucen por debajo de la vía. La figura camina hacia la izquierda, y
+      baja.
     look: Rectángulo azul con una persona que baja unos escalones.
     nicknames: [paso subterráneo]
     answer: Paso inferior para peatones, por escaleras.
     like: [S-14a, S-14c]
   - code: S-14c
     name: Paso superior para peatones con rampa
-    meaning: Aquí hay un paso con rampa para que los peatones crucen por encima de la vía.
+    meaning: Aquí hay un paso con rampa para que los peatones crucen por encima de la vía. La figura camina hacia la
+      izquierda, y sube.
     look: Rectángulo azul con una persona que sube una cuesta.
     answer: Paso superior para peatones, con rampa.
     like: [S-14d, S-14b]
   - code: S-14d
     name: Paso inferior para peatones con rampa
-    meaning: Aquí hay un paso con rampa para que los peatones crucen por debajo de la vía.
+    meaning: Aquí hay un paso con rampa para que los peatones crucen por debajo de la vía. La figura camina hacia la
+      izquierda, y baja.
     look: Rectángulo azul con una persona que baja una cuesta.
     answer: Paso inferior para peatones, con rampa.
     like: [S-14c, S-14a]

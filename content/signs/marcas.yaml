@@ -21,7 +21,7 @@ signs:
     look: Dos pares de rayas blancas a trazos, un par a cada lado del carril del medio.
     nicknames: [carril reversible]
     answer: Delimita un carril que se abre a un sentido o al otro.
-    like: [doble-linea-continua, borde-de-calzada]
+    like: [doble-linea-continua, M-7.12]
   - id: linea-discontinua-ancha
     code: M-1.6 y M-1.7
     picture: mark-wide-broken-alone
@@ -40,7 +40,7 @@ signs:
     look: Raya blanca seguida, sin cortes, en medio de la calzada.
     nicknames: [raya continua]
     answer: No se puede atravesar ni circular sobre ella.
-    like: [linea-discontinua, borde-de-calzada]
+    like: [linea-discontinua, carril-reversible]
   - id: doble-linea-continua
     picture: mark-double-continuous
     name: Doble línea continua
@@ -80,8 +80,8 @@ signs:
   - code: M-4.1
     picture: mark-stop-line-alone
     name: Línea de detención
-    meaning: No la rebases cuando tengas que detenerte por un stop, un semáforo, un agente, un paso para peatones, un paso a
-      nivel o un puente móvil. Si desde ella no ves lo suficiente, detente otra vez donde veas.
+    meaning: No la rebases cuando tengas que detenerte por un stop, un semáforo, un agente, un puesto de control, un paso
+      para peatones, un paso a nivel o un puente móvil. Si desde ella no ves lo suficiente, detente otra vez donde veas.
     look: Raya blanca gruesa y seguida, atravesada en el carril.
     nicknames: [línea de stop]
     answer: Línea que no se rebasa cuando hay obligación de detenerse.
@@ -170,7 +170,7 @@ signs:
       por líneas, solo obliga a quien va por él.
     look: Un número blanco, el 30, pintado en el suelo de un carril.
     answer: Velocidad máxima permitida en ese carril.
-    like: [R-411, S-7]
+    like: [S-50d, S-7]
   - id: simbolo-pintado
     code: M-6.1, M-6.2 y M-6.8 a M-6.16
     picture: mark-bicycle-symbol
@@ -203,8 +203,8 @@ signs:
     code: M-7.3 y M-7.4
     picture: mark-bays-blue
     name: Marcas de estacionamiento de color
-    meaning: Un color distinto del blanco, o un dibujo, avisa de un límite de tiempo, de usuarios o de finalidad. En el
-      examen, el azul indica estacionamiento de duración limitada.
+    meaning: Un color distinto del blanco, o un dibujo, avisa de un límite de tiempo, de usuarios o de finalidad. El azul
+      suele indicar estacionamiento de duración limitada.
     look: Rectángulos de rayas azules junto a la acera, con un coche dentro.
     nicknames: [zona azul, ORA]
     answer: Plazas de estacionamiento con alguna limitación, como de tiempo.

@@ -85,6 +85,8 @@
 - [S-26a, S-26b, S-26c, S-235a]
 - [S-27, S-104]
 - [S-107, S-113]
+- [S-52a, P-1c]
+- [S-52b, P-1d]
 - [S-46, S-14e]
 - [S-46, S-14f]
 - [S-203, S-232a]
@@ -93,3 +95,11 @@
 - [M-5.4, M-7.6]
 - [flecha-verde, flecha-oblicua]
 - [luces-amarillas, luz-amarilla-intermitente]
+- [S-34a, S-970]
+- [bandera-amarilla, luz-balanceada]
+- [bandera-amarilla, luz-roja-destellante]
+- [bandera-amarilla, luz-roja-de-calzada]
+
+# The picture of the first also shows the second
+- [linea-continua, borde-de-calzada]
+- [carril-reversible, borde-de-calzada]

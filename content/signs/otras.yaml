@@ -6,7 +6,7 @@ signs:
     meaning: Aquí hay un extintor de incendios y un teléfono para pedir ayuda.
     look: Placa con un auricular, las letras SOS y una bombona roja con manguera.
     answer: Teléfono de emergencia y extintor de incendios.
-    like: [S-34a, S-990a]
+    like: [S-101, S-990a]
   - code: S-990a
     name: Salida de emergencia próxima
     meaning: En un túnel, te dice hacia dónde queda la salida de emergencia más cercana y a qué distancia está. Puede

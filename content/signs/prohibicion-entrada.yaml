@@ -93,7 +93,7 @@ signs:
       cifra, solo afecta a los remolques cuya masa máxima autorizada la supere.
     look: Círculo blanco de borde rojo con un camión que arrastra una caja con ruedas y el texto 2 t.
     nicknames: [prohibido remolques]
-    answer: Entrada prohibida a vehículos de motor con remolque de más de un eje.
+    answer: Entrada prohibida a vehículos de motor con un remolque de varios ejes y más masa que la indicada.
     like: [R-203, R-106]
   - code: R-113
     name: Entrada prohibida a vehículos de tracción animal

@@ -61,8 +61,9 @@ signs:
   - id: flecha-verde
     picture: light-red-green-arrow
     name: Flecha verde sobre fondo negro
-    meaning: "Puedes ir hacia donde apunta, sea cual sea la otra luz. Hazlo con precaución: deja pasar a quienes van por el
-      carril al que te incorporas y no pongas en peligro a quien cruza."
+    meaning: "Puedes ir hacia donde apunta, sea cual sea la otra luz, y debes hacerlo si estás en el carril que se usa
+      para ir hacia allí. Avanza con precaución: deja pasar a quienes van por el carril al que te incorporas y no pongas
+      en peligro a quien cruza."
     look: Semáforo en rojo con una flecha verde encendida al lado.
     answer: Se puede avanzar hacia ese lado, con precaución y cediendo el paso.
     like: [flecha-negra, luz-verde]
