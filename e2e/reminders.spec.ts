@@ -266,15 +266,15 @@ test.describe('permission', () => {
 });
 
 test.describe('tapping a notification', () => {
-  test("a reminder that starts the app opens today's plan", async ({ app, page, phone }) => {
+  test("a reminder that starts the app opens the day's first step", async ({ app, page, phone }) => {
     await openAllowed(app, phone, { ...ON, examDate: '2027-01-26' });
     const reminder = first(phone);
     await app.kill();
     await page.clock.setSystemTime(reminder.at);
     await app.open();
     await phone.tapNotification(reminder);
-    await app.expectScreen('Plan de hoy');
-    await expect(app.id('option')).toHaveCount(3);
+    await app.expectScreen('Etapa');
+    await app.startPractice('stage-questions');
   });
 
   test("a reminder opens today's study when the app was left on a summary", async ({ app, phone }) => {
@@ -283,7 +283,7 @@ test.describe('tapping a notification', () => {
     await app.tap('Terminar');
     await expect(app.id('answered')).toBeVisible();
     await phone.tapNotification(first(phone));
-    await app.expectScreen('Práctica inteligente');
+    await app.expectScreen('Etapa');
   });
 
   test("a reminder starts today's study afresh when yesterday's was left finished", async ({ app, page, phone }) => {
@@ -303,6 +303,7 @@ test.describe('tapping a notification', () => {
     await app.tap(/^Hora del recordatorio/);
     await expect(app.control('Guardar')).toBeVisible();
     await phone.tapNotification(first(phone));
+    await app.startPractice('stage-questions');
     await app.choose();
     expect(logOf(await app.saved())).toHaveLength(1);
   });
