@@ -298,7 +298,7 @@
   explanation: >-
     Si los semáforos, o las señales verticales, de cada lado difieren, quienes siguen de frente o giran
     a la izquierda obedecen solo el de la izquierda; el de la derecha detiene aquí a quienes giran a la
-    derecha. Si solo hubiera semáforo a la izquierda, tampoco afectaría a estos últimos.
+    derecha. A estos nunca les afecta el de la izquierda, aunque sea el único.
   sources: [RGC art. 132.3]
   frequent: true
 
@@ -332,7 +332,7 @@
     Lo normal es esperar ante la línea de detención o, si no la hay, antes del semáforo. Pero cuando
     este se encuentra dentro de la intersección o al lado opuesto, no se debe entrar en ella: se espera
     antes del cruce. En la boca de un túnel, la luz roja también prohíbe entrar.
-  sources: [RGC anexo I.4.2.a, RGC art. 95.7]
+  sources: [RGC anexo I.4.2.a, RGC art. 96.3]
   frequent: true
 
 - id: agentes-semaforos-marcas-025
@@ -956,7 +956,7 @@
   text: En esta calzada de sentido único, ¿puede el turismo 1 circular por la izquierda de la línea continua?
   picture:
     name: mark-continuous-one-way
-    alt: Dos carriles con flechas pintadas en el mismo sentido, separados por una línea continua. El turismo 1 va por el izquierdo y adelanta a un camión sin pisarla.
+    alt: Dos carriles con flechas pintadas en el mismo sentido, separados por una línea continua. El turismo 1 va por el izquierdo, y un camión, por el derecho.
   options:
     - right: Sí, siempre que no la pise ni la atraviese.
     - wrong: No, nunca se circula por la izquierda de una línea continua.

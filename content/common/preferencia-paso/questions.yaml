@@ -450,5 +450,5 @@
   explanation: >-
     En caso de duda pasa el que peor retrocede, y hacer recular a un animal con su carro es muy difícil.
     Va por delante de autobuses, camiones, turismos y motos. Solo lo preceden los transportes especiales
-    y los conjuntos de vehículos, como un camión con remolque.
+    y los conjuntos de vehículos, como un camión con remolque, salvo el turismo con remolque ligero.
   sources: [RGC art. 60.1, RGC art. 62.1]

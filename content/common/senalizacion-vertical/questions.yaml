@@ -845,7 +845,7 @@
     alt: Señal cuadrada azul con un coche con dos ocupantes, la inscripción «2+» y una flecha.
   options:
     - right: Sí, si además del conductor viaja al menos otra persona.
-    - wrong: Sí, si además del conductor viajan al menos dos personas.
+    - wrong: Sí, pero solo si además del conductor viajan dos personas o más.
     - wrong: No.
   explanation: >-
     Es un carril para vehículos con alta ocupación (VAO). La cifra es el número de personas a partir del
@@ -1319,7 +1319,7 @@
   text: ¿Puede un ciclomotor circular por el carril de la derecha que muestra esta señal?
   picture:
     name: sign-s-65a
-    alt: Señal rectangular azul con tres flechas hacia arriba. Sobre la derecha hay un recuadro con una bicicleta.
+    alt: Señal rectangular azul con tres flechas hacia arriba. Sobre la de la derecha hay un recuadro con una bicicleta.
   options:
     - wrong: Sí, y está obligado a utilizarlo.
     - right: No.

@@ -583,7 +583,7 @@
 
 - id: senales-106
   section: Qué señal manda
-  text: ¿Puede pasar con su motocicleta entre las luces amarillas de una hilera colocada sobre la calzada?
+  text: Si una hilera de luces amarillas puestas en el suelo separa su carril del contiguo, ¿puede pasar entre ellas con su motocicleta?
   options:
     - wrong: Sí, con precaución y despacio.
     - wrong: No si son fijas; sí si son intermitentes.
