@@ -205,6 +205,8 @@ topics:
       Tipos de vía y carteles: panorama
       Paneles y controles: road-bridge
       Marcas viales: saddle-forest
+    questions:
+      senales-106: panorama
   prioridad:
     sections:
       Cruces con señales: saddle-roundabout
