@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import type { Placement } from '../../src/app/models/bank/question';
 import type { PackedTopic } from '../../src/app/models/bank/syllabus';
 import { drawingBuilder } from './drawings';
-import { checkOptionOrder, OPTION_ORDER_FILE, recordedOptionOrder, serialsIn } from './option-order';
+import { checkOptionOrder, OPTION_ORDER_FILE, recordedOptionOrder, serialFinder } from './option-order';
 import { packTopic } from './pack-topic';
 import { questionsAsked, questionsWritten, readContent, topicsOf, type TopicSource } from './read-content';
 import { readScenes } from './read-scenes';
@@ -19,11 +19,11 @@ const drawings = new Set([...pictures, ...scenePictures]);
 const questions = questionsWritten(topics);
 const record = checkOptionOrder(recordedOptionOrder(), questions);
 writeFileSync(OPTION_ORDER_FILE, record);
-const serials = serialsIn(record);
+const serialOf = serialFinder(record);
 
 const [specific, common] = [topicsOf(content, 'specific'), topicsOf(content, 'common')];
 const packed = (sources: readonly TopicSource[]): PackedTopic[] =>
-  sources.map((source) => packTopic(source.topic, questionsAsked([source]), (id) => serials.get(id) ?? 0));
+  sources.map((source) => packTopic(source.topic, questionsAsked([source]), (id) => serialOf(id, source.test)));
 const data = {
   'syllabus.json': { specific: packed(specific), common: packed(common) },
   'questions.json': questionsWritten(specific),

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { aQuestion } from '../../src/testing/builders';
-import { checkOptionOrder } from './option-order';
+import { checkOptionOrder, serialFinder } from './option-order';
 
 const record = checkOptionOrder('', [aQuestion('q0'), aQuestion('q1')]);
 
@@ -15,4 +15,9 @@ it('lets an option be reworded or a key corrected, and remembers a question that
   ]);
   expect(updated).not.toBe(record);
   expect(updated.split('\n')[0]).toBe(record.split('\n')[0]);
+});
+
+it('numbers a question by its line, or by when it joined a test', () => {
+  const serialOf = serialFinder(checkOptionOrder('a 1 2 3\nb 1 2 3\na@common\n', []));
+  expect([serialOf('a', 'specific'), serialOf('b', 'common'), serialOf('a', 'common')]).toEqual([1, 2, 3]);
 });

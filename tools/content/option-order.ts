@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { fingerprint, type Question } from '../../src/app/models/bank/question';
+import type { TestId } from '../../src/app/models/theory-test';
 import { ContentError } from './content-error';
 
 export const OPTION_ORDER_FILE = 'content/option-order.txt';
@@ -25,9 +26,14 @@ export function checkOptionOrder(record: string, questions: readonly Question[])
     }
     known.set(id, prints);
   }
-  return [...known].map(([id, prints]) => `${id} ${prints.join(' ')}\n`).join('');
+  return [...known].map(([id, prints]) => `${[id, ...prints].join(' ')}\n`).join('');
 }
 
-/** Each question's line in the record. New ones are appended, so a higher number is a later question. */
-export const serialsIn = (record: string): Map<string, number> =>
-  new Map(record.split('\n').map((line, index) => [line.split(' ')[0] ?? '', index + 1]));
+/**
+ * Returns a function that gives a question's line in the record. New ones are appended, so a higher number is a later
+ * question. A line `id@test` marks when an older question joined that test.
+ */
+export function serialFinder(record: string): (questionId: string, test: TestId) => number {
+  const lines = new Map(record.split('\n').map((line, index) => [line.split(' ')[0], index + 1]));
+  return (id, test) => lines.get(`${id}@${test}`) ?? lines.get(id) ?? 0;
+}

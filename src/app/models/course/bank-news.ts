@@ -13,9 +13,10 @@ const questionsOf = (syllabuses: readonly Syllabus[]): StageQuestion[] =>
 export function bankNews(syllabuses: readonly Syllabus[], { settings, cardStates }: Profile): number | null {
   const { bankAnnounced } = settings;
   if (bankAnnounced === null) return 0;
-  const added = new Set(questionsOf(syllabuses).flatMap(({ id, serial }) => (serial > bankAnnounced ? id : [])));
-  if (!added.size) return null;
-  return Object.keys(cardStates).length ? added.size : 0;
+  const added = questionsOf(syllabuses).filter(({ serial }) => serial > bankAnnounced);
+  if (!added.length) return null;
+  // One that came over from the other test may not be new to the learner.
+  return Object.keys(cardStates).length ? new Set(added.flatMap(({ id }) => (cardStates[id] ? [] : id))).size : 0;
 }
 
 /** Notes the bank of `syllabuses`, which are both tests', and so the stages that its new questions must not reopen. */
