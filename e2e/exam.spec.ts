@@ -354,3 +354,18 @@ test.describe('on a small phone', () => {
     expect(answers).toHaveLength(20);
   });
 });
+
+test('a choice can be cleared, and a mock with none can be discarded', async ({ app }) => {
+  await app.openOnboarded();
+  await app.startExam();
+  const option = app.option((await app.choose()).correctIndex);
+  await app.tap(option);
+  await expect(option).toHaveAttribute('aria-pressed', 'false');
+  await app.tap('Salir del simulacro');
+  await app.tap('Descartar');
+  await app.expectScreen('Teórica Moto');
+  await app.reopenAt('2027-01-05T12:00');
+  await app.expectScreen('Teórica Moto');
+  expect(await app.saved()).toMatchObject({ examAttempts: [], answers: [] });
+  await expect(app.id('storage-warning')).toHaveCount(0);
+});

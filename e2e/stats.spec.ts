@@ -1,4 +1,4 @@
-import { createAttempt } from '../src/app/models/exam/exam';
+import { choose, createAttempt, grade } from '../src/app/models/exam/exam';
 import { answerTo, rightThenWrong } from './support/app';
 import { bank, topics } from './support/content';
 import { expect, test } from './support/test';
@@ -9,6 +9,7 @@ test('with no data Stats invites practice, and then shows it', async ({ app }) =
   await app.openOnboarded({}, '/tabs/stats');
   await expect(app.text('Aún no hay datos')).toBeVisible();
   await app.tap('Empezar a practicar');
+  await app.tap(app.id('stage-questions'));
   await app.answerQuickly(rightThenWrong(1));
   await app.finishPractice();
   await app.tab('Progreso');
@@ -16,7 +17,7 @@ test('with no data Stats invites practice, and then shows it', async ({ app }) =
   await expect(app.text(/Aún no has hecho ninguno/)).toBeVisible();
 });
 
-test('the three charts are drawn, and give their values in words', async ({ app, page }) => {
+test("the spec's three charts are drawn, and give their values in words", async ({ app, page }) => {
   const [overdue, missed, ...known] = bank.questions.slice(0, 5);
   const answers = [
     answerTo(overdue, true, '2027-01-01T09:00'),
@@ -75,11 +76,52 @@ test('there is no pass estimate at first, however often a few questions are cram
     answerTo(bank.questions[turn % 10], true, Date.parse('2027-01-05T08:00') + turn * 10_000),
   );
   await app.openWith({ answers });
-  for (const tab of ['Inicio', 'Progreso']) {
-    await app.tab(tab);
-    await app.expectScreen(tab === 'Inicio' ? 'Teórica Moto' : tab);
-    await expect(app.text(/Responde 90 preguntas más/)).toBeVisible();
-    await expect(app.id('estimate')).toHaveCount(0);
+  await expect(app.id('pass-verdict')).toContainText('Aún no tienes nota');
+  await expect(app.id('start-exam')).toHaveText('Prueba de nivel');
+  await app.tab('Progreso');
+  await expect(app.text(/Con 90 preguntas más/)).toBeVisible();
+  await expect(app.id('estimate')).toHaveCount(0);
+});
+
+test('mocks are charted in order, and one annulled or abandoned is marked and in no tally', async ({ app }) => {
+  const mock = (number, right, rest, annulled = 0) => {
+    const at = new Date(`2027-01-05T0${number + 4}:00`);
+    const questions = bank.questions.slice(20 * number, 20 * number + 20);
+    const ids = questions.map(({ id }, position) => (position < 20 - annulled ? id : `gone-${position}`));
+    const attempt = questions.reduce(
+      (running, { correctIndex }, position) =>
+        choose(running, position, position < right ? correctIndex : rest && (correctIndex + 1) % 3, at),
+      createAttempt(`e${number}`, 'specific', ids, at),
+    );
+    return grade(attempt, bank, at);
+  };
+  const mocks = [mock(0, 18, true), mock(1, 11, true), mock(2, 3, null), mock(3, 15, true, 5)];
+  await app.openWith({
+    answers: mocks.flatMap(({ answers }) => answers),
+    examAttempts: mocks.map(({ attempt }) => attempt),
+  });
+  await expect(app.id('pass-verdict')).toContainText('Último simulacro: 11 de 20');
+  await expect(app.id('start-exam')).toHaveText('Simulacro');
+  await app.tab('Progreso');
+  await expect(app.id('mock-tally')).toHaveText('Aprobados: 1 de 2');
+  await expect(app.id('mock-chart').getByRole('listitem')).toHaveText([
+    'Simulacro 1: 18 de 20',
+    'Simulacro 2: 11 de 20',
+  ]);
+  await expect(app.id('attempt')).toContainText([/Anulado.*No cuenta.*20\/20/, /Sin terminar: no cuenta/, /No apto/]);
+  await app.tap(app.id('attempt').first());
+  await expect(app.id('verdict')).toHaveText('Anulado');
+});
+
+test('a passed test, and one that the learner is spared, get no verdict', async ({ app, page }) => {
+  const answers = bank.questions.slice(0, 120).map((question) => answerTo(question, true, '2027-01-04T09:00'));
+  for (const [settings, words] of [
+    [{ outcome: 'passed' }, /aprobado/],
+    [{ isExempt: true, licenceClass: 'A2' }, /no te examinas/],
+  ]) {
+    await app.openWith({ answers, settings }, '/tabs/stats');
+    await expect(app.id('exam-standing')).toHaveText(words);
+    await expect(page.locator('app-verdict-card')).toHaveCount(0);
   }
 });
 
@@ -105,7 +147,7 @@ test('Home and Stats give one verdict, and Stats adds the chance and the topics 
     missedTopics.map((id) => topics.find((topic) => topic.id === id).title),
   );
   await expect(app.id('weak-topic')).toHaveCount(2);
-  await expect(app.id('topic-standing')).toHaveCount(topics.length);
+  await expect(app.text(/hace una semana/)).toHaveCount(0);
   await app.tap(app.id('weak-topic').first());
   await app.expectScreen('Práctica del tema');
   expect((await app.question()).topicId).toBe('prioridad');

@@ -43,8 +43,8 @@ export function figuresOf(profile, bank, at) {
     allowance: work.fresh,
     streak: figures.streak(),
     countdown: countdown(figures.sittings()[0].date, figures.now()),
-    forecast: forecast(figures.deck(), figures.today(), ahead.reviews()),
-    accuracy: accuracyByDay(figures.days(), figures.today()),
+    forecast: forecast(figures.deck(), figures.today(), ahead.reviewsOf('specific')),
+    accuracy: accuracyByDay(bank, profile.totals.histories, figures.today()),
     reminders: planReminders(figures.planInput()),
     exams: profile.examAttempts.map((attempt) => ({
       score: attempt.score,

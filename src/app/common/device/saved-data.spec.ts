@@ -157,14 +157,14 @@ describe('a long history of exams', () => {
 describe('what can be rebuilt from the log', () => {
   const profile = studied(450);
   const stored = storedValuesOf(profile);
-  const { recall } = profile.totals;
-  const [first, second, ...rest] = recall.traces;
+  const { histories } = profile.totals;
+  const [[id, history]] = Object.entries(histories);
 
   it.each([
     ['totals of another version', { totals: { ...stored.totals, version: 0 } }],
     [
-      'two fields of a trace swapped',
-      { totals: { ...stored.totals, recall: { ...recall, traces: [second, first, ...rest] } } },
+      'a day of a history changed',
+      { totals: { ...stored.totals, histories: { ...histories, [id]: { ...history, days: [1] } } } },
     ],
     ['missing totals', { totals: null }],
     ['totals of another shape', { totals: { answerCount: 450 } }],

@@ -2,7 +2,7 @@ import { computed, inject, Injectable, signal } from '@angular/core';
 import { choose, createAttempt, type ExamAttempt, noteTime, remainingMs, setDoubt } from '../../models/exam/exam';
 import { clockAction, type ClockReading } from '../../models/exam/exam-clock';
 import { drawExam } from '../../models/exam/exam-draw';
-import { gradeExam, runningExam, startExam, updateExam } from '../../models/profile/profile';
+import { discardExam, gradeExam, runningExam, startExam, updateExam } from '../../models/profile/profile';
 import type { OptionIndex } from '../../models/bank/question';
 import type { TestId } from '../../models/theory-test';
 import { newId, random } from '../device/chance';
@@ -44,7 +44,7 @@ export class ExamRunner {
     this.checkClock();
   }
 
-  choose(position: number, option: OptionIndex): void {
+  choose(position: number, option: OptionIndex | null): void {
     this.update((attempt, now) => choose(attempt, position, option, now));
     void lightTap();
   }
@@ -61,6 +61,12 @@ export class ExamRunner {
   submit(): void {
     const attempt = this.checkClock();
     if (attempt) this.grade(attempt);
+  }
+
+  /** Does nothing if the exam has a choice. */
+  discard(): void {
+    const id = this.checkClock()?.id;
+    if (id) this.store.apply((profile) => discardExam(profile, id));
   }
 
   private update(change: (attempt: ExamAttempt, now: Date) => ExamAttempt): void {

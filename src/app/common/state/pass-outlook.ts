@@ -1,5 +1,6 @@
 import { computed, inject, Injectable, type Signal } from '@angular/core';
 import { estimatePass, type PassEstimate } from '../../models/estimate/pass-estimate';
+import { isRunning } from '../../models/exam/exam';
 import type { TestId } from '../../models/theory-test';
 import { Figures } from './figures';
 import { QuestionBank } from './question-bank';
@@ -11,8 +12,11 @@ export class PassOutlook {
   private readonly figures = inject(Figures);
   private readonly content = inject(QuestionBank);
   private readonly profile = inject(Store).profile;
-  /** An exam's choices or a setting leave this as it is, so they do not fit the estimates again. */
-  private readonly recall = computed(() => this.profile().totals.recall);
+  /** An exam's choices or a setting leave these as they are, so they do not work the estimates out again. */
+  private readonly histories = computed(() => this.profile().totals.histories);
+  private readonly graded = computed(() => this.profile().examAttempts.filter((attempt) => !isRunning(attempt)), {
+    equal: (a, b) => a.at(-1) === b.at(-1),
+  });
 
   readonly estimates: Readonly<Record<TestId, Signal<PassEstimate>>> = {
     specific: this.estimateOf('specific'),
@@ -20,7 +24,9 @@ export class PassOutlook {
   };
 
   private estimateOf(test: TestId): Signal<PassEstimate> {
-    return computed(() => estimatePass(this.content.syllabus(test), this.recall(), this.figures.today()));
+    return computed(() =>
+      estimatePass(this.content.syllabus(test), this.histories(), this.graded(), this.figures.today()),
+    );
   }
 
   isReady(test: TestId): boolean {

@@ -1,9 +1,11 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { outlineAt } from '../../models/plan/outline';
-import { planDays } from '../../models/plan/plan-days';
+import { planDays, plannedReviews } from '../../models/plan/plan-days';
 import { hasPassedLastMocks, timeFit } from '../../models/plan/time-fit';
 import { syllabusesToCome } from '../../models/plan/todays-plan';
 import { finishingDay } from '../../models/plan/undated-day';
+import type { TestId } from '../../models/theory-test';
+import type { Day } from '../../models/time/day';
 import { Figures } from './figures';
 import { PassOutlook } from './pass-outlook';
 
@@ -24,12 +26,6 @@ export class PlanOutlook {
     return dated && outline ? planDays(outline, this.figures.today(), dated.start.pace) : null;
   });
 
-  /** The plan's reviews on each day from today, for the forecast. */
-  readonly reviews = computed(() => {
-    const days = this.days();
-    return days && [{ day: this.figures.today(), reviews: this.figures.plan()?.reviews ?? 0 }, ...days];
-  });
-
   /** A learner who is "Listo", or who keeps passing mocks, is not also told that time is short. */
   readonly fit = computed(() => {
     const [input, dated, outline] = [this.figures.planInput(), this.dated(), this.outline()];
@@ -45,4 +41,10 @@ export class PlanOutlook {
     const input = this.figures.planInput();
     return this.dated() ? null : finishingDay({ ...input, syllabuses: syllabusesToCome(input) });
   });
+
+  /** The plan's reviews for one test on each day from today, for the forecast. Null if that test is not in the plan. */
+  reviewsOf(test: TestId): { day: Day; reviews: number }[] | null {
+    const [plan, outline, input] = [this.figures.plan(), this.outline(), this.figures.planInput()];
+    return plan && outline ? plannedReviews(test, input, plan, outline) : null;
+  }
 }

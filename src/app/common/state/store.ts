@@ -2,8 +2,7 @@ import { computed, inject, Injectable, signal } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { auditTime, filter, firstValueFrom, fromEvent, interval, merge, take, timer } from 'rxjs';
 import { createAnswer, type PracticeMode } from '../../models/answer';
-import { hasRead } from '../../models/lesson/lesson-progress';
-import { type Change, recordAnswers } from '../../models/profile/profile';
+import { type Change, followsReading, recordAnswers } from '../../models/profile/profile';
 import type { OptionIndex, Question } from '../../models/bank/question';
 import type { Fields, Records } from '../../models/profile/records';
 import { changeSettings, type Settings } from '../../models/settings';
@@ -72,8 +71,7 @@ export class Store {
 
   /** A stage's reading was at least on show, and a glance cannot be told from a skip, so it always counts as read. */
   answer(question: Question, option: OptionIndex, mode: PracticeMode, { isInStage = false } = {}): void {
-    const { cardStates, settings } = this.profile();
-    const afterReading = !cardStates[question.id] && (isInStage || hasRead(settings.lessons, question));
+    const afterReading = isInStage ? !this.profile().cardStates[question.id] : followsReading(this.profile(), question);
     const answer = createAnswer(question, option, { id: newId(), mode, at: this.clock.now(), afterReading });
     this.apply((profile) => recordAnswers(profile, [answer]));
     void lightTap();

@@ -21,11 +21,20 @@ export class Confirm {
   }
 
   /** False at once if a question is already on show. */
-  async ask({ header, message, yes, no = 'Cancelar', destructive }: Confirmation): Promise<boolean> {
-    if (this.open) return false;
+  async ask(confirmation: Confirmation): Promise<boolean> {
+    return (await this.choose(confirmation)) === 'yes';
+  }
+
+  /** As `ask`, with a third button if it is given a text. */
+  async choose(
+    { header, message, yes, no = 'Cancelar', destructive }: Confirmation,
+    other?: string,
+  ): Promise<'yes' | 'no' | 'other'> {
+    if (this.open) return 'no';
     const role = destructive ? 'destructive' : 'confirm';
     const buttons = [
       { text: no, role: 'cancel' },
+      ...(other ? [{ text: other, role: 'other' }] : []),
       { text: yes, role },
     ];
     this.open = import('@ionic/angular/alert-controller').then(({ AlertController }) =>
@@ -35,7 +44,8 @@ export class Confirm {
       const alert = await this.open;
       const answer = alert.onDidDismiss();
       await alert.present();
-      return (await answer).role === role;
+      const chosen = (await answer).role;
+      return chosen === role ? 'yes' : chosen === 'other' ? 'other' : 'no';
     } finally {
       this.open = undefined;
     }

@@ -1,14 +1,26 @@
 import { Component, input } from '@angular/core';
-import type { PassEstimate, Verdict } from '../../models/estimate/pass-estimate';
-import { counted } from './words';
+import type { Disagreement } from '../../models/estimate/disagreement';
+import type { Verdict } from '../../models/estimate/pass-chance';
+import type { PassEstimate } from '../../models/estimate/pass-estimate';
 
 const VERDICTS: Readonly<Record<Verdict, string>> = { 'not-yet': 'Aún no', nearly: 'Casi', ready: 'Listo' };
 
-/** "Am I ready?" for one test: the score to expect in the real exam and the verdict. */
+/** Each fits one line of a phone. */
+const REASONS: Readonly<Record<Disagreement, string>> = {
+  'real-paper-has-new-questions': 'El examen real trae preguntas nuevas.',
+  'time-has-passed': 'Desde tu último simulacro, algo se olvida.',
+  'other-answers-are-worse': 'Sueles acertar menos que en tus simulacros.',
+  'passes-are-narrow': 'Apruebas simulacros, pero por poco.',
+  'studied-since': 'Has avanzado desde tu último simulacro.',
+  'other-answers-are-better': 'Tu último simulacro fue peor de lo normal.',
+};
+
+/** "Am I ready?" for one test: the verdict, and the score to expect in the real exam. Until then, the last mock's. */
 @Component({
   selector: 'app-verdict-card',
   template: `
     @let result = estimate();
+    @let test = result.test;
     <div class="spread">
       <h2>{{ heading() }}</h2>
       @if (result.kind === 'known') {
@@ -17,34 +29,32 @@ const VERDICTS: Readonly<Record<Verdict, string>> = { 'not-yet': 'Aún no', near
     </div>
     @if (result.kind === 'known') {
       <p>
-        <b>Hoy sacarías {{ result.score }} de {{ result.test.questions }}.</b> Necesitas&nbsp;{{
-          result.test.passMark
-        }}.
-        @if (result.verdict === 'nearly' && result.score >= result.test.passMark) {
-          Aún vas sin margen.
-        }
+        <b>Hoy sacarías {{ result.score }} de {{ test.questions }}.</b> Necesitas&nbsp;{{ test.passMark }}.
+      </p>
+      @if (result.disagreement; as reason) {
+        <p class="muted reason" data-testid="verdict-reason">{{ reasons[reason] }}</p>
+      } @else if (result.verdict === 'nearly' && result.score >= test.passMark) {
+        <p class="muted reason">Aún vas sin margen.</p>
+      }
+    } @else if (result.lastMockScore !== null) {
+      <p>
+        <b>Último simulacro: {{ result.lastMockScore }} de {{ test.questions }}.</b> Necesitas&nbsp;{{ test.passMark }}.
       </p>
     } @else {
-      <p>
-        Responde {{ counted(result.answersUntilEstimate, 'pregunta') }} más, sin repetir, y te diremos qué nota
-        sacarías.
-      </p>
-      <p class="muted small needs">Necesitas {{ result.test.passMark }} de {{ result.test.questions }}.</p>
+      <p><b>Aún no tienes nota.</b> Necesitas&nbsp;{{ test.passMark }} de&nbsp;{{ test.questions }}.</p>
     }
-    <ng-content />
   `,
   styles: `
     :host {
-      gap: 2px;
-      padding-block: 12px 2px;
+      display: block;
     }
     .spread {
       min-height: 30px;
     }
     .verdict {
       padding: 3px 12px;
-      background: var(--wrong-ground);
-      color: var(--wrong);
+      background: var(--pressed);
+      color: var(--ink);
       font-size: min(1.4rem, 34px);
       clip-path: polygon(6px 0, 100% 0, calc(100% - 6px) 100%, 0 100%);
     }
@@ -53,19 +63,18 @@ const VERDICTS: Readonly<Record<Verdict, string>> = { 'not-yet': 'Aún no', near
       color: var(--doubt);
     }
     .ready {
-      background: var(--right-ground);
-      color: var(--right);
+      background: var(--lime);
+      color: var(--on-lime);
     }
-    .needs {
-      margin-bottom: 12px;
+    .reason {
+      font-size: 0.8125rem;
     }
   `,
-  host: { class: 'panel' },
 })
 export class VerdictCard {
   readonly heading = input.required<string>();
   readonly estimate = input.required<PassEstimate>();
 
-  protected readonly counted = counted;
   protected readonly verdicts = VERDICTS;
+  protected readonly reasons = REASONS;
 }

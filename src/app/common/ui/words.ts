@@ -1,3 +1,4 @@
+import type { ExamAttempt } from '../../models/exam/exam';
 import type { Countdown } from '../../models/figures/countdown';
 import { type Day, noonOf } from '../../models/time/day';
 import type { TestId } from '../../models/theory-test';
@@ -53,6 +54,10 @@ export function testLabel(tests: readonly TestId[], sat: readonly TestId[]): str
   if (!first || ![...tests, ...sat].includes('common')) return '';
   return second ? 'Los dos test' : testTitle(first);
 }
+
+/** How a graded mock went. One that an update annulled in part neither passed nor failed. */
+export const resultWord = ({ passed, annulled }: ExamAttempt): string =>
+  annulled ? 'Anulado' : passed ? 'Apto' : 'No apto';
 
 /** "Practicar el fallo", "Practicar los 3 fallos". */
 export const practiseMisses = (count: number): string =>

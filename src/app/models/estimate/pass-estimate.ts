@@ -1,96 +1,57 @@
-import type { Day } from '../time/day';
-import { percent } from '../figures/readiness';
-import { traceFinder } from '../recall/question-history';
-import { type Recall, traceAt } from '../recall/recall';
-import { dayNumber, isUnseen, NO_PAST, pastOn } from '../recall/trace';
 import type { Syllabus } from '../bank/syllabus';
+import type { ExamAttempt } from '../exam/exam';
+import { percent } from '../figures/readiness';
+import type { Histories } from '../history/history';
 import type { TheoryTest } from '../theory-test';
-import { type Advice, adviceFor, type Prediction } from './advice';
-import { evidenceOf } from './evidence';
-import { passChance } from './pass-chance';
-import { fitRecallModel } from './recall-model';
+import { type Day, dayNumber } from '../time/day';
+import { type Disagreement, disagreement } from './disagreement';
+import { expectedAccuracy } from './expected-accuracy';
+import { resultsOf } from './results';
+import { latestMocks, MIN_RESULTS } from './level-test';
+import { type Prospect, prospectAt } from './pass-chance';
 import { type WeakTopic, weakTopics } from './weak-topics';
 
-/** Only a question's first answer of each study day counts towards this. */
-const MIN_TRIALS = 100;
 /** The share of a real paper that our bank does not teach. It is answered as this learner answers at first sight. */
 export const UNTAUGHT_SHARE = 0.15;
-/** The chance, in percent, from which a learner is ready. */
-const READY_CHANCE = 80;
-/** The latest first sights that make up their accuracy: the learner's early days say little about today. */
-const FIRST_SIGHTS = 400;
-/** Nobody is sure to pass. */
-const HIGHEST = 99;
-const WEEK = 7;
-
-export type Verdict = 'not-yet' | 'nearly' | 'ready';
 
 /** How the real exam would go today. */
-export interface Outlook {
+export interface Outlook extends Prospect {
   readonly kind: 'known';
-  /** The right answers to expect, unrounded, and as shown. */
-  readonly exactScore: number;
-  readonly score: number;
-  /** In the score as shown, over the last seven days. */
-  readonly change: number;
-  /** Whole percents. */
-  readonly chance: number;
+  /** The whole percent of the untaught questions that is expected to be right. */
   readonly firstSightAccuracy: number;
-  readonly verdict: Verdict;
-  readonly advice: Advice;
+  readonly disagreement: Disagreement | null;
 }
 
-export type PassEstimate = { readonly test: TheoryTest; readonly weakTopics: WeakTopic[] } & (
-  { readonly kind: 'early'; readonly answersUntilEstimate: number } | Outlook
-);
-
-const mean = (values: readonly number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
-
-function accuracyAtFirstSight({ ids, traces }: Recall, { byId }: Syllabus): number {
-  const places = ids.map((_, place) => place).filter((place) => byId.has(ids[place] ?? ''));
-  return mean(places.slice(-FIRST_SIGHTS).map((place) => traceAt(traces, place).rightAtFirstSight));
+/** Until there is an estimate, a mock serves as a level test. */
+interface TooEarly {
+  readonly kind: 'early';
+  readonly answersUntilEstimate: number;
+  readonly lastMockScore: number | null;
 }
 
-function verdictOf({ passMark }: TheoryTest, score: number, chance: number): Verdict {
-  if (chance >= READY_CHANCE) return 'ready';
-  return score >= passMark - 1 ? 'nearly' : 'not-yet';
-}
+export type PassEstimate = { readonly test: TheoryTest; readonly weakTopics: WeakTopic[] } & (TooEarly | Outlook);
 
-export function estimatePass(syllabus: Syllabus, recall: Recall, today: Day): PassEstimate {
-  const { test, questions } = syllabus;
-  const evidence = evidenceOf(recall, syllabus);
-  const known = { test, weakTopics: weakTopics(evidence) };
-  if (evidence.length < MIN_TRIALS)
-    return { ...known, kind: 'early', answersUntilEstimate: MIN_TRIALS - evidence.length };
-
-  const model = fitRecallModel(evidence);
-  const traces = questions.map(traceFinder(recall));
-  const firstSight = accuracyAtFirstSight(recall, syllabus);
-  const predictOn = (day: number): Prediction[] => {
-    const pasts = traces.map((trace) => (trace ? pastOn(trace, day) : NO_PAST));
-    const shareSeen = 1 - pasts.filter(isUnseen).length / pasts.length;
-    return pasts.map((past, index) => ({ past, chance: model(questions[index]?.topicId ?? '', past, shareSeen) }));
-  };
-  const onRealPaper = (predictions: readonly Prediction[]): number =>
-    (1 - UNTAUGHT_SHARE) * mean(predictions.map(({ chance }) => chance)) + UNTAUGHT_SHARE * firstSight;
-
-  const predictions = predictOn(dayNumber(today));
-  const accuracy = onRealPaper(predictions);
-  const score = Math.round(accuracy * test.questions);
-  const chance = Math.min(HIGHEST, Math.round(100 * passChance(test, accuracy)));
-  const verdict = verdictOf(test, score, chance);
-  const missRate = mean(evidence.map(({ trial }) => Number(!trial.correct)));
-  const untaughtLoss = ((1 - firstSight) * questions.length * UNTAUGHT_SHARE) / (1 - UNTAUGHT_SHARE);
+export function estimatePass(
+  syllabus: Syllabus,
+  histories: Histories,
+  attempts: readonly ExamAttempt[],
+  day: Day,
+): PassEstimate {
+  const [{ test }, today] = [syllabus, dayNumber(day)];
+  const mocks = latestMocks(attempts, test.id);
+  const results = resultsOf(syllabus, histories, mocks, today);
+  const known = { test, weakTopics: weakTopics(results) };
+  if (results.length < MIN_RESULTS) {
+    const lastMockScore = mocks.at(-1)?.score ?? null;
+    return { ...known, kind: 'early', answersUntilEstimate: MIN_RESULTS - results.length, lastMockScore };
+  }
+  const { bank, firstSight } = expectedAccuracy(syllabus, histories, results, today);
+  const onRealPaper = prospectAt(test, (1 - UNTAUGHT_SHARE) * bank + UNTAUGHT_SHARE * firstSight);
   return {
     ...known,
+    ...onRealPaper,
     kind: 'known',
-    exactScore: accuracy * test.questions,
-    score,
-    change: score - Math.round(onRealPaper(predictOn(dayNumber(today) - WEEK)) * test.questions),
-    chance,
     firstSightAccuracy: percent(firstSight, 1),
-    verdict,
-    advice:
-      verdict === 'ready' ? { kind: 'mock' } : adviceFor(predictions, known.weakTopics[0], missRate, untaughtLoss),
+    disagreement: disagreement({ test, mocks, results, today, onRealPaper, onBank: prospectAt(test, bank) }),
   };
 }

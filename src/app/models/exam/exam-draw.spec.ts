@@ -51,10 +51,11 @@ describe('drawing an exam', () => {
     }
   });
 
-  it("takes no notice of the other test's papers", () => {
+  it("does not repeat a shared question from the other test's paper", () => {
     const bank = aBank(100);
     const paper = drawExam(bank, [], seeded(1));
-    expect(drawExam(bank, [{ test: 'common', questionIds: paper }], seeded(1))).toEqual(paper);
+    const next = drawExam(bank, [{ test: 'common', questionIds: paper }], seeded(1));
+    expect(next.filter((id) => paper.includes(id))).toEqual([]);
   });
 
   it('mixes the topics', () => {

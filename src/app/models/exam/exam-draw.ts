@@ -2,17 +2,17 @@ import type { ExamAttempt } from './exam';
 import { type Random, shuffled } from '../random';
 import type { Syllabus } from '../bank/syllabus';
 
-/** Several turns through either bank. Older papers cannot change whose turn it is. */
-const PAPERS_REMEMBERED = 150;
+/** Turns enough through both banks. Older papers cannot change whose turn it is. */
+const PAPERS_REMEMBERED = 300;
 
 /**
  * Draws a mock exam's question ids. The topics are laid end to end and sampled at even steps from a random start, so
  * each gets the whole part of its proportional quota, and one more with the chance of its remainder. A topic fills its
- * quota with the questions that have waited longest since a mock of this test. Practice has no say, so a paper stays
+ * quota with the questions that have waited longest since a mock of either test. Practice has no say, so a paper stays
  * a fair sample of what the learner knows.
  */
 export function drawExam(syllabus: Syllabus, earlier: readonly ExamAttempt[], random: Random): string[] {
-  const papers = earlier.filter(({ test }) => test === syllabus.test.id).slice(-PAPERS_REMEMBERED);
+  const papers = earlier.slice(-PAPERS_REMEMBERED);
   const lastPaper = new Map(papers.flatMap(({ questionIds }, paper) => questionIds.map((id) => [id, paper])));
   const size = syllabus.questions.length;
   const count = Math.min(syllabus.test.questions, size);

@@ -57,6 +57,11 @@ describe('the timer', () => {
 });
 
 describe('choosing', () => {
+  it('can be undone, which leaves a blank like any other', () => {
+    const cleared = choose(withChoices([1]), 0, null, at('10:05'));
+    expect(grade(cleared, bank, at('10:10'))).toEqual(grade(started, bank, at('10:10')));
+  });
+
   it('can be changed, and the last choice counts with its own time', () => {
     const changed = choose(withChoices([1]), 0, 0, at('10:05'));
     const [answer] = grade(changed, bank, at('10:10')).answers;

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { type Answer, Choice, createAnswer, Id } from '../answer';
 import type { Bank } from '../bank/bank';
 import { Count, Instant } from '../time/day';
-import type { OptionIndex, Question } from '../bank/question';
+import type { OptionIndex, Question, QuestionEntry } from '../bank/question';
 import { TEST_IDS, TESTS, type TestId } from '../theory-test';
 import { storableTime } from '../time/wrong-clock';
 
@@ -69,15 +69,15 @@ export function timeUsedMs(attempt: ExamAttempt): number {
   return durationMs(attempt.test) - remainingMs(attempt, new Date(attempt.submittedAt ?? attempt.deadlineAt));
 }
 
-/** A choice made after the deadline does not count. */
-export function choose(attempt: ExamAttempt, position: number, option: OptionIndex, now: Date): ExamAttempt {
+/** Null clears the choice. One made after the deadline does not count. */
+export function choose(attempt: ExamAttempt, position: number, option: OptionIndex | null, now: Date): ExamAttempt {
   if (remainingMs(attempt, now) === 0) return attempt;
   const seenAt = now.toISOString();
   return {
     ...attempt,
     choices: attempt.questionIds.map((_, index) => (index === position ? option : (attempt.choices[index] ?? null))),
     chosenAt: attempt.questionIds.map((_, index) =>
-      index === position ? seenAt : (attempt.chosenAt?.[index] ?? null),
+      index === position ? (option === null ? null : seenAt) : (attempt.chosenAt?.[index] ?? null),
     ),
     seenAt,
   };
@@ -101,14 +101,23 @@ export function noteTime(attempt: ExamAttempt, now: Date, setBackMs: number): Ex
 /**
  * Answers are dated when they were chosen, and blanks at the start, so grading days later earns no study day.
  * A question that left the test during the exam is annulled: it scores, and is not logged.
+ * `followsReading` tells of a question that is new to the learner, who has read its section.
  */
-export function grade(running: ExamAttempt, bank: Bank, now: Date): { attempt: ExamAttempt; answers: Answer[] } {
+export function grade(
+  running: ExamAttempt,
+  bank: Bank,
+  now: Date,
+  followsReading: (question: QuestionEntry) => boolean = (): boolean => false,
+): { attempt: ExamAttempt; answers: Answer[] } {
   const { chosenAt, seenAt: _seenAt, position: _position, ...attempt } = running;
   const answers = attempt.questionIds.map((questionId, position) => {
     const question = bank.byId.get(questionId);
     const at = storableTime(Date.parse(chosenAt?.[position] ?? attempt.startedAt));
     const context = { id: `${attempt.id}-${position}`, mode: 'exam', examId: attempt.id, at } as const;
-    return question && createAnswer(question, attempt.choices[position] ?? null, context);
+    return (
+      question &&
+      createAnswer(question, attempt.choices[position] ?? null, { ...context, afterReading: followsReading(question) })
+    );
   });
   const marks = answers.map((answer) => answer?.correct ?? true);
   const score = marks.filter(Boolean).length;
@@ -136,6 +145,8 @@ export const missedIds = (attempt: ExamAttempt): string[] =>
 export const passMargin = ({ test, score }: ExamAttempt): number => score - TESTS[test].passMark;
 
 export const blankCount = ({ choices }: ExamAttempt): number => choices.filter((choice) => choice === null).length;
+
+export const isUntouched = ({ choices }: ExamAttempt): boolean => choices.every((choice) => choice === null);
 
 /** One that was left more than half blank, or of which an update annulled any part, counts in no tally or estimate. */
 export const wasSat = (attempt: ExamAttempt): boolean =>

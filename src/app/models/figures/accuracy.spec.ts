@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { anAnswer, profileWith } from '../../../testing/builders';
+import { aBank, anAnswer, profileWith } from '../../../testing/builders';
 import { accuracyByDay } from './accuracy';
 
-const chartOf = (...log) => accuracyByDay(profileWith(log).totals.days, '2027-01-05');
+const chartOf = (...log) => accuracyByDay(aBank(3), profileWith(log).totals.histories, '2027-01-05');
 
 describe('the accuracy chart', () => {
   it('covers the 30 study days that end today', () => {
@@ -19,7 +19,13 @@ describe('the accuracy chart', () => {
     ['leaves blanks out', [true, null, null], 100],
     ['leaves a gap on a day of blanks only', [null], null],
   ])('%s', (_, results, accuracy) => {
-    const log = results.map((correct) => anAnswer('q0', correct, '2027-01-05T10:00'));
+    const log = results.map((correct, index) => anAnswer(`q${index}`, correct, '2027-01-05T10:00'));
     expect(chartOf(...log).at(-1).accuracy).toBe(accuracy);
+  });
+
+  it("leaves out the other test's questions and the sign drill, and is not raised by putting a miss right", () => {
+    const at = '2027-01-05T10:00';
+    const own = [anAnswer('q0', true, at), anAnswer('q1', false, at), anAnswer('q1', true, at)];
+    expect(chartOf(...own, anAnswer('c-0', false, at), anAnswer('R-1', false, at, 'signs')).at(-1).accuracy).toBe(50);
   });
 });

@@ -5,7 +5,6 @@ import { Count, Day } from '../time/day';
 /** One study day of the answer log, added up. A day of blanks only is not a study day; one of the sign drill is. */
 const DayTotal = v.object({
   answered: Count,
-  correct: Count,
   /** Questions answered for the first time ever, in any mode. */
   fresh: Count,
   /** The time and the `utcOffset` of the day's first answer. */
@@ -26,7 +25,6 @@ export function addToDays(days: DayTotals, answers: readonly Answer[], seenBefor
     const { questionId, studyDay, utcOffset } = answer;
     const day = (next[studyDay] ??= {
       answered: 0,
-      correct: 0,
       fresh: 0,
       startedAt: Date.parse(answer.answeredAt),
       utcOffset,
@@ -35,7 +33,6 @@ export function addToDays(days: DayTotals, answers: readonly Answer[], seenBefor
     next[studyDay] = {
       ...day,
       answered: day.answered + 1,
-      correct: day.correct + Number(answer.correct),
       fresh: day.fresh + Number(!seenNow.has(questionId) && !seenBefore(questionId)),
     };
     seenNow.add(questionId);

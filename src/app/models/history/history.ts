@@ -21,6 +21,8 @@ export interface History {
   readonly days: readonly number[];
   /** Those of `days` on which any answer to it was wrong. A right repeat proves nothing; a wrong one shows luck. */
   readonly missedOn: readonly number[];
+  /** Whether its very first answer was wrong, which `days` may no longer reach. */
+  readonly missedAtFirst: boolean;
   /** Whether its very first answer followed a reading of its section. */
   readonly afterReading: boolean;
   /** The question's `key` at its last answer, if the log has it. */
@@ -65,19 +67,27 @@ export function withoutLastDay(history: History): History | undefined {
   return { ...history, days: history.days.slice(0, -1), missedOn };
 }
 
+/** As it stood before `day`, or undefined if it has no earlier one. */
+export function asBefore(history: History, day: number): History | undefined {
+  const days = history.days.filter((other) => other < day);
+  return days.length ? { ...history, days, missedOn: history.missedOn.filter((other) => other < day) } : undefined;
+}
+
 /** As it stood when `today` began. */
 export const atDawn = (history: History | undefined, today: number): History | undefined =>
   history && lastDayOf(history) === today ? withoutLastDay(history) : history;
 
 function withAnswer(earlier: History | undefined, answer: Answer): History {
   const [day, key] = [dayNumber(answer.studyDay), answer.key ?? null];
-  const history = earlier ? forKey(earlier, key) : { days: [], missedOn: [], afterReading: !!answer.afterReading, key };
+  const history = earlier
+    ? forKey(earlier, key)
+    : { days: [], missedOn: [], missedAtFirst: !answer.correct, afterReading: !!answer.afterReading, key };
   // A clock that was set back can bring a day round again. Only its latest turn is kept.
   const isRepeat = history.days.at(-1) === day;
   const days = [...history.days.filter((other) => other !== day), day].slice(-DAYS_KEPT);
   const isMiss = !answer.correct || (isRepeat && isMissed(history));
   const missedOn = days.filter((other) => (other === day ? isMiss : history.missedOn.includes(other)));
-  return { days, missedOn, afterReading: history.afterReading, key };
+  return { ...history, days, missedOn, key };
 }
 
 /** Blanks stay out. `watch` is told of each answer, with the history that its question had until then. */
@@ -102,7 +112,13 @@ export function withUnloggedCards(histories: Histories, cards: CardStates): Hist
     const days = [dayNumber(studyDay(new Date(card.lastAnsweredAt)))];
     return [
       card.questionId,
-      { days, missedOn: isMistake(card) ? days : [], afterReading: true, key: card.key ?? null },
+      {
+        days,
+        missedOn: isMistake(card) ? days : [],
+        missedAtFirst: isMistake(card),
+        afterReading: true,
+        key: card.key ?? null,
+      },
     ];
   });
   return { ...Object.fromEntries(fromCards), ...histories };

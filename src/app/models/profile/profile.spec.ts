@@ -6,7 +6,16 @@ import { aStudiedProfile } from '../../../testing/history';
 import { logs } from '../../../testing/logs';
 import { daysFrom } from '../time/day';
 import { choose, createAttempt } from '../exam/exam';
-import { gradeExam, NEW_PROFILE, recordAnswers, resetProgress, runningExam, startExam, updateExam } from './profile';
+import {
+  discardExam,
+  gradeExam,
+  NEW_PROFILE,
+  recordAnswers,
+  resetProgress,
+  runningExam,
+  startExam,
+  updateExam,
+} from './profile';
 
 const bank = aBank(20);
 const ids = bank.questions.map(({ id }) => id);
@@ -68,6 +77,21 @@ describe('an exam', () => {
     const later = new Date('2027-01-08T10:00');
     const graded = gradeExam(inExam(NEW_PROFILE), 'e', bank, later);
     expect([figuresOf(graded, bank, NOW).streak, figuresOf(graded, bank, later).streak]).toEqual([1, 0]);
+  });
+
+  it('can be discarded only while it has no choice', () => {
+    expect(discardExam(inExam(masteredAll, null), 'e')).toEqual(masteredAll);
+    expect(discardExam(inExam(NEW_PROFILE), 'e').examAttempts).toHaveLength(1);
+  });
+
+  it('marks a first answer as following a reading, if its section was ticked', () => {
+    const settings = { ...NEW_PROFILE.settings, lessons: [{ topicId: 'topic-0', place: null, read: ['Uno'] }] };
+    const markedIn = (profile) => gradeExam(inExam(profile), 'e', bank, NOW).answers.at(-20).afterReading;
+    expect([NEW_PROFILE, { ...NEW_PROFILE, settings }, { ...masteredAll, settings }].map(markedIn)).toEqual([
+      undefined,
+      true,
+      undefined,
+    ]);
   });
 
   it('runs alone: starting another grades it with its choices', () => {

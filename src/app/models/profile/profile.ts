@@ -1,10 +1,11 @@
 import * as v from 'valibot';
 import type { Answer } from '../answer';
 import type { Bank } from '../bank/bank';
+import type { Placement } from '../bank/question';
 import { type CardStates, scheduleAll } from '../card-state';
 import { Count } from '../time/day';
-import { type ExamAttempt, grade, isRunning } from '../exam/exam';
-import { type LessonProgress, withProgress } from '../lesson/lesson-progress';
+import { type ExamAttempt, grade, isRunning, isUntouched } from '../exam/exam';
+import { hasRead, type LessonProgress, withProgress } from '../lesson/lesson-progress';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
 import { longestStreak } from '../figures/streak';
 import type { TestId } from '../theory-test';
@@ -84,6 +85,10 @@ export const recordLesson = (profile: Profile, progress: LessonProgress): Profil
   settings: { ...profile.settings, lessons: withProgress(profile.settings.lessons, progress) },
 });
 
+/** Whether an answer now would be the first to this question, after a reading of its section. */
+export const followsReading = ({ cardStates, settings }: Profile, question: Placement): boolean =>
+  !cardStates[question.id] && hasRead(settings.lessons, question);
+
 export const runningExam = (profile: Profile): ExamAttempt | undefined => profile.examAttempts.find(isRunning);
 
 /** Changes the attempt with this id, if it is still running. */
@@ -100,11 +105,18 @@ export function updateExam(profile: Profile, id: string, update: (attempt: ExamA
 export function gradeExam(profile: Profile, id: string, bank: Bank, now: Date): Profile {
   const running = runningExam(profile);
   if (running?.id !== id) return profile;
-  const { attempt, answers } = grade(running, bank, now);
+  const { attempt, answers } = grade(running, bank, now, (question) => followsReading(profile, question));
   return recordAnswers(
     updateExam(profile, id, () => attempt),
     answers,
   );
+}
+
+/** Leaves no record of a running exam, unless it has a choice, which another tab may have made. */
+export function discardExam(profile: Profile, id: string): Profile {
+  const running = runningExam(profile);
+  if (running?.id !== id || !isUntouched(running)) return profile;
+  return { ...profile, examAttempts: profile.examAttempts.filter((attempt) => attempt !== running) };
 }
 
 /** One exam runs at a time. One that this tab did not know of is graded as it stands, so its choices are kept. */

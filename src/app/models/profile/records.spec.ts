@@ -40,7 +40,7 @@ describe('format 1', () => {
     const figures = figuresOf((await openTab(new Device(values))).profile, bank, NOW);
     expect(figures).toMatchObject({ seen: 30, mistakes: 10, mastered: 3, readiness: 22, due: 16, streak: 6 });
     expect(figures.countdown).toEqual({ kind: 'days', days: 21 });
-    expect(lastAccuracies(figures)).toEqual([84, 76, 80, null]);
+    expect(lastAccuracies(figures)).toEqual([66, 48, 80, null]);
     expect(figures.exams.map(({ score }) => score)).toEqual([17, 17, 16, 16, 16, 12, 0]);
   });
 

@@ -6,16 +6,14 @@ import { addToDays, DayTotals } from '../figures/day-totals';
 import { addToHistories, Histories, withUnloggedCards } from '../history/history';
 import { addToPace, NO_PACE_RECORD, PaceRecord } from '../history/pace';
 import { addToSignResults, SignResults } from '../signs/sign-results';
-import { addToRecall, NO_RECALL, Recall } from '../recall/recall';
 
 /** Raise this whenever the shape or the meaning of anything in `Totals` changes. Stored totals are then rebuilt. */
-export const TOTALS_VERSION = 4;
+export const TOTALS_VERSION = 5;
 
 /** What the screens need from the answer log, kept up as answers arrive so that no screen reads the log. */
 export const Totals = v.object({
   answerCount: Count,
   days: DayTotals,
-  recall: Recall,
   histories: Histories,
   pace: PaceRecord,
   signs: SignResults,
@@ -25,7 +23,6 @@ export type Totals = Readonly<v.InferOutput<typeof Totals>>;
 export const NO_TOTALS: Totals = {
   answerCount: 0,
   days: {},
-  recall: NO_RECALL,
   histories: {},
   pace: NO_PACE_RECORD,
   signs: {},
@@ -41,7 +38,6 @@ export function addToTotals(totals: Totals, answers: readonly Answer[], cards: C
   return {
     answerCount: totals.answerCount + answers.length,
     days: addToDays(totals.days, answers, (id) => id in cards),
-    recall: addToRecall(totals.recall, toQuestions),
     histories,
     pace,
     signs: addToSignResults(totals.signs, answers.filter(isDrill)),

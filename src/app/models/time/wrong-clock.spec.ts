@@ -5,7 +5,8 @@ import { recordsOf } from '../../../testing/tab';
 import { deckOf, dueCards } from '../card-state';
 import { forecast } from '../figures/forecast';
 import { Records } from '../profile/records';
-import { historiesOf } from '../recall/question-history';
+import { daysSince } from '../history/history';
+import { dayNumber } from './day';
 import { streak } from '../figures/streak';
 import { storableTime } from './wrong-clock';
 
@@ -24,8 +25,8 @@ describe('30 cards are due, and 10 are answered with the clock in 2031', () => {
   });
 
   it('the plan does not take them for just answered', () => {
-    const histories = historiesOf(bank.questions, profileWith(log).totals.recall, '2027-03-05');
-    expect([histories[0].now.daysSince, histories[29].now.daysSince]).toEqual([30, 60]);
+    const { q0, q29 } = profileWith(log).totals.histories;
+    expect([q0, q29].map((history) => daysSince(history, dayNumber('2027-03-05')))).toEqual([30, 60]);
   });
 
   it('answering them again gives them an ordinary schedule', () => {

@@ -29,6 +29,7 @@ import type { Question } from '../../models/bank/question';
       }
     </div>
     <p class="muted small">{{ blanks() }} sin responder · {{ counted(attempt().doubts.length, 'dudosa') }}</p>
+    <p class="muted small">Para quitar una respuesta, tócala otra vez.</p>
   `,
   host: { class: 'stack' },
   styles: `

@@ -44,7 +44,7 @@
       [question]="question"
       [seed]="id"
       [chosen]="current?.choices?.[position()] ?? null"
-      (choose)="exams.choose(position(), $event)"
+      (choose)="choose($event)"
     >
       @if (scenes[position()]; as scene) {
         <app-road-scene [asset]="scene" />

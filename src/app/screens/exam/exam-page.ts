@@ -15,7 +15,8 @@ import { questionSpeech } from '../../common/ui/question-speech';
 import { SpeakButton } from '../../common/ui/speak-button';
 import { clockTime, counted, testLabel } from '../../common/ui/words';
 import { sceneOf } from '../../models/bank/scene';
-import { blankCount, isRunning, resumePosition } from '../../models/exam/exam';
+import type { OptionIndex } from '../../models/bank/question';
+import { blankCount, isRunning, isUntouched, resumePosition } from '../../models/exam/exam';
 import { ExamGrid } from './exam-grid';
 import { RoadScene } from './road-scene';
 
@@ -71,7 +72,7 @@ export default class ExamPage {
       return !attempt || !isRunning(attempt);
     });
     effect(() => {
-      if (isOver()) untracked(() => navigation.replace(`/result/${this.id}`));
+      if (isOver()) untracked(() => (this.attempt() ? navigation.replace(`/result/${this.id}`) : navigation.home()));
     });
     this.preloadPictures();
     afterRenderEffect(() => {
@@ -83,6 +84,11 @@ export default class ExamPage {
   protected moveTo(position: number): void {
     this.position.set(position);
     this.exams.moveTo(position);
+  }
+
+  /** A second tap on the chosen option clears it. */
+  protected choose(option: OptionIndex): void {
+    this.exams.choose(this.position(), option === this.attempt()?.choices[this.position()] ? null : option);
   }
 
   /** It always asks, because "Corregir" takes the place of "Siguiente" on the last question. */
@@ -102,9 +108,15 @@ export default class ExamPage {
   }
 
   protected async leave(): Promise<void> {
-    const message = 'El tiempo sigue corriendo. Tus respuestas se guardan y puedes volver desde Inicio.';
-    if (await this.confirm.ask({ header: '¿Salir del simulacro?', message, yes: 'Salir', no: 'Seguir' }))
-      this.page().goBack();
+    const attempt = this.attempt();
+    const isBlank = !!attempt && isUntouched(attempt);
+    const message = isBlank
+      ? 'No has respondido a nada, así que puedes descartarlo. Si solo sales, el tiempo sigue corriendo.'
+      : 'El tiempo sigue corriendo. Tus respuestas se guardan y puedes volver desde Inicio.';
+    const question = { header: '¿Salir del simulacro?', message, yes: 'Salir', no: 'Seguir' };
+    const answer = await this.confirm.choose(question, isBlank ? 'Descartar' : undefined);
+    if (answer === 'yes') this.page().goBack();
+    if (answer === 'other') this.exams.discard();
   }
 
   /** One at a time, once the screen has opened: a drawing is parsed on the main thread. */

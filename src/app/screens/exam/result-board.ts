@@ -1,6 +1,6 @@
 import { Component, computed, input } from '@angular/core';
-import { clockTime, counted } from '../../common/ui/words';
-import { type ExamAttempt, passMargin, timeUsedMs } from '../../models/exam/exam';
+import { clockTime, counted, resultWord } from '../../common/ui/words';
+import { type ExamAttempt, passMargin, timeUsedMs, wasSat } from '../../models/exam/exam';
 import { TESTS } from '../../models/theory-test';
 
 /** The verdict of a graded exam. A pass gets the chequered flag. Its content goes at the bottom. */
@@ -17,8 +17,8 @@ import { TESTS } from '../../models/theory-test';
       </p>
     }
     <div class="spread">
-      <h2 class="verdict" data-testid="verdict" [class]="graded.passed ? 'right' : 'wrong'">
-        {{ graded.passed ? 'Apto' : 'No apto' }}
+      <h2 class="verdict" data-testid="verdict" [class]="graded.annulled ? '' : graded.passed ? 'right' : 'wrong'">
+        {{ resultWord(graded) }}
       </h2>
       <p class="display verdict" data-testid="score">{{ graded.score }}/{{ graded.questionIds.length }}</p>
     </div>
@@ -45,6 +45,9 @@ import { TESTS } from '../../models/theory-test';
     @if (graded.state === 'expired') {
       <p class="small">Se agotó el tiempo. Las preguntas sin responder cuentan como fallos.</p>
     }
+    @if (!graded.annulled && !wasSat(graded)) {
+      <p class="small">Respondiste a menos de la mitad, así que este simulacro no cuenta en Progreso.</p>
+    }
     <ng-content />
   `,
   host: { class: 'board' },
@@ -69,6 +72,8 @@ export class ResultBoard {
   readonly attempt = input.required<ExamAttempt>();
   readonly testLabel = input.required<string>();
 
+  protected readonly resultWord = resultWord;
+  protected readonly wasSat = wasSat;
   protected readonly passMark = computed(() => TESTS[this.attempt().test].passMark);
   protected readonly timeUsed = computed(() => clockTime(timeUsedMs(this.attempt())));
   protected readonly margin = computed(() => {

@@ -1,24 +1,34 @@
 import { Component, input, output } from '@angular/core';
+import { mdiFlag } from '@mdi/js';
+import { Icon } from '../../common/ui/icon';
 
 export interface ResultCell {
   readonly position: number;
   readonly scored: boolean;
+  readonly isBlank: boolean;
+  readonly wasDoubtful: boolean;
   /** "Acierto", "Fallo" or "Sin responder". */
   readonly outcome: string;
 }
 
-/** Every question of a graded exam, right or wrong, to jump to. */
+/** Every question of a graded exam, right, wrong or blank and with its doubt flag, to jump to. */
 @Component({
   selector: 'app-result-grid',
+  imports: [Icon],
   template: `
     @for (cell of cells(); track cell.position) {
       <button
         class="display"
-        [class]="cell.scored ? 'right' : 'wrong'"
-        [attr.aria-label]="'Pregunta ' + (cell.position + 1) + ': ' + cell.outcome"
+        [class]="cell.isBlank ? 'blank' : cell.scored ? 'right' : 'wrong'"
+        [attr.aria-label]="
+          'Pregunta ' + (cell.position + 1) + ': ' + cell.outcome + (cell.wasDoubtful ? ', dudosa' : '')
+        "
         (click)="jump.emit(cell.position)"
       >
-        {{ cell.position + 1 }} <small>{{ cell.scored ? '✓' : '✕' }}</small>
+        {{ cell.position + 1 }} <small>{{ cell.isBlank ? '–' : cell.scored ? '✓' : '✕' }}</small>
+        @if (cell.wasDoubtful) {
+          <app-icon [path]="flag" />
+        }
       </button>
     }
   `,
@@ -30,6 +40,7 @@ export interface ResultCell {
       grid-template-columns: repeat(auto-fill, minmax(44px, 1fr));
     }
     button {
+      position: relative;
       display: flex;
       height: 44px;
       align-items: center;
@@ -44,6 +55,17 @@ export interface ResultCell {
       background: var(--wrong);
       color: var(--panel);
     }
+    .blank {
+      background: var(--panel);
+      box-shadow: inset 0 0 0 2px var(--wrong);
+      color: var(--wrong);
+    }
+    app-icon {
+      position: absolute;
+      top: -4px;
+      right: -4px;
+      scale: 0.6;
+    }
     small {
       margin-left: 3px;
       font: 700 12px var(--ion-font-family);
@@ -53,4 +75,6 @@ export interface ResultCell {
 export class ResultGrid {
   readonly cells = input.required<readonly ResultCell[]>();
   readonly jump = output<number>();
+
+  protected readonly flag = mdiFlag;
 }

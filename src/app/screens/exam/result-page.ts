@@ -90,12 +90,14 @@ export default class ResultPage {
       const question = this.bank().byId.get(id);
       const chosen = choices[position] ?? null;
       const scored = marks[position] ?? false;
+      const isBlank = !scored && chosen === null;
       return {
         position,
         question,
         chosen,
         scored,
-        outcome: scored ? 'Acierto' : chosen === null ? 'Sin responder' : 'Fallo',
+        isBlank,
+        outcome: scored ? 'Acierto' : isBlank ? 'Sin responder' : 'Fallo',
         keyChanged: !!question && hasKeyChanged(question, chosen, scored),
         isHeldBack: !!question && this.heldBack().includes(id),
         wasDoubtful: doubts.includes(position),

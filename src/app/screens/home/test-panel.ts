@@ -2,6 +2,8 @@ import { Component, computed, inject, input } from '@angular/core';
 import { mdiTimerOutline } from '@mdi/js';
 import { ExamRunner } from '../../common/state/exam-runner';
 import { Figures } from '../../common/state/figures';
+import { QuestionBank } from '../../common/state/question-bank';
+import { Store } from '../../common/state/store';
 import { CourseMeter } from '../../common/ui/course-meter';
 import { Icon } from '../../common/ui/icon';
 import { LoadFailure } from '../../common/ui/load-failure';
@@ -9,6 +11,7 @@ import { Navigation } from '../../common/ui/navigation';
 import { standingTitle } from '../../common/ui/standing-words';
 import { mockUrl } from '../../common/ui/step-link';
 import { testName, testTitle } from '../../common/ui/words';
+import { needsLevelTest } from '../../models/estimate/level-test';
 import type { Sitting } from '../../models/sitting';
 import { TestVerdict } from './test-verdict';
 
@@ -19,7 +22,7 @@ import { TestVerdict } from './test-verdict';
   template: `
     @let id = sitting().test.id;
     @let running = exams.attempt();
-    @if (standing() === 'dated' || standing() === 'undated') {
+    @if (hasVerdict()) {
       @defer (on immediate) {
         <app-test-verdict class="personal" [sitting]="sitting()" />
       } @placeholder {
@@ -39,11 +42,14 @@ import { TestVerdict } from './test-verdict';
       <button
         class="link small"
         [attr.data-testid]="id === 'common' ? 'start-exam-common' : 'start-exam'"
-        [attr.aria-label]="figures.sitsBoth() ? 'Simulacro del ' + words.testName(id) : 'Simulacro de examen'"
+        [attr.aria-label]="
+          (isLevelTest() ? 'Prueba de nivel: ' : '') +
+          (figures.sitsBoth() ? 'Simulacro del ' + words.testName(id) : 'Simulacro de examen')
+        "
         [disabled]="!!running && running.test !== id"
         (click)="navigation.open(url())"
       >
-        <app-icon [path]="icon" /> Simulacro
+        <app-icon [path]="icon" /> {{ isLevelTest() ? 'Prueba de nivel' : 'Simulacro' }}
       </button>
     </div>
   `,
@@ -72,6 +78,8 @@ import { TestVerdict } from './test-verdict';
   `,
 })
 export class TestPanel {
+  private readonly content = inject(QuestionBank);
+  private readonly profile = inject(Store).profile;
   protected readonly figures = inject(Figures);
   protected readonly exams = inject(ExamRunner);
   protected readonly navigation = inject(Navigation);
@@ -81,5 +89,12 @@ export class TestPanel {
   protected readonly icon = mdiTimerOutline;
   protected readonly words = { standingTitle, testName, testTitle };
   protected readonly standing = computed(() => this.figures.examStanding(this.sitting().test.id));
+  protected readonly hasVerdict = computed(() => this.standing() === 'dated' || this.standing() === 'undated');
+  protected readonly isLevelTest = computed(() => {
+    const { totals, examAttempts } = this.profile();
+    return (
+      this.hasVerdict() && needsLevelTest(this.content.syllabus(this.sitting().test.id), totals.histories, examAttempts)
+    );
+  });
   protected readonly url = computed(() => mockUrl(this.sitting().test.id));
 }

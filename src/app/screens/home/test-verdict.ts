@@ -17,11 +17,6 @@ import type { Sitting } from '../../models/sitting';
       [estimate]="outlook.estimates[sitting().test.id]()"
     />
   `,
-  styles: `
-    app-verdict-card {
-      padding: 0;
-    }
-  `,
 })
 export class TestVerdict {
   private readonly figures = inject(Figures);

@@ -2,7 +2,11 @@ import { counted, dateWording, weekdayDate } from '../../common/ui/words';
 import type { Day } from '../../models/time/day';
 import type { Standing } from '../../models/figures/readiness';
 import type { TopicHeading } from '../../models/lesson/topic';
+import { sortedBy } from '../../models/ordering';
+import type { ExamAttempt } from '../../models/exam/exam';
+import type { TheoryTest } from '../../models/theory-test';
 import type { ChartSpec } from './chart';
+import { labelSize } from './label-size';
 
 const shortDate = dateWording({ day: 'numeric', month: 'short' });
 
@@ -11,30 +15,91 @@ const PERCENT_AXIS = {
   max: 100,
   ticks: { stepSize: 25, callback: (value: string | number): string => `${value}%` },
 };
-const DAY_AXIS = { grid: { display: false }, ticks: { maxRotation: 0, maxTicksLimit: 5 } };
+const DAY_AXIS = { grid: { display: false }, ticks: { maxRotation: 0, maxTicksLimit: 5, autoSkipPadding: 12 } };
 
-/** Topics go by their number: at a large text size their titles would not fit a phone. */
-export const topicChart = (topics: readonly (Standing & TopicHeading)[]): ChartSpec => ({
+/** Older ones would crowd the chart. */
+const MOCKS_DRAWN = 30;
+
+/** `mocks` are one test's, oldest first. The pass line is the axis's grid line at the pass mark. */
+export function mockChart({ questions, passMark }: TheoryTest, mocks: readonly ExamAttempt[]): ChartSpec {
+  const drawn = mocks.map((mock, index) => ({ ...mock, number: index + 1 })).slice(-MOCKS_DRAWN);
+  const min = Math.min(questions / 2, ...drawn.map(({ score }) => score - (score % 5)));
+  return {
+    readings: drawn.map(({ number, score }) => `Simulacro ${number}: ${score} de ${questions}`),
+    configure: ({ ink, muted, accent, line }) => ({
+      type: 'line',
+      data: {
+        labels: drawn.map(({ number }) => `${number}.º`),
+        datasets: [
+          {
+            label: 'Aciertos',
+            data: drawn.map(({ score }) => score),
+            borderColor: muted,
+            borderWidth: 1.5,
+            pointBackgroundColor: drawn.map(({ passed }) => (passed ? accent : line)),
+            pointRadius: 4,
+            clip: false,
+          },
+        ],
+      },
+      options: {
+        interaction: { mode: 'index', intersect: false },
+        layout: { padding: { top: 6 } },
+        scales: {
+          x: { ...DAY_AXIS, offset: true, ticks: { maxRotation: 0, maxTicksLimit: 10 } },
+          y: {
+            min,
+            max: questions,
+            afterBuildTicks: (axis): void => {
+              axis.ticks = [min, passMark, questions].map((value) => ({ value }));
+            },
+            ticks: {
+              autoSkip: false,
+              callback: (value): string => (value === passMark ? `Apto: ${value}` : value === min ? `${min}` : ''),
+            },
+            grid: { color: ({ tick }): string => (tick?.value === passMark ? ink : line) },
+          },
+        },
+      },
+    }),
+  };
+}
+
+/** In a wide system font, as a share of its size. */
+const LETTER_WIDTH = 0.56;
+
+/** A title goes above its bar. In large text it takes two lines. */
+const titleLines = (textSize: number): number => (textSize > 100 ? 2 : 1);
+const titleHeight = (textSize: number): number => titleLines(textSize) * 1.2 * labelSize(textSize);
+
+export const topicChartHeight = (topics: number, textSize: number): number =>
+  topics * (titleHeight(textSize) + 18) + titleHeight(textSize) + 2 * labelSize(textSize);
+
+/** Two lines break at the space nearest to the middle. A single word goes on the second line, next to its bar. */
+function linesOf(title: string, textSize: number): string[] {
+  if (titleLines(textSize) === 1) return [title];
+  const spaces = [...title.matchAll(/ /g)].map(({ index }) => index);
+  const [at = -1] = sortedBy(spaces, (space) => Math.abs(space - title.length / 2));
+  return [title.slice(0, Math.max(0, at)), title.slice(at + 1)];
+}
+
+export const topicChart = (topics: readonly (Standing & TopicHeading)[], textSize: number): ChartSpec => ({
   readings: topics.map(({ title, readiness, mastery }) => `${title}: memoria ${readiness}%, dominadas ${mastery}%`),
   configure: ({ ink, accent, line }) => ({
     type: 'bar',
     data: {
-      labels: topics.map(({ order }) => `Tema ${order}`),
+      labels: topics.map(({ title }) => title),
       datasets: [
         { label: 'Dominadas', data: topics.map(({ mastery }) => mastery), backgroundColor: ink },
         { label: 'Memoria', data: topics.map(({ readiness }) => readiness), backgroundColor: accent },
         { data: topics.map(() => 100), backgroundColor: line },
-      ].map((dataset) => ({ ...dataset, barThickness: 10, grouped: false })),
+      ].map((dataset) => ({ ...dataset, barThickness: 8, grouped: false })),
     },
     options: {
       indexAxis: 'y',
       interaction: { mode: 'index', axis: 'y', intersect: false },
-      plugins: {
-        tooltip: {
-          filter: ({ dataset }): boolean => !!dataset.label,
-          callbacks: { title: ([item]): string => topics[item?.dataIndex ?? 0]?.title ?? '' },
-        },
-      },
+      layout: { padding: { top: titleHeight(textSize) / 2 } },
+      plugins: { tooltip: { filter: ({ dataset }): boolean => !!dataset.label } },
       scales: {
         x: {
           ...PERCENT_AXIS,
@@ -44,7 +109,19 @@ export const topicChart = (topics: readonly (Standing & TopicHeading)[]): ChartS
         y: {
           grid: { display: false },
           border: { display: false },
-          ticks: { autoSkip: false },
+          ticks: {
+            autoSkip: false,
+            mirror: true,
+            padding: 0,
+            color: ink,
+            labelOffset: -titleHeight(textSize) / 2 - 5,
+            callback: (_, index): string[] => linesOf(topics[index]?.title ?? '', textSize),
+            // A canvas cuts off what does not fit, so on a narrow phone the titles shrink instead.
+            font: ({ chart }): { size: number } => {
+              const letters = topics.flatMap(({ title }) => linesOf(title, textSize)).map(({ length }) => length);
+              return { size: Math.min(labelSize(textSize), chart.width / (LETTER_WIDTH * Math.max(...letters))) };
+            },
+          },
         },
       },
     },

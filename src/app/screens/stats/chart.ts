@@ -20,6 +20,7 @@ import {
   PointElement,
   Tooltip,
 } from 'chart.js';
+import { labelSize } from './label-size';
 
 Chart.register(
   BarController,
@@ -31,8 +32,6 @@ Chart.register(
   PointElement,
   Tooltip,
 );
-
-const LABEL_PX = 12;
 
 export type Palette = Readonly<Record<'ink' | 'muted' | 'line' | 'accent', string>>;
 
@@ -89,7 +88,7 @@ export class ChartView {
         borderColor: palette.line,
       });
       Chart.defaults.font.family = style.fontFamily;
-      Chart.defaults.font.size = (LABEL_PX * this.textSize()) / 100;
+      Chart.defaults.font.size = labelSize(this.textSize());
       const chart = new Chart(canvas, this.spec().configure(palette));
       onCleanup(() => chart.destroy());
     });

@@ -1,13 +1,3 @@
-.chance {
-  margin-bottom: 10px;
-  padding-top: 10px;
-  border-top: 1px solid var(--line);
-}
-
-.chance .display {
-  font-size: 1.6rem;
-}
-
 .key {
   display: flex;
   flex-wrap: wrap;
@@ -27,8 +17,4 @@
 
 .by-day {
   height: calc(110px + 4.5rem);
-}
-
-.by-topic {
-  height: calc(2rem + var(--topics) * 1.6rem);
 }

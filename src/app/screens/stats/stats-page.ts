@@ -1,3 +1,4 @@
+import { NgTemplateOutlet } from '@angular/common';
 import { Component, computed, inject, linkedSignal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { mdiChartBar, mdiChevronRight } from '@mdi/js';
@@ -14,19 +15,17 @@ import { gradually } from '../../common/ui/gradually';
 import { Icon } from '../../common/ui/icon';
 import { LoadFailure } from '../../common/ui/load-failure';
 import { Page } from '../../common/ui/page';
-import { StandingBar } from '../../common/ui/standing-bar';
 import { TestTabs } from '../../common/ui/test-tabs';
-import { VerdictCard } from '../../common/ui/verdict-card';
-import { testTitle } from '../../common/ui/words';
+import { counted } from '../../common/ui/words';
 import { ACCURACY_DAYS, accuracyByDay } from '../../models/figures/accuracy';
-import { UNTAUGHT_SHARE } from '../../models/estimate/pass-estimate';
-import { isRunning } from '../../models/exam/exam';
+import { isRunning, wasSat } from '../../models/exam/exam';
 import { forecast, FORECAST_DAYS } from '../../models/figures/forecast';
-import { percent } from '../../models/figures/readiness';
-import type { TestId } from '../../models/theory-test';
+import { testOnShow } from '../../models/figures/test-on-show';
+import { TESTS } from '../../models/theory-test';
 import { ChartView } from './chart';
-import { accuracyChart, forecastChart, topicChart } from './chart-specs';
+import { accuracyChart, forecastChart, mockChart, topicChart, topicChartHeight } from './chart-specs';
 import { ExamHistory } from './exam-history';
+import { OutlookBoard } from './outlook-board';
 
 @Component({
   selector: 'app-stats-page',
@@ -38,9 +37,9 @@ import { ExamHistory } from './exam-history';
     LoadFailure,
     Page,
     RouterLink,
-    StandingBar,
+    NgTemplateOutlet,
     TestTabs,
-    VerdictCard,
+    OutlookBoard,
   ],
   templateUrl: './stats-page.html',
   styleUrl: './stats-page.css',
@@ -55,18 +54,24 @@ export default class StatsPage {
   protected readonly figures = inject(Figures);
   protected readonly textSize = inject(TextSizing).size;
 
-  protected readonly testTitle = testTitle;
-  protected readonly untaught = percent(UNTAUGHT_SHARE, 1);
+  protected readonly counted = counted;
+  protected readonly topicChartHeight = topicChartHeight;
   protected readonly spans = { accuracy: ACCURACY_DAYS, forecast: FORECAST_DAYS };
   protected readonly icons = { empty: mdiChartBar, more: mdiChevronRight };
-  /** The topics, and then each chart, follow what is in view. */
+  /** The charts follow the board, one at a time. */
   protected readonly partsShown = gradually(0, () => 4);
 
-  protected readonly test = linkedSignal<TestId>(() => this.figures.studied()[0]?.test.id ?? 'specific');
+  /** The learner's own choice holds until this changes. */
+  private readonly firstTest = computed(() => testOnShow(this.figures.studied(), this.profile(), this.figures.now()));
+  protected readonly test = linkedSignal(this.firstTest);
+  /** The sign drill leaves no card. */
   protected readonly hasData = computed(() => {
-    const { totals, examAttempts } = this.profile();
-    return totals.answerCount + this.figures.deck().size > 0 || !examAttempts.every(isRunning);
+    const { cardStates, examAttempts } = this.profile();
+    return Object.keys(cardStates).length > 0 || !examAttempts.every(isRunning);
   });
+  private readonly sitting = computed(() => this.figures.sittingsToCome().find(({ test }) => test.id === this.test()));
+  protected readonly isToCome = computed(() => !!this.sitting());
+  protected readonly isPlanned = computed(() => !!this.sitting()?.date);
   protected readonly estimate = computed(() => this.outlook.estimates[this.test()]());
   protected readonly standing = computed(() => this.figures.standingIn(this.test()));
   protected readonly topics = computed(() => this.figures.topicsOf(this.test()));
@@ -77,13 +82,25 @@ export default class StatsPage {
   );
   protected readonly bestStreak = computed(() => Math.max(this.profile().settings.bestStreak, this.figures.streak()));
 
-  protected readonly topicChart = computed(() => topicChart(this.topics()));
+  protected readonly mockChart = computed(() => {
+    const sat = this.exams().filter(wasSat).reverse();
+    return sat.length ? mockChart(TESTS[this.test()], sat) : null;
+  });
+  protected readonly topicChart = computed(() => topicChart(this.topics(), this.textSize()));
   protected readonly accuracyChart = computed(() =>
-    accuracyChart(accuracyByDay(this.figures.days(), this.figures.today())),
+    accuracyChart(
+      accuracyByDay(this.content.syllabus(this.test()), this.profile().totals.histories, this.figures.today()),
+    ),
   );
   protected readonly forecastChart = computed(() =>
-    forecastChart(forecast(this.figures.deck(), this.figures.today(), this.planOutlook.reviews())),
+    forecastChart(
+      forecast(this.figures.deckOf(this.test()), this.figures.today(), this.planOutlook.reviewsOf(this.test())),
+    ),
   );
+
+  protected latest(count: number): string {
+    return count === 1 ? 'la última pregunta' : `las últimas ${count} preguntas`;
+  }
 
   protected start(): void {
     this.navigation.open((this.nextStep.link() ?? ENDLESS).url);

@@ -1,0 +1,109 @@
+import type { Syllabus } from '../bank/syllabus';
+import type { ExamAttempt } from '../exam/exam';
+import { asBefore, DAYS_KEPT, type Histories, type History, historyOf } from '../history/history';
+import { dayNumber } from '../time/day';
+import { studyDay } from '../time/study-day';
+import { daysSinceAnswer } from '../time/wrong-clock';
+
+/** How one question went on one study day: one day of its `History`, or a blank in a mock. */
+export interface Result {
+  readonly topicId: string;
+  /** A `dayNumber`. */
+  readonly day: number;
+  readonly isRight: boolean;
+  /** The question's history until that day. Undefined for a first answer. */
+  readonly before: History | undefined;
+  /** Whether it is a first answer that followed a reading of its section. */
+  readonly afterReading: boolean;
+  readonly isInMock: boolean;
+  readonly isBlank: boolean;
+}
+
+/** Reviews are read back as many whole days as it takes to find this many. */
+const REVIEWS_READ = 600;
+
+/** By question id, the days on which a mock asked it. */
+type MockDays = Map<string, number[]>;
+
+export const dayOfMock = ({ startedAt }: ExamAttempt): number => dayNumber(studyDay(new Date(startedAt)));
+
+/** A question counts once a day, as in its history, so a right answer to what was missed that morning is no hit. */
+function mockResults(
+  { byId }: Syllabus,
+  histories: Histories,
+  mocks: readonly ExamAttempt[],
+  asked: MockDays,
+): Result[] {
+  return mocks.flatMap((mock) => {
+    const day = dayOfMock(mock);
+    return mock.questionIds.flatMap((id, position): Result[] => {
+      const [question, days] = [byId.get(id), asked.get(id) ?? []];
+      const isBlank = mock.choices[position] === null;
+      if (!question || (days.includes(day) && !isBlank)) return [];
+      asked.set(id, [...days, day]);
+      const history = historyOf(histories, question);
+      const before = history && asBefore(history, day);
+      const isRight = !!mock.marks?.[position] && !history?.missedOn.includes(day);
+      const afterReading = !before && !!history?.afterReading;
+      return [{ topicId: question.topicId, day, isRight, before, afterReading, isInMock: true, isBlank }];
+    });
+  });
+}
+
+/** How many days ago the reviews that are read begin. */
+function reachOf({ questions }: Syllabus, histories: Histories, today: number): number {
+  const reviewsOn = new Map<number, number>();
+  for (const { id } of questions) {
+    histories[id]?.days.forEach((day, turn) => turn && reviewsOn.set(day, (reviewsOn.get(day) ?? 0) + 1));
+  }
+  let count = 0;
+  const latestFirst = [...reviewsOn].sort(([a], [b]) => daysSinceAnswer(a, today) - daysSinceAnswer(b, today));
+  const last = latestFirst.find(([, reviews]) => (count += reviews) >= REVIEWS_READ);
+  return last ? daysSinceAnswer(last[0], today) : Infinity;
+}
+
+function practiceResults(syllabus: Syllabus, histories: Histories, today: number, inMocks: MockDays): Result[] {
+  const reach = reachOf(syllabus, histories, today);
+  const results: Result[] = [];
+  let firstDay = Infinity;
+  for (const id of Object.keys(histories).reverse()) {
+    const question = syllabus.byId.get(id);
+    const history = question && historyOf(histories, question);
+    if (!history) continue;
+    const { days, missedOn, missedAtFirst, afterReading } = history;
+    const add = (day: number, isRight: boolean, before?: History): void => {
+      if (inMocks.get(id)?.includes(day)) return;
+      const { topicId } = question;
+      results.push({
+        topicId,
+        day,
+        isRight,
+        before,
+        afterReading: afterReading && !before,
+        isInMock: false,
+        isBlank: false,
+      });
+    };
+    days.forEach((day, turn) => {
+      if (turn && daysSinceAnswer(day, today) <= reach) add(day, !missedOn.includes(day), asBefore(history, day));
+    });
+    // A full history may have dropped its first day, which was no later than that of the next question to be met.
+    firstDay = Math.min(days[0] ?? today, days.length < DAYS_KEPT ? Infinity : firstDay);
+    add(firstDay, !missedAtFirst);
+  }
+  return results.reverse();
+}
+
+/** A test's first answers, latest reviews and the results of these `mocks`, oldest first. A day ends with its mocks. */
+export function resultsOf(
+  syllabus: Syllabus,
+  histories: Histories,
+  mocks: readonly ExamAttempt[],
+  today: number,
+): Result[] {
+  const asked: MockDays = new Map();
+  const inMocks = mockResults(syllabus, histories, mocks, asked);
+  return [...practiceResults(syllabus, histories, today, asked), ...inMocks].sort(
+    (a, b) => daysSinceAnswer(b.day, today) - daysSinceAnswer(a.day, today),
+  );
+}
