@@ -10,8 +10,9 @@ async function search(app, text) {
   await app.id('search').clear();
   await expect(status).toHaveText(/Por ejemplo/);
   await app.id('search').fill(text);
-  // The status and the results are drawn together, and only a whole index gives this one.
+  // Only a whole index gives this status, and the results out of view are drawn once typing pauses.
   await expect(status).toHaveText(/Mejores resultados|No hay nada|lo más parecido/);
+  await expect(app.page.locator('[aria-busy=true]')).toHaveCount(0);
 }
 
 /** The results that show this question's wording. */

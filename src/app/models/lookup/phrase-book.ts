@@ -9,14 +9,16 @@ export interface Stretch<T> {
 /** Phrases of one word or more, each with a value, to be recognised in a text. */
 export class PhraseBook<T> {
   private readonly values = new Map<string, T[]>();
-  private readonly longest: number = 1;
+  private longest = 1;
 
   constructor(entries: readonly (readonly [phrase: readonly string[], value: T])[]) {
-    for (const [words, value] of entries) {
-      const phrase = words.join(' ');
-      this.values.set(phrase, [...(this.values.get(phrase) ?? []), value]);
-      this.longest = Math.max(this.longest, words.length);
-    }
+    for (const [words, value] of entries) this.add(words, value);
+  }
+
+  add(words: readonly string[], value: T): void {
+    const phrase = words.join(' ');
+    this.values.set(phrase, [...(this.values.get(phrase) ?? []), value]);
+    this.longest = Math.max(this.longest, words.length);
   }
 
   /** Splits the words into phrases and single words. The longest phrase wins: "luz de gálibo" over "gálibo". */

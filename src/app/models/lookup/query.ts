@@ -23,6 +23,9 @@ export interface Idea {
   readonly isWeak: boolean;
 }
 
+/** In letters. */
+const BEGUN = 3;
+
 const TRUST = { synonym: 0.9, completion: 0.8, bySlips: [1, 0.8, 0.5] } as const;
 
 /** Ways to open a question, whose words would be telling anywhere else. */
@@ -51,16 +54,13 @@ export class QueryReader {
   private readonly vocabulary = new Vocabulary();
   private readonly stems = new Set<string>();
   /** An opening has no wordings. */
-  private readonly phrases: PhraseBook<readonly (readonly string[])[]>;
+  private readonly phrases = new PhraseBook<readonly (readonly string[])[]>(
+    OPENINGS.map((opening) => [stemsIn(opening), []]),
+  );
 
-  constructor(synonyms: Synonyms) {
-    this.phrases = new PhraseBook<readonly (readonly string[])[]>([
-      ...synonyms.flatMap(({ typed, finds }) => {
-        const wordings = finds.map(stemsIn);
-        return typed.map((wording) => [this.learn(wording), wordings] as const);
-      }),
-      ...OPENINGS.map((opening) => [stemsIn(opening), []] as const),
-    ]);
+  addSynonyms({ typed, finds }: Synonyms[number]): void {
+    const wordings = finds.map(stemsIn);
+    for (const wording of typed) this.phrases.add(this.learn(wording), wordings);
   }
 
   /** Adds a text's words to those that can be typed, and returns their stems. */
@@ -77,6 +77,10 @@ export class QueryReader {
     // Text that is pasted from a page may have invisible marks, such as soft hyphens, inside its words.
     const spellings = spellingsIn(typed.slice(0, QUERY_LENGTH.longest).replace(/\p{Cf}/gu, ''));
     const endings = /[\p{L}\d]$/u.test(typed) ? this.endingsOf(spellings) : [];
+    // A word that has barely begun could be anything, and would only make the results jump.
+    if (endings.length && spellings.length > 1 && (spellings.at(-1)?.length ?? 0) < BEGUN) {
+      return this.ideasIn(`${spellings.slice(0, -1).join(' ')} `);
+    }
     const words = spellings.map((spelling, position) =>
       this.meant(spelling, position === spellings.length - 1 ? endings[0] : undefined),
     );

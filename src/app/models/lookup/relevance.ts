@@ -1,5 +1,5 @@
 import { sortedBy, sum } from '../ordering';
-import { hasRun, type Matches, type Passage, type Passages, type Role } from './passages';
+import { hasRun, type Occurrences, type Passage, type Passages } from './passages';
 import type { Idea } from './query';
 import type { EntryKind, SearchEntry } from './search-entries';
 
@@ -13,10 +13,6 @@ export interface Relevance {
   readonly shares: ReadonlyMap<Passage, number>;
 }
 
-/** How many plain mentions one in each role is worth. */
-const MENTIONS: Readonly<Record<Role, number>> = { name: 3, look: 2.5, sentence: 1, context: 0.7 };
-/** A question's wording is a whole sentence, so each word of it says less than a word of a name. */
-const MENTIONS_IN_A_QUESTION = 1.8;
 /** What adds up to the score, each from 0 to 1. */
 const WEIGHTS = { mentions: 1, together: 0.5, named: 0.45, inOrder: 0.25 } as const;
 /** Every idea is taken to be in `prior` entries more than it is, so that a word used once by chance does not take over. */
@@ -25,32 +21,11 @@ const WEAK_WEIGHT = 0.4;
 /** A sentence is read under its title, and has this much of any idea that only the title has. */
 const FROM_THE_TITLE = 0.75;
 /** Only so many entries, the best by their mentions, are looked at closely. */
-const CANDIDATES = 150;
-
-const mentionsIn = ({ role, entry }: Passage): number =>
-  role === 'name' && entry.kind === 'question' ? MENTIONS_IN_A_QUESTION : MENTIONS[role];
+const CANDIDATES = 100;
 
 /** As in BM25: each further mention adds less, and a long text needs more of them. */
 const strengthOf = (mentions: number, { sentences }: SearchEntry): number =>
   mentions / (mentions + 0.6 + sentences.length / 25);
-
-interface Presence {
-  mentions: number;
-  trust: number;
-  readonly passages: Passage[];
-}
-
-function byEntry(matches: Matches): Map<SearchEntry, Presence> {
-  const entries = new Map<SearchEntry, Presence>();
-  for (const [passage, { trust }] of matches) {
-    let presence = entries.get(passage.entry);
-    if (!presence) entries.set(passage.entry, (presence = { mentions: 0, trust: 0, passages: [] }));
-    presence.mentions += mentionsIn(passage);
-    presence.trust = Math.max(presence.trust, trust);
-    presence.passages.push(passage);
-  }
-  return entries;
-}
 
 /** The entries among which an idea is rare or common: "moto" says little of a question, and much of a sign. */
 export interface Population {
@@ -59,9 +34,7 @@ export interface Population {
 }
 
 /** An idea of the query, as the content has it. */
-interface Sought {
-  readonly matches: Matches;
-  readonly entries: ReadonlyMap<SearchEntry, Presence>;
+interface Sought extends Occurrences {
   readonly isWeak: boolean;
   /** Its share of the query. */
   readonly weight: number;
@@ -71,8 +44,7 @@ interface Sought {
 function weighed(ideas: readonly Idea[], passages: Passages, { size, kind }: Population): Sought[] {
   const hasStrong = ideas.some(({ isWeak }) => !isWeak);
   const sought = ideas.map((idea) => {
-    const matches = passages.matching(idea);
-    const entries = byEntry(matches);
+    const { matches, entries } = passages.occurrencesOf(idea);
     const having = kind ? [...entries.keys()].filter((entry) => entry.kind === kind).length : entries.size;
     const rarity = having ? Math.log(1 + size / (having + RARITY.prior)) : RARITY.ofUnknown;
     const isWeak = idea.isWeak && hasStrong;
@@ -124,14 +96,19 @@ export function relevances(ideas: readonly Idea[], passages: Passages, populatio
   const sought = weighed(ideas, passages, population);
   const mentions = new Map<SearchEntry, number>();
   for (const { entries, weight, isWeak } of sortedBy(sought, ({ isWeak }) => Number(isWeak))) {
-    for (const [entry, presence] of entries) {
-      if (isWeak && !mentions.has(entry)) continue;
+    for (const entry of (isWeak ? mentions : entries).keys()) {
+      const presence = entries.get(entry);
+      if (!presence) continue;
       const strength = weight * presence.trust * strengthOf(presence.mentions, entry);
       mentions.set(entry, (mentions.get(entry) ?? 0) + strength);
     }
   }
-  return [...mentions]
-    .sort((a, b) => b[1] - a[1])
+  // Sorting bare numbers is several times quicker than sorting the entries.
+  const least = Float64Array.from(mentions.values()).sort().at(-CANDIDATES) ?? 0;
+  return sortedBy(
+    [...mentions].filter(([, strength]) => strength >= least),
+    ([, strength]) => -strength,
+  )
     .slice(0, CANDIDATES)
     .map(([entry, strength]) => examined(entry, strength, sought));
 }

@@ -59,21 +59,24 @@ export const termEntries = (terms: readonly Term[]): SearchEntry[] =>
     tests: [],
   }));
 
-export const signEntries = (families: readonly SignFamily[]): SearchEntry[] =>
-  families.flatMap((family) =>
-    family.signs.map(({ id, code, name, meaning, look, nicknames, imageAsset }) => ({
-      kind: 'sign',
-      id,
-      code: code ?? undefined,
-      title: name,
-      aliases: code ? [code, ...nicknames] : nicknames,
-      look,
-      context: [family.title, `señal ${/\d+/.exec(code ?? '')?.[0] ?? ''}`],
-      sentences: sentencesIn(meaning),
-      imageAsset,
-      tests: [],
-    })),
-  );
+export function* signEntries(families: readonly SignFamily[]): Generator<SearchEntry> {
+  for (const family of families) {
+    for (const { id, code, name, meaning, look, nicknames, imageAsset } of family.signs) {
+      yield {
+        kind: 'sign',
+        id,
+        code: code ?? undefined,
+        title: name,
+        aliases: code ? [code, ...nicknames] : nicknames,
+        look,
+        context: [family.title, `señal ${/\d+/.exec(code ?? '')?.[0] ?? ''}`],
+        sentences: sentencesIn(meaning),
+        imageAsset,
+        tests: [],
+      };
+    }
+  }
+}
 
 /** The sections of "Cómo es el examen". */
 export const guideEntries = (examGuide: string): SearchEntry[] =>

@@ -37,13 +37,13 @@ function describesASign(ideas: readonly Idea[]): boolean {
 
 /** Finds the entries that answer what a learner types. */
 export class SearchIndex {
-  private readonly reader: QueryReader;
+  private readonly reader = new QueryReader();
   private readonly passages = new Passages();
   private readonly sections = new Map<string, SearchEntry>();
   private readonly counts = { all: 0, signs: 0 };
 
-  constructor(synonyms: Synonyms) {
-    this.reader = new QueryReader(synonyms);
+  addSynonyms(line: Synonyms[number]): void {
+    this.reader.addSynonyms(line);
   }
 
   add(entry: SearchEntry): void {

@@ -32,12 +32,15 @@ const common = {
 const aSign = (code, name, look = '') => ({ id: code, code, name, meaning: 'Un aviso.', look, nicknames: [] });
 const alike = (...wordings) => ({ typed: wordings, finds: wordings });
 
-const index = new SearchIndex([
+const index = new SearchIndex();
+for (const line of [
   alike('rotonda', 'glorieta'),
   alike('luces cortas', 'luz de cruce'),
   { typed: ['birra'], finds: ['café'] },
   { typed: ['arcén'], finds: ['cuneta'] },
-]);
+]) {
+  index.addSynonyms(line);
+}
 for (const entry of [
   ...questionEntries([specific, common]),
   ...sectionEntries([specific, common]),
@@ -72,6 +75,7 @@ describe('search', () => {
     ['csaco', ['casco-001']],
     ['abrochado', ['casco-001']],
     ['rotonda', ['fatiga']],
+    ['rotonda ve', ['fatiga']],
     ['roton', ['fatiga']],
     ['rotnda', ['fatiga']],
     ['luces cortas', ['luces']],

@@ -2,7 +2,7 @@ import SearchableMap from 'minisearch/SearchableMap';
 import { sortedBy } from '../ordering';
 
 /** An unfinished word stands for this many whole ones at most, which keeps the first letters as quick as the rest. */
-const COMPLETIONS = 8;
+const COMPLETIONS = 6;
 const LONGEST_WORD = 24;
 
 /** Letters that sound alike are written alike: "belozidad" and "velocidad" give `belosidad`. */

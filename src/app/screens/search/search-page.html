@@ -52,12 +52,12 @@
       }
     </div>
   }
-  <div class="rows">
+  <div class="rows" [attr.aria-busy]="isTyping()">
     <!-- Tracked by position, so that a keystroke rewrites the rows instead of making new ones. -->
     @for (hit of shown(); track $index) {
       <app-search-result [hit]="hit" [sought]="findings()?.stems ?? []" [testsSat]="tests()" />
     }
-    @if (shown().length < hits().length) {
+    @if (hasMore()) {
       <button class="link" (click)="showMore()">Ver más resultados</button>
     }
   </div>

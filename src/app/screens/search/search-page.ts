@@ -17,7 +17,9 @@ import { QUERY_LENGTH } from '../../models/lookup/query';
 import { SearchResult } from './search-result';
 import { Searcher } from './searcher';
 
-const SHOWN = { atFirst: 5, more: 10 } as const;
+/** A keystroke draws only the results that the keyboard leaves in view. The rest follow when typing pauses. */
+const SHOWN = { whileTyping: 2, atFirst: 8, more: 10 } as const;
+const PAUSE_MS = 250;
 
 @Component({
   selector: 'app-search-page',
@@ -39,10 +41,17 @@ export class SearchPage {
     this.typed().trim().length < QUERY_LENGTH.shortest ? null : this.searcher.find(this.typed()),
   );
   protected readonly hits = computed(() => this.findings()?.hits ?? []);
-  private readonly limit = linkedSignal<string, number>({ source: this.typed, computation: () => SHOWN.atFirst });
+  private readonly limit = linkedSignal<string, number>({ source: this.typed, computation: () => SHOWN.whileTyping });
   protected readonly shown = computed(() => this.hits().slice(0, this.limit()));
+  protected readonly isTyping = computed(() => this.limit() < SHOWN.atFirst);
+  protected readonly hasMore = computed(() => !this.isTyping() && this.limit() < this.hits().length);
 
   constructor() {
+    effect((onCleanup) => {
+      this.typed();
+      const timer = setTimeout(() => this.limit.set(SHOWN.atFirst), PAUSE_MS);
+      onCleanup(() => clearTimeout(timer));
+    });
     effect(() => {
       this.tests();
       untracked(() => this.searcher.prepare());

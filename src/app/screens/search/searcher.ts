@@ -15,10 +15,24 @@ import { sum } from '../../models/ordering';
 import { heldBackIds } from '../../models/practice/practice-queue';
 import type { TestId } from '../../models/theory-test';
 
-/** How much text is indexed between two chances to handle a key: a few milliseconds on a slow phone. */
-const SLICE_CHARACTERS = 4000;
+/**
+ * How many characters are indexed between two chances to handle a key: a few milliseconds on a slow phone. The first
+ * slices are short, because nearly all of their words are new and have to be stemmed.
+ */
+const SLICE = { first: 300, growth: 50, longest: 5000 } as const;
 
 const pause = (): Promise<void> => new Promise((resolve) => setTimeout(resolve));
+
+/** Returns a function to await after each piece of work, with its characters. It pauses when a slice is full. */
+function inSlices(): (characters: number) => Promise<void> | undefined {
+  let [done, slice]: [number, number] = [0, SLICE.first];
+  return (characters) => {
+    done += characters;
+    if (done < slice) return undefined;
+    [done, slice] = [0, Math.min(SLICE.longest, slice + SLICE.growth)];
+    return pause();
+  };
+}
 
 interface Progress {
   readonly index: SearchIndex;
@@ -31,7 +45,7 @@ export class Searcher {
   private readonly content = inject(QuestionBank);
   private readonly reference = inject(Reference);
   private readonly store = inject(Store);
-  private readonly progress = signal<Progress>({ index: new SearchIndex([]), stage: 'building' });
+  private readonly progress = signal<Progress>({ index: new SearchIndex(), stage: 'building' });
   /** The tests of the latest build. An earlier build that is still going no longer reports. */
   private tests?: readonly TestId[];
 
@@ -51,7 +65,7 @@ export class Searcher {
     const report = (change: Partial<Progress>): void => {
       if (tests === this.tests) this.progress.update((progress) => ({ ...progress, ...change }));
     };
-    report({ index: new SearchIndex([]), stage: 'building' });
+    report({ index: new SearchIndex(), stage: 'building' });
     this.build(tests, (index) => report({ index })).then(
       () => report({ stage: 'ready' }),
       () => report({ stage: 'failed' }),
@@ -66,20 +80,20 @@ export class Searcher {
       reference.signFamilies.load(),
       reference.examGuide.load(),
     ]);
-    const index = new SearchIndex(synonyms);
+    const index = new SearchIndex();
+    const pace = inSlices();
     const addInSlices = async (entries: Iterable<SearchEntry>): Promise<void> => {
-      let characters = 0;
       for (const entry of entries) {
-        if (characters > SLICE_CHARACTERS) {
-          characters = 0;
-          await pause();
-        }
         index.add(entry);
-        characters += entry.title.length + sum(entry.sentences, ({ length }) => length);
+        await pace(entry.title.length + sum(entry.sentences, ({ length }) => length));
       }
       publish(index);
       await pause();
     };
+    for (const line of synonyms) {
+      index.addSynonyms(line);
+      await pace(line.typed.join().length);
+    }
     await addInSlices(termEntries(glossary.terms));
     await addInSlices(signEntries(families));
     await addInSlices(guideEntries(examGuide));
