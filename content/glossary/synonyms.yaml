@@ -89,10 +89,11 @@
 - { typed: [a cuánto, a qué velocidad, cómo de rápido, cuánto puedo correr, cuánto se puede correr], finds: [velocidad máxima, límite genérico, límite de velocidad, límites] }
 - [km/h, por hora, kilómetros por hora]
 - [máximo, tope, límite]
-- [correr, ir rápido, muy rápido, demasiado rápido, pasarse de velocidad, exceso de velocidad]
+- [correr, ir rápido, muy rápido, demasiado rápido, pasarse de velocidad, superar el límite, superar la velocidad, exceso de velocidad]
 - [despacio, lento, velocidad mínima, anormalmente reducida]
 - [conducir, conduzco, conducción, pilotar, manejar, circular]
-- [preferencia, prioridad, pasa primero, pasa antes, va primero, quién pasa]
+- [preferencia, prioridad, pasa primero]
+- { typed: [quién pasa, quién pasa primero, quién pasa antes, quién va primero, quién va antes], finds: [preferencia, prioridad] }
 - [dejar pasar, ceder el paso, cedo el paso, ceda]
 - [aparcar, aparcamiento, parking, estacionar, dejar la moto]
 - [dar la vuelta, doy la vuelta, media vuelta, cambio de sentido, giro en U]
@@ -104,6 +105,7 @@
 - [contramano, dirección contraria, sentido contrario]
 - [distancia, separación, separarse, hueco, espacio, cuántos metros]
 - { typed: [coger, cojo], finds: [tomar, usar, utilizar] }
+- [sentado, sentarse, sienta, a horcajadas]
 - [tumbar, inclinar, inclinación]
 - { typed: [caballito, hacer el loco], finds: [una sola rueda, temeraria] }
 - [pique, picarse, carrera, competición]
