@@ -12,6 +12,7 @@ import { Store } from './common/state/store';
 import { HOME } from './common/ui/navigation';
 import { type ExamAttempt, isRunning } from './models/exam/exam';
 import { HomePage } from './screens/home/home-page';
+import { WelcomePage } from './screens/onboarding/welcome-page';
 import { StartUp } from './start-up';
 import { Tabs } from './tabs';
 
@@ -123,7 +124,10 @@ export const ROUTES: Routes = [
       {
         path: 'welcome',
         canActivate: [unless(() => !needsOnboarding(), HOME)],
-        loadComponent: () => import('./screens/onboarding/onboarding-page'),
+        children: [
+          { path: '', component: WelcomePage },
+          { path: 'setup', loadComponent: () => import('./screens/onboarding/onboarding-page') },
+        ],
       },
       { path: '', canActivate: [unless(needsOnboarding, '/welcome')], children: SCREENS },
     ],

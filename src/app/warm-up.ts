@@ -2,6 +2,7 @@ import { createComponent, EnvironmentInjector, type Injector, type Type } from '
 import { Figures } from './common/state/figures';
 import { QuestionBank } from './common/state/question-bank';
 import { Reference } from './common/state/reference';
+import { Store } from './common/state/store';
 import { weekdayDate } from './common/ui/words';
 import { sectionsOf } from './models/lesson/lesson-sections';
 
@@ -20,6 +21,7 @@ function rehearse(injector: Injector, component: Type<unknown>, inputs: Readonly
 export async function warmUp(injector: Injector): Promise<void> {
   const content = injector.get(QuestionBank);
   const steps: (() => unknown)[] = [
+    (): unknown => injector.get(Store).settings().onboardingDone || import('./screens/onboarding/onboarding-page'),
     (): unknown => Promise.all([content.loadQuestions(), import('./screens/practice/practice-routes')]),
     async (): Promise<void> => {
       const question = content.allQuestions().questions.find(({ imageAsset, sources }) => imageAsset && sources.length);

@@ -48,9 +48,12 @@ export class Figures {
   /** An A1 holder who has set no date follows the course, and is told nothing of an exam. */
   readonly isExempt = computed(() => this.nextSittings().some(({ test }) => this.examStanding(test.id) === 'exempt'));
   /** The tests that practice draws on, their questions together, and the cards of those. */
-  readonly studied = computed(() => this.content.syllabuses().filter(({ test }) => testsStudied(this.store.settings()).includes(test.id)), {
-    equal: (a, b) => a.length === b.length && a[0] === b[0],
-  });
+  readonly studied = computed(
+    () => this.content.syllabuses().filter(({ test }) => testsStudied(this.store.settings()).includes(test.id)),
+    {
+      equal: (a, b) => a.length === b.length && a[0] === b[0],
+    },
+  );
   readonly bank = computed(() => joinBanks(this.studied()));
   readonly deck = computed(() => deckOf(this.cardStates(), this.bank()));
   readonly overall = computed(() => standing(this.bank().questions, this.deck()));

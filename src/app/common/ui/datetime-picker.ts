@@ -1,6 +1,15 @@
-import { afterNextRender, Component, DestroyRef, ElementRef, inject, input, model } from '@angular/core';
-import { type DatetimeCustomEvent } from '@ionic/core/components';
-import { IonDatetime } from '@ionic/angular/ion-datetime';
+import {
+  afterNextRender,
+  Component,
+  CUSTOM_ELEMENTS_SCHEMA,
+  DestroyRef,
+  ElementRef,
+  inject,
+  input,
+  model,
+} from '@angular/core';
+import type { DatetimeCustomEvent } from '@ionic/core/components';
+import { defineCustomElement } from '@ionic/core/components/ion-datetime.js';
 
 /** ion-datetime words these labels in English whatever its locale. */
 const SPANISH: readonly (readonly [string, string])[] = [
@@ -33,7 +42,8 @@ function translate(root: ShadowRoot, observer: MutationObserver): void {
 /** A Spanish calendar or time wheel. Its value is `YYYY-MM-DD` or `HH:MM`, with no zone to shift it. */
 @Component({
   selector: 'app-datetime-picker',
-  imports: [IonDatetime],
+  // The element is used without its Angular wrapper, which would put Angular's forms into the main bundle.
+  schemas: [CUSTOM_ELEMENTS_SCHEMA],
   template: `
     <ion-datetime
       data-repeatable
@@ -81,6 +91,7 @@ export class DatetimePicker {
   readonly value = model.required<string | null>();
 
   constructor() {
+    defineCustomElement();
     const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
     const destroyRef = inject(DestroyRef);
     afterNextRender(() => {
@@ -92,7 +103,8 @@ export class DatetimePicker {
     });
   }
 
-  protected pick({ detail }: DatetimeCustomEvent): void {
+  protected pick(event: Event): void {
+    const { detail } = event as DatetimeCustomEvent;
     const part = this.kind() === 'date' ? /\d{4}-\d\d-\d\d/ : /\d\d:\d\d/;
     this.value.set(part.exec(String(detail.value))?.[0] ?? null);
   }

@@ -12,7 +12,20 @@ const dueOn = (...days) => days.map((day) => new Date(`2027-${day}T04:00`).toISO
 function plan(settings, { now = '2027-01-05T10:00', deck = dueOn(), unseen = 10 } = {}) {
   const cardStates = Object.fromEntries(deck.map((dueAt, index) => [`q${index}`, { dueAt }]));
   const banks = [aBank(deck.length + unseen), ...(settings.commonTest ? [common] : [])];
-  return planReminders(planInput(banks, { ...afterSitting(aLearner({ remindersOn: true, ...settings }), banks[0].questions.slice(0, 1), '2027-01-01T10:00'), cardStates }, now));
+  return planReminders(
+    planInput(
+      banks,
+      {
+        ...afterSitting(
+          aLearner({ remindersOn: true, ...settings }),
+          banks[0].questions.slice(0, 1),
+          '2027-01-01T10:00',
+        ),
+        cardStates,
+      },
+      now,
+    ),
+  );
 }
 const times = (reminders) => reminders.map(({ at }) => at);
 const local = (...moments) => moments.map((moment) => new Date(`2027-${moment}`));

@@ -29,7 +29,7 @@
     </div>
   }
   @if (isKnown()) {
-    @defer (on immediate) {
+    @defer (on idle) {
       <app-home-notice />
     }
   }
@@ -73,7 +73,7 @@
   }
 
   @if (isKnown()) {
-    @defer (on immediate) {
+    @defer (on idle) {
       <app-other-reports [others]="reports().others" [(justReported)]="justReported" />
     }
   }

@@ -23,7 +23,7 @@ import { TestVerdict } from './test-verdict';
     @let id = sitting().test.id;
     @let running = exams.attempt();
     @if (hasVerdict()) {
-      @defer (on immediate) {
+      @defer (on idle) {
         <app-test-verdict class="personal" [sitting]="sitting()" />
       } @placeholder {
         <div class="verdict personal"></div>

@@ -1,22 +1,7 @@
-<app-page [heading]="heading()" [leave]="step() ? 'step' : null" (leaving)="step.set(step() - 1)">
-  @if (step()) {
-    <app-meter [value]="step() + 1" [of]="steps" />
-  }
+<app-page [heading]="heading()" [leave]="step() ? 'step' : 'back'" (leaving)="step.set(step() - 1)">
+  <app-meter [value]="step() + 1" [of]="steps" />
   @switch (step()) {
     @case (0) {
-      <section class="board">
-        <img src="icons/mark.svg" alt="" />
-        <h2 class="headline">A por el teórico de moto</h2>
-        <p>Los dos test del A1 y el A2, el de moto y el común, con lecciones y simulacros.</p>
-      </section>
-      <app-restore-backup />
-      <ul class="rows points">
-        <li><b>Cada pregunta, explicada</b> Con las últimas reformas y, en las de normativa, su artículo.</li>
-        <li><b>Un plan hasta tu examen</b> Lo que toca cada día y una estimación de si ya aprobarías.</li>
-        <li><b>Sin conexión, cuenta ni anuncios</b> Tu progreso se queda en este dispositivo.</li>
-      </ul>
-    }
-    @case (1) {
       <section class="stack">
         <h2>¿Qué permiso te vas a sacar?</h2>
         <app-licence-field [licence]="settings().licenceClass" (licenceChange)="choose({ licenceClass: $event })" />
@@ -26,7 +11,7 @@
         <app-held-field [licence]="settings().licenceClass" [(held)]="held" />
       </section>
     }
-    @case (2) {
+    @case (1) {
       <section class="board" data-testid="tests-required">
         @switch (required().length) {
           @case (0) {
@@ -69,7 +54,7 @@
         }
       }
     }
-    @case (3) {
+    @case (2) {
       <p>Un rato cada día rinde más que un atracón la víspera. Podemos recordarte cuántos repasos te esperan.</p>
       <app-reminder-time-field [time]="settings().reminderTime" (timeChange)="choose({ reminderTime: $event })" />
       @if (!reminders.isPhoneApp) {
@@ -82,7 +67,7 @@
   }
   <footer class="stack">
     @if (step() < steps - 1) {
-      <button class="button main" (click)="next()">{{ step() ? 'Continuar' : 'Empezar' }}</button>
+      <button class="button main" (click)="next()">Continuar</button>
     } @else {
       <button class="button" (click)="finish(false)">Ahora no</button>
       <button class="button main" (click)="finish(true)">Activar recordatorios</button>

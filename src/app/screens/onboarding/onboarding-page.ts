@@ -1,14 +1,4 @@
-import {
-  afterRenderEffect,
-  Component,
-  computed,
-  effect,
-  inject,
-  linkedSignal,
-  signal,
-  untracked,
-  viewChild,
-} from '@angular/core';
+import { afterRenderEffect, Component, computed, inject, linkedSignal, signal, viewChild } from '@angular/core';
 import { Figures } from '../../common/state/figures';
 import { QuestionBank } from '../../common/state/question-bank';
 import { Reminders } from '../../common/state/reminders';
@@ -16,12 +6,10 @@ import { Store } from '../../common/state/store';
 import { ExamDates } from '../../common/ui/exam-dates';
 import { LicenceField } from '../../common/ui/licence-field';
 import { Meter } from '../../common/ui/meter';
-import { Navigation } from '../../common/ui/navigation';
 import { MinutesField } from '../../common/ui/minutes-field';
 import { Page } from '../../common/ui/page';
 import { PlanFit } from '../../common/ui/plan-fit';
 import { ReminderTimeField } from '../../common/ui/reminder-time-field';
-import { RestoreBackup } from '../../common/ui/restore-backup';
 import { outlineAt } from '../../models/plan/outline';
 import { timeFit } from '../../models/plan/time-fit';
 import { todaysPlan } from '../../models/plan/todays-plan';
@@ -30,32 +18,18 @@ import { testsSat } from '../../models/sitting';
 import { withLicenceHeld } from '../../models/sitting-changes';
 import { type Held, TESTS, testsRequired } from '../../models/theory-test';
 import { HeldField } from './held-field';
+import { goHomeOnceOnboarded } from './once-onboarded';
 
-const HEADINGS = ['Teórica Moto', 'Tu permiso', 'Tu examen', 'Un aviso al día'] as const;
+const HEADINGS = ['Tu permiso', 'Tu examen', 'Un aviso al día'] as const;
 
 @Component({
   selector: 'app-onboarding-page',
-  imports: [ExamDates, HeldField, LicenceField, Meter, MinutesField, Page, PlanFit, ReminderTimeField, RestoreBackup],
+  imports: [ExamDates, HeldField, LicenceField, Meter, MinutesField, Page, PlanFit, ReminderTimeField],
   templateUrl: './onboarding-page.html',
-  styles: `
-    .points li {
-      padding: 12px 16px;
-      background: var(--panel);
-    }
-    .points b {
-      display: block;
-    }
-    .board img {
-      width: 72px;
-      height: 72px;
-      margin: -6px 0 0 -8px;
-    }
-  `,
 })
 export default class OnboardingPage {
   private readonly store = inject(Store);
   private readonly content = inject(QuestionBank);
-  private readonly navigation = inject(Navigation);
   private readonly page = viewChild.required(Page);
   /** Nothing is saved until the last step. */
   private readonly chosen = signal<Partial<Settings>>({});
@@ -82,8 +56,7 @@ export default class OnboardingPage {
   });
 
   constructor() {
-    // Also when it is another tab that finishes, whose choices must stand.
-    effect(() => this.store.settings().onboardingDone && untracked(() => this.navigation.startAtHome()));
+    goHomeOnceOnboarded();
     afterRenderEffect(() => {
       this.step();
       this.page().announce();
