@@ -43,13 +43,21 @@ function reviewLevel(reviews: readonly Result[], expected: (result: Result) => n
   return Math.min(level, levelOf(reviews.slice(-LATEST.slump), expected, { mean: level, spread: SPREAD.slump }));
 }
 
-/** A mock is a fair sample of the bank, so whatever the mocks differ from what was `expected` applies to all of it. */
-function mockLevel(results: readonly Result[], expected: (result: Result) => number): number {
+/** The results of the latest mocks, and the share of their misses that were blanks. */
+function latestInMocks(results: readonly Result[]): { inMocks: Result[]; blankShare: number } {
   const since = (results.at(-1)?.day ?? 0) - MOCK_DAYS;
   const inMocks = results.filter(({ isInMock, day }) => isInMock && day >= since).slice(-LATEST.inMocks);
   const misses = inMocks.filter(({ isRight }) => !isRight);
-  const blankShare = misses.filter(({ isBlank }) => isBlank).length / (misses.length + 1);
-  return levelOf(inMocks, expected, { mean: 0, spread: SPREAD.mocks + SPREAD.blanks * blankShare });
+  return { inMocks, blankShare: misses.filter(({ isBlank }) => isBlank).length / (misses.length + 1) };
+}
+
+/**
+ * Old blanks leave no history, so the first answers of someone who leaves blanks are those they were sure of, and count
+ * for no more than the prior. They also forgo the lucky guess that, with three options, comes with every two misses.
+ */
+function withBlanks(firstSight: number, blankShare: number): number {
+  const missed = Math.max(1 - firstSight, blankShare * sigmoid(-USUAL_FIRST_SIGHT));
+  return Math.max(0, 1 - missed * (1 + blankShare / 2));
 }
 
 /** `results` are oldest first. */
@@ -74,9 +82,13 @@ export function expectedAccuracy(
     const halvings = Math.max(0, daysSince(history, day) - ABSENCE.afterDays) / ABSENCE.halfLifeDays;
     return atFirstSight + Math.min(gain, gain / 2 ** halvings);
   };
-  const inMocks = mockLevel(results, ({ before, day }) => expected(before, day));
 
-  const bank =
-    sum(questions, (question) => sigmoid(expected(historyOf(histories, question), today) + inMocks)) / questions.length;
-  return { bank, firstSight: Math.min(bank, sigmoid(atFirstSight + Math.min(0, inMocks))) };
+  // A mock is a fair sample of the bank, so whatever the mocks differ from what was expected applies to all of it.
+  const { inMocks, blankShare } = latestInMocks(results);
+  const spread = SPREAD.mocks + SPREAD.blanks * blankShare;
+  const correction = levelOf(inMocks, ({ before, day }) => expected(before, day), { mean: 0, spread });
+  const right = sum(questions, (question) => sigmoid(expected(historyOf(histories, question), today) + correction));
+  const bank = right / questions.length;
+
+  return { bank, firstSight: Math.min(bank, withBlanks(sigmoid(atFirstSight + Math.min(0, correction)), blankShare)) };
 }

@@ -1,7 +1,7 @@
 import type { TheoryTest } from '../theory-test';
 
-/** The chance, in percent, from which a learner is ready. */
-const READY_CHANCE = 80;
+/** The chance, in percent, from which a learner is ready. It leaves room for the estimate's own error. */
+const READY_CHANCE = 85;
 /** Nobody is sure to pass. */
 const HIGHEST = 99;
 

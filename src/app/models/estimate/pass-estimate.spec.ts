@@ -147,6 +147,12 @@ describe('the estimate', () => {
     expect(estimateOf({ ...profile, examAttempts: profile.examAttempts.slice(-24) })).toEqual(estimateOf(profile));
   });
 
+  it('does not take the answers of someone who leaves blanks for all their first sights', () => {
+    const sure = afterSitting(aLearner(), bank.questions, '2027-01-01T10:00');
+    const profile = afterMocks(sure, times(8, 18), { rest: null });
+    expect(estimateOf(profile).firstSightAccuracy).toBeLessThan(70);
+  });
+
   it('is not raised by cramming', () => {
     const once = afterSitting(aLearner(), small.questions, '2027-01-05T10:00', oneMissIn(3));
     const crammed = afterSitting(once, Array(5).fill(small.questions).flat(), '2027-01-05T11:00');
@@ -199,7 +205,7 @@ describe('the estimate', () => {
           today,
         );
         expect([score, chance].every(Number.isInteger)).toBe(true);
-        expect(verdict).toBe(chance >= 80 && score >= 18 ? 'ready' : score >= 17 ? 'nearly' : 'not-yet');
+        expect(verdict).toBe(chance >= 85 && score >= 18 ? 'ready' : score >= 17 ? 'nearly' : 'not-yet');
       }),
       { numRuns: 25 },
     );
