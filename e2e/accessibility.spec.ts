@@ -43,8 +43,8 @@ const TOURS = {
     await app.tap('Cerrar');
     await app.tap('Ahora no');
     await check('empty Home', app.id('pass-verdict').first());
-    await app.tap('Poner fecha');
-    await check('plan with no date', app.text('Ponle fecha'));
+    await app.tap('Plan y fecha');
+    await check('plan with no date', app.text('A tu ritmo'));
     await app.pickExamDate('2027-01-20', /^Fecha del test común/);
     await check('plan for both tests', app.id('fit'));
     await app.tap('Volver');

@@ -42,8 +42,13 @@ test('someone who sits the specific test alone sees and loads nothing of the oth
 }) => {
   const requested = requestsOf(page);
   await app.openStudied({ answers: 200, settings: { examDate: '2027-01-26' } });
-  for (const tab of ['Teoría', 'Progreso', 'Inicio']) {
+  for (const [tab, lastPart] of [
+    ['Teoría', app.id('topic').nth(15)],
+    ['Progreso', app.id('stats-readiness')],
+    ['Inicio', app.id('pass-verdict')],
+  ]) {
     await app.tab(tab);
+    await expect(lastPart).toBeVisible();
     await expect(app.titles).toHaveCount(1);
     await expect(app.text(/test común|dos test/i)).toHaveCount(0);
   }

@@ -84,6 +84,7 @@ test('one test in five days', async ({ app, page, phone }) => {
   const { journey, noticed } = await follow({ app, page, phone }, { examDate: '2027-01-10' }, { days: 5 });
   expect(noticed).toEqual([]);
   const frequent = journey.syllabuses[0].questions.filter((question) => question.frequent);
+  expect(Object.keys(journey.profile.cardStates).length).toBeGreaterThan(700);
   expect(frequent.filter(({ id }) => !journey.profile.cardStates[id])).toEqual([]);
 });
 

@@ -62,7 +62,7 @@ test('after one visit to Home, every other screen and picture opens with no serv
   await app.tap(app.id('speak').first());
   await expect(app.text(/^Falta una voz/)).toBeVisible();
   await app.open('/tabs/stats');
-  await expect(page.locator('canvas')).toHaveCount(3);
+  await expect(page.locator('canvas')).toHaveCount(4);
   await app.tap(app.id('attempt').first());
   await page.getByRole('radio', { name: 'Todas' }).check();
   await expect(app.id('review')).toHaveCount(20);

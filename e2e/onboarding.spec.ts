@@ -79,7 +79,7 @@ test('onboarding says what the minutes will achieve, and keeps the choices when 
   await app.pickExamDate('2027-02-10');
   await expect(app.id('fit')).toHaveText('Llegas a tiempo');
   await page.getByRole('textbox', { name: 'Minutos al día' }).fill('5');
-  await expect(app.id('fit')).toHaveText('Vas con lo justo');
+  await expect(app.id('fit')).toHaveText('No da tiempo a todo');
   await app.tap('Continuar');
   await expect(app.control(/^Hora del recordatorio/)).toContainText('19:00');
 

@@ -21,6 +21,7 @@ test.describe("Android's back button", () => {
     await phone.pressBack();
     await app.expectScreen('Tu permiso');
     await phone.pressBack();
+    await app.expectScreen(HOME);
     await expect(app.control('Empezar')).toBeVisible();
     expect(phone.timesLeft).toBe(0);
     await phone.pressBack();

@@ -193,7 +193,7 @@ test.describe('when storage fails', () => {
     expect(await page.evaluate(() => localStorage.length)).toBe(0);
     const expectNothingClaimed = async () => {
       await expect(app.id('unknown-progress')).toHaveCount(1);
-      await expect(app.text(/Sin fecha|Poner fecha|Desactivado|Vistas \d|Aún no hay datos/)).toHaveCount(0);
+      await expect(app.text(/Sin fecha|Plan y fecha|Desactivado|Vistas \d|Aún no hay datos/)).toHaveCount(0);
     };
     await expectNothingClaimed();
     await app.tap('Ajustes');

@@ -43,7 +43,7 @@ export class Journey {
 
   practise({ kind, questions }) {
     const results = [];
-    const round = () => (kind === 'stage' || kind === 'frequent' ? withReturns(questions, results) : questions);
+    const round = () => (kind === 'stage' || kind === 'round' ? withReturns(questions, results) : questions);
     for (let question; (question = round()[results.length]);) {
       const choice = this.pick(question);
       const context = { id: this.now.toISOString(), mode: 'smart', at: this.now, afterReading: kind === 'stage' };

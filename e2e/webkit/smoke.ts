@@ -156,12 +156,14 @@ async function smoke(send, url) {
   await learner.step('stats', async () => {
     await learner.tap('[role=tab]', 'Progreso');
     await learner.sees(id('attempt'), /18\/20/);
-    await until('the charts', async () => (await learner.texts('canvas')).length === 3);
+    await until('the charts', async () => (await learner.texts('canvas')).length === 4);
   });
-  await learner.step('lesson', async () => {
+  await learner.step('stage', async () => {
     await learner.tap('[role=tab]', 'Teoría');
-    await learner.tap(id('topic'));
+    await learner.tap(id('stage'));
     await learner.sees('article h2');
+    await learner.tap(id('stage-questions'));
+    await learner.choose(true);
   });
 }
 

@@ -121,7 +121,7 @@ describe('whatever a learner does with dates and outcomes', () => {
     return { change: kind === 'exempt' ? { isExempt: isOn } : {} };
   }
 
-  it('no pass is lost or gained, and no date gained or ignored, unasked', () => {
+  it('no pass is lost or gained, and no date gained or ignored, unasked', async () => {
     const check = (actions) => {
       let [settings, now] = [both(), NOW];
       for (const step of actions) {
@@ -141,6 +141,6 @@ describe('whatever a learner does with dates and outcomes', () => {
         settings = next;
       }
     };
-    fc.assert(fc.property(fc.array(action, { maxLength: 25, size: 'max' }), check), { numRuns: 400 });
+    await fc.assert(fc.property(fc.array(action, { maxLength: 25, size: 'max' }), check), { numRuns: 400 });
   });
 });

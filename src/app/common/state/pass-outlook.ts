@@ -13,7 +13,7 @@ export class PassOutlook {
   private readonly content = inject(QuestionBank);
   private readonly profile = inject(Store).profile;
   /** An exam's choices or a setting leave these as they are, so they do not work the estimates out again. */
-  private readonly histories = computed(() => this.profile().totals.histories);
+  private readonly totals = computed(() => this.profile().totals);
   private readonly graded = computed(() => this.profile().examAttempts.filter((attempt) => !isRunning(attempt)), {
     equal: (a, b) => a.at(-1) === b.at(-1),
   });
@@ -25,7 +25,7 @@ export class PassOutlook {
 
   private estimateOf(test: TestId): Signal<PassEstimate> {
     return computed(() =>
-      estimatePass(this.content.syllabus(test), this.histories(), this.graded(), this.figures.today()),
+      estimatePass(this.content.syllabus(test), this.totals(), this.graded(), this.figures.today()),
     );
   }
 

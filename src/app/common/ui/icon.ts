@@ -10,8 +10,8 @@ import { Component, input } from '@angular/core';
       flex: none;
     }
     svg {
-      width: 24px;
-      height: 24px;
+      width: var(--icon-size, 24px);
+      height: var(--icon-size, 24px);
       fill: currentColor;
     }
   `,

@@ -25,8 +25,8 @@ export function stepLink(step: Step): StepLink {
       return { label: step.answered ? 'Seguir repasando' : 'Empezar el repaso', url: '/practice/plan;step=review' };
     case 'warm-up':
       return { label: step.answered ? 'Seguir calentando' : 'Calentar motores', url: '/practice/plan;step=warm-up' };
-    case 'frequent':
-      return { label: 'Hacer una ronda', url: `/practice/plan;step=frequent;test=${test}` };
+    case 'round':
+      return { label: 'Hacer una ronda', url: `/practice/plan;step=round;test=${test}` };
     case 'mock':
       return { label: 'Hacer el simulacro', url: mockUrl(test) };
     case 'stage':

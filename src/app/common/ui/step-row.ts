@@ -15,7 +15,7 @@ const ICONS: Readonly<Record<Step['kind'], string>> = {
   review: mdiReplay,
   'warm-up': mdiFire,
   stage: mdiBookOpenVariant,
-  frequent: mdiStarOutline,
+  round: mdiStarOutline,
   mock: mdiTimerOutline,
 };
 
@@ -29,7 +29,12 @@ const ICONS: Readonly<Record<Step['kind'], string>> = {
       <span class="text">
         {{ title() }} <small>{{ details() }}</small>
       </span>
-      <span class="muted small end">{{ next() ? minutes() + ' min' : 'Hecho' }}</span>
+      <span class="muted small end">
+        {{ next() ? minutes() + ' min' : 'Hecho' }}
+        @if (isTotal()) {
+          <small>en total</small>
+        }
+      </span>
     </button>
   `,
   styles: `
@@ -46,6 +51,8 @@ const ICONS: Readonly<Record<Step['kind'], string>> = {
     .end {
       flex: none;
       font-size: min(0.875rem, 18px);
+      line-height: 1.2;
+      text-align: right;
     }
   `,
 })
@@ -62,11 +69,12 @@ export class StepRow {
   protected readonly icon = computed(() => (this.next() ? ICONS[this.step().kind] : mdiCheckBold));
   protected readonly minutes = computed(() => minutesIn(sum(this.steps(), ({ secondsLeft }) => secondsLeft)));
 
+  protected readonly isTotal = computed(() => this.steps().filter(({ isDone }) => !isDone).length > 1);
   private readonly isFinishedGroup = computed(() => !this.next() && this.steps().length > 1);
   /** "Etapa 2 de 6". Empty for a step that is the only one of its kind. */
   private readonly place = computed(() => {
     const [steps, { kind }] = [this.steps(), this.step()];
-    const unit = steps.some((step) => step.kind !== kind) ? 'Paso' : kind === 'frequent' ? 'Ronda' : STEP_NAMES[kind];
+    const unit = steps.some((step) => step.kind !== kind) ? 'Paso' : STEP_NAMES[kind];
     if (steps.length === 1) return kind === 'stage' ? unit : '';
     const done = steps.filter(({ isDone }) => isDone).length;
     return this.next() ? `${unit} ${done + 1} de ${steps.length}` : `${unit}s: ${done} de ${steps.length}`;
@@ -97,7 +105,7 @@ export class StepRow {
         return this.content.topic(step.stage.topicId)?.title ?? '';
       case 'mock':
         return counted(TESTS[step.tests[0] ?? 'specific'].questions, 'pregunta');
-      case 'frequent':
+      case 'round':
         return length ? counted(length, 'pregunta') : '';
       default: {
         const fresh = step.questions.filter(({ id }) => !this.profile().totals.histories[id]).length;

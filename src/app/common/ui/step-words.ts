@@ -7,11 +7,14 @@ export const STEP_NAMES: Readonly<Record<Step['kind'], string>> = {
   review: 'Repaso',
   'warm-up': 'Calentamiento',
   stage: 'Etapa',
-  frequent: 'Lo más preguntado',
+  round: 'Ronda',
   mock: 'Simulacro',
 };
 
-export const stepName = (step: Step): string => (step.kind === 'stage' ? step.stage.title : STEP_NAMES[step.kind]);
+export function stepName(step: Step): string {
+  if (step.kind === 'round') return step.isFrequent ? 'Lo más preguntado' : 'Preguntas nuevas';
+  return step.kind === 'stage' ? step.stage.title : STEP_NAMES[step.kind];
+}
 
 /** "14 repasos, 2 etapas y 1 simulacro", of the steps that are done. */
 export function whatWasDone({ steps }: TodaysPlan): string {
@@ -20,7 +23,7 @@ export function whatWasDone({ steps }: TodaysPlan): string {
   return listed([
     reviews && counted(reviews, 'repaso'),
     count('stage') && counted(count('stage'), 'etapa'),
-    count('frequent') && `${counted(count('frequent'), 'ronda')} de lo más preguntado`,
+    count('round') && counted(count('round'), 'ronda'),
     count('mock') && counted(count('mock'), 'simulacro'),
   ]);
 }

@@ -34,7 +34,7 @@ const REASONS: Readonly<Record<Disagreement, string>> = {
       @if (result.disagreement; as reason) {
         <p class="muted reason" data-testid="verdict-reason">{{ reasons[reason] }}</p>
       } @else if (result.verdict === 'nearly' && result.score >= test.passMark) {
-        <p class="muted reason">Aún vas sin margen.</p>
+        <p class="muted reason">El margen aún es pequeño.</p>
       }
     } @else if (result.lastMockScore !== null) {
       <p>

@@ -51,14 +51,9 @@ function latestInMocks(results: readonly Result[]): { inMocks: Result[]; blankSh
   return { inMocks, blankShare: misses.filter(({ isBlank }) => isBlank).length / (misses.length + 1) };
 }
 
-/**
- * Old blanks leave no history, so the first answers of someone who leaves blanks are those they were sure of, and count
- * for no more than the prior. They also forgo the lucky guess that, with three options, comes with every two misses.
- */
-function withBlanks(firstSight: number, blankShare: number): number {
-  const missed = Math.max(1 - firstSight, blankShare * sigmoid(-USUAL_FIRST_SIGHT));
-  return Math.max(0, 1 - missed * (1 + blankShare / 2));
-}
+/** Whoever leaves blanks forgoes the lucky guess that, with three options, comes with every two misses. */
+const withBlanks = (logOdds: number, blankShare: number): number =>
+  logit(Math.max(0.05, 1 - sigmoid(-logOdds) * (1 + blankShare / 2)));
 
 /** `results` are oldest first. */
 export function expectedAccuracy(
@@ -71,10 +66,11 @@ export function expectedAccuracy(
   const firstSights = firstAnswers.filter(({ afterReading }) => !afterReading).slice(-LATEST.firstAnswers);
   const reviews = results.filter(({ before }) => before).slice(-LATEST.reviews);
 
+  const { inMocks, blankShare } = latestInMocks(results);
   const knack = knackOf(firstAnswers.slice(-LATEST.firstAnswers), firstSights);
   const inReviews = reviewLevel(reviews, ({ before, day }) => (before ? usualRecall(before, day, knack) : 0));
   // Answers that follow a reading can lower this prior, and never raise it.
-  const mean = USUAL_FIRST_SIGHT + Math.min(0, knack) + REVIEWS_TO_FIRST_SIGHT * inReviews;
+  const mean = withBlanks(USUAL_FIRST_SIGHT + Math.min(0, knack) + REVIEWS_TO_FIRST_SIGHT * inReviews, blankShare);
   const atFirstSight = levelOf(firstSights, () => 0, { mean, spread: SPREAD.firstSight });
   const expected = (history: History | undefined, day: number): number => {
     if (!history) return atFirstSight;
@@ -84,11 +80,10 @@ export function expectedAccuracy(
   };
 
   // A mock is a fair sample of the bank, so whatever the mocks differ from what was expected applies to all of it.
-  const { inMocks, blankShare } = latestInMocks(results);
   const spread = SPREAD.mocks + SPREAD.blanks * blankShare;
   const correction = levelOf(inMocks, ({ before, day }) => expected(before, day), { mean: 0, spread });
   const right = sum(questions, (question) => sigmoid(expected(historyOf(histories, question), today) + correction));
   const bank = right / questions.length;
 
-  return { bank, firstSight: Math.min(bank, withBlanks(sigmoid(atFirstSight + Math.min(0, correction)), blankShare)) };
+  return { bank, firstSight: Math.min(bank, sigmoid(atFirstSight + Math.min(0, correction))) };
 }

@@ -20,7 +20,7 @@ const small = aBank(60, 60, 40, 40);
 const TODAY = '2027-01-05';
 
 const estimateOf = ({ totals, examAttempts }, syllabus = bank, today = TODAY) =>
-  estimatePass(syllabus, totals.histories, examAttempts, today);
+  estimatePass(syllabus, totals, examAttempts, today);
 const oneMissIn = (count) => ({ isRight: (_, index) => index % count > 0 });
 const times = (count, score) => Array(count).fill(score);
 
@@ -147,10 +147,10 @@ describe('the estimate', () => {
     expect(estimateOf({ ...profile, examAttempts: profile.examAttempts.slice(-24) })).toEqual(estimateOf(profile));
   });
 
-  it('does not take the answers of someone who leaves blanks for all their first sights', () => {
-    const sure = afterSitting(aLearner(), bank.questions, '2027-01-01T10:00');
-    const profile = afterMocks(sure, times(8, 18), { rest: null });
-    expect(estimateOf(profile).firstSightAccuracy).toBeLessThan(70);
+  it('remembers what was left blank at first sight, long after those mocks', () => {
+    const sure = afterMocks(aLearner(), times(48, 12), { rest: null, perDay: 8, last: '2026-12-28' });
+    const { firstSightAccuracy } = estimateOf(afterMocks(sure, times(40, 20), { perDay: 8 }));
+    expect(firstSightAccuracy).toBeLessThan(70);
   });
 
   it('is not raised by cramming', () => {
@@ -193,10 +193,10 @@ describe('the estimate', () => {
     expect(later.chance).toBeLessThan(today.chance - 10);
   });
 
-  it('gives a verdict that agrees with its figures, whatever was answered', () => {
+  it('gives a verdict that agrees with its figures, whatever was answered', async () => {
     const accuracies = fc.oneof(fc.constantFrom(0, 1), fc.double({ min: 0.7, max: 1, noNaN: true }));
     const days = fc.constantFrom('2020-01-01', TODAY, '2037-01-01');
-    fc.assert(
+    await fc.assert(
       fc.property(fc.integer({ min: 1, max: 10 }), accuracies, days, (count, accuracy, today) => {
         const random = seeded(count);
         const { score, chance, verdict } = estimateOf(

@@ -1,12 +1,11 @@
 import type { Syllabus } from '../bank/syllabus';
 import type { ExamAttempt } from '../exam/exam';
 import { percent } from '../figures/readiness';
-import type { Histories } from '../history/history';
 import type { TheoryTest } from '../theory-test';
 import { type Day, dayNumber } from '../time/day';
 import { type Disagreement, disagreement } from './disagreement';
 import { expectedAccuracy } from './expected-accuracy';
-import { resultsOf } from './results';
+import { type Memory, resultsOf } from './results';
 import { latestMocks, MIN_RESULTS } from './level-test';
 import { type Prospect, prospectAt } from './pass-chance';
 import { type WeakTopic, weakTopics } from './weak-topics';
@@ -33,19 +32,19 @@ export type PassEstimate = { readonly test: TheoryTest; readonly weakTopics: Wea
 
 export function estimatePass(
   syllabus: Syllabus,
-  histories: Histories,
+  memory: Memory,
   attempts: readonly ExamAttempt[],
   day: Day,
 ): PassEstimate {
   const [{ test }, today] = [syllabus, dayNumber(day)];
   const mocks = latestMocks(attempts, test.id);
-  const results = resultsOf(syllabus, histories, mocks, today);
+  const results = resultsOf(syllabus, memory, mocks, today);
   const known = { test, weakTopics: weakTopics(results) };
   if (results.length < MIN_RESULTS) {
     const lastMockScore = mocks.at(-1)?.score ?? null;
     return { ...known, kind: 'early', answersUntilEstimate: MIN_RESULTS - results.length, lastMockScore };
   }
-  const { bank, firstSight } = expectedAccuracy(syllabus, histories, results, today);
+  const { bank, firstSight } = expectedAccuracy(syllabus, memory.histories, results, today);
   const onRealPaper = prospectAt(test, (1 - UNTAUGHT_SHARE) * bank + UNTAUGHT_SHARE * firstSight);
   return {
     ...known,

@@ -1,19 +1,22 @@
 import type { Syllabus } from '../bank/syllabus';
 import type { ExamAttempt } from '../exam/exam';
 import { asBefore, DAYS_KEPT, type Histories, type History, historyOf } from '../history/history';
+import { groupedBy, interleaved } from '../ordering';
+import type { Totals } from '../profile/totals';
 import { dayNumber } from '../time/day';
 import { studyDay } from '../time/study-day';
 import { daysSinceAnswer } from '../time/wrong-clock';
 
 /** How one question went on one study day: one day of its `History`, or a blank in a mock. */
 export interface Result {
+  readonly id: string;
   readonly topicId: string;
   /** A `dayNumber`. */
   readonly day: number;
   readonly isRight: boolean;
   /** The question's history until that day. Undefined for a first answer. */
   readonly before: History | undefined;
-  /** Whether it is a first answer that followed a reading of its section. */
+  /** Whether it is a first answer that followed a reading of its section, or of a mock's correction. */
   readonly afterReading: boolean;
   readonly isInMock: boolean;
   readonly isBlank: boolean;
@@ -45,7 +48,7 @@ function mockResults(
       const before = history && asBefore(history, day);
       const isRight = !!mock.marks?.[position] && !history?.missedOn.includes(day);
       const afterReading = !before && !!history?.afterReading;
-      return [{ topicId: question.topicId, day, isRight, before, afterReading, isInMock: true, isBlank }];
+      return [{ id, topicId: question.topicId, day, isRight, before, afterReading, isInMock: true, isBlank }];
     });
   });
 }
@@ -75,6 +78,7 @@ function practiceResults(syllabus: Syllabus, histories: Histories, today: number
       if (inMocks.get(id)?.includes(day)) return;
       const { topicId } = question;
       results.push({
+        id,
         topicId,
         day,
         isRight,
@@ -94,16 +98,38 @@ function practiceResults(syllabus: Syllabus, histories: Histories, today: number
   return results.reverse();
 }
 
-/** A test's first answers, latest reviews and the results of these `mocks`, oldest first. A day ends with its mocks. */
-export function resultsOf(
-  syllabus: Syllabus,
-  histories: Histories,
-  mocks: readonly ExamAttempt[],
-  today: number,
+/** What the estimate needs of the totals. */
+export type Memory = Pick<Totals, 'histories' | 'firstBlanks'>;
+
+/** A question that was first left blank had its first sight then, however long ago that mock was. */
+function withFirstBlanks(
+  results: readonly Result[],
+  { byId }: Syllabus,
+  { firstBlanks }: Memory,
+  asked: MockDays,
 ): Result[] {
+  const blanks = Object.entries(firstBlanks).flatMap(([id, day]): Result[] => {
+    const topicId = byId.get(id)?.topicId;
+    if (!topicId || asked.get(id)?.includes(day)) return [];
+    return [
+      { id, topicId, day, isRight: false, before: undefined, afterReading: false, isInMock: false, isBlank: true },
+    ];
+  });
+  const isSecondSight = ({ id, day, before, isBlank }: Result): boolean =>
+    !before && id in firstBlanks && !(isBlank && day === firstBlanks[id]);
+  const others = results.map((result) => (isSecondSight(result) ? { ...result, afterReading: true } : result));
+  // Each day's are spread among its other results, or those would read as a learner who had suddenly improved.
+  const [blanksOn, othersOn] = [groupedBy(blanks, ({ day }) => day), groupedBy(others, ({ day }) => day)];
+  const days = new Set([...blanksOn.keys(), ...othersOn.keys()]);
+  return [...days].flatMap((day) => interleaved([blanksOn.get(day) ?? [], othersOn.get(day) ?? []]));
+}
+
+/** A test's first answers, latest reviews and the results of these `mocks`, oldest first. A day ends with its mocks. */
+export function resultsOf(syllabus: Syllabus, memory: Memory, mocks: readonly ExamAttempt[], today: number): Result[] {
   const asked: MockDays = new Map();
-  const inMocks = mockResults(syllabus, histories, mocks, asked);
-  return [...practiceResults(syllabus, histories, today, asked), ...inMocks].sort(
+  const inMocks = mockResults(syllabus, memory.histories, mocks, asked);
+  const results = [...practiceResults(syllabus, memory.histories, today, asked), ...inMocks];
+  return withFirstBlanks(results, syllabus, memory, asked).sort(
     (a, b) => daysSinceAnswer(b.day, today) - daysSinceAnswer(a.day, today),
   );
 }

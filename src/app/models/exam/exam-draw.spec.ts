@@ -7,9 +7,9 @@ import { drawExam } from './exam-draw';
 const fromTopic = (ids, bank, topic) => ids.filter((id) => bank.byId.get(id).topicId === `topic-${topic}`).length;
 
 describe('drawing an exam', () => {
-  it('gives 20 different questions, each topic within one of its share', () => {
+  it('gives 20 different questions, each topic within one of its share', async () => {
     const topicSizes = fc.array(fc.integer({ min: 1, max: 90 }), { minLength: 1, maxLength: 16 });
-    fc.assert(
+    await fc.assert(
       fc.property(topicSizes, fc.nat(), (sizes, seed) => {
         const bank = aBank(...sizes);
         const count = Math.min(20, bank.questions.length);

@@ -114,9 +114,9 @@ describe('grading', () => {
     expect(grade(started, bank, at('10:10')).attempt).not.toHaveProperty('annulled');
   });
 
-  it('scores exactly the choices that match the key, wherever the key is', () => {
+  it('scores exactly the choices that match the key, wherever the key is', async () => {
     const twenty = (...values) => fc.array(fc.constantFrom(...values), { minLength: 20, maxLength: 20 });
-    fc.assert(
+    await fc.assert(
       fc.property(twenty(0, 1, 2), twenty(0, 1, 2, null), (keys, choices) => {
         const keyed = indexBank(bank.questions.map((question, index) => ({ ...question, correctIndex: keys[index] })));
         const { attempt, answers } = grade(withChoices(choices), keyed, at('10:10'));

@@ -148,9 +148,12 @@ export const blankCount = ({ choices }: ExamAttempt): number => choices.filter((
 
 export const isUntouched = ({ choices }: ExamAttempt): boolean => choices.every((choice) => choice === null);
 
+export const isMostlyAnswered = (choices: readonly (OptionIndex | null)[]): boolean =>
+  choices.filter((choice) => choice === null).length <= choices.length / 2;
+
 /** One that was left more than half blank, or of which an update annulled any part, counts in no tally or estimate. */
 export const wasSat = (attempt: ExamAttempt): boolean =>
-  !isRunning(attempt) && !attempt.annulled && blankCount(attempt) <= attempt.questionIds.length / 2;
+  !isRunning(attempt) && !attempt.annulled && isMostlyAnswered(attempt.choices);
 
 /** Whether today's key would score this choice otherwise than the key of its day did. */
 export const hasKeyChanged = (question: Question, chosen: OptionIndex | null, scored: boolean): boolean =>

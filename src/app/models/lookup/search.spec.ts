@@ -122,7 +122,7 @@ describe('search', () => {
     expect(found('arcén', ['via-001'])).toEqual(['Arcén']);
   });
 
-  it('takes any text, and highlights without changing it', () => {
+  it('takes any text, and highlights without changing it', async () => {
     const anyText = fc.oneof(fc.string({ unit: 'binary' }), fc.constantFrom('constructor', '__proto__', '(.*', 'r-'));
     const holds = (typed) => {
       index.find(typed);
@@ -132,7 +132,7 @@ describe('search', () => {
           .join(''),
       ).toBe(`${typed} arcén`);
     };
-    fc.assert(fc.property(anyText, holds), { seed: 1 });
+    await fc.assert(fc.property(anyText, holds), { seed: 1 });
   });
 });
 

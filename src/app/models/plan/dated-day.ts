@@ -37,7 +37,7 @@ function withDone(goal: GoalInFull, profile: Profile, today: number): GoalToday 
     reviews: practised(goal.toReview),
     hasMock: satMockOn(profile, goal.test.id, today),
     stages: stagesNow.filter((stage) => !isPending(stage)).length,
-    frequent: practised(goal.toMeet),
+    inRounds: practised(goal.toMeet),
   };
   return { ...goal, done, stagesNow };
 }
@@ -52,12 +52,12 @@ export function planStart(input: PlanInput): PlanStart | null {
 }
 
 /** Any stage counts as one of the day's, any review as one of its reviews, and any new question towards its rounds. */
-export function leftOf({ goal, reviews, hasMock, stages, frequent }: Share<GoalToday>): Amounts {
+export function leftOf({ goal, reviews, hasMock, stages, inRounds }: Share<GoalToday>): Amounts {
   return {
     reviews: Math.max(0, reviews - goal.done.reviews),
     hasMock: hasMock && !goal.done.hasMock,
     stages: Math.max(0, stages - goal.done.stages),
-    frequent: Math.max(0, frequent - goal.done.frequent),
+    inRounds: Math.max(0, inRounds - goal.done.inRounds),
   };
 }
 
@@ -84,19 +84,21 @@ function reviewPart({ goal, reviews }: Share<GoalToday>, profile: Profile, today
   return { test: goal.test.id, questions, answered: goal.done.reviews };
 }
 
-function frequentSteps({ goal, frequent }: Share<GoalToday>, profile: Profile, { pace, today }: PlanStart): Step[] {
-  if (!frequent) return [];
-  const left = stillToAsk(introductionOrder(goal.toMeet), frequent, profile, today);
-  const done = frequent - left.length;
-  return Array.from({ length: Math.ceil(frequent / ROUND) }, (_, round) => {
+function roundSteps({ goal, inRounds }: Share<GoalToday>, profile: Profile, { pace, today }: PlanStart): Step[] {
+  if (!inRounds) return [];
+  const ordered = introductionOrder(goal.toMeet);
+  const left = stillToAsk(ordered, inRounds, profile, today);
+  const done = inRounds - left.length;
+  return Array.from({ length: Math.ceil(inRounds / ROUND) }, (_, round) => {
     const questions = left.slice(Math.max(0, round * ROUND - done), Math.max(0, (round + 1) * ROUND - done));
+    const isFrequent = !!ordered[round * ROUND]?.frequent;
     const secondsLeft = questions.length * newQuestionSeconds(pace);
-    return { kind: 'frequent', tests: [goal.test.id], isDone: !questions.length, questions, secondsLeft };
+    return { kind: 'round', isFrequent, tests: [goal.test.id], isDone: !questions.length, questions, secondsLeft };
   });
 }
 
 function stageSteps(share: Share<GoalToday>, { pace }: PlanStart): Step[] {
-  if (share.frequent) return [];
+  if (share.inRounds) return [];
   const { stagesNow } = share.goal;
   const finished = stagesNow.filter((stage) => !isPending(stage));
   const next = stagesNow.filter(isPending).slice(0, leftOf(share).stages);
@@ -113,6 +115,6 @@ export function datedSteps(start: PlanStart, minutes: number, profile: Profile):
   return inDayOrder(
     reviewSteps('review', parts, context),
     shares.flatMap(({ goal, hasMock }) => (hasMock ? mockStep(goal.test, goal.done.hasMock, pace) : [])),
-    shares.flatMap((share) => [...frequentSteps(share, profile, start), ...stageSteps(share, start)]),
+    shares.flatMap((share) => [...roundSteps(share, profile, start), ...stageSteps(share, start)]),
   );
 }

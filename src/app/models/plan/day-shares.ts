@@ -18,20 +18,22 @@ export interface DayStart<G extends Goal = Goal> {
   readonly daysStudied: number;
 }
 
-/** What one test gets of a day. It has stages or "Lo más preguntado", never both. */
+/** What one test gets of a day. It has stages or, when it is rushed, new questions in rounds. */
 export interface Amounts {
   readonly reviews: number;
   readonly hasMock: boolean;
   readonly stages: number;
-  readonly frequent: number;
+  readonly inRounds: number;
 }
 
 export type Share<G extends Goal = Goal> = Amounts & { readonly goal: G };
 
-const NOTHING: Amounts = { reviews: 0, hasMock: false, stages: 0, frequent: 0 };
+const NOTHING: Amounts = { reviews: 0, hasMock: false, stages: 0, inRounds: 0 };
 
 /** The plan aims to review each question twice, and once more for each month that it has to last. */
 export const reviewsWanted = ({ size, daysLeft }: Goal): number => size * (2 + daysLeft / 30);
+
+export const unseenOf = ({ stages }: Goal): number => Math.round(sum(stages, ({ own }) => own));
 
 /** The stages left, and the next day's review of what is missed in them. */
 const courseSeconds = ({ stages }: Goal, pace: Pace): number =>
@@ -58,7 +60,7 @@ function claimsOf<G extends Goal>({
   const claimed = sum(needs, ({ claim }) => claim) || 1;
   return needs.map(({ goal, course, alone, claim }) => {
     const time = (60 * minutes * (together - 1) * claim) / claimed + alone;
-    return { goal, claim, isRushed: course > time };
+    return { goal, claim, isRushed: course > time && unseenOf(goal) > 0 };
   });
 }
 
@@ -82,11 +84,9 @@ function newWork(
   seconds: number,
   pace: Pace,
   least: number,
-): Pick<Amounts, 'stages' | 'frequent'> {
-  const fitting = ROUND * Math.max(least, Math.round(seconds / (ROUND * newQuestionSeconds(pace))));
-  const frequent = Math.round(sum(goal.stages, (stage) => stage.frequent));
-  // The last few frequent questions would waste the day, and are met in their stages.
-  if (isRushed && frequent && frequent >= fitting / 2) return { stages: 0, frequent: Math.min(frequent, fitting) };
+): Pick<Amounts, 'stages' | 'inRounds'> {
+  const rounds = Math.max(least, Math.round(seconds / (ROUND * newQuestionSeconds(pace))));
+  if (isRushed) return { stages: 0, inRounds: Math.min(unseenOf(goal), ROUND * rounds) };
   let stages = 0;
   for (const stage of goal.stages) {
     const cost = stageSeconds(stage, pace);
@@ -94,14 +94,14 @@ function newWork(
     seconds -= cost;
     stages++;
   }
-  return { stages, frequent: 0 };
+  return { stages, inRounds: 0 };
 }
 
-export const secondsOf = ({ goal, reviews, hasMock, stages, frequent }: Share, pace: Pace): number =>
+export const secondsOf = ({ goal, reviews, hasMock, stages, inRounds }: Share, pace: Pace): number =>
   reviews * pace.reviewSeconds +
   (hasMock ? mockSeconds(goal.test, pace) : 0) +
   sum(goal.stages.slice(0, stages), (stage) => stageSeconds(stage, pace)) +
-  frequent * newQuestionSeconds(pace);
+  inRounds * newQuestionSeconds(pace);
 
 /** One paper's worth of what has been seen, for that day's test alone. */
 const warmUp = <G extends Goal>(goal: G): Share<G> => ({
@@ -140,7 +140,7 @@ export function dayShares<G extends Goal>(start: DayStart<G>): Share<G>[] {
     const part = Math.max(0, (left * claim) / (sum(firsts.slice(index), (other) => other.claim) || 1));
     const fresh = newWork(goal, isRushed, part, pace, Number(lacksNew && first === neediest));
     const spent = secondsOf({ ...NOTHING, ...fresh, goal }, pace);
-    const hasRunOut = fresh.stages === goal.stages.length || (isRushed && fresh.frequent % ROUND > 0);
+    const hasRunOut = isRushed ? fresh.inRounds === unseenOf(goal) : fresh.stages === goal.stages.length;
     const spare = hasRunOut ? Math.max(0, Math.round((part - spent) / pace.reviewSeconds)) : 0;
     const reviews = Math.min(goal.reviewable, first.reviews + spare);
     left -= spent + (reviews - first.reviews) * pace.reviewSeconds;

@@ -16,9 +16,8 @@ const RECENT_DAYS = 30;
 export interface StageLeft {
   readonly words: number;
   readonly unseen: number;
-  /** Those of the unseen that no nearer test asks, and the frequent ones among them. */
+  /** Those of the unseen that no nearer test asks. */
   readonly own: number;
-  readonly frequent: number;
 }
 
 /** Where a learner stands towards one dated test as a day begins, in counts. A question of both belongs to the nearer. */
@@ -80,7 +79,6 @@ function goalOf(
       words: stage.words,
       unseen: unseen.length,
       own: toMeet[index]?.length ?? 0,
-      frequent: toMeet[index]?.filter(({ frequent }) => frequent).length ?? 0,
     })),
     daysSinceMock: daysSinceMock(profile, syllabus.test.id, day),
     syllabus,

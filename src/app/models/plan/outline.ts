@@ -2,7 +2,7 @@ import type { Pace } from '../history/pace';
 import { sum } from '../ordering';
 import type { TestId } from '../theory-test';
 import { leftOf, type PlanStart } from './dated-day';
-import { type Amounts, dayShares, reviewsWanted, type Share } from './day-shares';
+import { type Amounts, dayShares, reviewsWanted, type Share, unseenOf } from './day-shares';
 import { type Goal, goalsOn } from './goal';
 import type { PlanInput } from './plan-input';
 
@@ -25,9 +25,10 @@ export interface Outline {
 }
 
 /** A goal once `amounts` have been done, with the misses to expect from them. */
-function after(goal: Goal, { reviews, hasMock, stages, frequent }: Amounts, pace: Pace): Goal {
-  const met = sum(goal.stages.slice(0, stages), ({ own }) => own) + frequent;
-  const ofFrequent = frequent && frequent / sum(goal.stages, (stage) => stage.frequent);
+function after(goal: Goal, { reviews, hasMock, stages, inRounds }: Amounts, pace: Pace): Goal {
+  const met = sum(goal.stages.slice(0, stages), ({ own }) => own) + Math.min(inRounds, unseenOf(goal));
+  // Rounds draw on every stage alike.
+  const kept = inRounds ? Math.max(0, 1 - inRounds / unseenOf(goal)) : 1;
   const missed = Math.round(met * pace.missShare);
   return {
     ...goal,
@@ -35,10 +36,9 @@ function after(goal: Goal, { reviews, hasMock, stages, frequent }: Amounts, pace
     owed: Math.max(0, goal.owed - reviews) + missed,
     missedYesterday: Math.max(0, goal.missedYesterday - reviews) + missed,
     recentReviews: goal.recentReviews + reviews + (hasMock ? (goal.test.questions * goal.reviewable) / goal.size : 0),
-    stages: goal.stages.slice(stages).map(({ words, own, frequent: all }) => {
-      const left = own - all * Math.min(1, ofFrequent);
-      return { words, unseen: left, own: left, frequent: all - (own - left) };
-    }),
+    stages: kept
+      ? goal.stages.slice(stages).map(({ words, own }) => ({ words, unseen: own * kept, own: own * kept }))
+      : [],
     daysSinceMock: hasMock ? 1 : goal.daysSinceMock,
   };
 }
@@ -56,9 +56,9 @@ export function outlineAt(input: PlanInput, start: PlanStart): (minutes: number)
     const days: Share[][] = [];
     const arrivals: Arrival[] = [];
     for (;;) {
-      for (const { test, daysLeft, stages, recentReviews } of goals) {
-        const unseen = Math.round(sum(stages, ({ own }) => own));
-        if (daysLeft < 0) arrivals.push({ test: test.id, unseen, reviewed: recentReviews / (wanted.get(test) || 1) });
+      for (const goal of goals.filter(({ daysLeft }) => daysLeft < 0)) {
+        const reviewed = goal.recentReviews / (wanted.get(goal.test) || 1);
+        arrivals.push({ test: goal.test.id, unseen: unseenOf(goal), reviewed });
       }
       goals = goals.filter(({ daysLeft }) => daysLeft >= 0);
       if (!goals.length) return { days, arrivals };

@@ -16,8 +16,8 @@ export interface PlanDay {
   readonly minutes: number;
   readonly reviews: number;
   readonly stages: number;
-  /** Questions of "Lo más preguntado". */
-  readonly frequent: number;
+  /** New questions with no reading. */
+  readonly inRounds: number;
   readonly mocks: readonly TestId[];
   /** The tests that are sat for real on this day. */
   readonly exams: readonly TestId[];
@@ -36,7 +36,7 @@ export const planDays = ({ days }: Outline, today: Day, pace: Pace): PlanDay[] =
     minutes: minutesIn(sum(shares, (share) => secondsOf(share, pace))),
     reviews: sum(shares, (share) => share.reviews),
     stages: sum(shares, (share) => share.stages),
-    frequent: sum(shares, (share) => share.frequent),
+    inRounds: sum(shares, (share) => share.inRounds),
     mocks: shares.flatMap(({ goal, hasMock }) => (hasMock ? goal.test.id : [])),
     exams: shares.flatMap(({ goal }) => (goal.daysLeft ? [] : goal.test.id)),
   }));

@@ -6,7 +6,7 @@ import type { Pace } from '../history/pace';
 import { groupedBy, sum } from '../ordering';
 import type { TestId, TheoryTest } from '../theory-test';
 
-/** One named part of a day. A `frequent` one is a round of "Lo más preguntado", and a `warm-up` exam morning's review. */
+/** One named part of a day. A `round` has new questions with no reading, and a `warm-up` is exam morning's review. */
 export type Step = {
   /** Only a review can belong to both. */
   readonly tests: readonly TestId[];
@@ -17,7 +17,8 @@ export type Step = {
 } & (
   | { readonly kind: 'review' | 'warm-up'; readonly answered: number }
   | { readonly kind: 'stage'; readonly stage: Stage; readonly isBegun: boolean }
-  | { readonly kind: 'frequent' | 'mock' }
+  | { readonly kind: 'round'; readonly isFrequent: boolean }
+  | { readonly kind: 'mock' }
 );
 
 /** "Para hoy", in the spec's terms. A mock's questions are not among them. */
@@ -77,5 +78,5 @@ export const inDayOrder = (review: readonly Step[], mocks: readonly Step[], fres
 
 /** At most three: the review, the mocks, and all that is new. */
 export const stepsInRows = (steps: readonly Step[]): Step[][] => [
-  ...groupedBy(steps, ({ kind }) => (kind === 'frequent' ? 'stage' : kind)).values(),
+  ...groupedBy(steps, ({ kind }) => (kind === 'round' ? 'stage' : kind)).values(),
 ];

@@ -60,8 +60,14 @@ describe('a day with a date', () => {
 
   it('is rounds of the most asked questions when the course does not fit', () => {
     const plan = planOn(TODAY, dated(4, 30));
-    expect(kinds(plan)).toEqual(Array(4).fill('frequent'));
+    expect(kinds(plan)).toEqual(Array(4).fill('round'));
     expect(plan.steps.flatMap(({ questions }) => questions).filter(({ frequent }) => frequent)).toHaveLength(60);
+  });
+
+  it('goes on with the other questions, still with no reading, once those have all been met', () => {
+    const { steps } = planOn(dayAfter(TODAY, 2), studied(dated(4, 30), 2));
+    expect(steps.filter(({ kind }) => kind === 'stage')).toEqual([]);
+    expect(steps.at(-1)).toMatchObject({ kind: 'round', isFrequent: false });
   });
 
   it('has a mock each week, every third day in the last, and on the eve', () => {

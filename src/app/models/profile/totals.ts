@@ -3,18 +3,20 @@ import { type Answer, isDrill } from '../answer';
 import type { CardStates } from '../card-state';
 import { Count } from '../time/day';
 import { addToDays, DayTotals } from '../figures/day-totals';
+import { addToFirstBlanks, FirstBlanks } from '../history/first-blanks';
 import { addToHistories, Histories, withUnloggedCards } from '../history/history';
 import { addToPace, NO_PACE_RECORD, PaceRecord } from '../history/pace';
 import { addToSignResults, SignResults } from '../signs/sign-results';
 
 /** Raise this whenever the shape or the meaning of anything in `Totals` changes. Stored totals are then rebuilt. */
-export const TOTALS_VERSION = 5;
+export const TOTALS_VERSION = 6;
 
 /** What the screens need from the answer log, kept up as answers arrive so that no screen reads the log. */
 export const Totals = v.object({
   answerCount: Count,
   days: DayTotals,
   histories: Histories,
+  firstBlanks: FirstBlanks,
   pace: PaceRecord,
   signs: SignResults,
 });
@@ -24,6 +26,7 @@ export const NO_TOTALS: Totals = {
   answerCount: 0,
   days: {},
   histories: {},
+  firstBlanks: {},
   pace: NO_PACE_RECORD,
   signs: {},
 };
@@ -39,6 +42,7 @@ export function addToTotals(totals: Totals, answers: readonly Answer[], cards: C
     answerCount: totals.answerCount + answers.length,
     days: addToDays(totals.days, answers, (id) => id in cards),
     histories,
+    firstBlanks: addToFirstBlanks(totals.firstBlanks, toQuestions, totals.histories),
     pace,
     signs: addToSignResults(totals.signs, answers.filter(isDrill)),
   };

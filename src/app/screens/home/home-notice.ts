@@ -49,6 +49,8 @@ import { BankNews } from './bank-news';
       <p class="notice" data-testid="ask-for-date">Ya estás a punto: pide fecha en tu autoescuela{{ tests }}</p>
     } @else if (outlook.finishingDay(); as day) {
       <p class="muted small" data-testid="finishing-day">{{ finishingWords(day, figures.today()) }}</p>
+    } @else if (awaitsDate()) {
+      <p class="muted small">Curso terminado. Cuando tengas fecha de examen, ponla en el plan.</p>
     }
   `,
   styles: `
@@ -79,13 +81,17 @@ export class HomeNotice {
     const fit = this.outlook.fit();
     return fit && needsTimeNotice(fit, this.store.profile()) ? fit : null;
   });
+  private readonly undated = computed(() =>
+    this.figures.sittings().filter(({ test }) => this.figures.examStanding(test.id) === 'undated'),
+  );
   /** Ends the sentence for a learner who is "Listo" in a test that has no date. */
   protected readonly toBook = computed(() => {
-    const undated = this.figures.sittings().filter(({ test }) => this.figures.examStanding(test.id) === 'undated');
-    const [first, second] = undated.filter(({ test }) => this.estimates.isReady(test.id));
+    const [first, second] = this.undated().filter(({ test }) => this.estimates.isReady(test.id));
     if (!first) return null;
     return this.figures.sitsBoth() ? ` para ${second ? 'los dos test' : `el ${testName(first.test.id)}`}.` : '.';
   });
+
+  protected readonly awaitsDate = computed(() => !this.figures.plan()?.dated && this.undated().length > 0);
 
   constructor() {
     effect(() => this.unannounced() === 0 && untracked(() => this.announce()));

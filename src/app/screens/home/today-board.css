@@ -33,7 +33,6 @@
 }
 
 .tick {
-  width: 48px;
-  height: 48px;
+  --icon-size: 48px;
   color: var(--accent);
 }

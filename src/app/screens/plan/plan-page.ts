@@ -53,13 +53,13 @@ export default class PlanPage {
     return phases;
   });
 
-  protected describe({ phase, reviews, stages, frequent, mocks }: PlanDay): string {
+  protected describe({ phase, reviews, stages, inRounds, mocks }: PlanDay): string {
     if (phase === 'exam') return reviews ? `Calentamiento de ${counted(reviews, 'pregunta')}` : 'Nada que estudiar';
     const parts = [
       reviews && counted(reviews, 'repaso'),
       mocks.length && `simulacro${this.ofTests(mocks, ' del')}`,
       stages && counted(stages, 'etapa'),
-      frequent && `${frequent} de lo más preguntado`,
+      inRounds && counted(inRounds, 'nueva'),
     ];
     return parts.filter(Boolean).join(' · ') || 'Descanso';
   }

@@ -1,5 +1,5 @@
 import type { ParamMap } from '@angular/router';
-import { STEP_NAMES } from '../../common/ui/step-words';
+import { STEP_NAMES, stepName } from '../../common/ui/step-words';
 import type { PracticeMode } from '../../models/answer';
 import { questionsWithIds, type WordedBank } from '../../models/bank/bank';
 import type { Question, QuestionEntry } from '../../models/bank/question';
@@ -101,7 +101,7 @@ export const PRACTICE_KINDS = {
       const step = stepNamed(start);
       const questions = worded(step?.questions ?? [], start.bank);
       const source = step && 'answered' in step ? inOrder(firstRound(questions)) : untilRight(questions);
-      return { ...source, heading: step && STEP_NAMES[step.kind] };
+      return { ...source, heading: step && (step.kind === 'round' ? stepName(step) : STEP_NAMES[step.kind]) };
     },
   },
   stage: {

@@ -40,9 +40,9 @@
     <h2>Créditos</h2>
     <p class="small">
       Hecha con Angular, Ionic, Capacitor, capacitor-native-settings, Chart.js, Marked, MiniSearch, text-to-speech,
-      Valibot y date-fns (licencia MIT), con RxJS y Orama Stemmers (Apache 2.0) y con idb (ISC). Iconos y pictogramas de Material Design
-      Icons, de Pictogrammers (Apache 2.0), y de Mapillary (MIT). Tipografía Barlow Condensed, de The Barlow Project
-      Authors (SIL OFL 1.1).
+      Valibot y date-fns (licencia MIT), con RxJS y Orama Stemmers (Apache 2.0) y con idb (ISC). Iconos y pictogramas de
+      Material Design Icons, de Pictogrammers (Apache 2.0), y de Mapillary (MIT). Tipografía Barlow Condensed, de The
+      Barlow Project Authors (SIL OFL 1.1).
     </p>
     <button class="link" (click)="licences.open()">Ver las licencias (en inglés)</button>
   </section>
