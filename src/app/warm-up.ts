@@ -28,19 +28,24 @@ export async function warmUp(injector: Injector): Promise<void> {
       const { AnswerReview } = await import('./common/ui/answer-review');
       rehearse(injector, AnswerReview, { question, chosen: 0, seed: '' });
     },
-    (): unknown => import('./screens/exam/exam-page'),
-    (): unknown => Promise.all([content.loadLessons(), import('./screens/theory/topic-page')]),
+    (): unknown =>
+      Promise.all([
+        content.loadLessons(),
+        import('./screens/theory/stage-page'),
+        import('./screens/theory/topic-page'),
+      ]),
     async (): Promise<void> => {
       const { LessonSection } = await import('./screens/theory/lesson-section');
       const sections = sectionsOf(content.lessons('specific')[0]?.lessonMarkdown ?? '');
       for (const { markdown, heading } of sections.slice(0, 3))
         rehearse(injector, LessonSection, { markdown, heading });
     },
+    (): unknown => Promise.all([import('./screens/exam/exam-page'), import('./screens/plan/plan-page')]),
     // The first date loads the locale.
     (): unknown => weekdayDate(injector.get(Figures).today()),
     (): unknown => import('./screens/exam/result-page'),
     (): unknown => Promise.all([import('./screens/theory/theory-page'), import('./screens/theory/final-review-page')]),
-    (): unknown => Promise.all([import('./screens/plan/plan-page'), import('./screens/stats/stats-page')]),
+    (): unknown => Promise.all([import('./screens/stats/stats-page'), import('./screens/theory/exam-guide-routes')]),
     (): unknown => import('./screens/settings/settings-page'),
     (): unknown => Promise.all([injector.get(Reference).signFamilies.load(), import('./screens/signs/signs-routes')]),
     (): unknown =>

@@ -1,5 +1,6 @@
 import { Component, computed, inject, input, linkedSignal } from '@angular/core';
 import { Reference } from '../../common/state/reference';
+import { gradually } from '../../common/ui/gradually';
 import { Page } from '../../common/ui/page';
 import { sectionsOf } from '../../models/lesson/lesson-sections';
 import { LessonSection } from './lesson-section';
@@ -12,7 +13,7 @@ import { Reading } from './reading';
   template: `
     <app-page #page heading="Cómo es el examen" leave="back">
       <article class="stack" appReading [sought]="{ section: section(), at: at() }">
-        @for (part of excerpt() ?? sections; track part.heading) {
+        @for (part of excerpt() ?? sections.slice(0, rendered()); track part.heading) {
           <section [attr.data-heading]="part.heading">
             <app-lesson-section [markdown]="part.markdown" [heading]="part.heading" [isAlone]="!!excerpt()" />
           </section>
@@ -31,6 +32,7 @@ export class ExamGuidePage {
   readonly at = input<string>();
 
   protected readonly sections = sectionsOf(inject(Reference).examGuide.value());
+  protected readonly rendered = gradually(2, () => this.sections.length);
   protected readonly sought = linkedSignal(() => this.section());
   protected readonly excerpt = computed(() => {
     const section = this.sections.find(({ heading }) => heading === this.sought());
