@@ -1,6 +1,6 @@
 import { computed, inject, Injectable, Injector, signal } from '@angular/core';
 import { Store } from './common/state/store';
-import { counted } from './common/ui/words';
+import { counted, listed } from './common/ui/words';
 import type { Losses } from './models/profile/profile';
 import type { StorageProblem } from './models/profile/storage-problem';
 
@@ -25,14 +25,13 @@ function advice(problem: StorageProblem, outlivesClosing: boolean): string {
 }
 
 function describeLosses({ answers, exams, settings }: Losses): string {
-  const lost = [
+  const lost = listed([
     answers && counted(answers, 'respuesta'),
     exams && counted(exams, 'simulacro'),
     settings && counted(settings, 'ajuste'),
-  ].filter((part) => part !== 0);
-  const listed = new Intl.ListFormat('es-ES').format(lost);
+  ]);
   const verb = answers + exams + settings === 1 ? 'se ha perdido' : 'se han perdido';
-  return `Había datos dañados y ${verb} ${listed}. El resto está a salvo.${settings ? ' Revisa tus ajustes.' : ''}`;
+  return `Había datos dañados y ${verb} ${lost}. El resto está a salvo.${settings ? ' Revisa tus ajustes.' : ''}`;
 }
 
 /** What the banner above every screen says about saved data. */

@@ -1,5 +1,6 @@
 import { Component, computed, inject, input, output } from '@angular/core';
 import { mdiCalendar, mdiChevronRight, mdiFlagCheckered } from '@mdi/js';
+import { standingOf } from '../../models/exam-standing';
 import type { Settings } from '../../models/settings';
 import type { Sitting } from '../../models/sitting';
 import { earliestDate, withExamDate, withResit } from '../../models/sitting-changes';
@@ -8,7 +9,15 @@ import { Figures } from '../state/figures';
 import { Confirm } from './confirm';
 import { ExamDateSheet } from './exam-date-sheet';
 import { Icon } from './icon';
-import { passWithdrawal, sittingWords } from './standing-words';
+import { longDate } from './date-words';
+import { passWithdrawal, STANDING_WORDS } from './standing-words';
+
+/** The standing with its date, where it has one that still matters. */
+function sittingWords(sitting: Sitting, now: Date): string {
+  const standing = standingOf(sitting, now);
+  if (!sitting.date || sitting.outcome) return STANDING_WORDS[standing];
+  return longDate(sitting.date) + (standing === 'awaiting' ? ` · ${STANDING_WORDS[standing]}` : '');
+}
 
 /** Shows a test's date or its standing, and lets the learner pick a date or clear it. */
 @Component({

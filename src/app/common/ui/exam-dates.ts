@@ -7,7 +7,7 @@ import { Figures } from '../state/figures';
 import { ExamDateField } from './exam-date-field';
 import { Icon } from './icon';
 import { examName } from './standing-words';
-import { dayAndMonth } from './words';
+import { dayAndMonth } from './date-words';
 
 /** A date field for each test that the learner sits, or one for both if they choose so. */
 @Component({

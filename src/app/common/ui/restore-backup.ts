@@ -5,7 +5,8 @@ import { Backups } from '../state/backups';
 import { ActionStatus, couldNot, type ActionResult, refusal } from './action-status';
 import { Confirm } from './confirm';
 import { Icon } from './icon';
-import { counted, dateAndTime } from './words';
+import { dateAndTime } from './date-words';
+import { counted } from './words';
 
 const FAULTS: Readonly<Record<BackupFault, string>> = {
   empty: 'El archivo está vacío.',

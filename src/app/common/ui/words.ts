@@ -1,6 +1,5 @@
 import type { ExamAttempt } from '../../models/exam/exam';
 import type { Countdown } from '../../models/figures/countdown';
-import { type Day, noonOf } from '../../models/time/day';
 import type { TestId } from '../../models/theory-test';
 
 /** The noun that goes with `count`. The plural adds an "s" unless it is given. */
@@ -21,24 +20,6 @@ export function clockTime(ms: number): string {
   const seconds = Math.ceil(ms / 1000);
   return [Math.floor(seconds / 60), seconds % 60].map((part) => String(part).padStart(2, '0')).join(':');
 }
-
-/** Each is made when first used: the first `Intl` formatter takes a slow phone tens of milliseconds. */
-export function dateWording(options: Intl.DateTimeFormatOptions): (date: Day | Date) => string {
-  let format: Intl.DateTimeFormat | undefined;
-  return (date) =>
-    (format ??= new Intl.DateTimeFormat('es-ES', options)).format(typeof date === 'string' ? noonOf(date) : date);
-}
-
-export const longDate = dateWording({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' });
-export const weekdayDate = dateWording({ weekday: 'short', day: 'numeric', month: 'short' });
-export const dayAndMonth = dateWording({ day: 'numeric', month: 'long' });
-export const dateAndTime = dateWording({
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-  hour: '2-digit',
-  minute: '2-digit',
-});
 
 export const optionLetter = (index: number): string => 'ABC'.charAt(index);
 
@@ -74,6 +55,3 @@ export function countdownWords(countdown: Countdown): string {
   if (countdown.kind === 'days') return `Faltan ${countdown.days} días`;
   return { none: 'Sin fecha', today: 'Hoy', tomorrow: 'Mañana', past: '' }[countdown.kind];
 }
-
-export const finishingWords = (day: Day, today: Day): string =>
-  `A este ritmo terminas el curso ${day === today ? 'hoy' : `hacia el ${dayAndMonth(day)}`}.`;

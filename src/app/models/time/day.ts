@@ -1,4 +1,7 @@
-import { addDays, differenceInCalendarDays, formatISO } from 'date-fns';
+// One by one, or whatever else of the library a screen uses would be bundled with these, for start-up.
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
 import * as v from 'valibot';
 
 /** Wide enough for a wrong clock, and far from where dates overflow. */

@@ -12,7 +12,8 @@ import { Page } from '../../common/ui/page';
 import { PlanFit } from '../../common/ui/plan-fit';
 import { StepRow } from '../../common/ui/step-row';
 import { doneHeading } from '../../common/ui/step-words';
-import { counted, finishingWords, testName, weekdayDate } from '../../common/ui/words';
+import { finishingWords, weekdayDate } from '../../common/ui/date-words';
+import { counted, testName } from '../../common/ui/words';
 import type { PlanDay } from '../../models/plan/plan-days';
 import type { TestId } from '../../models/theory-test';
 

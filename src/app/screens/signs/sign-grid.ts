@@ -8,8 +8,8 @@ import { isKnown } from '../../models/signs/drill';
 import type { Sign } from '../../models/signs/sign';
 import { Catalogue } from './catalogue';
 
-/** A row or two. Each drawing is a small document of its own, which a slow phone takes a while to make. */
-const SIGNS_AT_A_TIME = 6;
+/** Some rows. Each drawing is a small document of its own, which a slow phone takes a while to make. */
+const SIGNS_AT_A_TIME = 9;
 
 const KNOWN = { kind: 'known', icon: mdiCheckBold, words: 'Acertada' };
 const MISSED = { kind: 'missed', icon: mdiCloseThick, words: 'Fallada' };

@@ -1,4 +1,5 @@
-import { counted, dateWording, weekdayDate } from '../../common/ui/words';
+import { dateWording, weekdayDate } from '../../common/ui/date-words';
+import { counted } from '../../common/ui/words';
 import type { Day } from '../../models/time/day';
 import type { Standing } from '../../models/figures/readiness';
 import type { TopicHeading } from '../../models/lesson/topic';
@@ -8,7 +9,7 @@ import type { TheoryTest } from '../../models/theory-test';
 import type { ChartSpec } from './chart';
 import { labelSize } from './label-size';
 
-const shortDate = dateWording({ day: 'numeric', month: 'short' });
+const shortDate = dateWording('d MMM');
 
 const PERCENT_AXIS = {
   min: 0,

@@ -2,7 +2,8 @@ import { Component, computed, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { mdiCheckBold, mdiChevronRight, mdiCloseThick, mdiMinusThick } from '@mdi/js';
 import { Icon } from '../../common/ui/icon';
-import { dateAndTime, resultWord } from '../../common/ui/words';
+import { dateAndTime } from '../../common/ui/date-words';
+import { resultWord } from '../../common/ui/words';
 import { type ExamAttempt, wasSat } from '../../models/exam/exam';
 
 const SHOWN = { atFirst: 3, more: 20 } as const;

@@ -1,26 +1,26 @@
 import { Component, inject, input } from '@angular/core';
-import { RouterLink } from '@angular/router';
 import { mdiCheckBold, mdiCircleHalfFull, mdiCircleOutline } from '@mdi/js';
 import { Figures } from '../../common/state/figures';
 import { Icon } from '../../common/ui/icon';
+import { Navigation } from '../../common/ui/navigation';
 import { stageUrl } from '../../common/ui/step-link';
 import type { StageProgress } from '../../models/course/course';
 import type { Stage } from '../../models/course/stage';
 import { stageFacts } from './stage-facts';
 
-/** A lesson's stages, as done, begun or not begun. */
+/** A lesson's stages, as done, begun or not begun. They are buttons, as so many router links would slow every navigation. */
 @Component({
   selector: 'app-stage-list',
-  imports: [Icon, RouterLink],
+  imports: [Icon],
   template: `
     @for (progress of stages(); track progress.stage.id) {
       @let isNext = progress.stage === next();
-      <a
+      <button
         class="row"
         data-testid="stage"
         [class.next]="isNext"
         [attr.data-status]="progress.status"
-        [routerLink]="stageUrl(progress.stage)"
+        (click)="open(progress.stage)"
       >
         <app-icon class="personal" [class]="progress.status" [path]="icons[progress.status]" />
         <span class="text">
@@ -29,7 +29,7 @@ import { stageFacts } from './stage-facts';
         @if (isNext) {
           <span class="display mark personal">Siguiente</span>
         }
-      </a>
+      </button>
     }
   `,
   styles: `
@@ -67,12 +67,17 @@ import { stageFacts } from './stage-facts';
   `,
 })
 export class StageList {
+  private readonly navigation = inject(Navigation);
+
   readonly stages = input.required<readonly StageProgress[]>();
   /** The course's next stage, which may be in another lesson. */
   readonly next = input.required<Stage | undefined>();
 
   protected readonly pace = inject(Figures).pace;
   protected readonly icons = { done: mdiCheckBold, begun: mdiCircleHalfFull, 'not-begun': mdiCircleOutline };
-  protected readonly stageUrl = stageUrl;
   protected readonly stageFacts = stageFacts;
+
+  protected open(stage: Stage): void {
+    this.navigation.open(stageUrl(stage));
+  }
 }

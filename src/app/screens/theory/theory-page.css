@@ -44,6 +44,12 @@ app-test-tabs {
   min-height: 44px;
 }
 
+/* Lessons out of view are not laid out as they are added. */
+li {
+  contain-intrinsic-height: auto 16rem;
+  content-visibility: auto;
+}
+
 .lesson-row {
   display: flex;
   gap: 2px;

@@ -23,6 +23,9 @@ import { groupedBy } from '../../models/ordering';
 import type { TestId } from '../../models/theory-test';
 import { StageList } from './stage-list';
 
+/** About a screenful. */
+const LESSONS_AT_A_TIME = 3;
+
 @Component({
   selector: 'app-theory-page',
   imports: [CourseMeter, Icon, Page, RouterLink, StageList, StandingBar, TestTabs],
@@ -50,5 +53,6 @@ export default class TheoryPage {
   protected readonly stagesByTopic = computed(() => groupedBy(this.course(), ({ stage }) => stage.topicId));
   protected readonly stagesDone = computed(() => this.course().filter((stage) => !isPending(stage)).length);
   protected readonly next = computed(() => this.course().find(isPending)?.stage);
-  protected readonly rendered = gradually(2, () => this.topics().length);
+  private readonly parts = gradually(1, () => this.topics().length / LESSONS_AT_A_TIME);
+  protected readonly rendered = computed(() => this.parts() * LESSONS_AT_A_TIME);
 }
