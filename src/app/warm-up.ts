@@ -8,6 +8,12 @@ const PAUSE_MS = 60;
 
 type Loading = readonly Promise<unknown>[];
 
+/** The Markdown parser compiles its patterns as it first uses them, which would hold up the first stage. */
+async function parseALesson(content: QuestionBank): Promise<void> {
+  const { parseLesson } = await import('./screens/theory/lesson-blocks');
+  parseLesson(content.lessons('specific')[0]?.lessonMarkdown ?? '');
+}
+
 /** Loads, in order of likely need, what would otherwise delay the first tap that uses it. */
 export async function warmUp(injector: Injector): Promise<void> {
   const content = injector.get(QuestionBank);
@@ -16,6 +22,7 @@ export async function warmUp(injector: Injector): Promise<void> {
     (): Loading => (isNew ? [import('./screens/onboarding/onboarding-page')] : []),
     (): Loading => [content.loadQuestions(), import('./screens/practice/practice-routes')],
     (): Loading => [content.loadLessons(), import('./screens/theory/stage-page')],
+    (): Loading => [parseALesson(content)],
     (): Loading => [import('./screens/exam/exam-page'), import('./screens/plan/plan-page')],
     (): Loading => [import('./screens/theory/theory-page'), import('./screens/theory/topic-page')],
     (): Loading => [import('./screens/exam/result-page'), import('./screens/stats/stats-page')],
