@@ -61,7 +61,7 @@ export function historyOf(histories: Histories, { id, key }: QuestionEntry): His
 }
 
 /** As it stood before its last day, or undefined if that was its first. */
-export function withoutLastDay(history: History): History | undefined {
+function withoutLastDay(history: History): History | undefined {
   if (history.days.length < 2) return undefined;
   const missedOn = isMissed(history) ? history.missedOn.slice(0, -1) : history.missedOn;
   return { ...history, days: history.days.slice(0, -1), missedOn };

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { Answer } from '../answer';
 import { CardState, type CardStates } from '../card-state';
 import { ExamAttempt } from '../exam/exam';
+import { sum } from '../ordering';
 import { type Fields, hasFields } from './records';
 import { formatOf, type PagedList } from './stored-format';
 import type { StoredValues } from './stored-keys';
@@ -62,7 +63,7 @@ export function salvageFields<T>(
       return { name, ...salvageFields(field, values, (fallback as Fields)[name]) };
     });
     const joined = Object.fromEntries(fields.map(({ name, value }) => [name, value]));
-    if (v.is(schema, joined)) return { value: joined as T, lost: fields.reduce((sum, { lost }) => sum + lost, 0) };
+    if (v.is(schema, joined)) return { value: joined as T, lost: sum(fields, ({ lost }) => lost) };
   }
   const valid = validRecords(schema, candidates);
   if (valid.length > 0) return { value: valid[0] as T, lost: 0 };

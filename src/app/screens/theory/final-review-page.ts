@@ -11,6 +11,7 @@ import { Page } from '../../common/ui/page';
 import { TestTabs } from '../../common/ui/test-tabs';
 import { counted } from '../../common/ui/words';
 import { mostMissed, topicReview } from '../../models/lesson/final-review';
+import { sum } from '../../models/ordering';
 import { bankToPractise } from '../../models/practice/practice-queue';
 import type { TestId } from '../../models/theory-test';
 import { Fold } from './fold';
@@ -51,7 +52,7 @@ export default class FinalReviewPage {
   protected readonly tests = this.content.tests;
   protected readonly test = linkedSignal(() => this.id());
   private readonly reviews = computed(() => this.content.lessons(this.test()).map(topicReview));
-  protected readonly minutes = computed(() => this.reviews().reduce((sum, { minutes }) => sum + minutes, 0));
+  protected readonly minutes = computed(() => sum(this.reviews(), ({ minutes }) => minutes));
   /** The weak topics are those that Progreso names. */
   protected readonly groups = computed(() => {
     const { weakTopics } = this.outlook.estimates[this.test()]();

@@ -1,4 +1,5 @@
 import { Parser, type Tokens } from 'marked';
+import { sum } from '../../models/ordering';
 
 /** In rem: a generous letter, a cell's padding, and the least that a column can be read in. */
 const [LETTER, PADDING, NARROWEST] = [0.54, 1, 5.9];
@@ -8,9 +9,10 @@ const longestWord = (cells: readonly (Tokens.TableCell | undefined)[]): number =
 
 /** The width, in rem, below which the columns no longer fit side by side. */
 export const tableWidth = ({ header, rows }: Tokens.Table): number =>
-  header
-    .map((cell, column) => longestWord([cell, ...rows.map((cells) => cells[column])]))
-    .reduce((sum, letters) => sum + Math.max(NARROWEST, letters * LETTER + PADDING), 0);
+  sum(
+    header.map((cell, column) => longestWord([cell, ...rows.map((cells) => cells[column])])),
+    (letters) => Math.max(NARROWEST, letters * LETTER + PADDING),
+  );
 
 /** Each cell carries its column's name, which shows when the cells are stacked. */
 export function tableHtml({ header, rows }: Tokens.Table): string {
