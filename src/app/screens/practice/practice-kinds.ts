@@ -3,7 +3,7 @@ import { STEP_NAMES, stepName } from '../../common/ui/step-words';
 import type { PracticeMode } from '../../models/answer';
 import { questionsWithIds, type WordedBank } from '../../models/bank/bank';
 import type { Question, QuestionEntry } from '../../models/bank/question';
-import { dueCards } from '../../models/card-state';
+import { dueCards, isMistake } from '../../models/card-state';
 import { questionsToAsk, type StageProgress } from '../../models/course/course';
 import type { Histories } from '../../models/history/history';
 import type { Step } from '../../models/plan/step';
@@ -38,6 +38,8 @@ export interface SessionStart {
 export interface QuestionSource {
   /** In place of its kind's. */
   readonly heading?: string;
+  /** For one that goes in rounds: the questions of them all. */
+  readonly inAllRounds?: number;
   next(results: readonly boolean[]): Question | undefined;
   /** Null when there is no total to show. */
   remaining(results: readonly boolean[]): number | null;
@@ -52,6 +54,9 @@ export interface PracticeKind {
   readonly again?: string;
   open(start: SessionStart): QuestionSource;
 }
+
+/** All that a source has to ask. Its first round is no measure of that, as fewer questions can make a longer one. */
+export const sizeOf = (source: QuestionSource): number => source.inAllRounds ?? source.remaining([]) ?? 0;
 
 const inOrder = (questions: readonly Question[]): QuestionSource => ({
   next: ({ length }) => questions[length],
@@ -100,7 +105,10 @@ export const PRACTICE_KINDS = {
     open: (start): QuestionSource => {
       const step = stepNamed(start);
       const questions = worded(step?.questions ?? [], start.bank);
-      const source = step && 'answered' in step ? inOrder(firstRound(questions)) : untilRight(questions);
+      const isReview = step && 'answered' in step;
+      const source = isReview
+        ? { ...inOrder(firstRound(questions)), inAllRounds: questions.length }
+        : untilRight(questions);
       return { ...source, heading: step && (step.kind === 'round' ? stepName(step) : STEP_NAMES[step.kind]) };
     },
   },
@@ -118,7 +126,11 @@ export const PRACTICE_KINDS = {
       text: 'Las preguntas que falles te esperarán aquí hasta que las aciertes.',
     },
     again: 'Otra ronda',
-    open: ({ scope, state, random }) => inOrder(mistakesRound(scope, state().deck, random)),
+    open: ({ scope, state, random }): QuestionSource => {
+      const { deck } = state();
+      const inAllRounds = scope.filter(({ id }) => isMistake(deck.get(id))).length;
+      return { ...inOrder(mistakesRound(scope, deck, random)), inAllRounds };
+    },
   },
   endless: {
     heading: 'Modo sin fin',

@@ -11,7 +11,13 @@ import { newAllowance } from '../../models/figures/day-totals';
 import { bankToPractise, type SessionState } from '../../models/practice/practice-queue';
 import type { OptionIndex, Question } from '../../models/bank/question';
 import type { TestId } from '../../models/theory-test';
-import { PRACTICE_KINDS, type PracticeKind, type PracticeKindName, type QuestionSource } from './practice-kinds';
+import {
+  PRACTICE_KINDS,
+  type PracticeKind,
+  type PracticeKindName,
+  type QuestionSource,
+  sizeOf,
+} from './practice-kinds';
 import type { GivenAnswer, Summary } from './summary';
 
 /** The feedback has been painted by then. */
@@ -55,8 +61,7 @@ export class PracticeSession {
   /** The questions answered plus those to come, or null if there is no total to show. A miss can add one. */
   readonly total = signal(this.source.remaining([]));
   /** How many fewer questions it asks because they are in an exam that was left running. */
-  readonly heldBack =
-    this.bank === this.wholeBank ? 0 : (this.openSource(this.wholeBank).remaining([]) ?? 0) - (this.total() ?? 0);
+  readonly heldBack = this.bank === this.wholeBank ? 0 : sizeOf(this.openSource(this.wholeBank)) - sizeOf(this.source);
 
   answer(chosen: OptionIndex): void {
     const question = this.question();
