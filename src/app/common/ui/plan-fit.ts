@@ -33,14 +33,16 @@ export class PlanFit {
 
   /** With nothing better to offer, it says what the plan does and not what it lacks. */
   protected readonly heading = computed(() => {
-    const { short, offer, dated, undated } = this.fit();
+    const { short, offer, dated, undated, isExamDay } = this.fit();
+    if (isExamDay) return 'Hoy es el examen';
     if (!short.length) return `Llegas a tiempo${undated.length && dated[0] ? ` al ${testName(dated[0])}` : ''}`;
     if (!short.some(({ unseen }) => unseen)) return 'Vas con lo justo';
     return offer ? 'No da tiempo a todo' : 'A por lo que más cae';
   });
 
   protected readonly text = computed(() => {
-    const { minutesPerDay, short, offer, undated } = this.fit();
+    const { minutesPerDay, short, offer, undated, isExamDay } = this.fit();
+    if (isExamDay) return 'Hoy no toca nada nuevo: como mucho, un calentamiento con lo que ya has visto.';
     const ofTest = (test: TestId): string => (this.sitsBoth() ? ` del ${testName(test)}` : '');
     const unseen = short.filter((one) => one.unseen).map((one) => counted(one.unseen, 'pregunta') + ofTest(one.test));
     const tight = short.length === 1 && short[0] ? ofTest(short[0].test) : '';

@@ -13,8 +13,8 @@ const bank = aBank(384, 384);
 const dated = (days, minutesPerDay = null, more = {}) =>
   aLearner({ examDate: dayAfter(TODAY, days), minutesPerDay, ...more });
 
-function outlookOf(profile, { day = TODAY, banks = bank, ready = [] } = {}) {
-  const input = planInput(banks, profile, `${day}T21:00`);
+function outlookOf(profile, { day = TODAY, time = '21:00', banks = bank, ready = [] } = {}) {
+  const input = planInput(banks, profile, `${day}T${time}`);
   const plan = todaysPlan(input).dated;
   const outline = outlineAt(input, plan.start)(plan.minutesPerDay);
   const fit = timeFit(input, plan, outline, ready);
@@ -55,6 +55,13 @@ describe('the notice about time', () => {
     );
     expect(outlooks.map(({ hasNotice }) => hasNotice)).toEqual([true, false, false]);
     expect(outlookOf(dated(9, 10), { ready: ['specific'] })).toMatchObject({ short: [], hasNotice: false });
+  });
+
+  it('gives way to the exam on its day, whatever is left unseen', () => {
+    expect([dated(0, 10), dated(1, 10)].map((profile) => outlookOf(profile, { time: '09:00' }).isExamDay)).toEqual([
+      true,
+      false,
+    ]);
   });
 
   it('takes three passed mocks in a row as proof', () => {

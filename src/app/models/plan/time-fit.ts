@@ -20,6 +20,8 @@ export interface TimeFit {
   readonly short: readonly { readonly test: TestId; readonly unseen: number }[];
   /** More minutes a day that would help, if any are short. */
   readonly offer: number | null;
+  /** The minutes then decide nothing, as the day is a warm-up. */
+  readonly isExamDay: boolean;
 }
 
 export function hasPassedLastMocks({ examAttempts }: Profile, test: TestId): boolean {
@@ -45,6 +47,7 @@ export function timeFit(
     undated,
     short,
     offer: suggested > minutesPerDay ? suggested : null,
+    isExamDay: start.goals.some(({ daysLeft }) => daysLeft === 0),
   };
 }
 
