@@ -1,5 +1,5 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { coursesInTurn, isPending } from '../../models/course/course';
+import { extraStage } from '../../models/plan/todays-plan';
 import { runningExam } from '../../models/profile/profile';
 import { Figures } from '../state/figures';
 import { Store } from '../state/store';
@@ -24,11 +24,7 @@ export class NextStep {
   readonly extra = computed<StepLink | null>(() => {
     const plan = this.figures.plan();
     if (!plan || plan.dated?.start.goals[0]?.daysLeft === 0) return null;
-    const toCome = this.figures.toCome();
-    const next = coursesInTurn(
-      plan.dated ? toCome.slice(0, plan.dated.start.goals.length) : toCome,
-      this.profile(),
-    ).find(isPending);
+    const next = extraStage(this.figures.planInput());
     return next ? { label: 'Otra etapa', url: stageUrl(next.stage) } : ENDLESS;
   });
 }

@@ -30,6 +30,6 @@ export function stepLink(step: Step): StepLink {
     case 'mock':
       return { label: 'Hacer el simulacro', url: mockUrl(test) };
     case 'stage':
-      return { label: step.isBegun ? 'Seguir la etapa' : 'Empezar etapa', url: stageUrl(step.stage) };
+      return { label: step.isBegun ? 'Completar etapa' : 'Empezar etapa', url: stageUrl(step.stage) };
   }
 }

@@ -37,13 +37,13 @@ export function mockStep(test: TheoryTest, isDone: boolean, pace: Pace): Step {
 }
 
 export function stageStep(progress: StageProgress, pace: Pace): Step {
-  const { stage, unseen, status, wasRead } = progress;
+  const { stage, unseen, status } = progress;
   const isDone = status === 'done';
   const secondsLeft = secondsLeftIn(progress, pace);
   return {
     kind: 'stage',
     stage,
-    isBegun: wasRead,
+    isBegun: status === 'begun',
     tests: [stage.test],
     isDone,
     questions: isDone ? [] : unseen,

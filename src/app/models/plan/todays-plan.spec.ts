@@ -5,7 +5,7 @@ import { afterDay, afterExam, afterSitting, aLearner, planInput } from '../../..
 import { isMissed } from '../history/history';
 import { dayAfter, daysFrom } from '../time/day';
 import { stepsInRows } from './step';
-import { todaysPlan } from './todays-plan';
+import { extraStage, todaysPlan } from './todays-plan';
 import { finishingDay } from './undated-day';
 import { workAhead } from './work-ahead';
 
@@ -130,6 +130,25 @@ describe('a day with no date', () => {
     const day = finishingDay(planInput(bank, aLearner(), `${TODAY}T09:00`));
     expect(day).toBe('2027-01-14');
     expect(finishingDay(planInput(bank, studied(aLearner(), 12, bank, {}), '2027-01-17T09:00'))).toBeNull();
+  });
+});
+
+describe('a learner who strays', () => {
+  it('finds a stage that was left halfway begun, even with its reading skipped', () => {
+    const learner = afterSitting(dated(20, 24), bank.questions.slice(0, 5), `${TODAY}T08:00`);
+    expect(planOn(TODAY, learner).next).toMatchObject({ isBegun: true, questions: { length: 7 } });
+  });
+
+  const extraTest = (profile) => extraStage(planInput(both, profile, `${TODAY}T12:00`))?.stage.test;
+
+  it('is offered one more stage of the nearest exam', () => {
+    const learner = dated(2, 30, { commonTest: true, commonExamDate: dayAfter(TODAY, 60) });
+    expect(extraTest(afterSitting(learner, bank.questions.slice(0, 60), `${TODAY}T08:00`))).toBe('specific');
+  });
+
+  it('is offered a stage of the test with no date once the other course is done', () => {
+    const learner = dated(20, 30, { commonTest: true });
+    expect(extraTest(afterSitting(learner, bank.questions, `${TODAY}T08:00`))).toBe('common');
   });
 });
 

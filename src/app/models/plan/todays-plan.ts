@@ -1,7 +1,8 @@
 import type { Syllabus } from '../bank/syllabus';
+import { coursesInTurn, isPending, type StageProgress } from '../course/course';
 import { sum } from '../ordering';
 import type { Profile } from '../profile/profile';
-import { sittingsToCome } from '../sitting';
+import { nextSittings, sittingsToCome } from '../sitting';
 import { datedSteps, type PlanStart, planStart } from './dated-day';
 import { suggestedMinutes } from './outline';
 import type { PlanInput } from './plan-input';
@@ -21,6 +22,15 @@ export interface TodaysPlan extends Work {
 /** Of the tests that are neither sat nor reported. */
 export const syllabusesToCome = ({ syllabuses, profile, now }: PlanInput): Syllabus[] =>
   sittingsToCome(profile.settings, now).flatMap(({ test }) => syllabuses.filter((one) => one.test.id === test.id));
+
+/** For a learner who wants one more: a stage of the nearest exam or, once its course is done, of any test to come. */
+export function extraStage(input: PlanInput): StageProgress | undefined {
+  const { profile, now } = input;
+  const toCome = syllabusesToCome(input);
+  const next = nextSittings(profile.settings, now);
+  const nearest = toCome.filter(({ test }) => next.some((sitting) => sitting.test.id === test.id));
+  return coursesInTurn(nearest, profile).find(isPending) ?? coursesInTurn(toCome, profile).find(isPending);
+}
 
 function workIn(steps: readonly Step[], { totals }: Profile): Work {
   const ids = [...new Set(steps.flatMap(({ questions }) => questions.map(({ id }) => id)))];
