@@ -1,7 +1,9 @@
 import AxeBuilder from '@axe-core/playwright';
 import { createAttempt } from '../src/app/models/exam/exam';
+import { storedValuesOf } from '../src/testing/history';
 import { answerTo, rightThenWrong } from './support/app';
 import { bank, topics } from './support/content';
+import { Journey } from './support/journey';
 import { expect, test } from './support/test';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
@@ -12,14 +14,27 @@ const length = ({ text, options }) => text.length + options.join('').length;
 const [longest] = bank.questions.filter(({ imageAsset }) => imageAsset).sort((a, b) => length(b) - length(a));
 const missedLongest = [answerTo(longest, false, '2027-01-04T09:00')];
 
-function examStartingWithLongest() {
-  const others = bank.questions.filter((question) => question !== longest).slice(0, 19);
+const [shortest] = bank.questions.filter(({ imageAsset }) => !imageAsset).sort((a, b) => length(a) - length(b));
+
+function examStartingWith(first) {
+  const others = bank.questions.filter((question) => question !== first).slice(0, 19);
   return createAttempt(
     'exam',
     'specific',
-    [longest, ...others].map(({ id }) => id),
+    [first, ...others].map(({ id }) => id),
     new Date('2027-01-05T09:59'),
   );
+}
+
+/** Has followed the plan for both tests for two weeks, and has just done today's review. */
+function partWay(settings) {
+  const dates = { commonTest: true, examDate: '2027-02-09', commonExamDate: '2027-02-09' };
+  const journey = new Journey({ ...settings, ...dates }, '2026-12-22T09:00');
+  for (let day = 22; day <= 36; day++) {
+    journey.now = new Date(2026, 11, day, 9);
+    journey.study(day < 36 ? Infinity : 1);
+  }
+  return journey;
 }
 
 /** Between them the tours call `check` on every screen, sheet and alert. */
@@ -27,6 +42,10 @@ const TOURS = {
   async onboarding(app, settings, check) {
     await app.openOnboarded({ ...settings, onboardingDone: false });
     await check('welcome', app.control('Empezar'));
+    const chooser = app.page.waitForEvent('filechooser');
+    await app.tap(/copia/);
+    await (await chooser).setFiles({ name: 'copia.json', mimeType: 'application/json', buffer: Buffer.from('{}') });
+    await check('a refused backup', app.text(/no es una copia/));
     await app.tap('Empezar');
     await check('licence', app.control('Continuar'));
     await app.tap('Continuar');
@@ -76,6 +95,36 @@ const TOURS = {
     await check('no voice', app.text(/^Falta una voz/));
   },
 
+  async 'the course'(app, settings, check) {
+    const journey = partWay(settings);
+    await app.seed(storedValuesOf(journey.profile));
+    await app.open();
+    await check('Home with both tests', app.id('pass-verdict').nth(1));
+    await app.tap('Ver plan');
+    await check("today's steps", app.id('plan-step').first());
+    await app.open(`/stage/${bank.stages.at(-1).topicId}/1`);
+    await check("a stage's reading", app.id('stage-facts'));
+    await app.startPractice('stage-questions');
+    await app.answerQuickly([false, ...rightThenWrong(21)]);
+    await check("a stage's summary", app.text('Etapa hecha'));
+    journey.study();
+    await app.seed(storedValuesOf(journey.profile));
+    await app.open();
+    await check('a finished day', app.id('day-done'));
+  },
+
+  async "Home's notices, a scene and the exam's guide"(app, settings, check) {
+    await app.openOnboarded({ ...settings, examDate: '2027-01-15', minutesPerDay: 10 });
+    await check('notice about time', app.id('time-notice'));
+    await app.openWith({ answers: missedLongest, settings: { ...settings, bankAnnounced: 100 } });
+    await check('notice of an update', app.id('bank-news'));
+    await app.open('/exam-guide');
+    await check('guide', app.titles.getByText('Cómo es el examen'));
+    await app.openWith({ examAttempts: [examStartingWith(shortest)], settings });
+    // Large text leaves no room for a scene.
+    await check('a mock with a scene', app.id(settings.textSize ? 'timer' : 'scene'));
+  },
+
   async 'search, the signs and the glossary'(app, settings, check) {
     await app.openOnboarded({ ...settings, commonTest: true }, '/search');
     await check('empty search', app.control('luces cortas'));
@@ -92,6 +141,11 @@ const TOURS = {
     await app.open('/signs/R-104');
     await app.tap(app.page.locator('.term-mark').first());
     await check('a sign, with a term open', app.control('Cerrar'));
+    await app.tap('Cerrar');
+    await app.startPractice('practise-sign');
+    await check('drill', app.id('question-text'));
+    await app.answerQuickly([false, ...rightThenWrong(9)]);
+    await check("the drill's summary", app.id('answered'));
   },
 
   async practice(app, settings, check) {
@@ -114,7 +168,7 @@ const TOURS = {
   },
 
   async 'the exam'(app, settings, check) {
-    await app.openWith({ examAttempts: [examStartingWithLongest()], settings });
+    await app.openWith({ examAttempts: [examStartingWith(longest)], settings });
     await app.choose(false);
     await app.tap('Dudosa');
     await check('question', app.id('timer'));
@@ -151,6 +205,9 @@ const TOURS = {
     await check('About', app.id('question-count'));
     await app.tap(/^Ver las licencias/);
     await check('licences', app.page.locator('iframe'));
+    await app.openOnboarded({ ...settings, examDate: '2027-01-04' });
+    await app.tap('He aprobado');
+    await check('chequered flag', app.page.getByRole('img', { name: 'Bandera a cuadros' }));
   },
 };
 
@@ -241,7 +298,7 @@ test.describe('at 320×568 with text at 200%', () => {
     });
   }
 
-  test('a dialog shows its whole text, with its buttons side by side', async ({ app, page }) => {
+  test('a dialog shows its whole text, upright or not, with its buttons side by side', async ({ app, page }) => {
     await app.openOnboarded({ textSize: 200 }, '/settings');
     await app.tap(/^Borrar el progreso/);
     const hiddenHeight = (message) => message.scrollHeight - message.clientHeight;
@@ -249,6 +306,13 @@ test.describe('at 320×568 with text at 200%', () => {
     const [no, yes] = [await app.control('Cancelar').boundingBox(), await app.control('Borrar').boundingBox()];
     expect(no.y).toBe(yes.y);
     expect(no.x).toBeLessThan(yes.x);
+    await page.setViewportSize({ width: 640, height: 360 });
+    await expect.poll(() => page.locator('.alert-message').evaluate(hiddenHeight)).toBe(0);
+  });
+
+  test("Home shows the day's button without scrolling", async ({ app }) => {
+    await app.openOnboarded({ textSize: 200, commonTest: true });
+    await expect(app.id('start-plan')).toBeInViewport({ ratio: 0.95 });
   });
 
   test('no lesson scrolls sideways', async ({ app, page }) => {
@@ -261,7 +325,7 @@ test.describe('at 320×568 with text at 200%', () => {
   });
 
   test('the longest question with a picture can be read, with the timer and buttons in reach', async ({ app }) => {
-    await app.openWith({ examAttempts: [examStartingWithLongest()], settings: { textSize: 200 } });
+    await app.openWith({ examAttempts: [examStartingWith(longest)], settings: { textSize: 200 } });
     await expect(app.page.locator('body')).toHaveCSS('font-size', '32px');
     await expect(app.id('question-text')).toHaveText(longest.text);
     const controls = ['Salir del simulacro', 'Corregir', 'Todas las preguntas', 'Siguiente'];
