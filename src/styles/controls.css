@@ -127,21 +127,20 @@
 }
 
 ion-alert {
-  --max-width: min(360px, 100vw - 32px);
-
   .alert-wrapper.alert-wrapper {
+    max-width: min(22.5rem, 100vw - 32px);
     border: 1px solid var(--line);
     border-radius: 0;
   }
 
   .alert-title.alert-title {
-    font-size: min(1.25rem, 7.5vw);
+    font-size: min(1.25rem, 7.5vmin);
   }
 
   /* Ionic's own limit cuts large text off well before the screen is full. */
   .alert-message.alert-message {
     max-height: none;
-    font-size: min(1rem, 6.5vw);
+    font-size: min(1rem, 6.5vmin);
   }
 
   /* Always side by side: buttons that wrap are stacked by Ionic a frame later, in the opposite order. */

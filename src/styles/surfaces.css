@@ -86,6 +86,13 @@ footer {
   padding: 8px 12px 8px 16px;
   background: var(--panel);
 
+  > .duration {
+    flex: none;
+    font-size: min(0.875rem, 18px);
+    line-height: 1.2;
+    text-align: right;
+  }
+
   /* With the largest text on a narrow phone, a long word needs the icons' room. */
   @container (width < 12em) {
     > app-icon {

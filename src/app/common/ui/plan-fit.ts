@@ -19,6 +19,9 @@ import { counted, listed, testName } from './words';
     </div>
   `,
   styles: `
+    .pair {
+      margin-top: 4px;
+    }
     .pair:empty {
       display: none;
     }

@@ -12,7 +12,7 @@ const FAULTS: Readonly<Record<BackupFault, string>> = {
   empty: 'El archivo está vacío.',
   'too-large': `El archivo es demasiado grande: una copia ocupa como mucho ${MAX_BACKUP_MB} MB.`,
   cut: 'La copia está incompleta: el archivo se ha cortado o se ha editado. Vuelve a descargarlo o a exportarlo.',
-  foreign: 'Este archivo no es una copia de Teórica Moto, o se ha guardado con una codificación que no es UTF-8.',
+  foreign: 'Este archivo no es una copia de Teórica Moto, o se ha vuelto a guardar con otro programa.',
   newer: 'La copia es de una versión más nueva de la app. Actualiza la app para restaurarla.',
   damaged: 'La copia está dañada: parte de sus datos no son válidos.',
 };

@@ -29,7 +29,7 @@ const ICONS: Readonly<Record<Step['kind'], string>> = {
       <span class="text">
         {{ title() }} <small>{{ details() }}</small>
       </span>
-      <span class="muted small end">
+      <span class="muted duration">
         {{ next() ? minutes() + ' min' : 'Hecho' }}
         @if (isTotal()) {
           <small>en total</small>
@@ -47,12 +47,6 @@ const ICONS: Readonly<Record<Step['kind'], string>> = {
     }
     .tick {
       color: var(--accent);
-    }
-    .end {
-      flex: none;
-      font-size: min(0.875rem, 18px);
-      line-height: 1.2;
-      text-align: right;
     }
   `,
 })

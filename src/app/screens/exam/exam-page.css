@@ -51,8 +51,10 @@
 }
 
 .about {
+  flex-wrap: nowrap;
+  column-gap: 6px;
   margin-bottom: -16px;
-  font-size: 0.875rem;
+  font-size: min(0.875rem, 5vmin);
   font-weight: 600;
 }
 
@@ -63,10 +65,11 @@
 }
 
 app-speak-button {
-  margin: 0 -12px 0 auto;
+  margin: 0 -6px 0 auto;
 }
 
 .doubt {
+  flex: none;
   color: var(--muted);
 }
 

@@ -7,7 +7,7 @@ import type { OfflineState } from '../../models/offline-state';
 const MESSAGES: Readonly<Record<OfflineState, { icon: string; text: string }>> = {
   downloading: { icon: mdiCloudDownloadOutline, text: 'Descargando para usarla sin conexión…' },
   ready: { icon: mdiCloudCheckOutline, text: 'Lista para usar sin conexión' },
-  failed: { icon: mdiCloudAlertOutline, text: 'No se ha podido descargar: por ahora necesita conexión.' },
+  failed: { icon: mdiCloudAlertOutline, text: 'No se ha podido descargar la app: por ahora necesita conexión.' },
 };
 /** Long enough to read how the download ended. */
 const LINGER_MS = 4000;

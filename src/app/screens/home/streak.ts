@@ -14,6 +14,9 @@ import { noun } from '../../common/ui/words';
       align-items: baseline;
       gap: 5px;
     }
+    .small {
+      font-size: min(0.875rem, 6vmin);
+    }
     .display {
       font-size: min(1.6rem, 40px);
     }

@@ -3,6 +3,15 @@
   padding-block: 12px 14px;
 }
 
+/* Large text stops short of pushing the day's button off a small screen. */
+.small {
+  font-size: min(0.875rem, 6vmin);
+}
+
+.running {
+  font-size: min(1rem, 6vmin);
+}
+
 .date {
   padding-bottom: 8px;
   border-bottom: 1px solid var(--line);

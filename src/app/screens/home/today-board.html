@@ -29,11 +29,7 @@
       <span
         >Para hoy: <span data-testid="for-today">{{ day.reviews + day.fresh }}</span></span
       >
-      @if (day.next) {
-        {{ words.noun(day.reviews + day.fresh, 'pregunta') }}{{ hasMock() ? ' y simulacro' : '' }} <br />
-      } @else {
-        ·
-      }
+      {{ words.noun(day.reviews + day.fresh, 'pregunta') }}{{ hasMock() ? ' y simulacro' : '' }} <br />
       <span data-testid="due">{{ words.counted(day.reviews, 'repaso') }}</span> ·
       <span data-testid="new">{{ words.counted(day.fresh, 'nueva') }}</span>
     </p>
@@ -41,7 +37,7 @@
 </div>
 
 @if (exams.attempt()) {
-  <p><b>Tienes un simulacro a medias.</b> Quedan {{ words.clockTime(exams.remainingMs()) }}.</p>
+  <p class="running"><b>Tienes un simulacro a medias.</b> Quedan {{ words.clockTime(exams.remainingMs()) }}.</p>
 }
 @if (nextStep.link(); as link) {
   <button class="button main" data-testid="start-plan" (click)="navigation.open(link.url)">{{ link.label }}</button>

@@ -42,7 +42,8 @@
         [minutes]="dated.minutesPerDay"
         (minutesChange)="store.changeSettings({ minutesPerDay: $event })"
       >
-        Son una media: las etapas no se parten. Si te saltas un día, el curso sigue donde lo dejaste.
+        Son una media: las etapas no se parten y, si hay tiempo, los dos primeros días son más cortos. Si te saltas un
+        día, el curso sigue donde lo dejaste.
       </app-minutes-field>
     } @else if (plan) {
       <app-new-per-day-field name="plan-new-per-day" />
@@ -79,7 +80,7 @@
                 >{{ weekdayDate(day.day) }} <small>{{ describe(day) }}</small></span
               >
               @if (day.minutes) {
-                <span class="muted small">{{ day.minutes }} min</span>
+                <span class="muted duration">{{ day.minutes }} min</span>
               }
             </li>
           }

@@ -25,6 +25,7 @@ input {
 
 input::placeholder {
   color: var(--muted);
+  font-size: min(1rem, 6.5vw);
   opacity: 1;
 }
 

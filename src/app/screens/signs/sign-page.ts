@@ -41,6 +41,9 @@ import { SignGrid } from './sign-grid';
     </app-page>
   `,
   styles: `
+    app-content-image {
+      --picture-width: min(480px, 60vh);
+    }
     .name {
       font: 700 min(1.25rem, 8vw) / 1.25 var(--ion-font-family);
       text-transform: none;

@@ -42,6 +42,11 @@ app-test-tabs {
 
 .board .spread {
   min-height: 44px;
+  row-gap: 0;
+}
+
+.board h2 {
+  padding-block: 10px;
 }
 
 /* Lessons out of view are not laid out as they are added. */
