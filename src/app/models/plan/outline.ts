@@ -50,9 +50,11 @@ export function outlineAt(input: PlanInput, start: PlanStart): (minutes: number)
   const wanted = new Map(start.goals.map((goal) => [goal.test, reviewsWanted(goal)]));
   return (minutes) => {
     const today = dayShares({ ...start, minutes });
-    let goals = today.flatMap((share, index) =>
-      tomorrow.slice(index, index + 1).map((goal) => after(goal, leftOf(share), pace)),
-    );
+    let goals = today.flatMap((share, index) => {
+      // Today counts towards the first mock, though nothing may have been answered yet.
+      const daysSinceMock = share.goal.done.hasMock ? 1 : share.goal.daysSinceMock + 1;
+      return tomorrow.slice(index, index + 1).map((goal) => after({ ...goal, daysSinceMock }, leftOf(share), pace));
+    });
     const days: Share[][] = [];
     const arrivals: Arrival[] = [];
     for (;;) {

@@ -93,3 +93,9 @@ it('the days ahead run through the course and its reviews to the eve and the exa
   expect(days.at(-1)).toMatchObject({ day: '2027-01-26', reviews: 20, stages: 0, exams: ['specific'] });
   for (const { minutes } of days.slice(1, -1)) expect(Math.abs(minutes - minutesPerDay)).toBeLessThanOrEqual(4);
 });
+
+it('the first mock is forecast for the seventh day studied, before the first answer of today and after it', () => {
+  const learner = dated(40, 30);
+  const firstMock = (profile) => outlookOf(profile).days.find(({ mocks }) => mocks.length).day;
+  expect([learner, afterDay(learner, bank, TODAY)].map(firstMock)).toEqual(['2027-01-11', '2027-01-11']);
+});
