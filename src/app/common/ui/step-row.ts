@@ -1,7 +1,6 @@
 import { Component, computed, inject, input } from '@angular/core';
 import { mdiBookOpenVariant, mdiCheckBold, mdiFire, mdiReplay, mdiStarOutline, mdiTimerOutline } from '@mdi/js';
-import { sum } from '../../models/ordering';
-import { minutesIn, type Step } from '../../models/plan/step';
+import { minutesLeftIn, type Step } from '../../models/plan/step';
 import { TESTS } from '../../models/theory-test';
 import { QuestionBank } from '../state/question-bank';
 import { Store } from '../state/store';
@@ -61,7 +60,7 @@ export class StepRow {
   protected readonly next = computed(() => this.steps().find(({ isDone }) => !isDone));
   private readonly step = computed(() => this.next() ?? (this.steps().at(-1) as Step));
   protected readonly icon = computed(() => (this.next() ? ICONS[this.step().kind] : mdiCheckBold));
-  protected readonly minutes = computed(() => minutesIn(sum(this.steps(), ({ secondsLeft }) => secondsLeft)));
+  protected readonly minutes = computed(() => minutesLeftIn(this.steps()));
 
   protected readonly isTotal = computed(() => this.steps().filter(({ isDone }) => !isDone).length > 1);
   private readonly isFinishedGroup = computed(() => !this.next() && this.steps().length > 1);

@@ -29,6 +29,9 @@ export interface Work {
 
 export const minutesIn = (seconds: number): number => seconds && Math.max(1, Math.round(seconds / 60));
 
+/** Each step is rounded by itself, so that a list of them adds up to its total. */
+export const minutesLeftIn = (steps: readonly Step[]): number => sum(steps, (step) => minutesIn(step.secondsLeft));
+
 /** Its questions take as long as new ones. Most learners hand in well before the deadline. */
 export const mockSeconds = (test: TheoryTest, pace: Pace): number => test.questions * pace.newSeconds;
 

@@ -4,7 +4,7 @@ import { aBank, aCommonBank, aSyllabus } from '../../../testing/builders';
 import { afterDay, afterExam, afterSitting, aLearner, planInput } from '../../../testing/plan-builders';
 import { isMissed } from '../history/history';
 import { dayAfter, daysFrom } from '../time/day';
-import { stepsInRows } from './step';
+import { minutesLeftIn, stepsInRows } from './step';
 import { extraStage, todaysPlan } from './todays-plan';
 import { finishingDay } from './undated-day';
 import { workAhead } from './work-ahead';
@@ -26,7 +26,13 @@ describe('a day with a date', () => {
   it('is light at first, and then fills the minutes, reading included', () => {
     // A stage is two minutes of reading, and twelve questions of 25 seconds of which four come back.
     const minutes = [0, 1, 2].map((days) => planOn(dayAfter(TODAY, days), studied(dated(20, 24), days)).minutesLeft);
-    expect(minutes).toEqual([8, 16, 25]);
+    expect(minutes).toEqual([8, 17, 26]);
+  });
+
+  it('has the minutes that its steps add up to, one by one and in rows', () => {
+    const { steps, minutesLeft } = planOn(dayAfter(TODAY, 2), studied(dated(20, 24), 2));
+    expect(steps.map((step) => minutesLeftIn([step]))).toEqual([2, 8, 8, 8]);
+    expect([...stepsInRows(steps).map(minutesLeftIn), minutesLeft]).toEqual([2, 24, 26]);
   });
 
   it('starts with the misses of the day before, even those that were put right', () => {

@@ -1,12 +1,11 @@
 import type { Syllabus } from '../bank/syllabus';
 import { coursesInTurn, isPending, type StageProgress } from '../course/course';
-import { sum } from '../ordering';
 import type { Profile } from '../profile/profile';
 import { nextSittings, sittingsToCome } from '../sitting';
 import { datedSteps, type PlanStart, planStart } from './dated-day';
 import { suggestedMinutes } from './outline';
 import type { PlanInput } from './plan-input';
-import { minutesIn, type Step, type Work } from './step';
+import { minutesLeftIn, type Step, type Work } from './step';
 import { undatedSteps, undatedWork } from './undated-day';
 
 /** The day's steps. It has no state, so a killed round carries on, and missed days or a new date replan by themselves. */
@@ -42,7 +41,7 @@ const planOf = (steps: readonly Step[], work: Work, dated: TodaysPlan['dated']):
   ...work,
   steps,
   next: steps.find(({ isDone }) => !isDone),
-  minutesLeft: minutesIn(sum(steps, ({ secondsLeft }) => secondsLeft)),
+  minutesLeft: minutesLeftIn(steps),
   dated,
 });
 
