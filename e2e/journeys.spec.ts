@@ -21,7 +21,7 @@ async function expectOneStory({ app, page, phone }, journey) {
   const rows = await app.id('day-step').allTextContents();
   const minutes = next ? await figure('minutes-left') : 0;
   expect(rows.length).toBeLessThanOrEqual(3);
-  expect(Math.abs(total(rows, /(\d+) min/) - minutes)).toBeLessThanOrEqual(1);
+  expect(total(rows, /(\d+) min/)).toBe(minutes);
   const review = rows.filter((row) => /Repaso|Calentamiento/.test(row) && !row.includes('Hecho'));
   expect(total(review, /(\d+) pregunta/)).toBe(reviews);
   await expect(app.id('start-plan')).toHaveCount(Number(!!next));
