@@ -2,7 +2,6 @@ import { computed, inject, Injectable } from '@angular/core';
 import { outlineAt } from '../../models/plan/outline';
 import { planDays, plannedReviews } from '../../models/plan/plan-days';
 import { hasPassedLastMocks, timeFit } from '../../models/plan/time-fit';
-import { syllabusesToCome } from '../../models/plan/todays-plan';
 import { finishingDay } from '../../models/plan/undated-day';
 import type { TestId } from '../../models/theory-test';
 import type { Day } from '../../models/time/day';
@@ -39,7 +38,7 @@ export class PlanOutlook {
   /** When the course will end, for a learner with no exam date who has some of it left. */
   readonly finishingDay = computed(() => {
     const input = this.figures.planInput();
-    return this.dated() ? null : finishingDay({ ...input, syllabuses: syllabusesToCome(input) });
+    return this.dated() ? null : finishingDay({ ...input, syllabuses: this.figures.toCome() });
   });
 
   /** The plan's reviews for one test on each day from today, for the forecast. Null if that test is not in the plan. */

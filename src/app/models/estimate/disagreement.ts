@@ -1,9 +1,10 @@
 import type { ExamAttempt } from '../exam/exam';
+import { dayOfMock } from '../exam/past-mocks';
 import { sum } from '../ordering';
 import type { TheoryTest } from '../theory-test';
 import { daysSinceAnswer } from '../time/wrong-clock';
 import type { Prospect } from './pass-chance';
-import { dayOfMock, type Result } from './results';
+import type { Result } from './results';
 
 const LAST_MOCKS = 3;
 /** Their mean differs from the expected mark when they are this share of a paper apart. */

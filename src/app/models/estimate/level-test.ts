@@ -1,5 +1,6 @@
 import type { Syllabus } from '../bank/syllabus';
-import { type ExamAttempt, isRunning, wasSat } from '../exam/exam';
+import { type ExamAttempt, isRunning } from '../exam/exam';
+import { isSatMockOf } from '../exam/past-mocks';
 import type { Histories } from '../history/history';
 import { sum } from '../ordering';
 import type { TestId } from '../theory-test';
@@ -14,7 +15,7 @@ export const latestMocks = (attempts: readonly ExamAttempt[], test: TestId): Exa
   attempts
     .filter((attempt) => !isRunning(attempt))
     .slice(-MOCKS_READ)
-    .filter((attempt) => attempt.test === test && wasSat(attempt));
+    .filter((attempt) => isSatMockOf(attempt, test));
 
 /** Whether there is neither an estimate nor a mock's mark to show, so that a first mock would tell the most. */
 export const needsLevelTest = (

@@ -1,10 +1,9 @@
 import type { Syllabus } from '../bank/syllabus';
 import type { ExamAttempt } from '../exam/exam';
+import { dayOfMock } from '../exam/past-mocks';
 import { asBefore, DAYS_KEPT, type Histories, type History, historyOf } from '../history/history';
 import { groupedBy, interleaved } from '../ordering';
 import type { Totals } from '../profile/totals';
-import { dayNumber } from '../time/day';
-import { studyDay } from '../time/study-day';
 import { daysSinceAnswer } from '../time/wrong-clock';
 
 /** How one question went on one study day: one day of its `History`, or a blank in a mock. */
@@ -27,8 +26,6 @@ const REVIEWS_READ = 600;
 
 /** By question id, the days on which a mock asked it. */
 type MockDays = Map<string, number[]>;
-
-export const dayOfMock = ({ startedAt }: ExamAttempt): number => dayNumber(studyDay(new Date(startedAt)));
 
 /** A question counts once a day, as in its history, so a right answer to what was missed that morning is no hit. */
 function mockResults(

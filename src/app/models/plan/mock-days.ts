@@ -1,9 +1,9 @@
-import { type ExamAttempt, wasSat } from '../exam/exam';
+import type { ExamAttempt } from '../exam/exam';
+import { dayOfMock, isSatMockOf } from '../exam/past-mocks';
 import { wasAnsweredOn } from '../history/history';
 import type { Profile } from '../profile/profile';
 import type { TestId } from '../theory-test';
 import { dayNumber } from '../time/day';
-import { studyDay } from '../time/study-day';
 import { daysSinceAnswer } from '../time/wrong-clock';
 
 const WEEK = 7;
@@ -15,14 +15,12 @@ export function isMockDay(daysSinceMock: number, daysLeft: number): boolean {
   return daysSinceMock >= (daysLeft <= WEEK ? GAP_IN_LAST_WEEK : WEEK);
 }
 
-const dayOf = ({ startedAt }: ExamAttempt): number => dayNumber(studyDay(new Date(startedAt)));
-
 /** The exams, of either test, that were begun on `day`. It looks no further back than it must. */
 const examsOn = ({ examAttempts }: Profile, day: number): ExamAttempt[] =>
-  examAttempts.slice(examAttempts.findLastIndex((attempt) => dayOf(attempt) !== day) + 1);
+  examAttempts.slice(examAttempts.findLastIndex((attempt) => dayOfMock(attempt) !== day) + 1);
 
 export const satMockOn = (profile: Profile, test: TestId, day: number): boolean =>
-  examsOn(profile, day).some((attempt) => attempt.test === test && wasSat(attempt));
+  examsOn(profile, day).some((attempt) => isSatMockOf(attempt, test));
 
 /** Returns a function that tells whether a question was answered on `day`. A mock is a step of its own, and does not count. */
 export function practisedOn(profile: Profile, day: number): (questionId: string) => boolean {
@@ -40,6 +38,6 @@ export const daysStudied = ({ totals }: Profile, day: number): number =>
 
 /** As `day` began. Until the first mock only the days studied count, so that it does not greet someone who was away. */
 export function daysSinceMock(profile: Profile, test: TestId, day: number): number {
-  const last = profile.examAttempts.findLast((one) => one.test === test && wasSat(one) && dayOf(one) !== day);
-  return last ? daysSinceAnswer(dayOf(last), day) : daysStudied(profile, day) + 1;
+  const last = profile.examAttempts.findLast((one) => isSatMockOf(one, test) && dayOfMock(one) !== day);
+  return last ? daysSinceAnswer(dayOfMock(last), day) : daysStudied(profile, day) + 1;
 }

@@ -7,7 +7,7 @@ import { type Goal, goalsOn } from './goal';
 import type { PlanInput } from './plan-input';
 
 /** The plan never suggests more than a person will keep up, nor less than makes a habit. */
-export const SUGGESTED_MINUTES = { min: 10, max: 90, step: 5 } as const;
+const SUGGESTED_MINUTES = { min: 10, max: 90, step: 5 } as const;
 
 /** Where one test will stand on the day of its exam. */
 export interface Arrival {

@@ -1,4 +1,4 @@
-import { wasSat } from '../exam/exam';
+import { isSatMockOf } from '../exam/past-mocks';
 import type { Profile } from '../profile/profile';
 import { sittingsToCome } from '../sitting';
 import type { TestId } from '../theory-test';
@@ -25,7 +25,7 @@ export interface TimeFit {
 }
 
 export function hasPassedLastMocks({ examAttempts }: Profile, test: TestId): boolean {
-  const last = examAttempts.filter((attempt) => attempt.test === test && wasSat(attempt)).slice(-MOCKS_THAT_PROVE);
+  const last = examAttempts.filter((attempt) => isSatMockOf(attempt, test)).slice(-MOCKS_THAT_PROVE);
   return last.length === MOCKS_THAT_PROVE && last.every(({ passed }) => passed);
 }
 
